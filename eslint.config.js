@@ -1,0 +1,139 @@
+import expoConfig from "eslint-config-expo/flat.js";
+import { defineConfig, globalIgnores } from "eslint/config";
+import typescriptEslint from "typescript-eslint";
+
+const TEST_FILES = [
+  "**/tests/**",
+  "**/__tests__/**",
+  "**/e2e/**",
+  "apps/mobile/playwright*.config.ts",
+];
+
+const PHONE_ONLY_MODULES = [
+  "@react-native-community/netinfo",
+  "@sentry/react-native",
+  "expo-calendar",
+  "expo-document-picker",
+  "expo-file-system",
+  "expo-haptics",
+  "expo-image-manipulator",
+  "expo-image-picker",
+  "expo-location",
+  "expo-notifications",
+  "expo-sharing",
+  "react-native-maps",
+];
+
+const BUILT_INS_ABSENT_FROM_HERMES = [
+  ...["RelativeTimeFormat", "DisplayNames", "Segmenter", "ListFormat"].map((property) => ({
+    object: "Intl",
+    property,
+  })),
+  ...["Object", "Map"].map((object) => ({ object, property: "groupBy" })),
+  ...["toSorted", "formatRange", "throwIfAborted"].map((property) => ({ property })),
+];
+
+/** Returns zones that stop each directory from importing one listed before it. */
+function createLayerZones(baseDirectory, layers) {
+  const paths = layers.map((layer) => `${baseDirectory}/${layer}`);
+  return paths.slice(1).map((target, index) => ({ target, from: paths.slice(0, index + 1) }));
+}
+
+export default defineConfig(
+  globalIgnores([
+    "**/dist",
+    "**/.expo",
+    "**/.cache",
+    "**/test-results",
+    "**/expo-env.d.ts",
+    "apps/mobile/{ios,android}",
+  ]),
+  expoConfig,
+  {
+    settings: {
+      "import/resolver": {
+        typescript: {
+          project: ["tsconfig.json", "apps/mobile/tsconfig.json", "dev/preview/tsconfig.json"],
+          noWarnOnMultipleProjects: true,
+        },
+      },
+    },
+    rules: {
+      eqeqeq: "error",
+      "no-nested-ternary": "error",
+      "prefer-const": "error",
+      "import/no-cycle": ["error", { ignoreExternal: true }],
+      // The compiler and the test runners report these without parsing every dependency again.
+      "import/default": "off",
+      "import/namespace": "off",
+      "import/no-named-as-default": "off",
+      "import/no-named-as-default-member": "off",
+      "import/no-unresolved": "off",
+    },
+  },
+  {
+    files: ["**/*.{ts,tsx}"],
+    ignores: TEST_FILES,
+    languageOptions: {
+      parserOptions: { projectService: true, tsconfigRootDir: import.meta.dirname },
+    },
+    rules: {
+      ...typescriptEslint.configs.recommendedTypeChecked.at(-1).rules,
+      "@typescript-eslint/consistent-type-definitions": ["error", "type"],
+      "@typescript-eslint/explicit-function-return-type": ["error", { allowExpressions: true }],
+      "@typescript-eslint/no-non-null-assertion": "error",
+      "@typescript-eslint/no-unused-vars": ["error", { ignoreRestSiblings: true }],
+      "import/no-restricted-paths": [
+        "error",
+        {
+          basePath: import.meta.dirname,
+          zones: [
+            ...createLayerZones(".", ["dev", "apps", "packages"]),
+            ...createLayerZones("apps/backend/src", ["routes", "controllers", "repositories"]),
+            ...createLayerZones("apps/mobile/src", ["app", "components", "hooks", "stores"]),
+            { target: "apps/mobile", from: "apps/backend" },
+            { target: "apps/backend", from: "apps/mobile" },
+          ],
+        },
+      ],
+    },
+  },
+  {
+    files: ["apps/mobile/src/**", "packages/*/src/**"],
+    ignores: TEST_FILES,
+    rules: {
+      "no-console": "error",
+      "no-restricted-properties": [
+        "error",
+        ...BUILT_INS_ABSENT_FROM_HERMES.map((builtIn) => ({
+          ...builtIn,
+          message: "Hermes does not implement it.",
+        })),
+      ],
+    },
+  },
+  {
+    files: ["apps/mobile/src/**"],
+    ignores: [...TEST_FILES, "apps/mobile/src/device/native/**"],
+    rules: {
+      "no-restricted-imports": [
+        "error",
+        {
+          paths: [
+            ...PHONE_ONLY_MODULES.map((name) => ({ name, message: "Use DeviceServices." })),
+            {
+              name: "react-native",
+              importNames: ["Alert", "Linking", "Share"],
+              message: "Use DeviceServices or a Paper dialog.",
+            },
+          ],
+        },
+      ],
+    },
+  },
+  {
+    // Public pages use hono/jsx, which takes HTML attribute names and needs no keys.
+    files: ["apps/backend/**"],
+    rules: { "react/jsx-key": "off", "react/no-unknown-property": "off" },
+  },
+);

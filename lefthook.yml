@@ -1,0 +1,10 @@
+pre-commit:
+  piped: true
+  jobs:
+    - name: eslint
+      glob: "*.{js,mjs,ts,tsx}"
+      run: npx eslint --fix --max-warnings 0 --no-warn-ignored {staged_files}
+      stage_fixed: true
+    - name: prettier
+      run: npx prettier --write --ignore-unknown {staged_files}
+      stage_fixed: true
