@@ -1,0 +1,90 @@
+import { z } from "zod";
+import { claimSchema } from "./claims.validator";
+import { VENUE_STATUSES } from "./constants";
+import { LIMITS } from "./limits";
+import {
+  countSchema,
+  createMultilineTextSchema,
+  createOptionalTextSchema,
+  createPageSchema,
+  pageQuerySchema,
+  searchQuerySchema,
+} from "./primitives.validator";
+import { venueRatingDetailSchema, wineRatingDetailSchema } from "./ratings.validator";
+import { openReportSchema } from "./reports.validator";
+import { userSchema } from "./users.validator";
+import { venueDetailSchema } from "./venue-details.validator";
+
+export const adminCountsSchema = z.object({
+  pendingClaimCount: countSchema,
+  openReportCount: countSchema,
+  pendingVenueCount: countSchema,
+});
+export type AdminCounts = z.output<typeof adminCountsSchema>;
+
+export const adminUserSchema = userSchema.pick({
+  id: true,
+  email: true,
+  displayName: true,
+  suspended: true,
+});
+export type AdminUser = z.output<typeof adminUserSchema>;
+export const updateSuspensionSchema = z.object({ suspended: z.boolean() });
+
+export const updateVenueStatusSchema = z.object({ status: z.enum(VENUE_STATUSES) });
+
+export const adminVenueSchema = venueDetailSchema
+  .pick({
+    id: true,
+    name: true,
+    address: true,
+    lat: true,
+    lng: true,
+    country: true,
+    phone: true,
+    formattedPhone: true,
+    website: true,
+    activeWineCount: true,
+  })
+  .extend({ ...updateVenueStatusSchema.shape, operators: z.array(adminUserSchema) });
+export type AdminVenue = z.output<typeof adminVenueSchema>;
+export const adminVenuePageSchema = createPageSchema(adminVenueSchema);
+
+export const adminVenueQuerySchema = pageQuerySchema.extend({
+  status: z.enum(VENUE_STATUSES).optional(),
+  q: searchQuerySchema.optional(),
+});
+export type AdminVenueQuery = z.output<typeof adminVenueQuerySchema>;
+
+const adminClaimSchema = claimSchema.extend({ claimant: adminUserSchema, venue: adminVenueSchema });
+export type AdminClaim = z.output<typeof adminClaimSchema>;
+export const adminClaimPageSchema = createPageSchema(adminClaimSchema);
+
+export const rejectClaimSchema = z.object({
+  reason: createMultilineTextSchema(LIMITS.reasonLength).min(1),
+});
+export type RejectClaimInput = z.output<typeof rejectClaimSchema>;
+
+export const adminRatingSchema = z.discriminatedUnion("type", [
+  wineRatingDetailSchema.extend({ author: adminUserSchema }),
+  venueRatingDetailSchema.extend({
+    author: adminUserSchema,
+    replyAuthor: adminUserSchema.nullable(),
+  }),
+]);
+export type AdminRating = z.output<typeof adminRatingSchema>;
+export const adminRatingPageSchema = createPageSchema(adminRatingSchema);
+
+export const moderateRatingSchema = z
+  .object({ hidden: z.boolean(), reason: createOptionalTextSchema(LIMITS.reasonLength) })
+  .refine(({ hidden, reason }) => !hidden || reason !== null, {
+    path: ["reason"],
+    message: "reason is required when hidden is true",
+  });
+export type ModerateRatingRequest = z.input<typeof moderateRatingSchema>;
+export type ModerateRatingInput = z.output<typeof moderateRatingSchema>;
+
+/** `rating` is set when the target is a rating or a reply. */
+const adminReportSchema = openReportSchema.extend({ rating: adminRatingSchema.nullable() });
+export type AdminReport = z.output<typeof adminReportSchema>;
+export const adminReportPageSchema = createPageSchema(adminReportSchema);

@@ -1,0 +1,22 @@
+import { z } from "zod";
+import { SIGN_IN_CODE_LENGTH } from "./limits";
+import { languageSchema } from "./primitives.validator";
+import { emailSchema, userSchema } from "./users.validator";
+
+export const requestCodeSchema = z.object({
+  email: emailSchema,
+  language: languageSchema.optional(),
+});
+export type RequestCodeInput = z.output<typeof requestCodeSchema>;
+
+export const verifyCodeSchema = z.object({
+  email: emailSchema,
+  code: z
+    .string()
+    .overwrite((code) => code.replace(/[\s-]/g, ""))
+    .regex(new RegExp(`^\\d{${SIGN_IN_CODE_LENGTH}}$`), `must be ${SIGN_IN_CODE_LENGTH} digits`),
+});
+export type VerifyCodeInput = z.output<typeof verifyCodeSchema>;
+
+export const sessionSchema = z.object({ token: z.string(), user: userSchema });
+export type Session = z.output<typeof sessionSchema>;

@@ -1,0 +1,36 @@
+import { z } from "zod";
+import { LIMITS } from "./limits";
+import {
+  createListSchema,
+  createMultilineTextSchema,
+  idSchema,
+  timestampSchema,
+} from "./primitives.validator";
+import { newVenueSchema } from "./venues.validator";
+
+export const claimSchema = z.object({
+  id: idSchema,
+  venueId: idSchema,
+  venueName: z.string(),
+  message: z.string(),
+  status: z.enum(["pending", "approved", "rejected"]),
+  reason: z.string().nullable(),
+  createdAt: timestampSchema,
+});
+export type Claim = z.output<typeof claimSchema>;
+export const claimListSchema = createListSchema(claimSchema);
+
+export const claimMessageSchema = createMultilineTextSchema(LIMITS.commentLength).min(1);
+
+export const createClaimSchema = z
+  .object({
+    id: idSchema.optional(),
+    venueId: idSchema.optional(),
+    venue: newVenueSchema.optional(),
+    message: claimMessageSchema,
+  })
+  .refine(({ venueId, venue }) => (venueId === undefined) !== (venue === undefined), {
+    path: ["venueId"],
+    message: "exactly one of venueId and venue is required",
+  });
+export type CreateClaimInput = z.output<typeof createClaimSchema>;

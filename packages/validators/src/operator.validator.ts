@@ -1,0 +1,39 @@
+import { z } from "zod";
+import { VENUE_STATUSES } from "./constants";
+import { LIMITS } from "./limits";
+import { countSchema, createListSchema, createMultilineTextSchema } from "./primitives.validator";
+import { venueRatingSchema, wineRatingSchema } from "./ratings.validator";
+import { venueDetailSchema } from "./venue-details.validator";
+import { venueRatingAveragesSchema, venueSummarySchema } from "./venues.validator";
+import { wineSchema } from "./wines.validator";
+
+const operatorVenueSummarySchema = venueSummarySchema.extend({ status: z.enum(VENUE_STATUSES) });
+export type OperatorVenueSummary = z.output<typeof operatorVenueSummarySchema>;
+export const operatorVenueListSchema = createListSchema(operatorVenueSummarySchema);
+
+/** Includes inactive wines and past events. */
+export const operatorVenueSchema = venueDetailSchema.extend({ status: z.enum(VENUE_STATUSES) });
+export type OperatorVenue = z.output<typeof operatorVenueSchema>;
+
+export const operatorReplySchema = z.object({
+  reply: createMultilineTextSchema(LIMITS.commentLength).min(1),
+});
+export type OperatorReplyInput = z.output<typeof operatorReplySchema>;
+
+export const venueFeedbackSchema = z.object({
+  ratingCount: countSchema,
+  /** Available to the operator from the first visible rating. */
+  ratingAvg: venueRatingAveragesSchema.nullable(),
+  /** Venue ratings by the rounded mean of their criteria; index 0 counts one star. */
+  starDistribution: z.array(countSchema).length(5),
+  /** The last twelve UTC months as `YYYY-MM`, oldest first. */
+  monthlyTrend: z.array(
+    z.object({ month: z.string(), ratingAvg: z.number().nullable(), ratingCount: countSchema }),
+  ),
+  bestWines: z.array(wineSchema),
+  /** Shares no wine with `bestWines`. */
+  worstWines: z.array(wineSchema),
+  recentVenueRatings: z.array(venueRatingSchema),
+  recentWineRatings: z.array(wineRatingSchema.extend({ wineName: z.string() })),
+});
+export type VenueFeedback = z.output<typeof venueFeedbackSchema>;

@@ -1,0 +1,105 @@
+import { z } from "zod";
+import { LANGUAGES } from "./constants";
+import { LIMITS } from "./limits";
+
+/** Identifies a custom issue in `issue.params.reason`, so that a form can translate it. */
+export type ValidationReason =
+  | "invalid_characters"
+  | "invalid_website"
+  | "intervals_overlap"
+  | "end_before_start"
+  | "duplicate_pour"
+  | "date_out_of_range";
+
+type CustomIssue = { message: string; params: { reason: ValidationReason } };
+
+export function describeIssue(reason: ValidationReason, message: string): CustomIssue {
+  return { message, params: { reason } };
+}
+
+/** Control characters other than tab and line feed, and unpaired surrogates. */
+const INVALID_CHARACTER_PATTERN = /(?![\t\n])[\p{Cc}\p{Cs}]/u;
+
+function normalizeText(text: string): string {
+  return text.normalize("NFC").replace(/\r\n?/g, "\n").trim();
+}
+
+/** Returns the length that the text schemas compare with their limit. */
+export function countCharacters(text: string): number {
+  return [...normalizeText(text)].length;
+}
+
+export function createMultilineTextSchema(maxLength: number): z.ZodString {
+  return z
+    .string()
+    .overwrite(normalizeText)
+    .max(maxLength)
+    .refine(
+      (text) => !INVALID_CHARACTER_PATTERN.test(text),
+      describeIssue(
+        "invalid_characters",
+        "must not contain control characters or unpaired surrogates",
+      ),
+    );
+}
+
+/** Single-line text: each run of white space becomes one space. */
+export function createTextSchema(maxLength: number): z.ZodString {
+  return createMultilineTextSchema(maxLength).overwrite((text) => text.replace(/\s+/g, " "));
+}
+
+/** Multiline text for which an absent or blank value becomes `null`. */
+export function createOptionalTextSchema(
+  maxLength: number,
+): z.ZodPipe<z.ZodOptional<z.ZodNullable<z.ZodString>>, z.ZodType<string | null>> {
+  return createMultilineTextSchema(maxLength)
+    .nullish()
+    .transform((text) => text || null);
+}
+
+export function createListSchema<Item extends z.ZodType>(
+  itemSchema: Item,
+): z.ZodObject<{ items: z.ZodArray<Item> }> {
+  return z.object({ items: z.array(itemSchema) });
+}
+export type List<Item> = { items: Item[] };
+
+export function createPageSchema<Item extends z.ZodType>(
+  itemSchema: Item,
+): z.ZodObject<{ items: z.ZodArray<Item>; nextCursor: z.ZodNullable<z.ZodString> }> {
+  return z.object({ items: z.array(itemSchema), nextCursor: z.string().nullable() });
+}
+export type Page<Item> = { items: Item[]; nextCursor: string | null };
+
+/** A numeric query parameter. `z.coerce.number()` would read an empty value as 0. */
+export function createQueryNumberSchema(numberSchema: z.ZodNumber): z.ZodType<number, unknown> {
+  return z.preprocess(
+    (value) => (typeof value === "string" && value.trim() !== "" ? Number(value) : value),
+    numberSchema,
+  );
+}
+
+export const queryBooleanSchema = z.stringbool({ truthy: ["true", "1"], falsy: ["false", "0"] });
+
+export const idSchema = z.guid().toLowerCase();
+export const idParamsSchema = z.object({ id: idSchema });
+export const languageSchema = z.enum(LANGUAGES);
+export const searchQuerySchema = createTextSchema(LIMITS.searchQueryLength);
+export const countSchema = z.int().min(0);
+
+export const timestampSchema = z.iso.datetime({ offset: true });
+
+const MIN_TIMESTAMP_MS = Date.UTC(2000, 0, 1);
+const MAX_TIMESTAMP_MS = Date.UTC(2100, 0, 1);
+
+/** Accepts any UTC offset and outputs UTC. */
+export const timestampInputSchema = timestampSchema
+  .refine(
+    (timestamp) =>
+      Date.parse(timestamp) >= MIN_TIMESTAMP_MS && Date.parse(timestamp) < MAX_TIMESTAMP_MS,
+    describeIssue("date_out_of_range", "year must be in [2000, 2100)"),
+  )
+  .transform((timestamp) => new Date(timestamp).toISOString());
+
+export const pageQuerySchema = z.object({ cursor: z.string().min(1).max(1000).optional() });
+export type PageQuery = z.output<typeof pageQuerySchema>;

@@ -1,0 +1,91 @@
+import { z } from "zod";
+import { LIMITS } from "./limits";
+import {
+  createOptionalTextSchema,
+  createPageSchema,
+  idSchema,
+  timestampSchema,
+} from "./primitives.validator";
+
+const starsSchema = z.int().min(1).max(5);
+const criteriaShape = {
+  wine: starsSchema,
+  service: starsSchema,
+  ambience: starsSchema,
+  value: starsSchema,
+};
+
+export const upsertWineRatingSchema = z.object({
+  stars: starsSchema,
+  note: createOptionalTextSchema(LIMITS.wineNoteLength),
+});
+export type UpsertWineRatingRequest = z.input<typeof upsertWineRatingSchema>;
+export type UpsertWineRatingInput = z.output<typeof upsertWineRatingSchema>;
+
+export const upsertVenueRatingSchema = z.object({
+  ...criteriaShape,
+  comment: createOptionalTextSchema(LIMITS.commentLength),
+});
+export type UpsertVenueRatingRequest = z.input<typeof upsertVenueRatingSchema>;
+export type UpsertVenueRatingInput = z.output<typeof upsertVenueRatingSchema>;
+
+const ratingBaseSchema = z.object({
+  id: idSchema,
+  userId: idSchema,
+  authorName: z.string().nullable(),
+  createdAt: timestampSchema,
+  updatedAt: timestampSchema,
+});
+
+export const wineRatingSchema = ratingBaseSchema.extend({
+  wineId: idSchema,
+  stars: starsSchema,
+  note: z.string().nullable(),
+});
+export type WineRating = z.output<typeof wineRatingSchema>;
+export const wineRatingPageSchema = createPageSchema(wineRatingSchema);
+
+export const venueRatingSchema = ratingBaseSchema.extend({
+  venueId: idSchema,
+  ...criteriaShape,
+  comment: z.string().nullable(),
+  operatorReply: z.string().nullable(),
+});
+export type VenueRating = z.output<typeof venueRatingSchema>;
+export const venueRatingPageSchema = createPageSchema(venueRatingSchema);
+
+/** Fields that only the rating's author and administrators receive. */
+const ratingDetailShape = {
+  hidden: z.boolean(),
+  hiddenReason: z.string().nullable(),
+  venueId: idSchema,
+  venueName: z.string(),
+  /** False when the wine is inactive or the venue is not approved; the rating can then only be deleted. */
+  isTargetPublic: z.boolean(),
+};
+
+export const wineRatingDetailSchema = wineRatingSchema.extend({
+  type: z.literal("wine"),
+  wineName: z.string(),
+  ...ratingDetailShape,
+});
+export type WineRatingDetail = z.output<typeof wineRatingDetailSchema>;
+
+export const venueRatingDetailSchema = venueRatingSchema.extend({
+  type: z.literal("venue"),
+  ...ratingDetailShape,
+});
+export type VenueRatingDetail = z.output<typeof venueRatingDetailSchema>;
+
+export const ratingDetailSchema = z.discriminatedUnion("type", [
+  wineRatingDetailSchema,
+  venueRatingDetailSchema,
+]);
+export type RatingDetail = z.output<typeof ratingDetailSchema>;
+export const ratingDetailPageSchema = createPageSchema(ratingDetailSchema);
+
+export const ownWineRatingSchema = z.object({ rating: wineRatingDetailSchema.nullable() });
+export type OwnWineRating = z.output<typeof ownWineRatingSchema>;
+
+export const ownVenueRatingSchema = z.object({ rating: venueRatingDetailSchema.nullable() });
+export type OwnVenueRating = z.output<typeof ownVenueRatingSchema>;

@@ -1,0 +1,65 @@
+import { z } from "zod";
+import { LIMITS } from "./limits";
+import {
+  createListSchema,
+  createTextSchema,
+  idSchema,
+  languageSchema,
+  timestampSchema,
+} from "./primitives.validator";
+
+export const emailSchema = z
+  .string()
+  .trim()
+  .toLowerCase()
+  .max(LIMITS.emailLength, { abort: true })
+  .check(z.email());
+export const displayNameSchema = createTextSchema(LIMITS.displayNameLength).min(1);
+
+export const userSchema = z.object({
+  id: idSchema,
+  email: z.string(),
+  displayName: z.string().nullable(),
+  role: z.enum(["member", "operator", "admin"]),
+  language: languageSchema,
+  notificationsEnabled: z.boolean(),
+  suspended: z.boolean(),
+  operatedVenueIds: z.array(idSchema),
+  createdAt: timestampSchema,
+});
+export type User = z.output<typeof userSchema>;
+
+export const updateUserSchema = z
+  .object({
+    displayName: displayNameSchema,
+    language: languageSchema,
+    notificationsEnabled: z.boolean(),
+  })
+  .partial();
+export type UpdateUserInput = z.output<typeof updateUserSchema>;
+
+export const pushTokenSchema = z.object({
+  token: z
+    .string()
+    .max(1024)
+    .regex(/^[!-~]+$/, "must be printable ASCII without spaces"),
+  platform: z.enum(["ios", "android"]),
+});
+export type PushToken = z.output<typeof pushTokenSchema>;
+
+export const userIdParamsSchema = z.object({ userId: idSchema });
+
+const blockedUserSchema = z.object({
+  userId: idSchema,
+  displayName: z.string().nullable(),
+  createdAt: timestampSchema,
+});
+export type BlockedUser = z.output<typeof blockedUserSchema>;
+export const blockListSchema = createListSchema(blockedUserSchema);
+
+/** Keeps unknown fields, because the app saves the export as the server sent it. */
+export const accountExportSchema = z.looseObject({
+  exportedAt: timestampSchema,
+  user: userSchema.loose(),
+});
+export type AccountExport = z.output<typeof accountExportSchema>;

@@ -1,0 +1,94 @@
+import { z } from "zod";
+import { coordinatesSchema, countrySchema } from "./geography.validator";
+import { LIMITS } from "./limits";
+import {
+  closedDateRangesInputSchema,
+  openingHoursInputSchema,
+  openingScheduleSchema,
+} from "./opening-hours.validator";
+import {
+  countSchema,
+  createListSchema,
+  createMultilineTextSchema,
+  createTextSchema,
+  describeIssue,
+  idSchema,
+  searchQuerySchema,
+} from "./primitives.validator";
+
+export const venueRatingAveragesSchema = z.object({
+  wine: z.number(),
+  service: z.number(),
+  ambience: z.number(),
+  value: z.number(),
+});
+export type VenueRatingAverages = z.output<typeof venueRatingAveragesSchema>;
+
+export const venueSummarySchema = z.object({
+  id: idSchema,
+  name: z.string(),
+  address: z.string(),
+  ...coordinatesSchema.shape,
+  ...openingScheduleSchema.shape,
+  /** Relative to the backend's origin. The list size in a summary, the detail size otherwise. */
+  photoUrl: z.string().nullable(),
+  ratingAvg: venueRatingAveragesSchema.nullable(),
+  ratingCount: countSchema,
+  activeWineCount: countSchema,
+});
+export type VenueSummary = z.output<typeof venueSummarySchema>;
+
+export const venueListSchema = createListSchema(venueSummarySchema);
+
+export const nearbyVenuesSchema = venueListSchema.extend({ truncated: z.boolean() });
+export type NearbyVenues = z.output<typeof nearbyVenuesSchema>;
+
+export const venueSearchQuerySchema = z.object({ q: searchQuerySchema });
+export const venueIdParamsSchema = z.object({ venueId: idSchema });
+
+/** The server converts the text to E.164 with the venue's country; a failure is a field error on `phone`. */
+const phoneInputSchema = createTextSchema(LIMITS.phoneLength)
+  .nullable()
+  .transform((phone) => phone || null);
+
+const URL_SCHEME_PATTERN = /^[a-z][a-z\d+-]*:(?!\d)/i;
+const httpUrlSchema = z.url({ protocol: /^https?$/, hostname: /^([a-z\d_-]+\.)+[a-z][a-z\d-]+$/i });
+
+function isWebsiteUrl(url: string): boolean {
+  // An "@" in the authority is an e-mail address typed into the wrong field, or embedded credentials.
+  return /^https?:\/\/[^\s/@]+([/?#]\S*)?$/i.test(url) && httpUrlSchema.safeParse(url).success;
+}
+
+/** Adds `https://` to an address typed without a scheme. */
+const websiteInputSchema = createTextSchema(LIMITS.websiteLength)
+  .overwrite((text) =>
+    text === "" || URL_SCHEME_PATTERN.test(text)
+      ? text.replace(URL_SCHEME_PATTERN, (scheme) => scheme.toLowerCase())
+      : `https://${text}`,
+  )
+  .refine(
+    (url) => url === "" || isWebsiteUrl(url),
+    describeIssue("invalid_website", "must be an http or https URL"),
+  )
+  .nullable()
+  .transform((url) => url || null);
+
+export const newVenueSchema = z.object({
+  name: createTextSchema(LIMITS.nameLength).min(1),
+  address: createTextSchema(LIMITS.addressLength).min(1),
+  ...coordinatesSchema.shape,
+  country: countrySchema,
+  phone: phoneInputSchema.optional(),
+  website: websiteInputSchema.optional(),
+});
+export type NewVenue = z.output<typeof newVenueSchema>;
+
+export const updateVenueSchema = newVenueSchema
+  .extend({
+    description: createMultilineTextSchema(LIMITS.descriptionLength),
+    hours: openingHoursInputSchema,
+    closedDateRanges: closedDateRangesInputSchema,
+  })
+  .partial();
+export type UpdateVenueRequest = z.input<typeof updateVenueSchema>;
+export type UpdateVenueInput = z.output<typeof updateVenueSchema>;
