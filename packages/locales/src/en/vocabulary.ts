@@ -1,0 +1,33 @@
+export const vocabulary = {
+  tagline: "Find places that pour quality wine by the glass and keep it fresh.",
+  responsibleDrinking:
+    "Wine is for adults only. Enjoy it in moderation, and never drink and drive.",
+  colour: { white: "White", rosé: "Rosé", orange: "Orange", red: "Red" },
+  colourSection: {
+    white: "White wines",
+    rosé: "Rosé wines",
+    orange: "Orange wines",
+    red: "Red wines",
+  },
+  still: "Still",
+  sparkling: "Sparkling",
+  nonVintage: "NV",
+  criterion: { wine: "Wine choice", service: "Service", ambience: "Ambience", value: "Value" },
+  notEnoughRatings: "Not enough ratings",
+  noRatings: "No ratings yet",
+  anonymousAuthor: "Decivino member",
+  ratingCount_one: "{{count}} rating",
+  ratingCount_other: "{{count}} ratings",
+  ratingOutOfFive: "Rated {{rating}} out of 5",
+  wineCount_one: "{{count}} wine by the glass",
+  wineCount_other: "{{count}} wines by the glass",
+  eventCancelled: "Cancelled",
+  openStatus: {
+    open: "Open",
+    openUntil: "Open until {{time}}",
+    opensToday: "Opens at {{time}}",
+    opensOnDay: "Opens {{day}} {{time}}",
+    closed: "Closed",
+    unknown: "Hours not listed",
+  },
+} as const;

@@ -1,0 +1,49 @@
+import { about } from "./about";
+import { admin } from "./admin";
+import { auth } from "./auth";
+import { claim } from "./claim";
+import { common } from "./common";
+import { discovery } from "./discovery";
+import { errors } from "./errors";
+import { event } from "./event";
+import { favourites } from "./favourites";
+import { legal } from "./legal";
+import { moderation } from "./moderation";
+import { notifications } from "./notifications";
+import { onboarding } from "./onboarding";
+import { operator } from "./operator";
+import { profile } from "./profile";
+import { rating } from "./rating";
+import { subscriptions } from "./subscriptions";
+import { validation } from "./validation";
+import { venue } from "./venue";
+import { vocabulary } from "./vocabulary";
+import { wine } from "./wine";
+import { wineImport } from "./wine-import";
+import { wineSearch } from "./wine-search";
+
+export const appMessages = {
+  about,
+  admin,
+  auth,
+  claim,
+  common,
+  discovery,
+  errors,
+  event,
+  favourites,
+  legal,
+  moderation,
+  notifications,
+  onboarding,
+  operator,
+  profile,
+  rating,
+  subscriptions,
+  validation,
+  venue,
+  vocabulary,
+  wine,
+  wineImport,
+  wineSearch,
+};
