@@ -11,6 +11,7 @@ import { createReportsResource, type ReportsResource } from "./resources/reports
 import { createServiceResource, type ServiceResource } from "./resources/service";
 import { createSubscriptionsResource, type SubscriptionsResource } from "./resources/subscriptions";
 import { createVenuesResource, type VenuesResource } from "./resources/venues";
+import { createWineImportResource, type WineImportResource } from "./resources/wine-import";
 import { createWinesResource, type WinesResource } from "./resources/wines";
 import type { Transport } from "./transport";
 
@@ -28,6 +29,7 @@ export type BackendClient = {
   service: ServiceResource;
   subscriptions: SubscriptionsResource;
   venues: VenuesResource;
+  wineImport: WineImportResource;
   wines: WinesResource;
 };
 
@@ -46,6 +48,7 @@ export function createBackendClient(transport: Transport): BackendClient {
     service: createServiceResource(transport),
     subscriptions: createSubscriptionsResource(transport),
     venues: createVenuesResource(transport),
+    wineImport: createWineImportResource(transport),
     wines: createWinesResource(transport),
   };
 }

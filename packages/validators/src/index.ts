@@ -15,4 +15,5 @@ export * from "./service-info.validator";
 export * from "./users.validator";
 export * from "./venue-details.validator";
 export * from "./venues.validator";
+export * from "./wine-import.validator";
 export * from "./wines.validator";
