@@ -6,5 +6,5 @@ pre-commit:
       run: npx eslint --fix --max-warnings 0 --no-warn-ignored {staged_files}
       stage_fixed: true
     - name: prettier
-      run: npx prettier --write --ignore-unknown {staged_files}
+      run: npx prettier --write --ignore-unknown --log-level warn {staged_files}
       stage_fixed: true
