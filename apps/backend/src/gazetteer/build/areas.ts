@@ -1,0 +1,80 @@
+import { LANGUAGES, type Language } from "@decivino/validators";
+import { localizeName, type Area, type LocalizedName } from "../gazetteer-index";
+import { createPlaceKey } from "../place-key";
+import { readDivisionNames } from "./geonames";
+import { groupPlaces, listSpellings, type SourcePlace } from "./source-place";
+import { readRegionNames } from "./supplement";
+
+/** Country names that `Intl.DisplayNames` does not return. */
+const ALIASES_BY_COUNTRY: Record<string, string[]> = {
+  CZ: ["ČR", "CZE", "Česká republika", "Czech Republic", "Republika Czeska"],
+  GB: ["UK", "Great Britain", "Velká Británie"],
+  NL: ["Holland", "Holandsko", "Holandia"],
+  US: ["USA"],
+};
+
+function listCountryNames(country: string): string[] {
+  const nativeLanguage = new Intl.Locale("und", { region: country }).maximize().language;
+  const displayNames = [...LANGUAGES, "de", nativeLanguage].flatMap(
+    (language) => new Intl.DisplayNames([language, "en"], { type: "region" }).of(country) ?? [],
+  );
+  return [country, ...displayNames, ...(ALIASES_BY_COUNTRY[country] ?? [])];
+}
+
+function prependCounty(countyName: string, regionName: LocalizedName): LocalizedName {
+  const formatName = (language: Language): string =>
+    `${countyName}, ${localizeName(regionName, language)}`;
+  return { cs: formatName("cs"), pl: formatName("pl"), en: formatName("en") };
+}
+
+function getNamesakeKey({ regionCode, name }: SourcePlace): string {
+  return `${regionCode}|${localizeName(name, "en")}`;
+}
+
+/** Returns the distinct areas, and for each of `places` the index of its area. */
+export function buildAreas(places: readonly SourcePlace[]): {
+  areas: Area[];
+  areaIndexes: Uint32Array;
+} {
+  const divisionNames = readDivisionNames();
+  const regionNamesByCode = readRegionNames();
+  const countries = new Set(places.map(({ country }) => country));
+  const namesByCountry = new Map([...countries].map((code) => [code, listCountryNames(code)]));
+  const namesakesByKey = groupPlaces(places, (place) => [getNamesakeKey(place)]);
+
+  function createArea(place: SourcePlace, showsCounty: boolean): Area {
+    const { country, regionCode, countyCode, parentCity } = place;
+    const region = regionNamesByCode.get(regionCode);
+    const countyName = divisionNames.get(countyCode);
+    let regionName = region?.name ?? divisionNames.get(regionCode) ?? null;
+    if (showsCounty && countyName && regionName) regionName = prependCounty(countyName, regionName);
+
+    const qualifierNames = [
+      ...(namesByCountry.get(country) ?? []),
+      divisionNames.get(regionCode),
+      countyName,
+      ...[region, parentCity].flatMap((parent) =>
+        parent ? [...listSpellings(parent.name), ...parent.aliases] : [],
+      ),
+    ];
+    const qualifierWords = new Set(createPlaceKey(qualifierNames.join(" ")).split(" "));
+    return {
+      country,
+      regionName: parentCity?.name ?? regionName,
+      isCity: parentCity !== undefined,
+      qualifierText: ["", ...qualifierWords, ""].join(" "),
+    };
+  }
+
+  const areas: Area[] = [];
+  const areaIndexByKey = new Map<string, number>();
+  const areaIndexes = Uint32Array.from(places, (place) => {
+    const showsCounty = (namesakesByKey.get(getNamesakeKey(place))?.length ?? 0) > 1;
+    const cityKey = place.parentCity && getNamesakeKey(place.parentCity);
+    const areaKey = [place.countyCode, cityKey, showsCounty].join("|");
+    const areaIndex = areaIndexByKey.get(areaKey) ?? areas.push(createArea(place, showsCounty)) - 1;
+    areaIndexByKey.set(areaKey, areaIndex);
+    return areaIndex;
+  });
+  return { areas, areaIndexes };
+}

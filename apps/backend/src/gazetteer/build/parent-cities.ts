@@ -1,0 +1,29 @@
+import { filterByRadius } from "@decivino/common";
+import { groupPlaces, type SourcePlace } from "./source-place";
+
+const MIN_CITY_POPULATION = 80_000;
+const MAX_SECTION_DISTANCE_KM = 10;
+
+/** Divisions that are one city: Prague, Brno, Vienna, Budapest, Hamburg, Berlin, Polish city counties. */
+const CITY_DIVISION_PATTERN =
+  /^(CZ\.52|CZ\.78\.0642|AT\.09|HU\.05|DE\.(04|16)|PL\.\d+\.\d\d[67]\d)/;
+
+/** Sets `parentCity` on each district. `places` must be sorted by descending population. */
+export function assignParentCities(places: readonly SourcePlace[]): void {
+  const placesByCityDivision = groupPlaces(
+    places,
+    ({ countyCode }) => CITY_DIVISION_PATTERN.exec(countyCode)?.slice(0, 1) ?? [],
+  );
+  for (const [city, ...districts] of placesByCityDivision.values()) {
+    for (const district of districts) district.parentCity = city;
+  }
+
+  const unassignedPlaces = places.filter(({ parentCity }) => !parentCity);
+  const citiesByRegion = groupPlaces(unassignedPlaces, ({ isSection, population, regionCode }) =>
+    !isSection && population >= MIN_CITY_POPULATION ? [regionCode] : [],
+  );
+  for (const section of unassignedPlaces.filter(({ isSection }) => isSection)) {
+    const cities = citiesByRegion.get(section.regionCode) ?? [];
+    section.parentCity = filterByRadius(cities, section, MAX_SECTION_DISTANCE_KM)[0]?.item;
+  }
+}

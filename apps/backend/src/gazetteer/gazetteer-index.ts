@@ -1,0 +1,99 @@
+import { randomUUID } from "node:crypto";
+import { mkdirSync, readFileSync, renameSync, writeFileSync } from "node:fs";
+import { dirname } from "node:path";
+import { deserialize, serialize } from "node:v8";
+import type { Coordinates, Language, Place } from "@decivino/validators";
+import type { KeyTrie } from "./key-trie";
+
+export const GAZETTEER_FILE_NAME = "gazetteer.bin";
+
+/** Coordinates are stored as integers, in units of about one metre. */
+export const COORDINATE_SCALE = 100_000;
+
+/** A plain string applies to every language. */
+export type LocalizedName = string | Record<Language, string>;
+
+/** The data shared by the places of one county or city. */
+export type Area = {
+  country: string;
+  regionName: LocalizedName | null;
+  /** True when the area is a city, whose places are its districts. */
+  isCity: boolean;
+  /** Each word that may qualify a place name, with a space before and after it. */
+  qualifierText: string;
+};
+
+/** Parallel arrays take a fraction of the memory and load time of one object per record. */
+export type GazetteerIndex = {
+  areas: Area[];
+  places: {
+    names: LocalizedName[];
+    latitudes: Int32Array;
+    longitudes: Int32Array;
+    populations: Uint32Array;
+    areaIndexes: Uint32Array;
+  };
+  /** One element per key, in the order of `trie`. */
+  keys: { placeIndexes: Uint32Array; weights: Float32Array; partialFlags: Uint8Array };
+  trie: KeyTrie;
+};
+
+/** `population` is 0 where it is unknown. */
+export type PlaceRecord = Omit<Place, "isFuzzyMatch"> & { population: number; isDistrict: boolean };
+
+export function readGazetteerIndex(indexPath: string): GazetteerIndex {
+  return deserialize(readFileSync(indexPath)) as GazetteerIndex;
+}
+
+/** Replaces `indexPath` atomically, so that a concurrent reader never sees a partial file. */
+export function writeGazetteerIndex(indexPath: string, index: GazetteerIndex): void {
+  const temporaryPath = `${indexPath}.${randomUUID()}.tmp`;
+  mkdirSync(dirname(indexPath), { recursive: true });
+  writeFileSync(temporaryPath, serialize(index));
+  renameSync(temporaryPath, indexPath);
+}
+
+export function localizeName(name: LocalizedName, language: Language): string {
+  return typeof name === "string" ? name : name[language];
+}
+
+export function getPlaceArea({ areas, places }: GazetteerIndex, placeIndex: number): Area {
+  const area = areas[places.areaIndexes[placeIndex] ?? -1];
+  if (!area) {
+    throw new RangeError(
+      `placeIndex must be in [0, ${places.names.length}), received ${placeIndex}`,
+    );
+  }
+  return area;
+}
+
+export function getPlaceCoordinates({ places }: GazetteerIndex, placeIndex: number): Coordinates {
+  return {
+    lat: (places.latitudes[placeIndex] ?? NaN) / COORDINATE_SCALE,
+    lng: (places.longitudes[placeIndex] ?? NaN) / COORDINATE_SCALE,
+  };
+}
+
+export function getPlaceRecord(
+  index: GazetteerIndex,
+  placeIndex: number,
+  language: Language,
+): PlaceRecord {
+  const { country, regionName, isCity } = getPlaceArea(index, placeIndex);
+  const { lat, lng } = getPlaceCoordinates(index, placeIndex);
+  const name = localizeName(index.places.names[placeIndex] ?? "", language);
+  const region = regionName === null ? null : localizeName(regionName, language);
+  return {
+    name,
+    lat,
+    lng,
+    region: region === name ? null : region,
+    country,
+    population: index.places.populations[placeIndex] ?? 0,
+    isDistrict: isCity,
+  };
+}
+
+export function listPlaceRecords(index: GazetteerIndex, language: Language): PlaceRecord[] {
+  return index.places.names.map((_name, placeIndex) => getPlaceRecord(index, placeIndex, language));
+}
