@@ -1,0 +1,96 @@
+import fc from "fast-check";
+import { describe, expect, it } from "vitest";
+import { GRAPE_VARIETIES } from "../wine-search/grape-varieties";
+import { buildWineSearchText, parseWineQuery } from "../wine-search/wine-search";
+
+function matchesWine(query: string, name: string, producer = "") {
+  const searchText = buildWineSearchText({ name, producer });
+  return parseWineQuery(query).every((group) => group.some((text) => searchText.includes(text)));
+}
+
+const RIESLINGS = ["Riesling Smaragd", "Ryzlink rýnský, pozdní sběr", "„Rheinriesling“"];
+const WELSCHRIESLINGS = ["Welschriesling", "Ryzlink vlašský", "Riesling Italico", "Olaszrizling"];
+const PINOT_NOIRS = ["Pinot Noir", "Rulandské modré", "Spätburgunder"];
+const PINOT_GRIS = ["Pinot Grigio", "Rulandské šedé", "Grauburgunder"];
+const SAUVIGNON_BLANCS = ["Sauvignon", "Sauvignon Blanc"];
+const WINE_NAMES = [
+  ...RIESLINGS,
+  ...WELSCHRIESLINGS,
+  ...PINOT_NOIRS,
+  ...PINOT_GRIS,
+  ...SAUVIGNON_BLANCS,
+  "Cabernet Sauvignon",
+  "Barbera d’Alba",
+  "Winzersekt",
+  "100% Furmint",
+  "Cuvée_1",
+];
+
+describe("wine query", () => {
+  it.each([
+    ["riesling", RIESLINGS],
+    ["ries", RIESLINGS],
+    ["RYNSKY ryzlink", RIESLINGS],
+    ["ryzlink", [...RIESLINGS, ...WELSCHRIESLINGS]],
+    ["ryzlink vl", WELSCHRIESLINGS],
+    ["riesling włoski", WELSCHRIESLINGS],
+    ["noir pinot", PINOT_NOIRS],
+    ["pinot n", PINOT_NOIRS],
+    ["Pinot Gris", PINOT_GRIS],
+    ["ruland", [...PINOT_NOIRS, ...PINOT_GRIS]],
+    ["sauvignon blanc", SAUVIGNON_BLANCS],
+    ["sauvignon", [...SAUVIGNON_BLANCS, "Cabernet Sauvignon"]],
+    ["sauv cab", ["Cabernet Sauvignon"]],
+    ["blanc", ["Sauvignon Blanc"]],
+    ["sekt", ["Winzersekt"]],
+    ["d'alba", ["Barbera d’Alba"]],
+    ["'", ["Barbera d’Alba"]],
+    ['"', ["„Rheinriesling“"]],
+    ["%", ["100% Furmint"]],
+    ["_", ["Cuvée_1"]],
+    ["r_esling", []],
+    ["riesling furmint", []],
+  ])("selects the wines that %j names", (query, expectedNames) => {
+    expect(WINE_NAMES.filter((name) => matchesWine(query, name))).toEqual(expectedNames);
+  });
+
+  it("matches a producer typed between the words of a grape name", () => {
+    expect(matchesWine("noir lodz pinot", "Rulandské modré", "Winnica Łódź")).toBe(true);
+    expect(matchesWine("noir lodz pinot", "Rulandské modré", "Winnica Toruń")).toBe(false);
+  });
+
+  it("has no groups for a blank query", () => {
+    expect(parseWineQuery("  ")).toEqual([]);
+  });
+
+  it("finds each name of a variety by every other name", () => {
+    const unmatchedPairs = GRAPE_VARIETIES.map((variety) => variety.split(", ")).flatMap((names) =>
+      names.flatMap((query) =>
+        names.filter((name) => !matchesWine(query, name)).map((name) => [query, name]),
+      ),
+    );
+
+    expect(unmatchedPairs).toEqual([]);
+  });
+
+  it("keeps a wine in the results at each keystroke of its name", () => {
+    const names = GRAPE_VARIETIES.flatMap((variety) => variety.split(", "));
+    const unmatchedPrefixes = names.flatMap((name) =>
+      Array.from(name, (_character, index) => name.slice(0, index + 1)).filter(
+        (prefix) => !matchesWine(prefix, name),
+      ),
+    );
+
+    expect(unmatchedPrefixes).toEqual([]);
+  });
+
+  it("finds any wine by its producer followed by its name", () => {
+    const textArbitrary = fc.oneof(fc.string(), fc.string({ unit: "grapheme" }));
+    fc.assert(
+      fc.property(textArbitrary, textArbitrary, (name, producer) => {
+        expect(matchesWine(`${producer} ${name}`, name, producer)).toBe(true);
+      }),
+      { seed: 1, numRuns: 300 },
+    );
+  });
+});
