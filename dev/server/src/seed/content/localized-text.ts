@@ -1,0 +1,3 @@
+import type { Language } from "@decivino/validators";
+
+export type LocalizedText = Record<Language, string>;

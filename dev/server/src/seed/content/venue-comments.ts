@@ -1,0 +1,155 @@
+import type { Language } from "@decivino/validators";
+
+/** `stars` is the rounded mean of the four criteria that the comment fits. */
+export type VenueComment = [stars: number, comment: string, operatorReply?: string];
+
+export const VENUE_COMMENTS: Record<Language, VenueComment[]> = {
+  cs: [
+    [
+      5,
+      "Konečně místo, kde chutná poslední sklenka z lahve stejně jako první.",
+      "Přesně proto to děláme. Děkujeme!",
+    ],
+    [
+      5,
+      "Stačilo říct, co máme rádi, a obsluha se třikrát po sobě trefila.",
+      "Vyřídíme, udělá to radost. Příště zkusíme počtvrté.",
+    ],
+    [5, "Přišli jsme na jednu sklenku a zůstali do zavíračky."],
+    [5, "Skvělý výběr, správná teplota, krásné sklo. Není co vytknout."],
+    [5, "Oceňuji malé degustační porce. Člověk ochutná i to, na co by si v lahvi netroufl."],
+    [
+      5,
+      "Slavili jsme tu výročí a bylo to bez jediné chybičky.",
+      "Děkujeme, že jste ho strávili u nás. Za rok na viděnou!",
+    ],
+    [5, "O víně tu vědí všechno, a přitom nikoho nepoučují."],
+    [5, "Moje nejoblíbenější adresa široko daleko. Pokaždé objevím něco nového."],
+    [5, "Klid, příjemné světlo a voda na stole bez říkání."],
+    [5, "Vodím sem každou návštěvu a ještě nikdo neodešel zklamaný."],
+    [5, "Lístek v aplikaci seděl do posledního ročníku. Tak to má být."],
+    [5, "Výborné sýry a ke každému přesně to pravé víno."],
+    [
+      4,
+      "Vína výborná, jen v pátek večer je dost hlučno.",
+      "Máte pravdu. Objednali jsme akustické panely, do měsíce by měly viset.",
+    ],
+    [4, "Moc příjemný večer. Bez rezervace bychom si ale nesedli."],
+    [
+      4,
+      "Pěkný výběr a milá obsluha. K jídlu by to chtělo i něco bez masa.",
+      "Díky za tip, od příštího týdne přidáváme pečenou zeleninu a hummus.",
+    ],
+    [4, "Trochu dražší, ale kvalita tomu odpovídá."],
+    [4, "Bílá skvělá, červených by mohlo být víc."],
+    [4, "Na první sklenku jsme chvíli čekali, pak už šlo všechno hladce."],
+    [4, "Dobré místo na schůzku po práci. Rádi se vrátíme."],
+    [4, "Stolky jsou hodně u sebe, víno to ale vynahradí."],
+    [
+      3,
+      "Víno v pořádku, ale obsluha nestíhala a na účet jsme čekali dvacet minut.",
+      "Omlouváme se, ten večer nám vypadla kolegyně. Víkendové směny jsme už posílili.",
+    ],
+    [3, "Slušný výběr, ceny ovšem míří spíš na turisty."],
+    [
+      3,
+      "Červené přišlo moc teplé. Jinak průměr.",
+      "Děkujeme za upozornění, chlazení jsme nechali seřídit.",
+    ],
+    [3, "Hezký prostor, ale dvě vína z lístku zrovna neměli."],
+    [
+      2,
+      "Rezervace se ztratila a nikdo se neomluvil. Škoda.",
+      "To nás velmi mrzí. Ozvěte se nám prosím, rádi bychom to napravili.",
+    ],
+    [2, "Hlučno, průvan a za ty peníze čekám víc."],
+  ],
+  pl: [
+    [
+      5,
+      "Wreszcie miejsce, gdzie wino na kieliszki smakuje jak ze świeżo otwartej butelki.",
+      "Właśnie o to nam chodzi. Dziękujemy!",
+    ],
+    [5, "Obsługa słucha, a potem trafia w punkt. Trzy kieliszki, trzy odkrycia."],
+    [5, "Miał być jeden kieliszek, a skończyło się na całym wieczorze."],
+    [5, "Świetna selekcja, dobre szkło, właściwa temperatura."],
+    [
+      5,
+      "Duży plus za małe porcje degustacyjne i za polskie winnice w karcie.",
+      "Dziękujemy! Wkrótce dojdą dwie kolejne.",
+    ],
+    [5, "Ogromna wiedza i zero zadęcia. Polecam każdemu."],
+    [5, "Idealne miejsce na rocznicę. Wszystko dopięte na ostatni guzik."],
+    [
+      4,
+      "Wina bardzo dobre, tylko w piątek trudno się usłyszeć.",
+      "To prawda. Zamówiliśmy już panele akustyczne.",
+    ],
+    [4, "Bardzo miły wieczór, ale bez rezerwacji ani rusz."],
+    [4, "Nie najtaniej, za to jakość się zgadza."],
+    [
+      4,
+      "Ciekawa karta. Przydałoby się więcej przekąsek bez mięsa.",
+      "Dzięki za podpowiedź, od przyszłego tygodnia będą dwie nowe.",
+    ],
+    [4, "Białe znakomite, czerwonych mogłoby być więcej."],
+    [4, "Dobre miejsce na spotkanie po pracy. Wrócimy."],
+    [
+      3,
+      "Wino w porządku, ale na rachunek trzeba było czekać dwadzieścia minut.",
+      "Przepraszamy. W weekendy pracuje już jedna osoba więcej.",
+    ],
+    [3, "Ładne wnętrze, ceny raczej pod turystów."],
+    [3, "Dwóch win z karty akurat nie było."],
+    [
+      2,
+      "Rezerwacja przepadła i nikt nie przeprosił.",
+      "Bardzo nam przykro. Odezwij się do nas, chcemy to naprawić.",
+    ],
+    [2, "Głośno, ciasno i za drogo jak na taką obsługę."],
+  ],
+  en: [
+    [
+      5,
+      "Every glass tasted as if the bottle had just been opened.",
+      "That is the whole idea. Thank you for coming!",
+    ],
+    [5, "We described what we like and they got it right three times running."],
+    [5, "Came for one glass and stayed until closing."],
+    [5, "Serious wines, proper glassware and no snobbery at all."],
+    [
+      5,
+      "The small tasting pours let you try bottles you would never order whole.",
+      "Glad you enjoyed them. The selection changes often, so do come back.",
+    ],
+    [5, "The best evening of our trip. Ask for something local."],
+    [5, "Calm, warm and beautifully lit. I would happily come here alone with a book."],
+    [
+      4,
+      "Excellent wines, though it gets loud on a Friday.",
+      "You are right. Acoustic panels are on order.",
+    ],
+    [4, "A lovely evening. Book ahead, as we only just got a table."],
+    [4, "Not cheap, but you can taste where the money goes."],
+    [
+      4,
+      "A thoughtful list. I wish there were more to eat.",
+      "Thank you. Two warm dishes join the menu next week.",
+    ],
+    [4, "Slow to take our first order, faultless after that."],
+    [4, "Strong on whites, a little thin on reds."],
+    [
+      3,
+      "Good wine, but we waited twenty minutes for the bill.",
+      "We are sorry. There is now one more of us on weekend shifts.",
+    ],
+    [3, "A handsome room with prices aimed at visitors."],
+    [3, "Two of the wines we asked for had run out."],
+    [
+      2,
+      "They lost our booking and nobody apologised.",
+      "We are very sorry. Please get in touch so that we can put it right.",
+    ],
+    [2, "Cramped, noisy and expensive for what it is."],
+  ],
+};

@@ -1,0 +1,20 @@
+import type { LocalizedText } from "../localized-text";
+import type { WINE_STYLES } from "./styles";
+
+export type WineCountry =
+  "AT" | "CZ" | "DE" | "ES" | "FR" | "GE" | "HU" | "IT" | "PL" | "PT" | "SI";
+
+/** A fictional producer. */
+export type Producer = {
+  name: string;
+  country: WineCountry;
+  /** Follows the tasting note in the description of each of its wines. */
+  originNote: LocalizedText;
+  /** `ageYears` is null for a non-vintage wine. */
+  wines: [
+    name: string,
+    style: keyof typeof WINE_STYLES,
+    ageYears: number | null,
+    eurosPer100Ml: number,
+  ][];
+};
