@@ -1,1 +1,21 @@
-export const spreadsheet = {} as const;
+export const spreadsheet = {
+  column: {
+    name: "Název",
+    producer: "Vinařství",
+    vintage: "Ročník",
+    colour: "Barva",
+    sparkling: "Šumivé",
+    glass: "Sklenka",
+    price: "Cena",
+    currency: "Měna",
+    description: "Popis",
+  },
+  yes: "ano",
+  no: "ne",
+  example: {
+    producer: "Vzorové vinařství",
+    white: { name: "Ryzlink rýnský", description: "Suché, s tóny limetky a bílé broskve" },
+    red: { name: "Frankovka", description: "Višně a jemné třísloviny" },
+    sparkling: { name: "Sekt Rosé Brut", description: "Kvašeno v lahvi" },
+  },
+} as const;

@@ -1,1 +1,21 @@
-export const spreadsheet = {} as const;
+export const spreadsheet = {
+  column: {
+    name: "Nazwa",
+    producer: "Producent",
+    vintage: "Rocznik",
+    colour: "Kolor",
+    sparkling: "Musujące",
+    glass: "Kieliszek",
+    price: "Cena",
+    currency: "Waluta",
+    description: "Opis",
+  },
+  yes: "tak",
+  no: "nie",
+  example: {
+    producer: "Przykładowa Winnica",
+    white: { name: "Solaris", description: "Wytrawne, z nutą limonki i białej brzoskwini" },
+    red: { name: "Regent", description: "Wiśnia i łagodne taniny" },
+    sparkling: { name: "Rosé Brut", description: "Metoda tradycyjna" },
+  },
+} as const;
