@@ -1,0 +1,96 @@
+import { latLngBounds, Map as LeafletMap, type LeafletMouseEvent } from "leaflet";
+import { useEffect, useEffectEvent, useState } from "react";
+import type { MapRegion, MapViewProps } from "@/device/map-view";
+
+const CAMERA_ANIMATION_SECONDS = 0.4;
+
+function createMap(container: HTMLElement): LeafletMap {
+  return new LeafletMap(container, {
+    attributionControl: false,
+    zoomControl: false,
+    minZoom: 3,
+    maxZoom: 19,
+    zoomSnap: 0,
+    // The CSS zoom animation fires no `move` events, which the basemap needs to repaint.
+    zoomAnimation: false,
+    trackResize: false,
+    worldCopyJump: true,
+  });
+}
+
+function calculateZoom(map: LeafletMap, { lat, lng, latDelta, lngDelta }: MapRegion): number {
+  return map.getBoundsZoom(
+    latLngBounds(
+      [lat - latDelta / 2, lng - lngDelta / 2],
+      [lat + latDelta / 2, lng + lngDelta / 2],
+    ),
+  );
+}
+
+function getRegion(map: LeafletMap): MapRegion {
+  const { lat, lng } = map.getCenter().wrap();
+  const bounds = map.getBounds();
+  return {
+    lat,
+    lng,
+    latDelta: bounds.getNorth() - bounds.getSouth(),
+    lngDelta: bounds.getEast() - bounds.getWest(),
+  };
+}
+
+/** Returns the map, `null` until its container has a size, and the container's ref callback. */
+export function useLeafletMap({
+  camera,
+  onMapPress,
+  onRegionChange,
+}: MapViewProps): [LeafletMap | null, (container: HTMLElement | null) => void] {
+  const [container, setContainer] = useState<HTMLElement | null>(null);
+  const [map, setMap] = useState<LeafletMap | null>(null);
+
+  const reportPress = useEffectEvent(({ latlng }: LeafletMouseEvent) => {
+    const { lat, lng } = latlng.wrap();
+    onMapPress?.({ lat, lng });
+  });
+  const reportRegion = useEffectEvent((movedMap: LeafletMap) =>
+    onRegionChange?.(getRegion(movedMap)),
+  );
+  const getCamera = useEffectEvent(() => camera);
+
+  useEffect(() => {
+    if (!container) return;
+    let currentMap: LeafletMap | undefined;
+    const observer = new ResizeObserver(() => {
+      // A covered screen has no size. The map keeps its last one, and with it its region.
+      if (container.clientWidth === 0 || container.clientHeight === 0) return;
+      if (currentMap) {
+        currentMap.invalidateSize();
+        return;
+      }
+      const newMap = createMap(container);
+      newMap.setView(getCamera(), calculateZoom(newMap, getCamera()));
+      newMap.on("click", (event) => reportPress(event));
+      newMap.on("moveend", () => reportRegion(newMap));
+      currentMap = newMap;
+      setMap(newMap);
+    });
+    observer.observe(container);
+    return () => {
+      observer.disconnect();
+      currentMap?.remove();
+      setMap(null);
+    };
+  }, [container]);
+
+  useEffect(() => {
+    if (!map) return;
+    const zoom = calculateZoom(map, camera);
+    const isMoved = zoom !== map.getZoom() || !map.getCenter().equals(camera);
+    const isMotionReduced = window.matchMedia("(prefers-reduced-motion: reduce)").matches;
+    map.flyTo(camera, zoom, {
+      animate: isMoved && !isMotionReduced && map.getBounds().contains([camera.lat, camera.lng]),
+      duration: CAMERA_ANIMATION_SECONDS,
+    });
+  }, [map, camera]);
+
+  return [map, setContainer];
+}
