@@ -1,0 +1,42 @@
+/** Prefixes of packages that publish only JSX, Flow or ES modules. */
+const TRANSFORMED_PACKAGE_PREFIXES = [
+  "@expo",
+  "@formatjs",
+  "@react-native",
+  "@sentry",
+  "@shopify/flash-list",
+  "color",
+  "expo",
+  "kdbush",
+  "react-native",
+  "standard-navigation",
+  "supercluster",
+];
+
+function createProject(platform) {
+  return {
+    preset: `jest-expo/${platform}`,
+    testMatch: ["<rootDir>/src/__tests__/**/*.test.{ts,tsx}"],
+    transform: {
+      "\\.[jt]sx?$": [
+        "babel-jest",
+        { presets: ["babel-preset-expo"], caller: { name: "metro", bundler: "jest", platform } },
+      ],
+    },
+    transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGE_PREFIXES.join("|")})`],
+    moduleNameMapper: { "^@/(.*)$": "<rootDir>/src/$1" },
+    resolver: "react-native-worklets/jest/resolver",
+    setupFiles: [
+      "react-native-gesture-handler/jestSetup",
+      "<rootDir>/src/__tests__/setup/native-module-mocks.ts",
+      "<rootDir>/src/__tests__/setup/hermes-built-ins.ts",
+    ],
+    clearMocks: true,
+  };
+}
+
+module.exports = {
+  projects: ["ios", "android"].map(createProject),
+  // React Native loads modules lazily, so the first render on a cold cache includes their transform.
+  testTimeout: 120_000,
+};
