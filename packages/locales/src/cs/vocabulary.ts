@@ -29,6 +29,7 @@ export const vocabulary = {
   wineCount_few: "{{count}} vína po skleničce",
   wineCount_many: "{{count}} vína po skleničce",
   wineCount_other: "{{count}} vín po skleničce",
+  operatorReply: "Odpověď podniku",
   eventCancelled: "Zrušeno",
   openStatus: {
     open: "Otevřeno",

@@ -21,6 +21,7 @@ export const vocabulary = {
   ratingOutOfFive: "Rated {{rating}} out of 5",
   wineCount_one: "{{count}} wine by the glass",
   wineCount_other: "{{count}} wines by the glass",
+  operatorReply: "Reply from the venue",
   eventCancelled: "Cancelled",
   openStatus: {
     open: "Open",

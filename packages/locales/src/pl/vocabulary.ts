@@ -30,6 +30,7 @@ export const vocabulary = {
   wineCount_few: "{{count}} wina na kieliszki",
   wineCount_many: "{{count}} win na kieliszki",
   wineCount_other: "{{count}} wina na kieliszki",
+  operatorReply: "Odpowiedź lokalu",
   eventCancelled: "Odwołane",
   openStatus: {
     open: "Otwarte",

@@ -1,0 +1,19 @@
+import { useIsFocused, useNavigation } from "expo-router";
+import { usePreventRemove } from "expo-router/react-navigation";
+import { useEffect } from "react";
+import { confirmDiscard } from "@/lib/discard-confirmation";
+import { navigateBack } from "@/lib/navigation";
+
+/** Asks before a screen with unsaved input is left, and leaves it once the input is saved. */
+export function useFormExit(isDirty: boolean, isSaved: boolean): void {
+  const navigation = useNavigation();
+  const isFocused = useIsFocused();
+
+  usePreventRemove(isDirty && !isSaved, ({ data }) => {
+    void confirmDiscard().then((isConfirmed) => isConfirmed && navigation.dispatch(data.action));
+  });
+
+  useEffect(() => {
+    if (isSaved && isFocused) navigateBack();
+  }, [isSaved, isFocused]);
+}

@@ -1,0 +1,46 @@
+import { createBackendClient, type BackendClient } from "@decivino/common";
+import type { QueryClient } from "@tanstack/react-query";
+import type { DeviceServices, PushGateway } from "@/device/device-services";
+import { usePreferencesStore } from "@/stores/preferences-store";
+import { useSearchStore } from "@/stores/search-store";
+import { useSessionStore } from "@/stores/session-store";
+import { createAppTransport } from "./app-transport";
+import { startConnectivityMonitor } from "./connectivity-monitor";
+import { createQueryClient, resetQueriesOnUserChange } from "./query-cache/query-client";
+import { startQueryPersistence } from "./query-cache/query-persistence";
+
+export type AppRuntime = DeviceServices & {
+  backendClient: BackendClient;
+  queryClient: QueryClient;
+  pushGateway: PushGateway;
+  stop: () => void;
+};
+
+/** Restores stored state and starts the background work that lasts as long as the app. */
+export async function startAppRuntime(services: DeviceServices): Promise<AppRuntime> {
+  await Promise.all(
+    [useSessionStore, usePreferencesStore, useSearchStore].map(async (store) =>
+      store.persist.rehydrate(),
+    ),
+  );
+
+  const backendClient = createBackendClient(createAppTransport(services));
+  const queryClient = createQueryClient(services.crashReporter);
+  const persistence = startQueryPersistence(queryClient);
+  const stopQueryResets = resetQueriesOnUserChange(queryClient);
+  const stopConnectivityMonitor = startConnectivityMonitor(services.network, backendClient);
+  await persistence.restored;
+
+  return {
+    ...services,
+    backendClient,
+    queryClient,
+    pushGateway: services.createPushGateway(backendClient.account.registerPushToken),
+    stop() {
+      stopConnectivityMonitor();
+      stopQueryResets();
+      persistence.stop();
+      queryClient.clear();
+    },
+  };
+}

@@ -1,0 +1,13 @@
+import { requestConfirmation } from "@/stores/confirmation-store";
+import { i18n } from "./i18n";
+
+/** Resolves with whether the user agreed to lose unsaved input. */
+export function confirmDiscard(): Promise<boolean> {
+  return requestConfirmation({
+    title: i18n.t("common.discard.title"),
+    message: i18n.t("common.discard.message"),
+    confirmLabel: i18n.t("common.discard.confirm"),
+    cancelLabel: i18n.t("common.discard.cancel"),
+    isDestructive: true,
+  });
+}

@@ -1,0 +1,105 @@
+import { hasErrorCode } from "@decivino/common";
+import type { List, VenueSummary } from "@decivino/validators";
+import {
+  partialMatchKey,
+  type QueryCacheNotifyEvent,
+  type QueryClient,
+  type QueryKey,
+} from "@tanstack/react-query";
+import type { Unsubscribe } from "@/device/device-services";
+import { getActiveSession, useSessionStore } from "@/stores/session-store";
+import { createCacheStorage, type CacheRow, type RowHeader } from "./cache-storage";
+import { ACCOUNT_KEY_PREFIX, findPersistedSchema, PERSISTED_QUERIES } from "./persisted-queries";
+
+const RESTORE_BATCH_SIZE = 16;
+
+type QueryPersistence = {
+  /** Resolves once the account's rows and the newest rows are restored; the rest follow in batches. */
+  restored: Promise<void>;
+  stop: Unsubscribe;
+};
+
+function belongsToOtherUser({ userId }: RowHeader): boolean {
+  return userId !== null && userId !== getActiveSession()?.user.id;
+}
+
+function compareRestoreOrder({ header: left }: CacheRow, { header: right }: CacheRow): number {
+  return (
+    Number(right.userId !== null) - Number(left.userId !== null) || right.updatedAt - left.updatedAt
+  );
+}
+
+function listFavouriteKeys(queryClient: QueryClient): QueryKey[] {
+  const { favourites, venue } = PERSISTED_QUERIES;
+  const favouriteVenues =
+    queryClient.getQueryData<List<VenueSummary>>(favourites.keyPrefix)?.items ?? [];
+  return [favourites.keyPrefix, ...favouriteVenues.map(({ id }) => [...venue.keyPrefix, id])];
+}
+
+/** Mirrors `PERSISTED_QUERIES` to storage. The session store must be hydrated first. */
+export function startQueryPersistence(queryClient: QueryClient): QueryPersistence {
+  const storage = createCacheStorage();
+  let isRestoring = false;
+  let restoreTimer: ReturnType<typeof setTimeout> | undefined;
+
+  function deleteQueryRow(queryKey: QueryKey): void {
+    storage.deleteRows((header) => partialMatchKey(header.queryKey, queryKey));
+  }
+
+  function restoreRow({ header, dataJson }: CacheRow): void {
+    const { queryKey, updatedAt } = header;
+    if (belongsToOtherUser(header) || queryClient.getQueryData(queryKey) !== undefined) return;
+    const schema = findPersistedSchema(queryKey);
+    if (!schema) return deleteQueryRow(queryKey);
+    try {
+      queryClient.setQueryData(queryKey, schema.parse(JSON.parse(dataJson)), { updatedAt });
+      void queryClient.invalidateQueries({ queryKey, refetchType: "none" });
+    } catch {
+      deleteQueryRow(queryKey);
+    }
+  }
+
+  function restoreBatches(rows: CacheRow[]): void {
+    isRestoring = true;
+    rows.splice(0, RESTORE_BATCH_SIZE).forEach(restoreRow);
+    isRestoring = false;
+    if (rows.length > 0) restoreTimer = setTimeout(() => restoreBatches(rows));
+  }
+
+  function saveQuery(queryKey: QueryKey, data: unknown, updatedAt: number): void {
+    const userId = partialMatchKey(queryKey, ACCOUNT_KEY_PREFIX)
+      ? getActiveSession()?.user.id
+      : null;
+    if (userId === undefined) return;
+    const row = { header: { queryKey, updatedAt, userId }, dataJson: JSON.stringify(data) };
+    for (const evictedKey of storage.writeRow(row, listFavouriteKeys(queryClient))) {
+      queryClient.removeQueries({ queryKey: evictedKey, type: "inactive" });
+    }
+  }
+
+  function handleCacheEvent(event: QueryCacheNotifyEvent): void {
+    const queryKey = event.query.queryKey as QueryKey;
+    if (isRestoring || event.type !== "updated" || !findPersistedSchema(queryKey)) return;
+    const { action, query } = event;
+    if (action.type === "success") saveQuery(queryKey, query.state.data, query.state.dataUpdatedAt);
+    if (action.type === "error" && hasErrorCode(action.error, "not_found"))
+      deleteQueryRow(queryKey);
+  }
+
+  const unsubscribeFromCache = queryClient.getQueryCache().subscribe(handleCacheEvent);
+  const unsubscribeFromSession = useSessionStore.subscribe(() =>
+    storage.deleteRows(belongsToOtherUser),
+  );
+
+  return {
+    restored: storage.readRows().then((rows) => {
+      storage.deleteRows(belongsToOtherUser);
+      restoreBatches(rows.sort(compareRestoreOrder));
+    }),
+    stop() {
+      clearTimeout(restoreTimer);
+      unsubscribeFromCache();
+      unsubscribeFromSession();
+    },
+  };
+}
