@@ -1,0 +1,14 @@
+import { Stack } from "expo-router";
+import type { ReactElement } from "react";
+
+/** Gives a screen that a link opens a back stack within its tab. */
+export const unstable_settings = {
+  discover: { anchor: "index" },
+  wines: { anchor: "wines" },
+  favourites: { anchor: "favourites" },
+  profile: { anchor: "profile" },
+};
+
+export default function TabStackLayout(): ReactElement {
+  return <Stack screenOptions={{ headerShown: false }} />;
+}

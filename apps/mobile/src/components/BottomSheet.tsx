@@ -1,0 +1,100 @@
+import type { ReactElement, ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { KeyboardAvoidingView, StyleSheet, View } from "react-native";
+import { Modal, Portal, Text } from "react-native-paper";
+import Animated, { useReducedMotion, type CSSAnimationProperties } from "react-native-reanimated";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useColors } from "@/hooks/use-colors";
+import { confirmDiscard } from "@/lib/discard-confirmation";
+import { RADIUS, SPACING } from "@/lib/theme";
+import { IconAction } from "./IconAction";
+import { ScrollContent } from "./ScrollContent";
+
+const ENTER_ANIMATION = {
+  animationName: {
+    from: { transform: [{ translateY: 160 }] },
+    to: { transform: [{ translateY: 0 }] },
+  },
+  animationDuration: 180,
+  animationTimingFunction: "ease-out",
+} satisfies CSSAnimationProperties;
+
+type BottomSheetProps = {
+  title: string;
+  onDismiss: () => void;
+  /** Asks for confirmation before the sheet is dismissed. */
+  isDirty?: boolean;
+  /** Stays visible above the keyboard while the children scroll. */
+  footer?: ReactNode;
+  children: ReactNode;
+};
+
+/** Open while mounted. Its content renders in a portal, outside the screen's route context. */
+export function BottomSheet({
+  title,
+  onDismiss,
+  isDirty,
+  footer,
+  children,
+}: BottomSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const isMotionReduced = useReducedMotion();
+
+  function requestDismissal(): void {
+    if (isDirty) void confirmDiscard().then((isConfirmed) => isConfirmed && onDismiss());
+    else onDismiss();
+  }
+
+  return (
+    <Portal>
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <View style={styles.fill}>
+          <Modal
+            visible
+            onDismiss={requestDismissal}
+            overlayAccessibilityLabel={t("common.dismissSheet")}
+            style={[styles.modal, { marginTop: insets.top + SPACING.xl }]}
+            contentContainerStyle={styles.container}
+          >
+            <Animated.View
+              role="dialog"
+              aria-label={title}
+              aria-modal
+              style={[
+                styles.sheet,
+                { backgroundColor: colors.background, paddingBottom: insets.bottom },
+                !isMotionReduced && ENTER_ANIMATION,
+              ]}
+            >
+              <View style={styles.header}>
+                <Text role="heading" variant="titleLarge" style={styles.fill}>
+                  {title}
+                </Text>
+                <IconAction icon="close" label={t("common.close")} onPress={requestDismissal} />
+              </View>
+              <ScrollContent>{children}</ScrollContent>
+              {footer !== undefined && <View style={styles.footer}>{footer}</View>}
+            </Animated.View>
+          </Modal>
+        </View>
+      </KeyboardAvoidingView>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  modal: { justifyContent: "flex-end", marginBottom: 0 },
+  container: { flexShrink: 1, maxHeight: "100%", borderRadius: RADIUS.sheet },
+  sheet: { flexShrink: 1, borderTopLeftRadius: RADIUS.sheet, borderTopRightRadius: RADIUS.sheet },
+  header: {
+    flexDirection: "row",
+    alignItems: "center",
+    paddingTop: SPACING.md,
+    paddingLeft: SPACING.lg,
+    paddingRight: SPACING.sm,
+  },
+  footer: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
+});

@@ -1,0 +1,39 @@
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { Icon, Text } from "react-native-paper";
+import { useToneColors, type Tone } from "@/hooks/use-tone-colors";
+import type { IconName } from "@/lib/icons";
+import { RADIUS, SPACING } from "@/lib/theme";
+
+type NoticeProps = { message: string; tone?: Tone; icon?: IconName; children?: ReactNode };
+
+/** An inline message. One with the `negative` tone is announced as an alert. */
+export function Notice({
+  message,
+  tone = "neutral",
+  icon = "information-outline",
+  children,
+}: NoticeProps): ReactElement {
+  const { color, backgroundColor } = useToneColors(tone);
+
+  return (
+    <View
+      role={tone === "negative" ? "alert" : undefined}
+      style={[styles.notice, { backgroundColor }]}
+    >
+      <View style={styles.row}>
+        <Icon source={icon} size={20} color={color} />
+        <Text variant="bodyMedium" style={[styles.message, { color }]}>
+          {message}
+        </Text>
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { gap: SPACING.md, padding: SPACING.md, borderRadius: RADIUS.control },
+  row: { flexDirection: "row", gap: SPACING.sm },
+  message: { flex: 1 },
+});

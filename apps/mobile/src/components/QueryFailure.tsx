@@ -1,0 +1,24 @@
+import { hasErrorCode, isUnavailableError } from "@decivino/common";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { translateError } from "@/lib/error-messages";
+import { ActionButton } from "./ActionButton";
+import { NotFoundMessage } from "./NotFoundMessage";
+import { StatusMessage } from "./StatusMessage";
+
+type QueryFailureProps = { error: Error; onRetry: () => void };
+
+export function QueryFailure({ error, onRetry }: QueryFailureProps): ReactElement {
+  const { t } = useTranslation();
+  if (hasErrorCode(error, "not_found")) return <NotFoundMessage />;
+
+  return (
+    <StatusMessage
+      icon={isUnavailableError(error) ? "cloud-off-outline" : "alert-circle-outline"}
+      title={t("common.loadFailed")}
+      message={translateError(error, t)}
+    >
+      <ActionButton mode="tonal" icon="refresh" label={t("common.retry")} onPress={onRetry} />
+    </StatusMessage>
+  );
+}

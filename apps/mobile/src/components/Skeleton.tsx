@@ -1,0 +1,57 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import Animated, { useReducedMotion, type CSSAnimationProperties } from "react-native-reanimated";
+import { useColors } from "@/hooks/use-colors";
+import { RADIUS, SPACING } from "@/lib/theme";
+import { SurfaceCard } from "./SurfaceCard";
+
+const LINE_WIDTHS = ["70%", "90%", "45%"] as const;
+
+const PULSE_ANIMATION = {
+  animationName: { to: { opacity: 0.5 } },
+  animationDuration: 900,
+  animationDirection: "alternate",
+  animationIterationCount: "infinite",
+} satisfies CSSAnimationProperties;
+
+type SkeletonProps = {
+  rowCount?: number;
+  /** False inside a container that already has the screen's edge padding. */
+  isPadded?: boolean;
+};
+
+export function Skeleton({ rowCount = 4, isPadded = true }: SkeletonProps): ReactElement {
+  const { t } = useTranslation();
+  const fill = { backgroundColor: useColors().surfaceVariant };
+  const isMotionReduced = useReducedMotion();
+
+  return (
+    <Animated.View
+      accessible
+      role="progressbar"
+      aria-label={t("common.loading")}
+      style={[styles.list, isPadded && styles.padded, !isMotionReduced && PULSE_ANIMATION]}
+    >
+      {Array.from({ length: rowCount }, (_, index) => (
+        <SurfaceCard key={index} style={styles.row}>
+          <View style={[styles.thumbnail, fill]} />
+          <View style={styles.lines}>
+            {LINE_WIDTHS.map((width) => (
+              <View key={width} style={[styles.line, fill, { width }]} />
+            ))}
+          </View>
+        </SurfaceCard>
+      ))}
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { flexShrink: 1, gap: SPACING.md, overflow: "hidden" },
+  padded: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
+  row: { flexDirection: "row", alignItems: "center" },
+  thumbnail: { width: 64, height: 64, borderRadius: RADIUS.control },
+  lines: { flex: 1, gap: SPACING.sm },
+  line: { height: SPACING.md, borderRadius: RADIUS.pill },
+});

@@ -1,0 +1,54 @@
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { Icon, Text } from "react-native-paper";
+import { useColors } from "@/hooks/use-colors";
+import type { IconName } from "@/lib/icons";
+import { RADIUS, SPACING } from "@/lib/theme";
+import { SecondaryText } from "./SecondaryText";
+
+type StatusMessageProps = {
+  icon: IconName;
+  title: string;
+  message?: string;
+  /** The next step, usually a button. */
+  children?: ReactNode;
+};
+
+/** The empty, error or offline state of a screen or a list. */
+export function StatusMessage({
+  icon,
+  title,
+  message,
+  children,
+}: StatusMessageProps): ReactElement {
+  const colors = useColors();
+
+  return (
+    <View style={styles.container}>
+      <View style={[styles.iconCircle, { backgroundColor: colors.primaryContainer }]}>
+        <Icon source={icon} size={36} color={colors.primary} />
+      </View>
+      <View style={styles.texts}>
+        <Text role="heading" variant="titleLarge" style={styles.centered}>
+          {title}
+        </Text>
+        {message !== undefined && <SecondaryText style={styles.centered}>{message}</SecondaryText>}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    flexGrow: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    gap: SPACING.lg,
+    paddingHorizontal: SPACING.xl,
+    paddingVertical: SPACING.xxl,
+  },
+  iconCircle: { padding: 20, borderRadius: RADIUS.pill },
+  texts: { gap: SPACING.sm },
+  centered: { textAlign: "center" },
+});

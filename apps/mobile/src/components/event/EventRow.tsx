@@ -1,0 +1,50 @@
+import { capitalizeFirstLetter, formatEventPeriod } from "@decivino/common";
+import type { VenueEvent } from "@decivino/validators";
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { Text, TouchableRipple } from "react-native-paper";
+import { SecondaryText } from "@/components/SecondaryText";
+import { Tag } from "@/components/Tag";
+import { SPACING } from "@/lib/theme";
+import { useLanguage } from "@/stores/preferences-store";
+import { DateBlock } from "./DateBlock";
+
+type EventRowProps = {
+  event: VenueEvent;
+  timeZone: string;
+  /** Defaults to Event Detail. */
+  href?: string;
+};
+
+export function EventRow({ event, timeZone, href }: EventRowProps): ReactElement {
+  const { t } = useTranslation();
+  const language = useLanguage();
+
+  return (
+    <TouchableRipple
+      role="button"
+      testID="event-row"
+      onPress={() => router.push(href ?? `/event/${event.id}`)}
+    >
+      <View style={styles.row}>
+        <DateBlock event={event} timeZone={timeZone} />
+        <View style={styles.details}>
+          <Text variant="titleMedium">{event.title}</Text>
+          <SecondaryText variant="bodySmall">
+            {capitalizeFirstLetter(formatEventPeriod(event, timeZone, "weekdayDayMonth", language))}
+          </SecondaryText>
+          {event.status === "cancelled" && (
+            <Tag tone="negative" label={t("vocabulary.eventCancelled")} />
+          )}
+        </View>
+      </View>
+    </TouchableRipple>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "center", gap: SPACING.md, padding: SPACING.md },
+  details: { flex: 1, gap: SPACING.xs },
+});

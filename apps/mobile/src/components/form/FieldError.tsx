@@ -1,0 +1,16 @@
+import type { ReactElement } from "react";
+import { Text } from "react-native-paper";
+import { useColors } from "@/hooks/use-colors";
+
+type FieldErrorProps = { text: string | undefined };
+
+export function FieldError({ text }: FieldErrorProps): ReactElement | null {
+  const colors = useColors();
+  if (text === undefined) return null;
+
+  return (
+    <Text role="alert" aria-live="polite" variant="bodySmall" style={{ color: colors.error }}>
+      {text}
+    </Text>
+  );
+}

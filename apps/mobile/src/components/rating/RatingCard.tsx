@@ -1,0 +1,79 @@
+import { calculateOverallRating } from "@decivino/common";
+import type { VenueRating, WineRating } from "@decivino/validators";
+import type { ReactElement, ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { Text } from "react-native-paper";
+import { SecondaryText } from "@/components/SecondaryText";
+import { SurfaceCard } from "@/components/SurfaceCard";
+import { useColors } from "@/hooks/use-colors";
+import { formatTimestampDate } from "@/lib/device-time";
+import { RADIUS, SPACING } from "@/lib/theme";
+import { useLanguage } from "@/stores/preferences-store";
+import { Stars } from "./Stars";
+
+type RatingCardProps = {
+  rating: WineRating | VenueRating;
+  /** Defaults to the author's name. */
+  title?: string;
+  subtitle?: string;
+  /** An `IconAction` beside the title. */
+  action?: ReactNode;
+  children?: ReactNode;
+};
+
+export function RatingCard({
+  rating,
+  title,
+  subtitle,
+  action,
+  children,
+}: RatingCardProps): ReactElement {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const language = useLanguage();
+  const { stars, text, reply } =
+    "stars" in rating
+      ? { stars: rating.stars, text: rating.note, reply: null }
+      : {
+          stars: calculateOverallRating(rating),
+          text: rating.comment,
+          reply: rating.operatorReply,
+        };
+
+  return (
+    <SurfaceCard>
+      <View style={styles.header}>
+        <View style={styles.titles}>
+          <Text variant="titleSmall">
+            {title ?? rating.authorName ?? t("vocabulary.anonymousAuthor")}
+          </Text>
+          {subtitle !== undefined && <SecondaryText variant="bodySmall">{subtitle}</SecondaryText>}
+          <View style={styles.metadata}>
+            <Stars rating={stars} />
+            <SecondaryText variant="bodySmall">
+              {formatTimestampDate(rating.createdAt, language)}
+            </SecondaryText>
+          </View>
+        </View>
+        <View style={styles.action}>{action}</View>
+      </View>
+      {text !== null && <Text variant="bodyMedium">{text}</Text>}
+      {reply !== null && (
+        <View style={[styles.reply, { backgroundColor: colors.surfaceVariant }]}>
+          <SecondaryText variant="labelSmall">{t("vocabulary.operatorReply")}</SecondaryText>
+          <Text variant="bodyMedium">{reply}</Text>
+        </View>
+      )}
+      {children}
+    </SurfaceCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: "row", gap: SPACING.md },
+  titles: { flex: 1, gap: 2 },
+  metadata: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: SPACING.sm },
+  action: { marginTop: -SPACING.sm, marginRight: -SPACING.md },
+  reply: { gap: SPACING.xs, padding: SPACING.md, borderRadius: RADIUS.control },
+});

@@ -1,0 +1,38 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { Icon, Text } from "react-native-paper";
+import { useColors } from "@/hooks/use-colors";
+import { SPACING } from "@/lib/theme";
+import { useIsOffline } from "@/stores/connectivity-store";
+
+export function OfflineBanner(): ReactElement | null {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const isOffline = useIsOffline();
+  if (!isOffline) return null;
+
+  return (
+    <View
+      role="alert"
+      aria-live="polite"
+      style={[styles.banner, { backgroundColor: colors.tertiaryContainer }]}
+    >
+      <Icon source="cloud-off-outline" size={16} color={colors.onTertiaryContainer} />
+      <Text variant="labelMedium" style={[styles.label, { color: colors.onTertiaryContainer }]}>
+        {t("common.offlineBanner")}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: SPACING.sm,
+    padding: SPACING.sm,
+  },
+  label: { flexShrink: 1 },
+});

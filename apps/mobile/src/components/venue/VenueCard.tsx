@@ -1,0 +1,69 @@
+import { calculateOverallRating, formatDistance } from "@decivino/common";
+import type { VenueSummary } from "@decivino/validators";
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View, type AccessibilityProps } from "react-native";
+import { Text, TouchableRipple } from "react-native-paper";
+import { RatingSummary } from "@/components/rating/RatingSummary";
+import { SecondaryText } from "@/components/SecondaryText";
+import { SurfaceCard } from "@/components/SurfaceCard";
+import { RADIUS, SPACING } from "@/lib/theme";
+import { useLanguage } from "@/stores/preferences-store";
+import { OpenStatusTag } from "./OpenStatusTag";
+import { VenuePhoto } from "./VenuePhoto";
+
+type VenueCardProps = Pick<AccessibilityProps, "accessibilityActions" | "onAccessibilityAction"> & {
+  venue: VenueSummary;
+  distanceKm?: number;
+  /** The time that the open status describes. Defaults to the current time. */
+  statusInstant?: Date;
+};
+
+export function VenueCard({
+  venue,
+  distanceKm,
+  statusInstant,
+  ...accessibilityProps
+}: VenueCardProps): ReactElement {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const wineCountText = t("vocabulary.wineCount", { count: venue.activeWineCount });
+
+  return (
+    <SurfaceCard isPadded={false}>
+      <TouchableRipple
+        role="button"
+        testID="venue-card"
+        onPress={() => router.push(`/venue/${venue.id}`)}
+        {...accessibilityProps}
+      >
+        <View style={styles.content}>
+          <VenuePhoto venue={venue} style={styles.thumbnail} />
+          <View style={styles.details}>
+            <Text variant="titleMedium" numberOfLines={2}>
+              {venue.name}
+            </Text>
+            <SecondaryText variant="bodySmall">
+              {distanceKm === undefined
+                ? wineCountText
+                : `${formatDistance(distanceKm, language)} · ${wineCountText}`}
+            </SecondaryText>
+            <RatingSummary
+              average={venue.ratingAvg && calculateOverallRating(venue.ratingAvg)}
+              ratingCount={venue.ratingCount}
+              emptyLabel={t("vocabulary.notEnoughRatings")}
+            />
+            <OpenStatusTag schedule={venue} instant={statusInstant} />
+          </View>
+        </View>
+      </TouchableRipple>
+    </SurfaceCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexDirection: "row", gap: SPACING.md, padding: SPACING.md },
+  thumbnail: { width: 92, height: 92, borderRadius: RADIUS.control },
+  details: { flex: 1, gap: SPACING.xs },
+});

@@ -1,0 +1,39 @@
+import type { VenueSummary } from "@decivino/validators";
+import { Image } from "expo-image";
+import { useState, type ReactElement } from "react";
+import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
+import { useAppRuntime } from "@/hooks/use-app-runtime";
+import { useColors } from "@/hooks/use-colors";
+import { CoverIllustration } from "./CoverIllustration";
+
+type VenuePhotoProps = {
+  venue: Pick<VenueSummary, "id" | "photoUrl">;
+  style: StyleProp<ViewStyle>;
+};
+
+/** Shows an illustration when the venue has no photo or the photo fails to load. */
+export function VenuePhoto({ venue: { id, photoUrl }, style }: VenuePhotoProps): ReactElement {
+  const colors = useColors();
+  const { backendUrl } = useAppRuntime();
+  const [failedPhotoUrl, setFailedPhotoUrl] = useState<string | null>(null);
+
+  return (
+    <View aria-hidden style={[styles.frame, { backgroundColor: colors.surfaceVariant }, style]}>
+      {photoUrl === null || photoUrl === failedPhotoUrl ? (
+        <View style={StyleSheet.absoluteFill}>
+          <CoverIllustration venueId={id} />
+        </View>
+      ) : (
+        <Image
+          source={backendUrl + photoUrl}
+          alt=""
+          recyclingKey={id}
+          onError={() => setFailedPhotoUrl(photoUrl)}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ frame: { overflow: "hidden" } });

@@ -1,0 +1,61 @@
+import { formatMoney, formatVolume } from "@decivino/common";
+import type { Wine } from "@decivino/validators";
+import { router } from "expo-router";
+import type { ReactElement, ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { Text, TouchableRipple } from "react-native-paper";
+import { RatingSummary } from "@/components/rating/RatingSummary";
+import { SecondaryText } from "@/components/SecondaryText";
+import { SPACING } from "@/lib/theme";
+import { formatWineStyle, formatWineTitle } from "@/lib/wine-labels";
+import { useLanguage } from "@/stores/preferences-store";
+import { WineGlassIcon } from "./WineGlassIcon";
+
+type WineRowProps = {
+  wine: Wine;
+  /** Further lines below the wine, such as its venue. */
+  children?: ReactNode;
+};
+
+export function WineRow({ wine, children }: WineRowProps): ReactElement {
+  const { t } = useTranslation();
+  const language = useLanguage();
+
+  return (
+    <TouchableRipple
+      role="button"
+      testID="wine-row"
+      onPress={() => router.push(`/wine/${wine.id}`)}
+    >
+      <View style={styles.container}>
+        <View style={styles.row}>
+          <WineGlassIcon wine={wine} />
+          <View style={styles.details}>
+            <Text variant="titleMedium">{formatWineTitle(wine, t)}</Text>
+            {wine.producer !== "" && <SecondaryText>{wine.producer}</SecondaryText>}
+            <View style={styles.metadata}>
+              <SecondaryText variant="bodySmall">{formatWineStyle(wine, t)}</SecondaryText>
+              <RatingSummary average={wine.ratingAvg} ratingCount={wine.ratingCount} />
+            </View>
+          </View>
+          <View style={styles.price}>
+            <Text variant="titleSmall">
+              {formatMoney(wine.priceMinor, wine.currency, language)}
+            </Text>
+            <SecondaryText variant="bodySmall">{formatVolume(wine.glassMl)}</SecondaryText>
+          </View>
+        </View>
+        {children}
+      </View>
+    </TouchableRipple>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+  row: { flexDirection: "row", gap: SPACING.md },
+  details: { flex: 1, gap: 2 },
+  metadata: { flexDirection: "row", flexWrap: "wrap", columnGap: SPACING.sm },
+  price: { alignItems: "flex-end", gap: 2, paddingTop: 2 },
+});

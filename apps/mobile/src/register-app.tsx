@@ -1,0 +1,20 @@
+import { registerRootComponent } from "expo";
+import { ExpoRoot } from "expo-router";
+import { preventAutoHideAsync } from "expo-splash-screen";
+import type { ReactElement } from "react";
+import { AppProviders } from "@/components/shell/AppProviders";
+import type { DeviceServices } from "@/device/device-services";
+
+const routeContext = require.context("./app", true, /\.tsx$/);
+
+/** Starts the app on the services that the entry point chose. */
+export function registerApp(services: DeviceServices): void {
+  void preventAutoHideAsync();
+  registerRootComponent(function App(): ReactElement {
+    return (
+      <AppProviders services={services}>
+        <ExpoRoot context={routeContext} />
+      </AppProviders>
+    );
+  });
+}
