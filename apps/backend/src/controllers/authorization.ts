@@ -1,0 +1,69 @@
+import type { Report, User } from "@decivino/validators";
+import type { DataStore, Repositories } from "../database/data-store";
+import { NotFoundError, RequestError } from "../errors";
+import type { UserRecord } from "../models/records";
+
+export type OperatedResource = "venue" | "wine" | "event" | "rating" | "report";
+
+/** Operators handle reports of wrong information; reports of abuse go only to administrators. */
+export function isOperatorReport({ targetType }: Report): boolean {
+  return targetType === "venue" || targetType === "wine";
+}
+
+async function findOwningVenueId(
+  repositories: Repositories,
+  resource: OperatedResource,
+  id: string,
+): Promise<string | undefined> {
+  switch (resource) {
+    case "venue":
+      return (await repositories.venues.findVenue(id))?.id;
+    case "wine":
+      return (await repositories.wines.findWine(id))?.venueId;
+    case "event":
+      return (await repositories.events.findEvent(id))?.venueId;
+    case "rating":
+      return (await repositories.ratings.findRating(id))?.venueId;
+    case "report": {
+      const report = await repositories.reports.findReport(id);
+      return report && isOperatorReport(report) ? report.venueId : undefined;
+    }
+  }
+}
+
+export async function assertOperatorAccess(
+  repositories: Repositories,
+  user: User,
+  resource: OperatedResource,
+  id: string,
+): Promise<void> {
+  // Refused before the lookup, so that a member cannot tell a hidden record from an unknown one.
+  if (user.role === "member") {
+    throw new RequestError("forbidden", "role must be operator or admin, received member");
+  }
+  const venueId = await findOwningVenueId(repositories, resource, id);
+  if (!venueId) throw new NotFoundError(resource, id);
+  if (user.role !== "admin" && !user.operatedVenueIds.includes(venueId)) {
+    throw new RequestError("forbidden", `${resource} with id ${id} belongs to another operator`);
+  }
+}
+
+export function assertNotSuspended(user: User): void {
+  if (user.suspended) throw new RequestError("account_suspended", "the account is suspended");
+}
+
+/**
+ * Runs `operation` with the user locked. One user's writes therefore run in sequence, and none
+ * can overlap the deletion of their account.
+ */
+export function runUserTransaction<Result>(
+  dataStore: DataStore,
+  userId: string,
+  operation: (transaction: Repositories, user: UserRecord) => Promise<Result>,
+): Promise<Result> {
+  return dataStore.runTransaction(async (transaction) => {
+    const user = await transaction.users.lockUser(userId);
+    if (!user) throw new RequestError("unauthenticated", "the account has been deleted");
+    return operation(transaction, user);
+  });
+}

@@ -1,0 +1,130 @@
+import type {
+  CreateEventInput,
+  EventWithVenue,
+  UpdateEventInput,
+  VenueEvent,
+} from "@decivino/validators";
+import type { Repositories } from "../database/data-store";
+import type { BackendConfig, BackendDependencies, StoreDependencies } from "../dependencies";
+import { FieldError, NotFoundError, RequestError } from "../errors";
+import type { VenueRecord } from "../models/records";
+import { toVenueSummary } from "../models/venue.model";
+import type { EventChange } from "../repositories/jobs.repository";
+import { runUserTransaction } from "./authorization";
+import { createRecordOnce } from "./idempotency";
+import { consumeRateLimits } from "./rate-limits";
+import { findPublicVenue, isPublicVenue, lockVenue } from "./venues.controller";
+
+/** Returns `undefined` once the event has ended or while its venue is not public. */
+export async function findPublicEvent(
+  { dataStore, clock }: StoreDependencies,
+  eventId: string,
+): Promise<EventWithVenue | undefined> {
+  const event = await dataStore.events.findEvent(eventId);
+  if (!event || event.endsAt <= clock.now().toISOString()) return undefined;
+  const venue = await findPublicVenue(dataStore, event.venueId);
+  return venue && { ...event, venue: { ...toVenueSummary(venue), phone: venue.phone } };
+}
+
+export async function getPublicEvent(
+  dependencies: StoreDependencies,
+  eventId: string,
+): Promise<EventWithVenue> {
+  const event = await findPublicEvent(dependencies, eventId);
+  if (!event) throw new NotFoundError("event", eventId);
+  return event;
+}
+
+async function getEvent(repositories: Repositories, eventId: string): Promise<VenueEvent> {
+  const event = await repositories.events.findEvent(eventId);
+  if (!event) throw new NotFoundError("event", eventId);
+  return event;
+}
+
+/** Locks the event's venue, then reads the event's current state. */
+async function lockEvent(
+  transaction: Repositories,
+  eventId: string,
+): Promise<{ event: VenueEvent; venue: VenueRecord }> {
+  const { venueId } = await getEvent(transaction, eventId);
+  const venue = await lockVenue(transaction, venueId);
+  return { venue, event: await getEvent(transaction, eventId) };
+}
+
+async function authorizeAnnouncement(
+  transaction: Repositories,
+  config: BackendConfig,
+  venue: VenueRecord,
+): Promise<void> {
+  if (!isPublicVenue(venue)) {
+    throw new RequestError(
+      "venue_not_approved",
+      `venue status must be approved to publish or reschedule, received ${venue.status}`,
+    );
+  }
+  await consumeRateLimits(transaction, config, { announcementsPerVenue: venue.id });
+}
+
+function enqueuePush({ jobs }: Repositories, eventId: string, change: EventChange): Promise<void> {
+  return jobs.enqueueJob({ type: "event_push", eventId, change, afterSubscriptionId: 0 });
+}
+
+export function publishEvent(
+  { dataStore, config }: BackendDependencies,
+  userId: string,
+  venueId: string,
+  input: CreateEventInput,
+): Promise<VenueEvent> {
+  return runUserTransaction(dataStore, userId, (transaction) =>
+    createRecordOnce(transaction, {
+      id: input.id,
+      userId,
+      scope: `event:${venueId}`,
+      findRecord: transaction.events.findEvent,
+      async createRecord(id) {
+        await authorizeAnnouncement(transaction, config, await lockVenue(transaction, venueId));
+        const event: VenueEvent = { ...input, id, venueId, status: "scheduled" };
+        await transaction.events.saveEvent(event);
+        await enqueuePush(transaction, id, "published");
+        return event;
+      },
+    }),
+  );
+}
+
+export function updateEvent(
+  { dataStore, config }: BackendDependencies,
+  eventId: string,
+  changes: UpdateEventInput,
+): Promise<VenueEvent> {
+  return dataStore.runTransaction(async (transaction) => {
+    const { event, venue } = await lockEvent(transaction, eventId);
+    if (event.status === "cancelled") {
+      throw new RequestError("event_not_editable", `event with id ${eventId} is cancelled`);
+    }
+    const updatedEvent = { ...event, ...changes };
+    if (updatedEvent.endsAt <= updatedEvent.startsAt) {
+      throw new FieldError("endsAt", `must be later than startsAt ${updatedEvent.startsAt}`);
+    }
+    if (updatedEvent.startsAt !== event.startsAt || updatedEvent.endsAt !== event.endsAt) {
+      await authorizeAnnouncement(transaction, config, venue);
+      await enqueuePush(transaction, eventId, "rescheduled");
+    }
+    await transaction.events.saveEvent(updatedEvent);
+    return updatedEvent;
+  });
+}
+
+export function cancelEvent(
+  { dataStore }: StoreDependencies,
+  eventId: string,
+): Promise<VenueEvent> {
+  return dataStore.runTransaction(async (transaction) => {
+    const { event } = await lockEvent(transaction, eventId);
+    if (event.status === "cancelled") return event;
+    const cancelledEvent: VenueEvent = { ...event, status: "cancelled" };
+    await transaction.events.saveEvent(cancelledEvent);
+    await enqueuePush(transaction, eventId, "cancelled");
+    return cancelledEvent;
+  });
+}

@@ -1,0 +1,81 @@
+import { createHash, randomBytes } from "node:crypto";
+import { MILLISECONDS_PER_DAY, MILLISECONDS_PER_MINUTE } from "@decivino/common";
+import type { Language, PushToken, Session, User } from "@decivino/validators";
+import type { Repositories } from "../database/data-store";
+import type { StoreDependencies } from "../dependencies";
+import { RequestError } from "../errors";
+import { createUserRecord, toUser } from "../models/user.model";
+import { runUserTransaction } from "./authorization";
+
+const TOKEN_BYTE_COUNT = 32;
+const IDLE_TIMEOUT_MS = 90 * MILLISECONDS_PER_DAY;
+
+/** `lastUsedAt` is written at most this often, so that most reads cause no write. */
+const LAST_USED_RESOLUTION_MS = 60 * MILLISECONDS_PER_MINUTE;
+
+export type ActiveSession = { tokenHash: string; user: User };
+
+function hashToken(token: string): string {
+  return createHash("sha256").update(token).digest("base64url");
+}
+
+/** A session last used at or before the returned time has expired. */
+export function getSessionExpiryCutoff(now: Date): Date {
+  return new Date(now.getTime() - IDLE_TIMEOUT_MS);
+}
+
+/** Creates the member on first use. The caller has established that the client owns `email`. */
+export async function createSession(
+  repositories: Repositories,
+  { email, language }: { email: string; language: Language },
+  now: Date,
+): Promise<Session> {
+  const user = await repositories.users.findOrInsertUser(createUserRecord(email, language, now));
+  const token = randomBytes(TOKEN_BYTE_COUNT).toString("base64url");
+  await repositories.sessions.insertSession({
+    tokenHash: hashToken(token),
+    userId: user.id,
+    createdAt: now.toISOString(),
+    lastUsedAt: now.toISOString(),
+  });
+  const operatorLinks = await repositories.operators.listByUser(user.id);
+  const operatedVenueIds = operatorLinks.map((link) => link.venueId).reverse();
+  return { token, user: toUser(user, operatedVenueIds) };
+}
+
+export async function authenticateToken(
+  { dataStore, clock }: StoreDependencies,
+  token: string,
+): Promise<ActiveSession | undefined> {
+  const tokenHash = hashToken(token);
+  const session = await dataStore.sessions.findSession(tokenHash);
+  if (!session) return undefined;
+
+  const now = clock.now();
+  const idleTimeMs = now.getTime() - Date.parse(session.lastUsedAt);
+  if (idleTimeMs >= IDLE_TIMEOUT_MS) return undefined;
+  if (idleTimeMs >= LAST_USED_RESOLUTION_MS) await dataStore.sessions.markUsed(tokenHash, now);
+  return { tokenHash, user: session.user };
+}
+
+export function revokeSession(
+  { dataStore }: StoreDependencies,
+  { user, tokenHash }: ActiveSession,
+): Promise<void> {
+  return runUserTransaction(dataStore, user.id, ({ sessions }) =>
+    sessions.deleteSession(tokenHash),
+  );
+}
+
+export function registerPushToken(
+  { dataStore }: StoreDependencies,
+  { user, tokenHash }: ActiveSession,
+  pushToken: PushToken,
+): Promise<void> {
+  return runUserTransaction(dataStore, user.id, async ({ sessions, pushTokens }) => {
+    if (!(await sessions.findSession(tokenHash))) {
+      throw new RequestError("unauthenticated", "the session has been revoked");
+    }
+    await pushTokens.saveToken({ ...pushToken, sessionTokenHash: tokenHash });
+  });
+}

@@ -1,0 +1,66 @@
+import { normalizeSearchText } from "@decivino/common";
+import type { Coordinates, List, VenueDetail, VenueSummary } from "@decivino/validators";
+import type { Repositories } from "../database/data-store";
+import type { StoreDependencies } from "../dependencies";
+import { NotFoundError } from "../errors";
+import type { VenueRecord } from "../models/records";
+import type { SerializedJson } from "../models/serialized-json";
+import { toVenueSummary } from "../models/venue.model";
+
+const NEAREST_VENUE_COUNT = 3;
+const NAME_MATCH_COUNT = 20;
+
+/** Nothing of a pending or hidden venue reaches a guest or a member. */
+export function isPublicVenue(venue: VenueRecord): boolean {
+  return venue.status === "approved";
+}
+
+export async function findPublicVenue(
+  repositories: Repositories,
+  venueId: string,
+): Promise<VenueRecord | undefined> {
+  const venue = await repositories.venues.findVenue(venueId);
+  return venue && isPublicVenue(venue) ? venue : undefined;
+}
+
+export async function getPublicVenue(
+  repositories: Repositories,
+  venueId: string,
+): Promise<VenueRecord> {
+  const venue = await findPublicVenue(repositories, venueId);
+  if (!venue) throw new NotFoundError("venue", venueId);
+  return venue;
+}
+
+/** Locks a venue of any status. Its profile, wine list and events change only under this lock. */
+export async function lockVenue(transaction: Repositories, venueId: string): Promise<VenueRecord> {
+  const [venue] = await transaction.venues.lockVenues([venueId]);
+  if (!venue) throw new NotFoundError("venue", venueId);
+  return venue;
+}
+
+export async function getVenueDetail(
+  { dataStore, clock }: StoreDependencies,
+  venueId: string,
+): Promise<SerializedJson<VenueDetail>> {
+  const venueDetail = await dataStore.catalog.findVenueDetail(venueId, clock.now());
+  if (!venueDetail) throw new NotFoundError("venue", venueId);
+  return venueDetail;
+}
+
+export async function listNearestVenues(
+  { dataStore }: StoreDependencies,
+  center: Coordinates,
+): Promise<List<VenueSummary>> {
+  const venues = await dataStore.venues.listNearestApproved(center, NEAREST_VENUE_COUNT);
+  return { items: venues.map(toVenueSummary) };
+}
+
+export async function searchVenues(
+  { dataStore }: StoreDependencies,
+  text: string,
+): Promise<List<VenueSummary>> {
+  if (normalizeSearchText(text) === "") return { items: [] };
+  const venues = await dataStore.venues.searchApproved(text, NAME_MATCH_COUNT);
+  return { items: venues.map(toVenueSummary) };
+}

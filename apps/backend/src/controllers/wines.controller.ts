@@ -1,0 +1,101 @@
+import {
+  hasDistinctPourVolumes,
+  LIMITS,
+  type CreateWineInput,
+  type UpdateWineInput,
+  type Wine,
+  type WineWithVenue,
+} from "@decivino/validators";
+import type { Repositories } from "../database/data-store";
+import type { StoreDependencies } from "../dependencies";
+import { FieldError, NotFoundError, RequestError } from "../errors";
+import type { VenueRecord, WineRecord } from "../models/records";
+import { toVenueSummary } from "../models/venue.model";
+import { createWineRecord } from "../models/wine.model";
+import { runUserTransaction } from "./authorization";
+import { createRecordOnce } from "./idempotency";
+import { findPublicVenue, lockVenue } from "./venues.controller";
+
+/** Returns an active or inactive wine of a venue of any status. */
+export async function getWine(repositories: Repositories, wineId: string): Promise<WineRecord> {
+  const wine = await repositories.wines.findWine(wineId);
+  if (!wine) throw new NotFoundError("wine", wineId);
+  return wine;
+}
+
+export async function getPublicWine(
+  repositories: Repositories,
+  wineId: string,
+): Promise<WineWithVenue> {
+  const wine = await getWine(repositories, wineId);
+  const venue = wine.active && (await findPublicVenue(repositories, wine.venueId));
+  if (!venue) throw new NotFoundError("wine", wineId);
+  return { ...wine, venue: toVenueSummary(venue) };
+}
+
+/**
+ * Saves the new and changed wines of a venue that the transaction has locked, recounts its active
+ * wines and confirms its list. Returns the updated venue.
+ */
+export async function saveWineListChanges(
+  transaction: Repositories,
+  venue: VenueRecord,
+  changedWines: WineRecord[],
+  now: Date,
+): Promise<VenueRecord> {
+  await transaction.wines.saveWines(changedWines);
+  const { totalCount, activeCount } = await transaction.wines.countByVenue(venue.id);
+  if (totalCount > LIMITS.winesPerVenue) {
+    throw new RequestError(
+      "wine_limit_reached",
+      `a venue has at most ${LIMITS.winesPerVenue} wines; this change would make ${totalCount}`,
+    );
+  }
+  const updatedVenue = {
+    ...venue,
+    activeWineCount: activeCount,
+    wineListConfirmedAt: now.toISOString(),
+  };
+  await transaction.venues.saveVenues([updatedVenue]);
+  return updatedVenue;
+}
+
+export function createWine(
+  { dataStore, clock }: StoreDependencies,
+  userId: string,
+  venueId: string,
+  input: CreateWineInput,
+): Promise<Wine> {
+  return runUserTransaction(dataStore, userId, (transaction) =>
+    createRecordOnce(transaction, {
+      id: input.id,
+      userId,
+      scope: `wine:${venueId}`,
+      findRecord: transaction.wines.findWine,
+      async createRecord(id) {
+        const venue = await lockVenue(transaction, venueId);
+        const wine = createWineRecord(venue, { ...input, id });
+        await saveWineListChanges(transaction, venue, [wine], clock.now());
+        return wine;
+      },
+    }),
+  );
+}
+
+export function updateWine(
+  { dataStore, clock }: StoreDependencies,
+  wineId: string,
+  changes: UpdateWineInput,
+): Promise<Wine> {
+  return dataStore.runTransaction(async (transaction) => {
+    const { venueId } = await getWine(transaction, wineId);
+    const venue = await lockVenue(transaction, venueId);
+    // Read again: another edit may have committed while this one waited for the lock.
+    const wine = { ...(await getWine(transaction, wineId)), ...changes };
+    if (!hasDistinctPourVolumes(wine)) {
+      throw new FieldError("extraPours", "glassMl must differ between all pours of a wine");
+    }
+    await saveWineListChanges(transaction, venue, [wine], clock.now());
+    return wine;
+  });
+}

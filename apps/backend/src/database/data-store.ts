@@ -1,0 +1,51 @@
+import type { BlockRepository } from "../repositories/blocks.repository";
+import type { CatalogRepository } from "../repositories/catalog.repository";
+import type { ClaimRepository } from "../repositories/claims.repository";
+import type { EventRepository } from "../repositories/events.repository";
+import type { IdempotencyKeyRepository } from "../repositories/idempotency-keys.repository";
+import type { JobRepository } from "../repositories/jobs.repository";
+import type { PhotoRepository } from "../repositories/photos.repository";
+import type { PushTokenRepository } from "../repositories/push-tokens.repository";
+import type { RateLimitRepository } from "../repositories/rate-limits.repository";
+import type { RatingRepository } from "../repositories/ratings.repository";
+import type { ReportRepository } from "../repositories/reports.repository";
+import type { SessionRepository } from "../repositories/sessions.repository";
+import type { SignInCodeRepository } from "../repositories/sign-in-codes.repository";
+import type { UserRepository } from "../repositories/users.repository";
+import type { VenueLinkRepository } from "../repositories/venue-links.repository";
+import type { VenueRepository } from "../repositories/venues.repository";
+import type { WineRepository } from "../repositories/wines.repository";
+
+export type Repositories = {
+  blocks: BlockRepository;
+  claims: ClaimRepository;
+  events: EventRepository;
+  favourites: VenueLinkRepository;
+  idempotencyKeys: IdempotencyKeyRepository;
+  jobs: JobRepository;
+  operators: VenueLinkRepository;
+  photos: PhotoRepository;
+  pushTokens: PushTokenRepository;
+  rateLimits: RateLimitRepository;
+  ratings: RatingRepository;
+  reports: ReportRepository;
+  sessions: SessionRepository;
+  signInCodes: SignInCodeRepository;
+  subscriptions: VenueLinkRepository;
+  users: UserRepository;
+  venues: VenueRepository;
+  wines: WineRepository;
+};
+
+export type DataStore = Repositories & {
+  catalog: CatalogRepository;
+  /**
+   * Commits when `operation` resolves and rolls back when it rejects. To avoid deadlocks, lock the
+   * user first, then venues, then wines, and use no repository other than those of `transaction`.
+   */
+  runTransaction: <Result>(
+    operation: (transaction: Repositories) => Promise<Result>,
+  ) => Promise<Result>;
+  checkConnection: () => Promise<void>;
+  close: () => Promise<void>;
+};

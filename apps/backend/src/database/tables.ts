@@ -1,0 +1,52 @@
+import type {
+  UpsertVenueRatingInput,
+  UpsertWineRatingInput,
+  VenueEvent,
+} from "@decivino/validators";
+import type { GeneratedAlways, Kysely, Nullable } from "kysely";
+import type {
+  BlockRecord,
+  ClaimRecord,
+  IdempotencyKeyRecord,
+  PhotoRecord,
+  PushTokenRecord,
+  RatingContent,
+  RatingMetadata,
+  RatingTombstoneRecord,
+  ReportRecord,
+  SessionRecord,
+  SignInCodeRecord,
+  UserRecord,
+  VenueLinkRecord,
+  VenueRecord,
+  WineRecord,
+} from "../models/records";
+
+type VenueLinkTable = Omit<VenueLinkRecord, "id"> & { id: GeneratedAlways<number> };
+
+/** Columns have the records' camelCase names, so rows need no mapping. */
+export type Tables = {
+  blocks: BlockRecord;
+  claims: ClaimRecord;
+  events: VenueEvent;
+  favourites: VenueLinkTable;
+  idempotencyKeys: IdempotencyKeyRecord;
+  operators: VenueLinkTable;
+  photos: PhotoRecord;
+  pushTokens: PushTokenRecord;
+  rateLimits: { key: string; points: number; expire: number };
+  ratings: RatingMetadata &
+    Pick<RatingContent, "type" | "wineId"> &
+    Partial<Nullable<UpsertWineRatingInput & UpsertVenueRatingInput>>;
+  ratingTombstones: RatingTombstoneRecord;
+  reports: ReportRecord;
+  sessions: SessionRecord;
+  signInCodes: SignInCodeRecord;
+  subscriptions: VenueLinkTable;
+  users: UserRecord;
+  venues: VenueRecord & { searchName: string; summaryJson: string };
+  wines: WineRecord & { searchText: string; ratingScore: number };
+};
+
+/** The connection pool or one transaction. */
+export type Database = Kysely<Tables>;

@@ -1,0 +1,35 @@
+import type { ErrorCode } from "@decivino/validators";
+
+type RequestErrorDetails = {
+  fields?: Record<string, string>;
+  retryAfterSeconds?: number;
+  cause?: unknown;
+};
+
+/** An expected failure. Its code determines the HTTP status, and its message reaches the client. */
+export class RequestError extends Error {
+  override readonly name = "RequestError";
+  readonly code: ErrorCode;
+  readonly fields: Record<string, string> | undefined;
+  readonly retryAfterSeconds: number | undefined;
+
+  constructor(code: ErrorCode, message: string, details: RequestErrorDetails = {}) {
+    super(message, { cause: details.cause });
+    this.code = code;
+    this.fields = details.fields;
+    this.retryAfterSeconds = details.retryAfterSeconds;
+  }
+}
+
+export class FieldError extends RequestError {
+  constructor(field: string, message: string) {
+    super("validation_failed", `${field}: ${message}`, { fields: { [field]: message } });
+  }
+}
+
+/** Identical for an unknown record and for one that the caller may not see. */
+export class NotFoundError extends RequestError {
+  constructor(entityName: string, id: string) {
+    super("not_found", `${entityName} with id ${id} was not found`);
+  }
+}

@@ -1,0 +1,19 @@
+import { isIPv6 } from "node:net";
+import { expandIPv6 } from "hono/utils/ipaddr";
+import type { AppContext } from "./app-context";
+
+/** Also finds the address in an IPv4-mapped IPv6 address and before a port. */
+const IPV4_PATTERN = /\d{1,3}(\.\d{1,3}){3}/;
+const IPV6_PREFIX_GROUP_COUNT = 4;
+
+/** Returns the IPv4 address or the IPv6 /64 prefix that the outermost trusted proxy saw. */
+export function getClientAddress(context: AppContext, trustedProxyCount: number): string {
+  const forwardedAddresses = context.req.header("X-Forwarded-For")?.split(",") ?? [];
+  const addresses = [...forwardedAddresses, context.env?.incoming.socket.remoteAddress];
+  const address = addresses.slice(-1 - trustedProxyCount)[0]?.trim() ?? "";
+
+  const ipv4Address = IPV4_PATTERN.exec(address)?.[0];
+  if (ipv4Address) return ipv4Address;
+  if (!isIPv6(address)) return address;
+  return expandIPv6(address.toLowerCase()).split(":", IPV6_PREFIX_GROUP_COUNT).join(":");
+}

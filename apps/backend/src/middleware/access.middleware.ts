@@ -1,0 +1,67 @@
+import { idParamsSchema, type User } from "@decivino/validators";
+import type { MiddlewareHandler } from "hono";
+import {
+  assertNotSuspended,
+  assertOperatorAccess,
+  type OperatedResource,
+} from "../controllers/authorization";
+import { consumeRateLimits } from "../controllers/rate-limits";
+import { authenticateToken } from "../controllers/sessions.controller";
+import type { BackendDependencies } from "../dependencies";
+import { RequestError } from "../errors";
+import type { AppContext, AppEnvironment } from "../http/app-context";
+import { createValidationError } from "./errors.middleware";
+
+/**
+ * - `public`: anyone; a token is not read.
+ * - `personalized`: anyone; a valid token tailors the result.
+ * - `member`: any signed-in user.
+ * - `contributor`: a signed-in user who is not suspended.
+ * - `{ operatorOf }`: an operator of the venue that owns the resource in the `id` path parameter,
+ *   or an administrator.
+ * - `admin`: an administrator.
+ *
+ * Suspended operators and administrators can read but not write.
+ */
+export type AccessLevel =
+  GuestAccessLevel | "member" | "contributor" | { operatorOf: OperatedResource } | "admin";
+export type GuestAccessLevel = "public" | "personalized";
+
+const BEARER_TOKEN_PATTERN = /^Bearer +(\S+)$/i;
+
+async function authorizeUser(
+  { dataStore, config }: BackendDependencies,
+  access: Exclude<AccessLevel, GuestAccessLevel>,
+  user: User,
+  { req: request }: AppContext,
+): Promise<void> {
+  const isWrite = request.method !== "GET" && request.method !== "HEAD";
+  if (isWrite) await consumeRateLimits(dataStore, config, { writesPerUser: user.id });
+
+  if (access === "admin" && user.role !== "admin") {
+    throw new RequestError("forbidden", `role must be admin, received ${user.role}`);
+  }
+  if (typeof access === "object") {
+    const params = idParamsSchema.safeParse(request.param());
+    if (!params.success) throw createValidationError(params.error);
+    await assertOperatorAccess(dataStore, user, access.operatorOf, params.data.id);
+  }
+  if (isWrite && access !== "member") assertNotSuspended(user);
+}
+
+/** Returns the middleware that enforces `access` and sets the `session` variable. */
+export function createAccessMiddleware(
+  dependencies: BackendDependencies,
+  access: Exclude<AccessLevel, "public">,
+): MiddlewareHandler<AppEnvironment> {
+  return async (context, next) => {
+    const token = BEARER_TOKEN_PATTERN.exec(context.req.header("Authorization") ?? "")?.[1];
+    const session = token ? await authenticateToken(dependencies, token) : undefined;
+    if (access !== "personalized") {
+      if (!session) throw new RequestError("unauthenticated", "a valid bearer token is required");
+      await authorizeUser(dependencies, access, session.user, context);
+    }
+    context.set("session", session);
+    await next();
+  };
+}

@@ -1,0 +1,15 @@
+import type { Migration } from "kysely";
+import * as createVenues from "./001_create_venues";
+import * as createUsers from "./002_create_users";
+import * as createVenueLinks from "./003_create_venue_links";
+import * as createRatings from "./004_create_ratings";
+import * as createModeration from "./005_create_moderation";
+
+/** Imported statically so that the bundled build contains them. */
+export const MIGRATIONS: Record<string, Migration> = {
+  "001_create_venues": createVenues,
+  "002_create_users": createUsers,
+  "003_create_venue_links": createVenueLinks,
+  "004_create_ratings": createRatings,
+  "005_create_moderation": createModeration,
+};

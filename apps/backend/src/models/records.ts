@@ -1,0 +1,102 @@
+import type {
+  Claim,
+  Language,
+  PushToken,
+  Report,
+  UpsertVenueRatingInput,
+  UpsertWineRatingInput,
+  User,
+  VenueDetail,
+  VenueRatingAverages,
+  VenueStatus,
+  Wine,
+} from "@decivino/validators";
+
+// What the repositories store. Timestamps are ISO 8601 strings in UTC with milliseconds, so they
+// compare chronologically as text.
+
+export type UserRecord = Omit<User, "role" | "operatedVenueIds"> & { isAdmin: boolean };
+
+export type SessionRecord = {
+  tokenHash: string;
+  userId: string;
+  createdAt: string;
+  lastUsedAt: string;
+};
+
+export type PushTokenRecord = PushToken & { sessionTokenHash: string };
+
+export type SignInCodeRecord = {
+  emailHash: string;
+  codeHash: string;
+  language: Language;
+  failedAttemptCount: number;
+  expiresAt: string;
+};
+
+/** Running totals of a venue's visible ratings. */
+export type VenueRatingTotals = {
+  count: number;
+  sums: VenueRatingAverages;
+  /** Index 0 counts the ratings whose overall score rounds to one star. */
+  starCounts: number[];
+  /** Count and sum of overall scores by `YYYY-MM` in UTC. */
+  months: Record<string, { count: number; sum: number }>;
+};
+
+export type VenueRecord = Omit<
+  VenueDetail,
+  "photoUrl" | "ratingAvg" | "ratingCount" | "wines" | "events"
+> & { status: VenueStatus; photoId: string | null; ratingTotals: VenueRatingTotals };
+
+export const PHOTO_SIZES = ["list", "detail"] as const;
+export type PhotoSize = (typeof PHOTO_SIZES)[number];
+export type PhotoRecord = {
+  id: string;
+  size: PhotoSize;
+  venueId: string;
+  bytes: Uint8Array<ArrayBuffer>;
+};
+
+export type WineRecord = Wine & { ratingSum: number };
+
+/** A favourite, a subscription or an operator's link. `id` increases with each new link. */
+export type VenueLinkRecord = { id: number; userId: string; venueId: string; createdAt: string };
+
+/** `wineId` is `null` when the venue itself is rated. */
+export type RatingTarget = { venueId: string; wineId: string | null };
+
+/** Identifies a rating: a user has one per target. */
+export type RatingKey = RatingTarget & { userId: string };
+
+export type RatingContent =
+  | ({ type: "wine"; wineId: string } & UpsertWineRatingInput)
+  | ({ type: "venue"; wineId: null } & UpsertVenueRatingInput);
+
+export type RatingMetadata = {
+  id: string;
+  userId: string;
+  venueId: string;
+  hidden: boolean;
+  hiddenReason: string | null;
+  operatorReply: string | null;
+  replyAuthorId: string | null;
+  createdAt: string;
+  /** When the author last saved it; moderation and replies leave it unchanged. */
+  updatedAt: string;
+};
+
+export type RatingRecord = RatingMetadata & RatingContent;
+export type VenueRatingRecord = Extract<RatingRecord, { type: "venue" }>;
+
+/** Remains when an author deletes a hidden rating, so that their next one starts hidden. */
+export type RatingTombstoneRecord = RatingKey & { hiddenReason: string | null };
+
+export type ClaimRecord = Omit<Claim, "venueName"> & { userId: string };
+
+export type ReportRecord = Report & { userId: string; venueId: string; resolved: boolean };
+
+export type BlockRecord = { userId: string; blockedUserId: string; createdAt: string };
+
+/** Who used a client-generated record ID, and for what. */
+export type IdempotencyKeyRecord = { recordId: string; userId: string; scope: string };

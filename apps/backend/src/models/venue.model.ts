@@ -1,0 +1,113 @@
+import { randomUUID } from "node:crypto";
+import {
+  MIN_VENUE_RATING_COUNT,
+  type Coordinates,
+  type NewVenue,
+  type UpdateVenueInput,
+  type VenueDetail,
+  type VenueStatus,
+  type VenueSummary,
+} from "@decivino/validators";
+import { find as findTimeZones } from "geo-tz/all";
+import {
+  isSupportedCountry,
+  parsePhoneNumberFromString,
+  type CountryCode,
+} from "libphonenumber-js";
+import { FieldError } from "../errors";
+import { calculateVenueAverages, EMPTY_VENUE_RATING_TOTALS } from "./rating-totals.model";
+import type { PhotoSize, VenueRecord } from "./records";
+
+function parseCountry(country: string): CountryCode {
+  if (isSupportedCountry(country)) return country;
+  throw new FieldError("country", `must be an ISO 3166 alpha-2 code, received ${country}`);
+}
+
+function parsePhone(
+  text: string | null,
+  country: CountryCode,
+): Pick<VenueRecord, "phone" | "formattedPhone"> {
+  if (text === null) return { phone: null, formattedPhone: null };
+  const phoneNumber = parsePhoneNumberFromString(text, country);
+  if (!phoneNumber?.isValid()) {
+    throw new FieldError("phone", `must be a valid number in country ${country} or start with +`);
+  }
+  return { phone: phoneNumber.number, formattedPhone: phoneNumber.formatInternational() };
+}
+
+function findTimeZone({ lat, lng }: Coordinates): string {
+  return findTimeZones(lat, lng)[0] ?? "UTC";
+}
+
+/** Derives the time zone and the E.164 phone number. Throws a `FieldError` on `phone` or `country`. */
+export function applyVenueChanges(
+  venue: Omit<VenueRecord, "timeZone" | "formattedPhone" | "updatedAt">,
+  changes: UpdateVenueInput,
+  now: Date,
+): VenueRecord {
+  const merged = { ...venue, ...changes };
+  return {
+    ...merged,
+    ...parsePhone(merged.phone, parseCountry(merged.country)),
+    timeZone: findTimeZone(merged),
+    updatedAt: now.toISOString(),
+  };
+}
+
+export function createVenueRecord(
+  fields: NewVenue & UpdateVenueInput,
+  status: VenueStatus,
+  now: Date,
+): VenueRecord {
+  const defaults = {
+    id: randomUUID(),
+    description: "",
+    phone: null,
+    website: null,
+    hours: [],
+    closedDateRanges: [],
+    photoId: null,
+    activeWineCount: 0,
+    wineListConfirmedAt: null,
+    ratingTotals: EMPTY_VENUE_RATING_TOTALS,
+  };
+  return applyVenueChanges({ ...defaults, ...fields, status }, {}, now);
+}
+
+function getPhotoUrl({ photoId }: VenueRecord, size: PhotoSize): string | null {
+  return photoId === null ? null : `/photos/${photoId}/${size}`;
+}
+
+/** The result is stored in `venues.summaryJson`: a change to its shape needs a data migration. */
+export function toVenueSummary(venue: VenueRecord): VenueSummary {
+  const { id, name, address, lat, lng, timeZone, hours, closedDateRanges, ratingTotals } = venue;
+  const hasEnoughRatings = ratingTotals.count >= MIN_VENUE_RATING_COUNT;
+  return {
+    id,
+    name,
+    address,
+    lat,
+    lng,
+    timeZone,
+    hours,
+    closedDateRanges,
+    photoUrl: getPhotoUrl(venue, "list"),
+    ratingAvg: hasEnoughRatings ? calculateVenueAverages(ratingTotals) : null,
+    ratingCount: ratingTotals.count,
+    activeWineCount: venue.activeWineCount,
+  };
+}
+
+export function toVenueProfile(venue: VenueRecord): Omit<VenueDetail, "wines" | "events"> {
+  return {
+    ...toVenueSummary(venue),
+    photoUrl: getPhotoUrl(venue, "detail"),
+    country: venue.country,
+    description: venue.description,
+    phone: venue.phone,
+    formattedPhone: venue.formattedPhone,
+    website: venue.website,
+    wineListConfirmedAt: venue.wineListConfirmedAt,
+    updatedAt: venue.updatedAt,
+  };
+}

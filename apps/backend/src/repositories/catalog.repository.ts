@@ -1,0 +1,94 @@
+import {
+  CURRENCIES,
+  idSchema,
+  LIMITS,
+  wineFieldsSchema,
+  type NearbyVenues,
+  type Page,
+  type RadiusQuery,
+  type VenueDetail,
+  type WineSearchQuery,
+  type WineWithVenue,
+} from "@decivino/validators";
+import { z } from "zod";
+import type { ConnectionPool } from "../database/connection-pool";
+import type { VenueRecord } from "../models/records";
+import { SerializedJson } from "../models/serialized-json";
+import { toVenueProfile } from "../models/venue.model";
+import { parseWineQuery } from "../wine-search/wine-search";
+import {
+  NEARBY_VENUES_STATEMENT,
+  VENUE_DETAIL_STATEMENT,
+  WINE_SEARCH_STATEMENTS,
+} from "./catalog.statements";
+import { createPage, decodeCursor, type SortKey } from "./pagination";
+
+/** The most frequent guest reads. They cover approved venues only and return finished JSON. */
+export type CatalogRepository = {
+  listNearbyVenues: (query: RadiusQuery) => Promise<SerializedJson<NearbyVenues>>;
+  /** Includes active wines and the events that end after `now`. */
+  findVenueDetail: (venueId: string, now: Date) => Promise<SerializedJson<VenueDetail> | undefined>;
+  searchWines: (query: WineSearchQuery) => Promise<SerializedJson<Page<WineWithVenue>>>;
+};
+
+/**
+ * Distance of the currency's nearest match and the currency (both constant unless sorted by
+ * price), the sorted value, the venue's distance, and the wine's name and ID.
+ */
+export const wineSortKeySchema = z.tuple([
+  z.number(),
+  z.enum([...CURRENCIES, ""]),
+  z.number(),
+  z.number(),
+  wineFieldsSchema.shape.name,
+  idSchema,
+]);
+
+const FIRST_PAGE_SORT_KEY = [null, null, null, null, null, null];
+
+function createAlternationPattern(alternatives: string[]): string {
+  return alternatives.map((text) => text.replace(/[\\^$.*+?()[\]{}|]/g, "\\$&")).join("|");
+}
+
+export function createCatalogRepository(pool: ConnectionPool): CatalogRepository {
+  return {
+    async listNearbyVenues({ lat, lng, radiusKm }) {
+      const { rows } = await pool.query<{ summaryJson: string }>(NEARBY_VENUES_STATEMENT, [
+        lat,
+        lng,
+        radiusKm,
+      ]);
+      const items = rows.slice(0, LIMITS.nearbyVenueCount).map((row) => row.summaryJson);
+      return new SerializedJson(
+        `{"items":[${items.join(",")}],"truncated":${rows.length > items.length}}`,
+      );
+    },
+
+    async findVenueDetail(venueId, now) {
+      const { rows } = await pool.query<VenueRecord & { winesJson: string; eventsJson: string }>(
+        VENUE_DETAIL_STATEMENT,
+        [venueId, now.toISOString()],
+      );
+      const [row] = rows;
+      if (!row) return undefined;
+      const profileProperties = JSON.stringify(toVenueProfile(row)).slice(1, -1);
+      return new SerializedJson(
+        `{${profileProperties},"wines":${row.winesJson},"events":${row.eventsJson}}`,
+      );
+    },
+
+    async searchWines({ lat, lng, radiusKm, q = "", colour, sparkling, sort, cursor }) {
+      const patterns = parseWineQuery(q).map(createAlternationPattern);
+      const sortKey = cursor ? decodeCursor(cursor, wineSortKeySchema) : FIRST_PAGE_SORT_KEY;
+      const { rows } = await pool.query<{ wineJson: string; sortKeyJson: string }>(
+        WINE_SEARCH_STATEMENTS[sort],
+        [lat, lng, radiusKm, patterns, colour, sparkling, ...sortKey],
+      );
+      const page = createPage(rows, (row) => JSON.parse(row.sortKeyJson) as SortKey);
+      const items = page.items.map((row) => row.wineJson);
+      return new SerializedJson(
+        `{"items":[${items.join(",")}],"nextCursor":${JSON.stringify(page.nextCursor)}}`,
+      );
+    },
+  };
+}

@@ -1,0 +1,112 @@
+import { EARTH_RADIUS_KM } from "@decivino/common";
+import { LIMITS, type WineSortOrder } from "@decivino/validators";
+import { PAGE_SIZE } from "./pagination";
+import { VENUE_COLUMNS } from "./venues.repository";
+import { PUBLIC_WINE_COLUMNS } from "./wines.repository";
+
+// Kysely cannot name a statement, so the prepared ones are plain SQL. Only constants are
+// interpolated; request values are parameters.
+
+type PreparedStatement = { name: string; text: string };
+
+function formatColumns(tableName: string, columns: readonly string[]): string {
+  return columns.map((column) => `${tableName}."${column}"`).join(", ");
+}
+
+function formatTimestampColumn(column: string): string {
+  return `to_char("${column}" at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') as "${column}"`;
+}
+
+// $1 is lat, $2 is lng and $3 is radiusKm. Distances are chord lengths on the unit sphere.
+const CENTER = "(select to_unit_vector($1, $2))";
+const DISTANCE = `(venues."unitVector" <-> ${CENTER})`;
+const MAX_DISTANCE = `(select 2 * sin($3::float8 / ${2 * EARTH_RADIUS_KM}))`;
+const IS_APPROVED_WITHIN_RADIUS = `
+  venues.status = 'approved'
+  and venues."unitVector" <@ cube_enlarge(${CENTER}, ${MAX_DISTANCE}, 3)
+  and ${DISTANCE} <= ${MAX_DISTANCE}`;
+
+export const NEARBY_VENUES_STATEMENT: PreparedStatement = {
+  name: "nearby_venues",
+  text: `
+    select "summaryJson" from venues
+    where ${IS_APPROVED_WITHIN_RADIUS}
+    order by ${DISTANCE}, id
+    limit ${LIMITS.nearbyVenueCount + 1}`,
+};
+
+/** $1 is the venue ID and $2 is the current time. */
+export const VENUE_DETAIL_STATEMENT: PreparedStatement = {
+  name: "venue_detail",
+  text: `
+    select
+      ${formatColumns("venues", VENUE_COLUMNS)},
+      (
+        select coalesce(json_agg(wine), '[]')::text from (
+          select ${formatColumns("wines", PUBLIC_WINE_COLUMNS)} from wines
+          where "venueId" = $1 and active
+          order by name, id
+        ) wine
+      ) as "winesJson",
+      (
+        select coalesce(json_agg(event), '[]')::text from (
+          select id, "venueId", title, description, status,
+            ${formatTimestampColumn("startsAt")}, ${formatTimestampColumn("endsAt")}
+          from events
+          where "venueId" = $1 and "endsAt" > $2
+          order by events."startsAt", id
+        ) event
+      ) as "eventsJson"
+    from venues
+    where id = $1 and status = 'approved'`,
+};
+
+const SORT_KEY_COLUMNS = `"groupDistance", "groupCurrency", "sortValue", distance, name, id`;
+
+/**
+ * `leadingSortKey` holds the expressions of the first three `SORT_KEY_COLUMNS`. $4 is an array of
+ * regular expressions, $5 is colour, $6 is sparkling, and $7 to $12 are the cursor's sort key.
+ */
+function createWineSearchStatement(sort: WineSortOrder, leadingSortKey: string): PreparedStatement {
+  return {
+    name: `wine_search_by_${sort}`,
+    text: `
+      with matches (${SORT_KEY_COLUMNS}) as (
+        select ${leadingSortKey}, nearby.distance, wines.name, wines.id
+        from (
+          -- "offset 0" makes the planner compute the distance once per venue, not once per wine.
+          select id, ${DISTANCE} as distance from venues where ${IS_APPROVED_WITHIN_RADIUS} offset 0
+        ) nearby
+        join wines on wines."venueId" = nearby.id
+        where active
+          and "searchText" ~ all($4::text[])
+          and colour = coalesce($5, colour)
+          and sparkling = coalesce($6, sparkling)
+      ), page as (
+        select * from matches
+        where $7::float8 is null or (${SORT_KEY_COLUMNS}) > ($7, $8, $9, $10, $11, $12)
+        order by ${SORT_KEY_COLUMNS}
+        limit ${PAGE_SIZE + 1}
+      )
+      select
+        json_build_array(${SORT_KEY_COLUMNS})::text as "sortKeyJson",
+        (
+          select left(row_to_json(wine)::text, -1) || ',"venue":' || venues."summaryJson" || '}'
+          from (
+            select ${formatColumns("wines", PUBLIC_WINE_COLUMNS)} from wines where id = page.id
+          ) wine
+          join venues on venues.id = wine."venueId"
+        ) as "wineJson"
+      from page
+      order by ${SORT_KEY_COLUMNS}`,
+  };
+}
+
+export const WINE_SEARCH_STATEMENTS: Record<WineSortOrder, PreparedStatement> = {
+  distance: createWineSearchStatement("distance", `0::float8, '', 0::float8`),
+  rating: createWineSearchStatement("rating", `0::float8, '', -"ratingScore"`),
+  price: createWineSearchStatement(
+    "price",
+    `min(distance) over (partition by currency), currency, "priceMinor"::float8 / "glassMl"`,
+  ),
+};

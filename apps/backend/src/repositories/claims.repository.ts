@@ -1,0 +1,45 @@
+import type { Page } from "@decivino/validators";
+import type { Database } from "../database/tables";
+import type { ClaimRecord } from "../models/records";
+import { selectChronologicalPage } from "./pagination";
+
+export type ClaimRepository = {
+  findClaim: (claimId: string) => Promise<ClaimRecord | undefined>;
+  /** Newest first. */
+  listByUser: (userId: string) => Promise<ClaimRecord[]>;
+  /** Oldest first. */
+  listPendingPage: (cursor: string | undefined) => Promise<Page<ClaimRecord>>;
+  countPending: () => Promise<number>;
+  saveClaim: (claim: ClaimRecord) => Promise<void>;
+};
+
+export function createClaimRepository(database: Database): ClaimRepository {
+  const claims = database.selectFrom("claims");
+
+  return {
+    findClaim: (claimId) => claims.selectAll().where("id", "=", claimId).executeTakeFirst(),
+
+    listByUser: (userId) =>
+      claims.selectAll().where("userId", "=", userId).orderBy("createdAt", "desc").execute(),
+
+    listPendingPage: (cursor) =>
+      selectChronologicalPage(claims.selectAll().where("status", "=", "pending"), "asc", cursor),
+
+    async countPending() {
+      const { count } = await claims
+        .select(database.fn.countAll<number>().as("count"))
+        .where("status", "=", "pending")
+        .executeTakeFirstOrThrow();
+      return count;
+    },
+
+    async saveClaim(claim) {
+      const { status, reason } = claim;
+      await database
+        .insertInto("claims")
+        .values(claim)
+        .onConflict((conflict) => conflict.column("id").doUpdateSet({ status, reason }))
+        .execute();
+    },
+  };
+}

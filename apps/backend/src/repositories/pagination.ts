@@ -1,0 +1,56 @@
+import { idSchema, timestampInputSchema, type Page } from "@decivino/validators";
+import { sql, type SelectQueryBuilder } from "kysely";
+import { z } from "zod";
+import { FieldError } from "../errors";
+
+export const PAGE_SIZE = 30;
+
+/** The values that a list is ordered by. A cursor encodes those of a page's last row. */
+export type SortKey = readonly (string | number)[];
+
+export type SortDirection = "asc" | "desc";
+
+export function decodeCursor<Key extends SortKey>(cursor: string, keySchema: z.ZodType<Key>): Key {
+  try {
+    return keySchema.parse(JSON.parse(Buffer.from(cursor, "base64url").toString()));
+  } catch {
+    throw new FieldError("cursor", "must be a nextCursor value returned by this route");
+  }
+}
+
+/** `rows` holds more than `PAGE_SIZE` rows exactly when another page follows. */
+export function createPage<Row>(rows: Row[], getSortKey: (row: Row) => SortKey): Page<Row> {
+  const lastRow = rows.length > PAGE_SIZE ? rows[PAGE_SIZE - 1] : undefined;
+  return {
+    items: rows.slice(0, PAGE_SIZE),
+    nextCursor: lastRow
+      ? Buffer.from(JSON.stringify(getSortKey(lastRow))).toString("base64url")
+      : null,
+  };
+}
+
+export type ChronologicalRow = { id: string; createdAt: string };
+
+export const chronologicalKeySchema = z.tuple([timestampInputSchema, idSchema]);
+
+export function getChronologicalKey({ createdAt, id }: ChronologicalRow): SortKey {
+  return [createdAt, id];
+}
+
+export async function selectChronologicalPage<
+  Schema,
+  TableName extends keyof Schema,
+  Row extends ChronologicalRow,
+>(
+  query: SelectQueryBuilder<Schema, TableName, Row>,
+  direction: SortDirection,
+  cursor: string | undefined,
+): Promise<Page<Row>> {
+  let pageQuery = query.orderBy(sql`"createdAt"`, direction).orderBy(sql`id`, direction);
+  if (cursor !== undefined) {
+    const key = sql.join(decodeCursor(cursor, chronologicalKeySchema));
+    const operator = direction === "asc" ? ">" : "<";
+    pageQuery = pageQuery.where(sql`("createdAt", id)`, operator, sql`(${key})`);
+  }
+  return createPage<Row>(await pageQuery.limit(PAGE_SIZE + 1).execute(), getChronologicalKey);
+}

@@ -1,0 +1,39 @@
+import type { PushToken } from "@decivino/validators";
+import type { Database } from "../database/tables";
+import type { PushTokenRecord } from "../models/records";
+import { matchAnyValue } from "./conditions";
+
+export type PushTokenRepository = {
+  listByUsers: (userIds: string[]) => Promise<PushToken[]>;
+  /** Replaces the session's previous token, and takes the token from any other session. */
+  saveToken: (pushToken: PushTokenRecord) => Promise<void>;
+  deleteTokens: (tokens: string[]) => Promise<void>;
+};
+
+export function createPushTokenRepository(database: Database): PushTokenRepository {
+  return {
+    listByUsers: (userIds) =>
+      database
+        .selectFrom("pushTokens")
+        .innerJoin("sessions", "sessions.tokenHash", "pushTokens.sessionTokenHash")
+        .select(["token", "platform"])
+        .where(matchAnyValue("userId", userIds))
+        .execute(),
+
+    async saveToken({ token, ...fields }) {
+      await database
+        .deleteFrom("pushTokens")
+        .where("sessionTokenHash", "=", fields.sessionTokenHash)
+        .execute();
+      await database
+        .insertInto("pushTokens")
+        .values({ token, ...fields })
+        .onConflict((conflict) => conflict.column("token").doUpdateSet(fields))
+        .execute();
+    },
+
+    async deleteTokens(tokens) {
+      await database.deleteFrom("pushTokens").where(matchAnyValue("token", tokens)).execute();
+    },
+  };
+}

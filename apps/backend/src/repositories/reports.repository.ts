@@ -1,0 +1,79 @@
+import type { Page, Report } from "@decivino/validators";
+import { sql, type SelectQueryBuilder } from "kysely";
+import type { Database, Tables } from "../database/tables";
+import type { ReportRecord } from "../models/records";
+import { matchAnyValue } from "./conditions";
+import { selectChronologicalPage } from "./pagination";
+
+/** The oldest of the open reports that share a target and a reason. */
+export type ReportGroup = ReportRecord & { reportCount: number };
+
+type ReportFilter = Pick<Report, "targetType" | "targetId"> & Partial<Pick<Report, "reason">>;
+
+export type ReportRepository = {
+  findReport: (reportId: string) => Promise<ReportRecord | undefined>;
+  /** Open and resolved reports, of any target unless `targetIds` is given. */
+  listByUser: (userId: string, targetIds?: string[]) => Promise<ReportRecord[]>;
+  /** Oldest first. */
+  listGroupsByVenue: (venueId: string) => Promise<ReportGroup[]>;
+  /** Oldest first. */
+  listGroupPage: (cursor: string | undefined) => Promise<Page<ReportGroup>>;
+  countGroups: () => Promise<number>;
+  insertReport: (report: ReportRecord) => Promise<void>;
+  resolveReports: (filter: ReportFilter) => Promise<void>;
+};
+
+const OPEN_GROUP_MEMBERS = sql`
+  reports as sibling
+  where not sibling.resolved
+    and (sibling."targetType", sibling."targetId", sibling.reason)
+      = (reports."targetType", reports."targetId", reports.reason)`;
+
+const IS_OLDEST_OF_OPEN_GROUP = sql<boolean>`
+  not reports.resolved and not exists (
+    select from ${OPEN_GROUP_MEMBERS}
+      and (sibling."createdAt", sibling.id) < (reports."createdAt", reports.id)
+  )`;
+
+export function createReportRepository(database: Database): ReportRepository {
+  const reports = database.selectFrom("reports");
+  const selectGroups = (): SelectQueryBuilder<Tables, "reports", ReportGroup> =>
+    reports
+      .selectAll()
+      .select(sql<number>`(select count(*) from ${OPEN_GROUP_MEMBERS})`.as("reportCount"))
+      .where(IS_OLDEST_OF_OPEN_GROUP);
+
+  return {
+    findReport: (reportId) => reports.selectAll().where("id", "=", reportId).executeTakeFirst(),
+
+    listByUser(userId, targetIds) {
+      const query = reports.selectAll().where("userId", "=", userId);
+      return (targetIds ? query.where(matchAnyValue("targetId", targetIds)) : query).execute();
+    },
+
+    listGroupsByVenue: (venueId) =>
+      selectGroups().where("venueId", "=", venueId).orderBy("createdAt").orderBy("id").execute(),
+
+    listGroupPage: (cursor) => selectChronologicalPage(selectGroups(), "asc", cursor),
+
+    async countGroups() {
+      const { count } = await reports
+        .select(database.fn.countAll<number>().as("count"))
+        .where(IS_OLDEST_OF_OPEN_GROUP)
+        .executeTakeFirstOrThrow();
+      return count;
+    },
+
+    async insertReport(report) {
+      await database.insertInto("reports").values(report).execute();
+    },
+
+    async resolveReports({ targetType, targetId, reason }) {
+      await database
+        .updateTable("reports")
+        .set({ resolved: true })
+        .where((builder) => builder.and({ targetType, targetId, reason, resolved: false }))
+        .execute();
+    },
+  };
+}

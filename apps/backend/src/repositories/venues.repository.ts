@@ -1,0 +1,157 @@
+import { normalizeSearchText } from "@decivino/common";
+import {
+  idSchema,
+  newVenueSchema,
+  type AdminVenueQuery,
+  type Coordinates,
+  type Page,
+} from "@decivino/validators";
+import { sql, type RawBuilder, type SelectQueryBuilder } from "kysely";
+import { z } from "zod";
+import type { Database, Tables } from "../database/tables";
+import { upsertRows } from "../database/upsert-rows";
+import type { VenueRecord } from "../models/records";
+import { toVenueSummary } from "../models/venue.model";
+import { matchAnyValue } from "./conditions";
+import { createPage, decodeCursor, PAGE_SIZE } from "./pagination";
+
+export type VenueRepository = {
+  findVenue: (venueId: string) => Promise<VenueRecord | undefined>;
+  listVenues: (venueIds: string[]) => Promise<VenueRecord[]>;
+  /** Locks the venues until the transaction ends. */
+  lockVenues: (venueIds: string[]) => Promise<VenueRecord[]>;
+  /** Locks the venues of any status with one of `names`, ignoring case and diacritics. */
+  lockVenuesByName: (names: string[]) => Promise<VenueRecord[]>;
+  listNearestApproved: (center: Coordinates, limit: number) => Promise<VenueRecord[]>;
+  /** Names that start with `text` come first, then those that contain each of its words. */
+  searchApproved: (text: string, limit: number) => Promise<VenueRecord[]>;
+  /** Ordered by name. */
+  listPage: (query: AdminVenueQuery) => Promise<Page<VenueRecord>>;
+  countPending: () => Promise<number>;
+  /** Inserts or replaces whole records, so lock an existing venue before deriving its replacement. */
+  saveVenues: (venues: VenueRecord[]) => Promise<void>;
+};
+
+const MUTABLE_COLUMNS = [
+  "status",
+  "name",
+  "address",
+  "lat",
+  "lng",
+  "country",
+  "timeZone",
+  "description",
+  "phone",
+  "formattedPhone",
+  "website",
+  "hours",
+  "closedDateRanges",
+  "photoId",
+  "ratingTotals",
+  "activeWineCount",
+  "wineListConfirmedAt",
+  "updatedAt",
+] as const;
+export const VENUE_COLUMNS = ["id", ...MUTABLE_COLUMNS] as const;
+
+const TRIGRAM_LENGTH = 3;
+
+/** Normalization can expand one character to 18, and a B-tree entry holds about 2,700 bytes. */
+const MAX_SEARCH_NAME_LENGTH = 500;
+
+export const venueNameKeySchema = z.tuple([newVenueSchema.shape.name, idSchema]);
+
+function toSearchName(name: string): string {
+  return [...normalizeSearchText(name)].slice(0, MAX_SEARCH_NAME_LENGTH).join("");
+}
+
+function escapeLikePattern(text: string): string {
+  return text.replace(/[\\%_]/g, "\\$&");
+}
+
+/** A word too short for the trigram index matches only at the start of a word, which is indexed. */
+function matchNameWords(text: string): RawBuilder<boolean> {
+  const conditions = toSearchName(text)
+    .split(" ")
+    .map((word) => {
+      const pattern = escapeLikePattern(word);
+      return word.length >= TRIGRAM_LENGTH
+        ? sql`"searchName" like ${`%${pattern}%`}`
+        : sql`("searchName" like ${`${pattern}%`} or "searchName" like ${`% ${pattern}%`})`;
+    });
+  return sql`${sql.join(conditions, sql` and `)}`;
+}
+
+export function createVenueRepository(database: Database): VenueRepository {
+  type VenueQuery = SelectQueryBuilder<Tables, "venues", VenueRecord>;
+  const selectVenues = (): VenueQuery => database.selectFrom("venues").select(VENUE_COLUMNS);
+  const selectApproved = (): VenueQuery => selectVenues().where("status", "=", "approved");
+  const selectLocked = (): VenueQuery => selectVenues().orderBy("id").forNoKeyUpdate();
+
+  return {
+    findVenue: (venueId) => selectVenues().where("id", "=", venueId).executeTakeFirst(),
+
+    listVenues: (venueIds) => selectVenues().where(matchAnyValue("id", venueIds)).execute(),
+
+    lockVenues: (venueIds) => selectLocked().where(matchAnyValue("id", venueIds)).execute(),
+
+    lockVenuesByName: (names) =>
+      selectLocked()
+        .where(matchAnyValue("searchName", names.map(toSearchName)))
+        .execute(),
+
+    listNearestApproved: ({ lat, lng }, limit) =>
+      selectApproved()
+        .orderBy(sql`"unitVector" <-> to_unit_vector(${lat}, ${lng})`)
+        .limit(limit)
+        .execute(),
+
+    async searchApproved(text, limit) {
+      const prefixPattern = `${escapeLikePattern(toSearchName(text))}%`;
+      const prefixMatches = await selectApproved()
+        .where("searchName", "like", prefixPattern)
+        .orderBy("searchName")
+        .limit(limit)
+        .execute();
+      // Sorted after the limit: sorting before it would read every match of a common word.
+      const wordMatches = await selectApproved()
+        .where("searchName", "not like", prefixPattern)
+        .where(matchNameWords(text))
+        .limit(limit - prefixMatches.length)
+        .execute();
+      wordMatches.sort((left, right) => left.name.localeCompare(right.name));
+      return [...prefixMatches, ...wordMatches];
+    },
+
+    async listPage({ status, q, cursor }) {
+      let query = selectVenues().orderBy("searchName").orderBy("id");
+      if (status) query = query.where("status", "=", status);
+      if (q) query = query.where(matchNameWords(q));
+      if (cursor !== undefined) {
+        const [name, id] = decodeCursor(cursor, venueNameKeySchema);
+        query = query.where(sql<boolean>`("searchName", id) > (${toSearchName(name)}, ${id})`);
+      }
+      return createPage(await query.limit(PAGE_SIZE + 1).execute(), ({ name, id }) => [name, id]);
+    },
+
+    async countPending() {
+      const { count } = await database
+        .selectFrom("venues")
+        .select(database.fn.countAll<number>().as("count"))
+        .where("status", "=", "pending")
+        .executeTakeFirstOrThrow();
+      return count;
+    },
+
+    saveVenues: (venues) =>
+      upsertRows(database, "venues", {
+        rows: venues.map((venue) => ({
+          ...venue,
+          searchName: toSearchName(venue.name),
+          summaryJson: JSON.stringify(toVenueSummary(venue)),
+        })),
+        insertOnlyColumns: ["id"],
+        updatedColumns: [...MUTABLE_COLUMNS, "searchName", "summaryJson"],
+      }),
+  };
+}

@@ -1,0 +1,5 @@
+import { ensureGazetteerIndex } from "@decivino/dev-server/cached-gazetteer";
+
+export default function buildGazetteerOnce() {
+  ensureGazetteerIndex();
+}
