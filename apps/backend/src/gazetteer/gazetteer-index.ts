@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { mkdirSync, readFileSync, renameSync, writeFileSync } from "node:fs";
 import { dirname } from "node:path";
-import { deserialize, serialize } from "node:v8";
+import { Deserializer, Serializer } from "node:v8";
 import type { Coordinates, Language, Place } from "@decivino/validators";
 import type { KeyTrie } from "./key-trie";
 
@@ -42,14 +42,21 @@ export type GazetteerIndex = {
 export type PlaceRecord = Omit<Place, "isFuzzyMatch"> & { population: number; isDistrict: boolean };
 
 export function readGazetteerIndex(indexPath: string): GazetteerIndex {
-  return deserialize(readFileSync(indexPath)) as GazetteerIndex;
+  // Unlike `v8.deserialize`, this class returns no views of the file's buffer, which is then freed.
+  const deserializer = new Deserializer(readFileSync(indexPath));
+  deserializer.readHeader();
+  return deserializer.readValue() as GazetteerIndex;
 }
 
 /** Replaces `indexPath` atomically, so that a concurrent reader never sees a partial file. */
 export function writeGazetteerIndex(indexPath: string, index: GazetteerIndex): void {
+  const serializer = new Serializer();
+  serializer.writeHeader();
+  serializer.writeValue(index);
+
   const temporaryPath = `${indexPath}.${randomUUID()}.tmp`;
   mkdirSync(dirname(indexPath), { recursive: true });
-  writeFileSync(temporaryPath, serialize(index));
+  writeFileSync(temporaryPath, serializer.releaseBuffer());
   renameSync(temporaryPath, indexPath);
 }
 
@@ -81,13 +88,14 @@ export function getPlaceRecord(
 ): PlaceRecord {
   const { country, regionName, isCity } = getPlaceArea(index, placeIndex);
   const { lat, lng } = getPlaceCoordinates(index, placeIndex);
-  const name = localizeName(index.places.names[placeIndex] ?? "", language);
-  const region = regionName === null ? null : localizeName(regionName, language);
+  const name = index.places.names[placeIndex] ?? "";
+  const hasDistinctRegion =
+    regionName !== null && localizeName(regionName, "en") !== localizeName(name, "en");
   return {
-    name,
+    name: localizeName(name, language),
     lat,
     lng,
-    region: region === name ? null : region,
+    region: hasDistinctRegion ? localizeName(regionName, language) : null,
     country,
     population: index.places.populations[placeIndex] ?? 0,
     isDistrict: isCity,

@@ -6,8 +6,13 @@ import {
   readGazetteerIndex,
   type GazetteerIndex,
 } from "./gazetteer-index";
-import { findFuzzyMatches, findLiteralMatches, type PlaceMatch } from "./place-matches";
-import { interpretQuery } from "./place-query";
+import {
+  findEmbeddedMatches,
+  findLiteralMatches,
+  findTypoMatches,
+  type PlaceMatch,
+} from "./place-matches";
+import { listInterpretations, splitQueryWords } from "./place-query";
 
 export type Gazetteer = {
   /** Returns at most 10 places, best first. Names are in English unless `language` is given. */
@@ -40,18 +45,14 @@ function selectBestPlaceIndexes(matches: PlaceMatch[]): number[] {
   return [...new Set(rankedPlaceIndexes)].slice(0, MAX_RESULT_COUNT);
 }
 
-/** Streets are not indexed, so "Dlouhá 12, Praha" yields the segments that are place names. */
-function findSegmentMatches(index: GazetteerIndex, query: string): PlaceMatch[] {
-  if (!query.includes(",")) return [];
-  return findLiteralMatches(index, query.split(",").flatMap(interpretQuery));
-}
-
 function searchIndex(index: GazetteerIndex, query: GeocodeQuery): Place[] {
-  const interpretations = interpretQuery(query.q);
-  let matches = findLiteralMatches(index, interpretations);
-  const isFuzzyMatch = matches.length === 0;
-  if (isFuzzyMatch) matches = findFuzzyMatches(index, interpretations);
-  if (matches.length === 0) matches = findSegmentMatches(index, query.q);
+  const words = splitQueryWords(query.q);
+  const interpretations = listInterpretations(words);
+  const literalMatches = findLiteralMatches(index, interpretations);
+  const isFuzzyMatch = literalMatches.length === 0;
+  const matches = isFuzzyMatch
+    ? [...findTypoMatches(index, interpretations), ...findEmbeddedMatches(index, words)]
+    : literalMatches;
 
   const language = query.language ?? "en";
   return selectBestPlaceIndexes(addProximityBonus(index, matches, query)).map((placeIndex) => {

@@ -13,6 +13,8 @@ export type PlaceMatch = {
 const MAX_COMPLETION_COUNT = 24;
 const MIN_FUZZY_NAME_LENGTH = 4;
 const MIN_FUZZY_PREFIX_LENGTH = 7;
+/** Excludes the small places whose names are common words. */
+const MIN_EMBEDDED_NAME_WEIGHT = 4.3;
 
 /** Returns the indexes of the highest-weighted keys that extend the matched text. */
 function selectCompletions(weights: Float32Array, { exactEnd, end }: KeyRange): number[] {
@@ -30,6 +32,10 @@ function selectCompletions(weights: Float32Array, { exactEnd, end }: KeyRange): 
     if (keyIndexes.length === MAX_COMPLETION_COUNT) minWeight = getWeightAt(keyIndexes.length - 1);
   }
   return keyIndexes;
+}
+
+function excludeCompletions({ start, exactEnd }: KeyRange): KeyRange {
+  return { start, exactEnd, end: exactEnd };
 }
 
 function collectMatches(
@@ -68,7 +74,7 @@ export function findLiteralMatches(
 }
 
 /** Allows one typo in the name. Short text is one edit away from too many names to be corrected. */
-export function findFuzzyMatches(
+export function findTypoMatches(
   index: GazetteerIndex,
   interpretations: QueryInterpretation[],
 ): PlaceMatch[] {
@@ -76,8 +82,22 @@ export function findFuzzyMatches(
     const { name } = interpretation;
     if (name.length < MIN_FUZZY_NAME_LENGTH) return [];
     const ranges = findSingleEditRanges(index.trie, name).map((range) =>
-      name.length < MIN_FUZZY_PREFIX_LENGTH ? { ...range, end: range.exactEnd } : range,
+      name.length < MIN_FUZZY_PREFIX_LENGTH ? excludeCompletions(range) : range,
     );
     return collectMatches(index, ranges, interpretation);
   });
+}
+
+/** Finds well-known places named anywhere in `words`, such as the city of a street address. */
+export function findEmbeddedMatches(index: GazetteerIndex, words: string[]): PlaceMatch[] {
+  const matches: PlaceMatch[] = [];
+  for (let start = 0; start < words.length; start++) {
+    for (let end = start + 1; end <= words.length; end++) {
+      const name = words.slice(start, end).join(" ");
+      if (name.length < MIN_FUZZY_NAME_LENGTH) continue;
+      const ranges = findLiteralRanges(index.trie, name).map(excludeCompletions);
+      matches.push(...collectMatches(index, ranges, { name, qualifiers: [], isWholeQuery: false }));
+    }
+  }
+  return matches.filter(({ weight }) => weight >= MIN_EMBEDDED_NAME_WEIGHT);
 }

@@ -10,28 +10,39 @@ export type QueryInterpretation = {
 
 const MAX_WORD_COUNT = 12;
 
-/** Postcodes, district numbers and words such as "centre" or "near" exclude no place. */
-const IGNORED_QUALIFIER_PATTERN =
-  /^(\d+|centrum|centre|center|city|downtown|mesto|miasto|okres|okr|kraj|powiat|woj|wojewodztwo|region|district|county|u|v|na|k|kolo|w|we|near|in)$/;
+/** Postcodes, district numbers and words such as "centre" or "county" exclude no place. */
+const GENERIC_WORD_PATTERN =
+  /^(\d+|centrum|centre|center|city|downtown|rynek|mesto|miasto|okres|okr|kraj|powiat|woj|wojewodztwo|region|district|county)$/;
+const PREPOSITION_PATTERN = /^(u|v|ve|na|k|kolo|w|we|near|in)$/;
+
+/** Drops the letters that Czech and Polish inflection changes: "Břeclavi", "Praze", "Krakowie". */
+function getWordStem(word: string): string {
+  return word.slice(0, Math.max(3, word.length - 2));
+}
 
 function createQualifiers(words: string[], endsQuery: boolean): string[] {
   const qualifiers: string[] = [];
+  let isInflected = false;
   words.forEach((word, index) => {
-    if (IGNORED_QUALIFIER_PATTERN.test(word)) return;
+    if (GENERIC_WORD_PATTERN.test(word)) return;
     const mayBeIncomplete = endsQuery && index === words.length - 1;
-    qualifiers.push(mayBeIncomplete ? ` ${word}` : ` ${word} `);
+    if (PREPOSITION_PATTERN.test(word)) isInflected = true;
+    else if (isInflected) qualifiers.push(` ${getWordStem(word)}`);
+    else qualifiers.push(mayBeIncomplete ? ` ${word}` : ` ${word} `);
   });
   return qualifiers;
 }
 
+export function splitQueryWords(query: string): string[] {
+  return createPlaceKey(query).split(" ", MAX_WORD_COUNT).filter(Boolean);
+}
+
 /** Qualifiers may follow the name ("Pavlov, Břeclav") or precede it ("Praha-Karlín"). */
-export function interpretQuery(query: string): QueryInterpretation[] {
-  const key = createPlaceKey(query);
-  const words = key.split(" ");
-  if (key === "" || words.length > MAX_WORD_COUNT) return [];
+export function listInterpretations(words: string[]): QueryInterpretation[] {
+  if (words.length === 0) return [];
 
   const interpretations: QueryInterpretation[] = [
-    { name: key, qualifiers: [], isWholeQuery: true },
+    { name: words.join(" "), qualifiers: [], isWholeQuery: true },
   ];
   for (let splitIndex = 1; splitIndex < words.length; splitIndex++) {
     const head = words.slice(0, splitIndex);

@@ -29,7 +29,7 @@ export const GRAPE_VARIETIES = [
   "Vermentino, Rolle, Pigato",
   "Malvasia, Malvazija, Malvoisie, Malvazie, Małmazja",
   "Ribolla Gialla, Rebula",
-  "Blaufränkisch, Blaufraenkisch, Frankovka, Frankovka modrá, Frankówka, Lemberger, Kékfrankos, Franconia, Frankinja",
+  "Blaufränkisch, Blaufraenkisch, Frankovka, Frankovka modrá, Frankówka, Lemberger, Kékfrankos, Frankinja",
   "Sankt Laurent, Saint Laurent, St. Laurent, Svatovavřinecké, Svätovavrinecké, Vavřinecké, Święty Wawrzyniec",
   "Zweigelt, Blauer Zweigelt, Zweigeltrebe, Rotburger",
   "Portugieser, Blauer Portugieser, Modrý Portugal, Portugal modrý, Portugalské modré, Portugalka, Kékoportó",
@@ -40,9 +40,9 @@ export const GRAPE_VARIETIES = [
   "Mourvèdre, Monastrell, Mataro",
   "Carignan, Cariñena, Carignano, Mazuelo",
   "Cinsault, Cinsaut",
-  "Tempranillo, Tinta Roriz, Tinto Fino, Tinta de Toro, Aragonez",
+  "Tempranillo, Tinta Roriz, Cencibel, Aragonez",
   "Zinfandel, Primitivo, Tribidrag",
-  "Sangiovese, Brunello, Morellino, Prugnolo Gentile",
+  "Sangiovese, Prugnolo Gentile, Nielluccio",
   "Nebbiolo, Spanna, Chiavennasca",
   "Trollinger, Schiava, Vernatsch, Trolínské",
 ];
@@ -52,4 +52,4 @@ export const GENERIC_NAME_WORDS = `
   blanc bianco bílé biele biały weißer fehér albă noir nero czarny modré modrý modrá blauer gris
   grigio šedé szary grauer sivi green zelené zelený zielony zöld yellow žlutý žltý żółty gelber
   gialla sárga červené červený roter tinta tinto rané skoré saint sankt święty moravský moravian
-  morawski mährischer portugal loire toro fino fumé gentile aromatico`;
+  morawski mährischer loire gentile aromatico`;

@@ -21,7 +21,7 @@ const COLUMNS = {
   population: 14,
 };
 
-const EUROPEAN_COUNTRIES = new Set(
+export const EUROPEAN_COUNTRIES = new Set(
   `AD AL AM AT AX BA BE BG BY CH CY CZ DE DK EE ES FI FO FR GB GE GG GI GR HR HU IE IM IS IT JE LI
    LT LU LV MC MD ME MK MT NL NO PL PT RO RS RU SE SI SJ SK SM TR UA VA XK`.split(/\s+/),
 );

@@ -1,4 +1,5 @@
 import { createPlaceKey } from "../place-key";
+import { EUROPEAN_COUNTRIES } from "./geonames";
 import { listSpellings, type SourcePlace } from "./source-place";
 
 type SearchKey = {
@@ -11,6 +12,7 @@ type SearchKey = {
 // A weight is log10(population) plus these terms, so 1 equals a tenfold population.
 const BONUS_BY_COUNTRY: Record<string, number> = { CZ: 0.8, PL: 0.7, SK: 0.5, AT: 0.3 };
 const FEATURED_BONUS = 0.7;
+const NON_EUROPEAN_PENALTY = 1;
 const ALTERNATE_NAME_PENALTY = 1.5;
 const PARTIAL_NAME_PENALTY = 1;
 
@@ -35,7 +37,8 @@ function calculateWeight({ population, parentCity, isFeatured, country }: Source
   return (
     Math.log10(Math.max(rankedPopulation, MIN_ASSUMED_POPULATION)) +
     (BONUS_BY_COUNTRY[country] ?? 0) +
-    (isFeatured ? FEATURED_BONUS : 0)
+    (isFeatured ? FEATURED_BONUS : 0) -
+    (EUROPEAN_COUNTRIES.has(country) ? 0 : NON_EUROPEAN_PENALTY)
   );
 }
 

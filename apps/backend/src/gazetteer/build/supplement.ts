@@ -1,6 +1,6 @@
 import { readFileSync } from "node:fs";
 import { filterByRadius } from "@decivino/common";
-import { coordinatesQuerySchema, countrySchema, type Coordinates } from "@decivino/validators";
+import { coordinatesQuerySchema, countrySchema } from "@decivino/validators";
 import Papa from "papaparse";
 import { z } from "zod";
 import type { LocalizedName } from "../gazetteer-index";
@@ -21,8 +21,13 @@ const namesSchema = z.object({
 });
 const regionRowSchema = namesSchema.extend({ code: nameSchema });
 const cityRowSchema = namesSchema.extend({ country: countrySchema });
-const locationSchema = coordinatesQuerySchema.extend({ country: countrySchema, name: nameSchema });
-const districtRowSchema = locationSchema.extend({ city: nameSchema, aliases: aliasesSchema });
+const locationSchema = coordinatesQuerySchema.extend({
+  country: countrySchema,
+  name: nameSchema,
+  aliases: aliasesSchema,
+});
+type LocationRow = z.output<typeof locationSchema>;
+const districtRowSchema = locationSchema.extend({ city: nameSchema });
 
 function readRows<Row>(fileName: string, rowSchema: z.ZodType<Row>): Row[] {
   const text = readFileSync(new URL(`../supplement/${fileName}`, import.meta.url), "utf8");
@@ -50,10 +55,7 @@ export function applySupplement(places: SourcePlace[]): void {
   }
 
   /** A new place inherits the region and county of its nearest neighbour. */
-  function upsertPlace(
-    { country, name, lat, lng }: Coordinates & { country: string; name: string },
-    aliases: string[],
-  ): SourcePlace {
+  function upsertPlace({ country, name, lat, lng, aliases }: LocationRow): SourcePlace {
     const candidates = placesByCountry.get(country) ?? [];
     const neighbours = filterByRadius(candidates, { lat, lng }, MAX_NEIGHBOUR_DISTANCE_KM);
     if (!neighbours[0]) throw new Error(`"${name}" at ${lat},${lng} is not in country ${country}`);
@@ -75,7 +77,7 @@ export function applySupplement(places: SourcePlace[]): void {
     Object.assign(city, { name, aliases, isFeatured: true });
   }
   for (const row of readRows("districts.csv", districtRowSchema)) {
-    upsertPlace(row, row.aliases).parentCity = getCity(row.country, row.city);
+    upsertPlace(row).parentCity = getCity(row.country, row.city);
   }
-  for (const row of readRows("wine-villages.csv", locationSchema)) upsertPlace(row, []);
+  for (const row of readRows("wine-villages.csv", locationSchema)) upsertPlace(row);
 }

@@ -1,0 +1,93 @@
+import { loadCachedGazetteer } from "@decivino/dev-server/cached-gazetteer";
+import { placeListSchema } from "@decivino/validators";
+import fc from "fast-check";
+import { describe, expect, it } from "vitest";
+
+const gazetteer = loadCachedGazetteer();
+
+describe("place search", () => {
+  it.each([
+    ["TORUN", "Toruń", "Kuyavian-Pomeranian Voivodeship"],
+    ["wloclawek", "Włocławek", "Kuyavian-Pomeranian Voivodeship"],
+    ["Norymberga", "Nuremberg", "Bavaria"],
+    ["Breslau", "Wrocław", "Lower Silesian Voivodeship"],
+    ["pardub", "Pardubice", "Pardubice Region"],
+    ["Klentnice", "Klentnice", "South Moravian Region"],
+    ["praha7", "Praha 7", "Prague"],
+    ["Praha 5 - Smíchov", "Smíchov", "Prague"],
+    ["Brno-střed", "Brno-střed", "Brno"],
+    ["Vinohrady Brno", "Vinohrady", "Brno"],
+    ["Kraków Kazim", "Kazimierz", "Kraków"],
+    ["Stare Miasto w Krakowie", "Stare Miasto", "Kraków"],
+    ["W-wa Ursynów", "Ursynów", "Warsaw"],
+    ["Pavlov okres Šumperk", "Pavlov", "Olomouc Region"],
+    ["Vrbice u Břeclavi", "Vrbice", "South Moravian Region"],
+    ["Brno Czech Rep", "Brno", "South Moravian Region"],
+    ["602 00 Brno", "Brno", "South Moravian Region"],
+    ["Uh. Hradiště", "Uherské Hradiště", "Zlín Region"],
+    ["Rožnov p. R.", "Rožnov pod Radhoštěm", "Zlín Region"],
+    ["Gorzów Wlkp.", "Gorzów Wielkopolski", "Lubusz Voivodeship"],
+  ])("resolves %j to %s, %s", (q, name, region) => {
+    expect(gazetteer.searchPlaces({ q })[0]).toMatchObject({ name, region, isFuzzyMatch: false });
+  });
+
+  it.each([
+    ["Katowce", "Katowice"],
+    ["Pardubcie", "Pardubice"],
+    ["Jihllava", "Jihlava"],
+    ["Xakopane", "Zakopane"],
+    ["Mikulv, CZ", "Mikulov"],
+    ["Krakow Polnad", "Kraków"],
+    ["Dlouhá 12, Praha, Česko", "Prague"],
+  ])("marks the match of %j with %s as fuzzy", (q, name) => {
+    expect(gazetteer.searchPlaces({ q })[0]).toMatchObject({ name, isFuzzyMatch: true });
+  });
+
+  it.each(["", " , ", "%", "12345", "xyzzy", "no such place"])("finds nothing for %j", (q) => {
+    expect(gazetteer.searchPlaces({ q })).toEqual([]);
+  });
+
+  it("ranks an exact name above a more populous place with a longer name", () => {
+    const names = gazetteer.searchPlaces({ q: "Buk" }).map(({ name }) => name);
+
+    expect(names[0]).toBe("Buk");
+    expect(names).toContain("Bucharest");
+  });
+
+  it("ranks the namesake near the given position first", () => {
+    const q = "Stare Miasto";
+
+    expect(gazetteer.searchPlaces({ q })[0].region).toBe("Warsaw");
+    expect(gazetteer.searchPlaces({ q, lat: 51.1, lng: 17 })[0].region).toBe("Wrocław");
+  });
+
+  it.each([
+    ["cs", "Krakov", "Malopolské vojvodství"],
+    ["pl", "Kraków", "województwo małopolskie"],
+    ["en", "Kraków", "Lesser Poland Voivodeship"],
+  ] as const)("names the place and its region in %s", (language, name, region) => {
+    expect(gazetteer.searchPlaces({ q: "Cracow", language })[0]).toEqual({
+      name,
+      region,
+      country: "PL",
+      lat: expect.closeTo(50.06),
+      lng: expect.closeTo(19.94),
+      isFuzzyMatch: false,
+    });
+  });
+
+  it("adds the county to namesakes within one region", () => {
+    const places = gazetteer.searchPlaces({ q: "Moravany", language: "cs" });
+
+    expect(places.map(({ region }) => region)).toContain("Okres Hodonín, Jihomoravský kraj");
+  });
+
+  it("returns at most 10 valid places for any text", () => {
+    fc.assert(
+      fc.property(fc.oneof(fc.string(), fc.string({ unit: "grapheme" })), (q) => {
+        expect(placeListSchema.parse(gazetteer.searchPlaces({ q })).length).toBeLessThanOrEqual(10);
+      }),
+      { seed: 1, numRuns: 500 },
+    );
+  });
+});
