@@ -48,7 +48,8 @@ export function parseAmount(text: string): AmountParseResult {
 
   const [, integerPart = "", thousandsSeparator, decimalSeparator, decimals = ""] = match;
   if (thousandsSeparator === "." || thousandsSeparator === ",") {
-    if (decimalSeparator === undefined) return { success: false, reason: "ambiguous" };
+    const hasOneSeparator = !decimalSeparator && integerPart.split(thousandsSeparator).length === 2;
+    if (hasOneSeparator) return { success: false, reason: "ambiguous" };
     if (decimalSeparator === thousandsSeparator) return { success: false, reason: "invalid" };
   }
   return {

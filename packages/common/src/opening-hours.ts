@@ -55,13 +55,19 @@ function findClosingMinute(
   hours: readonly OpeningInterval[],
   closures: Closure[],
   openMinute: number,
+  timeZone: string,
 ): number | null {
   const day = Math.floor(openMinute / MINUTES_PER_DAY);
   const periods = generateOpenPeriods(hours, closures, day - 1);
   let end = openMinute;
   while (end - openMinute <= 8 * MINUTES_PER_DAY) {
     const period = periods.next().value;
-    if (period.start > end) return end;
+    if (period.start > end) {
+      // The start of daylight saving can skip the whole gap.
+      const isGapSkipped =
+        resolveLocalMinutes(period.start, timeZone) <= resolveLocalMinutes(end, timeZone);
+      return isGapSkipped ? findClosingMinute(hours, closures, period.start, timeZone) : end;
+    }
     end = Math.max(end, period.end);
   }
   // The weekly schedule has no gap, so only a later closure can end the run.
@@ -69,7 +75,7 @@ function findClosingMinute(
     ...closures.map(({ firstDay }) => firstDay).filter((firstDay) => firstDay > day + 7),
   );
   return Number.isFinite(nextClosureDay)
-    ? findClosingMinute(hours, closures, (nextClosureDay - 1) * MINUTES_PER_DAY)
+    ? findClosingMinute(hours, closures, (nextClosureDay - 1) * MINUTES_PER_DAY, timeZone)
     : null;
 }
 
@@ -96,7 +102,7 @@ export function getOpenStatus(
     if (closesAt <= instant || closesAt <= opensAt) continue;
     if (opensAt > instant) return { state: "closed", nextChangeAt: opensAt };
 
-    const closingMinute = findClosingMinute(hours, closures, start);
+    const closingMinute = findClosingMinute(hours, closures, start, timeZone);
     return {
       state: "open",
       nextChangeAt: closingMinute === null ? null : resolveLocalMinutes(closingMinute, timeZone),
