@@ -7,7 +7,8 @@ export type RandomSource = {
   nextInteger: (min: number, max: number) => number;
   nextBoolean: (probability: number) => boolean;
   pickItem: <Item>(items: readonly Item[]) => Item;
-  shuffleItems: <Item>(items: readonly Item[]) => Item[];
+  /** An item comes first with a probability proportional to its weight. */
+  shuffleItems: <Item>(items: readonly Item[], getWeight?: (item: Item) => number) => Item[];
 };
 
 /** Returns the item at `index` modulo the array's length. */
@@ -29,9 +30,9 @@ export function createRandomSource(seed: string): RandomSource {
     nextInteger,
     nextBoolean: (probability) => nextFloat(0, 1) < probability,
     pickItem: (items) => getCyclicItem(items, nextInteger(0, items.length - 1)),
-    shuffleItems: (items) =>
+    shuffleItems: (items, getWeight = () => 1) =>
       items
-        .map((item) => ({ item, sortKey: nextFloat(0, 1) }))
+        .map((item) => ({ item, sortKey: -Math.log(nextFloat(0, 1)) / getWeight(item) }))
         .sort((left, right) => left.sortKey - right.sortKey)
         .map(({ item }) => item),
   };

@@ -1,6 +1,9 @@
 import type { LocalizedText } from "./localized-text";
+import type { WineTag } from "./venues/venue-profile";
 
 type EventTemplate = {
+  /** Venues whose wine list has this focus favour the event. */
+  tag?: WineTag;
   startTime: string;
   durationMinutes: number;
   title: LocalizedText;
@@ -9,6 +12,7 @@ type EventTemplate = {
 
 export const EVENT_TEMPLATES: EventTemplate[] = [
   {
+    tag: "riesling",
     startTime: "19:00",
     durationMinutes: 150,
     title: {
@@ -23,6 +27,7 @@ export const EVENT_TEMPLATES: EventTemplate[] = [
     },
   },
   {
+    tag: "CZ",
     startTime: "18:30",
     durationMinutes: 180,
     title: {
@@ -51,6 +56,7 @@ export const EVENT_TEMPLATES: EventTemplate[] = [
     },
   },
   {
+    tag: "sparkling",
     startTime: "18:00",
     durationMinutes: 180,
     title: { en: "Bubbles and oysters", cs: "Bubliny a ústřice", pl: "Bąbelki i ostrygi" },
@@ -61,6 +67,7 @@ export const EVENT_TEMPLATES: EventTemplate[] = [
     },
   },
   {
+    tag: "orange",
     startTime: "19:00",
     durationMinutes: 120,
     title: {
@@ -75,6 +82,7 @@ export const EVENT_TEMPLATES: EventTemplate[] = [
     },
   },
   {
+    tag: "white",
     startTime: "18:00",
     durationMinutes: 120,
     title: { en: "Five cheeses, five wines", cs: "Pět sýrů, pět vín", pl: "Pięć serów, pięć win" },
@@ -85,6 +93,7 @@ export const EVENT_TEMPLATES: EventTemplate[] = [
     },
   },
   {
+    tag: "IT",
     startTime: "19:00",
     durationMinutes: 180,
     title: {
@@ -99,6 +108,7 @@ export const EVENT_TEMPLATES: EventTemplate[] = [
     },
   },
   {
+    tag: "red",
     startTime: "20:00",
     durationMinutes: 180,
     title: {

@@ -3,7 +3,6 @@ import type { CityProfile } from "./venue-profile";
 
 export const BRNO: CityProfile = {
   country: "CZ",
-  timeZone: "Europe/Prague",
   language: "cs",
   phonePrefix: "+4205100001",
   glassMl: 100,

@@ -3,7 +3,6 @@ import type { CityProfile } from "./venue-profile";
 
 export const KRAKOW: CityProfile = {
   country: "PL",
-  timeZone: "Europe/Warsaw",
   language: "pl",
   phonePrefix: "+481200001",
   glassMl: 125,
@@ -73,6 +72,7 @@ export const KRAKOW: CityProfile = {
       cover: ["terrace", "forest"],
       wineList: { wineCount: 12, focus: ["PL", "white"], priceFactor: 0.9 },
       feedback: { ratingCount: 2, meanStars: 4.5 },
+      listAgeDays: 75,
     },
   ],
 };

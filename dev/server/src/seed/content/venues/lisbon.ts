@@ -3,7 +3,6 @@ import type { CityProfile } from "./venue-profile";
 
 export const LISBON: CityProfile = {
   country: "PT",
-  timeZone: "Europe/Lisbon",
   language: "en",
   phonePrefix: "+3512100000",
   glassMl: 150,

@@ -3,7 +3,6 @@ import type { CityProfile } from "./venue-profile";
 
 export const MIKULOV: CityProfile = {
   country: "CZ",
-  timeZone: "Europe/Prague",
   language: "cs",
   phonePrefix: "+4205100002",
   glassMl: 100,

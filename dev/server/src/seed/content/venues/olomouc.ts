@@ -4,7 +4,6 @@ import type { CityProfile } from "./venue-profile";
 /** Approved venues lie 2 km and 8 km from the centre, on either side of the default radius. */
 export const OLOMOUC: CityProfile = {
   country: "CZ",
-  timeZone: "Europe/Prague",
   language: "cs",
   phonePrefix: "+4205800001",
   glassMl: 100,

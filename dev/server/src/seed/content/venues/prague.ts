@@ -3,7 +3,6 @@ import type { CityProfile } from "./venue-profile";
 
 export const PRAGUE: CityProfile = {
   country: "CZ",
-  timeZone: "Europe/Prague",
   language: "cs",
   phonePrefix: "+4202000001",
   glassMl: 100,
@@ -18,6 +17,7 @@ export const PRAGUE: CityProfile = {
       cover: ["bar", "forest"],
       wineList: { wineCount: 40, focus: ["CZ", "premium"], priceFactor: 1.1 },
       feedback: { ratingCount: 42, meanStars: 4.6 },
+      listAgeDays: 1,
     },
     {
       name: "Réva & sůl",
@@ -29,6 +29,7 @@ export const PRAGUE: CityProfile = {
       cover: ["stillLife", "teal"],
       wineList: { wineCount: 18, focus: ["PT", "ES", "white"], priceFactor: 1 },
       feedback: { ratingCount: 9, meanStars: 4.3 },
+      listAgeDays: 38,
     },
     {
       name: "Sklep U Tří svící",
@@ -104,7 +105,7 @@ export const PRAGUE: CityProfile = {
         "Ryzlinky z Mosely, Wachau i od Labe, od úplně suchých po ledové. Jednu ulici od náplavky, ale o poznání tišeji.",
       hours: HOURS.evening,
       cover: ["tastingFlight", "forest"],
-      wineList: { wineCount: 22, focus: ["DE", "white"], priceFactor: 1.05 },
+      wineList: { wineCount: 22, focus: ["DE", "riesling", "matureRiesling"], priceFactor: 1.05 },
       feedback: { ratingCount: 11, meanStars: 4.8 },
     },
     {
@@ -163,6 +164,7 @@ export const PRAGUE: CityProfile = {
       cover: ["stillLife", "plum"],
       wineList: { wineCount: 12, focus: ["CZ"], priceFactor: 0.85 },
       feedback: { ratingCount: 1, meanStars: 4 },
+      listAgeDays: 140,
     },
     {
       name: "Vinotéka U Jeřábu",

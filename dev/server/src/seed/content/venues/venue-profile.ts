@@ -1,8 +1,9 @@
 import type { Language, OpeningInterval, VenueStatus, WineColour } from "@decivino/validators";
 import type { CoverDesign } from "../../covers/render-cover";
 import type { WineCountry } from "../wines/producer";
+import type { WineStyleName } from "../wines/styles";
 
-export type WineTag = WineCountry | WineColour | "sparkling" | "premium";
+export type WineTag = WineCountry | WineColour | "sparkling" | "premium" | WineStyleName;
 
 /** A fictional venue on a real street. */
 export type VenueProfile = {
@@ -18,6 +19,8 @@ export type VenueProfile = {
   feedback?: { ratingCount: number; meanStars: number };
   /** Defaults to approved. */
   status?: VenueStatus;
+  /** Days since the wine list was confirmed. Defaults to a value under three weeks. */
+  listAgeDays?: number;
   isPhoneUnlisted?: true;
   /** Inclusive offsets from today. */
   closure?: { startDayOffset: number; endDayOffset: number };
@@ -25,7 +28,6 @@ export type VenueProfile = {
 
 export type CityProfile = {
   country: WineCountry;
-  timeZone: string;
   /** The language in which the city's venues write. */
   language: Language;
   /** An E.164 number without its last two digits, in a block that is unlikely to be assigned. */

@@ -3,7 +3,6 @@ import type { CityProfile } from "./venue-profile";
 
 export const VIENNA: CityProfile = {
   country: "AT",
-  timeZone: "Europe/Vienna",
   language: "en",
   phonePrefix: "+43199900001",
   glassMl: 125,

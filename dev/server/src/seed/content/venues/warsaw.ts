@@ -3,7 +3,6 @@ import type { CityProfile } from "./venue-profile";
 
 export const WARSAW: CityProfile = {
   country: "PL",
-  timeZone: "Europe/Warsaw",
   language: "pl",
   phonePrefix: "+482200001",
   glassMl: 125,

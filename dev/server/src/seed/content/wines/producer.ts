@@ -1,5 +1,5 @@
 import type { LocalizedText } from "../localized-text";
-import type { WINE_STYLES } from "./styles";
+import type { WineStyleName } from "./styles";
 
 export type WineCountry =
   "AT" | "CZ" | "DE" | "ES" | "FR" | "GE" | "HU" | "IT" | "PL" | "PT" | "SI";
@@ -11,10 +11,5 @@ export type Producer = {
   /** Follows the tasting note in the description of each of its wines. */
   originNote: LocalizedText;
   /** `ageYears` is null for a non-vintage wine. */
-  wines: [
-    name: string,
-    style: keyof typeof WINE_STYLES,
-    ageYears: number | null,
-    eurosPer100Ml: number,
-  ][];
+  wines: [name: string, style: WineStyleName, ageYears: number | null, eurosPer100Ml: number][];
 };

@@ -60,7 +60,7 @@ const SPARKLING_ROSE_TASTING_NOTES = {
   },
 };
 
-export type WineStyle = { colour: WineColour; sparkling: boolean; tastingNote: LocalizedText };
+type WineStyle = { colour: WineColour; sparkling: boolean; tastingNote: LocalizedText };
 
 function defineStyles<Name extends string>(
   tastingNotes: Record<Name, LocalizedText>,
@@ -82,3 +82,4 @@ export const WINE_STYLES = {
   ...defineStyles(SPARKLING_WHITE_TASTING_NOTES, { colour: "white", sparkling: true }),
   ...defineStyles(SPARKLING_ROSE_TASTING_NOTES, { colour: "rosé", sparkling: true }),
 };
+export type WineStyleName = keyof typeof WINE_STYLES;

@@ -1,0 +1,55 @@
+import type { ClaimRecord, ReportRecord, UserRecord } from "@decivino/backend/models/records";
+import { OPEN_REPORTS, PENDING_CLAIMS } from "../content/scenarios";
+import { createRandomSource, getCyclicItem } from "../random-source";
+import { createSampleId } from "./identifiers";
+import { subtractDays } from "./timestamps";
+import { buildUser } from "./users";
+import { getVenueByName, type SampleVenue } from "./venues";
+
+export function buildClaims(
+  venues: SampleVenue[],
+  now: Date,
+): { claim: ClaimRecord; claimant: UserRecord }[] {
+  return PENDING_CLAIMS.map(({ venueName, claimantName, message }, index) => {
+    const claimant = buildUser(claimantName, "cs", now);
+    return {
+      claimant,
+      claim: {
+        id: createSampleId("claim", venueName),
+        userId: claimant.id,
+        venueId: getVenueByName(venues, venueName).venue.id,
+        message,
+        status: "pending",
+        reason: null,
+        createdAt: subtractDays(now, 0.3 + index * 1.1).toISOString(),
+      },
+    };
+  });
+}
+
+/** A report targets its venue, the venue's first wine or the venue's newest rating. */
+export function buildReports(
+  venues: SampleVenue[],
+  members: UserRecord[],
+  now: Date,
+): ReportRecord[] {
+  return OPEN_REPORTS.flatMap(({ venueName, targetType, reason, reportCount }) => {
+    const { venue, wines, ratings } = getVenueByName(venues, venueName);
+    const candidates = { venue: [venue], wine: wines, rating: ratings, reply: ratings };
+    const target = getCyclicItem<{ id: string; userId?: string }>(candidates[targetType], 0);
+    const random = createRandomSource(`${target.id}/reports`);
+    return random
+      .shuffleItems(members.filter(({ id }) => id !== target.userId))
+      .slice(0, reportCount)
+      .map((reporter) => ({
+        id: createSampleId("report", target.id, reporter.id),
+        userId: reporter.id,
+        venueId: venue.id,
+        targetType,
+        targetId: target.id,
+        reason,
+        resolved: false,
+        createdAt: subtractDays(now, random.nextFloat(0.1, 2)).toISOString(),
+      }));
+  });
+}

@@ -1,0 +1,63 @@
+import type { Repositories } from "@decivino/backend/database/data-store";
+import type { StoreDependencies } from "@decivino/backend/dependencies";
+import { buildClaims, buildReports } from "./builders/moderation";
+import { ACCOUNT_AGE_DAYS, subtractDays } from "./builders/timestamps";
+import { buildUsers } from "./builders/users";
+import { buildVenues, getVenueByName, type SampleVenue } from "./builders/venues";
+import { TEST_MEMBER_VENUES } from "./content/scenarios";
+
+async function saveVenue(
+  transaction: Repositories,
+  { venue, operator, wines, events, ratings }: SampleVenue,
+  linkCreatedAt: string,
+): Promise<void> {
+  await transaction.venues.saveVenues([venue]);
+  if (operator) {
+    await transaction.users.findOrInsertUser(operator);
+    await transaction.operators.addLink({
+      userId: operator.id,
+      venueId: venue.id,
+      createdAt: linkCreatedAt,
+    });
+  }
+  await transaction.wines.saveWines(wines);
+  await transaction.ratings.saveRatings(ratings);
+  for (const event of events) await transaction.events.saveEvent(event);
+}
+
+/**
+ * Fills an empty store with fictional data in one transaction, and leaves a store that has a venue
+ * unchanged. The clock determines the dates; IDs and text are the same on every run.
+ */
+export async function seedSampleData({ dataStore, clock }: StoreDependencies): Promise<void> {
+  const existingVenues = await dataStore.venues.listPage({});
+  if (existingVenues.items.length > 0) return;
+
+  const now = clock.now();
+  const linkCreatedAt = subtractDays(now, ACCOUNT_AGE_DAYS).toISOString();
+  const users = buildUsers(now);
+  const venues = buildVenues(users, now);
+
+  await dataStore.runTransaction(async (transaction) => {
+    for (const user of [...users.members, ...Object.values(users.testUsers)]) {
+      await transaction.users.findOrInsertUser(user);
+    }
+    for (const venue of venues) await saveVenue(transaction, venue, linkCreatedAt);
+    for (const linkType of ["favourites", "subscriptions"] as const) {
+      for (const venueName of TEST_MEMBER_VENUES[linkType]) {
+        await transaction[linkType].addLink({
+          userId: users.testUsers.member.id,
+          venueId: getVenueByName(venues, venueName).venue.id,
+          createdAt: linkCreatedAt,
+        });
+      }
+    }
+    for (const { claim, claimant } of buildClaims(venues, now)) {
+      await transaction.users.findOrInsertUser(claimant);
+      await transaction.claims.saveClaim(claim);
+    }
+    for (const report of buildReports(venues, users.members, now)) {
+      await transaction.reports.insertReport(report);
+    }
+  });
+}
