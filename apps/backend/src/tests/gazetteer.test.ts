@@ -13,6 +13,7 @@ describe("place search", () => {
     ["Breslau", "Wrocław", "Lower Silesian Voivodeship"],
     ["pardub", "Pardubice", "Pardubice Region"],
     ["Klentnice", "Klentnice", "South Moravian Region"],
+    ["vysehrad", "Vyšehrad", "Prague"],
     ["praha7", "Praha 7", "Prague"],
     ["Praha 5 - Smíchov", "Smíchov", "Prague"],
     ["Brno-střed", "Brno-střed", "Brno"],
