@@ -1,1 +1,11 @@
-export const favourites = {} as const;
+export const favourites = {
+  add: "Add to favourites",
+  remove: "Remove from favourites",
+  removeVenue: "Remove {{name}} from favourites",
+  removeShort: "Remove",
+  removed: "Removed from favourites: {{name}}",
+  done: "Done",
+  empty: "No favourites yet – tap the heart on a venue.",
+  emptyHint: "Favourites and their wine lists stay on your phone, even with no signal.",
+  findVenues: "Find venues",
+} as const;

@@ -1,1 +1,11 @@
-export const onboarding = {} as const;
+export const onboarding = {
+  confirmAge: "I am 18 or older",
+  location: {
+    title: "See what's poured nearby",
+    message:
+      "With your location, Decivino shows the closest venues first. Without it, just search for a place.",
+    privacy: "Used only while the app is open, and never stored on our servers.",
+    allow: "Allow",
+    decline: "Not now",
+  },
+} as const;

@@ -1,1 +1,11 @@
-export const subscriptions = {} as const;
+export const subscriptions = {
+  title: "Subscriptions",
+  subscribed: "Subscribed. We'll tell you about new events here.",
+  subscribedWithoutNotifications: "Subscribed, but notifications are off.",
+  removeVenue: "Unsubscribe from {{name}}",
+  removed: "Unsubscribed from {{name}}",
+  noEvents: "No upcoming events",
+  allEvents: "All events ({{total}})",
+  empty: "No subscriptions yet",
+  emptyHint: "Tap Subscribe on a venue to hear about its tastings and other events.",
+} as const;

@@ -1,0 +1,105 @@
+import type { List, SubscribedVenue, VenueSummary } from "@decivino/validators";
+import {
+  useMutation,
+  useMutationState,
+  useQuery,
+  type UseMutationResult,
+  type UseQueryResult,
+} from "@tanstack/react-query";
+import { useAppRuntime } from "@/hooks/use-app-runtime";
+import { PERSISTED_QUERIES } from "@/lib/query-cache/persisted-queries";
+import { useLanguage } from "@/stores/preferences-store";
+
+// The cache holds only what the backend has confirmed, and pending changes are applied on read.
+// A failed change therefore rolls back by itself and never reaches storage.
+
+type VenueByListName = { favourites: VenueSummary; subscriptions: SubscribedVenue };
+type ListName = keyof VenueByListName;
+type ListChange<Name extends ListName> = { venue: VenueByListName[Name]; isSaved: boolean };
+
+type SavedVenuesQuery<Name extends ListName> = {
+  data: VenueByListName[Name][] | undefined;
+  error: Error | null;
+  refetch: () => Promise<unknown>;
+};
+
+function applyChange<Name extends ListName>(
+  venues: VenueByListName[Name][],
+  { venue, isSaved }: ListChange<Name>,
+): VenueByListName[Name][] {
+  const otherVenues = venues.filter(({ id }) => id !== venue.id);
+  return isSaved ? [venue, ...otherVenues] : otherVenues;
+}
+
+function usePendingChanges<Name extends ListName>(
+  listName: Name,
+  venueId?: string,
+): ListChange<Name>[] {
+  return useMutationState({
+    filters: {
+      mutationKey: PERSISTED_QUERIES[listName].keyPrefix,
+      status: "pending",
+      predicate: ({ state }) =>
+        venueId === undefined || (state.variables as ListChange<Name>).venue.id === venueId,
+    },
+    select: ({ state }) => state.variables as ListChange<Name>,
+  });
+}
+
+export function useConfirmedVenuesQuery<Name extends ListName, Data = List<VenueByListName[Name]>>(
+  listName: Name,
+  select?: (list: List<VenueByListName[Name]>) => Data,
+): UseQueryResult<Data> {
+  const { backendClient } = useAppRuntime();
+  return useQuery({
+    queryKey: PERSISTED_QUERIES[listName].keyPrefix,
+    queryFn: () => backendClient[listName].listVenues() as Promise<List<VenueByListName[Name]>>,
+    select,
+  });
+}
+
+/** Sorted by name, so that Undo returns a venue to its previous index. */
+export function useSavedVenuesQuery<Name extends ListName>(listName: Name): SavedVenuesQuery<Name> {
+  const collator = new Intl.Collator(useLanguage());
+  const { data, error, refetch } = useConfirmedVenuesQuery(listName);
+  const pendingChanges = usePendingChanges(listName);
+  const venues =
+    data &&
+    pendingChanges
+      .reduce(applyChange, [...data.items])
+      .sort((left, right) => collator.compare(left.name, right.name));
+
+  return { data: venues, error, refetch };
+}
+
+/** Renders the caller again only for a change to this venue. */
+export function useIsVenueSaved(listName: ListName, venueId: string): boolean {
+  const { data: isSaved = false } = useConfirmedVenuesQuery(listName, ({ items }) =>
+    items.some(({ id }) => id === venueId),
+  );
+  return usePendingChanges(listName, venueId).at(-1)?.isSaved ?? isSaved;
+}
+
+export function useSavedVenueMutation<Name extends ListName>(
+  listName: Name,
+): UseMutationResult<void, Error, ListChange<Name>> {
+  const { backendClient, queryClient } = useAppRuntime();
+  const { addVenue, removeVenue } = backendClient[listName];
+  const queryKey = PERSISTED_QUERIES[listName].keyPrefix;
+
+  return useMutation({
+    mutationKey: queryKey,
+    // Quick successive taps must reach the backend in order.
+    scope: { id: listName },
+    meta: { hasOwnInvalidation: true },
+    mutationFn: ({ venue, isSaved }) => (isSaved ? addVenue(venue.id) : removeVenue(venue.id)),
+    async onSuccess(_result, change) {
+      await queryClient.cancelQueries({ queryKey });
+      queryClient.setQueryData<List<VenueByListName[Name]>>(
+        queryKey,
+        (list) => list && { items: applyChange(list.items, change) },
+      );
+      await queryClient.invalidateQueries({ queryKey });
+    },
+  });
+}
