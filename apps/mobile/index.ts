@@ -1,0 +1,5 @@
+import "@expo/metro-runtime";
+import { createNativeServices } from "./src/device/native/native-services";
+import { registerApp } from "./src/register-app";
+
+registerApp(createNativeServices());
