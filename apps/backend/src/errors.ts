@@ -33,3 +33,10 @@ export class NotFoundError extends RequestError {
     super("not_found", `${entityName} with id ${id} was not found`);
   }
 }
+
+/** Joins the messages of an error and its causes, for a terminal. */
+export function formatErrorChain(error: unknown): string {
+  if (error instanceof AggregateError) return error.errors.map(formatErrorChain).join(", ");
+  if (!(error instanceof Error)) return String(error);
+  return error.cause ? `${error.message}: ${formatErrorChain(error.cause)}` : error.message;
+}

@@ -37,10 +37,6 @@ export async function assertOperatorAccess(
   resource: OperatedResource,
   id: string,
 ): Promise<void> {
-  // Refused before the lookup, so that a member cannot tell a hidden record from an unknown one.
-  if (user.role === "member") {
-    throw new RequestError("forbidden", "role must be operator or admin, received member");
-  }
   const venueId = await findOwningVenueId(repositories, resource, id);
   if (!venueId) throw new NotFoundError(resource, id);
   if (user.role !== "admin" && !user.operatedVenueIds.includes(venueId)) {

@@ -32,6 +32,13 @@ export async function getPublicVenue(
   return venue;
 }
 
+/** Returns a venue of any status. */
+export async function getVenue(repositories: Repositories, venueId: string): Promise<VenueRecord> {
+  const venue = await repositories.venues.findVenue(venueId);
+  if (!venue) throw new NotFoundError("venue", venueId);
+  return venue;
+}
+
 /** Locks a venue of any status. Its profile, wine list and events change only under this lock. */
 export async function lockVenue(transaction: Repositories, venueId: string): Promise<VenueRecord> {
   const [venue] = await transaction.venues.lockVenues([venueId]);

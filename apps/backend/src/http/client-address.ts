@@ -1,5 +1,6 @@
 import { isIPv6 } from "node:net";
 import { expandIPv6 } from "hono/utils/ipaddr";
+import type { BackendConfig } from "../dependencies";
 import type { AppContext } from "./app-context";
 
 /** Also finds the address in an IPv4-mapped IPv6 address and before a port. */
@@ -7,7 +8,10 @@ const IPV4_PATTERN = /\d{1,3}(\.\d{1,3}){3}/;
 const IPV6_PREFIX_GROUP_COUNT = 4;
 
 /** Returns the IPv4 address or the IPv6 /64 prefix that the outermost trusted proxy saw. */
-export function getClientAddress(context: AppContext, trustedProxyCount: number): string {
+export function getClientAddress(
+  context: AppContext,
+  { trustedProxyCount }: BackendConfig,
+): string {
   const forwardedAddresses = context.req.header("X-Forwarded-For")?.split(",") ?? [];
   const addresses = [...forwardedAddresses, context.env?.incoming.socket.remoteAddress];
   const address = addresses.slice(-1 - trustedProxyCount)[0]?.trim() ?? "";

@@ -17,6 +17,7 @@ import { createValidationError } from "./errors.middleware";
  * - `personalized`: anyone; a valid token tailors the result.
  * - `member`: any signed-in user.
  * - `contributor`: a signed-in user who is not suspended.
+ * - `operator`: an operator of any venue, or an administrator.
  * - `{ operatorOf }`: an operator of the venue that owns the resource in the `id` path parameter,
  *   or an administrator.
  * - `admin`: an administrator.
@@ -24,7 +25,12 @@ import { createValidationError } from "./errors.middleware";
  * Suspended operators and administrators can read but not write.
  */
 export type AccessLevel =
-  GuestAccessLevel | "member" | "contributor" | { operatorOf: OperatedResource } | "admin";
+  | GuestAccessLevel
+  | "member"
+  | "contributor"
+  | "operator"
+  | { operatorOf: OperatedResource }
+  | "admin";
 export type GuestAccessLevel = "public" | "personalized";
 
 const BEARER_TOKEN_PATTERN = /^Bearer +(\S+)$/i;
@@ -38,15 +44,21 @@ async function authorizeUser(
   const isWrite = request.method !== "GET" && request.method !== "HEAD";
   if (isWrite) await consumeRateLimits(dataStore, config, { writesPerUser: user.id });
 
-  if (access === "admin" && user.role !== "admin") {
-    throw new RequestError("forbidden", `role must be admin, received ${user.role}`);
+  if (access === "member") return;
+  if (isWrite) assertNotSuspended(user);
+  if (access === "contributor") return;
+
+  // The role is checked before any lookup, so a member cannot tell a hidden record from an unknown one.
+  const allowedRoles = access === "admin" ? ["admin"] : ["operator", "admin"];
+  if (!allowedRoles.includes(user.role)) {
+    const message = `role must be ${allowedRoles.join(" or ")}, received ${user.role}`;
+    throw new RequestError("forbidden", message);
   }
   if (typeof access === "object") {
     const params = idParamsSchema.safeParse(request.param());
     if (!params.success) throw createValidationError(params.error);
     await assertOperatorAccess(dataStore, user, access.operatorOf, params.data.id);
   }
-  if (isWrite && access !== "member") assertNotSuspended(user);
 }
 
 /** Returns the middleware that enforces `access` and sets the `session` variable. */

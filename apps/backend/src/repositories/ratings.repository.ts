@@ -3,6 +3,7 @@ import { sql, type RawBuilder } from "kysely";
 import type { Database } from "../database/tables";
 import { upsertRows } from "../database/upsert-rows";
 import type { RatingKey, RatingRecord, RatingTombstoneRecord } from "../models/records";
+import { matchAnyValue } from "./conditions";
 import { selectChronologicalPage } from "./pagination";
 
 export type RatingFilter = Partial<
@@ -15,6 +16,7 @@ export type RatingFilter = Partial<
 /** A rating is written only while its wine, or for a venue rating its venue, is locked. */
 export type RatingRepository = {
   findRating: (ratingId: string) => Promise<RatingRecord | undefined>;
+  listRatings: (ratingIds: string[]) => Promise<RatingRecord[]>;
   findByKey: (key: RatingKey) => Promise<RatingRecord | undefined>;
   /** Newest first. */
   listByUser: (userId: string) => Promise<RatingRecord[]>;
@@ -59,6 +61,8 @@ export function createRatingRepository(database: Database): RatingRepository {
 
   return {
     findRating: (ratingId) => ratings.where("id", "=", ratingId).executeTakeFirst(),
+
+    listRatings: (ratingIds) => ratings.where(matchAnyValue("id", ratingIds)).execute(),
 
     findByKey: (key) => ratings.where(matchKey(key)).executeTakeFirst(),
 

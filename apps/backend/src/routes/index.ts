@@ -1,6 +1,32 @@
+import { accountRoutes } from "./account.routes";
+import { adminRoutes } from "./admin.routes";
+import { authRoutes } from "./auth.routes";
+import { blockRoutes } from "./blocks.routes";
 import { catalogRoutes } from "./catalog.routes";
+import { claimRoutes } from "./claims.routes";
 import type { Route } from "./define-route";
+import { feedbackRoutes } from "./feedback.routes";
 import { registerOpenApiRoute } from "./openapi.routes";
+import { operatorRoutes } from "./operator.routes";
+import { photoRoutes } from "./photos.routes";
+import { ratingRoutes } from "./ratings.routes";
+import { reportRoutes } from "./reports.routes";
 import { serviceRoutes } from "./service.routes";
+import { venueLinkRoutes } from "./venue-links.routes";
 
-export const ROUTES: Route[] = [...serviceRoutes, ...catalogRoutes, registerOpenApiRoute];
+export const ROUTES: Route[] = [
+  ...serviceRoutes,
+  ...catalogRoutes,
+  ...photoRoutes,
+  ...authRoutes,
+  ...accountRoutes,
+  ...venueLinkRoutes,
+  ...ratingRoutes,
+  ...blockRoutes,
+  ...claimRoutes,
+  ...reportRoutes,
+  ...operatorRoutes,
+  ...feedbackRoutes,
+  ...adminRoutes,
+  registerOpenApiRoute,
+];

@@ -1,1 +1,5 @@
-export const push = {} as const;
+export const push = {
+  published: "Nová akce: {{title}}",
+  rescheduled: "Změna termínu: {{title}}",
+  cancelled: "Zrušeno: {{title}}",
+} as const;

@@ -1,1 +1,5 @@
-export const push = {} as const;
+export const push = {
+  published: "New event: {{title}}",
+  rescheduled: "New time: {{title}}",
+  cancelled: "Cancelled: {{title}}",
+} as const;

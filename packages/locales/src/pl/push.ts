@@ -1,1 +1,5 @@
-export const push = {} as const;
+export const push = {
+  published: "Nowe wydarzenie: {{title}}",
+  rescheduled: "Zmiana terminu: {{title}}",
+  cancelled: "Odwołano: {{title}}",
+} as const;

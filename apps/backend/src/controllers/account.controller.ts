@@ -1,0 +1,72 @@
+import {
+  ratingDetailSchema,
+  reportSchema,
+  type AccountExport,
+  type UpdateUserInput,
+  type User,
+} from "@decivino/validators";
+import type { StoreDependencies } from "../dependencies";
+import type { VenueLinkRecord } from "../models/records";
+import { toUser } from "../models/user.model";
+import { assertNotSuspended, runUserTransaction } from "./authorization";
+import { listBlockedUsers } from "./blocks.controller";
+import { listOwnClaims } from "./claims.controller";
+import { loadRatingDetails } from "./rating-details";
+import { lockRatingTargets, updateRatingTotals } from "./rating-totals";
+import { indexPublicVenues } from "./venue-links.controller";
+
+export function updateAccount(
+  { dataStore }: StoreDependencies,
+  user: User,
+  changes: UpdateUserInput,
+): Promise<User> {
+  // Other users see the display name beside each rating.
+  if (changes.displayName !== undefined) assertNotSuspended(user);
+  return runUserTransaction(dataStore, user.id, async (transaction, storedUser) => {
+    await transaction.users.updateUser(user.id, changes);
+    return toUser({ ...storedUser, ...changes }, user.operatedVenueIds);
+  });
+}
+
+export function deleteAccount({ dataStore }: StoreDependencies, userId: string): Promise<void> {
+  return runUserTransaction(dataStore, userId, async (transaction) => {
+    const targets = await lockRatingTargets(
+      transaction,
+      await transaction.ratings.listByUser(userId),
+    );
+    // Read again: an administrator may have hidden a rating while this waited for the locks.
+    const ratings = await transaction.ratings.listByUser(userId);
+    await updateRatingTotals(transaction, targets, { removed: ratings });
+    await transaction.users.deleteUser(userId);
+  });
+}
+
+export async function exportAccount(
+  dependencies: StoreDependencies,
+  user: User,
+): Promise<AccountExport> {
+  const { dataStore, clock } = dependencies;
+  const favourites = await dataStore.favourites.listByUser(user.id);
+  const subscriptions = await dataStore.subscriptions.listByUser(user.id);
+  const venuesById = await indexPublicVenues(dataStore, [...favourites, ...subscriptions]);
+  const ratings = await loadRatingDetails(dataStore, await dataStore.ratings.listByUser(user.id));
+  const sessions = await dataStore.sessions.listByUser(user.id);
+
+  function describeLink({ venueId, createdAt }: VenueLinkRecord): Record<string, string | null> {
+    return { venueId, venueName: venuesById.get(venueId)?.name ?? null, createdAt };
+  }
+
+  // The export's schema keeps unknown properties, so each list is reduced to its own schema here.
+  return {
+    exportedAt: clock.now().toISOString(),
+    user,
+    favourites: favourites.map(describeLink),
+    subscriptions: subscriptions.map(describeLink),
+    ratings: ratingDetailSchema.array().parse(ratings),
+    claims: (await listOwnClaims(dependencies, user.id)).items,
+    reports: reportSchema.array().parse(await dataStore.reports.listByUser(user.id)),
+    blocks: (await listBlockedUsers(dependencies, user.id)).items,
+    sessions: sessions.map(({ createdAt, lastUsedAt }) => ({ createdAt, lastUsedAt })),
+    pushTokens: await dataStore.pushTokens.listByUsers([user.id]),
+  };
+}

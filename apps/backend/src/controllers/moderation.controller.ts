@@ -1,0 +1,54 @@
+import type {
+  AdminCounts,
+  AdminRating,
+  AdminUser,
+  ModerateRatingInput,
+} from "@decivino/validators";
+import type { StoreDependencies } from "../dependencies";
+import { NotFoundError, RequestError } from "../errors";
+import { loadRatingDetails } from "./rating-details";
+import { lockRating, updateRatingTotals } from "./rating-totals";
+
+export async function countAdminQueues({ dataStore }: StoreDependencies): Promise<AdminCounts> {
+  return {
+    pendingClaimCount: await dataStore.claims.countPending(),
+    openReportCount: await dataStore.reports.countGroups(),
+    pendingVenueCount: await dataStore.venues.countPending(),
+  };
+}
+
+/** Hiding a rating also resolves its reports. */
+export function moderateRating(
+  { dataStore }: StoreDependencies,
+  ratingId: string,
+  { hidden, reason }: ModerateRatingInput,
+): Promise<AdminRating> {
+  return dataStore.runTransaction(async (transaction) => {
+    const { rating, targets } = await lockRating(transaction, ratingId);
+    const moderatedRating = { ...rating, hidden, hiddenReason: hidden ? reason : null };
+    await transaction.ratings.saveRatings([moderatedRating]);
+    await updateRatingTotals(transaction, targets, { removed: [rating], added: [moderatedRating] });
+    if (hidden) {
+      await transaction.reports.resolveReports({ targetType: "rating", targetId: ratingId });
+    }
+
+    const [details] = await loadRatingDetails(transaction, [moderatedRating]);
+    if (!details) throw new NotFoundError("rating", ratingId);
+    return details;
+  });
+}
+
+export async function setUserSuspended(
+  { dataStore }: StoreDependencies,
+  administratorId: string,
+  userId: string,
+  suspended: boolean,
+): Promise<AdminUser> {
+  // A suspended administrator cannot write, so they could not undo it.
+  if (userId === administratorId) {
+    throw new RequestError("forbidden", "an administrator cannot change their own suspension");
+  }
+  const user = await dataStore.users.updateUser(userId, { suspended });
+  if (!user) throw new NotFoundError("user", userId);
+  return user;
+}

@@ -1,0 +1,105 @@
+import { randomInt, timingSafeEqual } from "node:crypto";
+import { MILLISECONDS_PER_MINUTE } from "@decivino/common";
+import {
+  SIGN_IN_CODE_LENGTH,
+  type RequestCodeInput,
+  type Session,
+  type VerifyCodeInput,
+} from "@decivino/validators";
+import type { BackendConfig, BackendDependencies } from "../dependencies";
+import { RequestError } from "../errors";
+import { renderSignInMail } from "../mail/messages";
+import { computeKeyedHash } from "./keyed-hash";
+import { consumeRateLimits, refundRateLimits } from "./rate-limits";
+import { createSession } from "./sessions.controller";
+
+const CODE_LIFETIME_MINUTES = 10;
+const MAX_ATTEMPTS_PER_CODE = 5;
+
+function generateCode(): string {
+  return String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(SIGN_IN_CODE_LENGTH, "0");
+}
+
+function hashCode(config: BackendConfig, { email, code }: VerifyCodeInput): string {
+  return computeKeyedHash(config, `${email} ${code}`);
+}
+
+export async function requestSignInCode(
+  { dataStore, clock, config, mailSender }: BackendDependencies,
+  { email, language: requestedLanguage }: RequestCodeInput,
+  clientAddress: string,
+): Promise<void> {
+  const emailLimits = {
+    codeRequestsPerEmailAndAddress: `${email} ${clientAddress}`,
+    codeRequestsPerEmail: email,
+  };
+  await dataStore.runTransaction((transaction) =>
+    consumeRateLimits(transaction, config, {
+      ...emailLimits,
+      codeRequestsPerAddress: clientAddress,
+    }),
+  );
+
+  const language =
+    requestedLanguage ?? (await dataStore.users.findByEmail(email))?.language ?? "en";
+  const code = generateCode();
+  const mail = await renderSignInMail({ email, language }, code, CODE_LIFETIME_MINUTES, config);
+  try {
+    await mailSender.send(mail);
+  } catch (cause) {
+    // Retrying during an outage must not lock the user out once mail works again.
+    await refundRateLimits(dataStore, config, emailLimits);
+    throw new RequestError("mail_unavailable", "the sign-in e-mail could not be sent", { cause });
+  }
+
+  // Stored after sending, so that a failed request leaves the previous code valid.
+  const expiryTime = clock.now().getTime() + CODE_LIFETIME_MINUTES * MILLISECONDS_PER_MINUTE;
+  await dataStore.signInCodes.saveCode({
+    emailHash: computeKeyedHash(config, email),
+    codeHash: hashCode(config, { email, code }),
+    language,
+    failedAttemptCount: 0,
+    expiresAt: new Date(expiryTime).toISOString(),
+  });
+}
+
+export async function verifySignInCode(
+  { dataStore, clock, config }: BackendDependencies,
+  { email, code }: VerifyCodeInput,
+  clientAddress: string,
+): Promise<Session> {
+  const emailHash = computeKeyedHash(config, email);
+  const codeHash = hashCode(config, { email, code });
+  const invalidCodeError = new RequestError("invalid_code", "code is wrong or has been used");
+  const failureLimits = {
+    failedVerificationsPerEmailAndAddress: `${email} ${clientAddress}`,
+    failedVerificationsPerEmail: email,
+  };
+
+  // A refusal is returned rather than thrown, so that the transaction commits the failed attempt.
+  const outcome = await dataStore.runTransaction(async (transaction) => {
+    // Counted before the comparison, so that concurrent guesses cannot exceed the limits.
+    await consumeRateLimits(transaction, config, failureLimits);
+    const storedCode = await transaction.signInCodes.lockCode(emailHash);
+    if (!storedCode) return invalidCodeError;
+
+    const now = clock.now();
+    const { expiresAt, failedAttemptCount, language } = storedCode;
+    if (expiresAt <= now.toISOString() || failedAttemptCount >= MAX_ATTEMPTS_PER_CODE) {
+      return new RequestError("code_expired", "code has expired or has no attempts left");
+    }
+    if (!timingSafeEqual(Buffer.from(storedCode.codeHash), Buffer.from(codeHash))) {
+      await transaction.signInCodes.saveCode({
+        ...storedCode,
+        failedAttemptCount: failedAttemptCount + 1,
+      });
+      return invalidCodeError;
+    }
+
+    await transaction.signInCodes.deleteCode(emailHash);
+    await refundRateLimits(transaction, config, failureLimits);
+    return createSession(transaction, { email, language }, now);
+  });
+  if (outcome instanceof RequestError) throw outcome;
+  return outcome;
+}

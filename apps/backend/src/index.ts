@@ -1,0 +1,60 @@
+import { once } from "node:events";
+import { createServer } from "node:http";
+import { join } from "node:path";
+import { getRequestListener } from "@hono/node-server";
+import { createRelayPushSender } from "./adapters/relay-push-sender";
+import { createSmtpMailSender } from "./adapters/smtp-mail-sender";
+import { createApp } from "./app";
+import { openPostgresDataStore } from "./database/postgres-data-store";
+import { systemClock, type BackendDependencies } from "./dependencies";
+import { parseEnvironment, serverEnvironmentSchema } from "./environment";
+import { formatErrorChain } from "./errors";
+import { loadGazetteer } from "./gazetteer/gazetteer";
+import { GAZETTEER_FILE_NAME } from "./gazetteer/gazetteer-index";
+import { closeServer } from "./http/close-server";
+import { startJobWorker } from "./jobs/job-worker";
+import { createLogger } from "./logger";
+
+async function main(): Promise<void> {
+  const environment = parseEnvironment(serverEnvironmentSchema, process.env);
+  const logger = createLogger(environment.LOG_LEVEL);
+  const gazetteer = loadGazetteer(join(import.meta.dirname, GAZETTEER_FILE_NAME));
+  const dataStore = await openPostgresDataStore({ databaseUrl: environment.DATABASE_URL, logger });
+  const dependencies: BackendDependencies = {
+    dataStore,
+    gazetteer,
+    logger,
+    clock: systemClock,
+    mailSender: createSmtpMailSender({ url: environment.SMTP_URL, from: environment.MAIL_FROM }),
+    pushSender: createRelayPushSender({
+      url: environment.PUSH_RELAY_URL,
+      bearerToken: environment.PUSH_RELAY_TOKEN,
+      apnsTopic: environment.APP_ID,
+      pushTokens: dataStore.pushTokens,
+      logger,
+    }),
+    config: {
+      publicUrl: environment.PUBLIC_URL,
+      authSecret: environment.AUTH_SECRET,
+      contactEmail: environment.CONTACT_EMAIL,
+      trustedProxyCount: environment.TRUSTED_PROXY_COUNT,
+    },
+  };
+
+  const handleRequest = getRequestListener(createApp(dependencies).fetch);
+  const server = createServer((request, response) => void handleRequest(request, response));
+  const shutdownSignal = Promise.race([once(process, "SIGTERM"), once(process, "SIGINT")]);
+  await once(server.listen(environment.PORT, environment.HOST), "listening");
+  const jobWorker = startJobWorker(dependencies);
+  logger.info({ address: server.address() }, "listening");
+
+  await shutdownSignal;
+  logger.info("shutting down");
+  await Promise.all([closeServer(server), jobWorker.stop()]);
+  await dataStore.close();
+}
+
+main().catch((error: unknown) => {
+  console.error(formatErrorChain(error));
+  process.exit(1);
+});

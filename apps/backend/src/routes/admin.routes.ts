@@ -1,0 +1,105 @@
+import {
+  adminCountsSchema,
+  adminRatingPageSchema,
+  adminRatingSchema,
+  adminUserSchema,
+  adminVenuePageSchema,
+  adminVenueQuerySchema,
+  adminVenueSchema,
+  idParamsSchema,
+  moderateRatingSchema,
+  pageQuerySchema,
+  updateSuspensionSchema,
+  updateVenueStatusSchema,
+  userIdParamsSchema,
+} from "@decivino/validators";
+import { listAdminVenues, setVenueStatus } from "../controllers/admin-venues.controller";
+import {
+  countAdminQueues,
+  moderateRating,
+  setUserSuspended,
+} from "../controllers/moderation.controller";
+import { listRatingDetails } from "../controllers/rating-lists.controller";
+import { defineRoute } from "./define-route";
+
+export const adminRoutes = [
+  defineRoute(
+    {
+      method: "get",
+      path: "/admin/counts",
+      summary: "Count the claims, reports and venues that await a decision",
+      access: "admin",
+      response: adminCountsSchema,
+    },
+    countAdminQueues,
+  ),
+  defineRoute(
+    {
+      method: "get",
+      path: "/admin/venues",
+      summary: "List venues of any status by name",
+      access: "admin",
+      query: adminVenueQuerySchema,
+      response: adminVenuePageSchema,
+    },
+    (dependencies, { query }) => listAdminVenues(dependencies, query),
+  ),
+  defineRoute(
+    {
+      method: "patch",
+      path: "/admin/venues/{id}",
+      summary: "Approve, hide or restore a venue",
+      access: "admin",
+      params: idParamsSchema,
+      body: updateVenueStatusSchema,
+      response: adminVenueSchema,
+    },
+    (dependencies, { params, body }) => setVenueStatus(dependencies, params.id, body.status),
+  ),
+  defineRoute(
+    {
+      method: "delete",
+      path: "/admin/venues/{id}/operators/{userId}",
+      summary: "Remove an operator from a venue",
+      access: "admin",
+      params: idParamsSchema.extend(userIdParamsSchema.shape),
+    },
+    ({ dataStore }, { params }) => dataStore.operators.removeLink(params.userId, params.id),
+  ),
+  defineRoute(
+    {
+      method: "get",
+      path: "/admin/ratings",
+      summary: "List all ratings, newest first",
+      access: "admin",
+      query: pageQuerySchema,
+      response: adminRatingPageSchema,
+    },
+    ({ dataStore }, { query }) => listRatingDetails(dataStore, {}, query.cursor),
+  ),
+  defineRoute(
+    {
+      method: "patch",
+      path: "/admin/ratings/{id}",
+      summary: "Hide or restore a rating",
+      access: "admin",
+      params: idParamsSchema,
+      body: moderateRatingSchema,
+      response: adminRatingSchema,
+    },
+    (dependencies, { params, body }) => moderateRating(dependencies, params.id, body),
+  ),
+  defineRoute(
+    {
+      method: "patch",
+      path: "/admin/users/{id}",
+      summary: "Suspend or reinstate a user",
+      access: "admin",
+      params: idParamsSchema,
+      body: updateSuspensionSchema,
+      response: adminUserSchema,
+    },
+    (dependencies, { session, params, body }) =>
+      setUserSuspended(dependencies, session.user.id, params.id, body.suspended),
+  ),
+];
