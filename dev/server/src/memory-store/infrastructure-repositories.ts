@@ -1,0 +1,50 @@
+import { randomUUID } from "node:crypto";
+import type { IdempotencyKeyRepository } from "@decivino/backend/repositories/idempotency-keys.repository";
+import type { Job, JobRepository } from "@decivino/backend/repositories/jobs.repository";
+import type { RateLimitRepository } from "@decivino/backend/repositories/rate-limits.repository";
+import { RateLimiterMemory } from "rate-limiter-flexible";
+import { createAsyncRepository } from "./async-repository";
+import type { OpenTable } from "./memory-tables";
+
+export function createIdempotencyKeyRepository(openTable: OpenTable): IdempotencyKeyRepository {
+  const keys = openTable("idempotencyKeys");
+
+  return createAsyncRepository({
+    reserveKey(key) {
+      const earlierKey = keys.findRow({ recordId: key.recordId });
+      if (!earlierKey) keys.insertRow(key);
+      return earlierKey;
+    },
+  });
+}
+
+/** Each job has one attempt. */
+export function createJobRepository(openTable: OpenTable): JobRepository {
+  const jobs = openTable("jobs");
+  const enqueueJob = (payload: Job): void =>
+    jobs.insertRow({ id: randomUUID(), payload, isLastAttempt: true });
+
+  return createAsyncRepository({
+    enqueueJob,
+    fetchJob(type) {
+      const job = jobs.listRows().find(({ payload }) => payload.type === type);
+      return job && jobs.deleteRows({ id: job.id })[0];
+    },
+    completeJob: (_, continuation) => continuation && enqueueJob(continuation),
+    failJob: () => undefined,
+  });
+}
+
+/** Its counters expire by themselves and are not rolled back with a transaction. */
+export function createRateLimitRepository(): RateLimitRepository {
+  const limitersByPrefix = new Map<string, RateLimiterMemory>();
+
+  return {
+    getLimiter(options) {
+      const limiter = limitersByPrefix.get(options.keyPrefix) ?? new RateLimiterMemory(options);
+      limitersByPrefix.set(options.keyPrefix, limiter);
+      return limiter;
+    },
+    deleteExpired: () => Promise.resolve(),
+  };
+}

@@ -1,0 +1,59 @@
+import {
+  chronologicalKeySchema,
+  createPage,
+  decodeCursor,
+  getChronologicalKey,
+  type ChronologicalRow,
+  type SortDirection,
+  type SortKey,
+} from "@decivino/backend/repositories/pagination";
+import type { Page } from "@decivino/validators";
+import type { z } from "zod";
+
+type PageOptions<Row> = {
+  getSortKey: (row: Row) => SortKey;
+  keySchema: z.ZodType<SortKey>;
+  cursor: string | undefined;
+  direction?: SortDirection;
+};
+
+function compareSortKeys(left: SortKey, right: SortKey, direction: SortDirection): number {
+  const index = left.findIndex((value, valueIndex) => value !== right[valueIndex]);
+  if (index === -1) return 0;
+  const isLess = (left[index] ?? 0) < (right[index] ?? 0);
+  return isLess === (direction === "asc") ? -1 : 1;
+}
+
+export function sortRows<Row>(
+  rows: Row[],
+  getSortKey: (row: Row) => SortKey,
+  direction: SortDirection = "asc",
+): Row[] {
+  return rows.toSorted((left, right) =>
+    compareSortKeys(getSortKey(left), getSortKey(right), direction),
+  );
+}
+
+export function paginateRows<Row>(
+  rows: Row[],
+  { getSortKey, keySchema, cursor, direction = "asc" }: PageOptions<Row>,
+): Page<Row> {
+  const afterKey = cursor === undefined ? undefined : decodeCursor(cursor, keySchema);
+  const remainingRows = rows.filter(
+    (row) => !afterKey || compareSortKeys(getSortKey(row), afterKey, direction) > 0,
+  );
+  return createPage(sortRows(remainingRows, getSortKey, direction), getSortKey);
+}
+
+export function paginateChronologically<Row extends ChronologicalRow>(
+  rows: Row[],
+  direction: SortDirection,
+  cursor: string | undefined,
+): Page<Row> {
+  return paginateRows<Row>(rows, {
+    getSortKey: getChronologicalKey,
+    keySchema: chronologicalKeySchema,
+    cursor,
+    direction,
+  });
+}

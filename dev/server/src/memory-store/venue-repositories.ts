@@ -1,0 +1,103 @@
+import type { VenueRecord } from "@decivino/backend/models/records";
+import type { EventRepository } from "@decivino/backend/repositories/events.repository";
+import type { PhotoRepository } from "@decivino/backend/repositories/photos.repository";
+import {
+  venueNameKeySchema,
+  type VenueRepository,
+} from "@decivino/backend/repositories/venues.repository";
+import type { WineRepository } from "@decivino/backend/repositories/wines.repository";
+import { calculateDistanceKm, normalizeSearchText } from "@decivino/common";
+import { createAsyncRepository } from "./async-repository";
+import { paginateRows, sortRows } from "./memory-pagination";
+import type { OpenTable } from "./memory-tables";
+
+function filterByNameWords(venues: VenueRecord[], text: string): VenueRecord[] {
+  const words = normalizeSearchText(text).split(" ");
+  return venues.filter(({ name }) =>
+    words.every((word) => normalizeSearchText(name).includes(word)),
+  );
+}
+
+export function createVenueRepository(openTable: OpenTable): VenueRepository {
+  const venues = openTable("venues");
+  const listApproved = (): VenueRecord[] => venues.listRows({ status: "approved" });
+
+  return createAsyncRepository({
+    findVenue: (id) => venues.findRow({ id }),
+    listVenues: (ids) => venues.listRows({ id: ids }),
+    lockVenues: (ids) => venues.listRows({ id: ids }),
+    lockVenuesByName(names) {
+      const searchNames = new Set(names.map(normalizeSearchText));
+      return venues.listRows().filter(({ name }) => searchNames.has(normalizeSearchText(name)));
+    },
+    listNearestApproved: (center, limit) =>
+      sortRows(listApproved(), (venue) => [calculateDistanceKm(center, venue)]).slice(0, limit),
+    searchApproved: (text, limit) =>
+      sortRows(filterByNameWords(listApproved(), text), ({ name }) => {
+        const searchName = normalizeSearchText(name);
+        return [searchName.startsWith(normalizeSearchText(text)) ? 0 : 1, searchName];
+      }).slice(0, limit),
+    listPage: ({ status, q = "", cursor }) =>
+      paginateRows(filterByNameWords(venues.listRows({ status }), q), {
+        getSortKey: ({ name, id }) => [normalizeSearchText(name), id],
+        keySchema: venueNameKeySchema,
+        cursor,
+      }),
+    countPending: () => venues.listRows({ status: "pending" }).length,
+    saveVenues(records) {
+      venues.deleteRows({ id: records.map(({ id }) => id) });
+      records.forEach(venues.insertRow);
+    },
+  });
+}
+
+export function createWineRepository(openTable: OpenTable): WineRepository {
+  const wines = openTable("wines");
+
+  return createAsyncRepository({
+    findWine: (id) => wines.findRow({ id }),
+    listWines: (ids) => wines.listRows({ id: ids }),
+    lockWines: (ids) => wines.listRows({ id: ids }),
+    listByVenue: (venueId) => sortRows(wines.listRows({ venueId }), ({ name, id }) => [name, id]),
+    countByVenue: (venueId) => ({
+      totalCount: wines.listRows({ venueId }).length,
+      activeCount: wines.listRows({ venueId, active: true }).length,
+    }),
+    saveWines(records) {
+      for (const wine of records) {
+        const { ratingSum, ratingCount, ratingAvg } = wines.deleteRows({ id: wine.id })[0] ?? wine;
+        wines.insertRow({ ...wine, ratingSum, ratingCount, ratingAvg });
+      }
+    },
+    saveRatingTotals(records) {
+      for (const { id, ratingSum, ratingCount, ratingAvg } of records) {
+        wines.updateRows({ id }, { ratingSum, ratingCount, ratingAvg });
+      }
+    },
+  });
+}
+
+export function createEventRepository(openTable: OpenTable): EventRepository {
+  const events = openTable("events");
+
+  return createAsyncRepository({
+    findEvent: (id) => events.findRow({ id }),
+    listByVenues: (venueIds, endsAfter) =>
+      sortRows(events.listRows({ venueId: venueIds }), ({ startsAt, id }) => [startsAt, id]).filter(
+        ({ endsAt }) => !endsAfter || endsAt > endsAfter.toISOString(),
+      ),
+    saveEvent: (event) => events.replaceRows({ id: event.id }, event),
+  });
+}
+
+export function createPhotoRepository(openTable: OpenTable): PhotoRepository {
+  const photos = openTable("photos");
+
+  return createAsyncRepository({
+    findPhoto: (id, size) => photos.findRow({ id, size }),
+    replaceVenuePhotos(venueId, records) {
+      photos.deleteRows({ venueId });
+      records.forEach(photos.insertRow);
+    },
+  });
+}
