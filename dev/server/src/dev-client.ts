@@ -14,11 +14,16 @@ const messagesSchema = z.object({
       to: z.string(),
       subject: z.string(),
       text: z.string(),
-      code: z.string().nullable(),
+      signInCode: z.string().nullable(),
     }),
   ),
   notifications: z.array(
-    z.object({ userIds: z.array(z.string()), title: z.string(), eventId: z.string() }),
+    z.object({
+      userIds: z.array(z.string()),
+      title: z.string(),
+      body: z.string(),
+      eventId: z.string(),
+    }),
   ),
 });
 /** What the fake senders recorded, oldest first. */

@@ -75,7 +75,10 @@ export function createFakeServices(device: FakeDevice, host: HostServices): Devi
       pickSpreadsheet: () => pickFile("spreadsheet"),
     },
     crashReporter: {
-      reportError: (error) => recordCall(device, { type: "reportError", message: String(error) }),
+      reportError: (error) => {
+        console.error("Crash report:", error);
+        recordCall(device, { type: "reportError", message: String(error) });
+      },
     },
   };
 }

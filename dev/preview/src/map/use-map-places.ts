@@ -1,13 +1,14 @@
 import { createDevClient, type MapPlace } from "@decivino/dev-server/dev-client";
 import type { Map as LeafletMap } from "leaflet";
 import { useEffect, useState } from "react";
+import { useLanguage } from "@/stores/preferences-store";
 
 /** A city's built-up area can be in view while its centre is this far outside. */
 const CITY_MARGIN_METRES = 15_000;
 
 /** Returns the gazetteer's places in and around the view, most populous first. */
 export function useMapPlaces(map: LeafletMap, backendUrl: string): MapPlace[] {
-  const language = "en";
+  const language = useLanguage();
   const [places, setPlaces] = useState<MapPlace[]>([]);
 
   useEffect(() => {
