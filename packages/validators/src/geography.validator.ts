@@ -39,7 +39,9 @@ export const placeSchema = coordinatesSchema.extend({
   name: z.string(),
   region: z.string().nullable(),
   country: z.string(),
-  /** True when the query matched only after a spelling correction. */
+  /** In the query's language, because Hermes has no `Intl.DisplayNames`. */
+  countryName: z.string(),
+  /** True when the query matched only after correcting a typo or ignoring unknown words. */
   isFuzzyMatch: z.boolean(),
 });
 export type Place = z.output<typeof placeSchema>;

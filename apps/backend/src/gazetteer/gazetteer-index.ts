@@ -16,6 +16,7 @@ export type LocalizedName = string | Record<Language, string>;
 /** The data shared by the places of one county or city. */
 export type Area = {
   country: string;
+  countryName: LocalizedName;
   regionName: LocalizedName | null;
   /** True when the area is a city, whose places are its districts. */
   isCity: boolean;
@@ -86,7 +87,7 @@ export function getPlaceRecord(
   placeIndex: number,
   language: Language,
 ): PlaceRecord {
-  const { country, regionName, isCity } = getPlaceArea(index, placeIndex);
+  const { country, countryName, regionName, isCity } = getPlaceArea(index, placeIndex);
   const { lat, lng } = getPlaceCoordinates(index, placeIndex);
   const name = index.places.names[placeIndex] ?? "";
   const hasDistinctRegion =
@@ -97,6 +98,7 @@ export function getPlaceRecord(
     lng,
     region: hasDistinctRegion ? localizeName(regionName, language) : null,
     country,
+    countryName: localizeName(countryName, language),
     population: index.places.populations[placeIndex] ?? 0,
     isDistrict: isCity,
   };

@@ -56,8 +56,12 @@ function searchIndex(index: GazetteerIndex, query: GeocodeQuery): Place[] {
 
   const language = query.language ?? "en";
   return selectBestPlaceIndexes(addProximityBonus(index, matches, query)).map((placeIndex) => {
-    const { name, lat, lng, region, country } = getPlaceRecord(index, placeIndex, language);
-    return { name, lat, lng, region, country, isFuzzyMatch };
+    const { name, lat, lng, region, country, countryName } = getPlaceRecord(
+      index,
+      placeIndex,
+      language,
+    );
+    return { name, lat, lng, region, country, countryName, isFuzzyMatch };
   });
 }
 

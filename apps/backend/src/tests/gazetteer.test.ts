@@ -63,19 +63,23 @@ describe("place search", () => {
   });
 
   it.each([
-    ["cs", "Krakov", "Malopolské vojvodství"],
-    ["pl", "Kraków", "województwo małopolskie"],
-    ["en", "Kraków", "Lesser Poland Voivodeship"],
-  ] as const)("names the place and its region in %s", (language, name, region) => {
-    expect(gazetteer.searchPlaces({ q: "Cracow", language })[0]).toEqual({
-      name,
-      region,
-      country: "PL",
-      lat: expect.closeTo(50.06),
-      lng: expect.closeTo(19.94),
-      isFuzzyMatch: false,
-    });
-  });
+    ["cs", "Krakov", "Malopolské vojvodství", "Polsko"],
+    ["pl", "Kraków", "województwo małopolskie", "Polska"],
+    ["en", "Kraków", "Lesser Poland Voivodeship", "Poland"],
+  ] as const)(
+    "names the place with its region and country in %s",
+    (language, name, region, countryName) => {
+      expect(gazetteer.searchPlaces({ q: "Cracow", language })[0]).toEqual({
+        name,
+        region,
+        country: "PL",
+        countryName,
+        lat: expect.closeTo(50.06),
+        lng: expect.closeTo(19.94),
+        isFuzzyMatch: false,
+      });
+    },
+  );
 
   it("adds the county to namesakes within one region", () => {
     const places = gazetteer.searchPlaces({ q: "Moravany", language: "cs" });

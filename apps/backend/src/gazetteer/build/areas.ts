@@ -1,9 +1,9 @@
-import { LANGUAGES, type Language } from "@decivino/validators";
+import type { Language } from "@decivino/validators";
 import { localizeName, type Area, type LocalizedName } from "../gazetteer-index";
 import { createPlaceKey } from "../place-key";
 import { readDivisionNames } from "./geonames";
 import { groupPlaces, listSpellings, type SourcePlace } from "./source-place";
-import { readRegionNames } from "./supplement";
+import { readRegionNames, type RegionNames } from "./supplement";
 
 /** Country names that `Intl.DisplayNames` does not return. */
 const ALIASES_BY_COUNTRY: Record<string, string[]> = {
@@ -13,18 +13,27 @@ const ALIASES_BY_COUNTRY: Record<string, string[]> = {
   US: ["USA"],
 };
 
-function listCountryNames(country: string): string[] {
+function createLocalizedName(formatName: (language: Language) => string): LocalizedName {
+  return { cs: formatName("cs"), pl: formatName("pl"), en: formatName("en") };
+}
+
+function getCountryNames(country: string): RegionNames {
+  const formatName = (language: string): string =>
+    new Intl.DisplayNames([language, "en"], { type: "region" }).of(country) ?? country;
   const nativeLanguage = new Intl.Locale("und", { region: country }).maximize().language;
-  const displayNames = [...LANGUAGES, "de", nativeLanguage].flatMap(
-    (language) => new Intl.DisplayNames([language, "en"], { type: "region" }).of(country) ?? [],
-  );
-  return [country, ...displayNames, ...(ALIASES_BY_COUNTRY[country] ?? [])];
+  return {
+    name: createLocalizedName(formatName),
+    aliases: [
+      country,
+      formatName(nativeLanguage),
+      formatName("de"),
+      ...(ALIASES_BY_COUNTRY[country] ?? []),
+    ],
+  };
 }
 
 function prependCounty(countyName: string, regionName: LocalizedName): LocalizedName {
-  const formatName = (language: Language): string =>
-    `${countyName}, ${localizeName(regionName, language)}`;
-  return { cs: formatName("cs"), pl: formatName("pl"), en: formatName("en") };
+  return createLocalizedName((language) => `${countyName}, ${localizeName(regionName, language)}`);
 }
 
 function getNamesakeKey({ regionCode, name }: SourcePlace): string {
@@ -39,27 +48,28 @@ export function buildAreas(places: readonly SourcePlace[]): {
   const divisionNames = readDivisionNames();
   const regionNamesByCode = readRegionNames();
   const countries = new Set(places.map(({ country }) => country));
-  const namesByCountry = new Map([...countries].map((code) => [code, listCountryNames(code)]));
+  const namesByCountry = new Map([...countries].map((code) => [code, getCountryNames(code)]));
   const namesakesByKey = groupPlaces(places, (place) => [getNamesakeKey(place)]);
 
   function createArea(place: SourcePlace, showsCounty: boolean): Area {
     const { country, regionCode, countyCode, parentCity } = place;
+    const countryNames = namesByCountry.get(country);
     const region = regionNamesByCode.get(regionCode);
     const countyName = divisionNames.get(countyCode);
     let regionName = region?.name ?? divisionNames.get(regionCode) ?? null;
     if (showsCounty && countyName && regionName) regionName = prependCounty(countyName, regionName);
 
     const qualifierNames = [
-      ...(namesByCountry.get(country) ?? []),
       divisionNames.get(regionCode),
       countyName,
-      ...[region, parentCity].flatMap((parent) =>
+      ...[countryNames, region, parentCity].flatMap((parent) =>
         parent ? [...listSpellings(parent.name), ...parent.aliases] : [],
       ),
     ];
     const qualifierWords = new Set(createPlaceKey(qualifierNames.join(" ")).split(" "));
     return {
       country,
+      countryName: countryNames?.name ?? country,
       regionName: parentCity?.name ?? regionName,
       isCity: parentCity !== undefined,
       qualifierText: ["", ...qualifierWords, ""].join(" "),
