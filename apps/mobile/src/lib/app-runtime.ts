@@ -8,6 +8,7 @@ import { createAppTransport } from "./app-transport";
 import { startConnectivityMonitor } from "./connectivity-monitor";
 import { createQueryClient, resetQueriesOnUserChange } from "./query-cache/query-client";
 import { startQueryPersistence } from "./query-cache/query-persistence";
+import { startVenueCatalogSync } from "./query-cache/venue-catalog";
 
 export type AppRuntime = DeviceServices & {
   backendClient: BackendClient;
@@ -28,6 +29,7 @@ export async function startAppRuntime(services: DeviceServices): Promise<AppRunt
   const queryClient = createQueryClient(services.crashReporter);
   const persistence = startQueryPersistence(queryClient);
   const stopQueryResets = resetQueriesOnUserChange(queryClient);
+  const stopVenueCatalogSync = startVenueCatalogSync(queryClient);
   const stopConnectivityMonitor = startConnectivityMonitor(services.network, backendClient);
   await persistence.restored;
 
@@ -38,6 +40,7 @@ export async function startAppRuntime(services: DeviceServices): Promise<AppRunt
     pushGateway: services.createPushGateway(backendClient.account.registerPushToken),
     stop() {
       stopConnectivityMonitor();
+      stopVenueCatalogSync();
       stopQueryResets();
       persistence.stop();
       queryClient.clear();

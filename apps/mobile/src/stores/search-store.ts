@@ -1,20 +1,125 @@
-import { DEFAULT_RADIUS_KM, type Coordinates } from "@decivino/validators";
+import { DEFAULT_RADIUS_KM, placeSchema, type Coordinates, type Place } from "@decivino/validators";
 import { z } from "zod";
 import { create } from "zustand";
 import { persist } from "zustand/middleware";
+import type { OpenFilter } from "@/lib/discovery/open-filter";
+import {
+  createPlaceCenter,
+  RADIUS_OPTIONS_KM,
+  roundCoordinates,
+  searchCenterSchema,
+  type RadiusKm,
+  type SearchCenter,
+} from "@/lib/discovery/search-area";
 import { createPersistOptions } from "./persisted-store";
 
-const storedSearchSchema = z.object({ radiusKm: z.number() });
+const MAX_RECENT_COUNT = 5;
+
+const storedSearchSchema = z.object({
+  /** `null` until the first location attempt ends. */
+  center: searchCenterSchema.nullable(),
+  radiusKm: z.literal(RADIUS_OPTIONS_KM),
+  viewMode: z.enum(["map", "list"]),
+  recentPlaces: z.array(placeSchema),
+  recentVenueIds: z.array(z.string()),
+});
 type StoredSearch = z.output<typeof storedSearchSchema>;
-type SearchState = StoredSearch & { userPosition: Coordinates | null };
+
+type SearchState = StoredSearch & {
+  userPosition: Coordinates | null;
+  /** The latest attempt to locate the user has timed out. */
+  isPositionOutdated: boolean;
+  /** The widest radius used earlier around `center`; its results cover every narrower one. */
+  widestRadiusKm: number;
+  openFilter: OpenFilter | null;
+};
 
 export const useSearchStore = create<SearchState>()(
   persist(
-    (): SearchState => ({ radiusKm: DEFAULT_RADIUS_KM, userPosition: null }),
-    createPersistOptions<SearchState, StoredSearch>("search", storedSearchSchema),
+    (): SearchState => ({
+      center: null,
+      radiusKm: DEFAULT_RADIUS_KM,
+      viewMode: "map",
+      recentPlaces: [],
+      recentVenueIds: [],
+      userPosition: null,
+      isPositionOutdated: false,
+      widestRadiusKm: 0,
+      openFilter: null,
+    }),
+    {
+      ...createPersistOptions<SearchState, StoredSearch>("search", storedSearchSchema),
+      // The rounded centre is the only stored trace of the user's position.
+      partialize: ({ center, radiusKm, viewMode, recentPlaces, recentVenueIds }) => ({
+        center: center && { ...center, ...roundCoordinates(center) },
+        radiusKm,
+        viewMode,
+        recentPlaces,
+        recentVenueIds,
+      }),
+    },
   ),
 );
 
 export function useUserPosition(): Coordinates | null {
   return useSearchStore((state) => state.userPosition);
+}
+
+export function useSearchCenter(): SearchCenter | null {
+  return useSearchStore((state) => state.center);
+}
+
+export function useSearchRadius(): RadiusKm {
+  return useSearchStore((state) => state.radiusKm);
+}
+
+export function useOpenFilter(): OpenFilter | null {
+  return useSearchStore((state) => state.openFilter);
+}
+
+export function setUserPosition(userPosition: Coordinates | null): void {
+  useSearchStore.setState({ userPosition, isPositionOutdated: false });
+}
+
+export function markPositionOutdated(): void {
+  useSearchStore.setState({ isPositionOutdated: true });
+}
+
+export function setSearchCenter(center: SearchCenter): void {
+  useSearchStore.setState({ center, widestRadiusKm: 0 });
+}
+
+export function setSearchRadius(radiusKm: RadiusKm): void {
+  useSearchStore.setState((state) => ({
+    radiusKm,
+    widestRadiusKm: Math.max(state.widestRadiusKm, state.radiusKm),
+  }));
+}
+
+export function setOpenFilter(openFilter: OpenFilter | null): void {
+  useSearchStore.setState({ openFilter });
+}
+
+export function setViewMode(viewMode: StoredSearch["viewMode"]): void {
+  useSearchStore.setState({ viewMode });
+}
+
+export function selectPlace(place: Place): void {
+  setSearchCenter(createPlaceCenter(place));
+  useSearchStore.setState(({ recentPlaces }) => ({
+    recentPlaces: [
+      place,
+      ...recentPlaces.filter(({ lat, lng }) => lat !== place.lat || lng !== place.lng),
+    ].slice(0, MAX_RECENT_COUNT),
+  }));
+}
+
+export function addRecentVenue(venueId: string): void {
+  useSearchStore.setState(({ recentVenueIds }) => ({
+    recentVenueIds: [...new Set([venueId, ...recentVenueIds])].slice(0, MAX_RECENT_COUNT),
+  }));
+}
+
+export function clearRecentSearches(): void {
+  useSearchStore.setState({ recentPlaces: [], recentVenueIds: [] });
 }

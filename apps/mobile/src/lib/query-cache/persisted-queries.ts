@@ -1,6 +1,5 @@
 import {
   eventWithVenueSchema,
-  nearbyVenuesSchema,
   ratingDetailPageSchema,
   serviceInfoSchema,
   subscriptionListSchema,
@@ -25,7 +24,7 @@ function createInfiniteDataSchema(pageSchema: z.ZodType): z.ZodType {
 
 /** The queries that survive a restart. A stored entry is dropped unless it matches its schema. */
 export const PERSISTED_QUERIES = {
-  nearbyVenues: { keyPrefix: ["nearbyVenues"], schema: nearbyVenuesSchema },
+  venueCatalog: { keyPrefix: ["venueCatalog"], schema: venueListSchema },
   venue: { keyPrefix: ["venue"], schema: venueDetailSchema },
   wine: { keyPrefix: ["wine"], schema: wineWithVenueSchema },
   event: { keyPrefix: ["event"], schema: eventWithVenueSchema },

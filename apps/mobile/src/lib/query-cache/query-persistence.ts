@@ -14,7 +14,7 @@ import { ACCOUNT_KEY_PREFIX, findPersistedSchema, PERSISTED_QUERIES } from "./pe
 const RESTORE_BATCH_SIZE = 16;
 
 type QueryPersistence = {
-  /** Resolves once the account's rows and the newest rows are restored; the rest follow in batches. */
+  /** Resolves once the venue catalog, the account's rows and the newest rows are restored; the rest follow in batches. */
   restored: Promise<void>;
   stop: Unsubscribe;
 };
@@ -23,9 +23,14 @@ function belongsToOtherUser({ userId }: RowHeader): boolean {
   return userId !== null && userId !== getActiveSession()?.user.id;
 }
 
+function isNeededAtStart({ userId, queryKey }: RowHeader): boolean {
+  return userId !== null || partialMatchKey(queryKey, PERSISTED_QUERIES.venueCatalog.keyPrefix);
+}
+
 function compareRestoreOrder({ header: left }: CacheRow, { header: right }: CacheRow): number {
   return (
-    Number(right.userId !== null) - Number(left.userId !== null) || right.updatedAt - left.updatedAt
+    Number(isNeededAtStart(right)) - Number(isNeededAtStart(left)) ||
+    right.updatedAt - left.updatedAt
   );
 }
 

@@ -1,0 +1,58 @@
+import type { Page, WineSearchQuery, WineWithVenue } from "@decivino/validators";
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  type InfiniteData,
+  type QueryClient,
+} from "@tanstack/react-query";
+import type { SearchArea } from "@/device/map-view";
+import { useAppRuntime } from "@/hooks/use-app-runtime";
+import { createRadiusQuery } from "@/lib/discovery/search-area";
+import { listWinesInArea, type NearbyWine } from "@/lib/discovery/nearby-wines";
+import { createPagedQueryOptions, type PagedQuery } from "@/lib/query-cache/paged-query";
+import { upsertCatalogVenues } from "@/lib/query-cache/venue-catalog";
+
+const KEY_PREFIX = ["wineSearch"];
+
+export type WineCriteria = Pick<WineSearchQuery, "q" | "colour" | "sparkling" | "sort">;
+type CachedWine = { wine: WineWithVenue; updatedAt: number };
+
+export function useWineSearchQuery(
+  area: SearchArea,
+  criteria: WineCriteria,
+): PagedQuery<NearbyWine> {
+  const { backendClient, queryClient } = useAppRuntime();
+  const query = { ...createRadiusQuery(area.center, area.radiusKm), ...criteria };
+
+  async function fetchPage(cursor: string | undefined): Promise<Page<WineWithVenue>> {
+    const page = await backendClient.wines.searchWines({ ...query, cursor });
+    upsertCatalogVenues(
+      queryClient,
+      page.items.map(({ venue }) => venue),
+    );
+    return page;
+  }
+
+  return useInfiniteQuery({
+    ...createPagedQueryOptions([...KEY_PREFIX, query], fetchPage),
+    select: ({ pages }) =>
+      listWinesInArea(
+        pages.flatMap(({ items }) => items),
+        area,
+        criteria.sort,
+      ),
+    placeholderData: keepPreviousData,
+  });
+}
+
+/** Returns the wine from the latest cached search that lists it. */
+export function findSearchedWine(queryClient: QueryClient, wineId: string): CachedWine | undefined {
+  return queryClient
+    .getQueriesData<InfiniteData<Page<WineWithVenue>>>({ queryKey: KEY_PREFIX })
+    .flatMap(([queryKey, data]) => {
+      const wine = data?.pages.flatMap(({ items }) => items).find(({ id }) => id === wineId);
+      const updatedAt = queryClient.getQueryState(queryKey)?.dataUpdatedAt ?? 0;
+      return wine ? [{ wine, updatedAt }] : [];
+    })
+    .sort((left, right) => right.updatedAt - left.updatedAt)[0];
+}

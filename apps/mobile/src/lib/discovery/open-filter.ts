@@ -1,0 +1,32 @@
+import {
+  getOpenStatus,
+  resolveLocalDateTime,
+  type LocalDateTime,
+  type WithDistance,
+} from "@decivino/common";
+import type { VenueSummary } from "@decivino/validators";
+
+/** A date and time are read on each venue's own clock, so a trip abroad needs no conversion. */
+export type OpenFilter = "now" | LocalDateTime;
+
+/** Returns `undefined` unless `openFilter` names a date and time. */
+export function getPlannedInstant(
+  openFilter: OpenFilter | null,
+  timeZone: string,
+): Date | undefined {
+  return openFilter === null || openFilter === "now"
+    ? undefined
+    : resolveLocalDateTime(openFilter, timeZone);
+}
+
+/** A venue with unknown hours does not count as open. */
+export function filterOpenVenues(
+  venues: WithDistance<VenueSummary>[],
+  openFilter: OpenFilter,
+  currentInstant: Date,
+): WithDistance<VenueSummary>[] {
+  return venues.filter(({ item }) => {
+    const instant = getPlannedInstant(openFilter, item.timeZone) ?? currentInstant;
+    return getOpenStatus(item, instant).state === "open";
+  });
+}

@@ -1,0 +1,42 @@
+import {
+  coordinatesSchema,
+  type Coordinates,
+  type Place,
+  type RadiusQuery,
+} from "@decivino/validators";
+import { z } from "zod";
+
+export const RADIUS_OPTIONS_KM = [1, 5, 10, 25] as const;
+export type RadiusKm = (typeof RADIUS_OPTIONS_KM)[number];
+
+/** Rounding to three decimals moves a point by at most 79 m. */
+const ROUNDING_MARGIN_KM = 0.1;
+
+export const searchCenterSchema = z.discriminatedUnion("kind", [
+  coordinatesSchema.extend({ kind: z.literal(["position", "mapArea"]) }),
+  coordinatesSchema.extend({ kind: z.literal("place"), name: z.string() }),
+  coordinatesSchema.extend({ kind: z.literal("capital"), country: z.string() }),
+]);
+export type SearchCenter = z.output<typeof searchCenterSchema>;
+
+export function createPlaceCenter({ name, lat, lng }: Place): SearchCenter {
+  return { kind: "place", name, lat, lng };
+}
+
+export function roundCoordinates({ lat, lng }: Coordinates): Coordinates {
+  return { lat: Number(lat.toFixed(3)), lng: Number(lng.toFixed(3)) };
+}
+
+/** Returns a query that covers the circle without revealing its exact centre. */
+export function createRadiusQuery(center: Coordinates, radiusKm: number): RadiusQuery {
+  return { ...roundCoordinates(center), radiusKm: radiusKm + ROUNDING_MARGIN_KM };
+}
+
+/** Returns the smallest wider option that reaches `nearestDistanceKm`, or else the widest. */
+export function findWiderRadius(
+  radiusKm: RadiusKm,
+  nearestDistanceKm = Infinity,
+): RadiusKm | undefined {
+  const widerOptions = RADIUS_OPTIONS_KM.filter((option) => option > radiusKm);
+  return widerOptions.find((option) => option >= nearestDistanceKm) ?? widerOptions.at(-1);
+}

@@ -1,0 +1,133 @@
+import { calculateDistanceKm, hasErrorCode } from "@decivino/common";
+import {
+  venueSummarySchema,
+  type List,
+  type NearbyVenues,
+  type RadiusQuery,
+  type VenueSummary,
+} from "@decivino/validators";
+import {
+  partialMatchKey,
+  replaceEqualDeep,
+  type QueryClient,
+  type QueryKey,
+} from "@tanstack/react-query";
+import type { Unsubscribe } from "@/device/device-services";
+import { PERSISTED_QUERIES } from "./persisted-queries";
+
+// The catalog holds the latest summary of each public venue that the backend has returned, newest
+// first. It is persisted instead of the searches, whose keys would form a location history.
+
+/** About 1,500 typical venues, within the size limit of one storage row. */
+const MAX_CATALOG_BYTES = 1_500_000;
+
+const { venueCatalog, venue, wine, event, favourites, subscriptions } = PERSISTED_QUERIES;
+
+function getVenues(queryClient: QueryClient, queryKey: QueryKey): VenueSummary[] {
+  return queryClient.getQueryData<List<VenueSummary>>(queryKey)?.items ?? [];
+}
+
+/** Keeps the favourites, then the newest other venues, up to the size limit. */
+function evictVenues(venues: VenueSummary[], favouriteVenues: VenueSummary[]): VenueSummary[] {
+  const favouriteIds = new Set(favouriteVenues.map(({ id }) => id));
+  const venuesByPriority = [...venues].sort(
+    (left, right) => Number(favouriteIds.has(right.id)) - Number(favouriteIds.has(left.id)),
+  );
+  const encoder = new TextEncoder();
+  const retainedVenues = new Set<VenueSummary>();
+  let byteCount = 0;
+  for (const item of venuesByPriority) {
+    byteCount += encoder.encode(JSON.stringify(item)).length;
+    if (byteCount > MAX_CATALOG_BYTES) break;
+    retainedVenues.add(item);
+  }
+  return venues.filter((item) => retainedVenues.has(item));
+}
+
+function updateCatalog(
+  queryClient: QueryClient,
+  newVenues: VenueSummary[],
+  isObsolete?: (cachedVenue: VenueSummary) => boolean,
+): void {
+  const cachedVenues = getVenues(queryClient, venueCatalog.keyPrefix);
+  const newIds = new Set(newVenues.map(({ id }) => id));
+  const items = [
+    // The backend's order, nearest first, would reveal the position.
+    ...[...newVenues].sort((left, right) => (left.id < right.id ? -1 : 1)),
+    ...cachedVenues.filter((item) => !newIds.has(item.id) && !isObsolete?.(item)),
+  ];
+
+  // Every write serializes the whole catalog.
+  if (replaceEqualDeep(cachedVenues, items) === cachedVenues) return;
+  queryClient.setQueryData(venueCatalog.keyPrefix, {
+    items: evictVenues(items, getVenues(queryClient, favourites.keyPrefix)),
+  });
+}
+
+export function upsertCatalogVenues(queryClient: QueryClient, venues: VenueSummary[]): void {
+  const cachedVenuesById = new Map(
+    getVenues(queryClient, venueCatalog.keyPrefix).map((item) => [item.id, item]),
+  );
+  // Parsing drops the fields of wider records, such as a venue's wines.
+  const summariesById = new Map(venues.map((item) => [item.id, venueSummarySchema.parse(item)]));
+  const changedVenues = [...summariesById.values()].filter((summary) => {
+    const cachedVenue = cachedVenuesById.get(summary.id);
+    return replaceEqualDeep(cachedVenue, summary) !== cachedVenue;
+  });
+  updateCatalog(queryClient, changedVenues);
+}
+
+/** Replaces the venues of the area that `result` lists completely, and returns that area's radius. */
+export function replaceCatalogArea(
+  queryClient: QueryClient,
+  query: RadiusQuery,
+  result: NearbyVenues,
+): number {
+  const farthestVenue = result.items.at(-1);
+  const coveredRadiusKm =
+    result.truncated && farthestVenue ? calculateDistanceKm(query, farthestVenue) : query.radiusKm;
+  updateCatalog(
+    queryClient,
+    result.items,
+    (cachedVenue) => calculateDistanceKm(query, cachedVenue) < coveredRadiusKm,
+  );
+  return coveredRadiusKm;
+}
+
+function extractVenues(
+  queryClient: QueryClient,
+  queryKey: QueryKey,
+  data: unknown,
+): VenueSummary[] {
+  const matchesKey = ({ keyPrefix }: { keyPrefix: QueryKey }): boolean =>
+    partialMatchKey(queryKey, keyPrefix);
+  if ([favourites, subscriptions].some(matchesKey)) return (data as List<VenueSummary>).items;
+  if ([wine, event].some(matchesKey)) return [(data as { venue: VenueSummary }).venue];
+  if (!matchesKey(venue)) return [];
+
+  // The detail names the large photo, so a known thumbnail is kept.
+  const detail = data as VenueSummary;
+  const cachedVenue = getVenues(queryClient, venueCatalog.keyPrefix).find(
+    ({ id }) => id === detail.id,
+  );
+  return [{ ...detail, photoUrl: cachedVenue?.photoUrl ?? detail.photoUrl }];
+}
+
+/** Applies the venues, and the 404s, that other persisted queries receive from the backend. */
+export function startVenueCatalogSync(queryClient: QueryClient): Unsubscribe {
+  return queryClient.getQueryCache().subscribe((cacheEvent) => {
+    if (cacheEvent.type !== "updated") return;
+    const { action } = cacheEvent;
+    const queryKey = cacheEvent.query.queryKey as QueryKey;
+
+    // A manual update can be a restored row, which may be older than the catalog.
+    if (action.type === "success" && !action.manual) {
+      const venues = extractVenues(queryClient, queryKey, action.data);
+      if (venues.length > 0) upsertCatalogVenues(queryClient, venues);
+    }
+    if (action.type === "error" && hasErrorCode(action.error, "not_found"))
+      updateCatalog(queryClient, [], ({ id }) =>
+        partialMatchKey(queryKey, [...venue.keyPrefix, id]),
+      );
+  });
+}
