@@ -1,22 +1,12 @@
-import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from "expo-router";
 import type { ReactElement } from "react";
-import { useTheme } from "react-native-paper";
-import { ConfirmationHost } from "@/components/shell/ConfirmationHost";
-import { ToastHost } from "@/components/shell/ToastHost";
+import { Onboarding } from "@/components/onboarding/Onboarding";
+import { AppShell } from "@/components/shell/AppShell";
+import { usePreferencesStore } from "@/stores/preferences-store";
 
 export { RecoveryScreen as ErrorBoundary } from "@/components/shell/RecoveryScreen";
 
+/** Onboarding is not a route, so a link that launched the app still opens its screen afterwards. */
 export default function RootLayout(): ReactElement {
-  const { dark, colors } = useTheme();
-  const baseTheme = dark ? DarkTheme : DefaultTheme;
-
-  return (
-    <ThemeProvider
-      value={{ ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } }}
-    >
-      <Stack screenOptions={{ headerShown: false }} />
-      <ConfirmationHost />
-      <ToastHost />
-    </ThemeProvider>
-  );
+  const hasCompletedOnboarding = usePreferencesStore((state) => state.hasCompletedOnboarding);
+  return hasCompletedOnboarding ? <AppShell /> : <Onboarding />;
 }

@@ -24,6 +24,11 @@ export function getActiveSession(): Session | null {
   return isExpired ? null : session;
 }
 
+/** Is `undefined` for a guest and for an expired session, and changes with each sign-in. */
+export function useActiveToken(): string | undefined {
+  return useSessionStore(({ session, isExpired }) => (isExpired ? undefined : session?.token));
+}
+
 export function useCurrentUser(): User | null {
   return useSessionStore((state) => state.session?.user ?? null);
 }

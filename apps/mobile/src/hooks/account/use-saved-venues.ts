@@ -13,8 +13,8 @@ import { useLanguage } from "@/stores/preferences-store";
 // The cache holds only what the backend has confirmed, and pending changes are applied on read.
 // A failed change therefore rolls back by itself and never reaches storage.
 
-type VenueByListName = { favourites: VenueSummary; subscriptions: SubscribedVenue };
-type ListName = keyof VenueByListName;
+export type VenueByListName = { favourites: VenueSummary; subscriptions: SubscribedVenue };
+export type ListName = keyof VenueByListName;
 type ListChange<Name extends ListName> = { venue: VenueByListName[Name]; isSaved: boolean };
 
 type SavedVenuesQuery<Name extends ListName> = {

@@ -1,13 +1,40 @@
-import type { ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { ActionButton } from "@/components/ActionButton";
+import { FavouriteList } from "@/components/favourites/FavouriteList";
+import { NoFavouritesMessage } from "@/components/favourites/NoFavouritesMessage";
+import { QueryBoundary } from "@/components/QueryBoundary";
 import { Screen } from "@/components/Screen";
-import { Skeleton } from "@/components/Skeleton";
+import { useSavedVenuesQuery } from "@/hooks/account/use-saved-venues";
+import { useCurrentUser } from "@/stores/session-store";
 
 export default function FavouritesScreen(): ReactElement {
   const { t } = useTranslation();
+  const user = useCurrentUser();
+  const query = useSavedVenuesQuery("favourites");
+  const [isEditing, setIsEditing] = useState(false);
+  const hasFavourites = Boolean(query.data?.length);
+  if (isEditing && !hasFavourites) setIsEditing(false);
+
+  const editButton = (
+    <ActionButton
+      mode="text"
+      label={t(isEditing ? "favourites.done" : "common.edit")}
+      onPress={() => setIsEditing(!isEditing)}
+    />
+  );
+
   return (
-    <Screen isTabRoot title={t("common.tabs.favourites")}>
-      <Skeleton />
+    <Screen isTabRoot title={t("common.tabs.favourites")} actions={hasFavourites && editButton}>
+      {user ? (
+        <QueryBoundary query={query}>
+          {(venues) => (
+            <FavouriteList venues={venues} isEditing={isEditing} onRefresh={query.refetch} />
+          )}
+        </QueryBoundary>
+      ) : (
+        <NoFavouritesMessage />
+      )}
     </Screen>
   );
 }

@@ -1,13 +1,31 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { AboutSection } from "@/components/profile/AboutSection";
+import { AccountCard } from "@/components/profile/AccountCard";
+import { AccountSection } from "@/components/profile/AccountSection";
+import { PersonalRows } from "@/components/profile/PersonalRows";
+import { SignInInvitation } from "@/components/profile/SignInInvitation";
+import { VenueManagementSection } from "@/components/profile/VenueManagementSection";
 import { Screen } from "@/components/Screen";
-import { Skeleton } from "@/components/Skeleton";
+import { ScrollContent } from "@/components/ScrollContent";
+import { useRefreshUserOnFocus } from "@/hooks/account/use-account";
+import { useCurrentUser } from "@/stores/session-store";
 
 export default function ProfileScreen(): ReactElement {
   const { t } = useTranslation();
+  const user = useCurrentUser();
+  useRefreshUserOnFocus();
+
   return (
     <Screen isTabRoot title={t("common.tabs.profile")}>
-      <Skeleton />
+      {/* The key returns to the top, where the account is shown, when the user changes. */}
+      <ScrollContent key={user?.id}>
+        {user ? <AccountCard user={user} /> : <SignInInvitation />}
+        <PersonalRows isSignedIn={user !== null} />
+        <VenueManagementSection user={user} />
+        <AboutSection />
+        {user && <AccountSection />}
+      </ScrollContent>
     </Screen>
   );
 }

@@ -1,0 +1,81 @@
+import { useEffect, useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { KeyboardAvoidingView, StyleSheet, View } from "react-native";
+import { Modal, Portal } from "react-native-paper";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { IconAction } from "@/components/IconAction";
+import { useColors } from "@/hooks/use-colors";
+import { SPACING } from "@/lib/theme";
+import { useActiveToken, useCurrentUser } from "@/stores/session-store";
+import { closeSignInPrompt } from "@/stores/sign-in-prompt-store";
+import { CodeStep } from "./CodeStep";
+import { EmailStep } from "./EmailStep";
+import { NameStep } from "./NameStep";
+
+/** Covers the screens and their sheets, which stay mounted and so keep what was typed. */
+export function SignInOverlay(): ReactElement {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const user = useCurrentUser();
+  const isSignedIn = useActiveToken() !== undefined;
+  const [email, setEmail] = useState(user?.email ?? "");
+  const [isCodeSent, setIsCodeSent] = useState(false);
+  const isComplete = isSignedIn && user?.displayName !== null;
+
+  useEffect(() => {
+    if (isComplete) closeSignInPrompt();
+  }, [isComplete]);
+
+  function handleCodeSent(recipientEmail: string): void {
+    setEmail(recipientEmail);
+    setIsCodeSent(true);
+  }
+
+  function renderStep(): ReactElement {
+    if (isSignedIn && !isComplete) return <NameStep />;
+    if (isCodeSent) return <CodeStep email={email} />;
+    return <EmailStep defaultEmail={email} isExpired={user !== null} onCodeSent={handleCodeSent} />;
+  }
+
+  return (
+    <Portal>
+      <Modal
+        visible
+        dismissable={false}
+        dismissableBackButton
+        onDismiss={closeSignInPrompt}
+        overlayAccessibilityLabel={t("auth.dialogLabel")}
+        style={[styles.modal, { backgroundColor: colors.background }]}
+        contentContainerStyle={styles.fill}
+      >
+        <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+          <View
+            role="dialog"
+            aria-modal
+            aria-label={t("auth.dialogLabel")}
+            style={[styles.fill, { paddingTop: insets.top, paddingBottom: insets.bottom }]}
+          >
+            <View style={styles.header}>
+              <IconAction icon="close" label={t("common.close")} onPress={closeSignInPrompt} />
+              {isCodeSent && !isSignedIn && (
+                <IconAction
+                  icon="arrow-left"
+                  label={t("common.back")}
+                  onPress={() => setIsCodeSent(false)}
+                />
+              )}
+            </View>
+            {!isComplete && renderStep()}
+          </View>
+        </KeyboardAvoidingView>
+      </Modal>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  modal: { marginTop: 0, marginBottom: 0 },
+  header: { flexDirection: "row-reverse", justifyContent: "space-between", padding: SPACING.xs },
+});

@@ -1,0 +1,35 @@
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { ActionButton } from "@/components/ActionButton";
+import { ScrollContent } from "@/components/ScrollContent";
+import { StatusMessage } from "@/components/StatusMessage";
+import { useCurrentUser } from "@/stores/session-store";
+import { promptSignIn } from "@/stores/sign-in-prompt-store";
+
+export function NoFavouritesMessage(): ReactElement {
+  const { t } = useTranslation();
+  const user = useCurrentUser();
+
+  return (
+    <ScrollContent>
+      <StatusMessage
+        icon="heart-outline"
+        title={t("favourites.empty")}
+        message={t("favourites.emptyHint")}
+      >
+        <ActionButton
+          label={t("favourites.findVenues")}
+          onPress={() => router.navigate("/(tabs)/(discover)")}
+        />
+        {!user && (
+          <ActionButton
+            mode="text"
+            label={t("common.signIn")}
+            onPress={() => void promptSignIn()}
+          />
+        )}
+      </StatusMessage>
+    </ScrollContent>
+  );
+}

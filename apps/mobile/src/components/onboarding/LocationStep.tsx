@@ -1,0 +1,53 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { Text } from "react-native-paper";
+import { ActionButton } from "@/components/ActionButton";
+import { Notice } from "@/components/Notice";
+import { SecondaryText } from "@/components/SecondaryText";
+import { useAppRuntime } from "@/hooks/use-app-runtime";
+import { SPACING } from "@/lib/theme";
+import { MapIllustration } from "./MapIllustration";
+import { OnboardingStep } from "./OnboardingStep";
+
+type LocationStepProps = { onComplete: () => void };
+
+export function LocationStep({ onComplete }: LocationStepProps): ReactElement {
+  const { t } = useTranslation();
+  const { location } = useAppRuntime();
+
+  return (
+    <OnboardingStep
+      illustration={<MapIllustration />}
+      footer={
+        <View style={styles.buttons}>
+          <ActionButton
+            mode="tonal"
+            label={t("onboarding.location.decline")}
+            onPress={onComplete}
+            style={styles.button}
+          />
+          <ActionButton
+            label={t("onboarding.location.allow")}
+            onPress={() => void location.requestPermission().finally(onComplete)}
+            style={styles.button}
+          />
+        </View>
+      }
+    >
+      <View style={styles.introduction}>
+        <Text role="heading" variant="headlineMedium" maxFontSizeMultiplier={1.5}>
+          {t("onboarding.location.title")}
+        </Text>
+        <SecondaryText variant="bodyLarge">{t("onboarding.location.message")}</SecondaryText>
+      </View>
+      <Notice icon="shield-check-outline" message={t("onboarding.location.privacy")} />
+    </OnboardingStep>
+  );
+}
+
+const styles = StyleSheet.create({
+  introduction: { gap: SPACING.sm },
+  buttons: { flexDirection: "row", gap: SPACING.md },
+  button: { flex: 1 },
+});

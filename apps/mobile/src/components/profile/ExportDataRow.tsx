@@ -1,0 +1,25 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { ActivityIndicator } from "react-native-paper";
+import { MenuRow } from "@/components/MenuRow";
+import { useExportDataMutation } from "@/hooks/account/use-account-data";
+import { useIsOffline } from "@/stores/connectivity-store";
+
+type ExportDataRowProps = { title: string };
+
+export function ExportDataRow({ title }: ExportDataRowProps): ReactElement {
+  const { t } = useTranslation();
+  const isOffline = useIsOffline();
+  const { mutate, isPending } = useExportDataMutation();
+
+  return (
+    <MenuRow
+      icon="tray-arrow-down"
+      title={title}
+      description={isOffline ? t("common.unavailableOffline") : undefined}
+      trailing={isPending && <ActivityIndicator aria-label={t("common.loading")} size={20} />}
+      disabled={isOffline || isPending}
+      onPress={mutate}
+    />
+  );
+}

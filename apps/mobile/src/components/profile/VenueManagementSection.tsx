@@ -1,0 +1,47 @@
+import type { User } from "@decivino/validators";
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { MenuRow } from "@/components/MenuRow";
+import { RowGroup } from "@/components/RowGroup";
+import { Section } from "@/components/Section";
+import { runMemberAction } from "@/lib/member-action";
+
+type VenueManagementSectionProps = { user: User | null };
+
+export function VenueManagementSection({ user }: VenueManagementSectionProps): ReactElement {
+  const { t } = useTranslation();
+
+  return (
+    <Section title={t("profile.sections.venues")}>
+      <RowGroup>
+        {user && user.operatedVenueIds.length > 0 && (
+          <MenuRow
+            icon="storefront-outline"
+            title={t("profile.operatorConsole")}
+            onPress={() => router.push("/operator")}
+          />
+        )}
+        {user?.role === "admin" && (
+          <MenuRow
+            icon="shield-check-outline"
+            title={t("profile.adminQueue")}
+            onPress={() => router.push("/admin")}
+          />
+        )}
+        <MenuRow
+          icon="store-plus-outline"
+          title={t("profile.listVenue")}
+          onPress={() => runMemberAction(() => router.push("/claims/new"))}
+        />
+        {user && (
+          <MenuRow
+            icon="clipboard-text-clock-outline"
+            title={t("profile.claims")}
+            onPress={() => router.push("/claims")}
+          />
+        )}
+      </RowGroup>
+    </Section>
+  );
+}

@@ -1,0 +1,35 @@
+import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from "expo-router";
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { Portal, useTheme } from "react-native-paper";
+import { SignInOverlay } from "@/components/auth/SignInOverlay";
+import { useIsSignInPromptOpen } from "@/stores/sign-in-prompt-store";
+import { BackgroundTasks } from "./BackgroundTasks";
+import { ConfirmationHost } from "./ConfirmationHost";
+import { ToastHost } from "./ToastHost";
+
+/** The navigator and the layers above it. */
+export function AppShell(): ReactElement {
+  const { dark, colors } = useTheme();
+  const isSignInPromptOpen = useIsSignInPromptOpen();
+  const baseTheme = dark ? DarkTheme : DefaultTheme;
+
+  return (
+    <ThemeProvider
+      value={{ ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } }}
+    >
+      {/* The screens have their own portal host, so that `aria-hidden` covers their sheets too. */}
+      <View aria-hidden={isSignInPromptOpen} collapsable={false} style={styles.screens}>
+        <Portal.Host>
+          <Stack screenOptions={{ headerShown: false }} />
+          <ConfirmationHost />
+        </Portal.Host>
+      </View>
+      {isSignInPromptOpen && <SignInOverlay />}
+      <ToastHost />
+      <BackgroundTasks />
+    </ThemeProvider>
+  );
+}
+
+const styles = StyleSheet.create({ screens: { flex: 1 } });

@@ -1,0 +1,45 @@
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { Switch } from "react-native-paper";
+import { MenuRow } from "@/components/MenuRow";
+import { RowGroup } from "@/components/RowGroup";
+import { ScrollContent } from "@/components/ScrollContent";
+import { SecondaryText } from "@/components/SecondaryText";
+import { useUpdateUserMutation } from "@/hooks/account/use-account";
+import { useIsOffline } from "@/stores/connectivity-store";
+import { useCurrentUser } from "@/stores/session-store";
+import { PushPermissionNotice } from "./PushPermissionNotice";
+
+export function NotificationSettings(): ReactElement {
+  const { t } = useTranslation();
+  const user = useCurrentUser();
+  const isOffline = useIsOffline();
+  const { mutate, isPending, variables } = useUpdateUserMutation({ hasOwnInvalidation: true });
+  const isEnabled = (isPending ? variables : user)?.notificationsEnabled;
+
+  return (
+    <ScrollContent>
+      <RowGroup>
+        <MenuRow
+          title={t("notifications.venueEvents")}
+          description={t(isOffline ? "common.unavailableOffline" : "notifications.venueEventsHint")}
+          trailing={
+            <Switch
+              aria-label={t("notifications.venueEvents")}
+              value={isEnabled}
+              disabled={isOffline}
+              onValueChange={(notificationsEnabled) => mutate({ notificationsEnabled })}
+            />
+          }
+        />
+        <MenuRow
+          title={t("subscriptions.title")}
+          onPress={() => router.push("/account/subscriptions")}
+        />
+      </RowGroup>
+      {isEnabled && <PushPermissionNotice />}
+      <SecondaryText variant="bodySmall">{t("notifications.scope")}</SecondaryText>
+    </ScrollContent>
+  );
+}

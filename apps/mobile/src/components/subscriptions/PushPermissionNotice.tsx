@@ -1,0 +1,31 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { ActionButton } from "@/components/ActionButton";
+import { Notice } from "@/components/Notice";
+import {
+  usePushPermissionMutation,
+  usePushPermissionStatus,
+} from "@/hooks/push/use-push-permission";
+import { useAppRuntime } from "@/hooks/use-app-runtime";
+
+/** Shown while this device lacks the notification permission, with the way to grant it. */
+export function PushPermissionNotice(): ReactElement | null {
+  const { t } = useTranslation();
+  const { links } = useAppRuntime();
+  const status = usePushPermissionStatus();
+  const { mutate: requestPermission } = usePushPermissionMutation();
+  if (status === undefined || status === "granted") return null;
+
+  return (
+    <Notice tone="warning" icon="bell-off-outline" message={t(`notifications.${status}`)}>
+      {status === "denied" ? (
+        <ActionButton
+          label={t("notifications.openSettings")}
+          onPress={() => void links.openSettings()}
+        />
+      ) : (
+        <ActionButton label={t("notifications.enable")} onPress={requestPermission} />
+      )}
+    </Notice>
+  );
+}

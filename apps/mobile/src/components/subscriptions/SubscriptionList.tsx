@@ -1,0 +1,59 @@
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { ActionButton } from "@/components/ActionButton";
+import { CardList } from "@/components/CardList";
+import { Notice } from "@/components/Notice";
+import { QueryBoundary } from "@/components/QueryBoundary";
+import { StatusMessage } from "@/components/StatusMessage";
+import { useSavedVenuesQuery } from "@/hooks/account/use-saved-venues";
+import { useVenueRemoval } from "@/hooks/account/use-venue-removal";
+import { usePullToRefresh } from "@/hooks/use-pull-to-refresh";
+import { SPACING } from "@/lib/theme";
+import { useCurrentUser } from "@/stores/session-store";
+import { PushPermissionNotice } from "./PushPermissionNotice";
+import { SubscriptionCard } from "./SubscriptionCard";
+
+export function SubscriptionList(): ReactElement {
+  const { t } = useTranslation();
+  const user = useCurrentUser();
+  const query = useSavedVenuesQuery("subscriptions");
+  const removeVenue = useVenueRemoval("subscriptions");
+  const pullToRefreshProps = usePullToRefresh(query.refetch);
+
+  const notice = user?.notificationsEnabled ? (
+    <PushPermissionNotice />
+  ) : (
+    <Notice icon="bell-off-outline" message={t("notifications.disabled")} />
+  );
+  const emptyMessage = (
+    <StatusMessage
+      icon="calendar-heart"
+      title={t("subscriptions.empty")}
+      message={t("subscriptions.emptyHint")}
+    >
+      <ActionButton
+        label={t("favourites.findVenues")}
+        onPress={() => router.navigate("/(tabs)/(discover)")}
+      />
+    </StatusMessage>
+  );
+
+  return (
+    <QueryBoundary query={query}>
+      {(venues) => (
+        <CardList
+          data={venues}
+          renderItem={({ item }) => <SubscriptionCard venue={item} onRemove={removeVenue} />}
+          ListHeaderComponent={venues.length > 0 ? notice : null}
+          ListHeaderComponentStyle={styles.header}
+          ListEmptyComponent={emptyMessage}
+          {...pullToRefreshProps}
+        />
+      )}
+    </QueryBoundary>
+  );
+}
+
+const styles = StyleSheet.create({ header: { paddingBottom: SPACING.md } });
