@@ -4,6 +4,7 @@ import { BackendError } from "./backend-error";
 
 export const REQUEST_TIMEOUT_MS = 10_000;
 const UPLOAD_TIMEOUT_MS = 60_000;
+const PATH_PATTERN = /^(\/[\w-]+)+$/;
 
 export const noContentSchema = z.void();
 
@@ -117,5 +118,14 @@ export function createHttpTransport({ baseUrl, fetch, getToken }: HttpTransportO
     }
   }
 
-  return async (request) => parseResponse(request, await receiveResponse(request));
+  return async (request) => {
+    // IDs come from links, and one such as "../me" must not select another route.
+    if (!PATH_PATTERN.test(request.path)) {
+      throw new BackendError("http", `path ${request.path} contains an invalid ID`, {
+        status: 404,
+        code: "not_found",
+      });
+    }
+    return parseResponse(request, await receiveResponse(request));
+  };
 }

@@ -16,7 +16,7 @@ export const LIMITS = {
   wineNoteLength: 500,
   commentLength: 1000,
   reasonLength: 500,
-  intervalsPerDay: 6,
+  openingIntervalCount: 42,
   closedDateRangeCount: 50,
   extraPourCount: 3,
   glassMl: 1000,

@@ -40,7 +40,7 @@ function startsWithinInterval(interval: OpeningInterval, container: OpeningInter
 
 export const openingHoursInputSchema = z
   .array(openingIntervalSchema)
-  .max(7 * LIMITS.intervalsPerDay, { abort: true })
+  .max(LIMITS.openingIntervalCount, { abort: true })
   .superRefine((intervals, context) => {
     intervals.forEach((interval, index) => {
       if (interval.closed) return;

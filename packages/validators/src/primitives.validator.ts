@@ -20,8 +20,15 @@ export function describeIssue(reason: ValidationReason, message: string): Custom
 /** Control characters other than tab and line feed, and unpaired surrogates. */
 const INVALID_CHARACTER_PATTERN = /(?![\t\n])[\p{Cc}\p{Cs}]/u;
 
+/** Zero-width spaces and direction controls, which arrive unseen in pasted text. */
+const INVISIBLE_CHARACTER_PATTERN = /[\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]/g;
+
 function normalizeText(text: string): string {
-  return text.normalize("NFC").replace(/\r\n?/g, "\n").trim();
+  return text
+    .replace(INVISIBLE_CHARACTER_PATTERN, "")
+    .normalize("NFC")
+    .replace(/\r\n?/g, "\n")
+    .trim();
 }
 
 /** Returns the length that the text schemas compare with their limit. */

@@ -4,7 +4,7 @@ import { GRAPE_VARIETIES } from "../wine-search/grape-varieties";
 import { buildWineSearchText, parseWineQuery } from "../wine-search/wine-search";
 
 function matchesWine(query: string, name: string, producer = "") {
-  const searchText = buildWineSearchText({ name, producer });
+  const searchText = buildWineSearchText({ name, producer, vintage: 2021 });
   return parseWineQuery(query).every((group) => group.some((text) => searchText.includes(text)));
 }
 
@@ -27,6 +27,11 @@ const WINE_NAMES = [
 ];
 
 describe("wine query", () => {
+  it("matches the vintage", () => {
+    expect(matchesWine("2021 riesling", "Ryzlink rýnský")).toBe(true);
+    expect(matchesWine("riesling 2019", "Ryzlink rýnský")).toBe(false);
+  });
+
   it.each([
     ["riesling", RIESLINGS],
     ["ries", RIESLINGS],

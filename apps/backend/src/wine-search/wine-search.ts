@@ -69,8 +69,12 @@ function removeRedundantAlternatives(alternatives: string[]): string[] {
 }
 
 /** Returns the text to store with a wine. A change to its format requires a data migration. */
-export function buildWineSearchText({ name, producer }: Pick<Wine, "name" | "producer">): string {
-  return joinWords(splitWords(name)) + joinWords(splitWords(producer));
+export function buildWineSearchText({
+  name,
+  producer,
+  vintage,
+}: Pick<Wine, "name" | "producer" | "vintage">): string {
+  return joinWords(splitWords(name)) + joinWords(splitWords(`${producer} ${vintage ?? ""}`));
 }
 
 /**

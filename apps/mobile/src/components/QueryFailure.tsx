@@ -1,4 +1,4 @@
-import { hasErrorCode, isUnavailableError } from "@decivino/common";
+import { BackendError, hasErrorCode, isUnavailableError } from "@decivino/common";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { translateError } from "@/lib/error-messages";
@@ -10,7 +10,8 @@ type QueryFailureProps = { error: Error; onRetry: () => void };
 
 export function QueryFailure({ error, onRetry }: QueryFailureProps): ReactElement {
   const { t } = useTranslation();
-  if (hasErrorCode(error, "not_found")) return <NotFoundMessage />;
+  const hasMalformedId = error instanceof BackendError && "id" in error.fields;
+  if (hasMalformedId || hasErrorCode(error, "not_found")) return <NotFoundMessage />;
 
   return (
     <StatusMessage

@@ -43,6 +43,19 @@ const echoRequest: RequestListener = async (request, response) => {
 afterEach(() => vi.useRealTimers());
 
 describe("HTTP transport", () => {
+  it.each(["../me", "%2e%2e/me", "a?b", ""])(
+    "answers not_found for the ID %j without a request",
+    async (wineId) => {
+      const fetch = vi.fn();
+      const sendRequest = createHttpTransport({ baseUrl: "", fetch });
+
+      await expect(sendRequest({ ...REQUEST, path: `/wines/${wineId}` })).rejects.toMatchObject({
+        code: "not_found",
+      });
+      expect(fetch).not.toHaveBeenCalled();
+    },
+  );
+
   it("encodes the query, omits undefined values and sends no token for a guest", async () => {
     const { sendRequest } = await startServer(echoRequest);
     const query = { q: "rosé & 5%", sparkling: false, lat: 0, cursor: undefined };

@@ -34,7 +34,7 @@ export const vocabulary = {
   openStatus: {
     open: "Otevřeno",
     openUntil: "Otevřeno do {{time}}",
-    opensToday: "Otevírá v {{time}}",
+    opensToday: "Otevírá: dnes {{time}}",
     opensOnDay: "Otevírá: {{day}} {{time}}",
     closed: "Zavřeno",
     unknown: "Otevírací doba neuvedena",

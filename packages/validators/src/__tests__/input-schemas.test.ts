@@ -22,6 +22,11 @@ function listIssues(schema: z.ZodType, input: unknown) {
 }
 
 describe("text input", () => {
+  it("removes zero-width spaces and direction controls before checking the length", () => {
+    expect(displayNameSchema.parse("\u202eJana\u202c")).toBe("Jana");
+    expect(listIssues(displayNameSchema, "\u200b")).toEqual([": too_small"]);
+  });
+
   it("composes accents and collapses white space in a single line", () => {
     expect(displayNameSchema.parse(" Jir\u030ci\u0301\r\n\u00a0Novák ")).toBe("Jiří Novák");
   });
