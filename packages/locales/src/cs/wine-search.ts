@@ -1,1 +1,22 @@
-export const wineSearch = {} as const;
+export const wineSearch = {
+  label: "Víno, odrůda nebo vinařství",
+  changePlace: "{{name}}, změnit místo",
+  sortTitle: "Řazení",
+  sort: { distance: "Nejbližší", rating: "Nejlépe hodnocená", price: "Nejlevnější" },
+  sortDescription: {
+    distance: "Nejdřív podniky, které máte nejblíž",
+    rating: "Mnoho dobrých hodnocení váží víc než jedno",
+    price: "Podle ceny za 100\u00a0ml, ať je sklenička jakákoli",
+  },
+  pricePer100Ml: "{{price}} / 100\u00a0ml",
+  mixedCurrencies: "Ceny v různých měnách řadíme zvlášť.",
+  showAll: "Zobrazit všechna vína",
+  noMatch: {
+    title: "Do {{radiusKm}}\u00a0km jsme nic nenašli",
+    message: "Zkuste jiný název, méně filtrů nebo jiné místo.",
+  },
+  noWines: {
+    title: "Do {{radiusKm}}\u00a0km žádná vína",
+    message: "Žádný zdejší podnik zatím nemá v Decivinu vinný lístek. Zkuste jiné místo.",
+  },
+} as const;

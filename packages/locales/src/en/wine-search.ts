@@ -1,1 +1,22 @@
-export const wineSearch = {} as const;
+export const wineSearch = {
+  label: "Wine, grape or producer",
+  changePlace: "{{name}}, change place",
+  sortTitle: "Sort by",
+  sort: { distance: "Nearest", rating: "Best rated", price: "Lowest price" },
+  sortDescription: {
+    distance: "The closest venues first",
+    rating: "Many good ratings count for more than one",
+    price: "Compared per 100\u00a0ml, whatever the glass",
+  },
+  pricePer100Ml: "{{price}} / 100\u00a0ml",
+  mixedCurrencies: "Prices in different currencies are sorted separately.",
+  showAll: "Show all wines",
+  noMatch: {
+    title: "No match within {{radiusKm}}\u00a0km",
+    message: "Try another name or fewer filters, or look somewhere else.",
+  },
+  noWines: {
+    title: "No wines within {{radiusKm}}\u00a0km",
+    message: "No venue here has a wine list on Decivino yet. Try another place.",
+  },
+} as const;

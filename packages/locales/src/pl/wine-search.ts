@@ -1,1 +1,22 @@
-export const wineSearch = {} as const;
+export const wineSearch = {
+  label: "Wino, szczep lub producent",
+  changePlace: "{{name}}, zmień miejsce",
+  sortTitle: "Sortowanie",
+  sort: { distance: "Najbliżej", rating: "Najlepiej oceniane", price: "Najtańsze" },
+  sortDescription: {
+    distance: "Najpierw najbliższe lokale",
+    rating: "Wiele dobrych ocen znaczy więcej niż jedna",
+    price: "Według ceny za 100\u00a0ml, niezależnie od kieliszka",
+  },
+  pricePer100Ml: "{{price}} / 100\u00a0ml",
+  mixedCurrencies: "Ceny w różnych walutach sortujemy osobno.",
+  showAll: "Pokaż wszystkie wina",
+  noMatch: {
+    title: "Brak wyników w promieniu {{radiusKm}}\u00a0km",
+    message: "Wpisz inną nazwę, usuń filtry lub zmień miejsce.",
+  },
+  noWines: {
+    title: "Brak win w promieniu {{radiusKm}}\u00a0km",
+    message: "Żaden tutejszy lokal nie ma jeszcze karty win w Decivino. Wybierz inne miejsce.",
+  },
+} as const;

@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Icon } from "react-native-paper";
 import { TabBar } from "@/components/shell/TabBar";
+import { useLocationUpdates } from "@/hooks/discovery/use-location-updates";
 
 // A link to a shared detail screen opens in the alphabetically first group, which must be (discover).
 const TABS = [
@@ -19,6 +20,7 @@ const TABS = [
 
 export default function TabsLayout(): ReactElement {
   const { t } = useTranslation();
+  useLocationUpdates();
 
   return (
     <Tabs

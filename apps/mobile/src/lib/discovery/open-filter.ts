@@ -1,5 +1,7 @@
 import {
+  getLocalDateTime,
   getOpenStatus,
+  MILLISECONDS_PER_MINUTE,
   resolveLocalDateTime,
   type LocalDateTime,
   type WithDistance,
@@ -29,4 +31,9 @@ export function filterOpenVenues(
     const instant = getPlannedInstant(openFilter, item.timeZone) ?? currentInstant;
     return getOpenStatus(item, instant).state === "open";
   });
+}
+
+export function addMinutes(dateTime: LocalDateTime, minuteCount: number): LocalDateTime {
+  const epochMs = resolveLocalDateTime(dateTime, "UTC").getTime();
+  return getLocalDateTime(new Date(epochMs + minuteCount * MILLISECONDS_PER_MINUTE), "UTC");
 }

@@ -1,13 +1,24 @@
-import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
-import { Screen } from "@/components/Screen";
-import { Skeleton } from "@/components/Skeleton";
+import { useState, type ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { LocatingSkeleton } from "@/components/discovery/LocatingSkeleton";
+import { PlaceSearch, SEARCH_BAR_HEIGHT } from "@/components/discovery/PlaceSearch";
+import { VenueResults } from "@/components/discovery/VenueResults";
+import { useSearchCenter } from "@/stores/search-store";
 
 export default function VenuesScreen(): ReactElement {
-  const { t } = useTranslation();
+  const center = useSearchCenter();
+  const [isSearchOpen, setIsSearchOpen] = useState(false);
+  const paddingTop = useSafeAreaInsets().top + SEARCH_BAR_HEIGHT;
+
   return (
-    <Screen isTabRoot title={t("common.tabs.venues")}>
-      <Skeleton />
-    </Screen>
+    <View style={styles.fill}>
+      <PlaceSearch isOpen={isSearchOpen} onOpenChange={setIsSearchOpen} />
+      <View aria-hidden={isSearchOpen} style={[styles.fill, { paddingTop }]}>
+        {center ? <VenueResults center={center} /> : <LocatingSkeleton />}
+      </View>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -1,13 +1,34 @@
-import type { ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { LocatingSkeleton } from "@/components/discovery/LocatingSkeleton";
+import { PlaceSearch } from "@/components/discovery/PlaceSearch";
 import { Screen } from "@/components/Screen";
-import { Skeleton } from "@/components/Skeleton";
+import { CenterButton } from "@/components/wine-search/CenterButton";
+import { WineSearch } from "@/components/wine-search/WineSearch";
+import { useSearchCenter } from "@/stores/search-store";
 
 export default function WinesScreen(): ReactElement {
   const { t } = useTranslation();
+  const center = useSearchCenter();
+  const [isPlaceSearchOpen, setIsPlaceSearchOpen] = useState(false);
+
   return (
-    <Screen isTabRoot title={t("common.tabs.wines")}>
-      <Skeleton />
-    </Screen>
+    <View style={styles.fill}>
+      <View aria-hidden={isPlaceSearchOpen} style={styles.fill}>
+        <Screen
+          isTabRoot
+          title={t("common.tabs.wines")}
+          actions={
+            center && <CenterButton center={center} onPress={() => setIsPlaceSearchOpen(true)} />
+          }
+        >
+          {center ? <WineSearch center={center} /> : <LocatingSkeleton />}
+        </Screen>
+      </View>
+      {isPlaceSearchOpen && <PlaceSearch isOpen onOpenChange={setIsPlaceSearchOpen} />}
+    </View>
   );
 }
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

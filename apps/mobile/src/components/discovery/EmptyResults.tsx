@@ -1,0 +1,75 @@
+import { isUnavailableError } from "@decivino/common";
+import type { Coordinates } from "@decivino/validators";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { Divider } from "react-native-paper";
+import { ActionButton } from "@/components/ActionButton";
+import { Section } from "@/components/Section";
+import type { NearbyVenueResults } from "@/hooks/discovery/use-nearby-venues";
+import { useNearestVenues } from "@/hooks/discovery/use-nearest-venues";
+import { SPACING } from "@/lib/theme";
+import { setOpenFilter, useSearchRadius } from "@/stores/search-store";
+import { CompactVenueRow } from "./CompactVenueRow";
+import { GroupHeading } from "./GroupHeading";
+import { WidenRadiusButton } from "./WidenRadiusButton";
+
+type EmptyResultsProps = { center: Coordinates; results: NearbyVenueResults };
+type EmptyReason = "filtered" | "noVenues" | "offline" | "failed";
+
+function getEmptyReason({ hiddenCount, error }: NearbyVenueResults): EmptyReason {
+  if (hiddenCount > 0) return "filtered";
+  if (!error) return "noVenues";
+  return isUnavailableError(error) ? "offline" : "failed";
+}
+
+export function EmptyResults({ center, results }: EmptyResultsProps): ReactElement {
+  const { t } = useTranslation();
+  const radiusKm = useSearchRadius();
+  const nearestVenues = useNearestVenues(center);
+  const reason = getEmptyReason(results);
+
+  return (
+    <>
+      <View style={styles.message}>
+        <Section
+          title={t(`discovery.empty.${reason}.title`, { radiusKm })}
+          description={t(`discovery.empty.${reason}.message`, { radiusKm })}
+        >
+          {reason === "noVenues" && (
+            <WidenRadiusButton nearestDistanceKm={nearestVenues[0]?.distanceKm} />
+          )}
+          {reason === "filtered" && (
+            <ActionButton
+              mode="tonal"
+              label={t("discovery.empty.filtered.action")}
+              onPress={() => setOpenFilter(null)}
+            />
+          )}
+          {(reason === "offline" || reason === "failed") && (
+            <ActionButton
+              mode="tonal"
+              icon="refresh"
+              label={t("common.retry")}
+              onPress={() => void results.refetch()}
+            />
+          )}
+        </Section>
+      </View>
+      {reason !== "filtered" && nearestVenues.length > 0 && (
+        <View style={styles.nearestVenues}>
+          <Divider />
+          <GroupHeading title={t("discovery.empty.nearest")} />
+          {nearestVenues.map(({ item, distanceKm }) => (
+            <CompactVenueRow key={item.id} venue={item} distanceKm={distanceKm} />
+          ))}
+        </View>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  message: { padding: SPACING.lg, paddingTop: SPACING.sm },
+  nearestVenues: { paddingBottom: SPACING.sm },
+});

@@ -1,0 +1,15 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { Skeleton } from "@/components/Skeleton";
+import { GroupHeading } from "./GroupHeading";
+
+/** Shown on the first launch, until the search has a centre. */
+export function LocatingSkeleton(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <>
+      <GroupHeading title={t("discovery.locating")} />
+      <Skeleton />
+    </>
+  );
+}

@@ -1,0 +1,40 @@
+import type { ReactElement, ReactNode } from "react";
+import { ScrollView, StyleSheet } from "react-native";
+import Animated, { useReducedMotion, type CSSAnimationProperties } from "react-native-reanimated";
+import { useColors } from "@/hooks/use-colors";
+import { FLOATING_SHADOW, RADIUS, SPACING } from "@/lib/theme";
+
+const ENTER_ANIMATION = {
+  animationName: { from: { transform: [{ translateY: SPACING.xxl }] } },
+  animationDuration: 160,
+  animationTimingFunction: "ease-out",
+} satisfies CSSAnimationProperties;
+
+type MapPanelProps = { children: ReactNode };
+
+/** A card that rises over the map, and scrolls when its content does not fit. */
+export function MapPanel({ children }: MapPanelProps): ReactElement {
+  const { surface } = useColors();
+  const isMotionReduced = useReducedMotion();
+
+  return (
+    <Animated.View
+      aria-live="polite"
+      style={[styles.panel, { backgroundColor: surface }, !isMotionReduced && ENTER_ANIMATION]}
+    >
+      <ScrollView alwaysBounceVertical={false} style={styles.content}>
+        {children}
+      </ScrollView>
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: {
+    flexShrink: 1,
+    marginHorizontal: SPACING.lg,
+    borderRadius: RADIUS.card,
+    boxShadow: FLOATING_SHADOW,
+  },
+  content: { borderRadius: RADIUS.card },
+});

@@ -1,0 +1,53 @@
+import type { LocalDateTime } from "@decivino/common";
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { ActionButton } from "@/components/ActionButton";
+import { BottomSheet } from "@/components/BottomSheet";
+import { SecondaryText } from "@/components/SecondaryText";
+import { useCurrentMinute } from "@/hooks/use-current-minute";
+import { getDeviceDate } from "@/lib/device-time";
+import { setOpenFilter } from "@/stores/search-store";
+import { DayPicker } from "./DayPicker";
+import { TimeStepper } from "./TimeStepper";
+
+const DEFAULT_TIME = "19:00";
+
+type OpenAtSheetProps = { plannedTime: LocalDateTime | null; onDismiss: () => void };
+
+export function OpenAtSheet({ plannedTime, onDismiss }: OpenAtSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const today = getDeviceDate(useCurrentMinute());
+  const [draft, setDraft] = useState(plannedTime ?? { date: today, time: DEFAULT_TIME });
+
+  function applyFilter(openFilter: LocalDateTime | null): void {
+    setOpenFilter(openFilter);
+    onDismiss();
+  }
+
+  return (
+    <BottomSheet
+      title={t("discovery.filter.title")}
+      onDismiss={onDismiss}
+      footer={
+        <>
+          <ActionButton label={t("discovery.filter.apply")} onPress={() => applyFilter(draft)} />
+          {plannedTime && (
+            <ActionButton
+              mode="text"
+              label={t("discovery.filter.anyTime")}
+              onPress={() => applyFilter(null)}
+            />
+          )}
+        </>
+      }
+    >
+      <DayPicker
+        today={today}
+        selectedDate={draft.date}
+        onSelect={(date) => setDraft({ ...draft, date })}
+      />
+      <TimeStepper value={draft} minDate={today} onChange={setDraft} />
+      <SecondaryText variant="bodySmall">{t("discovery.filter.localTimeHint")}</SecondaryText>
+    </BottomSheet>
+  );
+}

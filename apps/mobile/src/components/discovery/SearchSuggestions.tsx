@@ -1,0 +1,67 @@
+import { isUnavailableError, normalizeSearchText } from "@decivino/common";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { Notice } from "@/components/Notice";
+import { Skeleton } from "@/components/Skeleton";
+import { StatusMessage } from "@/components/StatusMessage";
+import { useVenueSuggestions } from "@/hooks/discovery/use-venue-suggestions";
+import { usePlaceSearchQuery } from "@/hooks/places/use-place-search-query";
+import { translateError } from "@/lib/error-messages";
+import { SPACING } from "@/lib/theme";
+import { useSearchStore } from "@/stores/search-store";
+import { SuggestionGroup } from "./SuggestionGroup";
+
+/** Keeps the first venue visible above the keyboard. */
+const MAX_PLACE_COUNT_WITH_VENUES = 3;
+
+type SearchSuggestionsProps = { text: string; onSelect: () => void };
+
+export function SearchSuggestions({ text, onSelect }: SearchSuggestionsProps): ReactElement {
+  const { t } = useTranslation();
+  const { data, error, isFetching } = usePlaceSearchQuery(text);
+  const { venues, isFetching: isFetchingVenues } = useVenueSuggestions(text);
+  const recentPlaces = useSearchStore((state) => state.recentPlaces);
+  const places =
+    data ??
+    recentPlaces.filter(({ name }) =>
+      normalizeSearchText(name).includes(normalizeSearchText(text)),
+    );
+
+  if (!error && places.length + venues.length === 0)
+    return isFetching || isFetchingVenues ? (
+      <Skeleton rowCount={2} />
+    ) : (
+      <View role="alert">
+        <StatusMessage
+          icon="map-marker-question-outline"
+          title={t("discovery.search.notFound")}
+          message={t("discovery.search.notFoundHint")}
+        />
+      </View>
+    );
+
+  return (
+    <>
+      {error && (
+        <View style={styles.notice}>
+          <Notice
+            message={
+              isUnavailableError(error) ? t("discovery.search.offline") : translateError(error, t)
+            }
+          />
+        </View>
+      )}
+      <SuggestionGroup
+        title={t(`discovery.search.${places[0]?.isFuzzyMatch ? "didYouMean" : "places"}`)}
+        places={venues.length > 0 ? places.slice(0, MAX_PLACE_COUNT_WITH_VENUES) : places}
+        onSelect={onSelect}
+      />
+      <SuggestionGroup title={t("common.tabs.venues")} venues={venues} onSelect={onSelect} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
+});

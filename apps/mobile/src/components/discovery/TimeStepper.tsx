@@ -1,0 +1,68 @@
+import type { LocalDateTime } from "@decivino/common";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { Text } from "react-native-paper";
+import { IconAction } from "@/components/IconAction";
+import { SurfaceCard } from "@/components/SurfaceCard";
+import { ToggleChip } from "@/components/ToggleChip";
+import { addMinutes } from "@/lib/discovery/open-filter";
+import { SPACING } from "@/lib/theme";
+
+const STEP_MINUTES = 30;
+const PRESET_TIMES = ["12:00", "17:00", "19:00", "22:00"];
+
+type TimeStepperProps = {
+  value: LocalDateTime;
+  minDate: string;
+  onChange: (value: LocalDateTime) => void;
+};
+
+/** A step across midnight changes the date too. */
+export function TimeStepper({ value, minDate, onChange }: TimeStepperProps): ReactElement {
+  const { t } = useTranslation();
+
+  return (
+    <SurfaceCard isPadded={false} style={styles.card}>
+      <View style={styles.stepper}>
+        <IconAction
+          icon="minus"
+          label={t("discovery.filter.earlier")}
+          onPress={() => onChange(addMinutes(value, -STEP_MINUTES))}
+          disabled={addMinutes(value, -STEP_MINUTES).date < minDate}
+        />
+        <Text variant="headlineLarge" aria-live="polite" style={styles.time}>
+          {value.time}
+        </Text>
+        <IconAction
+          icon="plus"
+          label={t("discovery.filter.later")}
+          onPress={() => onChange(addMinutes(value, STEP_MINUTES))}
+        />
+      </View>
+      <View role="radiogroup" aria-label={t("discovery.filter.time")} style={styles.presets}>
+        {PRESET_TIMES.map((time) => (
+          <ToggleChip
+            key={time}
+            role="radio"
+            label={time}
+            isSelected={time === value.time}
+            onPress={() => onChange({ ...value, time })}
+          />
+        ))}
+      </View>
+    </SurfaceCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: SPACING.sm },
+  stepper: { flexDirection: "row", alignItems: "center", justifyContent: "center" },
+  time: { minWidth: 140, textAlign: "center" },
+  presets: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "center",
+    columnGap: SPACING.sm,
+  },
+});

@@ -1,0 +1,91 @@
+import type { Coordinates } from "@decivino/validators";
+import type { ComponentType, ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { useTheme } from "react-native-paper";
+import type { MapViewProps } from "@/device/map-view";
+import type { NearbyVenueResults } from "@/hooks/discovery/use-nearby-venues";
+import { useVenueMap } from "@/hooks/discovery/use-venue-map";
+import { SPACING } from "@/lib/theme";
+import { setSearchCenter, setViewMode, useUserPosition } from "@/stores/search-store";
+import { EmptyResults } from "./EmptyResults";
+import { FloatingButton } from "./FloatingButton";
+import { MapPanel } from "./MapPanel";
+import { NearbyVenueCard } from "./NearbyVenueCard";
+import { ViewControls } from "./ViewControls";
+
+type VenueMapProps = {
+  MapView: ComponentType<MapViewProps>;
+  center: Coordinates;
+  results: NearbyVenueResults;
+};
+
+/** The map fills the screen; its controls take the space that the siblings above leave. */
+export function VenueMap({ MapView, center, results }: VenueMapProps): ReactElement {
+  const { t } = useTranslation();
+  const { dark } = useTheme();
+  const userPosition = useUserPosition();
+  const { venues, isLoading } = results;
+  const { mapProps, selectedVenues, pannedCenter } = useVenueMap(center, venues);
+
+  return (
+    <>
+      <View style={StyleSheet.absoluteFill}>
+        <MapView
+          {...mapProps}
+          userPosition={userPosition ?? undefined}
+          colorScheme={dark ? "dark" : "light"}
+          accessibilityLabel={t("discovery.mapLabel")}
+        />
+      </View>
+      <View style={styles.controls}>
+        {pannedCenter && (
+          <FloatingButton
+            icon="magnify"
+            label={t("discovery.searchThisArea")}
+            onPress={() => setSearchCenter({ kind: "mapArea", ...pannedCenter })}
+          />
+        )}
+        <View style={styles.spacer} />
+        <ViewControls
+          viewToggle={
+            <FloatingButton
+              isPrimary
+              icon="format-list-bulleted"
+              label={
+                isLoading
+                  ? t("discovery.searching")
+                  : t("discovery.showList", { venueCount: venues.length })
+              }
+              isPending={isLoading}
+              onPress={() => setViewMode("list")}
+            />
+          }
+        />
+        {selectedVenues.length > 0 && (
+          <MapPanel>
+            {selectedVenues.map((venue) => (
+              <NearbyVenueCard key={venue.item.id} {...venue} />
+            ))}
+          </MapPanel>
+        )}
+        {venues.length === 0 && !isLoading && !pannedCenter && (
+          <MapPanel>
+            <EmptyResults center={center} results={results} />
+          </MapPanel>
+        )}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: {
+    flex: 1,
+    gap: SPACING.md,
+    paddingTop: SPACING.xs,
+    paddingBottom: SPACING.xl,
+    pointerEvents: "box-none",
+  },
+  spacer: { flex: 1, pointerEvents: "none" },
+});

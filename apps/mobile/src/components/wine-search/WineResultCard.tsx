@@ -1,0 +1,59 @@
+import { calculatePricePer100Ml, formatDistance, formatMoney } from "@decivino/common";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { Divider, Text } from "react-native-paper";
+import { SecondaryText } from "@/components/SecondaryText";
+import { SurfaceCard } from "@/components/SurfaceCard";
+import { OpenStatusTag } from "@/components/venue/OpenStatusTag";
+import { VenuePhoto } from "@/components/venue/VenuePhoto";
+import { WineRow } from "@/components/wine/WineRow";
+import type { NearbyWine } from "@/lib/discovery/nearby-wines";
+import { SPACING } from "@/lib/theme";
+import { useLanguage } from "@/stores/preferences-store";
+
+type WineResultCardProps = { wine: NearbyWine };
+
+export function WineResultCard({ wine }: WineResultCardProps): ReactElement {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const price = formatMoney(calculatePricePer100Ml(wine), wine.currency, language);
+
+  return (
+    <SurfaceCard isPadded={false}>
+      <WineRow wine={wine}>
+        <Divider />
+        <View style={styles.venue}>
+          <VenuePhoto venue={wine.venue} style={styles.thumbnail} />
+          <View style={styles.lines}>
+            <Text variant="labelMedium" numberOfLines={2}>
+              {wine.venue.name}
+              <SecondaryText variant="bodySmall">
+                {` · ${formatDistance(wine.distanceKm, language)}`}
+              </SecondaryText>
+            </Text>
+            <View style={styles.status}>
+              <OpenStatusTag schedule={wine.venue} />
+              <SecondaryText variant="bodySmall">
+                {t("wineSearch.pricePer100Ml", { price })}
+              </SecondaryText>
+            </View>
+          </View>
+        </View>
+      </WineRow>
+    </SurfaceCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  venue: { flexDirection: "row", alignItems: "center", gap: SPACING.md },
+  thumbnail: { width: 44, height: 44, borderRadius: SPACING.sm },
+  lines: { flex: 1, gap: SPACING.xs },
+  status: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    gap: SPACING.xs,
+  },
+});

@@ -1,0 +1,16 @@
+import { focusManager } from "@tanstack/react-query";
+import { useEffect } from "react";
+import { useAppRuntime } from "@/hooks/use-app-runtime";
+import { centerOnUser, refreshUserPosition } from "@/lib/discovery/user-location";
+
+/** Locates the user at mount and on each return to the foreground. */
+export function useLocationUpdates(): void {
+  const { location } = useAppRuntime();
+
+  useEffect(() => {
+    void centerOnUser(location);
+    return focusManager.subscribe((isFocused) => {
+      if (isFocused) void refreshUserPosition(location);
+    });
+  }, [location]);
+}

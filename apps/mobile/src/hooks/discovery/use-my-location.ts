@@ -1,0 +1,38 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { useAppRuntime } from "@/hooks/use-app-runtime";
+import { centerOnUser } from "@/lib/discovery/user-location";
+import { showToast } from "@/stores/toast-store";
+
+type MyLocation = { isLocating: boolean; requestLocation: () => void };
+
+/** The user's own request to be located: it may ask for permission, and it explains a failure. */
+export function useMyLocation(): MyLocation {
+  const { t } = useTranslation();
+  const { location, links } = useAppRuntime();
+  const [isLocating, setIsLocating] = useState(false);
+
+  async function locateWithPermission(): Promise<void> {
+    if ((await location.getPermissionStatus()) === "undetermined")
+      await location.requestPermission();
+
+    const outcome = await centerOnUser(location);
+    if (outcome === "located") return;
+    const settingsAction = {
+      label: t("common.settings"),
+      onPress: () => void links.openSettings(),
+    };
+    showToast(
+      t(`discovery.location.${outcome}`),
+      outcome === "denied" ? settingsAction : undefined,
+    );
+  }
+
+  return {
+    isLocating,
+    requestLocation() {
+      setIsLocating(true);
+      void locateWithPermission().finally(() => setIsLocating(false));
+    },
+  };
+}

@@ -1,0 +1,19 @@
+import { formatLocalDate, type LocalDateTime } from "@decivino/common";
+import type { Language, Place } from "@decivino/validators";
+import type { TFunction } from "i18next";
+import { getCapitalName } from "./capitals";
+import type { SearchCenter } from "./search-area";
+
+export function formatCenterName(center: SearchCenter, language: Language, t: TFunction): string {
+  if (center.kind === "place") return center.name;
+  if (center.kind === "capital") return getCapitalName(center.country, language);
+  return t(`discovery.center.${center.kind}`);
+}
+
+export function formatPlaceRegion({ region, countryName }: Place): string {
+  return region === null ? countryName : `${region}, ${countryName}`;
+}
+
+export function formatPlannedTime({ date, time }: LocalDateTime, language: Language): string {
+  return `${formatLocalDate(date, "weekdayDayMonth", language)}, ${time}`;
+}
