@@ -1,14 +1,15 @@
 import type { Repositories } from "@decivino/backend/database/data-store";
 import type { StoreDependencies } from "@decivino/backend/dependencies";
 import { buildClaims, buildReports } from "./builders/moderation";
+import { attachPhotos, type SampleVenueWithPhotos } from "./builders/photos";
 import { ACCOUNT_AGE_DAYS, subtractDays } from "./builders/timestamps";
 import { buildUsers } from "./builders/users";
-import { buildVenues, getVenueByName, type SampleVenue } from "./builders/venues";
+import { buildVenues, getVenueByName } from "./builders/venues";
 import { TEST_MEMBER_VENUES } from "./content/scenarios";
 
 async function saveVenue(
   transaction: Repositories,
-  { venue, operator, wines, events, ratings }: SampleVenue,
+  { venue, operator, wines, events, ratings, photos }: SampleVenueWithPhotos,
   linkCreatedAt: string,
 ): Promise<void> {
   await transaction.venues.saveVenues([venue]);
@@ -20,6 +21,7 @@ async function saveVenue(
       createdAt: linkCreatedAt,
     });
   }
+  await transaction.photos.replaceVenuePhotos(venue.id, photos);
   await transaction.wines.saveWines(wines);
   await transaction.ratings.saveRatings(ratings);
   for (const event of events) await transaction.events.saveEvent(event);
@@ -36,7 +38,7 @@ export async function seedSampleData({ dataStore, clock }: StoreDependencies): P
   const now = clock.now();
   const linkCreatedAt = subtractDays(now, ACCOUNT_AGE_DAYS).toISOString();
   const users = buildUsers(now);
-  const venues = buildVenues(users, now);
+  const venues = await Promise.all(buildVenues(users, now).map(attachPhotos));
 
   await dataStore.runTransaction(async (transaction) => {
     for (const user of [...users.members, ...Object.values(users.testUsers)]) {

@@ -88,7 +88,7 @@ export function buildVenueRatings(context: RatingContext): VenueRatingRecord[] {
   return authors.map((author, index) => {
     const score = feedback.meanStars + random.pickItem(SCORE_OFFSETS);
     const sampleStars = (bias: number): number =>
-      toStars(score + bias + random.nextFloat(-0.6, 0.6));
+      toStars(score + bias + random.nextFloat(-0.8, 0.6));
     const criteria = {
       wine: sampleStars(0.4),
       service: sampleStars(0),
@@ -131,7 +131,7 @@ export function buildWineRatings(
 
   return wines.flatMap((entry) => {
     const { wine, tags } = entry;
-    const meanStars = random.nextFloat(3.7, 4.5) + (tags.includes("premium") ? 0.4 : 0);
+    const meanStars = random.nextFloat(3.9, 4.7) + (tags.includes("premium") ? 0.3 : 0);
     const unusedNotes = new Set(WINE_RATING_NOTES.filter(({ tag }) => !tag || tags.includes(tag)));
     return visits
       .filter(({ ratedWines }) => ratedWines.includes(entry))

@@ -20,8 +20,17 @@ const REQUIRED_TAGS: WineTag[] = [...WINE_COLOURS, "sparkling"];
 const RARELY_EXPORTED_TAGS: WineTag[] = ["CZ", "PL"];
 const INACTIVE_WINE_COUNT = 2;
 
+/** Shared among the wines with the tag, so that a narrow focus shows as much as a broad one. */
+const FOCUS_TAG_WEIGHT = 1000;
+
+function countWinesWithTag(tag: WineTag): number {
+  return WINE_CATALOG.filter(({ tags }) => tags.includes(tag)).length;
+}
+
 function getSelectionWeight(tags: WineTag[], country: WineTag, focus: WineTag[]): number {
-  const focusWeight = focus.some((tag) => tags.includes(tag)) ? 25 : 1;
+  const focusWeight = focus
+    .filter((tag) => tags.includes(tag))
+    .reduce((weight, tag) => weight + FOCUS_TAG_WEIGHT / countWinesWithTag(tag), 1);
   if (tags.includes(country)) return focusWeight * 3;
   return focusWeight * (RARELY_EXPORTED_TAGS.some((tag) => tags.includes(tag)) ? 0.05 : 1);
 }

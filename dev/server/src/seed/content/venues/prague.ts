@@ -15,8 +15,8 @@ export const PRAGUE: CityProfile = {
         "Čtyřicet vín po skleničce pár kroků od Staroměstského náměstí. Vedle malých moravských vinařů naléváme i lahve, které se jinde otevírají jen k výročí. K tomu sýry z farem a kváskový chléb.",
       hours: HOURS.allDay,
       cover: ["bar", "forest"],
-      wineList: { wineCount: 40, focus: ["CZ", "premium"], priceFactor: 1.1 },
-      feedback: { ratingCount: 42, meanStars: 4.6 },
+      wineList: { wineCount: 40, focus: ["CZ", "premium", "riesling"], priceFactor: 1.1 },
+      feedback: { ratingCount: 42, meanStars: 4.4 },
       listAgeDays: 1,
     },
     {

@@ -4,7 +4,7 @@ import type { CityProfile } from "./venue-profile";
 export const VIENNA: CityProfile = {
   country: "AT",
   language: "en",
-  phonePrefix: "+43199900001",
+  phonePrefix: "+43199900",
   glassMl: 125,
   venues: [
     {
