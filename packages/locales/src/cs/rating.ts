@@ -1,1 +1,24 @@
-export const rating = {} as const;
+export const rating = {
+  title: "Hodnocení",
+  all: "Všechna hodnocení ({{total}})",
+  rateWine: "Ohodnotit",
+  rateVenue: "Ohodnotit podnik",
+  edit: "Upravit hodnocení",
+  delete: "Smazat moje hodnocení",
+  ownRating: "Vaše hodnocení",
+  hidden: "Skryto moderátorem",
+  note: "Poznámka (nepovinná)",
+  comment: "Komentář (nepovinný)",
+  publicTextHint: "Zobrazí se veřejně s vaším jménem.",
+  saved: "Děkujeme, hodnocení je uložené.",
+  verificationNote: "Autoři mají potvrzený e-mail, návštěvy neověřujeme.",
+  unavailableOffline: "Hodnotit můžete, až budete znovu online.",
+  thresholdHint: "Průměry ukazujeme od {{minimum}} hodnocení. Zatím: {{total}}.",
+  emptyWineHint: "Právě ho ochutnáváte? Řekněte ostatním, jaké je.",
+  emptyVenueHint: "Znáte to tu? Řekněte ostatním, jak se vám tu líbilo.",
+  deletion: {
+    title: "Smazat toto hodnocení?",
+    message: "Vaše hodnocení ({{name}}) smažeme včetně textu.",
+    done: "Hodnocení je smazané.",
+  },
+} as const;

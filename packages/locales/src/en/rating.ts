@@ -1,1 +1,24 @@
-export const rating = {} as const;
+export const rating = {
+  title: "Ratings",
+  all: "All ratings ({{total}})",
+  rateWine: "Rate now",
+  rateVenue: "Rate venue",
+  edit: "Edit your rating",
+  delete: "Delete your rating",
+  ownRating: "Your rating",
+  hidden: "Hidden by a moderator",
+  note: "Note (optional)",
+  comment: "Comment (optional)",
+  publicTextHint: "Shown publicly with your name.",
+  saved: "Thank you. Your rating is saved.",
+  verificationNote: "Authors have a confirmed e-mail; visits are not verified.",
+  unavailableOffline: "You can rate again when you're back online.",
+  thresholdHint: "Averages appear from {{minimum}} ratings. So far: {{total}}.",
+  emptyWineHint: "Tasting it now? Tell others what you think.",
+  emptyVenueHint: "Been here? Tell others what it was like.",
+  deletion: {
+    title: "Delete this rating?",
+    message: "Your rating of {{name}} will be deleted, with anything you wrote.",
+    done: "Rating deleted.",
+  },
+} as const;

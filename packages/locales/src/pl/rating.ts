@@ -1,1 +1,24 @@
-export const rating = {} as const;
+export const rating = {
+  title: "Oceny",
+  all: "Wszystkie oceny ({{total}})",
+  rateWine: "Oceń teraz",
+  rateVenue: "Oceń lokal",
+  edit: "Zmień ocenę",
+  delete: "Usuń swoją ocenę",
+  ownRating: "Twoja ocena",
+  hidden: "Ukryta przez moderatora",
+  note: "Notatka (opcjonalnie)",
+  comment: "Komentarz (opcjonalnie)",
+  publicTextHint: "Pojawi się publicznie z Twoim podpisem.",
+  saved: "Dziękujemy, ocena została zapisana.",
+  verificationNote: "Autorzy mają potwierdzony e-mail, wizyt nie weryfikujemy.",
+  unavailableOffline: "Ocenę dodasz, gdy wróci połączenie.",
+  thresholdHint: "Średnie pokazujemy od {{minimum}} ocen. Na razie: {{total}}.",
+  emptyWineHint: "Właśnie go próbujesz? Powiedz innym, jak smakuje.",
+  emptyVenueHint: "Znasz to miejsce? Podziel się wrażeniami.",
+  deletion: {
+    title: "Usunąć tę ocenę?",
+    message: "Twoja ocena ({{name}}) zostanie usunięta razem z tekstem.",
+    done: "Ocena została usunięta.",
+  },
+} as const;
