@@ -1,0 +1,17 @@
+import { coordinatesSchema, type Coordinates } from "@decivino/validators";
+import { CellError } from "./cell-error";
+import { parseWithSchema } from "./text";
+
+const DEGREES_PATTERN = /^([-+−–]?)(\d{1,3}(?:[.,]\d+)?)°?\s?([NSEW]?)$/;
+const HEMISPHERES_BY_AXIS = { lat: "NS", lng: "EW" };
+
+/** Parses decimal degrees: `50.0857`, `50,0857`, `-9.14` or `50.0857N`. */
+export function parseCoordinate(text: string, axis: keyof Coordinates): number {
+  const [, sign = "", degrees, hemisphere = ""] = DEGREES_PATTERN.exec(text.toUpperCase()) ?? [];
+  if (!degrees || !HEMISPHERES_BY_AXIS[axis].includes(hemisphere) || (sign && hemisphere)) {
+    throw new CellError("invalid_value", `${axis} must be in decimal degrees`);
+  }
+  const magnitude = Number(degrees.replace(",", "."));
+  const isNegative = /[-−–SW]/.test(sign + hemisphere);
+  return parseWithSchema(isNegative ? -magnitude : magnitude, coordinatesSchema.shape[axis]);
+}

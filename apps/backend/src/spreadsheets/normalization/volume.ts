@@ -1,0 +1,69 @@
+import { normalizeSearchText } from "@decivino/common";
+import { MIN_GLASS_ML } from "@decivino/validators";
+import { CellError } from "./cell-error";
+import { createKeywordMap } from "./keywords";
+
+const ML_PER_UNIT = { ml: 1, cl: 10, dl: 100, l: 1000 };
+export type VolumeUnit = keyof typeof ML_PER_UNIT;
+
+export const VOLUME_UNIT_BY_KEYWORD = createKeywordMap<VolumeUnit>({
+  ml: "ml",
+  cl: "cl",
+  dl: "dl, dcl, dc, deci",
+  l: "l, lt, ltr, litr, litru, litra, litre, litres, liter",
+});
+
+/** A double magnum; a larger value has the wrong unit. */
+const MAX_VOLUME_ML = 3000;
+const MIN_BOTTLE_ML = 700;
+/** From 1 up to here, a number without a unit can be litres, decilitres or centilitres. */
+const MAX_AMBIGUOUS_QUANTITY = 25;
+
+const QUANTITY_SOURCE = String.raw`\d{1,4}(?:[.,]\d{1,4})?|[.,]\d{1,3}`;
+const UNIT_SOURCE = [...VOLUME_UNIT_BY_KEYWORD.keys()].join("|");
+const VOLUME_PATTERN = new RegExp(`^(${QUANTITY_SOURCE}) ?(?:(${UNIT_SOURCE})\\.?)?$`);
+const EMBEDDED_VOLUME_PATTERN = new RegExp(
+  `(?<![\\d.,])(?:${QUANTITY_SOURCE}) ?(?:${UNIT_SOURCE})\\b`,
+);
+
+export function isBottleVolume(volumeMl: number): boolean {
+  return volumeMl >= MIN_BOTTLE_ML;
+}
+
+/** Returns the first quantity with a volume unit in normalized text. */
+export function findVolumeText(normalizedText: string): string | undefined {
+  return EMBEDDED_VOLUME_PATTERN.exec(normalizedText)?.[0];
+}
+
+function inferUnit(quantity: number): VolumeUnit | undefined {
+  if (quantity < 1) return "l";
+  return quantity > MAX_AMBIGUOUS_QUANTITY ? "ml" : undefined;
+}
+
+export function convertToMl(
+  text: string,
+  defaultUnit?: VolumeUnit,
+): number | "invalid" | "ambiguous" {
+  const [, quantityText, keyword = ""] = VOLUME_PATTERN.exec(normalizeSearchText(text)) ?? [];
+  if (!quantityText) return "invalid";
+  const quantity = Number(quantityText.replace(",", "."));
+  const unit = VOLUME_UNIT_BY_KEYWORD.get(keyword) ?? defaultUnit ?? inferUnit(quantity);
+  if (!unit) return "ambiguous";
+  const volumeMl = Math.round(quantity * ML_PER_UNIT[unit]);
+  return volumeMl >= MIN_GLASS_ML && volumeMl <= MAX_VOLUME_ML ? volumeMl : "invalid";
+}
+
+/** Returns millilitres. `defaultUnit` is the unit in the column title. */
+export function parseVolume(text: string, defaultUnit?: VolumeUnit): number {
+  const volumeMl = convertToMl(text, defaultUnit);
+  if (volumeMl === "ambiguous") {
+    throw new CellError("ambiguous_volume", "volume needs a unit: ml, cl, dl or l");
+  }
+  if (volumeMl === "invalid") {
+    throw new CellError(
+      "invalid_volume",
+      `volume must be a quantity in [${MIN_GLASS_ML}, ${MAX_VOLUME_ML}] ml`,
+    );
+  }
+  return volumeMl;
+}

@@ -1,0 +1,124 @@
+import { listFilledCells, type Sheet, type SheetRow } from "../extraction/sheet";
+import { getCell, type ImportReport } from "../import-report";
+import { createKeywordSet, normalizePhrase } from "../normalization/keywords";
+import { findHeadingStyle, type WineStyle } from "../normalization/wine-style";
+import { classifyWineColumnTitle } from "./column-title";
+import { parseWineHeader, type WineHeader } from "./header";
+import { createWineLayout, type WineLayout } from "./layout";
+import { SectionTracker } from "./section-tracker";
+
+export type DataRow = {
+  row: SheetRow;
+  layout: WineLayout;
+  sectionStyle: WineStyle;
+  /** The following rows that only add a pour, as under a vertically merged name cell. */
+  continuationRows: SheetRow[];
+};
+
+const TOTAL_LABELS = createKeywordSet("total, totals, sum, celkem, soucet, razem, suma, lacznie");
+
+/** Returns the only distinct value; some programs repeat a heading in each of its merged cells. */
+function getSingleValue(cells: string[]): string | undefined {
+  const [first, second] = new Set(cells.filter((cell) => cell !== ""));
+  return second === undefined ? first : undefined;
+}
+
+/** Returns the text of a heading or a note. A known heading may have a row number beside it. */
+function findLabel(row: SheetRow, layout: WineLayout): string | undefined {
+  if (layout.pours.some(({ price }) => /\d/.test(getCell(row, price)))) return undefined;
+  const knownValue = getSingleValue(layout.knownColumns.map((column) => getCell(row, column)));
+  return knownValue && findHeadingStyle(knownValue) ? knownValue : getSingleValue(row.cells);
+}
+
+function hasDetails(row: SheetRow, layout: WineLayout): boolean {
+  const { producer, vintage, colour, categories, sparkling, description, active } = layout;
+  return [producer, vintage, colour, ...categories, sparkling, description, active].some((column) =>
+    getCell(row, column),
+  );
+}
+
+/** A bare number is the title of a pour only where the previous header had the same one. */
+function hasTitleInPriceColumn(row: SheetRow, layout: WineLayout): boolean {
+  return layout.pours.some(({ price }) => {
+    const text = getCell(row, price);
+    return text === price.title || (/\p{L}/u.test(text) && classifyWineColumnTitle(text));
+  });
+}
+
+function parseRepeatedHeader(
+  row: SheetRow,
+  nextRow: SheetRow | undefined,
+  layout: WineLayout,
+): WineHeader | undefined {
+  if (!hasTitleInPriceColumn(row, layout)) return undefined;
+  const header = parseWineHeader(row, nextRow);
+  if (!header?.sectionHeading) return header;
+  // `Červená vína | | 0,1 l` repeats the pour sizes but not the other titles.
+  const cells = layout.headerRow.cells.map((title, index) => row.cells[index] || title);
+  return parseWineHeader({ ...row, cells }, nextRow);
+}
+
+function isContinuation(row: SheetRow, { row: firstRow, layout }: DataRow): boolean {
+  const name = getCell(row, layout.name);
+  return (
+    (name === "" || name === getCell(firstRow, layout.name)) &&
+    layout.pours.some(({ volume }) => getCell(row, volume)) &&
+    !hasDetails(row, layout)
+  );
+}
+
+/** Separates the rows of wines from repeated headers, section headings, notes and totals. */
+export function listDataRows(
+  { name, rows }: Sheet,
+  firstHeader: WineHeader,
+  report: ImportReport,
+): DataRow[] {
+  const headerIndex = rows.findIndex(({ row }) => row === firstHeader.row.row);
+  const hasStillHeading = rows.some(
+    ({ cells }) => findHeadingStyle(getSingleValue(cells) ?? "")?.sparkling === false,
+  );
+  const sections = new SectionTracker(name);
+  const dataRows: DataRow[] = [];
+  let layout = createWineLayout(firstHeader, report);
+  let previous: DataRow | undefined;
+
+  function recordHeading(row: SheetRow, value: string): void {
+    if (!sections.recordHeading(value)) report.addSkippedRow(row, value);
+    else if (sections.isNestedInSparkling && !hasStillHeading) {
+      const message = "colour heading under an empty sparkling section can be still or sparkling";
+      report.addError(row, { code: "ambiguous_section", value, message });
+    }
+  }
+
+  const labelAboveHeader = getSingleValue(rows[headerIndex - 1]?.cells ?? []);
+  sections.recordHeading(firstHeader.sectionHeading ?? labelAboveHeader ?? "");
+
+  let nextIndex = headerIndex + firstHeader.rowCount;
+  for (const [index, row] of rows.entries()) {
+    if (index < nextIndex || !report.validateRowShape(row, layout.headerRow)) continue;
+    const label = findLabel(row, layout);
+    const header = parseRepeatedHeader(row, rows[index + 1], layout);
+
+    if (header) {
+      layout = createWineLayout(header, report);
+      nextIndex = index + header.rowCount;
+      if (header.sectionHeading) recordHeading(row, header.sectionHeading);
+      previous = undefined;
+    } else if (label) {
+      recordHeading(row, label);
+      previous = undefined;
+    } else if (
+      TOTAL_LABELS.has(normalizePhrase(listFilledCells(row)[0] ?? "")) &&
+      !getCell(row, layout.colour)
+    ) {
+      report.addSkippedRow(row, listFilledCells(row).join(" "));
+    } else if (previous && isContinuation(row, previous)) {
+      previous.continuationRows.push(row);
+    } else {
+      previous = { row, layout, sectionStyle: sections.style, continuationRows: [] };
+      dataRows.push(previous);
+      sections.recordWine();
+    }
+  }
+  return dataRows;
+}

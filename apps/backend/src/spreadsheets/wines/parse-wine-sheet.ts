@@ -1,0 +1,50 @@
+import type { Sheet, SheetRow } from "../extraction/sheet";
+import { getCell, type ImportReport } from "../import-report";
+import { listDataRows, type DataRow } from "./data-rows";
+import type { WineHeader } from "./header";
+import type { WineLayout } from "./layout";
+import { parseRowFields, type ListedFields } from "./row-fields";
+import { hasBottlePrice, parseRowPours, type ListedPour } from "./row-pours";
+
+export type WineRow = {
+  row: SheetRow;
+  layout: WineLayout;
+  fields: ListedFields;
+  pours: ListedPour[];
+};
+
+/** Returns the rows that have no error and are sold by the glass. */
+export function parseWineSheet(sheet: Sheet, header: WineHeader, report: ImportReport): WineRow[] {
+  const wineRows: WineRow[] = [];
+  const bottleRows: DataRow[] = [];
+
+  for (const dataRow of listDataRows(sheet, header, report)) {
+    const { row, layout, sectionStyle, continuationRows } = dataRow;
+    const previousErrorCount = report.errors.length;
+    const pourRows = [row, ...continuationRows];
+    const pours = pourRows.flatMap((pourRow) => parseRowPours(pourRow, layout, report));
+    const priceColumn = layout.pours[0]?.price;
+
+    if (priceColumn && pours.length === 0 && report.errors.length === previousErrorCount) {
+      if (pourRows.some((pourRow) => hasBottlePrice(pourRow, layout))) {
+        bottleRows.push(dataRow);
+        continue;
+      }
+      report.addError(row, {
+        code: "missing_price",
+        column: priceColumn,
+        message: "a glass price is required",
+      });
+    }
+    const fields = parseRowFields(row, layout, sectionStyle, report);
+    if (report.errors.length === previousErrorCount) wineRows.push({ row, layout, fields, pours });
+  }
+
+  // With one row per pour, the bottle's row of an imported wine is not an omission.
+  const importedNames = new Set(wineRows.map(({ row, layout }) => getCell(row, layout.name)));
+  for (const { row, layout } of bottleRows) {
+    const name = getCell(row, layout.name);
+    if (layout.bottles.length > 0 || !importedNames.has(name)) report.addSkippedRow(row, name);
+  }
+  return wineRows;
+}

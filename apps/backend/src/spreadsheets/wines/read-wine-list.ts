@@ -1,0 +1,63 @@
+import { getCodePage } from "../extraction/code-page";
+import { readSpreadsheet } from "../extraction/read-spreadsheet";
+import type { Sheet } from "../extraction/sheet";
+import { ImportReport } from "../import-report";
+import { findHeadingStyle } from "../normalization/wine-style";
+import { classifyWineColumnTitle } from "./column-title";
+import { findWineHeader, hasPriceColumn, type WineHeader } from "./header";
+import { mergeWineRows, type ListedWine } from "./merge-wine-rows";
+import { parseWineSheet } from "./parse-wine-sheet";
+
+export type WineList = { wines: ListedWine[]; report: ImportReport };
+
+type WineTable = { sheet: Sheet; header: WineHeader };
+
+/** Several sheets form one list only when each is named after a style; others may be old versions. */
+function selectWineTables(sheets: Sheet[], report: ImportReport): WineTable[] {
+  const allTables = sheets.flatMap((sheet) => {
+    const header = findWineHeader(sheet.rows);
+    return header ? { sheet, header } : [];
+  });
+  const pricedTables = allTables.filter(({ header }) => hasPriceColumn(header));
+  const tables = pricedTables.length > 0 ? pricedTables : allTables;
+
+  const [first, second] = tables;
+  if (!first) {
+    report.addError(
+      { sheet: null, row: 1 },
+      {
+        code: "header_not_found",
+        message: "no row has the titles of a name column and another known column",
+      },
+    );
+  } else if (second && !tables.every(({ sheet }) => findHeadingStyle(sheet.name))) {
+    report.addError(second.header.row, {
+      code: "multiple_sheets",
+      value: tables.map(({ sheet }) => sheet.name).join(", "),
+      message: `workbook must hold one wine list, received ${tables.length}`,
+    });
+    return [];
+  }
+  return tables;
+}
+
+/** Reads the wines that a file lists. `country` is the venue's, and selects the legacy encoding. */
+export async function readWineList(bytes: Uint8Array, country: string): Promise<WineList> {
+  const sheets = await readSpreadsheet(bytes, {
+    codePage: getCodePage(country),
+    // Numbers are excluded, because a decimal comma splits prices into what look like pour sizes.
+    isColumnTitle: (text) => /\p{L}/u.test(text) && classifyWineColumnTitle(text) !== undefined,
+  });
+  const report = new ImportReport();
+  const tables = selectWineTables(sheets, report);
+  const wineRows = tables.flatMap(({ sheet, header }) => parseWineSheet(sheet, header, report));
+
+  const [firstTable] = tables;
+  if (firstTable && wineRows.length === 0 && report.errors.length === 0) {
+    report.addError(firstTable.header.row, {
+      code: "no_data_rows",
+      message: "no wine with a glass price follows the header",
+    });
+  }
+  return { wines: mergeWineRows(wineRows, report), report };
+}

@@ -1,0 +1,19 @@
+import { normalizeSearchText } from "@decivino/common";
+import type { ListedFields } from "./row-fields";
+
+const IDENTITY_FIELDS = ["name", "producer", "vintage", "colour", "sparkling"] as const;
+export type IdentityField = (typeof IDENTITY_FIELDS)[number];
+
+export function listSuppliedIdentityFields(wine: ListedFields): IdentityField[] {
+  return IDENTITY_FIELDS.filter((field) => wine[field] !== undefined);
+}
+
+/** Equal for wines whose `fields` differ only in case, diacritics and spacing. */
+export function createIdentityKey(
+  wine: ListedFields,
+  fields: readonly IdentityField[] = IDENTITY_FIELDS,
+): string {
+  return fields
+    .map((field) => normalizeSearchText(String(wine[field])).replaceAll(" ", ""))
+    .join(" ");
+}

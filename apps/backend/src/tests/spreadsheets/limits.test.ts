@@ -1,0 +1,66 @@
+import { LIMITS } from "@decivino/validators";
+import { zipSync } from "fflate";
+import { expect, it } from "vitest";
+import { readSpreadsheet } from "../../spreadsheets/extraction/read-spreadsheet";
+import { createWorkbook } from "./create-workbook";
+
+const TOO_LARGE = { code: "payload_too_large" };
+
+async function countRows(bytes: Uint8Array) {
+  const [sheet] = await readSpreadsheet(bytes, {
+    codePage: "windows-1250",
+    isColumnTitle: () => false,
+  });
+  return sheet?.rows.length;
+}
+
+it("accepts a header, the maximum number of rows and trailing empty rows, but no further row", async () => {
+  const text = "a\tb\n".repeat(1 + LIMITS.spreadsheetRowCount);
+
+  expect(await countRows(Buffer.from(text + "\t\n".repeat(100)))).toBe(
+    1 + LIMITS.spreadsheetRowCount,
+  );
+  await expect(countRows(Buffer.from(`${text}a\tb`))).rejects.toMatchObject(TOO_LARGE);
+});
+
+it.each([
+  ["a very long line", "a".repeat(40_000)],
+  ["too many values in a row", "a\t".repeat(201)],
+  ["too many values", `${"a\t".repeat(200)}\n`.repeat(1501)],
+  ["too many quotes", `${'"a'.repeat(1000)}\n`.repeat(601)],
+])("refuses text with %s", async (_, text) => {
+  await expect(countRows(Buffer.from(text))).rejects.toMatchObject(TOO_LARGE);
+});
+
+it("refuses a workbook that unpacks past the limit, whatever size it declares", async () => {
+  const workbook = createWorkbook({ Wines: " ".repeat(LIMITS.spreadsheetUnpackedBytes) });
+  await expect(countRows(workbook)).rejects.toMatchObject(TOO_LARGE);
+
+  const declaredSizeOffset = 22;
+  workbook.writeUInt32LE(100, declaredSizeOffset);
+  await expect(countRows(workbook)).rejects.toMatchObject(TOO_LARGE);
+});
+
+it.each([
+  ["a value past the last row", '<row r="10002"><c r="A10002"><v>1</v></c></row>'],
+  ["a value in a far column", '<row r="9000"><c r="XFD9000"><v>1</v></c></row>'],
+  ["a cell that understates its row", '<row r="9000"><c r="XFD1"><v>1</v></c></row>'],
+  ["a row number in exponent notation", '<row r="1e9"/>'],
+])("refuses a small workbook with %s", async (_, sheetXml) => {
+  await expect(countRows(createWorkbook({ Wines: sheetXml }))).rejects.toMatchObject(TOO_LARGE);
+});
+
+it("accepts formatting that extends to the end of the sheet", async () => {
+  const sheetXml =
+    '<row r="1"><c r="A1"><v>1</v></c></row><row r="1048576"><c r="XFD1048576" s="1"/></row>';
+
+  expect(await countRows(createWorkbook({ Wines: sheetXml }))).toBe(1);
+});
+
+it.each([
+  ["a legacy XLS file", Buffer.from("d0cf11e0a1b11ae10000", "hex")],
+  ["another ZIP archive", zipSync({ "content.xml": Buffer.from("<document/>") })],
+  ["a truncated workbook", createWorkbook({ Wines: [["Name"]] }).subarray(0, 90)],
+])("refuses %s as unsupported", async (_, bytes) => {
+  await expect(countRows(bytes)).rejects.toMatchObject({ code: "unsupported_media_type" });
+});

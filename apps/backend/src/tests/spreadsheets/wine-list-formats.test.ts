@@ -1,0 +1,160 @@
+import { readdirSync, readFileSync } from "node:fs";
+import { getDefaultCurrency } from "@decivino/common";
+import { createSinglebyteEncoder } from "@exodus/bytes/single-byte.js";
+import { describe, expect, it } from "vitest";
+import { planWineImport } from "../../spreadsheets/wines/plan-wine-import";
+import { readWineList } from "../../spreadsheets/wines/read-wine-list";
+import { createWorkbook } from "./create-workbook";
+import { planImport } from "./plan-import";
+
+const FIXTURES_URL = new URL("fixtures/", import.meta.url);
+
+it.each(readdirSync(FIXTURES_URL))("reads the list %s", async (name) => {
+  const readFixture = (fileName: string) =>
+    readFileSync(new URL(`${name}/${fileName}`, FIXTURES_URL));
+  const { country, ...expected } = JSON.parse(readFixture("expected.json").toString());
+
+  const list = await readWineList(readFixture("list.csv"), country);
+
+  expect(
+    planWineImport(list, [], {
+      defaultCurrency: getDefaultCurrency(country),
+      deactivateMissing: false,
+    }),
+  ).toMatchObject({ errors: [], ...expected });
+});
+
+describe("file formats", () => {
+  const text = "Vinný lístek\nNázev;Barva;Šumivé;Objem;Cena\nSekt Šťastný;bílé;ano;0,15 l;89,90\n";
+
+  it.each([
+    ["UTF-8", Buffer.from(text)],
+    ["UTF-8 with a byte order mark and CR", Buffer.from(`\ufeff${text.replaceAll("\n", "\r")}`)],
+    [
+      "decomposed UTF-8 with mixed line endings",
+      Buffer.from(text.normalize("NFD").replace("\n", "\r\n")),
+    ],
+    ["tab-separated UTF-16", Buffer.from(`\ufeff${text.replaceAll(";", "\t")}`, "utf16le")],
+    ["Windows-1250", createSinglebyteEncoder("windows-1250")(text)],
+    [
+      "XLSX after a sheet of notes",
+      createWorkbook({
+        Pokyny: [["Ceny vyplňte v korunách."]],
+        Lístek: [
+          ["Název", "Barva", "Šumivé", "Objem", "Cena"],
+          ["Sekt Šťastný", "bílé", true, 0.15, 89.89999999999999],
+        ],
+      }),
+    ],
+  ])("reads %s", async (_, bytes) => {
+    expect((await planImport(bytes)).created).toMatchObject([
+      { name: "Sekt Šťastný", colour: "white", sparkling: true, glassMl: 150, priceMinor: 8990 },
+    ]);
+  });
+
+  it("reads Windows-1252 for a western European venue", async () => {
+    const { wines } = await readWineList(Buffer.from("Name;Price\nMourvèdre;7", "latin1"), "FR");
+
+    expect(wines).toMatchObject([{ fields: { name: "Mourvèdre" } }]);
+  });
+
+  it("takes colours from sheet names and names the sheet of an error", async () => {
+    const header = ["Name", "125 ml"];
+    const whiteRows = [header, ["Pálava", 95]];
+
+    expect(
+      (await planImport(createWorkbook({ Bílá: whiteRows, Červená: [header, ["André", 90]] })))
+        .created,
+    ).toMatchObject([
+      { name: "Pálava", colour: "white" },
+      { name: "André", colour: "red" },
+    ]);
+    expect(
+      (await planImport(createWorkbook({ Leden: whiteRows, Únor: whiteRows }))).errors,
+    ).toMatchObject([{ code: "multiple_sheets", sheet: "Únor", value: "Leden, Únor" }]);
+  });
+});
+
+describe("layouts", () => {
+  it.each([
+    ["a glass column beside a price", ["Wine;Colour;Glass;Price", "Pálava;white;100;95"]],
+    [
+      "a glass column beside a bottle",
+      ["Wine;Colour;Size;Glass;Bottle", "Pálava;white;100;95;480"],
+    ],
+    ["a price per decilitre", ["Odrůda;Barva;Kč/dcl", "Pálava;bílé;95"]],
+    ["a heading above the header", ["Bílá vína", "Název;0,1", "Pálava;95"]],
+    ["a numbered heading", ["No.;Wine;100 ml", "1;White;", "2;Pálava;95"]],
+    ["a note inside a section", ["Wine;100 ml", "White", "Ask for a taste.", "Pálava;95"]],
+  ])("reads %s", async (_, lines) => {
+    expect((await planImport(lines)).created).toMatchObject([
+      { name: "Pálava", colour: "white", glassMl: 100, priceMinor: 9500, extraPours: [] },
+    ]);
+  });
+
+  it("follows a repeated header with other pour sizes", async () => {
+    const { created } = await planImport([
+      "White",
+      "Wine;100 ml",
+      "Pálava;95",
+      "Red",
+      "Wine;150 ml",
+      "André;120",
+    ]);
+
+    expect(created).toMatchObject([
+      { colour: "white", glassMl: 100 },
+      { colour: "red", glassMl: 150 },
+    ]);
+  });
+});
+
+describe("errors", () => {
+  const header = "Name;Colour;Volume;Price";
+
+  it.each([
+    ["header_not_found", 1, null, ["Pálava;white;150;95"]],
+    ["no_data_rows", 1, null, [header]],
+    ["duplicate_column", 1, "Cena", [`${header};Cena`, "Pálava;white;150;95;"]],
+    ["malformed_quotes", 2, null, [header, '"Pálava;white;150;95', "André;red;150;90"]],
+    ["unexpected_cell", 2, null, ["Name,Colour,Volume,Price", "Pálava,white,150,95,50"]],
+    ["missing_value", 4, "Name", [header, "", "", ";white;150;95"]],
+    ["invalid_value", 2, "Name", [header, "#NÁZEV?;white;150;95"]],
+    ["text_too_long", 2, "Name", [header, `${"a".repeat(121)};white;150;95`]],
+    ["invalid_colour", 2, "Colour", [header, "Pálava;white/red;150;95"]],
+    ["missing_price", 2, "Price", [header, "Pálava;white;150;"]],
+    ["missing_volume", 2, "Volume", [header, "Pálava;white;;95"]],
+    ["missing_volume", 2, null, ["Name;Colour;Price", "Pálava;white;95"]],
+    ["missing_volume", 2, "Price", ["Name;Colour;Price;100 ml", "Pálava;white;480;95"]],
+    ["invalid_volume", 2, "Volume", ["Name;Colour;Volume;Glass price", "Pálava;white;0,75;95"]],
+    ["missing_colour", 3, null, ["Name;100 ml", "Sparkling", "Lambrusco;95"]],
+    ["missing_colour", 5, null, ["Name;100 ml", "Red", "André;90", "Dessert wines", "Tokaji;150"]],
+    ["ambiguous_section", 3, null, ["Name;100 ml", "Sparkling", "White", "Pálava;95"]],
+    ["invalid_currency", 1, "100 ml (£)", ["Name;Colour;100 ml (£)", "Pálava;white;7"]],
+    ["conflicting_currency", 2, "Price", [`${header};Currency`, "Pálava;white;150;€4;CZK"]],
+    ["duplicate_pour", 3, "Price", [header, "Pálava;white;150;95", "PALAVA;white;0,15 l;99"]],
+    [
+      "conflicting_rows",
+      3,
+      null,
+      [`${header};Description`, "Pálava;white;150;95;Dry", "Pálava;white;50;60;Sweet"],
+    ],
+    [
+      "too_many_pours",
+      2,
+      "250 ml",
+      ["Name;Colour;50 ml;100 ml;150 ml;200 ml;250 ml", "Pálava;white;1;2;3;4;5"],
+    ],
+  ])("reports %s at row %i, column %s", async (code, row, column, lines) => {
+    expect(await planImport(lines)).toMatchObject({ created: [], errors: [{ code, row, column }] });
+  });
+
+  it("returns the first 100 errors and counts all of them", async () => {
+    const { errors, errorCount } = await planImport([
+      header,
+      ...Array<string>(150).fill("Pálava;blue;150;95"),
+    ]);
+
+    expect([errors.length, errorCount]).toEqual([100, 150]);
+  });
+});
