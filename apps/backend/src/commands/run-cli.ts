@@ -5,8 +5,12 @@ import { formatErrorChain } from "../errors";
 import { createLogger } from "../logger";
 import { UsageError, type Command } from "./command";
 import { grantAdminCommand } from "./grant-admin";
+import { importVenuesCommand } from "./import-venues";
 
-const COMMANDS = new Map<string, Command>([["grant-admin", grantAdminCommand]]);
+const COMMANDS = new Map<string, Command>([
+  ["grant-admin", grantAdminCommand],
+  ["import-venues", importVenuesCommand],
+]);
 
 const USAGE = ["Usage:", ...[...COMMANDS.values()].map(({ usage }) => usage)].join("\n  ");
 

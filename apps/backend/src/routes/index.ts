@@ -13,6 +13,7 @@ import { ratingRoutes } from "./ratings.routes";
 import { reportRoutes } from "./reports.routes";
 import { serviceRoutes } from "./service.routes";
 import { venueLinkRoutes } from "./venue-links.routes";
+import { wineImportRoutes } from "./wine-import.routes";
 
 export const ROUTES: Route[] = [
   ...serviceRoutes,
@@ -28,5 +29,6 @@ export const ROUTES: Route[] = [
   ...operatorRoutes,
   ...feedbackRoutes,
   ...adminRoutes,
+  ...wineImportRoutes,
   registerOpenApiRoute,
 ];
