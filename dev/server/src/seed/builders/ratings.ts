@@ -14,7 +14,7 @@ import { createSampleId } from "./identifiers";
 import { subtractDays } from "./timestamps";
 import type { TaggedWine } from "./wine-list";
 
-export type RatingContext = {
+type RatingContext = {
   venueId: string;
   profile: VenueProfile;
   /** Each author rates the venue and some of its wines, all on the date of one visit. */

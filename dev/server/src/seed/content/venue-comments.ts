@@ -1,7 +1,7 @@
 import type { Language } from "@decivino/validators";
 
 /** `stars` is the rounded mean of the four criteria that the comment fits. */
-export type VenueComment = [stars: number, comment: string, operatorReply?: string];
+type VenueComment = [stars: number, comment: string, operatorReply?: string];
 
 export const VENUE_COMMENTS: Record<Language, VenueComment[]> = {
   cs: [

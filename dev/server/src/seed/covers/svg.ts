@@ -6,7 +6,7 @@ import { CREAM, mixColours, type Palette } from "./palettes";
 export type SceneContext = { palette: Palette; random: RandomSource };
 export type Markup = string | Markup[];
 /** Left, top, width, height. */
-export type Box = [number, number, number, number];
+type Box = [number, number, number, number];
 export type Point = [number, number];
 
 function joinMarkup(markup: Markup): string {
