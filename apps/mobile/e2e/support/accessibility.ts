@@ -1,0 +1,13 @@
+import { AxeBuilder } from "@axe-core/playwright";
+import { expect, type Page } from "@playwright/test";
+
+/** Asserts that axe finds no serious or critical violation in what `page` shows now. */
+export async function expectAccessiblePage(page: Page) {
+  const { violations } = await new AxeBuilder({ page }).analyze();
+  const findings = violations
+    .filter(({ impact }) => impact === "serious" || impact === "critical")
+    .flatMap(({ id, nodes }) =>
+      nodes.map(({ html, failureSummary }) => ({ rule: id, html, failureSummary })),
+    );
+  expect(findings, "serious or critical axe violations").toEqual([]);
+}

@@ -1,0 +1,31 @@
+import { defineConfig } from "@playwright/test";
+import { findChromium } from "./e2e/support/find-chromium";
+
+export default defineConfig({
+  testDir: "e2e",
+  testMatch: "*.spec.ts",
+  fullyParallel: true,
+  workers: 2,
+  retries: 0,
+  timeout: 90_000,
+  // Longer than the app's request timeout, so that an assertion can await its effect.
+  expect: { timeout: 15_000 },
+  reporter: "list",
+  use: {
+    viewport: { width: 390, height: 844 },
+    locale: "en-GB",
+    timezoneId: "Europe/Prague",
+    actionTimeout: 15_000,
+    screenshot: "only-on-failure",
+    contextOptions: { reducedMotion: "reduce" },
+    launchOptions: { executablePath: findChromium() },
+  },
+  webServer: {
+    command: "node --import tsx dev/scripts/start-test-host.ts",
+    cwd: "../..",
+    // Playwright stores the named group in the environment as TEST_HOST_URL.
+    wait: { stdout: /Test host: (?<test_host_url>\S+)/ },
+    timeout: 600_000,
+    gracefulShutdown: { signal: "SIGTERM", timeout: 30_000 },
+  },
+});
