@@ -25,14 +25,13 @@ export const importVenuesCommand: Command = {
     if (!filePath || unknownArgs.length > 0) {
       throw new UsageError(`expected one FILE and known flags, received "${args.join(" ")}"`);
     }
+    const approve = args.includes("--approve");
+    const dryRun = args.includes("--dry-run");
 
     // `end` is inclusive: one byte past the limit is enough for the reader to refuse the file.
     const bytes = await buffer(createReadStream(filePath, { end: LIMITS.spreadsheetBytes }));
-    const { plan, report } = await importVenues(
-      { dataStore: await openDataStore(), clock: systemClock },
-      bytes,
-      { approve: args.includes("--approve"), dryRun: args.includes("--dry-run") },
-    );
+    const dependencies = { dataStore: await openDataStore(), clock: systemClock };
+    const { plan, report } = await importVenues(dependencies, bytes, { approve, dryRun });
 
     for (const title of report.ignoredColumns)
       writeLine(`ignored unknown column ${JSON.stringify(title)}`);
