@@ -1,0 +1,86 @@
+import { BackendError } from "@decivino/common";
+import { QueryClient } from "@tanstack/react-query";
+import { PERSISTED_QUERIES } from "@/lib/query-cache/persisted-queries";
+import { replaceCatalogArea, startVenueCatalogSync } from "@/lib/query-cache/venue-catalog";
+import { createVenue, moveNorth, OLOMOUC } from "./venue-fixtures";
+
+const CATALOG_KEY = PERSISTED_QUERIES.venueCatalog.keyPrefix;
+const FAVOURITES_KEY = PERSISTED_QUERIES.favourites.keyPrefix;
+const [venueAt1Km, venueAt2Km, venueAt8Km] = [1, 2, 8].map((distanceKm) =>
+  createVenue(distanceKm, { ...moveNorth(OLOMOUC, distanceKm), photoUrl: "/thumbnail" }),
+);
+let queryClient;
+
+beforeEach(() => {
+  queryClient = new QueryClient({ defaultOptions: { queries: { gcTime: Infinity } } });
+  startVenueCatalogSync(queryClient);
+  applySearch(10, [venueAt1Km, venueAt2Km, venueAt8Km]);
+});
+
+function applySearch(radiusKm, items, truncated = false) {
+  return replaceCatalogArea(queryClient, { ...OLOMOUC, radiusKm }, { items, truncated });
+}
+
+function getCatalog() {
+  return queryClient.getQueryData(CATALOG_KEY).items;
+}
+
+function fetchVenue({ id }, queryFn) {
+  return queryClient.prefetchQuery({ queryKey: ["venue", id], queryFn });
+}
+
+it("removes a venue that a newer covering search omits, and keeps those outside it", () => {
+  expect(applySearch(5, [venueAt2Km])).toBe(5);
+  expect(getCatalog()).toEqual([venueAt2Km, venueAt8Km]);
+});
+
+it("treats a truncated search as complete only up to its farthest venue", () => {
+  expect(applySearch(25, [venueAt2Km], true)).toBeCloseTo(2);
+  expect(getCatalog()).toEqual([venueAt2Km, venueAt8Km]);
+});
+
+it("removes a venue on a 404, but not on a network failure", async () => {
+  const notFoundError = new BackendError("http", "not found", { status: 404, code: "not_found" });
+  await fetchVenue(venueAt1Km, () => Promise.reject(notFoundError));
+  await fetchVenue(venueAt2Km, () => Promise.reject(new BackendError("network", "offline")));
+
+  expect(getCatalog()).toEqual([venueAt2Km, venueAt8Km]);
+});
+
+it("adds fetched favourites, but not restored ones", async () => {
+  applySearch(5, []);
+  queryClient.setQueryData(FAVOURITES_KEY, { items: [venueAt1Km] });
+  await queryClient.prefetchQuery({
+    queryKey: FAVOURITES_KEY,
+    queryFn: () => ({ items: [venueAt2Km] }),
+  });
+
+  expect(getCatalog()).toEqual([venueAt2Km, venueAt8Km]);
+});
+
+it("takes a summary's fields from a venue detail and keeps the thumbnail", async () => {
+  const ratedVenue = { ...venueAt2Km, ratingCount: 7 };
+  await fetchVenue(venueAt2Km, () => ({ ...ratedVenue, photoUrl: "/large", wines: [] }));
+
+  expect(getCatalog()).toEqual([ratedVenue, venueAt1Km, venueAt8Km]);
+});
+
+it("does not write when a response changes nothing", async () => {
+  applySearch(10, JSON.parse(JSON.stringify(getCatalog())));
+  await fetchVenue(venueAt8Km, () => ({ ...venueAt8Km, wines: [] }));
+
+  expect(queryClient.getQueryState(CATALOG_KEY).dataUpdateCount).toBe(1);
+});
+
+it("evicts the oldest venues other than favourites to fit one storage row", () => {
+  queryClient.setQueryData(FAVOURITES_KEY, { items: [venueAt8Km] });
+  const address = "ž".repeat(2000);
+
+  applySearch(
+    0.5,
+    Array.from({ length: 500 }, (_, index) => createVenue(100 + index, { address })),
+  );
+
+  expect(Buffer.byteLength(JSON.stringify(getCatalog()))).toBeLessThan(1_800_000);
+  expect(getCatalog().filter((venue) => venue.address !== address)).toEqual([venueAt8Km]);
+});
