@@ -1,3 +1,4 @@
+import { createMemoryDataStore } from "@decivino/dev-server/memory-store/memory-data-store";
 import { createTemporaryDatabase } from "@decivino/dev-server/temporary-database";
 import pg from "pg";
 import { test } from "vitest";
@@ -22,10 +23,19 @@ async function openTestDatabase() {
   const dataStore = await openPostgresDataStore({ databaseUrl, logger: createLogger("silent") });
   const client = new pg.Client(databaseUrl);
   await client.connect();
+  const executeSql = async (text: string, values?: unknown[]) =>
+    (await client.query(text, values)).rows;
   return {
     databaseUrl,
     dataStore,
-    executeSql: async (text: string, values?: unknown[]) => (await client.query(text, values)).rows,
+    executeSql,
+    /** Returns every row of every table, including the job queue's, as text. */
+    async dumpRows() {
+      const rows = await executeSql(`
+        select query_to_xml(format('table %I.%I', schemaname, tablename), false, true, '')::text
+        from pg_tables where schemaname in ('public', 'pgboss')`);
+      return rows.flatMap(Object.values).join("");
+    },
     async close() {
       await client.end();
       await dataStore.close();
@@ -52,3 +62,14 @@ export const it = test.extend<Fixtures>({
     await provide(createTestBackend(database.dataStore));
   },
 });
+
+const memoryTest = test.extend<Pick<Fixtures, "backend">>({
+  // eslint-disable-next-line no-empty-pattern -- Vitest reads a fixture's dependencies from this pattern.
+  backend: ({}, provide) => provide(createTestBackend(createMemoryDataStore())),
+});
+
+/** For `describe.each`: an `it` that provides `backend` on each store. */
+export const STORES = [
+  { storeName: "PostgreSQL", it },
+  { storeName: "the in-memory store", it: memoryTest },
+];

@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { MILLISECONDS_PER_DAY } from "@decivino/common";
+import { EARTH_RADIUS_KM, MILLISECONDS_PER_DAY } from "@decivino/common";
 import { createWineSchema, type VenueEvent } from "@decivino/validators";
 import { lockVenue } from "../../controllers/venues.controller";
 import { saveWineListChanges } from "../../controllers/wines.controller";
@@ -21,6 +21,11 @@ export const WINE_FIELDS = {
   glassMl: 100,
   priceMinor: 9500,
 } as const;
+
+/** Returns the point `distanceKm` north of `PRAGUE`. */
+export function offsetFromPrague(distanceKm: number) {
+  return { ...PRAGUE, lat: PRAGUE.lat + (distanceKm / EARTH_RADIUS_KM) * (180 / Math.PI) };
+}
 
 export function buildEventFields(startsInDays = 7) {
   const startTime = Date.now() + startsInDays * MILLISECONDS_PER_DAY;

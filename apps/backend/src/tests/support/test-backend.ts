@@ -7,8 +7,10 @@ import { createApp } from "../../app";
 import { createSession } from "../../controllers/sessions.controller";
 import type { DataStore } from "../../database/data-store";
 import type { BackendDependencies } from "../../dependencies";
+import { processDueJobs } from "../../jobs/job-worker";
 import { createLogger } from "../../logger";
 import type { UserRecord } from "../../models/records";
+import { JOB_TYPES } from "../../repositories/jobs.repository";
 import { createRecordFactories } from "./record-factories";
 
 export type TestBackend = ReturnType<typeof createTestBackend>;
@@ -91,6 +93,9 @@ export function createTestBackend(
     createClient,
     createMember,
     createOperator,
+    runDueJobs: () => Promise.all(JOB_TYPES.map((type) => processDueJobs(dependencies, type))),
+    createMembers: (count: number) =>
+      Promise.all(Array.from({ length: count }, () => createMember())),
     createAdmin: () => createMember({ isAdmin: true }),
   };
 }

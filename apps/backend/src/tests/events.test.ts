@@ -1,0 +1,124 @@
+import { randomUUID } from "node:crypto";
+import { describe, expect } from "vitest";
+import { STORES } from "./support/fixtures";
+import { buildEventFields } from "./support/record-factories";
+import { getOutcome, listInvalidFields, repeatRequest } from "./support/results";
+import { createSubscribedVenue, deliverPushTitles } from "./support/subscribed-venue";
+
+describe.each(STORES)("events on $storeName", ({ it }) => {
+  it("notifies the subscribers who allow it, in their language and the venue's time zone", async ({
+    backend,
+  }) => {
+    const { venueId, operator, subscriber } = await createSubscribedVenue(backend);
+    const czechSubscriber = await backend.createMember({ language: "cs" });
+    await czechSubscriber.subscriptions.addVenue(venueId);
+    await (
+      await backend.createMember({ notificationsEnabled: false })
+    ).subscriptions.addVenue(venueId);
+    await (await backend.createMember()).favourites.addVenue(venueId);
+
+    const { id: eventId } = await operator.createEvent(venueId, {
+      title: "Wine & cheese",
+      startsAt: "2099-07-03T17:00:00Z",
+      endsAt: "2099-07-03T20:00:00Z",
+    });
+    await backend.runDueJobs();
+
+    expect(backend.pushSender.sends).toMatchObject([
+      {
+        eventId,
+        userIds: [czechSubscriber.userId],
+        title: "Nová akce: Wine & cheese",
+        body: "U Sudu · pá 3. 7., 19:00–22:00",
+      },
+      { eventId, userIds: [subscriber.userId], title: "New event: Wine & cheese" },
+    ]);
+  });
+
+  it("notifies once each for publishing, a change of time and cancelling", async ({ backend }) => {
+    const { venueId, operator } = await createSubscribedVenue(backend);
+    const event = { ...buildEventFields(7), id: randomUUID() };
+    const { startsAt, endsAt } = buildEventFields(8);
+
+    for (const sendRequest of [
+      () => operator.createEvent(venueId, event),
+      () => operator.updateEvent(event.id, { title: "Mosel evening" }),
+      () => operator.updateEvent(event.id, { startsAt, endsAt }),
+      () => operator.cancelEvent(event.id),
+    ]) {
+      await Promise.all([sendRequest(), sendRequest()]);
+      await backend.runDueJobs();
+    }
+
+    expect(await deliverPushTitles(backend)).toEqual([
+      "New event: Riesling evening",
+      "New time: Mosel evening",
+      "Cancelled: Mosel evening",
+    ]);
+    expect(await backend.guest.events.getEvent(event.id)).toMatchObject({
+      startsAt,
+      status: "cancelled",
+    });
+    expect(await getOutcome(operator.updateEvent(event.id, { title: "Back on" }))).toBe(
+      "event_not_editable",
+    );
+  });
+
+  it("does not announce an event that was cancelled or had ended before its job ran", async ({
+    backend,
+  }) => {
+    const { venueId, operator } = await createSubscribedVenue(backend);
+    await operator.createEvent(venueId, buildEventFields(-1));
+    const { id } = await operator.createEvent(venueId, buildEventFields(7));
+    await operator.updateEvent(id, buildEventFields(8));
+    await operator.cancelEvent(id);
+
+    expect(await deliverPushTitles(backend)).toEqual(["Cancelled: Riesling evening"]);
+  });
+
+  it("requires endsAt to be later than startsAt, also when only one of them changes", async ({
+    backend,
+  }) => {
+    const { venueId, operator } = await createSubscribedVenue(backend);
+    const { id, title, endsAt } = await backend.createEvent(venueId);
+
+    expect(
+      await listInvalidFields(operator.createEvent(venueId, { title, startsAt: endsAt, endsAt })),
+    ).toEqual(["endsAt"]);
+    expect(await listInvalidFields(operator.updateEvent(id, { startsAt: endsAt }))).toEqual([
+      "endsAt",
+    ]);
+  });
+
+  it("lets a hidden venue cancel but not publish or reschedule, and notifies nobody", async ({
+    backend,
+  }) => {
+    const { venueId, operator } = await createSubscribedVenue(backend);
+    const { id } = await operator.createEvent(venueId, buildEventFields());
+    await (await backend.createAdmin()).admin.setVenueStatus(venueId, "hidden");
+
+    expect(await getOutcome(operator.createEvent(venueId, buildEventFields()))).toBe(
+      "venue_not_approved",
+    );
+    expect(await getOutcome(operator.updateEvent(id, buildEventFields(8)))).toBe(
+      "venue_not_approved",
+    );
+    expect(await getOutcome(operator.cancelEvent(id))).toBe("ok");
+    expect(await deliverPushTitles(backend)).toEqual([]);
+  });
+
+  it("allows 30 announcements a day per venue, and still cancels and notifies beyond that", async ({
+    backend,
+  }) => {
+    const { venueId, operator } = await createSubscribedVenue(backend);
+    const { id } = await backend.createEvent(venueId);
+
+    expect(
+      await repeatRequest(31, () => operator.createEvent(venueId, buildEventFields())),
+    ).toEqual({ ok: 30, rate_limited: 1 });
+    expect(await getOutcome(operator.updateEvent(id, buildEventFields(8)))).toBe("rate_limited");
+    await operator.cancelEvent(id);
+
+    expect((await deliverPushTitles(backend)).slice(30)).toEqual(["Cancelled: Riesling evening"]);
+  });
+});

@@ -1,0 +1,95 @@
+import { WINE_SORT_ORDERS, type WineSearchQuery } from "@decivino/validators";
+import { describe, expect } from "vitest";
+import { STORES } from "./support/fixtures";
+import { offsetFromPrague, PRAGUE } from "./support/record-factories";
+import { collectPages, listIds, listNames } from "./support/results";
+import type { TestBackend } from "./support/test-backend";
+
+function searchWines({ guest }: TestBackend, query: Partial<WineSearchQuery>) {
+  return collectPages((cursor) =>
+    guest.wines.searchWines({ ...PRAGUE, radiusKm: 5, sort: "distance", ...query, cursor }),
+  );
+}
+
+describe.each(STORES)("wine search on $storeName", ({ it }) => {
+  it.for([
+    [{ q: "riesling" }, ["Riesling Sekt", "Ryzlink rýnský"]],
+    [{ q: "VOLARIK ryzlink" }, ["Ryzlink rýnský"]],
+    [{ q: "blaufränkisch" }, ["Frankovka 100% (barrique)"]],
+    [{ q: "%" }, ["Frankovka 100% (barrique)"]],
+    [{ q: "r_zlink" }, []],
+    [{ q: "r.*k [ \\" }, []],
+    [{ colour: "red" }, ["Frankovka 100% (barrique)"]],
+    [{ sparkling: true }, ["Riesling Sekt"]],
+    [{ q: "riesling", sparkling: false }, ["Ryzlink rýnský"]],
+  ] as const)(
+    "filters the active wines within the radius by %j",
+    async ([query, expectedNames], { backend }) => {
+      const venue = await backend.createVenue();
+      const distantVenue = await backend.createVenue(offsetFromPrague(8));
+      await backend.createWine(distantVenue.id, { name: "Riesling out of range" });
+      await backend.createWines(venue.id, [
+        { name: "Ryzlink rýnský", producer: "Vinařství Volařík" },
+        { name: "Riesling Sekt", sparkling: true },
+        { name: "Riesling sold out", active: false },
+        { name: "Frankovka 100% (barrique)", colour: "red" },
+      ]);
+
+      expect(listNames(await searchWines(backend, query))).toEqual(expectedNames);
+    },
+  );
+
+  it("ranks forty ratings that average 4.8 above one of 5, and unrated wines last", async ({
+    backend,
+  }) => {
+    const venue = await backend.createVenue();
+    await backend.createWines(venue.id, [
+      { name: "unrated" },
+      { name: "one of 5", ratingSum: 5, ratingCount: 1 },
+      { name: "two of 2", ratingSum: 4, ratingCount: 2 },
+      { name: "forty of 4.8", ratingSum: 192, ratingCount: 40 },
+    ]);
+
+    expect(listNames(await searchWines(backend, { sort: "rating" }))).toEqual([
+      "forty of 4.8",
+      "one of 5",
+      "two of 2",
+      "unrated",
+    ]);
+  });
+
+  it("sorts by price per volume within each currency, starting with the nearest venue's", async ({
+    backend,
+  }) => {
+    const polishVenue = await backend.createVenue({ country: "PL" });
+    const czechVenue = await backend.createVenue(offsetFromPrague(2));
+    await backend.createWines(polishVenue.id, [
+      { name: "PLN 30", priceMinor: 1500, glassMl: 50 },
+      { name: "PLN 20", priceMinor: 4000, glassMl: 200 },
+    ]);
+    await backend.createWine(czechVenue.id, { name: "CZK 25", priceMinor: 2500 });
+
+    const nearPolishVenue = await searchWines(backend, { sort: "price" });
+    const nearCzechVenue = await searchWines(backend, { sort: "price", ...offsetFromPrague(3) });
+
+    expect(listNames(nearPolishVenue)).toEqual(["PLN 20", "PLN 30", "CZK 25"]);
+    expect(listNames(nearCzechVenue)).toEqual(["CZK 25", "PLN 20", "PLN 30"]);
+  });
+
+  it.for(WINE_SORT_ORDERS)(
+    "pages through wines that tie on %s, nearest first and each once",
+    async (sort, { backend }) => {
+      const expectedIds = [];
+      for (const distanceKm of [0.7, 1.3]) {
+        const venue = await backend.createVenue(offsetFromPrague(distanceKm));
+        const wines = await backend.createWines(
+          venue.id,
+          Array(35).fill({ glassMl: 150, ratingSum: 13, ratingCount: 4 }),
+        );
+        expectedIds.push(...listIds(wines).sort());
+      }
+
+      expect(listIds(await searchWines(backend, { sort }))).toEqual(expectedIds);
+    },
+  );
+});
