@@ -1,0 +1,28 @@
+import type { OperatorVenue } from "@decivino/validators";
+import { useLocalSearchParams } from "expo-router";
+import type { ReactElement, ReactNode } from "react";
+import { QueryBoundary } from "@/components/QueryBoundary";
+import { Screen } from "@/components/Screen";
+import { useOperatorVenueQuery } from "@/hooks/operator/use-operator-venue";
+
+type OperatorScreenProps = {
+  title: string;
+  /** A function waits for the venue. Other content renders at once. */
+  children: ReactNode | ((venue: OperatorVenue) => ReactNode);
+};
+
+/** A console screen for the route's `venueId`, with the venue's name under its title. */
+export function OperatorScreen({ title, children }: OperatorScreenProps): ReactElement {
+  const { venueId } = useLocalSearchParams<{ venueId: string }>();
+  const venueQuery = useOperatorVenueQuery(venueId);
+
+  return (
+    <Screen title={title} subtitle={venueQuery.data?.name}>
+      {typeof children === "function" ? (
+        <QueryBoundary query={venueQuery}>{children}</QueryBoundary>
+      ) : (
+        children
+      )}
+    </Screen>
+  );
+}
