@@ -3,6 +3,7 @@ export const rating = {
   all: "Všechna hodnocení ({{total}})",
   rateWine: "Ohodnotit",
   rateVenue: "Ohodnotit podnik",
+  add: "Přidat hodnocení",
   edit: "Upravit hodnocení",
   delete: "Smazat moje hodnocení",
   ownRating: "Vaše hodnocení",
@@ -14,8 +15,10 @@ export const rating = {
   verificationNote: "Autoři mají potvrzený e-mail, návštěvy neověřujeme.",
   unavailableOffline: "Hodnotit můžete, až budete znovu online.",
   thresholdHint: "Průměry ukazujeme od {{minimum}} hodnocení. Zatím: {{total}}.",
-  emptyWineHint: "Právě ho ochutnáváte? Řekněte ostatním, jaké je.",
-  emptyVenueHint: "Znáte to tu? Řekněte ostatním, jak se vám tu líbilo.",
+  emptyHint: {
+    wine: "Právě ho ochutnáváte? Řekněte ostatním, jaké je.",
+    venue: "Znáte to tu? Řekněte ostatním, jak se vám tu líbilo.",
+  },
   deletion: {
     title: "Smazat toto hodnocení?",
     message: "Vaše hodnocení ({{name}}) smažeme včetně textu.",

@@ -1,1 +1,35 @@
-export const venue = {} as const;
+export const venue = {
+  title: "Podnik",
+  keptFresh: "Stále čerstvé",
+  call: "Zavolat",
+  navigate: "Navigovat",
+  subscribe: "Odebírat",
+  subscribed: "Odebíráte",
+  subscribeToEvents: "Odebírat akce",
+  subscribedToEvents: "Odebíráte akce",
+  rate: "Ohodnotit",
+  actionsUnavailableOffline: "Hodnotit a odebírat můžete, až budete znovu online.",
+  shareText: "Na dobré víno po skleničce doporučuji podnik {{name}} ({{address}}).",
+  localTime: "Místní čas podniku ({{timeZone}})",
+  hours: {
+    today: "Dnes {{hours}}",
+    closed: "zavřeno",
+    allDay: "otevřeno nonstop",
+    unknown: "Otevírací dobu si ověřte v podniku",
+    closedOn: "Zavřeno {{endDate}}",
+    closedBetween: "Zavřeno {{startDate}} – {{endDate}}",
+  },
+  listing: {
+    title: "Údaje o podniku",
+    report: "Nahlásit chybu",
+    reportHint: "Špatná otevírací doba nebo trvale zavřeno",
+    claim: "Tento podnik provozuji",
+    claimHint: "Spravujte jeho vína, otevírací dobu a akce",
+    manage: "Otevřít správu podniku",
+  },
+  linkFailed: {
+    dialer: "Z tohoto zařízení se nepodařilo zavolat. Číslo je {{phoneNumber}}.",
+    maps: "Nepodařilo se otevřít aplikaci s mapami.",
+    url: "Odkaz se nepodařilo otevřít.",
+  },
+} as const;

@@ -1,1 +1,24 @@
-export const wine = {} as const;
+export const wine = {
+  title: "Víno",
+  shareTip: "Poslat tip",
+  shareText: "Tip na víno: {{wine}}. Po skleničce ho nalévají v podniku {{venue}}.",
+  report: "Nahlásit, že víno nemají",
+  list: {
+    title: "Vinný lístek",
+    count_one: "{{count}} víno",
+    count_few: "{{count}} vína",
+    count_many: "{{count}} vína",
+    count_other: "{{count}} vín",
+    showAll_one: "Otevřít vinný lístek",
+    showAll_few: "Všechna {{count}} vína",
+    showAll_many: "Všech {{count}} vína",
+    showAll_other: "Všech {{count}} vín",
+    confirmedOn: "Podnik lístek potvrdil {{date}}",
+    unconfirmed: "Podnik lístek zatím nepotvrdil",
+    search: "Hledat v lístku",
+    noMatch: "Takové víno tu nemají",
+    clearFilters: "Zobrazit všechna vína",
+    empty: "Lístek je zatím prázdný",
+    emptyHint: "Zeptejte se v podniku, co dnes nalévají.",
+  },
+} as const;

@@ -3,6 +3,7 @@ export const rating = {
   all: "All ratings ({{total}})",
   rateWine: "Rate now",
   rateVenue: "Rate venue",
+  add: "Add your rating",
   edit: "Edit your rating",
   delete: "Delete your rating",
   ownRating: "Your rating",
@@ -14,8 +15,10 @@ export const rating = {
   verificationNote: "Authors have a confirmed e-mail; visits are not verified.",
   unavailableOffline: "You can rate again when you're back online.",
   thresholdHint: "Averages appear from {{minimum}} ratings. So far: {{total}}.",
-  emptyWineHint: "Tasting it now? Tell others what you think.",
-  emptyVenueHint: "Been here? Tell others what it was like.",
+  emptyHint: {
+    wine: "Tasting it now? Tell others what you think.",
+    venue: "Been here? Tell others what it was like.",
+  },
   deletion: {
     title: "Delete this rating?",
     message: "Your rating of {{name}} will be deleted, with anything you wrote.",

@@ -1,1 +1,35 @@
-export const venue = {} as const;
+export const venue = {
+  title: "Venue",
+  keptFresh: "Kept fresh",
+  call: "Call",
+  navigate: "Navigate",
+  subscribe: "Subscribe",
+  subscribed: "Subscribed",
+  subscribeToEvents: "Subscribe to events",
+  subscribedToEvents: "Subscribed to events",
+  rate: "Rate",
+  actionsUnavailableOffline: "You can rate and subscribe when you're back online.",
+  shareText: "I recommend {{name}} ({{address}}) for good wine by the glass.",
+  localTime: "Venue's local time ({{timeZone}})",
+  hours: {
+    today: "Today {{hours}}",
+    closed: "closed",
+    allDay: "open 24 hours",
+    unknown: "Check the hours with the venue",
+    closedOn: "Closed on {{endDate}}",
+    closedBetween: "Closed {{startDate}} – {{endDate}}",
+  },
+  listing: {
+    title: "About this listing",
+    report: "Report a problem",
+    reportHint: "Wrong hours, or closed for good",
+    claim: "I run this venue",
+    claimHint: "Keep its wines, hours and events up to date",
+    manage: "Manage in the Operator Console",
+  },
+  linkFailed: {
+    dialer: "This device couldn't start the call. The number is {{phoneNumber}}.",
+    maps: "No maps app could be opened.",
+    url: "The link couldn't be opened.",
+  },
+} as const;

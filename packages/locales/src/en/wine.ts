@@ -1,1 +1,20 @@
-export const wine = {} as const;
+export const wine = {
+  title: "Wine",
+  shareTip: "Share tip",
+  shareText: "A wine tip: {{wine}}, by the glass at {{venue}}.",
+  report: "Report as not available",
+  list: {
+    title: "Wine list",
+    count_one: "{{count}} wine",
+    count_other: "{{count}} wines",
+    showAll_one: "Open the wine list",
+    showAll_other: "All {{count}} wines",
+    confirmedOn: "Confirmed by the venue on {{date}}",
+    unconfirmed: "Not yet confirmed by the venue",
+    search: "Search this list",
+    noMatch: "No wine here matches",
+    clearFilters: "Show all wines",
+    empty: "No wines listed yet",
+    emptyHint: "Ask the venue what it is pouring today.",
+  },
+} as const;

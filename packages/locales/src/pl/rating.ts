@@ -3,6 +3,7 @@ export const rating = {
   all: "Wszystkie oceny ({{total}})",
   rateWine: "Oceń teraz",
   rateVenue: "Oceń lokal",
+  add: "Dodaj ocenę",
   edit: "Zmień ocenę",
   delete: "Usuń swoją ocenę",
   ownRating: "Twoja ocena",
@@ -14,8 +15,10 @@ export const rating = {
   verificationNote: "Autorzy mają potwierdzony e-mail, wizyt nie weryfikujemy.",
   unavailableOffline: "Ocenę dodasz, gdy wróci połączenie.",
   thresholdHint: "Średnie pokazujemy od {{minimum}} ocen. Na razie: {{total}}.",
-  emptyWineHint: "Właśnie go próbujesz? Powiedz innym, jak smakuje.",
-  emptyVenueHint: "Znasz to miejsce? Podziel się wrażeniami.",
+  emptyHint: {
+    wine: "Właśnie go próbujesz? Powiedz innym, jak smakuje.",
+    venue: "Znasz to miejsce? Podziel się wrażeniami.",
+  },
   deletion: {
     title: "Usunąć tę ocenę?",
     message: "Twoja ocena ({{name}}) zostanie usunięta razem z tekstem.",

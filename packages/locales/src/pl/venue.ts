@@ -1,1 +1,35 @@
-export const venue = {} as const;
+export const venue = {
+  title: "Lokal",
+  keptFresh: "Zawsze świeże",
+  call: "Zadzwoń",
+  navigate: "Nawiguj",
+  subscribe: "Subskrybuj",
+  subscribed: "Subskrypcja",
+  subscribeToEvents: "Subskrybuj wydarzenia",
+  subscribedToEvents: "Subskrypcja wydarzeń włączona",
+  rate: "Oceń",
+  actionsUnavailableOffline: "Oceny i subskrypcje zadziałają, gdy wróci połączenie.",
+  shareText: "Na dobre wino na kieliszki polecam lokal {{name}} ({{address}}).",
+  localTime: "Czas miejscowy lokalu ({{timeZone}})",
+  hours: {
+    today: "Dziś {{hours}}",
+    closed: "zamknięte",
+    allDay: "otwarte całą dobę",
+    unknown: "Zapytaj w lokalu o godziny otwarcia",
+    closedOn: "Zamknięte {{endDate}}",
+    closedBetween: "Zamknięte {{startDate}} – {{endDate}}",
+  },
+  listing: {
+    title: "Dane lokalu",
+    report: "Zgłoś błąd",
+    reportHint: "Błędne godziny lub lokal zamknięty na stałe",
+    claim: "Prowadzę ten lokal",
+    claimHint: "Aktualizuj wina, godziny i wydarzenia",
+    manage: "Otwórz panel lokalu",
+  },
+  linkFailed: {
+    dialer: "Nie udało się zadzwonić z tego urządzenia. Numer to {{phoneNumber}}.",
+    maps: "Nie udało się otworzyć aplikacji z mapami.",
+    url: "Nie udało się otworzyć linku.",
+  },
+} as const;

@@ -1,1 +1,24 @@
-export const wine = {} as const;
+export const wine = {
+  title: "Wino",
+  shareTip: "Poleć",
+  shareText: "Polecam wino {{wine}}. Na kieliszki podaje je lokal {{venue}}.",
+  report: "Zgłoś, że wina nie ma",
+  list: {
+    title: "Karta win",
+    count_one: "{{count}} wino",
+    count_few: "{{count}} wina",
+    count_many: "{{count}} win",
+    count_other: "{{count}} wina",
+    showAll_one: "Otwórz kartę win",
+    showAll_few: "Wszystkie {{count}} wina",
+    showAll_many: "Wszystkie {{count}} win",
+    showAll_other: "Wszystkie {{count}} wina",
+    confirmedOn: "Lokal potwierdził kartę {{date}}",
+    unconfirmed: "Lokal jeszcze nie potwierdził karty",
+    search: "Szukaj w karcie",
+    noMatch: "Nie ma tu takiego wina",
+    clearFilters: "Pokaż wszystkie wina",
+    empty: "Karta jest jeszcze pusta",
+    emptyHint: "Zapytaj w lokalu, co dziś podają.",
+  },
+} as const;

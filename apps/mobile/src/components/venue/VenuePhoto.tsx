@@ -8,11 +8,17 @@ import { CoverIllustration } from "./CoverIllustration";
 
 type VenuePhotoProps = {
   venue: Pick<VenueSummary, "id" | "photoUrl">;
+  /** Covers the thumbnail once it has loaded, which offline it may not. */
+  largePhotoUrl?: string | null;
   style: StyleProp<ViewStyle>;
 };
 
 /** Shows an illustration when the venue has no photo or the photo fails to load. */
-export function VenuePhoto({ venue: { id, photoUrl }, style }: VenuePhotoProps): ReactElement {
+export function VenuePhoto({
+  venue: { id, photoUrl },
+  largePhotoUrl,
+  style,
+}: VenuePhotoProps): ReactElement {
   const colors = useColors();
   const { backendUrl } = useAppRuntime();
   const [failedPhotoUrl, setFailedPhotoUrl] = useState<string | null>(null);
@@ -31,6 +37,9 @@ export function VenuePhoto({ venue: { id, photoUrl }, style }: VenuePhotoProps):
           onError={() => setFailedPhotoUrl(photoUrl)}
           style={StyleSheet.absoluteFill}
         />
+      )}
+      {typeof largePhotoUrl === "string" && largePhotoUrl !== photoUrl && (
+        <Image source={backendUrl + largePhotoUrl} alt="" style={StyleSheet.absoluteFill} />
       )}
     </View>
   );

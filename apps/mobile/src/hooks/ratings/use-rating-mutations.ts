@@ -44,7 +44,7 @@ export function useWineRatingMutation(wineId: string): UpsertMutation<UpsertWine
   return useUpsertMutation(async ({ stars, note }) =>
     backendClient.wines.upsertRating(wineId, {
       stars,
-      note: note ?? (await queryClient.fetchQuery(ownRatingOptions))?.note,
+      note: note ?? (await queryClient.query(ownRatingOptions))?.note,
     }),
   );
 }
@@ -57,7 +57,7 @@ export function useVenueRatingMutation(venueId: string): UpsertMutation<UpsertVe
   return useUpsertMutation(async ({ comment, ...scores }) =>
     backendClient.venues.upsertRating(venueId, {
       ...scores,
-      comment: comment ?? (await queryClient.fetchQuery(ownRatingOptions))?.comment,
+      comment: comment ?? (await queryClient.query(ownRatingOptions))?.comment,
     }),
   );
 }

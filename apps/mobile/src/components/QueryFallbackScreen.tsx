@@ -1,0 +1,21 @@
+import type { ReactElement } from "react";
+import { QueryFailure } from "./QueryFailure";
+import { Screen } from "./Screen";
+import { Skeleton } from "./Skeleton";
+
+type QueryFallbackScreenProps = {
+  title: string;
+  query: { error: Error | null; refetch: () => Promise<unknown> };
+};
+
+/** Replaces a `CoverScreen` while its query has no data. */
+export function QueryFallbackScreen({
+  title,
+  query: { error, refetch },
+}: QueryFallbackScreenProps): ReactElement {
+  return (
+    <Screen title={title}>
+      {error ? <QueryFailure error={error} onRetry={() => void refetch()} /> : <Skeleton />}
+    </Screen>
+  );
+}

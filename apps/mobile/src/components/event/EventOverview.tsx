@@ -1,0 +1,96 @@
+import { capitalizeFirstLetter, formatEventPeriod } from "@decivino/common";
+import type { EventWithVenue } from "@decivino/validators";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { Text } from "react-native-paper";
+import { ActionButton } from "@/components/ActionButton";
+import { CoverScreen } from "@/components/CoverScreen";
+import { MenuRow } from "@/components/MenuRow";
+import { RowGroup } from "@/components/RowGroup";
+import { ScrollContent } from "@/components/ScrollContent";
+import { Tag } from "@/components/Tag";
+import { VenueCover } from "@/components/venue/VenueCover";
+import { VenueLinkRow } from "@/components/venue/VenueLinkRow";
+import { useLinkActions } from "@/hooks/use-link-actions";
+import { useShareActions } from "@/hooks/use-share-actions";
+import { SPACING } from "@/lib/theme";
+import { differsFromDeviceTime } from "@/lib/venue-time";
+import { useLanguage } from "@/stores/preferences-store";
+import { CalendarFooter } from "./CalendarFooter";
+import { DateBlock } from "./DateBlock";
+
+type EventOverviewProps = { event: EventWithVenue };
+
+export function EventOverview({ event }: EventOverviewProps): ReactElement {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const { openDialer } = useLinkActions();
+  const { shareEvent } = useShareActions();
+  const { phone, timeZone } = event.venue;
+  const isCancelled = event.status === "cancelled";
+
+  return (
+    <CoverScreen title={event.title} picture={<VenueCover venue={event.venue} />}>
+      {(cover, scrollProps) => (
+        <>
+          <ScrollContent {...scrollProps}>
+            {cover}
+            <View style={styles.heading}>
+              <DateBlock event={event} timeZone={timeZone} />
+              <View style={styles.titles}>
+                <Text role="heading" variant="headlineSmall" maxFontSizeMultiplier={1.5}>
+                  {event.title}
+                </Text>
+                {isCancelled && <Tag tone="negative" label={t("vocabulary.eventCancelled")} />}
+              </View>
+            </View>
+            <RowGroup>
+              <MenuRow
+                icon="clock-outline"
+                title={capitalizeFirstLetter(formatEventPeriod(event, timeZone, "full", language))}
+                description={
+                  differsFromDeviceTime(timeZone, new Date(event.startsAt))
+                    ? t("venue.localTime", { timeZone })
+                    : undefined
+                }
+              />
+              <VenueLinkRow venue={event.venue} />
+            </RowGroup>
+            {event.description !== "" && (
+              <Text selectable variant="bodyLarge">
+                {event.description}
+              </Text>
+            )}
+            <View style={styles.actions}>
+              {phone !== null && !isCancelled && (
+                <ActionButton
+                  mode="outlined"
+                  icon="phone-outline"
+                  label={t("event.callToReserve")}
+                  onPress={() => openDialer(phone)}
+                  style={styles.action}
+                />
+              )}
+              <ActionButton
+                mode="outlined"
+                icon="share-variant-outline"
+                label={t("event.shareAndLike")}
+                onPress={() => shareEvent(event)}
+                style={styles.action}
+              />
+            </View>
+          </ScrollContent>
+          <CalendarFooter event={event} />
+        </>
+      )}
+    </CoverScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { flexDirection: "row", alignItems: "center", gap: SPACING.md },
+  titles: { flex: 1, gap: SPACING.xs },
+  actions: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.sm },
+  action: { flexGrow: 1, flexShrink: 1 },
+});

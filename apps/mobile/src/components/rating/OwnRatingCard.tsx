@@ -1,0 +1,32 @@
+import type { RatingDetail } from "@decivino/validators";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { IconAction } from "@/components/IconAction";
+import { Tag } from "@/components/Tag";
+import { useRatingDeletion } from "@/hooks/ratings/use-rating-mutations";
+import { runMemberAction } from "@/lib/member-action";
+import { RatingCard } from "./RatingCard";
+
+type OwnRatingCardProps = { rating: RatingDetail };
+
+export function OwnRatingCard({ rating }: OwnRatingCardProps): ReactElement {
+  const { t } = useTranslation();
+  const { requestDeletion, isPending } = useRatingDeletion(rating);
+
+  return (
+    <RatingCard
+      rating={rating}
+      title={t("rating.ownRating")}
+      action={
+        <IconAction
+          icon="trash-can-outline"
+          label={t("rating.delete")}
+          disabled={isPending}
+          onPress={() => runMemberAction(requestDeletion)}
+        />
+      }
+    >
+      {rating.hidden && <Tag tone="warning" icon="eye-off-outline" label={t("rating.hidden")} />}
+    </RatingCard>
+  );
+}

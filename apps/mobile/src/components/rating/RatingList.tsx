@@ -1,0 +1,63 @@
+import type { RatingDetail } from "@decivino/validators";
+import type { ReactElement, ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View, type ScrollViewProps } from "react-native";
+import { MenuRow } from "@/components/MenuRow";
+import { PagedList } from "@/components/PagedList";
+import { SurfaceCard } from "@/components/SurfaceCard";
+import { useOwnRatingQuery } from "@/hooks/ratings/use-own-rating-query";
+import { useRatingsQuery } from "@/hooks/ratings/use-ratings-query";
+import { useRecordRefresh } from "@/hooks/use-record-refresh";
+import { SPACING } from "@/lib/theme";
+import { OwnRatingCard } from "./OwnRatingCard";
+import { RatingCard } from "./RatingCard";
+
+type RatingListProps = Pick<ScrollViewProps, "onScroll" | "scrollEventThrottle"> & {
+  type: RatingDetail["type"];
+  targetId: string;
+  /** The list's header. */
+  children: ReactNode;
+};
+
+/** The paged ratings of a wine or a venue, with the user's own rating first. */
+export function RatingList({
+  type,
+  targetId,
+  children,
+  ...scrollProps
+}: RatingListProps): ReactElement {
+  const { t } = useTranslation();
+  const { data: ownRating } = useOwnRatingQuery(type, targetId);
+  const ratingsQuery = useRatingsQuery(type, targetId, ownRating?.id);
+  const pullToRefreshProps = useRecordRefresh(targetId);
+
+  return (
+    <PagedList
+      {...scrollProps}
+      {...pullToRefreshProps}
+      query={ratingsQuery}
+      ListHeaderComponent={
+        <View style={styles.header}>
+          {children}
+          {ownRating && <OwnRatingCard rating={ownRating} />}
+        </View>
+      }
+      renderItem={({ item }) => <RatingCard rating={item} />}
+      emptyMessage={
+        ownRating ? (
+          <View />
+        ) : (
+          <SurfaceCard isPadded={false}>
+            <MenuRow
+              icon="comment-text-outline"
+              title={t("vocabulary.noRatings")}
+              description={t(`rating.emptyHint.${type}`)}
+            />
+          </SurfaceCard>
+        )
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({ header: { gap: SPACING.md, paddingBottom: SPACING.md } });

@@ -1,0 +1,36 @@
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { MenuRow } from "@/components/MenuRow";
+import { RowGroup } from "@/components/RowGroup";
+import { Section } from "@/components/Section";
+import { useIsVenueOperator } from "@/hooks/ratings/use-rating-access";
+import { runMemberAction } from "@/lib/member-action";
+
+type VenueListingSectionProps = { venueId: string };
+
+export function VenueListingSection({ venueId }: VenueListingSectionProps): ReactElement {
+  const { t } = useTranslation();
+  const isOperator = useIsVenueOperator(venueId);
+
+  return (
+    <Section title={t("venue.listing.title")}>
+      <RowGroup>
+        {isOperator ? (
+          <MenuRow
+            icon="store-cog-outline"
+            title={t("venue.listing.manage")}
+            onPress={() => router.push("/operator", { withAnchor: true })}
+          />
+        ) : (
+          <MenuRow
+            icon="storefront-outline"
+            title={t("venue.listing.claim")}
+            description={t("venue.listing.claimHint")}
+            onPress={() => runMemberAction(() => router.push(`/venue/${venueId}/claim`))}
+          />
+        )}
+      </RowGroup>
+    </Section>
+  );
+}

@@ -1,0 +1,72 @@
+import type { VenueDetail, VenueSummary } from "@decivino/validators";
+import type { UseQueryResult } from "@tanstack/react-query";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { RefreshControl } from "react-native";
+import { Text } from "react-native-paper";
+import { CoverScreen } from "@/components/CoverScreen";
+import { FavouriteButton } from "@/components/favourites/FavouriteButton";
+import { IconAction } from "@/components/IconAction";
+import { QueryBoundary } from "@/components/QueryBoundary";
+import { ScrollContent } from "@/components/ScrollContent";
+import { Skeleton } from "@/components/Skeleton";
+import { useRecordRefresh } from "@/hooks/use-record-refresh";
+import { useShareActions } from "@/hooks/use-share-actions";
+import { VenueActions } from "./VenueActions";
+import { VenueCover } from "./VenueCover";
+import { VenueEventsSection } from "./VenueEventsSection";
+import { VenueHeading } from "./VenueHeading";
+import { VenueInformation } from "./VenueInformation";
+import { VenueListingSection } from "./VenueListingSection";
+import { VenueRatingsSection } from "./VenueRatingsSection";
+import { VenueWinesSection } from "./VenueWinesSection";
+
+type VenueOverviewProps = {
+  /** The detail once it has loaded; until then, a cached summary. */
+  venue: VenueSummary;
+  detailQuery: UseQueryResult<VenueDetail>;
+};
+
+export function VenueOverview({ venue, detailQuery }: VenueOverviewProps): ReactElement {
+  const { t } = useTranslation();
+  const { shareVenue } = useShareActions();
+  const pullToRefreshProps = useRecordRefresh(venue.id);
+
+  return (
+    <CoverScreen
+      title={venue.name}
+      picture={<VenueCover venue={venue} />}
+      renderActions={(isFloating) => (
+        <>
+          <FavouriteButton venue={venue} isFloating={isFloating} />
+          <IconAction
+            icon="share-variant-outline"
+            label={t("common.share")}
+            isFloating={isFloating}
+            onPress={() => shareVenue(venue)}
+          />
+        </>
+      )}
+    >
+      {(cover, scrollProps) => (
+        <ScrollContent {...scrollProps} refreshControl={<RefreshControl {...pullToRefreshProps} />}>
+          {cover}
+          <VenueHeading venue={venue} />
+          <VenueActions venue={venue} phone={detailQuery.data?.phone} />
+          <VenueInformation venue={venue} />
+          <QueryBoundary query={detailQuery} skeleton={<Skeleton rowCount={3} isPadded={false} />}>
+            {(detail) => (
+              <>
+                {detail.description !== "" && <Text variant="bodyLarge">{detail.description}</Text>}
+                <VenueWinesSection venue={detail} />
+                <VenueEventsSection venue={detail} />
+                <VenueRatingsSection venue={detail} />
+                <VenueListingSection venueId={detail.id} />
+              </>
+            )}
+          </QueryBoundary>
+        </ScrollContent>
+      )}
+    </CoverScreen>
+  );
+}

@@ -1,0 +1,43 @@
+import type { VenueSummary } from "@decivino/validators";
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { ActionButton } from "@/components/ActionButton";
+import { OwnRatingCard } from "@/components/rating/OwnRatingCard";
+import { RateVenueButton } from "@/components/rating/RateVenueButton";
+import { RatingCard } from "@/components/rating/RatingCard";
+import { VenueAveragesCard } from "@/components/rating/VenueAveragesCard";
+import { Section } from "@/components/Section";
+import { useOwnRatingQuery } from "@/hooks/ratings/use-own-rating-query";
+import { useRatingsQuery } from "@/hooks/ratings/use-ratings-query";
+
+const RECENT_COMMENT_COUNT = 3;
+
+type VenueRatingsSectionProps = { venue: VenueSummary };
+
+export function VenueRatingsSection({ venue }: VenueRatingsSectionProps): ReactElement {
+  const { t } = useTranslation();
+  const { data: ownRating } = useOwnRatingQuery("venue", venue.id);
+  const { data: ratings = [] } = useRatingsQuery("venue", venue.id, ownRating?.id);
+
+  return (
+    <Section title={t("rating.title")} description={t("rating.verificationNote")}>
+      <VenueAveragesCard venue={venue} />
+      {ownRating && <OwnRatingCard rating={ownRating} />}
+      <RateVenueButton venueId={venue.id} mode="tonal" />
+      {ratings
+        .filter((rating) => "comment" in rating && rating.comment !== null)
+        .slice(0, RECENT_COMMENT_COUNT)
+        .map((rating) => (
+          <RatingCard key={rating.id} rating={rating} />
+        ))}
+      {venue.ratingCount > 0 && (
+        <ActionButton
+          mode="outlined"
+          label={t("rating.all", { total: venue.ratingCount })}
+          onPress={() => router.push(`/venue/${venue.id}/ratings`)}
+        />
+      )}
+    </Section>
+  );
+}

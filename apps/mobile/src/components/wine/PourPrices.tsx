@@ -1,0 +1,40 @@
+import { formatMoney, formatVolume, listPours } from "@decivino/common";
+import type { Wine } from "@decivino/validators";
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { Text } from "react-native-paper";
+import { useToneColors } from "@/hooks/use-tone-colors";
+import { RADIUS, SPACING } from "@/lib/theme";
+import { useLanguage } from "@/stores/preferences-store";
+
+type PourPricesProps = { wine: Wine };
+
+export function PourPrices({ wine }: PourPricesProps): ReactElement {
+  const language = useLanguage();
+  const { color, backgroundColor } = useToneColors("accent");
+
+  return (
+    <View style={styles.pours}>
+      {listPours(wine).map(({ glassMl, priceMinor }) => (
+        <View key={glassMl} accessible testID="pour" style={[styles.pour, { backgroundColor }]}>
+          <Text variant="labelMedium" style={{ color }}>
+            {formatVolume(glassMl)}
+          </Text>
+          <Text variant="titleLarge" style={{ color }}>
+            {formatMoney(priceMinor, wine.currency, language)}
+          </Text>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pours: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.sm },
+  pour: {
+    minWidth: 88,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.sm,
+    borderRadius: RADIUS.control,
+  },
+});

@@ -1,0 +1,60 @@
+import type { WineWithVenue } from "@decivino/validators";
+import type { ReactElement, ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { Text } from "react-native-paper";
+import { AverageRating } from "@/components/rating/AverageRating";
+import { RatingSummary } from "@/components/rating/RatingSummary";
+import { RowGroup } from "@/components/RowGroup";
+import { SecondaryText } from "@/components/SecondaryText";
+import { Section } from "@/components/Section";
+import { Tag } from "@/components/Tag";
+import { VenueLinkRow } from "@/components/venue/VenueLinkRow";
+import { SPACING } from "@/lib/theme";
+import { formatWineStyle, formatWineTitle } from "@/lib/wine-labels";
+import { PourPrices } from "./PourPrices";
+
+type WineInformationProps = { wine: WineWithVenue; cover: ReactNode };
+
+/** Everything on Wine Detail above the ratings list. */
+export function WineInformation({ wine, cover }: WineInformationProps): ReactElement {
+  const { t } = useTranslation();
+
+  return (
+    <View style={styles.container}>
+      {cover}
+      <View style={styles.heading}>
+        <Text role="heading" variant="headlineMedium" maxFontSizeMultiplier={1.5}>
+          {formatWineTitle(wine, t)}
+        </Text>
+        {wine.producer !== "" && <SecondaryText variant="bodyLarge">{wine.producer}</SecondaryText>}
+        <View style={styles.tags}>
+          <RatingSummary average={wine.ratingAvg} ratingCount={wine.ratingCount} />
+          <Tag label={formatWineStyle(wine, t)} />
+        </View>
+      </View>
+      <PourPrices wine={wine} />
+      {wine.description !== "" && <Text variant="bodyLarge">{wine.description}</Text>}
+      <RowGroup>
+        <VenueLinkRow venue={wine.venue} />
+      </RowGroup>
+      <Section title={t("rating.title")} description={t("rating.verificationNote")}>
+        {wine.ratingAvg !== null && (
+          <AverageRating average={wine.ratingAvg} ratingCount={wine.ratingCount} />
+        )}
+      </Section>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { gap: SPACING.lg },
+  heading: { gap: SPACING.xs },
+  tags: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    gap: SPACING.sm,
+    paddingTop: SPACING.xs,
+  },
+});

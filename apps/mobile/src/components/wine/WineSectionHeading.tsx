@@ -1,0 +1,40 @@
+import type { WineColour } from "@decivino/validators";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { Text } from "react-native-paper";
+import { SecondaryText } from "@/components/SecondaryText";
+import { useColors } from "@/hooks/use-colors";
+import { SPACING } from "@/lib/theme";
+
+type WineSectionHeadingProps = { colour: WineColour; wineCount: number };
+
+export function WineSectionHeading({ colour, wineCount }: WineSectionHeadingProps): ReactElement {
+  const { t } = useTranslation();
+  const { primary } = useColors();
+
+  return (
+    <View style={[styles.heading, { borderColor: primary }]}>
+      <Text role="heading" variant="headlineSmall" style={[styles.title, { color: primary }]}>
+        {t(`vocabulary.colourSection.${colour}`)}
+      </Text>
+      <SecondaryText variant="bodySmall">
+        {t("wine.list.count", { count: wineCount })}
+      </SecondaryText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: {
+    flexDirection: "row",
+    alignItems: "baseline",
+    gap: SPACING.md,
+    marginHorizontal: SPACING.lg,
+    marginBottom: SPACING.xs,
+    paddingTop: SPACING.lg,
+    paddingBottom: SPACING.sm,
+    borderBottomWidth: 1,
+  },
+  title: { flex: 1 },
+});
