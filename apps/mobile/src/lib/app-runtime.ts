@@ -6,7 +6,7 @@ import { useSearchStore } from "@/stores/search-store";
 import { useSessionStore } from "@/stores/session-store";
 import { createAppTransport } from "./app-transport";
 import { startConnectivityMonitor } from "./connectivity-monitor";
-import { createQueryClient, resetQueriesOnUserChange } from "./query-cache/query-client";
+import { createQueryClient, syncQueriesWithSession } from "./query-cache/query-client";
 import { startQueryPersistence } from "./query-cache/query-persistence";
 import { startVenueCatalogSync } from "./query-cache/venue-catalog";
 
@@ -28,7 +28,7 @@ export async function startAppRuntime(services: DeviceServices): Promise<AppRunt
   const backendClient = createBackendClient(createAppTransport(services));
   const queryClient = createQueryClient(services.crashReporter);
   const persistence = startQueryPersistence(queryClient);
-  const stopQueryResets = resetQueriesOnUserChange(queryClient);
+  const stopSessionSync = syncQueriesWithSession(queryClient);
   const stopVenueCatalogSync = startVenueCatalogSync(queryClient);
   const stopConnectivityMonitor = startConnectivityMonitor(services.network, backendClient);
   await persistence.restored;
@@ -41,7 +41,7 @@ export async function startAppRuntime(services: DeviceServices): Promise<AppRunt
     stop() {
       stopConnectivityMonitor();
       stopVenueCatalogSync();
-      stopQueryResets();
+      stopSessionSync();
       persistence.stop();
       queryClient.clear();
     },

@@ -4,38 +4,58 @@ import {
   isUnavailableError,
   type Transport,
 } from "@decivino/common";
+import type { Session } from "@decivino/validators";
 import type { DeviceServices } from "@/device/device-services";
-import { setOffline } from "@/stores/connectivity-store";
+import { setOffline, useConnectivityStore } from "@/stores/connectivity-store";
 import { expireSession, getActiveSession, useSessionStore } from "@/stores/session-store";
 import { promptSignIn } from "@/stores/sign-in-prompt-store";
 
 function trackAvailability(sendRequest: Transport): Transport {
+  let recoveryCount = 0;
+
+  function recordResponse(): void {
+    if (useConnectivityStore.getState().isOffline) recoveryCount += 1;
+    setOffline(false);
+  }
+
   return async (request) => {
+    const initialRecoveryCount = recoveryCount;
     try {
       const result = await sendRequest(request);
-      setOffline(false);
+      recordResponse();
       return result;
     } catch (error) {
-      setOffline(isUnavailableError(error));
+      if (!isUnavailableError(error)) recordResponse();
+      // A request sent during an outage can time out after the recovery.
+      else if (recoveryCount === initialRecoveryCount) setOffline(true);
       throw error;
     }
   };
 }
 
-/** On a 401, prompts for sign-in and repeats the request if the same user signs in again. */
-function renewExpiredSession(sendRequest: Transport): Transport {
+/** Resolves with whether the user of `rejectedSession` has a new session. */
+async function renewSession(rejectedSession: Session): Promise<boolean> {
+  // The token differs when the 401 arrives after a sign-out or a new sign-in.
+  if (useSessionStore.getState().session?.token === rejectedSession.token) {
+    expireSession();
+    await promptSignIn();
+  }
+  return getActiveSession()?.user.id === rejectedSession.user.id;
+}
+
+/** On a 401, prompts for sign-in and repeats the request, but never as a different user. */
+function retryAfterSignIn(sendRequest: Transport): Transport {
   return async (request) => {
-    const requestSession = useSessionStore.getState().session;
+    const { session } = useSessionStore.getState();
     try {
       return await sendRequest(request);
     } catch (error) {
-      const isCurrentSession =
-        requestSession && requestSession.token === useSessionStore.getState().session?.token;
-      if (!isCurrentSession || !hasErrorCode(error, "unauthenticated")) throw error;
-
-      expireSession();
-      const renewedSession = await promptSignIn();
-      if (renewedSession?.user.id !== requestSession.user.id) throw error;
+      if (!hasErrorCode(error, "unauthenticated")) throw error;
+      // A write without a session comes from a form that stayed open after a dismissed prompt.
+      const isSignedIn = session
+        ? await renewSession(session)
+        : request.method !== "GET" && (await promptSignIn()) !== null;
+      if (!isSignedIn) throw error;
       return sendRequest(request);
     }
   };
@@ -47,5 +67,5 @@ export function createAppTransport({ backendUrl, fetch }: DeviceServices): Trans
     fetch,
     getToken: () => getActiveSession()?.token,
   });
-  return renewExpiredSession(trackAvailability(httpTransport));
+  return retryAfterSignIn(trackAvailability(httpTransport));
 }

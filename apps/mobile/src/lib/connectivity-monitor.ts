@@ -24,9 +24,10 @@ export function startConnectivityMonitor(
   const unsubscribeFromStore = useConnectivityStore.subscribe(({ isOffline }) =>
     onlineManager.setOnline(!isOffline),
   );
-  const appStateSubscription = AppState.addEventListener("change", (status) =>
-    focusManager.setFocused(status === "active"),
-  );
+  const appStateSubscription = AppState.addEventListener("change", (status) => {
+    focusManager.setFocused(status === "active");
+    checkBackendHealth();
+  });
   const unsubscribeFromNetwork = network.subscribeToConnection((isConnected) => {
     hasConnection = isConnected;
     if (isConnected) checkBackendHealth();

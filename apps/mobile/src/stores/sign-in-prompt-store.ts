@@ -4,7 +4,7 @@ import { endSession, getActiveSession } from "./session-store";
 
 type SignInPromptState = { resolvers: ((session: Session | null) => void)[] };
 
-const useSignInPromptStore = create<SignInPromptState>(() => ({ resolvers: [] }));
+export const useSignInPromptStore = create<SignInPromptState>(() => ({ resolvers: [] }));
 
 export function useIsSignInPromptOpen(): boolean {
   return useSignInPromptStore((state) => state.resolvers.length > 0);

@@ -25,6 +25,8 @@ export type CacheStorage = {
   readRows: () => Promise<CacheRow[]>;
   /** Evicts the oldest rows, those in `priorityKeys` last, to stay within the size limit. Returns their keys. */
   writeRow: (row: CacheRow, priorityKeys: QueryKey[]) => QueryKey[];
+  hasRow: (queryKey: QueryKey) => boolean;
+  deleteRow: (queryKey: QueryKey) => void;
   deleteRows: (predicate: (header: RowHeader) => boolean) => void;
 };
 
@@ -36,10 +38,21 @@ function countRowBytes(rowKey: string, value: string): number {
   return new TextEncoder().encode(rowKey + value).length;
 }
 
+async function readStoredPairs(): Promise<readonly (readonly [string, string | null])[]> {
+  const rowKeys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(ROW_KEY_PREFIX));
+  try {
+    return await AsyncStorage.multiGet(rowKeys);
+  } catch {
+    // Unread rows would escape both the size limit and the deletion of account data.
+    await AsyncStorage.multiRemove(rowKeys);
+    return [];
+  }
+}
+
 export function createCacheStorage(): CacheStorage {
   const entriesByRowKey = new Map<string, { header: RowHeader; byteCount: number }>();
 
-  function deleteRow(rowKey: string): void {
+  function removeEntry(rowKey: string): void {
     entriesByRowKey.delete(rowKey);
     AsyncStorage.removeItem(rowKey).catch(noop);
   }
@@ -51,7 +64,7 @@ export function createCacheStorage(): CacheStorage {
       entriesByRowKey.set(rowKey, { header, byteCount: countRowBytes(rowKey, value) });
       return [{ header, dataJson }];
     } catch {
-      deleteRow(rowKey);
+      removeEntry(rowKey);
       return [];
     }
   }
@@ -76,7 +89,7 @@ export function createCacheStorage(): CacheStorage {
     const evictedKeys: QueryKey[] = [];
     for (const { rowKey, header, byteCount } of candidates) {
       if (totalBytes <= MAX_TOTAL_BYTES) break;
-      deleteRow(rowKey);
+      removeEntry(rowKey);
       totalBytes -= byteCount;
       evictedKeys.push(header.queryKey);
     }
@@ -85,9 +98,7 @@ export function createCacheStorage(): CacheStorage {
 
   return {
     async readRows() {
-      const pairs = await AsyncStorage.getAllKeys()
-        .then((keys) => AsyncStorage.multiGet(keys.filter((key) => key.startsWith(ROW_KEY_PREFIX))))
-        .catch(() => []);
+      const pairs = await readStoredPairs().catch(() => []);
       return pairs.flatMap(([rowKey, value]) => indexRow(rowKey, value ?? ""));
     },
 
@@ -96,7 +107,7 @@ export function createCacheStorage(): CacheStorage {
       const value = `${JSON.stringify(header)}\n${dataJson}`;
       const byteCount = countRowBytes(rowKey, value);
       if (byteCount > MAX_ROW_BYTES) {
-        deleteRow(rowKey);
+        removeEntry(rowKey);
         return [];
       }
       entriesByRowKey.set(rowKey, { header, byteCount });
@@ -105,9 +116,13 @@ export function createCacheStorage(): CacheStorage {
       return evictedKeys;
     },
 
+    hasRow: (queryKey) => entriesByRowKey.has(getRowKey(queryKey)),
+
+    deleteRow: (queryKey) => removeEntry(getRowKey(queryKey)),
+
     deleteRows(predicate) {
       for (const [rowKey, { header }] of entriesByRowKey) {
-        if (predicate(header)) deleteRow(rowKey);
+        if (predicate(header)) removeEntry(rowKey);
       }
     },
   };

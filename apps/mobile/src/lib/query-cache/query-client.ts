@@ -54,10 +54,26 @@ export function createQueryClient(crashReporter: CrashReporter): QueryClient {
   return queryClient;
 }
 
-export function resetQueriesOnUserChange(queryClient: QueryClient): Unsubscribe {
-  return useSessionStore.subscribe((state, previousState) => {
-    if (state.session?.user.id === previousState.session?.user.id) return;
-    void queryClient.resetQueries({ queryKey: ACCOUNT_KEY_PREFIX });
+function clearAccountData(queryClient: QueryClient): void {
+  for (const query of queryClient.getQueryCache().findAll({ queryKey: ACCOUNT_KEY_PREFIX })) {
+    void query.cancel({ silent: true });
+    // `resetQueries` would restore `initialData`, which came from the previous user's queries.
+    query.setState({
+      data: undefined,
+      dataUpdatedAt: 0,
+      error: null,
+      status: "pending",
+      fetchStatus: "idle",
+    });
+  }
+}
+
+export function syncQueriesWithSession(queryClient: QueryClient): Unsubscribe {
+  return useSessionStore.subscribe(({ session }, { session: previousSession }) => {
+    if (session?.token === previousSession?.token) return;
+    if (session?.user.id !== previousSession?.user.id) clearAccountData(queryClient);
+    // For the same user, the refetch stores again the rows that the 401 deleted.
+    void queryClient.invalidateQueries({ queryKey: ACCOUNT_KEY_PREFIX });
     // Ratings lists omit the authors that the viewer has blocked.
     void queryClient.invalidateQueries({ queryKey: RATINGS_KEY_PREFIX });
   });

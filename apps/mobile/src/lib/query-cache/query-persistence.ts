@@ -1,6 +1,6 @@
-import { hasErrorCode } from "@decivino/common";
 import type { List, VenueSummary } from "@decivino/validators";
 import {
+  hashKey,
   partialMatchKey,
   type QueryCacheNotifyEvent,
   type QueryClient,
@@ -34,33 +34,37 @@ function compareRestoreOrder({ header: left }: CacheRow, { header: right }: Cach
   );
 }
 
-function listFavouriteKeys(queryClient: QueryClient): QueryKey[] {
-  const { favourites, venue } = PERSISTED_QUERIES;
+/** Returns the keys to evict last, the most important first. */
+function listPriorityKeys(queryClient: QueryClient): QueryKey[] {
+  const { favourites, venue, venueCatalog } = PERSISTED_QUERIES;
   const favouriteVenues =
     queryClient.getQueryData<List<VenueSummary>>(favourites.keyPrefix)?.items ?? [];
-  return [favourites.keyPrefix, ...favouriteVenues.map(({ id }) => [...venue.keyPrefix, id])];
+  return [
+    favourites.keyPrefix,
+    ...favouriteVenues.map(({ id }) => [...venue.keyPrefix, id]),
+    venueCatalog.keyPrefix,
+  ];
 }
 
 /** Mirrors `PERSISTED_QUERIES` to storage. The session store must be hydrated first. */
 export function startQueryPersistence(queryClient: QueryClient): QueryPersistence {
   const storage = createCacheStorage();
+  const queryCache = queryClient.getQueryCache();
   let isRestoring = false;
   let restoreTimer: ReturnType<typeof setTimeout> | undefined;
 
-  function deleteQueryRow(queryKey: QueryKey): void {
-    storage.deleteRows((header) => partialMatchKey(header.queryKey, queryKey));
-  }
-
   function restoreRow({ header, dataJson }: CacheRow): void {
     const { queryKey, updatedAt } = header;
-    if (belongsToOtherUser(header) || queryClient.getQueryData(queryKey) !== undefined) return;
+    // Between batches, the row can be deleted and its query can receive newer data.
+    const cachedUpdatedAt = queryClient.getQueryState(queryKey)?.dataUpdatedAt ?? 0;
+    if (!storage.hasRow(queryKey) || cachedUpdatedAt > updatedAt) return;
     const schema = findPersistedSchema(queryKey);
-    if (!schema) return deleteQueryRow(queryKey);
+    if (!schema) return storage.deleteRow(queryKey);
     try {
       queryClient.setQueryData(queryKey, schema.parse(JSON.parse(dataJson)), { updatedAt });
-      void queryClient.invalidateQueries({ queryKey, refetchType: "none" });
+      queryCache.get(hashKey(queryKey))?.invalidate();
     } catch {
-      deleteQueryRow(queryKey);
+      storage.deleteRow(queryKey);
     }
   }
 
@@ -77,8 +81,9 @@ export function startQueryPersistence(queryClient: QueryClient): QueryPersistenc
       : null;
     if (userId === undefined) return;
     const row = { header: { queryKey, updatedAt, userId }, dataJson: JSON.stringify(data) };
-    for (const evictedKey of storage.writeRow(row, listFavouriteKeys(queryClient))) {
-      queryClient.removeQueries({ queryKey: evictedKey, type: "inactive" });
+    for (const evictedKey of storage.writeRow(row, listPriorityKeys(queryClient))) {
+      const evictedQuery = queryCache.get(hashKey(evictedKey));
+      if (evictedQuery?.getObserversCount() === 0) queryCache.remove(evictedQuery);
     }
   }
 
@@ -87,11 +92,11 @@ export function startQueryPersistence(queryClient: QueryClient): QueryPersistenc
     if (isRestoring || event.type !== "updated" || !findPersistedSchema(queryKey)) return;
     const { action, query } = event;
     if (action.type === "success") saveQuery(queryKey, query.state.data, query.state.dataUpdatedAt);
-    if (action.type === "error" && hasErrorCode(action.error, "not_found"))
-      deleteQueryRow(queryKey);
+    // A 404, a 403 and a reset each clear the data.
+    if (action.type === "setState" && query.state.data === undefined) storage.deleteRow(queryKey);
   }
 
-  const unsubscribeFromCache = queryClient.getQueryCache().subscribe(handleCacheEvent);
+  const unsubscribeFromCache = queryCache.subscribe(handleCacheEvent);
   const unsubscribeFromSession = useSessionStore.subscribe(() =>
     storage.deleteRows(belongsToOtherUser),
   );
