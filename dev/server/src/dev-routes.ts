@@ -9,7 +9,7 @@ import { validator } from "hono/validator";
 import type { z } from "zod";
 import { mapPlacesQuerySchema, type RecordedMessages } from "./dev-client";
 import type { DevDependencies } from "./dev-dependencies";
-import { listMapPlaces } from "./map-places";
+import { loadMapPlaceFinder } from "./map-places";
 
 function parseInput<Input>(schema: z.ZodType<Input>, value: unknown): Input {
   const result = schema.safeParse(value);
@@ -24,6 +24,8 @@ export function createDevRoutes({
   mailSender,
   pushSender,
 }: DevDependencies): Hono {
+  const listMapPlaces = loadMapPlaceFinder();
+
   return new Hono()
     .onError(createErrorHandler(logger))
     .get("/messages", (context) =>

@@ -24,8 +24,8 @@ export async function startDevServer(
       exposeHeaders: ["Retry-After"],
     }),
   );
-  // These routes sign anyone in, so a server that other devices can reach does not have them.
-  if (LOOPBACK_ORIGIN_PATTERN.test(server.url)) app.route("/dev", createDevRoutes(dependencies));
+  // These routes sign anyone in, so they exist only on the default, loopback host.
+  if (!listenOptions?.host) app.route("/dev", createDevRoutes(dependencies));
   server.serveApp(app.mount("/", createApp(dependencies).fetch, { replaceRequest: false }));
   const jobWorker = startJobWorker(dependencies);
 

@@ -1,5 +1,5 @@
 import type { Coordinates } from "@decivino/validators";
-import { DivIcon, DomEvent, Marker, type Map as LeafletMap } from "leaflet";
+import { DivIcon, Marker, type Map as LeafletMap } from "leaflet";
 import { useEffect, useState, type ReactElement, type ReactNode } from "react";
 import { createPortal } from "react-dom";
 
@@ -24,10 +24,9 @@ export function MapOverlay({
   });
 
   useEffect(() => {
-    DomEvent.disableClickPropagation(element);
     marker.addTo(map);
     return () => void marker.remove();
-  }, [map, marker, element]);
+  }, [map, marker]);
 
   useEffect(() => {
     marker.setLatLng([lat, lng]).setZIndexOffset(zIndexOffset);

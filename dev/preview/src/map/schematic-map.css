@@ -24,6 +24,11 @@
   left: 0;
 }
 
+/* Without this, a drag that starts on a marker ends with a click on it. */
+.leaflet-dragging .leaflet-marker-icon {
+  pointer-events: none;
+}
+
 .map-credit {
   position: absolute;
   right: 6px;

@@ -47,7 +47,8 @@ export function useLeafletMap({
   const [container, setContainer] = useState<HTMLElement | null>(null);
   const [map, setMap] = useState<LeafletMap | null>(null);
 
-  const reportPress = useEffectEvent(({ latlng }: LeafletMouseEvent) => {
+  const reportPress = useEffectEvent(({ latlng, originalEvent }: LeafletMouseEvent) => {
+    if ((originalEvent.target as Element).closest("button")) return;
     const { lat, lng } = latlng.wrap();
     onMapPress?.({ lat, lng });
   });
