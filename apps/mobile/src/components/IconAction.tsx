@@ -35,7 +35,10 @@ export function IconAction({
       onPress={() => onPress()}
       style={[
         styles.button,
-        isFloating && { backgroundColor: colors.surface, boxShadow: FLOATING_SHADOW },
+        isFloating && [
+          styles.floating,
+          { backgroundColor: colors.surface, borderColor: colors.outlineVariant },
+        ],
       ]}
     >
       <Icon
@@ -55,4 +58,5 @@ const styles = StyleSheet.create({
     justifyContent: "center",
     borderRadius: TOUCH_TARGET_SIZE / 2,
   },
+  floating: { borderWidth: 1, boxShadow: FLOATING_SHADOW },
 });
