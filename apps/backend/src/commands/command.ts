@@ -1,6 +1,6 @@
 import type { DataStore } from "../database/data-store";
 
-export type CommandContext = {
+type CommandContext = {
   /** Connects and migrates, so call it after validating the arguments. The caller closes the store. */
   openDataStore: () => Promise<DataStore>;
   writeLine: (line: string) => void;

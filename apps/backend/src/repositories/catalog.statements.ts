@@ -65,7 +65,9 @@ const SORT_KEY_COLUMNS = `"groupDistance", "groupCurrency", "sortValue", distanc
 
 /**
  * `leadingSortKey` holds the expressions of the first three `SORT_KEY_COLUMNS`. $4 is an array of
- * regular expressions, $5 is colour, $6 is sparkling, and $7 to $12 are the cursor's sort key.
+ * regular expressions, $5 is colour, $6 is sparkling, and $7 to $12 are the cursor's sort key. A
+ * null parameter filters nothing. Venues are joined nearest first, so that a sort by distance
+ * stops once the page is full.
  */
 function createWineSearchStatement(sort: WineSortOrder, leadingSortKey: string): PreparedStatement {
   return {
@@ -74,17 +76,15 @@ function createWineSearchStatement(sort: WineSortOrder, leadingSortKey: string):
       with matches (${SORT_KEY_COLUMNS}) as (
         select ${leadingSortKey}, nearby.distance, wines.name, wines.id
         from (
-          -- "offset 0" makes the planner compute the distance once per venue, not once per wine.
-          select id, ${DISTANCE} as distance from venues where ${IS_APPROVED_WITHIN_RADIUS} offset 0
+          select id, ${DISTANCE} as distance from venues
+          where ${IS_APPROVED_WITHIN_RADIUS}
+          order by distance
         ) nearby
         join wines on wines."venueId" = nearby.id
-        where active
-          and "searchText" ~ all($4::text[])
-          and colour = coalesce($5, colour)
-          and sparkling = coalesce($6, sparkling)
+        where active and coalesce(colour = $5 and sparkling = $6 and "searchText" ~ all($4), true)
       ), page as (
         select * from matches
-        where $7::float8 is null or (${SORT_KEY_COLUMNS}) > ($7, $8, $9, $10, $11, $12)
+        where coalesce((${SORT_KEY_COLUMNS}) > ($7, $8, $9, $10, $11, $12), true)
         order by ${SORT_KEY_COLUMNS}
         limit ${PAGE_SIZE + 1}
       )

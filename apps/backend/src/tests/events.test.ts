@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { describe, expect } from "vitest";
-import { STORES } from "./support/fixtures";
+import { it, STORES } from "./support/fixtures";
 import { buildEventFields } from "./support/record-factories";
 import { getOutcome, listInvalidFields, repeatRequest } from "./support/results";
 import { createSubscribedVenue, deliverPushTitles } from "./support/subscribed-venue";
@@ -121,4 +121,13 @@ describe.each(STORES)("events on $storeName", ({ it }) => {
 
     expect((await deliverPushTitles(backend)).slice(30)).toEqual(["Cancelled: Riesling evening"]);
   });
+});
+
+it("enforces the order of an event's times in the database", async ({ backend }) => {
+  const { id } = await backend.createVenue();
+  const { startsAt } = buildEventFields();
+
+  await expect(backend.createEvent(id, { startsAt, endsAt: startsAt })).rejects.toThrow(
+    "violates check constraint",
+  );
 });

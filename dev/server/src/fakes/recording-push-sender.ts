@@ -1,6 +1,6 @@
 import type { PushMessage, PushSender } from "@decivino/backend/dependencies";
 
-export type RecordedPush = PushMessage & { userIds: string[]; sentAt: string };
+type RecordedPush = PushMessage & { userIds: string[]; sentAt: string };
 
 export type RecordingPushSender = PushSender & {
   /** Oldest first. */

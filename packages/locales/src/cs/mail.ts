@@ -12,7 +12,7 @@ export const mail = {
     heading: "Vaši žádost jsme schválili",
     decision: "Žádost jsme ověřili a podnik {{venueName}} teď můžete spravovat.",
     nextStep:
-      "V aplikaci otevřete Profil a v části pro provozovatele doplňte otevírací dobu, vinný lístek a akce.",
+      "V aplikaci otevřete Profil a v části Správa podniku doplňte otevírací dobu, vinný lístek a akce.",
   },
   claimRejected: {
     subject: "Vaše žádost o správu podniku {{venueName}} v aplikaci Decivino",

@@ -13,7 +13,7 @@ export const mail = {
     heading: "Your request is approved",
     decision: "We’ve checked your request, and you can now manage {{venueName}}.",
     nextStep:
-      "In the app, open Profile and then the operator console to add opening hours, wines and events.",
+      "In the app, open Profile and then Operator Console to add opening hours, wines and events.",
   },
   claimRejected: {
     subject: "Your request for {{venueName}} on Decivino",

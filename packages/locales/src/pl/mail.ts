@@ -13,7 +13,7 @@ export const mail = {
     heading: "Twoje zgłoszenie zostało zatwierdzone",
     decision: "Sprawdziliśmy zgłoszenie i od teraz możesz zarządzać lokalem {{venueName}}.",
     nextStep:
-      "W aplikacji otwórz Profil, a potem panel lokalu, aby dodać godziny otwarcia, kartę win i wydarzenia.",
+      "W aplikacji otwórz Profil, a potem Panel lokalu, aby dodać godziny otwarcia, kartę win i wydarzenia.",
   },
   claimRejected: {
     subject: "Twoje zgłoszenie lokalu {{venueName}} w Decivino",
