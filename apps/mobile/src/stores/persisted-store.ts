@@ -13,8 +13,6 @@ export function createPersistOptions<State extends Stored, Stored>(
   return {
     name: `decivino:${name}`,
     version: STORE_FORMAT_VERSION,
-    // `startAppRuntime` hydrates each store and awaits the result.
-    skipHydration: true,
     storage: createJSONStorage(() => ({
       getItem: (key) => AsyncStorage.getItem(key),
       setItem: (key, value) => AsyncStorage.setItem(key, value).catch(() => undefined),

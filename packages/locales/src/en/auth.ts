@@ -22,7 +22,7 @@ export const auth = {
   },
   name: {
     title: "What should we call you?",
-    message: "This name appears beside your ratings. Your e-mail address never does.",
+    message: "Other people see this name beside your ratings, never your e-mail address.",
     submit: "Continue",
   },
 } as const;

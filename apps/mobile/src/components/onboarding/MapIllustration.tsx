@@ -3,10 +3,11 @@ import type { ReactElement } from "react";
 import Svg, { Circle, Ellipse, G, Path, Rect } from "react-native-svg";
 import { ILLUSTRATION_COLORS } from "./illustration-colors";
 
-const { background, shadow, midtone, highlight, glass, lamp, redWine } = ILLUSTRATION_COLORS;
+const { background, shadow, highlight, glass, lamp, redWine } = ILLUSTRATION_COLORS;
 
-const BLOCK_INDEXES = [-4, -3, -2, -1, 0, 1, 2, 3];
+const BLOCK_INDEXES = [-5, -4, -3, -2, -1, 0, 1, 2, 3, 4];
 const RIVER_PATH = "M250-250C110-190 190-70 110 10S-60 60-110 130-200 190-260 200";
+const AVENUES_PATH = "M-260-150 0 0 150 280M-260 40 0 0 20-280";
 const PINS = [
   { x: -62, y: -38, scale: 1.15, tint: redWine },
   { x: 52, y: -64, scale: 0.95, tint: WINE_TINTS.white },
@@ -24,21 +25,22 @@ export function MapIllustration(): ReactElement {
       preserveAspectRatio="xMidYMid slice"
       aria-hidden
     >
-      <G transform="rotate(-16)" fill={midtone}>
+      <G transform="rotate(-16)" fill={highlight} opacity={0.7}>
         {BLOCK_INDEXES.flatMap((row) =>
           BLOCK_INDEXES.map((column) => (
             <Rect
               key={`${row},${column}`}
-              x={column * 88 + (row % 2) * 30 + 5}
-              y={row * 70 + 5}
-              width={78}
-              height={60}
-              rx={9}
-              opacity={1 - Math.hypot(row + 0.5, column + 0.5) / 4.5}
+              x={column * 56 + 3}
+              y={row * 62 + 3}
+              width={50}
+              height={56}
+              rx={4}
+              opacity={1 - Math.hypot(row + 0.5, column + 0.5) / 6.5}
             />
           )),
         )}
       </G>
+      <Path d={AVENUES_PATH} fill="none" stroke={background} strokeWidth={11} />
       <Path d={RIVER_PATH} fill="none" stroke={background} strokeWidth={52} />
       <Path d={RIVER_PATH} fill="none" stroke={shadow} strokeWidth={34} />
       <Circle

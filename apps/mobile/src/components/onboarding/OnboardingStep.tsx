@@ -18,8 +18,9 @@ export function OnboardingStep({
   const { background: backgroundColor } = useColors();
 
   return (
-    <View style={[styles.screen, { paddingTop: insets.top }]}>
+    <View style={styles.screen}>
       <StatusBar style="light" />
+      <View style={[styles.statusBarArea, { height: insets.top }]} />
       <ScrollView tabIndex={0} bounces={false} contentContainerStyle={styles.scrollContent}>
         <View style={styles.illustrationArea}>
           <View style={styles.illustration}>{illustration}</View>
@@ -35,6 +36,8 @@ export function OnboardingStep({
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: ILLUSTRATION_COLORS.background },
+  // The shadow fades the illustration into the status bar.
+  statusBarArea: { zIndex: 1, boxShadow: `0 0 20px 20px ${ILLUSTRATION_COLORS.background}` },
   scrollContent: { flexGrow: 1 },
   illustrationArea: { flexGrow: 1, minHeight: 140 },
   illustration: { ...StyleSheet.absoluteFill, bottom: -RADIUS.sheet },

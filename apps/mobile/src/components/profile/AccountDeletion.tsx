@@ -1,13 +1,14 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
-import { MenuRow } from "@/components/MenuRow";
 import { Notice } from "@/components/Notice";
 import { RowGroup } from "@/components/RowGroup";
 import { ScreenFooter } from "@/components/ScreenFooter";
 import { ScrollContent } from "@/components/ScrollContent";
 import { WriteButton } from "@/components/WriteButton";
 import { useDeleteAccountMutation } from "@/hooks/account/use-account-data";
+import { SPACING } from "@/lib/theme";
 import { requestConfirmation } from "@/stores/confirmation-store";
 import { useCurrentUser } from "@/stores/session-store";
 import { ExportDataRow } from "./ExportDataRow";
@@ -38,11 +39,11 @@ export function AccountDeletion(): ReactElement | null {
     <>
       <ScrollContent>
         <Text variant="bodyLarge">{t("profile.deletion.message", { email: user.email })}</Text>
-        <RowGroup>
+        <View style={styles.list}>
           {DELETED_DATA.map(({ key, icon }) => (
-            <MenuRow key={key} icon={icon} title={t(`profile.deletion.${key}`)} />
+            <Notice key={key} icon={icon} message={t(`profile.deletion.${key}`)} />
           ))}
-        </RowGroup>
+        </View>
         {user.operatedVenueIds.length > 0 && (
           <Notice tone="warning" message={t("profile.deletion.operatorNote")} />
         )}
@@ -61,3 +62,5 @@ export function AccountDeletion(): ReactElement | null {
     </>
   );
 }
+
+const styles = StyleSheet.create({ list: { gap: SPACING.xs } });

@@ -38,8 +38,8 @@ export function NotificationSettings(): ReactElement {
           onPress={() => router.push("/account/subscriptions")}
         />
       </RowGroup>
-      {isEnabled && <PushPermissionNotice />}
       <SecondaryText variant="bodySmall">{t("notifications.scope")}</SecondaryText>
+      {isEnabled && <PushPermissionNotice />}
     </ScrollContent>
   );
 }
