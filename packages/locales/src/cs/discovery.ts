@@ -53,6 +53,7 @@ export const discovery = {
     anyTime: "Kdykoli",
   },
   search: {
+    title: "Hledání",
     label: "Město, čtvrť nebo podnik",
     hint: "Chystáte se někam? Napište město, čtvrť nebo název podniku.",
     useMyLocation: "Použít moji polohu",

@@ -47,6 +47,7 @@ export const discovery = {
     anyTime: "Any time",
   },
   search: {
+    title: "Search",
     label: "Town, district or venue",
     hint: "Going somewhere? Type a town, a district or the name of a venue.",
     useMyLocation: "Use my location",

@@ -53,6 +53,7 @@ export const discovery = {
     anyTime: "Dowolna pora",
   },
   search: {
+    title: "Wyszukiwanie",
     label: "Miasto, dzielnica lub lokal",
     hint: "Wybierasz się gdzieś? Wpisz miasto, dzielnicę lub nazwę lokalu.",
     useMyLocation: "Użyj mojej lokalizacji",

@@ -11,8 +11,11 @@ export function FloatingButton({ isPrimary, ...buttonProps }: FloatingButtonProp
   return (
     <ActionButton
       {...buttonProps}
-      mode={isPrimary ? "contained" : "tonal"}
-      style={[styles.button, !isPrimary && { backgroundColor: colors.surface }]}
+      mode={isPrimary ? "contained" : "outlined"}
+      style={[
+        styles.button,
+        !isPrimary && { backgroundColor: colors.surface, borderColor: colors.outlineVariant },
+      ]}
     />
   );
 }

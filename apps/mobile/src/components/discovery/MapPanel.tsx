@@ -14,13 +14,17 @@ type MapPanelProps = { children: ReactNode };
 
 /** A card that rises over the map, and scrolls when its content does not fit. */
 export function MapPanel({ children }: MapPanelProps): ReactElement {
-  const { surface } = useColors();
+  const { surface, outlineVariant } = useColors();
   const isMotionReduced = useReducedMotion();
 
   return (
     <Animated.View
       aria-live="polite"
-      style={[styles.panel, { backgroundColor: surface }, !isMotionReduced && ENTER_ANIMATION]}
+      style={[
+        styles.panel,
+        { backgroundColor: surface, borderColor: outlineVariant },
+        !isMotionReduced && ENTER_ANIMATION,
+      ]}
     >
       <ScrollView alwaysBounceVertical={false} style={styles.content}>
         {children}
@@ -34,6 +38,7 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     marginHorizontal: SPACING.lg,
     borderRadius: RADIUS.card,
+    borderWidth: StyleSheet.hairlineWidth,
     boxShadow: FLOATING_SHADOW,
   },
   content: { borderRadius: RADIUS.card },

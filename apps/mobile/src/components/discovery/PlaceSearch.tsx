@@ -40,6 +40,11 @@ export function PlaceSearch({ isOpen, onOpenChange }: PlaceSearchProps): ReactEl
 
   return (
     <View
+      {...(isOpen && {
+        role: "dialog",
+        "aria-modal": true,
+        "aria-label": t("discovery.search.title"),
+      })}
       style={[
         styles.container,
         { paddingTop: insets.top + SPACING.md },

@@ -13,7 +13,7 @@ import { useSearchStore } from "@/stores/search-store";
 import { SuggestionGroup } from "./SuggestionGroup";
 
 /** Keeps the first venue visible above the keyboard. */
-const MAX_PLACE_COUNT_WITH_VENUES = 3;
+const MAX_PLACE_COUNT_WITH_VENUES = 5;
 
 type SearchSuggestionsProps = { text: string; onSelect: () => void };
 
@@ -53,7 +53,7 @@ export function SearchSuggestions({ text, onSelect }: SearchSuggestionsProps): R
         </View>
       )}
       <SuggestionGroup
-        title={t(`discovery.search.${places[0]?.isFuzzyMatch ? "didYouMean" : "places"}`)}
+        title={t(`discovery.search.${data?.[0]?.isFuzzyMatch ? "didYouMean" : "places"}`)}
         places={venues.length > 0 ? places.slice(0, MAX_PLACE_COUNT_WITH_VENUES) : places}
         onSelect={onSelect}
       />

@@ -35,12 +35,9 @@ export function useWineSearchQuery(
 
   return useInfiniteQuery({
     ...createPagedQueryOptions([...KEY_PREFIX, query], fetchPage),
+    // Sorting each page alone keeps a new page from inserting rows above the scroll position.
     select: ({ pages }) =>
-      listWinesInArea(
-        pages.flatMap(({ items }) => items),
-        area,
-        criteria.sort,
-      ),
+      pages.flatMap(({ items }) => listWinesInArea(items, area, criteria.sort)),
     placeholderData: keepPreviousData,
   });
 }
