@@ -70,7 +70,7 @@ export type SkippedRow = z.output<typeof skippedRowSchema>;
 const storedWineSchema = wineSchema.omit({ venueId: true, ratingAvg: true, ratingCount: true });
 const wineValuesSchema = storedWineSchema.omit({ id: true });
 
-/** When `errors` is not empty, every other array is. */
+/** When `errors` is not empty, the arrays of wines are. */
 export const wineImportResultSchema = z.object({
   created: z.array(wineValuesSchema),
   updated: z.array(storedWineSchema.extend({ previous: wineValuesSchema })),

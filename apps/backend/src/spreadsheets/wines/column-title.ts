@@ -29,6 +29,7 @@ const TITLES_BY_ROLE = {
     kategorie, skupina, rodzaj, rodzaj wina, typ wina, kategoria`,
   sparkling: `sparkling, sparkling wine, is sparkling, bubbles, fizz, sumive, sumive vino, perlive,
     sekt, bublinky, musujace, wino musujace, babelki`,
+  quantity: "quantity, amount, mnozstvi, ilosc",
   currency: "currency, mena, waluta",
   description: `description, tasting notes, tasting note, popis, popis vina, popisek,
     charakteristika, degustacni poznamky, opis, opis wina, charakterystyka, nuty smakowe`,
@@ -68,6 +69,10 @@ export type ColumnMeaning = {
   currencyText?: string;
 };
 
+function findVolumeUnit(words: string[]): VolumeUnit | undefined {
+  return words.flatMap((word) => VOLUME_UNIT_BY_KEYWORD.get(word) ?? [])[0];
+}
+
 function classifyPourTitle(title: string): ColumnMeaning | undefined {
   const currencyText = findCurrencyText(title);
   const volumeText = findVolumeText(title) ?? /\b0[.,]\d+|\b\d{2,3}\b/.exec(title)?.[0];
@@ -77,7 +82,7 @@ function classifyPourTitle(title: string): ColumnMeaning | undefined {
   const words = splitWords(title.replace(volumeText ?? "", " ").replace(currencyText ?? "", " "));
   // `95 Kč` is a price, not the title of a 95 ml pour.
   if (currencyText && volumeText && !findVolumeText(title) && words.length === 0) return undefined;
-  const [unit] = words.flatMap((word) => VOLUME_UNIT_BY_KEYWORD.get(word) ?? []);
+  const unit = findVolumeUnit(words);
   const meanings = new Set(
     words
       .filter((word) => !VOLUME_UNIT_BY_KEYWORD.has(word) && !/^\d$/.test(word))
@@ -89,6 +94,7 @@ function classifyPourTitle(title: string): ColumnMeaning | undefined {
   const isGlass = meanings.has("glass");
   if (!volumeMl && meanings.has("carafe")) return undefined;
   if (volumeMl || currencyText || meanings.has("price")) {
+    if (!volumeMl && unit === "l") return { role: "bottle" };
     // Czech lists give prices per decilitre as `Kč/dcl`.
     return {
       role: "price",
@@ -105,5 +111,6 @@ export function classifyWineColumnTitle(title: string): ColumnMeaning | undefine
   if (title === "" || title.length > MAX_LABEL_LENGTH) return undefined;
   const normalizedTitle = normalizeSearchText(title.replace(/(?<=\p{Ll}{2})(?=\p{Lu})|_/gu, " "));
   const role = ROLE_BY_TITLE.get(normalizeColumnTitle(normalizedTitle));
+  if (role === "quantity") return { role, unit: findVolumeUnit(splitWords(normalizedTitle)) };
   return role ? { role } : classifyPourTitle(normalizedTitle);
 }

@@ -58,6 +58,12 @@ function parseRepeatedHeader(
   return parseWineHeader({ ...row, cells }, nextRow);
 }
 
+function isTotalRow(row: SheetRow, layout: WineLayout): boolean {
+  return (
+    TOTAL_LABELS.has(normalizePhrase(listFilledCells(row)[0] ?? "")) && !getCell(row, layout.colour)
+  );
+}
+
 function isContinuation(row: SheetRow, { row: firstRow, layout }: DataRow): boolean {
   const name = getCell(row, layout.name);
   return (
@@ -90,13 +96,15 @@ export function listDataRows(
     }
   }
 
-  const labelAboveHeader = getSingleValue(rows[headerIndex - 1]?.cells ?? []);
-  sections.recordHeading(firstHeader.sectionHeading ?? labelAboveHeader ?? "");
+  const firstHeading =
+    firstHeader.sectionHeading ?? getSingleValue(rows[headerIndex - 1]?.cells ?? []);
+  if (firstHeading && findHeadingStyle(firstHeading)) sections.recordHeading(firstHeading);
 
   let nextIndex = headerIndex + firstHeader.rowCount;
   for (const [index, row] of rows.entries()) {
     if (index < nextIndex || !report.validateRowShape(row, layout.headerRow)) continue;
     const label = findLabel(row, layout);
+    const isNameUnderWine = previous?.row.row === row.row - 1 && getCell(row, layout.name) !== "";
     const header = parseRepeatedHeader(row, rows[index + 1], layout);
 
     if (header) {
@@ -104,14 +112,11 @@ export function listDataRows(
       nextIndex = index + header.rowCount;
       if (header.sectionHeading) recordHeading(row, header.sectionHeading);
       previous = undefined;
-    } else if (label) {
+    } else if (isTotalRow(row, layout)) {
+      report.addSkippedRow(row, listFilledCells(row).join(" "));
+    } else if (label && (!isNameUnderWine || sections.isLikelyLabel(label))) {
       recordHeading(row, label);
       previous = undefined;
-    } else if (
-      TOTAL_LABELS.has(normalizePhrase(listFilledCells(row)[0] ?? "")) &&
-      !getCell(row, layout.colour)
-    ) {
-      report.addSkippedRow(row, listFilledCells(row).join(" "));
     } else if (previous && isContinuation(row, previous)) {
       previous.continuationRows.push(row);
     } else {

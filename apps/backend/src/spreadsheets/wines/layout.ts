@@ -69,15 +69,22 @@ export function createWineLayout(header: WineHeader, report: ImportReport): Wine
     report.requireSingleColumn(header.row, listColumns(role));
 
   const nameRole = NAME_ROLES.find((role) => listColumns(role).length > 0) ?? "name";
-  for (const column of columns) {
-    const { role } = column;
-    if (!role || (role !== nameRole && NAME_ROLES.includes(role))) report.addIgnoredColumn(column);
-  }
+  const volumes = listColumns(listColumns("volume").length > 0 ? "volume" : "quantity");
+  const pours = pairPourColumns(header.row, listColumns("price"), volumes, report);
+  const unpricedVolume = pours.length === 0 ? listColumns("volume")[0] : undefined;
 
-  const pours = pairPourColumns(header.row, listColumns("price"), listColumns("volume"), report);
+  function isImported(column: WineColumn): boolean {
+    const { role } = column;
+    if (role === "volume" || role === "quantity") {
+      return column === unpricedVolume || pours.some(({ volume }) => volume === column);
+    }
+    return role === nameRole || (role !== undefined && !NAME_ROLES.includes(role));
+  }
+  for (const column of columns) if (!isImported(column)) report.addIgnoredColumn(column);
+
   return {
     headerRow: header.row,
-    knownColumns: columns.filter(({ role }) => role),
+    knownColumns: columns.filter(isImported),
     name: getColumn(nameRole),
     producer: getColumn("producer"),
     vintage: getColumn("vintage"),
@@ -88,7 +95,7 @@ export function createWineLayout(header: WineHeader, report: ImportReport): Wine
     description: getColumn("description"),
     active: getColumn("active"),
     pours,
-    unpricedVolume: pours.length === 0 ? listColumns("volume")[0] : undefined,
+    unpricedVolume,
     bottles: listColumns("bottle"),
   };
 }

@@ -83,9 +83,10 @@ function createEmptyResult(): WineImportResult {
   };
 }
 
-function createErrorResult({ errors }: ImportReport): WineImportResult {
+function createErrorResult({ errors, ignoredColumns }: ImportReport): WineImportResult {
   return {
     ...createEmptyResult(),
+    ignoredColumns: [...ignoredColumns],
     errors: sortByLocation(errors).slice(0, MAX_REPORTED_ERROR_COUNT),
     errorCount: errors.length,
   };

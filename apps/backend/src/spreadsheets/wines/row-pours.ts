@@ -50,9 +50,12 @@ export function parseGlassVolume(
   column: WineColumn | undefined,
   report: ImportReport,
 ): number | undefined {
-  return report.parseCell(row, column, (text) =>
-    requireGlassVolume(parseVolume(text, column?.unit), column),
-  );
+  return report.parseCell(row, column, (text) => {
+    if (column?.role === "quantity" && !column.unit && /^\d+$/.test(text)) {
+      throw new CellError("ambiguous_volume", "a quantity without a unit can be a stock count");
+    }
+    return requireGlassVolume(parseVolume(text, column?.unit), column);
+  });
 }
 
 /** Returns the priced glasses of `row`, from left to right. */

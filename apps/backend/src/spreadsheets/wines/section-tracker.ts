@@ -1,5 +1,5 @@
 import { findCountry } from "../normalization/country";
-import { createKeywordSet, normalizePhrase } from "../normalization/keywords";
+import { createKeywordSet, normalizePhrase, splitWords } from "../normalization/keywords";
 import { findHeadingStyle, type WineStyle } from "../normalization/wine-style";
 
 const SUBHEADINGS = createKeywordSet(`
@@ -9,14 +9,26 @@ const SUBHEADINGS = createKeywordSet(`
   novy svet, nowy swiat, svet, zahranici, dry, off dry, semi dry, suche, sucha, polosuche, polosucha,
   polosladke, polosladka, wytrawne, polwytrawne, polslodkie`);
 
+const HEADING_WORDS = createKeywordSet(`
+  wines, vina, wina, dessert, sweet, fortified, specials, dezertni, sladke, nabidka, doporucujeme,
+  deserowe, slodkie, wzmacniane, oferta, polecamy`);
+
+const NOTE_WORDS = createKeywordSet(`
+  prices, vat, allergens, contain, updated, ceny, dph, alergeny, obsahuji, platnost, aktualizovano,
+  zawieraja, aktualizacja`);
+
 function isSubheading(text: string): boolean {
   return text
     .split(/[-–,/(]/, 2)
     .some((part) => findCountry(part) ?? SUBHEADINGS.has(normalizePhrase(part)));
 }
 
+function hasAnyWord(text: string, words: ReadonlySet<string>): boolean {
+  return splitWords(text).some((word) => words.has(word));
+}
+
 function isNote(text: string): boolean {
-  return /^[*(]|[.!]$/.test(text);
+  return /^[*(]|[.!]$/.test(text) || hasAnyWord(text, NOTE_WORDS);
 }
 
 /** Follows the rows that have a single cell, and knows the style of the wines under them. */
@@ -27,6 +39,7 @@ export class SectionTracker {
   private parentSparkling: boolean | undefined;
   private isSectionEmpty = true;
   private hasSubheadings = false;
+  private hasCustomHeadings = false;
 
   constructor(sheetName: string) {
     this.sheetStyle = findHeadingStyle(sheetName) ?? {};
@@ -36,6 +49,17 @@ export class SectionTracker {
   /** True under a colour heading that is itself under a `Sparkling` heading. */
   get isNestedInSparkling(): boolean {
     return this.parentSparkling === true;
+  }
+
+  /** False for text that is more likely the name of a wine whose other cells are empty. */
+  isLikelyLabel(text: string): boolean {
+    return (
+      this.hasCustomHeadings ||
+      findHeadingStyle(text) !== undefined ||
+      isSubheading(text) ||
+      isNote(text) ||
+      hasAnyWord(text, HEADING_WORDS)
+    );
   }
 
   recordWine(): void {
@@ -53,8 +77,10 @@ export class SectionTracker {
       this.hasSubheadings = true;
       return true;
     }
+    if (isNote(text)) return false;
+    this.hasCustomHeadings = true;
     // The wines under `Dessert wines` must not inherit the colour of the section above them.
-    if (!this.isSectionEmpty && !isNote(text)) this.openSection({});
+    if (!this.isSectionEmpty) this.openSection({});
     return false;
   }
 
