@@ -1,0 +1,57 @@
+import { useLocalSearchParams } from "expo-router";
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { Screen } from "@/components/Screen";
+import { ImportErrorList } from "@/components/wine-import/ImportErrorList";
+import { ImportPreview } from "@/components/wine-import/ImportPreview";
+import { ImportSourcePicker } from "@/components/wine-import/ImportSourcePicker";
+import { PasteCellsSheet } from "@/components/wine-import/PasteCellsSheet";
+import { useFormExit } from "@/hooks/use-form-exit";
+import { useWineImport } from "@/hooks/wine-import/use-wine-import";
+
+export default function WineImportScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { venueId } = useLocalSearchParams<{ venueId: string }>();
+  const { preview, closePreview, filePreview, textPreview, confirmation } = useWineImport(venueId);
+  const [isPasteSheetOpen, setIsPasteSheetOpen] = useState(false);
+  const hasUnsavedInput = preview !== undefined || textPreview.variables !== undefined;
+
+  useFormExit(hasUnsavedInput, confirmation.data?.errorCount === 0);
+
+  return (
+    <Screen
+      title={t(preview ? "wineImport.preview.title" : "wineImport.title")}
+      subtitle={preview && (preview.fileName ?? t("wineImport.paste.sourceName"))}
+      onBack={preview && closePreview}
+    >
+      {!preview && (
+        <ImportSourcePicker
+          venueId={venueId}
+          filePreview={filePreview}
+          onPaste={() => setIsPasteSheetOpen(true)}
+        />
+      )}
+      {preview?.result.errorCount === 0 && (
+        <ImportPreview
+          result={preview.result}
+          confirmation={confirmation}
+          onConfirm={(deactivateMissing) =>
+            confirmation.mutate({ source: preview, deactivateMissing })
+          }
+        />
+      )}
+      {preview && preview.result.errorCount > 0 && (
+        <ImportErrorList
+          result={preview.result}
+          retryLabel={t(
+            preview.fileName ? "wineImport.errors.pickAgain" : "wineImport.errors.editCells",
+          )}
+          onRetry={preview.fileName ? filePreview.mutate : () => setIsPasteSheetOpen(true)}
+        />
+      )}
+      {isPasteSheetOpen && (
+        <PasteCellsSheet mutation={textPreview} onDismiss={() => setIsPasteSheetOpen(false)} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,70 @@
+import type { WineImportResult } from "@decivino/validators";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { CardList } from "@/components/CardList";
+import { Notice } from "@/components/Notice";
+import { ScreenFooter } from "@/components/ScreenFooter";
+import { SecondaryText } from "@/components/SecondaryText";
+import { WriteButton } from "@/components/WriteButton";
+import { formatCellLocation, translateRowError } from "@/lib/wine-import-labels";
+import { SPACING } from "@/lib/theme";
+import { RowMessageCard } from "./RowMessageCard";
+
+type ImportErrorListProps = { result: WineImportResult; retryLabel: string; onRetry: () => void };
+
+export function ImportErrorList({
+  result: { errors, errorCount, ignoredColumns },
+  retryLabel,
+  onRetry,
+}: ImportErrorListProps): ReactElement {
+  const { t } = useTranslation();
+
+  return (
+    <>
+      <CardList
+        data={errors.map((error, index) => ({ ...error, id: String(index) }))}
+        tabIndex={0}
+        renderItem={({ item }) => (
+          <RowMessageCard
+            location={formatCellLocation(item, t)}
+            message={translateRowError(item, t)}
+          />
+        )}
+        ListHeaderComponent={
+          <>
+            <Notice
+              tone="negative"
+              icon="alert-circle-outline"
+              message={t("wineImport.errors.summary", { count: errorCount })}
+            />
+            {ignoredColumns.length > 0 && (
+              <Notice
+                tone="warning"
+                message={t("wineImport.preview.ignoredColumns", {
+                  columns: ignoredColumns.join(", "),
+                })}
+              />
+            )}
+          </>
+        }
+        ListHeaderComponentStyle={styles.header}
+        ListFooterComponent={
+          errorCount > errors.length ? (
+            <SecondaryText style={styles.footer}>
+              {t("wineImport.errors.truncated", { shownCount: errors.length })}
+            </SecondaryText>
+          ) : null
+        }
+      />
+      <ScreenFooter>
+        <WriteButton label={retryLabel} onPress={onRetry} />
+      </ScreenFooter>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: SPACING.md, paddingBottom: SPACING.md },
+  footer: { paddingTop: SPACING.lg, textAlign: "center" },
+});
