@@ -4,6 +4,8 @@ import type { MapRegion, MapViewProps } from "@/device/map-view";
 
 const CAMERA_ANIMATION_SECONDS = 0.4;
 
+const reducedMotionQuery = window.matchMedia("(prefers-reduced-motion: reduce)");
+
 function createMap(container: HTMLElement): LeafletMap {
   return new LeafletMap(container, {
     attributionControl: false,
@@ -13,6 +15,7 @@ function createMap(container: HTMLElement): LeafletMap {
     zoomSnap: 0,
     // The CSS zoom animation fires no `move` events, which the basemap needs to repaint.
     zoomAnimation: false,
+    inertia: !reducedMotionQuery.matches,
     trackResize: false,
     worldCopyJump: true,
   });
@@ -86,9 +89,11 @@ export function useLeafletMap({
     if (!map) return;
     const zoom = calculateZoom(map, camera);
     const isMoved = zoom !== map.getZoom() || !map.getCenter().equals(camera);
-    const isMotionReduced = window.matchMedia("(prefers-reduced-motion: reduce)").matches;
     map.flyTo(camera, zoom, {
-      animate: isMoved && !isMotionReduced && map.getBounds().contains([camera.lat, camera.lng]),
+      animate:
+        isMoved &&
+        !reducedMotionQuery.matches &&
+        map.getBounds().contains([camera.lat, camera.lng]),
       duration: CAMERA_ANIMATION_SECONDS,
     });
   }, [map, camera]);

@@ -1,3 +1,4 @@
+import type { BackendError } from "@decivino/common";
 import { createDevClient, type MapPlace } from "@decivino/dev-server/dev-client";
 import type { Map as LeafletMap } from "leaflet";
 import { useEffect, useState } from "react";
@@ -5,6 +6,11 @@ import { useLanguage } from "@/stores/preferences-store";
 
 /** A city's built-up area can be in view while its centre is this far outside. */
 const CITY_MARGIN_METRES = 15_000;
+
+function reportFailure(error: BackendError): void {
+  // A reload cancels the request, which is not a fault.
+  if (error.kind !== "network") console.error(error);
+}
 
 /** Returns the gazetteer's places in and around the view, most populous first. */
 export function useMapPlaces(map: LeafletMap, backendUrl: string): MapPlace[] {
@@ -28,7 +34,7 @@ export function useMapPlaces(map: LeafletMap, backendUrl: string): MapPlace[] {
       latestRequest = request;
       request.then((loadedPlaces) => {
         if (request === latestRequest) setPlaces(loadedPlaces);
-      }, console.info);
+      }, reportFailure);
     }
     loadPlaces();
     map.on("moveend", loadPlaces);

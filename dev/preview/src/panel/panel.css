@@ -166,7 +166,7 @@ button:is(.panel-entry, .panel-button):hover,
 
 .call-banner {
   position: fixed;
-  inset: 8px 8px auto;
+  inset: 64px 12px auto;
   pointer-events: none;
 }
 

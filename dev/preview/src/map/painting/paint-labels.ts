@@ -6,6 +6,8 @@ const LABEL_HALF_HEIGHT = 8;
 const LABEL_MARGIN = new Point(24, 22);
 const MARKER_HALF_SIZE = new Point(18, 20);
 const MIN_DISTRICT_ZOOM = 10.5;
+/** Excludes the top and bottom of the view, where the app floats its controls. */
+const LABELLED_VIEW_FRACTION = new Point(0.97, 0.72);
 
 /** `offsets` are the vertical positions to try, in pixels from the place. */
 type LabelStyle = { font: string; offsets: number[] };
@@ -35,7 +37,8 @@ function listMarkerBoxes({ map, markers, userPosition }: MapScene): Bounds[] {
 /** Labels places in order, skipping any that would touch the edge, a marker or an earlier label. */
 export function paintLabels(scene: MapScene): void {
   const { context, map, places, colors } = scene;
-  const viewBox = new Bounds([0, 0], map.getSize());
+  const viewCenter = map.getSize().divideBy(2);
+  const viewBox = createBox(viewCenter, viewCenter.scaleBy(LABELLED_VIEW_FRACTION));
   const occupiedBoxes = listMarkerBoxes(scene);
   context.textAlign = "center";
   context.textBaseline = "middle";

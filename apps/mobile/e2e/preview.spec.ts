@@ -1,4 +1,4 @@
-import { expect, expectAccessiblePage, test } from "./support/fixtures";
+import { expect, expectAccessiblePage, POSITION_PRESETS, test } from "./support/fixtures";
 
 const OFFLINE_BANNER_TEXT = "Offline – data may be outdated";
 
@@ -23,6 +23,21 @@ test.describe("in a wide window", () => {
     await expect(phone.getByText(OFFLINE_BANNER_TEXT)).toBeVisible();
     await expect(page.getByText("Signed in as operator@decivino.test")).toBeVisible();
   });
+});
+
+test("a map pin is selected by a click but not by a drag", async ({ app, page }) => {
+  await app.openPath("/", { position: POSITION_PRESETS.Olomouc });
+  const pin = page.getByRole("region").getByRole("button", { name: "Hanácká sklenka" });
+
+  await pin.hover();
+  await page.mouse.down();
+  await page.mouse.move(120, 520, { steps: 4 });
+  await page.mouse.up();
+  await expect(pin).toHaveAttribute("aria-pressed", "false");
+
+  await pin.click();
+  await expect(pin).toHaveAttribute("aria-pressed", "true");
+  await expect(pin).toBeFocused();
 });
 
 test("at phone width the panel opens over the app and shows the mailed code", async ({
