@@ -1,1 +1,47 @@
-export const claim = {} as const;
+export const claim = {
+  contact: {
+    name: "Název podniku",
+    address: "Adresa",
+    addressHint: "Ulice, číslo a obec",
+    phone: "Telefon (nepovinné)",
+    phoneHint: "Hosté si na něm zarezervují stůl.",
+    website: "Web (nepovinné)",
+  },
+  location: {
+    title: "Poloha na mapě",
+    search: "Najít obec nebo čtvrť",
+    searchHint: "Nejdřív vyberte obec, potom označte vchod.",
+    map: "Mapa pro umístění špendlíku",
+    pin: "Vchod do podniku",
+    placePin: "Klepněte na místo, kde je vchod",
+    usePosition: "Jsem právě v podniku",
+    positionUnavailable: "Vaši polohu se nepodařilo zjistit. Zadejte souřadnice.",
+    coordinates: "Souřadnice",
+    coordinatesHint: "Můžete je také vložit z aplikace s mapami.",
+  },
+  form: {
+    newVenueIntro:
+      "V Decivinu jsou jen podniky, které otevřené lahve uchovávají v profesionálním systému. Každou žádost ověříme a odpovíme e-mailem.",
+    existingVenueIntro:
+      "Jakmile ověříme, že podnik provozujete, budete moct upravovat jeho vína, otevírací dobu a akce. Odpovíme e-mailem.",
+    verification: "Pro ověření",
+    message: "Vybavení a vaše role",
+    messageHint:
+      "Jaký systém na uchování vína používáte a jak se s vámi spojíme? Hosté tento text neuvidí.",
+    submit: "Odeslat žádost",
+    sent: "Žádost jsme přijali. Odpovíme e-mailem.",
+    view: "Zobrazit",
+  },
+  status: {
+    pending: "Posuzujeme",
+    approved: "Schváleno",
+    rejected: "Zamítnuto",
+  },
+  sentOn: "Odesláno {{date}}",
+  pendingHint: "Jakmile rozhodneme, pošleme vám e-mail.",
+  reason: "Důvod: {{reason}}",
+  openConsole: "Otevřít správu podniku",
+  empty: "Zatím žádné žádosti",
+  emptyHint:
+    "Pokud už váš podnik v Decivinu je, otevřete ho a zvolte „Tento podnik provozuji“. Jinak ho přidejte tady.",
+} as const;

@@ -1,1 +1,33 @@
-export const moderation = {} as const;
+export const moderation = {
+  openActions: "Nahlásit nebo zablokovat: {{name}}",
+  actionsTitle: "Nahlásit nebo zablokovat",
+  report: {
+    title: {
+      rating: "Nahlásit hodnocení",
+      reply: "Nahlásit odpověď podniku",
+      wine: "Nahlásit víno",
+      venue: "Nahlásit chybu",
+    },
+    abuseHint:
+      "Obsah se vám přestane zobrazovat a posoudí ho moderátor. Autor se nedozví, kdo ho nahlásil.",
+    listingHint: "Dáme vědět podniku i našim moderátorům. Vaše jméno neuvidí.",
+    reasonLabel: "Co je špatně?",
+    submit: "Odeslat hlášení",
+    sent: "Děkujeme, hlášení jsme přijali.",
+  },
+  reason: {
+    offensive: "Urážky nebo nenávist",
+    spam: "Spam nebo reklama",
+    off_topic: "Mimo téma",
+    personal_data: "Obsahuje osobní údaje",
+    not_available: "Víno není k dispozici",
+    wrong_hours: "Chybná otevírací doba",
+    closed_permanently: "Trvale zavřeno",
+  },
+  block: {
+    action: "Zablokovat autora",
+    hint: "Jeho hodnocení už neuvidíte. Nedozví se o tom.",
+    blocked: "Zablokováno: {{name}}",
+    unblocked: "Odblokováno: {{name}}",
+  },
+} as const;

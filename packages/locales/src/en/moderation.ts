@@ -1,1 +1,33 @@
-export const moderation = {} as const;
+export const moderation = {
+  openActions: "Report or block {{name}}",
+  actionsTitle: "Report or block",
+  report: {
+    title: {
+      rating: "Report this rating",
+      reply: "Report the venue's reply",
+      wine: "Report this wine",
+      venue: "Report a problem",
+    },
+    abuseHint:
+      "You'll stop seeing it, and a moderator will review it. Its author won't learn who reported it.",
+    listingHint: "We'll tell the venue and our moderators. Your name isn't shown.",
+    reasonLabel: "What's wrong?",
+    submit: "Send report",
+    sent: "Thank you. Your report has been sent.",
+  },
+  reason: {
+    offensive: "Offensive or hateful",
+    spam: "Spam or advertising",
+    off_topic: "Off topic",
+    personal_data: "Reveals personal details",
+    not_available: "Wine not available",
+    wrong_hours: "Wrong opening hours",
+    closed_permanently: "Closed for good",
+  },
+  block: {
+    action: "Block this author",
+    hint: "You won't see their ratings. They aren't told.",
+    blocked: "{{name}} is blocked.",
+    unblocked: "{{name}} is unblocked.",
+  },
+} as const;

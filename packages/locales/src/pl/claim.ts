@@ -1,1 +1,47 @@
-export const claim = {} as const;
+export const claim = {
+  contact: {
+    name: "Nazwa lokalu",
+    address: "Adres",
+    addressHint: "Ulica, numer i miejscowość",
+    phone: "Telefon (opcjonalnie)",
+    phoneHint: "Pod tym numerem goście zarezerwują stolik.",
+    website: "Strona WWW (opcjonalnie)",
+  },
+  location: {
+    title: "Położenie na mapie",
+    search: "Znajdź miejscowość",
+    searchHint: "Najpierw wybierz miejscowość, potem zaznacz wejście.",
+    map: "Mapa do ustawienia pinezki",
+    pin: "Wejście do lokalu",
+    placePin: "Dotknij mapy w miejscu wejścia",
+    usePosition: "Jestem teraz w lokalu",
+    positionUnavailable: "Nie udało się ustalić Twojego położenia. Wpisz współrzędne.",
+    coordinates: "Współrzędne",
+    coordinatesHint: "Możesz je też wkleić z aplikacji z mapami.",
+  },
+  form: {
+    newVenueIntro:
+      "W Decivino są tylko lokale, które przechowują otwarte butelki w profesjonalnym systemie konserwacji. Sprawdzamy każdy wniosek i odpowiadamy e-mailem.",
+    existingVenueIntro:
+      "Gdy potwierdzimy, że prowadzisz ten lokal, uzyskasz dostęp do edycji win, godzin i wydarzeń. Odpowiemy e-mailem.",
+    verification: "Do weryfikacji",
+    message: "Wyposażenie i Twoja rola",
+    messageHint:
+      "Jakiego systemu konserwacji używasz i jak się z Tobą skontaktować? Goście tego nie zobaczą.",
+    submit: "Wyślij wniosek",
+    sent: "Wniosek wysłany. Odpowiemy e-mailem.",
+    view: "Zobacz",
+  },
+  status: {
+    pending: "W trakcie weryfikacji",
+    approved: "Zatwierdzony",
+    rejected: "Odrzucony",
+  },
+  sentOn: "Wysłano {{date}}",
+  pendingHint: "Gdy podejmiemy decyzję, wyślemy Ci e-mail.",
+  reason: "Powód: {{reason}}",
+  openConsole: "Otwórz panel lokalu",
+  empty: "Nie masz jeszcze wniosków",
+  emptyHint:
+    "Jeśli Twój lokal jest już w Decivino, otwórz go i wybierz „Prowadzę ten lokal”. Jeśli nie, dodaj go tutaj.",
+} as const;

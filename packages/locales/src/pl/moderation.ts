@@ -1,1 +1,33 @@
-export const moderation = {} as const;
+export const moderation = {
+  openActions: "Zgłoś lub zablokuj: {{name}}",
+  actionsTitle: "Zgłoś lub zablokuj",
+  report: {
+    title: {
+      rating: "Zgłoś ocenę",
+      reply: "Zgłoś odpowiedź lokalu",
+      wine: "Zgłoś wino",
+      venue: "Zgłoś błąd",
+    },
+    abuseHint:
+      "Przestaniesz widzieć tę treść, a moderator ją sprawdzi. Autor nie dowie się, kto ją zgłosił.",
+    listingHint: "Powiadomimy lokal i naszych moderatorów. Nie zobaczą, od kogo jest zgłoszenie.",
+    reasonLabel: "Co jest nie tak?",
+    submit: "Wyślij zgłoszenie",
+    sent: "Dziękujemy, zgłoszenie zostało wysłane.",
+  },
+  reason: {
+    offensive: "Obraźliwe treści lub hejt",
+    spam: "Spam lub reklama",
+    off_topic: "Nie na temat",
+    personal_data: "Ujawnia dane osobowe",
+    not_available: "Wino niedostępne",
+    wrong_hours: "Błędne godziny otwarcia",
+    closed_permanently: "Zamknięte na stałe",
+  },
+  block: {
+    action: "Zablokuj autora",
+    hint: "Nie zobaczysz już ocen tej osoby. Nie dowie się o tym.",
+    blocked: "Zablokowano: {{name}}",
+    unblocked: "Odblokowano: {{name}}",
+  },
+} as const;

@@ -1,0 +1,54 @@
+import type { Report, VenueRating, WineRating } from "@decivino/validators";
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { useBlockMutation } from "@/hooks/moderation/use-blocks";
+import { runMemberAction } from "@/lib/member-action";
+import { useCurrentUser } from "@/stores/session-store";
+import { ActionMenu, type MenuAction } from "./ActionMenu";
+import { ReportSheet } from "./ReportSheet";
+
+type RatingActionsButtonProps = { rating: WineRating | VenueRating };
+
+/** Reports a rating or its reply, or blocks its author. Offers nothing against the user's own content. */
+export function RatingActionsButton({ rating }: RatingActionsButtonProps): ReactElement | null {
+  const { t } = useTranslation();
+  const user = useCurrentUser();
+  const { mutate: blockUser } = useBlockMutation();
+  const [reportTarget, setReportTarget] = useState<Pick<Report, "targetType" | "targetId"> | null>(
+    null,
+  );
+  const { id: targetId, userId, authorName } = rating;
+  const canReportRating = userId !== user?.id;
+  const canReportReply =
+    "operatorReply" in rating &&
+    rating.operatorReply !== null &&
+    !user?.operatedVenueIds.includes(rating.venueId);
+  if (!canReportRating && !canReportReply) return null;
+
+  const createReportAction = (targetType: "rating" | "reply"): MenuAction => ({
+    icon: targetType === "rating" ? "flag-outline" : "message-alert-outline",
+    title: t(`moderation.report.title.${targetType}`),
+    onPress: () => runMemberAction(() => setReportTarget({ targetType, targetId })),
+  });
+
+  return (
+    <>
+      <ActionMenu
+        label={t("moderation.openActions", { name: authorName ?? t("vocabulary.anonymousAuthor") })}
+        title={t("moderation.actionsTitle")}
+        actions={[
+          canReportRating && createReportAction("rating"),
+          canReportReply && createReportAction("reply"),
+          canReportRating && {
+            icon: "account-cancel-outline",
+            title: t("moderation.block.action"),
+            description: t("moderation.block.hint"),
+            isDestructive: true,
+            onPress: () => runMemberAction(() => blockUser({ userId, displayName: authorName })),
+          },
+        ]}
+      />
+      {reportTarget && <ReportSheet {...reportTarget} onDismiss={() => setReportTarget(null)} />}
+    </>
+  );
+}

@@ -1,0 +1,50 @@
+import { calculateDistanceKm } from "@decivino/common";
+import { newVenueSchema, type NewVenue, type VenueDetail } from "@decivino/validators";
+import { z } from "zod";
+import { formatCoordinates, parseCoordinates } from "./coordinates-text";
+
+/** A pin farther from the selected place may be in another country, or have its axes swapped. */
+const MAX_PIN_DISTANCE_KM = 50;
+
+const selectedPlaceSchema = newVenueSchema.pick({ lat: true, lng: true, country: true });
+export type SelectedPlace = z.output<typeof selectedPlaceSchema>;
+
+/** The selected place gives the venue its country; the coordinates text gives its position. */
+export const venueContactSchema = newVenueSchema
+  .pick({ name: true, address: true, phone: true, website: true })
+  .extend({
+    place: selectedPlaceSchema.nullable().refine((place): boolean => place !== null, {
+      message: "place is required",
+      params: { reason: "place_required" },
+    }),
+    coordinates: z.string().refine(parseCoordinates, {
+      message: "coordinates must be a latitude and a longitude in decimal degrees",
+      params: { reason: "invalid_coordinates" },
+    }),
+  })
+  .transform(({ place, coordinates, ...contact }, context): NewVenue => {
+    const pin = parseCoordinates(coordinates);
+    if (place && pin && calculateDistanceKm(place, pin) <= MAX_PIN_DISTANCE_KM)
+      return { ...contact, ...pin, country: place.country };
+
+    context.addIssue({
+      code: "custom",
+      path: ["coordinates"],
+      message: `coordinates must be within ${MAX_PIN_DISTANCE_KM} km of place`,
+      params: { reason: "pin_too_far" },
+    });
+    return z.NEVER;
+  });
+type VenueContactValues = z.input<typeof venueContactSchema>;
+
+/** Returns blank values without a venue. */
+export function createVenueContactValues(venue?: VenueDetail): VenueContactValues {
+  return {
+    name: venue?.name ?? "",
+    address: venue?.address ?? "",
+    phone: venue?.formattedPhone ?? "",
+    website: venue?.website ?? "",
+    place: venue ? selectedPlaceSchema.parse(venue) : null,
+    coordinates: venue ? formatCoordinates(venue) : "",
+  };
+}
