@@ -2,6 +2,7 @@ export * from "./backend-error";
 export * from "./client";
 export * from "./date-format";
 export * from "./distance";
+export * from "./legal-documents";
 export * from "./locale";
 export * from "./money";
 export * from "./number-format";

@@ -1,0 +1,56 @@
+import { LICENCE_LINKS, type LegalDocumentName } from "@decivino/common";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { Text } from "react-native-paper";
+import { MenuRow } from "@/components/MenuRow";
+import { RowGroup } from "@/components/RowGroup";
+import { SecondaryText } from "@/components/SecondaryText";
+import { useLinkActions } from "@/hooks/use-link-actions";
+import { SPACING } from "@/lib/theme";
+import { ContactRow } from "./ContactRow";
+
+type LegalDocumentProps = { document: LegalDocumentName };
+
+/** The body of a document. The parent supplies the title and the scroll view. */
+export function LegalDocument({ document }: LegalDocumentProps): ReactElement {
+  const { t } = useTranslation();
+  const { openUrl } = useLinkActions();
+  const sections = Object.values<{ heading: string; text: string }>(
+    t(`legal.documents.${document}.sections`, { returnObjects: true }),
+  );
+
+  return (
+    <View style={styles.document}>
+      <Text variant="bodyLarge">{t(`legal.documents.${document}.introduction`)}</Text>
+      {sections.map(({ heading, text }) => (
+        <View key={heading} style={styles.section}>
+          <Text role="heading" variant="titleMedium">
+            {heading}
+          </Text>
+          {text.split("\n").map((paragraph) => (
+            <SecondaryText key={paragraph} variant="bodyLarge">
+              {paragraph}
+            </SecondaryText>
+          ))}
+        </View>
+      ))}
+      {document !== "responsible-drinking" && (
+        <RowGroup>
+          {document === "licences" ? (
+            LICENCE_LINKS.map(({ title, url }) => (
+              <MenuRow key={url} icon="open-in-new" title={title} onPress={() => openUrl(url)} />
+            ))
+          ) : (
+            <ContactRow />
+          )}
+        </RowGroup>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  document: { gap: SPACING.xl },
+  section: { gap: SPACING.sm },
+});
