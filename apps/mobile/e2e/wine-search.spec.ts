@@ -70,3 +70,30 @@ test("sorts by price per 100 ml and shares its place with the Venues tab", async
   await page.getByRole("tab", { name: "Venues" }).click();
   await expect(page.getByRole("searchbox", { name: "Town" })).toHaveValue("Olomouc");
 });
+
+test("offline, searches a cached wine list with the backend's results", async ({
+  app,
+  backend,
+  page,
+}) => {
+  const position = POSITION_PRESETS.Olomouc;
+  const venue = await backend.getVenueByName("Hanácká sklenka");
+  const { items } = await backend.guest.wines.searchWines({
+    ...position,
+    radiusKm: 5,
+    colour: "white",
+    sort: "rating",
+  });
+  await app.openPath(`/venue/${venue.id}`, { position });
+  await expect(page.getByTestId("wine-row").first()).toBeAttached();
+
+  await app.setNetworkMode("offline");
+  await page.goto("/wines");
+  await page.getByRole("checkbox", { name: "White" }).click();
+  await page.getByRole("button", { name: "Sort by" }).click();
+  await page.getByRole("radio", { name: "Best rated" }).click();
+
+  await expect
+    .poll(async () => (await getRowTexts(page)).slice(0, 3))
+    .toEqual([0, 1, 2].map((index) => expect.stringContaining(items[index].name)));
+});

@@ -1,11 +1,8 @@
+import { calculateRatingScore } from "@decivino/common";
 import type { VenueFeedback } from "@decivino/validators";
 import type { StoreDependencies } from "../dependencies";
 import { indexById } from "../models/index-by-id";
-import {
-  calculateRatingScore,
-  calculateVenueAverages,
-  formatMonthKey,
-} from "../models/rating-totals.model";
+import { calculateVenueAverages, formatMonthKey } from "../models/rating-totals.model";
 import type { VenueRatingTotals, WineRecord } from "../models/records";
 import { listVenueRatings, listWineRatings } from "./rating-lists.controller";
 import { getVenue } from "./venues.controller";

@@ -5,9 +5,6 @@ import type { VenueRatingRecord, VenueRatingTotals, WineRecord } from "./records
 /** 1 adds a rating to the totals and -1 removes it. */
 export type RatingWeight = 1 | -1;
 
-const PRIOR_MEAN_STARS = 3;
-const PRIOR_RATING_COUNT = 5;
-
 function mapCriteria(getValue: (criterion: RatingCriterion) => number): VenueRatingAverages {
   return {
     wine: getValue("wine"),
@@ -60,10 +57,4 @@ export function applyWineRating(wine: WineRecord, stars: number, weight: RatingW
   const ratingCount = wine.ratingCount + weight;
   const ratingAvg = ratingCount === 0 ? null : ratingSum / ratingCount;
   return { ...wine, ratingSum, ratingCount, ratingAvg };
-}
-
-/** A Bayesian average, so that few ratings count for less than many. An unrated wine scores 0. */
-export function calculateRatingScore({ ratingSum, ratingCount }: WineRecord): number {
-  if (ratingCount === 0) return 0;
-  return (ratingSum + PRIOR_MEAN_STARS * PRIOR_RATING_COUNT) / (ratingCount + PRIOR_RATING_COUNT);
 }

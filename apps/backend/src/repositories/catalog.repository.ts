@@ -1,3 +1,4 @@
+import { parseWineQuery } from "@decivino/common";
 import {
   CURRENCIES,
   idSchema,
@@ -15,7 +16,6 @@ import type { ConnectionPool } from "../database/connection-pool";
 import type { VenueRecord } from "../models/records";
 import { SerializedJson } from "../models/serialized-json";
 import { toVenueProfile } from "../models/venue.model";
-import { parseWineQuery } from "../wine-search/wine-search";
 import {
   NEARBY_VENUES_STATEMENT,
   VENUE_DETAIL_STATEMENT,

@@ -1,10 +1,9 @@
+import { buildWineSearchText, calculateRatingScore } from "@decivino/common";
 import { wineFieldsSchema, wineSchema } from "@decivino/validators";
 import type { SelectQueryBuilder } from "kysely";
 import type { Database, Tables } from "../database/tables";
 import { upsertRows } from "../database/upsert-rows";
-import { calculateRatingScore } from "../models/rating-totals.model";
 import type { WineRecord } from "../models/records";
-import { buildWineSearchText } from "../wine-search/wine-search";
 import { matchAnyValue } from "./conditions";
 
 export type WineRepository = {

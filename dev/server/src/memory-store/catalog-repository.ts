@@ -1,49 +1,33 @@
-import { calculateRatingScore } from "@decivino/backend/models/rating-totals.model";
-import type { VenueRecord, WineRecord } from "@decivino/backend/models/records";
+import type { VenueRecord } from "@decivino/backend/models/records";
 import { SerializedJson } from "@decivino/backend/models/serialized-json";
 import { toVenueProfile, toVenueSummary } from "@decivino/backend/models/venue.model";
 import {
   wineSortKeySchema,
   type CatalogRepository,
 } from "@decivino/backend/repositories/catalog.repository";
-import type { SortKey } from "@decivino/backend/repositories/pagination";
-import { buildWineSearchText, parseWineQuery } from "@decivino/backend/wine-search/wine-search";
-import { filterByRadius, type WithDistance } from "@decivino/common";
+import {
+  createWineSortKeyGetter,
+  filterByRadius,
+  filterWines,
+  type WithDistance,
+} from "@decivino/common";
 import {
   LIMITS,
   nearbyVenuesSchema,
   venueDetailSchema,
   wineSearchPageSchema,
   type RadiusQuery,
-  type WineSortOrder,
 } from "@decivino/validators";
 import type { z } from "zod";
 import { createAsyncRepository } from "./async-repository";
 import { paginateRows, sortRows } from "./memory-pagination";
 import type { OpenTable } from "./memory-tables";
 
-type WineMatch = WineRecord & { distanceKm: number };
-
 function serializeJson<Value>(
   schema: z.ZodType<Value>,
   value: NoInfer<Value>,
 ): SerializedJson<Value> {
   return new SerializedJson(JSON.stringify(schema.parse(value)));
-}
-
-/** `matches` is ordered by distance. */
-function getWineSortKey(wine: WineMatch, sort: WineSortOrder, matches: WineMatch[]): SortKey {
-  const trailingKey = [wine.distanceKm, wine.name, wine.id];
-  if (sort !== "price") {
-    return [0, "", sort === "rating" ? -calculateRatingScore(wine) : 0, ...trailingKey];
-  }
-  const nearestOfCurrency = matches.find(({ currency }) => currency === wine.currency) ?? wine;
-  return [
-    nearestOfCurrency.distanceKm,
-    wine.currency,
-    wine.priceMinor / wine.glassMl,
-    ...trailingKey,
-  ];
 }
 
 export function createCatalogRepository(openTable: OpenTable): CatalogRepository {
@@ -75,22 +59,15 @@ export function createCatalogRepository(openTable: OpenTable): CatalogRepository
       });
     },
 
-    searchWines({ q = "", colour, sparkling, sort, cursor, ...radiusQuery }) {
-      const terms = parseWineQuery(q);
-      const matches = listWithinRadius(radiusQuery)
-        .flatMap(({ item: venue, distanceKm }) =>
-          wines
-            .listRows({ venueId: venue.id, active: true, colour, sparkling })
-            .map((wine) => ({ ...wine, venue: toVenueSummary(venue), distanceKm })),
-        )
-        .filter((wine) => {
-          const searchText = buildWineSearchText(wine);
-          return terms.every((term) =>
-            term.some((alternative) => searchText.includes(alternative)),
-          );
-        });
+    searchWines({ q, colour, sparkling, sort, cursor, ...radiusQuery }) {
+      const nearbyWines = listWithinRadius(radiusQuery).flatMap(({ item: venue, distanceKm }) =>
+        wines
+          .listRows({ venueId: venue.id, active: true })
+          .map((wine) => ({ ...wine, venue: toVenueSummary(venue), distanceKm })),
+      );
+      const matches = filterWines(nearbyWines, { q, colour, sparkling });
       const page = paginateRows(matches, {
-        getSortKey: (wine) => getWineSortKey(wine, sort, matches),
+        getSortKey: createWineSortKeyGetter(matches, sort),
         keySchema: wineSortKeySchema,
         cursor,
       });

@@ -7,6 +7,7 @@ import {
   type SortDirection,
   type SortKey,
 } from "@decivino/backend/repositories/pagination";
+import { compareSortKeys } from "@decivino/common";
 import type { Page } from "@decivino/validators";
 import type { z } from "zod";
 
@@ -17,11 +18,8 @@ type PageOptions<Row> = {
   direction?: SortDirection;
 };
 
-function compareSortKeys(left: SortKey, right: SortKey, direction: SortDirection): number {
-  const index = left.findIndex((value, valueIndex) => value !== right[valueIndex]);
-  if (index === -1) return 0;
-  const isLess = (left[index] ?? 0) < (right[index] ?? 0);
-  return isLess === (direction === "asc") ? -1 : 1;
+function compareInDirection(left: SortKey, right: SortKey, direction: SortDirection): number {
+  return direction === "asc" ? compareSortKeys(left, right) : compareSortKeys(right, left);
 }
 
 export function sortRows<Row>(
@@ -30,7 +28,7 @@ export function sortRows<Row>(
   direction: SortDirection = "asc",
 ): Row[] {
   return rows.toSorted((left, right) =>
-    compareSortKeys(getSortKey(left), getSortKey(right), direction),
+    compareInDirection(getSortKey(left), getSortKey(right), direction),
   );
 }
 
@@ -40,7 +38,7 @@ export function paginateRows<Row>(
 ): Page<Row> {
   const afterKey = cursor === undefined ? undefined : decodeCursor(cursor, keySchema);
   const remainingRows = rows.filter(
-    (row) => !afterKey || compareSortKeys(getSortKey(row), afterKey, direction) > 0,
+    (row) => !afterKey || compareInDirection(getSortKey(row), afterKey, direction) > 0,
   );
   return createPage(sortRows(remainingRows, getSortKey, direction), getSortKey);
 }

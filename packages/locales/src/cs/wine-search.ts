@@ -19,4 +19,9 @@ export const wineSearch = {
     title: "Do {{radiusKm}}\u00a0km žádná vína",
     message: "Žádný zdejší podnik zatím nemá v Decivinu vinný lístek. Zkuste jiné místo.",
   },
+  offline: {
+    title: "V uložených vinných lístcích nic není",
+    message:
+      "Bez připojení hledáme jen v oblíbených podnicích a v těch, které jste si už otevřeli.",
+  },
 } as const;

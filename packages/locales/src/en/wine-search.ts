@@ -19,4 +19,8 @@ export const wineSearch = {
     title: "No wines within {{radiusKm}}\u00a0km",
     message: "No venue here has a wine list on Decivino yet. Try another place.",
   },
+  offline: {
+    title: "No match in your saved wine lists",
+    message: "While you're offline, only your favourites and venues you've opened are searched.",
+  },
 } as const;

@@ -19,4 +19,8 @@ export const wineSearch = {
     title: "Brak win w promieniu {{radiusKm}}\u00a0km",
     message: "Żaden tutejszy lokal nie ma jeszcze karty win w Decivino. Wybierz inne miejsce.",
   },
+  offline: {
+    title: "Brak wyników w zapisanych kartach win",
+    message: "Bez połączenia szukamy tylko w ulubionych i wcześniej przeglądanych lokalach.",
+  },
 } as const;

@@ -6,11 +6,13 @@ import { ProgressBar } from "react-native-paper";
 import { ActionButton } from "@/components/ActionButton";
 import { WidenRadiusButton } from "@/components/discovery/WidenRadiusButton";
 import { PagedList } from "@/components/PagedList";
-import { SecondaryText } from "@/components/SecondaryText";
 import { StatusMessage } from "@/components/StatusMessage";
 import { useWineSearchQuery, type WineCriteria } from "@/hooks/wines/use-wine-search-query";
 import { SPACING } from "@/lib/theme";
+import { useIsOffline } from "@/stores/connectivity-store";
 import { useSearchRadius } from "@/stores/search-store";
+import { CachedWineResults } from "./CachedWineResults";
+import { ListNote } from "./ListNote";
 import { WineResultCard } from "./WineResultCard";
 
 type WineResultsProps = { center: Coordinates; criteria: WineCriteria; onClear: () => void };
@@ -18,7 +20,12 @@ type WineResultsProps = { center: Coordinates; criteria: WineCriteria; onClear: 
 export function WineResults({ center, criteria, onClear }: WineResultsProps): ReactElement {
   const { t } = useTranslation();
   const radiusKm = useSearchRadius();
-  const query = useWineSearchQuery({ center, radiusKm }, criteria);
+  const isOffline = useIsOffline();
+  const area = { center, radiusKm };
+  const query = useWineSearchQuery(area, criteria);
+  if (isOffline && (query.data === undefined || query.isPlaceholderData))
+    return <CachedWineResults area={area} criteria={criteria} />;
+
   const { q, colour, sparkling, sort } = criteria;
   const isFiltered = [q, colour, sparkling].some((value) => value !== undefined);
   const currencyCount = new Set(query.data?.map(({ currency }) => currency)).size;
@@ -33,9 +40,7 @@ export function WineResults({ center, criteria, onClear }: WineResultsProps): Re
         renderItem={({ item }) => <WineResultCard wine={item} />}
         ListHeaderComponent={
           sort === "price" && currencyCount > 1 ? (
-            <SecondaryText variant="bodySmall" style={styles.note}>
-              {t("wineSearch.mixedCurrencies")}
-            </SecondaryText>
+            <ListNote message={t("wineSearch.mixedCurrencies")} />
           ) : null
         }
         emptyMessage={
@@ -62,6 +67,5 @@ export function WineResults({ center, criteria, onClear }: WineResultsProps): Re
 
 const styles = StyleSheet.create({
   container: { flex: 1 },
-  note: { paddingBottom: SPACING.md },
   progress: { position: "absolute", top: 0, left: 0, right: 0, height: SPACING.xs },
 });

@@ -1,11 +1,11 @@
 import fc from "fast-check";
 import { describe, expect, it } from "vitest";
 import { GRAPE_VARIETIES } from "../wine-search/grape-varieties";
-import { buildWineSearchText, parseWineQuery } from "../wine-search/wine-search";
+import { parseWineQuery } from "../wine-search/wine-query";
+import { filterWines } from "../wine-search/wine-results";
 
 function matchesWine(query: string, name: string, producer = "") {
-  const searchText = buildWineSearchText({ name, producer, vintage: 2021 });
-  return parseWineQuery(query).every((group) => group.some((text) => searchText.includes(text)));
+  return filterWines([{ name, producer, vintage: 2021 }], { q: query }).length === 1;
 }
 
 const RIESLINGS = ["Riesling Smaragd", "Ryzlink rýnský, pozdní sběr", "„Rheinriesling“"];

@@ -1,5 +1,6 @@
-import { normalizeSearchText } from "@decivino/common";
 import type { Wine } from "@decivino/validators";
+import { memoizeFunction } from "../memoize";
+import { normalizeSearchText } from "../search-text";
 import { GENERIC_NAME_WORDS, GRAPE_VARIETIES } from "./grape-varieties";
 
 type GrapeName = {
@@ -35,16 +36,18 @@ function joinWords(words: string[]): string {
   );
 }
 
-const GENERIC_WORDS = new Set(splitWords(GENERIC_NAME_WORDS));
-
-const GRAPE_NAMES = GRAPE_VARIETIES.flatMap((variety): GrapeName[] => {
-  const names = variety.split(",").map(splitWords);
-  const synonyms = names.map(joinWords);
-  return names.map((words) => ({
-    words,
-    distinctiveWords: words.filter((word) => !GENERIC_WORDS.has(word)),
-    synonyms,
-  }));
+/** Built on first use, to keep it out of the app's start-up. */
+const getGrapeNames = memoizeFunction(() => {
+  const genericWords = new Set(splitWords(GENERIC_NAME_WORDS));
+  return GRAPE_VARIETIES.flatMap((variety): GrapeName[] => {
+    const names = variety.split(",").map(splitWords);
+    const synonyms = names.map(joinWords);
+    return names.map((words) => ({
+      words,
+      distinctiveWords: words.filter((word) => !genericWords.has(word)),
+      synonyms,
+    }));
+  });
 });
 
 function hasWordWithPrefix(words: string[], prefix: string): boolean {
@@ -84,7 +87,7 @@ export function buildWineSearchText({
 export function parseWineQuery(query: string): string[][] {
   const queryWords = [...new Set(splitWords(query))];
   const significantWords = queryWords.filter((word) => word.length >= MIN_SIGNIFICANT_WORD_LENGTH);
-  const candidates = GRAPE_NAMES.filter(({ distinctiveWords }) =>
+  const candidates = getGrapeNames().filter(({ distinctiveWords }) =>
     significantWords.some((word) => hasWordWithPrefix(distinctiveWords, word)),
   );
 
