@@ -7,6 +7,7 @@ const OPTIONS_BY_DATE_STYLE = {
   weekdayShort: { weekday: "short" },
   weekdayLong: { weekday: "long" },
   monthShort: { month: "short" },
+  monthYear: { month: "long", year: "numeric" },
   dayMonth: { day: "numeric", month: "short" },
   weekdayDayMonth: { weekday: "short", day: "numeric", month: "short" },
   dayMonthYear: { day: "numeric", month: "short", year: "numeric" },

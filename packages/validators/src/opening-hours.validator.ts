@@ -38,18 +38,24 @@ function startsWithinInterval(interval: OpeningInterval, container: OpeningInter
   return (offsetMinutes + MINUTES_PER_WEEK) % MINUTES_PER_WEEK < getDurationMinutes(container);
 }
 
+/** Returns another element of `intervals` that is open when `interval` starts. */
+export function findContainingInterval(
+  intervals: readonly OpeningInterval[],
+  interval: OpeningInterval,
+): OpeningInterval | undefined {
+  if (interval.closed) return undefined;
+  return intervals.find(
+    (candidate) =>
+      candidate !== interval && !candidate.closed && startsWithinInterval(interval, candidate),
+  );
+}
+
 export const openingHoursInputSchema = z
   .array(openingIntervalSchema)
   .max(LIMITS.openingIntervalCount, { abort: true })
   .superRefine((intervals, context) => {
     intervals.forEach((interval, index) => {
-      if (interval.closed) return;
-      const container = intervals.find(
-        (candidate, candidateIndex) =>
-          candidateIndex !== index &&
-          !candidate.closed &&
-          startsWithinInterval(interval, candidate),
-      );
+      const container = findContainingInterval(intervals, interval);
       if (!container) return;
       context.addIssue({
         code: "custom",

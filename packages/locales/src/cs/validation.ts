@@ -5,7 +5,7 @@ export const validation = {
   invalidEmail: "Zadejte e-mailovou adresu, např. jmeno@example.com.",
   invalidPhone: "Zkontrolujte číslo. U zahraničního uveďte i předvolbu.",
   starsRequired: "Vyberte 1 až 5 hvězdiček.",
-  tooLong: "Použijte nejvýše {{maximum}} znaków.",
+  tooLong: "Použijte nejvýše {{maximum}} znaků.",
   tooSmall: "Zadejte alespoň {{minimum}}.",
   tooBig: "Zadejte nejvýše {{maximum}}.",
   reason: {
@@ -15,5 +15,12 @@ export const validation = {
     end_before_start: "Konec musí být později než začátek.",
     duplicate_pour: "Každá míra musí mít jiný objem.",
     date_out_of_range: "Zkontrolujte rok.",
+    invalid_volume: "Zadejte mililitry, např. 100.",
+    invalid_vintage: "Zadejte rok, např. 2021.",
+    invalid_price: "Zadejte jen částku, např. 125 nebo 12,50.",
+    ambiguous_price: "Tisíce, nebo desetiny? Pište např. 1250 nebo 1,25.",
+    excessive_price: "Tato cena je příliš vysoká.",
+    skipped_time: "Tento čas kvůli přechodu na letní čas neexistuje.",
+    past_time: "Tento čas už uplynul.",
   },
 } as const;

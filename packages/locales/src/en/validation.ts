@@ -16,5 +16,12 @@ export const validation = {
     end_before_start: "The end must be after the start.",
     duplicate_pour: "Each pour needs a different volume.",
     date_out_of_range: "Check the year.",
+    invalid_volume: "Enter millilitres, like 100.",
+    invalid_vintage: "Enter a year, like 2021.",
+    invalid_price: "Enter just the amount, like 12.50.",
+    ambiguous_price: "Thousands or decimals? Write it like 1250 or 1.25.",
+    excessive_price: "That price is too high.",
+    skipped_time: "The clocks go forward that night and skip this time.",
+    past_time: "This time has already passed.",
   },
 } as const;

@@ -16,5 +16,12 @@ export const validation = {
     end_before_start: "Koniec musi być później niż początek.",
     duplicate_pour: "Każda porcja musi mieć inną objętość.",
     date_out_of_range: "Sprawdź rok.",
+    invalid_volume: "Wpisz mililitry, np. 100.",
+    invalid_vintage: "Wpisz rok, np. 2021.",
+    invalid_price: "Wpisz samą kwotę, np. 12,50.",
+    ambiguous_price: "Tysiące czy ułamek? Wpisz np. 1250 lub 1,25.",
+    excessive_price: "Ta cena jest za wysoka.",
+    skipped_time: "Ta godzina nie istnieje z powodu zmiany czasu na letni.",
+    past_time: "Ten termin już minął.",
   },
 } as const;

@@ -1,0 +1,18 @@
+import { useLocalSearchParams } from "expo-router";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { EventForm } from "@/components/operator/events/EventForm";
+import { OperatorScreen } from "@/components/operator/OperatorScreen";
+
+export default function NewEventScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { templateId } = useLocalSearchParams<{ templateId?: string }>();
+
+  return (
+    <OperatorScreen title={t("operator.events.add")}>
+      {(venue) => (
+        <EventForm venue={venue} template={venue.events.find(({ id }) => id === templateId)} />
+      )}
+    </OperatorScreen>
+  );
+}

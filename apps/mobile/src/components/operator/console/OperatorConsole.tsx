@@ -1,0 +1,66 @@
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { RefreshControl } from "react-native";
+import { RadioChips } from "@/components/operator/RadioChips";
+import { QueryBoundary } from "@/components/QueryBoundary";
+import { Screen } from "@/components/Screen";
+import { ScrollContent } from "@/components/ScrollContent";
+import { Skeleton } from "@/components/Skeleton";
+import {
+  OPERATOR_KEY_PREFIX,
+  useOperatedVenuesQuery,
+  useOperatorVenueQuery,
+} from "@/hooks/operator/use-operator-venue";
+import { useAppRuntime } from "@/hooks/use-app-runtime";
+import { usePullToRefresh } from "@/hooks/use-pull-to-refresh";
+import { selectOperatedVenue } from "@/stores/operator-store";
+import { ConfirmationReminder } from "./ConfirmationReminder";
+import { ListingChecklist } from "./ListingChecklist";
+import { PublicLinks } from "./PublicLinks";
+import { TaskMenu } from "./TaskMenu";
+import { VenueHeader } from "./VenueHeader";
+
+type OperatorConsoleProps = { initialVenueId: string };
+
+export function OperatorConsole({ initialVenueId }: OperatorConsoleProps): ReactElement {
+  const { t } = useTranslation();
+  const { queryClient } = useAppRuntime();
+  const [venueId, setVenueId] = useState(initialVenueId);
+  const { data: operatedVenues = [] } = useOperatedVenuesQuery();
+  const venueQuery = useOperatorVenueQuery(venueId);
+  const pullToRefreshProps = usePullToRefresh(() =>
+    queryClient.invalidateQueries({ queryKey: OPERATOR_KEY_PREFIX }),
+  );
+  const summary = venueQuery.data ?? operatedVenues.find(({ id }) => id === venueId);
+
+  function selectVenue(id: string): void {
+    setVenueId(id);
+    selectOperatedVenue(id);
+  }
+
+  return (
+    <Screen title={t("profile.operatorConsole")}>
+      {operatedVenues.length > 1 && (
+        <RadioChips
+          label={t("operator.venues")}
+          choices={operatedVenues.map(({ id, name }) => ({ value: id, label: name }))}
+          selectedValue={venueId}
+          onSelect={selectVenue}
+        />
+      )}
+      <ScrollContent key={venueId} refreshControl={<RefreshControl {...pullToRefreshProps} />}>
+        {summary && <VenueHeader venue={summary} />}
+        <QueryBoundary query={venueQuery} skeleton={<Skeleton isPadded={false} />}>
+          {(venue) => (
+            <>
+              <ConfirmationReminder venue={venue} />
+              <ListingChecklist venue={venue} />
+              <TaskMenu venue={venue} />
+              {venue.status === "approved" && <PublicLinks venue={venue} />}
+            </>
+          )}
+        </QueryBoundary>
+      </ScrollContent>
+    </Screen>
+  );
+}

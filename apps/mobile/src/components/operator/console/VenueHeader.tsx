@@ -1,0 +1,45 @@
+import type { OperatorVenueSummary } from "@decivino/validators";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { Text } from "react-native-paper";
+import { Notice } from "@/components/Notice";
+import { SecondaryText } from "@/components/SecondaryText";
+import { Tag } from "@/components/Tag";
+import { VenuePhoto } from "@/components/venue/VenuePhoto";
+import { RADIUS, SPACING } from "@/lib/theme";
+
+const APPEARANCE_BY_STATUS = {
+  approved: { tone: "positive", icon: "check-circle-outline" },
+  pending: { tone: "warning", icon: "clock-outline" },
+  hidden: { tone: "negative", icon: "eye-off-outline" },
+} as const;
+
+type VenueHeaderProps = { venue: OperatorVenueSummary };
+
+export function VenueHeader({ venue }: VenueHeaderProps): ReactElement {
+  const { t } = useTranslation();
+  const { status } = venue;
+
+  return (
+    <>
+      <View style={styles.header}>
+        <VenuePhoto venue={venue} style={styles.photo} />
+        <View style={styles.details}>
+          <Text role="heading" variant="headlineSmall">
+            {venue.name}
+          </Text>
+          <SecondaryText variant="bodySmall">{venue.address}</SecondaryText>
+          <Tag {...APPEARANCE_BY_STATUS[status]} label={t(`operator.status.${status}`)} />
+        </View>
+      </View>
+      {status !== "approved" && <Notice message={t(`operator.statusHint.${status}`)} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: "row", alignItems: "center", gap: SPACING.md },
+  photo: { width: 80, height: 80, borderRadius: RADIUS.card },
+  details: { flex: 1, gap: SPACING.xs },
+});

@@ -1,0 +1,103 @@
+import { getLocalDateTime, type LocalDateTime } from "@decivino/common";
+import { LIMITS, type OperatorVenue, type VenueEvent } from "@decivino/validators";
+import { revalidateLogic, useStore } from "@tanstack/react-form";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { DateTimeField } from "@/components/form/DateTimeField";
+import { useAppForm } from "@/components/form/use-app-form";
+import { Notice } from "@/components/Notice";
+import { useSaveEventMutation } from "@/hooks/operator/use-event-mutations";
+import { useCurrentMinute } from "@/hooks/use-current-minute";
+import {
+  createEventFormSchema,
+  createEventFormValues,
+  isRescheduled,
+  movePeriod,
+  toEventFormValues,
+} from "@/lib/operator/event-form";
+import { differsFromDeviceTime } from "@/lib/venue-time";
+import { CancelEventButton } from "./CancelEventButton";
+
+type EventFormProps = {
+  venue: OperatorVenue;
+  /** Undefined for a new event. */
+  event?: VenueEvent;
+  /** Prefills a new event. */
+  template?: VenueEvent;
+};
+
+export function EventForm({ venue, event, template }: EventFormProps): ReactElement {
+  const { t } = useTranslation();
+  const { timeZone } = venue;
+  const now = useCurrentMinute();
+  const venueNow = getLocalDateTime(now, timeZone);
+  const schema = createEventFormSchema(timeZone, now, event);
+  const mutation = useSaveEventMutation(venue.id, event?.id);
+  const form = useAppForm({
+    defaultValues: event
+      ? toEventFormValues(event, timeZone)
+      : createEventFormValues(timeZone, now, template),
+    validationLogic: revalidateLogic(),
+    validators: { onDynamic: schema },
+    onSubmit: ({ value }) => mutation.mutate(schema.parse(value)),
+  });
+  const change = useStore(form.store, ({ values }) => {
+    if (!event) return "published";
+    return isRescheduled(values, event, timeZone) ? "rescheduled" : "edited";
+  });
+
+  function moveEnd(startsAt: LocalDateTime): void {
+    form.setFieldValue("endsAt", movePeriod(form.state.values, startsAt).endsAt);
+  }
+
+  return (
+    <form.AppForm>
+      <form.FormBody mutation={mutation} submitLabel={t(`operator.eventForm.submit.${change}`)}>
+        <form.AppField name="title">
+          {(field) => <field.TextField label={t("operator.eventForm.name")} />}
+        </form.AppField>
+        <form.AppField name="startsAt">
+          {() => (
+            <DateTimeField
+              dateLabel={t("operator.eventForm.startDate")}
+              timeLabel={t("operator.eventForm.startTime")}
+              minDate={venueNow.date}
+              onBeforeChange={moveEnd}
+            />
+          )}
+        </form.AppField>
+        <form.AppField name="endsAt">
+          {() => (
+            <DateTimeField
+              dateLabel={t("operator.eventForm.endDate")}
+              timeLabel={t("operator.eventForm.endTime")}
+              minDate={venueNow.date}
+            />
+          )}
+        </form.AppField>
+        {differsFromDeviceTime(timeZone, now) && (
+          <Notice
+            icon="earth"
+            message={t("operator.eventForm.timeZone", { timeZone, time: venueNow.time })}
+          />
+        )}
+        <form.AppField name="description">
+          {(field) => (
+            <field.TextField
+              label={t("operator.description")}
+              hint={t("operator.eventForm.descriptionHint")}
+              characterLimit={LIMITS.descriptionLength}
+              multiline
+            />
+          )}
+        </form.AppField>
+        <Notice
+          tone={change === "edited" ? "neutral" : "accent"}
+          icon={change === "edited" ? "bell-off-outline" : "bell-ring-outline"}
+          message={t(`operator.eventForm.notification.${change}`)}
+        />
+        {event && <CancelEventButton event={event} />}
+      </form.FormBody>
+    </form.AppForm>
+  );
+}

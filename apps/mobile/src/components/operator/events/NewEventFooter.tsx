@@ -1,0 +1,36 @@
+import type { OperatorVenue } from "@decivino/validators";
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { Notice } from "@/components/Notice";
+import { ScreenFooter } from "@/components/ScreenFooter";
+import { WriteButton } from "@/components/WriteButton";
+
+type NewEventFooterProps = {
+  venue: OperatorVenue;
+  /** The ID of the event that prefills the form. */
+  templateId?: string;
+};
+
+export function NewEventFooter({ venue, templateId }: NewEventFooterProps): ReactElement {
+  const { t } = useTranslation();
+  const isApproved = venue.status === "approved";
+
+  function openForm(): void {
+    // Replacing the template's screen makes the saved form return to the list.
+    if (templateId) router.replace(`/operator/${venue.id}/events/new?templateId=${templateId}`);
+    else router.push(`/operator/${venue.id}/events/new`);
+  }
+
+  return (
+    <ScreenFooter>
+      {!isApproved && <Notice message={t("errors.venue_not_approved")} />}
+      <WriteButton
+        icon={templateId ? "content-copy" : "plus"}
+        label={t(templateId ? "operator.events.repeat" : "operator.events.add")}
+        disabled={!isApproved}
+        onPress={openForm}
+      />
+    </ScreenFooter>
+  );
+}

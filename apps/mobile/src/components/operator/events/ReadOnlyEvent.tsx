@@ -1,0 +1,41 @@
+import { capitalizeFirstLetter, formatEventPeriod } from "@decivino/common";
+import type { OperatorVenue, VenueEvent } from "@decivino/validators";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { Text } from "react-native-paper";
+import { ScrollContent } from "@/components/ScrollContent";
+import { SecondaryText } from "@/components/SecondaryText";
+import { SurfaceCard } from "@/components/SurfaceCard";
+import { Tag } from "@/components/Tag";
+import { useLanguage } from "@/stores/preferences-store";
+import { NewEventFooter } from "./NewEventFooter";
+
+type ReadOnlyEventProps = { venue: OperatorVenue; event: VenueEvent };
+
+/** A cancelled or past event, which can only be repeated. */
+export function ReadOnlyEvent({ venue, event }: ReadOnlyEventProps): ReactElement {
+  const { t } = useTranslation();
+  const language = useLanguage();
+
+  return (
+    <>
+      <ScrollContent>
+        <SurfaceCard>
+          {event.status === "cancelled" ? (
+            <Tag tone="negative" label={t("vocabulary.eventCancelled")} />
+          ) : (
+            <Tag label={t("operator.events.ended")} />
+          )}
+          <Text role="heading" variant="headlineSmall">
+            {event.title}
+          </Text>
+          <SecondaryText>
+            {capitalizeFirstLetter(formatEventPeriod(event, venue.timeZone, "full", language))}
+          </SecondaryText>
+          {event.description !== "" && <Text variant="bodyLarge">{event.description}</Text>}
+        </SurfaceCard>
+      </ScrollContent>
+      <NewEventFooter venue={venue} templateId={event.id} />
+    </>
+  );
+}

@@ -1,0 +1,65 @@
+import { LIMITS, operatorReplySchema, type VenueRating } from "@decivino/validators";
+import { revalidateLogic } from "@tanstack/react-form";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { useAppForm } from "@/components/form/use-app-form";
+import { RatingCard } from "@/components/rating/RatingCard";
+import { WriteButton } from "@/components/WriteButton";
+import { useDeleteReplyMutation, useSaveReplyMutation } from "@/hooks/operator/use-feedback";
+import { requestConfirmation } from "@/stores/confirmation-store";
+
+type ReplySheetProps = { review: VenueRating; onDismiss: () => void };
+
+export function ReplySheet({ review, onDismiss }: ReplySheetProps): ReactElement {
+  const { t } = useTranslation();
+  const saveMutation = useSaveReplyMutation(review.id);
+  const deleteMutation = useDeleteReplyMutation(review);
+  const form = useAppForm({
+    defaultValues: { reply: review.operatorReply ?? "" },
+    validationLogic: revalidateLogic(),
+    validators: { onDynamic: operatorReplySchema },
+    onSubmit: ({ value }) => saveMutation.mutate(value.reply, { onSuccess: onDismiss }),
+  });
+
+  async function requestDeletion(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: t("operator.reply.deletion.title"),
+      message: t("operator.reply.deletion.message"),
+      confirmLabel: t("common.delete"),
+      isDestructive: true,
+    });
+    if (isConfirmed) deleteMutation.mutate(undefined, { onSuccess: onDismiss });
+  }
+
+  return (
+    <form.AppForm>
+      <form.FormSheet
+        title={t("operator.reply.title")}
+        submitLabel={t("operator.reply.publish")}
+        mutation={saveMutation}
+        onDismiss={onDismiss}
+      >
+        <RatingCard rating={{ ...review, operatorReply: null }} />
+        <form.AppField name="reply">
+          {(field) => (
+            <field.TextField
+              label={t("operator.reply.text")}
+              hint={t("operator.reply.hint")}
+              characterLimit={LIMITS.commentLength}
+              multiline
+            />
+          )}
+        </form.AppField>
+        {review.operatorReply !== null && (
+          <WriteButton
+            mode="text"
+            label={t("operator.reply.deletion.action")}
+            isDestructive
+            isPending={deleteMutation.isPending}
+            onPress={() => void requestDeletion()}
+          />
+        )}
+      </form.FormSheet>
+    </form.AppForm>
+  );
+}

@@ -1,0 +1,61 @@
+import { MIN_VENUE_RATING_COUNT, type VenueFeedback, type VenueRating } from "@decivino/validators";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { ActionButton } from "@/components/ActionButton";
+import { Notice } from "@/components/Notice";
+import { VenueAveragesCard } from "@/components/rating/VenueAveragesCard";
+import { Section } from "@/components/Section";
+import { SurfaceCard } from "@/components/SurfaceCard";
+import { NoFeedbackMessage } from "./NoFeedbackMessage";
+import { ReviewCard } from "./ReviewCard";
+import { StarDistribution } from "./StarDistribution";
+import { TrendChart } from "./TrendChart";
+
+const RECENT_COMMENT_COUNT = 3;
+
+type VenueFeedbackSummaryProps = {
+  feedback: VenueFeedback;
+  onReply: (review: VenueRating) => void;
+  onShowAll: () => void;
+};
+
+export function VenueFeedbackSummary({
+  feedback: { ratingAvg, ratingCount, starDistribution, monthlyTrend, recentVenueRatings },
+  onReply,
+  onShowAll,
+}: VenueFeedbackSummaryProps): ReactElement {
+  const { t } = useTranslation();
+  if (!ratingAvg) return <NoFeedbackMessage />;
+  const commentedReviews = recentVenueRatings.filter(({ comment }) => comment !== null);
+
+  return (
+    <>
+      {ratingCount < MIN_VENUE_RATING_COUNT && (
+        <Notice message={t("operator.feedback.threshold", { minimum: MIN_VENUE_RATING_COUNT })} />
+      )}
+      <VenueAveragesCard venue={{ ratingAvg, ratingCount }} />
+      <Section title={t("operator.feedback.distribution")}>
+        <SurfaceCard>
+          <StarDistribution counts={starDistribution} />
+        </SurfaceCard>
+      </Section>
+      <Section title={t("operator.feedback.trend")} description={t("operator.feedback.trendHint")}>
+        <SurfaceCard>
+          <TrendChart months={monthlyTrend} />
+        </SurfaceCard>
+      </Section>
+      {commentedReviews.length > 0 && (
+        <Section title={t("operator.feedback.recentComments")}>
+          {commentedReviews.slice(0, RECENT_COMMENT_COUNT).map((review) => (
+            <ReviewCard key={review.id} review={review} onReply={onReply} />
+          ))}
+        </Section>
+      )}
+      <ActionButton
+        mode="outlined"
+        label={t("operator.feedback.allReviews", { ratingCount })}
+        onPress={onShowAll}
+      />
+    </>
+  );
+}

@@ -1,0 +1,91 @@
+import { capitalizeFirstLetter, formatWeekday, getWeekdayIntervals } from "@decivino/common";
+import { LIMITS, type OpeningInterval } from "@decivino/validators";
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { Switch } from "react-native-paper";
+import { ActionButton } from "@/components/ActionButton";
+import { BottomSheet } from "@/components/BottomSheet";
+import { MenuRow } from "@/components/MenuRow";
+import { SurfaceCard } from "@/components/SurfaceCard";
+import { replaceDayHours, suggestRange, type TimeRange } from "@/lib/operator/hours-form";
+import { useLanguage } from "@/stores/preferences-store";
+import { IntervalEditor } from "./IntervalEditor";
+import { WeekdayChips } from "./WeekdayChips";
+
+const MAX_INTERVALS_PER_DAY = LIMITS.openingIntervalCount / 7;
+
+type DayHoursSheetProps = {
+  hours: OpeningInterval[];
+  weekday: number;
+  onApply: (hours: OpeningInterval[]) => void;
+  onDismiss: () => void;
+};
+
+export function DayHoursSheet({
+  hours,
+  weekday,
+  onApply,
+  onDismiss,
+}: DayHoursSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const [editedRanges, setRanges] = useState<TimeRange[] | null>(null);
+  const [targetWeekdays, setTargetWeekdays] = useState<number[]>([]);
+  const ranges = editedRanges ?? getWeekdayIntervals(hours, weekday);
+  const draftHours = replaceDayHours(hours, [weekday, ...targetWeekdays], ranges);
+  // In the order of `ranges`, so that a row does not move while it is edited.
+  const intervals = draftHours.filter(
+    (interval) => interval.weekday === weekday && !interval.closed,
+  );
+  const isOpen = ranges.length > 0;
+
+  function addRange(): void {
+    setRanges([...ranges, suggestRange(ranges)]);
+  }
+
+  function applyDraft(): void {
+    onApply(draftHours);
+    onDismiss();
+  }
+
+  return (
+    <BottomSheet
+      title={capitalizeFirstLetter(formatWeekday(weekday, "weekdayLong", language))}
+      isDirty={editedRanges !== null || targetWeekdays.length > 0}
+      onDismiss={onDismiss}
+      footer={<ActionButton label={t("operator.hours.apply")} onPress={applyDraft} />}
+    >
+      <SurfaceCard isPadded={false}>
+        <MenuRow
+          title={t("operator.hours.isOpen")}
+          trailing={
+            <Switch
+              aria-label={t("operator.hours.isOpen")}
+              value={isOpen}
+              onValueChange={() => (isOpen ? setRanges([]) : addRange())}
+            />
+          }
+        />
+      </SurfaceCard>
+      {intervals.map((interval, index) => (
+        <IntervalEditor
+          key={index}
+          hours={draftHours}
+          interval={interval}
+          onChange={(range) =>
+            setRanges(intervals.map((other) => (other === interval ? range : other)))
+          }
+          onRemove={() => setRanges(intervals.filter((other) => other !== interval))}
+        />
+      ))}
+      {isOpen && ranges.length < MAX_INTERVALS_PER_DAY && (
+        <ActionButton mode="tonal" icon="plus" label={t("operator.hours.add")} onPress={addRange} />
+      )}
+      <WeekdayChips
+        sourceWeekday={weekday}
+        selectedWeekdays={targetWeekdays}
+        onChange={setTargetWeekdays}
+      />
+    </BottomSheet>
+  );
+}

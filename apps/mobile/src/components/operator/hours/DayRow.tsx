@@ -1,0 +1,56 @@
+import { capitalizeFirstLetter, formatWeekday, getWeekdayIntervals } from "@decivino/common";
+import type { OpeningInterval } from "@decivino/validators";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { Icon, Text, TouchableRipple } from "react-native-paper";
+import { SecondaryText } from "@/components/SecondaryText";
+import { useColors } from "@/hooks/use-colors";
+import { SPACING } from "@/lib/theme";
+import { useLanguage } from "@/stores/preferences-store";
+import { OverlapError } from "./OverlapError";
+
+type DayRowProps = { hours: OpeningInterval[]; weekday: number; onPress: () => void };
+
+export function DayRow({ hours, weekday, onPress }: DayRowProps): ReactElement {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const language = useLanguage();
+  const intervals = getWeekdayIntervals(hours, weekday);
+
+  return (
+    <TouchableRipple role="button" onPress={onPress}>
+      <View style={styles.row}>
+        <Text variant="bodyLarge" style={styles.day}>
+          {capitalizeFirstLetter(formatWeekday(weekday, "weekdayLong", language))}
+        </Text>
+        <View style={styles.intervals}>
+          {intervals.map((interval, index) => (
+            <View key={index}>
+              <Text variant="bodyLarge">{`${interval.opens}–${interval.closes}`}</Text>
+              <OverlapError hours={hours} interval={interval} />
+            </View>
+          ))}
+          {intervals.length === 0 && (
+            <SecondaryText variant="bodyLarge">
+              {t(hours.length === 0 ? "operator.hours.notSet" : "vocabulary.openStatus.closed")}
+            </SecondaryText>
+          )}
+        </View>
+        <Icon source="pencil-outline" size={20} color={colors.outline} />
+      </View>
+    </TouchableRipple>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+  },
+  day: { flex: 1 },
+  intervals: { flex: 1.15 },
+});

@@ -1,0 +1,60 @@
+import { formatMoney, formatVolume } from "@decivino/common";
+import type { Wine } from "@decivino/validators";
+import { router } from "expo-router";
+import type { ReactElement, ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { Text, TouchableRipple } from "react-native-paper";
+import { SecondaryText } from "@/components/SecondaryText";
+import { WineGlassIcon } from "@/components/wine/WineGlassIcon";
+import { useColors } from "@/hooks/use-colors";
+import { SPACING } from "@/lib/theme";
+import { formatWineTitle } from "@/lib/wine-labels";
+import { useLanguage } from "@/stores/preferences-store";
+
+type EditableWineRowProps = { wine: Wine; isDimmed?: boolean; trailing?: ReactNode };
+
+/** A compact wine summary that opens the wine's form. */
+export function EditableWineRow({ wine, isDimmed, trailing }: EditableWineRowProps): ReactElement {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const language = useLanguage();
+  const facts = [
+    t(`vocabulary.colour.${wine.colour}`),
+    formatVolume(wine.glassMl),
+    formatMoney(wine.priceMinor, wine.currency, language),
+  ];
+
+  return (
+    <TouchableRipple
+      role="button"
+      onPress={() => router.push(`/operator/${wine.venueId}/wines/${wine.id}`)}
+    >
+      <View style={styles.row}>
+        <WineGlassIcon wine={wine} />
+        <View style={styles.details}>
+          <Text variant="titleMedium" style={isDimmed && { color: colors.onSurfaceVariant }}>
+            {formatWineTitle(wine, t)}
+          </Text>
+          {wine.producer !== "" && (
+            <SecondaryText variant="bodySmall">{wine.producer}</SecondaryText>
+          )}
+          <SecondaryText variant="bodySmall">{facts.join(" · ")}</SecondaryText>
+        </View>
+        {trailing !== undefined && <View style={styles.trailing}>{trailing}</View>}
+      </View>
+    </TouchableRipple>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACING.md,
+    paddingLeft: SPACING.lg,
+    paddingVertical: SPACING.md,
+  },
+  details: { flex: 1 },
+  trailing: { paddingRight: SPACING.lg },
+});

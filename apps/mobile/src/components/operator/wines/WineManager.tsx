@@ -1,0 +1,59 @@
+import { LIMITS, type OperatorVenue } from "@decivino/validators";
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { ActionButton } from "@/components/ActionButton";
+import { Notice } from "@/components/Notice";
+import { ScreenFooter } from "@/components/ScreenFooter";
+import { ScrollContent } from "@/components/ScrollContent";
+import { StatusMessage } from "@/components/StatusMessage";
+import { WriteButton } from "@/components/WriteButton";
+import { SPACING } from "@/lib/theme";
+import { WineSwitchList } from "./WineSwitchList";
+
+type WineManagerProps = { venue: OperatorVenue };
+
+export function WineManager({ venue }: WineManagerProps): ReactElement {
+  const { t } = useTranslation();
+  const isFull = venue.wines.length >= LIMITS.winesPerVenue;
+
+  return (
+    <>
+      {venue.wines.length > 0 ? (
+        <WineSwitchList venue={venue} />
+      ) : (
+        <ScrollContent>
+          <StatusMessage
+            icon="glass-wine"
+            title={t("operator.wines.empty.title")}
+            message={t("operator.wines.empty.message")}
+          />
+        </ScrollContent>
+      )}
+      <ScreenFooter>
+        {isFull && <Notice message={t("errors.wine_limit_reached")} />}
+        <View style={styles.actions}>
+          <ActionButton
+            mode="outlined"
+            icon="file-table-outline"
+            label={t("operator.wines.import")}
+            onPress={() => router.push(`/operator/${venue.id}/wines/import`)}
+          />
+          <WriteButton
+            icon="plus"
+            label={t("operator.wines.add")}
+            disabled={isFull}
+            onPress={() => router.push(`/operator/${venue.id}/wines/new`)}
+            style={styles.mainAction}
+          />
+        </View>
+      </ScreenFooter>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: "row", alignItems: "flex-start", gap: SPACING.sm },
+  mainAction: { flex: 1 },
+});

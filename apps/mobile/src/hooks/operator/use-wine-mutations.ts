@@ -1,0 +1,94 @@
+import type { Wine } from "@decivino/validators";
+import {
+  partialMatchKey,
+  useMutation,
+  useMutationState,
+  type QueryClient,
+  type UseMutationResult,
+} from "@tanstack/react-query";
+import { randomUUID } from "expo-crypto";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { useAppRuntime } from "@/hooks/use-app-runtime";
+import type { WineFormOutput } from "@/lib/operator/wine-form";
+import { showToast } from "@/stores/toast-store";
+import {
+  getOperatorVenueQueryKey,
+  OPERATOR_KEY_PREFIX,
+  updateCachedVenue,
+} from "./use-operator-venue";
+
+const AVAILABILITY_MUTATION_KEY = [...OPERATOR_KEY_PREFIX, "wineAvailability"];
+
+type AvailabilityChange = { wineId: string; active: boolean };
+
+function cacheWine(queryClient: QueryClient, savedWine: Wine): void {
+  updateCachedVenue(queryClient, savedWine.venueId, (venue) => {
+    const wines = venue.wines.map((wine) => (wine.id === savedWine.id ? savedWine : wine));
+    if (!wines.includes(savedWine)) wines.push(savedWine);
+    return {
+      wines,
+      activeWineCount: wines.filter((wine) => wine.active).length,
+      wineListConfirmedAt: new Date().toISOString(),
+    };
+  });
+}
+
+/** Creates a wine when `wineId` is undefined. */
+export function useSaveWineMutation(
+  venueId: string,
+  wineId: string | undefined,
+): UseMutationResult<Wine, Error, WineFormOutput> {
+  const { t } = useTranslation();
+  const { backendClient, queryClient } = useAppRuntime();
+  const [newWineId] = useState(randomUUID);
+
+  return useMutation({
+    meta: { hasInlineError: true },
+    mutationFn: (fields) =>
+      wineId === undefined
+        ? backendClient.operator.createWine(venueId, { ...fields, id: newWineId })
+        : backendClient.operator.updateWine(wineId, fields),
+    onSuccess(wine) {
+      cacheWine(queryClient, wine);
+      showToast(t("operator.wineForm.saved", { name: wine.name }));
+    },
+  });
+}
+
+type WineAvailability = { isActive: boolean; setActive: (active: boolean) => void };
+
+/** A pending change is applied on read, so the switch moves at once and a failure moves it back. */
+export function useWineAvailability(wine: Wine): WineAvailability {
+  const { backendClient, queryClient, haptics } = useAppRuntime();
+  // Not filtered by wine: the hook keeps its last result when a recycled row changes the filter.
+  const pendingChanges = useMutationState({
+    filters: { mutationKey: AVAILABILITY_MUTATION_KEY, status: "pending" },
+    select: ({ state }) => state.variables as AvailabilityChange,
+  });
+  const { mutate } = useMutation({
+    mutationKey: AVAILABILITY_MUTATION_KEY,
+    // Quick successive taps must reach the backend in order.
+    scope: { id: "wineAvailability" },
+    meta: { hasOwnInvalidation: true },
+    mutationFn: ({ wineId, active }: AvailabilityChange) =>
+      backendClient.operator.updateWine(wineId, { active }),
+    onSuccess(savedWine) {
+      cacheWine(queryClient, savedWine);
+      // The whole list is fetched again only when a response from before this write is in flight.
+      const venueQueryKey = getOperatorVenueQueryKey(savedWine.venueId);
+      void queryClient.invalidateQueries({
+        predicate: ({ queryKey, state }) =>
+          state.fetchStatus === "fetching" || !partialMatchKey(queryKey, venueQueryKey),
+      });
+    },
+  });
+
+  return {
+    isActive: pendingChanges.findLast(({ wineId }) => wineId === wine.id)?.active ?? wine.active,
+    setActive(active) {
+      haptics.playSelection();
+      mutate({ wineId: wine.id, active });
+    },
+  };
+}

@@ -1,0 +1,106 @@
+import {
+  addDays,
+  getLocalDateTime,
+  resolveLocalDateTime,
+  type LocalDateTime,
+} from "@decivino/common";
+import {
+  createEventSchema,
+  type CreateEventInput,
+  type CreateEventRequest,
+  type VenueEvent,
+} from "@decivino/validators";
+import { z } from "zod";
+import { hasEventEnded } from "@/lib/venue-time";
+import { createFormIssue } from "./form-issues";
+
+const TIME_FIELD_NAMES = ["startsAt", "endsAt"] as const;
+type TimeFieldName = (typeof TIME_FIELD_NAMES)[number];
+
+/** Wall-clock readings in the venue's time zone. */
+type EventPeriod = Record<TimeFieldName, LocalDateTime>;
+export type EventFormValues = EventPeriod & { title: string; description: string };
+
+export function isEventUpcoming(event: VenueEvent, now: Date): boolean {
+  return event.status === "scheduled" && !hasEventEnded(event, now);
+}
+
+function isReadingOf(reading: LocalDateTime, timestamp: string, timeZone: string): boolean {
+  const { date, time } = getLocalDateTime(new Date(timestamp), timeZone);
+  return date === reading.date && time === reading.time;
+}
+
+export function isRescheduled(period: EventPeriod, event: VenueEvent, timeZone: string): boolean {
+  return TIME_FIELD_NAMES.some((name) => !isReadingOf(period[name], event[name], timeZone));
+}
+
+/** Moves the period to `startsAt`, keeping its wall-clock duration. */
+export function movePeriod(period: EventPeriod, startsAt: LocalDateTime): EventPeriod {
+  const getTime = (reading: LocalDateTime): number =>
+    resolveLocalDateTime(reading, "UTC").getTime();
+  const durationMs = getTime(period.endsAt) - getTime(period.startsAt);
+  // When the end was chosen first, the new start is what makes the period valid.
+  if (durationMs <= 0) return { startsAt, endsAt: period.endsAt };
+  return { startsAt, endsAt: getLocalDateTime(new Date(getTime(startsAt) + durationMs), "UTC") };
+}
+
+export function toEventFormValues(event: VenueEvent, timeZone: string): EventFormValues {
+  return {
+    title: event.title,
+    description: event.description,
+    startsAt: getLocalDateTime(new Date(event.startsAt), timeZone),
+    endsAt: getLocalDateTime(new Date(event.endsAt), timeZone),
+  };
+}
+
+/** A new event starts tomorrow: in the evening, or with the text and times of `template`. */
+export function createEventFormValues(
+  timeZone: string,
+  now: Date,
+  template?: VenueEvent,
+): EventFormValues {
+  const date = addDays(getLocalDateTime(now, timeZone).date, 1);
+  if (!template) {
+    return {
+      title: "",
+      description: "",
+      startsAt: { date, time: "18:00" },
+      endsAt: { date, time: "21:00" },
+    };
+  }
+  const values = toEventFormValues(template, timeZone);
+  return { ...values, ...movePeriod(values, { date, time: values.startsAt.time }) };
+}
+
+export function createEventFormSchema(
+  timeZone: string,
+  now: Date,
+  storedEvent?: VenueEvent,
+): z.ZodType<CreateEventInput, EventFormValues> {
+  // An untouched time keeps its exact instant, because any difference notifies subscribers.
+  const resolveTimestamp = (period: EventPeriod, name: TimeFieldName): string =>
+    storedEvent && isReadingOf(period[name], storedEvent[name], timeZone)
+      ? storedEvent[name]
+      : resolveLocalDateTime(period[name], timeZone).toISOString();
+
+  return z
+    .custom<EventFormValues>()
+    .transform((values, context): CreateEventRequest => {
+      const event = {
+        ...values,
+        startsAt: resolveTimestamp(values, "startsAt"),
+        endsAt: resolveTimestamp(values, "endsAt"),
+      };
+      for (const name of TIME_FIELD_NAMES) {
+        if (isReadingOf(values[name], event[name], timeZone)) continue;
+        const message = `${name} is skipped by a UTC offset transition in ${timeZone}`;
+        context.addIssue({ ...createFormIssue("skipped_time", message), path: [name] });
+      }
+      if (hasEventEnded(event, now)) {
+        const message = `endsAt must be later than ${now.toISOString()}`;
+        context.addIssue({ ...createFormIssue("past_time", message), path: ["endsAt"] });
+      }
+      return event;
+    })
+    .pipe(createEventSchema);
+}
