@@ -22,5 +22,8 @@ export const validation = {
     excessive_price: "Tato cena je příliš vysoká.",
     skipped_time: "Tento čas kvůli přechodu na letní čas neexistuje.",
     past_time: "Tento čas už uplynul.",
+    place_required: "Vyberte obec z nabídky.",
+    invalid_coordinates: "Označte vchod nebo zadejte souřadnice, například 50.0857, 14.4210.",
+    pin_too_far: "Toto místo je daleko od vybrané obce. Opravte ho, nebo vyhledejte správnou obec.",
   },
 } as const;

@@ -23,5 +23,8 @@ export const validation = {
     excessive_price: "That price is too high.",
     skipped_time: "The clocks go forward that night and skip this time.",
     past_time: "This time has already passed.",
+    place_required: "Choose the town from the suggestions.",
+    invalid_coordinates: "Mark the entrance, or enter coordinates like 50.0857, 14.4210.",
+    pin_too_far: "This point is far from the chosen town. Move it, or find the right town.",
   },
 } as const;

@@ -23,5 +23,9 @@ export const validation = {
     excessive_price: "Ta cena jest za wysoka.",
     skipped_time: "Ta godzina nie istnieje z powodu zmiany czasu na letni.",
     past_time: "Ten termin już minął.",
+    place_required: "Wybierz miejscowość z podpowiedzi.",
+    invalid_coordinates: "Zaznacz wejście lub wpisz współrzędne, na przykład 52.2297, 21.0122.",
+    pin_too_far:
+      "Ten punkt leży daleko od wybranej miejscowości. Popraw go lub wyszukaj właściwą miejscowość.",
   },
 } as const;
