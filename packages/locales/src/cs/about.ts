@@ -18,7 +18,7 @@ export const about = {
     title: "Šumivé víno: stále pod tlakem",
     text: "Vakuum by z vína vytáhlo bublinky. Lahev se proto uzavře tlakovou zátkou a doplní oxidem uhličitým. Tlak udrží perlení ve víně až do dalšího nalití.",
     gas: "Oxid uhličitý",
-    bottle: "Pod tlakem",
+    bottle: "Tlaková zátka",
     glass: "Jemné perlení",
   },
   temperature: {

@@ -8,17 +8,17 @@ export const about = {
     day: "Day {{day}}",
   },
   still: {
-    title: "Still wine: keeping air out",
+    title: "Still wine: sealed from air",
     text: "The system either draws the air out and leaves a vacuum, or replaces each pour with an inert gas such as argon or nitrogen. The gas has no taste or smell. Depending on the method, the wine keeps for days to several weeks.",
     gas: "Inert gas",
     bottle: "No oxygen",
     glass: "Fresh wine",
   },
   sparkling: {
-    title: "Sparkling wine: keeping pressure in",
+    title: "Sparkling wine: under pressure",
     text: "A vacuum would pull the bubbles out. Instead, the bottle gets a locking stopper and is topped up with carbon dioxide. The pressure holds the bubbles in the wine until the next pour.",
     gas: "Carbon dioxide",
-    bottle: "Under pressure",
+    bottle: "Locking stopper",
     glass: "Fine bubbles",
   },
   temperature: {

@@ -24,7 +24,7 @@ export const venue = {
     report: "Report a problem",
     reportHint: "Wrong hours, or closed for good",
     claim: "I run this venue",
-    claimHint: "Keep its wines, hours and events up to date",
+    claimHint: "Manage its wines, hours and events",
     manage: "Manage in the Operator Console",
   },
   linkFailed: {

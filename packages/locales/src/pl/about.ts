@@ -18,7 +18,7 @@ export const about = {
     title: "Wino musujące: stale pod ciśnieniem",
     text: "Próżnia pozbawiłaby wino bąbelków. Dlatego butelkę zamyka się korkiem ciśnieniowym i dopełnia dwutlenkiem węgla. Ciśnienie zatrzymuje bąbelki w winie aż do następnego kieliszka.",
     gas: "Dwutlenek węgla",
-    bottle: "Pod ciśnieniem",
+    bottle: "Szczelny korek",
     glass: "Drobne bąbelki",
   },
   temperature: {

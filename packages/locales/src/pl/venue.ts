@@ -6,7 +6,7 @@ export const venue = {
   subscribe: "Subskrybuj",
   subscribed: "Subskrypcja",
   subscribeToEvents: "Subskrybuj wydarzenia",
-  subscribedToEvents: "Subskrypcja wydarzeń włączona",
+  subscribedToEvents: "Subskrypcja włączona",
   rate: "Oceń",
   actionsUnavailableOffline: "Oceny i subskrypcje zadziałają, gdy wróci połączenie.",
   shareText: "Na dobre wino na kieliszki polecam lokal {{name}} ({{address}}).",

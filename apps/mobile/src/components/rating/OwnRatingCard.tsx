@@ -2,6 +2,7 @@ import type { RatingDetail } from "@decivino/validators";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { IconAction } from "@/components/IconAction";
+import { RatingActionsButton } from "@/components/moderation/RatingActionsButton";
 import { Tag } from "@/components/Tag";
 import { useRatingDeletion } from "@/hooks/ratings/use-rating-mutations";
 import { runMemberAction } from "@/lib/member-action";
@@ -18,12 +19,15 @@ export function OwnRatingCard({ rating }: OwnRatingCardProps): ReactElement {
       rating={rating}
       title={t("rating.ownRating")}
       action={
-        <IconAction
-          icon="trash-can-outline"
-          label={t("rating.delete")}
-          disabled={isPending}
-          onPress={() => runMemberAction(requestDeletion)}
-        />
+        <>
+          <IconAction
+            icon="trash-can-outline"
+            label={t("rating.delete")}
+            disabled={isPending}
+            onPress={() => runMemberAction(requestDeletion)}
+          />
+          <RatingActionsButton rating={rating} />
+        </>
       }
     >
       {rating.hidden && <Tag tone="warning" icon="eye-off-outline" label={t("rating.hidden")} />}

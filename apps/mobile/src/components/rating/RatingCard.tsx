@@ -74,6 +74,11 @@ const styles = StyleSheet.create({
   header: { flexDirection: "row", gap: SPACING.md },
   titles: { flex: 1, gap: 2 },
   metadata: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: SPACING.sm },
-  action: { marginTop: -SPACING.sm, marginRight: -SPACING.md },
+  action: {
+    flexDirection: "row",
+    alignItems: "flex-start",
+    marginTop: -SPACING.sm,
+    marginRight: -SPACING.md,
+  },
   reply: { gap: SPACING.xs, padding: SPACING.md, borderRadius: RADIUS.control },
 });

@@ -3,10 +3,10 @@ import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View, type ScrollViewProps } from "react-native";
 import { MenuRow } from "@/components/MenuRow";
+import { RatingActionsButton } from "@/components/moderation/RatingActionsButton";
 import { PagedList } from "@/components/PagedList";
 import { SurfaceCard } from "@/components/SurfaceCard";
-import { useOwnRatingQuery } from "@/hooks/ratings/use-own-rating-query";
-import { useRatingsQuery } from "@/hooks/ratings/use-ratings-query";
+import { useRatings } from "@/hooks/ratings/use-ratings";
 import { useRecordRefresh } from "@/hooks/use-record-refresh";
 import { SPACING } from "@/lib/theme";
 import { OwnRatingCard } from "./OwnRatingCard";
@@ -27,8 +27,7 @@ export function RatingList({
   ...scrollProps
 }: RatingListProps): ReactElement {
   const { t } = useTranslation();
-  const { data: ownRating } = useOwnRatingQuery(type, targetId);
-  const ratingsQuery = useRatingsQuery(type, targetId, ownRating?.id);
+  const { ownRating, ratingsQuery } = useRatings(type, targetId);
   const pullToRefreshProps = useRecordRefresh(targetId);
 
   return (
@@ -42,7 +41,9 @@ export function RatingList({
           {ownRating && <OwnRatingCard rating={ownRating} />}
         </View>
       }
-      renderItem={({ item }) => <RatingCard rating={item} />}
+      renderItem={({ item }) => (
+        <RatingCard rating={item} action={<RatingActionsButton rating={item} />} />
+      )}
       emptyMessage={
         ownRating ? (
           <View />

@@ -52,7 +52,7 @@ export function RoundAction({
 }
 
 const styles = StyleSheet.create({
-  action: { flexGrow: 1, minWidth: "25%", alignItems: "center", gap: SPACING.xs },
+  action: { flexGrow: 1, minWidth: "22%", alignItems: "center", gap: SPACING.xs },
   pressed: { opacity: 0.7 },
   disabled: { opacity: 0.4 },
   circle: { padding: SPACING.lg, borderRadius: RADIUS.pill },

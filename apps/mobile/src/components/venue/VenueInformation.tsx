@@ -1,20 +1,30 @@
-import type { OpeningSchedule, VenueDetail } from "@decivino/validators";
+import type { VenueDetail, VenueSummary } from "@decivino/validators";
+import { router } from "expo-router";
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { MenuRow } from "@/components/MenuRow";
 import { RowGroup } from "@/components/RowGroup";
 import { useLinkActions } from "@/hooks/use-link-actions";
 import { OpeningHoursRow } from "./OpeningHoursRow";
 
 type VenueInformationProps = {
-  venue: OpeningSchedule & Partial<Pick<VenueDetail, "phone" | "formattedPhone" | "website">>;
+  venue: VenueSummary & Partial<Pick<VenueDetail, "phone" | "formattedPhone" | "website">>;
 };
 
 export function VenueInformation({ venue }: VenueInformationProps): ReactElement {
+  const { t } = useTranslation();
   const { openDialer, openUrl } = useLinkActions();
   const { phone, formattedPhone, website } = venue;
 
   return (
     <RowGroup>
+      {venue.activeWineCount > 0 && (
+        <MenuRow
+          icon="glass-wine"
+          title={t("vocabulary.wineCount", { count: venue.activeWineCount })}
+          onPress={() => router.push(`/venue/${venue.id}/wines`)}
+        />
+      )}
       <OpeningHoursRow schedule={venue} />
       {phone && (
         <MenuRow

@@ -6,6 +6,7 @@ import { RowGroup } from "@/components/RowGroup";
 import { Section } from "@/components/Section";
 import { useIsVenueOperator } from "@/hooks/ratings/use-rating-access";
 import { runMemberAction } from "@/lib/member-action";
+import { ReportRow } from "./ReportRow";
 
 type VenueListingSectionProps = { venueId: string };
 
@@ -16,11 +17,12 @@ export function VenueListingSection({ venueId }: VenueListingSectionProps): Reac
   return (
     <Section title={t("venue.listing.title")}>
       <RowGroup>
+        {!isOperator && <ReportRow targetType="venue" targetId={venueId} />}
         {isOperator ? (
           <MenuRow
             icon="store-cog-outline"
             title={t("venue.listing.manage")}
-            onPress={() => router.push("/operator", { withAnchor: true })}
+            onPress={() => router.push(`/operator/${venueId}`, { withAnchor: true })}
           />
         ) : (
           <MenuRow

@@ -52,7 +52,10 @@ export function VenueOverview({ venue, detailQuery }: VenueOverviewProps): React
         <ScrollContent {...scrollProps} refreshControl={<RefreshControl {...pullToRefreshProps} />}>
           {cover}
           <VenueHeading venue={venue} />
-          <VenueActions venue={venue} phone={detailQuery.data?.phone} />
+          <VenueActions
+            venue={venue}
+            phone={detailQuery.isLoadingError ? null : detailQuery.data?.phone}
+          />
           <VenueInformation venue={venue} />
           <QueryBoundary query={detailQuery} skeleton={<Skeleton rowCount={3} isPadded={false} />}>
             {(detail) => (

@@ -3,13 +3,13 @@ import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ActionButton } from "@/components/ActionButton";
+import { RatingActionsButton } from "@/components/moderation/RatingActionsButton";
 import { OwnRatingCard } from "@/components/rating/OwnRatingCard";
 import { RateVenueButton } from "@/components/rating/RateVenueButton";
 import { RatingCard } from "@/components/rating/RatingCard";
 import { VenueAveragesCard } from "@/components/rating/VenueAveragesCard";
 import { Section } from "@/components/Section";
-import { useOwnRatingQuery } from "@/hooks/ratings/use-own-rating-query";
-import { useRatingsQuery } from "@/hooks/ratings/use-ratings-query";
+import { useRatings } from "@/hooks/ratings/use-ratings";
 
 const RECENT_COMMENT_COUNT = 3;
 
@@ -17,19 +17,22 @@ type VenueRatingsSectionProps = { venue: VenueSummary };
 
 export function VenueRatingsSection({ venue }: VenueRatingsSectionProps): ReactElement {
   const { t } = useTranslation();
-  const { data: ownRating } = useOwnRatingQuery("venue", venue.id);
-  const { data: ratings = [] } = useRatingsQuery("venue", venue.id, ownRating?.id);
+  const { ownRating, ratingsQuery } = useRatings("venue", venue.id);
 
   return (
     <Section title={t("rating.title")} description={t("rating.verificationNote")}>
       <VenueAveragesCard venue={venue} />
       {ownRating && <OwnRatingCard rating={ownRating} />}
       <RateVenueButton venueId={venue.id} mode="tonal" />
-      {ratings
-        .filter((rating) => "comment" in rating && rating.comment !== null)
+      {ratingsQuery.data
+        ?.filter((rating) => "comment" in rating && rating.comment !== null)
         .slice(0, RECENT_COMMENT_COUNT)
         .map((rating) => (
-          <RatingCard key={rating.id} rating={rating} />
+          <RatingCard
+            key={rating.id}
+            rating={rating}
+            action={<RatingActionsButton rating={rating} />}
+          />
         ))}
       {venue.ratingCount > 0 && (
         <ActionButton

@@ -9,6 +9,7 @@ import { RowGroup } from "@/components/RowGroup";
 import { SecondaryText } from "@/components/SecondaryText";
 import { Section } from "@/components/Section";
 import { Tag } from "@/components/Tag";
+import { ReportRow } from "@/components/venue/ReportRow";
 import { VenueLinkRow } from "@/components/venue/VenueLinkRow";
 import { SPACING } from "@/lib/theme";
 import { formatWineStyle, formatWineTitle } from "@/lib/wine-labels";
@@ -37,6 +38,7 @@ export function WineInformation({ wine, cover }: WineInformationProps): ReactEle
       {wine.description !== "" && <Text variant="bodyLarge">{wine.description}</Text>}
       <RowGroup>
         <VenueLinkRow venue={wine.venue} />
+        <ReportRow targetType="wine" targetId={wine.id} />
       </RowGroup>
       <Section title={t("rating.title")} description={t("rating.verificationNote")}>
         {wine.ratingAvg !== null && (

@@ -2,9 +2,8 @@ import { WINE_COLOURS, type Wine } from "@decivino/validators";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { ChipRow } from "@/components/ChipRow";
 import { SearchField } from "@/components/SearchField";
-import { ToggleChip } from "@/components/ToggleChip";
+import { WineStyleChips } from "@/components/wine-search/WineStyleChips";
 import { SPACING } from "@/lib/theme";
 import type { WineFilter } from "@/lib/wine-list";
 
@@ -34,31 +33,7 @@ export function WineListFilters({ wines, filter, onChange }: WineListFiltersProp
           />
         </View>
       )}
-      <ChipRow>
-        {colours.map((colour) => (
-          <ToggleChip
-            key={colour}
-            label={t(`vocabulary.colour.${colour}`)}
-            isSelected={colour === filter.colour}
-            onPress={() =>
-              onChange({ ...filter, colour: colour === filter.colour ? undefined : colour })
-            }
-          />
-        ))}
-        {[true, false].map((sparkling) => (
-          <ToggleChip
-            key={String(sparkling)}
-            label={t(sparkling ? "vocabulary.sparkling" : "vocabulary.still")}
-            isSelected={sparkling === filter.sparkling}
-            onPress={() =>
-              onChange({
-                ...filter,
-                sparkling: sparkling === filter.sparkling ? undefined : sparkling,
-              })
-            }
-          />
-        ))}
-      </ChipRow>
+      <WineStyleChips colours={colours} filter={filter} onChange={onChange} />
     </View>
   );
 }
