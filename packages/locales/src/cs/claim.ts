@@ -30,7 +30,6 @@ export const claim = {
       "Jaký systém na uchování vína používáte a jak se s vámi spojíme? Hosté tento text neuvidí.",
     submit: "Odeslat žádost",
     sent: "Žádost jsme přijali. Odpovíme e-mailem.",
-    view: "Zobrazit",
   },
   status: {
     pending: "Posuzujeme",
@@ -40,6 +39,7 @@ export const claim = {
   sentOn: "Odesláno {{date}}",
   pendingHint: "Jakmile rozhodneme, pošleme vám e-mail.",
   reason: "Důvod: {{reason}}",
+  accessRemoved: "Správce vám mezitím přístup k tomuto podniku odebral.",
   openConsole: "Otevřít správu podniku",
   empty: "Zatím žádné žádosti",
   emptyHint:

@@ -30,7 +30,6 @@ export const claim = {
       "Which preservation system do you use, and how can we reach you? Guests don't see this.",
     submit: "Send request",
     sent: "Request sent. We'll answer by e-mail.",
-    view: "View",
   },
   status: {
     pending: "In review",
@@ -40,6 +39,7 @@ export const claim = {
   sentOn: "Sent on {{date}}",
   pendingHint: "We'll e-mail you as soon as we've decided.",
   reason: "Reason: {{reason}}",
+  accessRemoved: "An administrator has since removed your access to this venue.",
   openConsole: "Open the Operator Console",
   empty: "No requests yet",
   emptyHint:

@@ -30,7 +30,6 @@ export const claim = {
       "Jakiego systemu konserwacji używasz i jak się z Tobą skontaktować? Goście tego nie zobaczą.",
     submit: "Wyślij wniosek",
     sent: "Wniosek wysłany. Odpowiemy e-mailem.",
-    view: "Zobacz",
   },
   status: {
     pending: "W trakcie weryfikacji",
@@ -40,6 +39,7 @@ export const claim = {
   sentOn: "Wysłano {{date}}",
   pendingHint: "Gdy podejmiemy decyzję, wyślemy Ci e-mail.",
   reason: "Powód: {{reason}}",
+  accessRemoved: "Administrator odebrał Ci już dostęp do tego lokalu.",
   openConsole: "Otwórz panel lokalu",
   empty: "Nie masz jeszcze wniosków",
   emptyHint:

@@ -1,11 +1,10 @@
-import { useState, type ComponentProps, type ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { BottomSheet } from "@/components/BottomSheet";
 import { IconAction } from "@/components/IconAction";
 import { MenuRow } from "@/components/MenuRow";
 import { RowGroup } from "@/components/RowGroup";
 import { useColors } from "@/hooks/use-colors";
-
-export type MenuAction = ComponentProps<typeof MenuRow> & { onPress: () => void };
+import type { MenuAction } from "@/lib/menu-action";
 
 type ActionMenuProps = {
   /** The accessible name of the button. */

@@ -3,8 +3,9 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useBlockMutation } from "@/hooks/moderation/use-blocks";
 import { runMemberAction } from "@/lib/member-action";
+import type { MenuAction } from "@/lib/menu-action";
 import { useCurrentUser } from "@/stores/session-store";
-import { ActionMenu, type MenuAction } from "./ActionMenu";
+import { ActionMenu } from "./ActionMenu";
 import { ReportSheet } from "./ReportSheet";
 
 type RatingActionsButtonProps = { rating: WineRating | VenueRating };

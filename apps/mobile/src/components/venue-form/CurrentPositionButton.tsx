@@ -3,8 +3,22 @@ import { useMutation } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ActionButton } from "@/components/ActionButton";
+import type { LocationService } from "@/device/device-services";
 import { useAppRuntime } from "@/hooks/use-app-runtime";
 import { showToast } from "@/stores/toast-store";
+
+const POSITION_TIMEOUT_MS = 15_000;
+
+async function requestPosition(location: LocationService): Promise<Coordinates | null> {
+  if ((await location.requestPermission()) !== "granted") return null;
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(() => resolve(null), POSITION_TIMEOUT_MS);
+    void location
+      .getPosition()
+      .then(resolve, reject)
+      .finally(() => clearTimeout(timer));
+  });
+}
 
 type CurrentPositionButtonProps = { onLocate: (position: Coordinates) => void };
 
@@ -14,8 +28,7 @@ export function CurrentPositionButton({ onLocate }: CurrentPositionButtonProps):
   const { location } = useAppRuntime();
   const { mutate, isPending } = useMutation({
     meta: { hasOwnInvalidation: true },
-    mutationFn: async () =>
-      (await location.requestPermission()) === "granted" ? location.getPosition() : null,
+    mutationFn: () => requestPosition(location),
   });
 
   function applyPosition(position: Coordinates | null): void {

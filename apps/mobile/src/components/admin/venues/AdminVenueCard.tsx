@@ -1,0 +1,101 @@
+import type { AdminVenue, VenueStatus } from "@decivino/validators";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { ActionButton } from "@/components/ActionButton";
+import { CardHeader } from "@/components/admin/CardHeader";
+import { UserSummary } from "@/components/admin/UserSummary";
+import { SurfaceCard } from "@/components/SurfaceCard";
+import { Tag } from "@/components/Tag";
+import { useOperatorRemoval, useVenueStatusChange } from "@/hooks/admin/use-admin-venues";
+import { useSuspensionAction } from "@/hooks/admin/use-suspension-action";
+import { useVenueActions } from "@/hooks/admin/use-venue-actions";
+import type { Tone } from "@/hooks/use-tone-colors";
+import type { MenuAction } from "@/lib/menu-action";
+import { SPACING } from "@/lib/theme";
+import { useIsOffline } from "@/stores/connectivity-store";
+
+const TONE_BY_STATUS: Record<VenueStatus, Tone> = {
+  pending: "warning",
+  approved: "positive",
+  hidden: "neutral",
+};
+
+type AdminVenueCardProps = { venue: AdminVenue };
+
+export function AdminVenueCard({ venue }: AdminVenueCardProps): ReactElement {
+  const { t } = useTranslation();
+  const isOffline = useIsOffline();
+  const venueActions = useVenueActions(venue);
+  const changeStatus = useVenueStatusChange();
+  const requestOperatorRemoval = useOperatorRemoval();
+  const createSuspensionAction = useSuspensionAction();
+  const { id, name, address, status, operators, activeWineCount } = venue;
+
+  function setStatus(newStatus: "approved" | "hidden"): void {
+    const successMessage = t(`admin.venues.changed.${newStatus}`, { name });
+    changeStatus({ venueIds: [id], status: newStatus, previousStatus: status, successMessage });
+  }
+
+  const operatorActions = operators.flatMap((operator): MenuAction[] => [
+    {
+      icon: "account-remove-outline",
+      title: t("admin.operatorRemoval.action"),
+      description: operator.email,
+      isDestructive: true,
+      disabled: isOffline,
+      onPress: () => requestOperatorRemoval({ venue, operator }),
+    },
+    createSuspensionAction(operator, "operator"),
+  ]);
+
+  return (
+    <SurfaceCard style={styles.card}>
+      <CardHeader
+        title={name}
+        details={[
+          address,
+          activeWineCount > 0 ? t("vocabulary.wineCount", { count: activeWineCount }) : null,
+        ]}
+        actions={[...venueActions, ...operatorActions]}
+      />
+      {operators.map((operator) => (
+        <UserSummary key={operator.id} user={operator} relation="operator" />
+      ))}
+      <View style={styles.footer}>
+        <Tag tone={TONE_BY_STATUS[status]} label={t(`admin.venues.status.${status}`)} />
+        <View style={styles.buttons}>
+          {status !== "hidden" && (
+            <ActionButton
+              mode="text"
+              label={t("admin.venues.hide")}
+              disabled={isOffline}
+              onPress={() => setStatus("hidden")}
+            />
+          )}
+          {status !== "approved" && (
+            <ActionButton
+              mode="tonal"
+              label={t(status === "pending" ? "admin.approve" : "admin.venues.restore")}
+              disabled={isOffline}
+              onPress={() => setStatus("approved")}
+            />
+          )}
+        </View>
+      </View>
+    </SurfaceCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: SPACING.xs, paddingBottom: SPACING.md },
+  footer: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: SPACING.xs },
+  buttons: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    flexGrow: 1,
+    flexShrink: 1,
+    justifyContent: "flex-end",
+    gap: SPACING.xs,
+  },
+});

@@ -1,0 +1,78 @@
+import { VENUE_STATUSES } from "@decivino/validators";
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { ActionButton } from "@/components/ActionButton";
+import { QueueList } from "@/components/admin/QueueList";
+import { RadioChips } from "@/components/operator/RadioChips";
+import { SearchField } from "@/components/SearchField";
+import { StatusMessage } from "@/components/StatusMessage";
+import { useAdminVenuesQuery } from "@/hooks/admin/use-admin-venues";
+import { useDebouncedValue } from "@/hooks/use-debounced-value";
+import { SPACING } from "@/lib/theme";
+import { AdminVenueCard } from "./AdminVenueCard";
+import { BulkApprovalFooter } from "./BulkApprovalFooter";
+
+const STATUS_FILTERS = [...VENUE_STATUSES, "all"] as const;
+
+type VenueQueueProps = { initialFilter: (typeof STATUS_FILTERS)[number] };
+
+export function VenueQueue({ initialFilter }: VenueQueueProps): ReactElement {
+  const { t } = useTranslation();
+  const [filter, setFilter] = useState(initialFilter);
+  const [searchText, setSearchText] = useState("");
+  const queryText = useDebouncedValue(searchText.trim());
+  const venuesQuery = useAdminVenuesQuery({
+    status: filter === "all" ? undefined : filter,
+    q: queryText,
+  });
+  const { data: venues = [], isPlaceholderData } = venuesQuery;
+
+  return (
+    <>
+      <View style={styles.search}>
+        <SearchField
+          label={t("admin.venues.search")}
+          value={searchText}
+          onChangeText={setSearchText}
+        />
+      </View>
+      <RadioChips
+        label={t("admin.filter")}
+        choices={STATUS_FILTERS.map((value) => ({
+          value,
+          label: t(`admin.venues.filter.${value}`),
+        }))}
+        selectedValue={filter}
+        onSelect={setFilter}
+      />
+      <QueueList
+        key={`${filter}:${queryText}`}
+        query={venuesQuery}
+        renderCard={(venue) => <AdminVenueCard venue={venue} />}
+        emptyMessage={
+          <StatusMessage
+            icon="store-search-outline"
+            title={t("admin.venues.empty")}
+            message={t(`admin.venues.${filter === "all" ? "emptyHint" : "emptyFilterHint"}`)}
+          >
+            {filter !== "all" && (
+              <ActionButton
+                mode="tonal"
+                label={t("admin.venues.clearFilter")}
+                onPress={() => setFilter("all")}
+              />
+            )}
+          </StatusMessage>
+        }
+      />
+      {filter === "pending" && venues.length > 1 && !isPlaceholderData && (
+        <BulkApprovalFooter venues={venues} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs },
+});

@@ -1,0 +1,15 @@
+import { LIMITS } from "@decivino/validators";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { TextField } from "@/components/form/TextField";
+import { Section } from "@/components/Section";
+
+export function ClaimMessageField(): ReactElement {
+  const { t } = useTranslation();
+
+  return (
+    <Section title={t("claim.form.verification")} description={t("claim.form.messageHint")}>
+      <TextField multiline label={t("claim.form.message")} characterLimit={LIMITS.commentLength} />
+    </Section>
+  );
+}

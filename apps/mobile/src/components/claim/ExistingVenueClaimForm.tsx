@@ -1,0 +1,60 @@
+import { claimMessageSchema } from "@decivino/validators";
+import { revalidateLogic } from "@tanstack/react-form";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { z } from "zod";
+import { useAppForm } from "@/components/form/use-app-form";
+import { Notice } from "@/components/Notice";
+import { ScrollContent } from "@/components/ScrollContent";
+import { StatusMessage } from "@/components/StatusMessage";
+import { useCreateClaimMutation, useOwnClaimsQuery } from "@/hooks/claims/use-claims";
+import { useIsVenueOperator } from "@/hooks/ratings/use-rating-access";
+import { ClaimMessageField } from "./ClaimMessageField";
+import { OpenConsoleButton } from "./OpenConsoleButton";
+import { OwnClaimCard } from "./OwnClaimCard";
+
+const formSchema = z.object({ message: claimMessageSchema });
+
+type ExistingVenueClaimFormProps = { venueId: string };
+
+/** Gives way to the user's pending claim or to the console, because the backend would refuse a second claim. */
+export function ExistingVenueClaimForm({ venueId }: ExistingVenueClaimFormProps): ReactElement {
+  const { t } = useTranslation();
+  const isOperator = useIsVenueOperator(venueId);
+  const pendingClaim = useOwnClaimsQuery().data?.find(
+    (claim) => claim.venueId === venueId && claim.status === "pending",
+  );
+  const mutation = useCreateClaimMutation();
+  const form = useAppForm({
+    defaultValues: { message: "" },
+    validationLogic: revalidateLogic(),
+    validators: { onDynamic: formSchema },
+    onSubmit: ({ value }) => mutation.mutate({ ...formSchema.parse(value), venueId }),
+  });
+
+  if (isOperator)
+    return (
+      <StatusMessage icon="storefront-outline" title={t("errors.already_operator")}>
+        <OpenConsoleButton venueId={venueId} />
+      </StatusMessage>
+    );
+  if (pendingClaim && mutation.isIdle)
+    return (
+      <ScrollContent>
+        <OwnClaimCard claim={pendingClaim} />
+      </ScrollContent>
+    );
+
+  return (
+    <form.AppForm>
+      <form.FormBody mutation={mutation} submitLabel={t("claim.form.submit")}>
+        <Notice
+          tone="accent"
+          icon="storefront-outline"
+          message={t("claim.form.existingVenueIntro")}
+        />
+        <form.AppField name="message">{() => <ClaimMessageField />}</form.AppField>
+      </form.FormBody>
+    </form.AppForm>
+  );
+}

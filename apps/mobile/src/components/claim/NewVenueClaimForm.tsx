@@ -1,0 +1,38 @@
+import { claimMessageSchema } from "@decivino/validators";
+import { revalidateLogic } from "@tanstack/react-form";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { z } from "zod";
+import { useAppForm } from "@/components/form/use-app-form";
+import { Notice } from "@/components/Notice";
+import { VenueContactFields } from "@/components/venue-form/VenueContactFields";
+import { useCreateClaimMutation } from "@/hooks/claims/use-claims";
+import { createVenueContactValues, venueContactSchema } from "@/lib/venue-form/venue-contact";
+import { ClaimMessageField } from "./ClaimMessageField";
+
+const formSchema = z.object({ venue: venueContactSchema, message: claimMessageSchema });
+
+export function NewVenueClaimForm(): ReactElement {
+  const { t } = useTranslation();
+  const mutation = useCreateClaimMutation();
+  const form = useAppForm({
+    defaultValues: { venue: createVenueContactValues(), message: "" },
+    validationLogic: revalidateLogic(),
+    validators: { onDynamic: formSchema },
+    onSubmit: ({ value }) => mutation.mutate(formSchema.parse(value)),
+  });
+
+  return (
+    <form.AppForm>
+      <form.FormBody mutation={mutation} submitLabel={t("claim.form.submit")}>
+        <Notice
+          tone="accent"
+          icon="check-decagram-outline"
+          message={t("claim.form.newVenueIntro")}
+        />
+        <VenueContactFields form={form} fields="venue" submitError={mutation.error} />
+        <form.AppField name="message">{() => <ClaimMessageField />}</form.AppField>
+      </form.FormBody>
+    </form.AppForm>
+  );
+}

@@ -1,0 +1,50 @@
+import type { Claim } from "@decivino/validators";
+import type { ComponentProps, ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { Text } from "react-native-paper";
+import { Notice } from "@/components/Notice";
+import { SecondaryText } from "@/components/SecondaryText";
+import { SurfaceCard } from "@/components/SurfaceCard";
+import { Tag } from "@/components/Tag";
+import { useIsVenueOperator } from "@/hooks/ratings/use-rating-access";
+import { formatTimestampDate } from "@/lib/device-time";
+import { useLanguage } from "@/stores/preferences-store";
+import { OpenConsoleButton } from "./OpenConsoleButton";
+
+const TAG_PROPS_BY_STATUS: Record<Claim["status"], Omit<ComponentProps<typeof Tag>, "label">> = {
+  pending: { tone: "warning", icon: "clock-outline" },
+  approved: { tone: "positive", icon: "check" },
+  rejected: { tone: "negative", icon: "close" },
+};
+
+type OwnClaimCardProps = { claim: Claim };
+
+export function OwnClaimCard({ claim }: OwnClaimCardProps): ReactElement {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const { venueId, venueName, status, reason, createdAt } = claim;
+  const isOperator = useIsVenueOperator(venueId);
+
+  return (
+    <SurfaceCard>
+      <Tag {...TAG_PROPS_BY_STATUS[status]} label={t(`claim.status.${status}`)} />
+      <View>
+        <Text role="heading" variant="titleMedium">
+          {venueName}
+        </Text>
+        <SecondaryText variant="bodySmall">
+          {t("claim.sentOn", { date: formatTimestampDate(createdAt, language) })}
+        </SecondaryText>
+      </View>
+      {status === "pending" && <SecondaryText>{t("claim.pendingHint")}</SecondaryText>}
+      {reason !== null && <Notice message={t("claim.reason", { reason })} />}
+      {status === "approved" &&
+        (isOperator ? (
+          <OpenConsoleButton venueId={venueId} />
+        ) : (
+          <SecondaryText>{t("claim.accessRemoved")}</SecondaryText>
+        ))}
+    </SurfaceCard>
+  );
+}

@@ -1,0 +1,46 @@
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { CardList } from "@/components/CardList";
+import { QueryBoundary } from "@/components/QueryBoundary";
+import { ScreenFooter } from "@/components/ScreenFooter";
+import { StatusMessage } from "@/components/StatusMessage";
+import { WriteButton } from "@/components/WriteButton";
+import { useOwnClaimsQuery } from "@/hooks/claims/use-claims";
+import { usePullToRefresh } from "@/hooks/use-pull-to-refresh";
+import { OwnClaimCard } from "./OwnClaimCard";
+
+export function OwnClaimList(): ReactElement {
+  const { t } = useTranslation();
+  const claimsQuery = useOwnClaimsQuery();
+  const pullToRefreshProps = usePullToRefresh(claimsQuery.refetch);
+
+  return (
+    <QueryBoundary query={claimsQuery}>
+      {(claims) => (
+        <>
+          <CardList
+            {...pullToRefreshProps}
+            data={claims}
+            renderItem={({ item }) => <OwnClaimCard claim={item} />}
+            ListEmptyComponent={
+              <StatusMessage
+                icon="storefront-outline"
+                title={t("claim.empty")}
+                message={t("claim.emptyHint")}
+              />
+            }
+          />
+          <ScreenFooter>
+            <WriteButton
+              mode={claims.length === 0 ? "contained" : "tonal"}
+              icon="plus"
+              label={t("profile.listVenue")}
+              onPress={() => router.push("/claims/new")}
+            />
+          </ScreenFooter>
+        </>
+      )}
+    </QueryBoundary>
+  );
+}

@@ -1,0 +1,45 @@
+import type { AdminClaim, AdminCounts, AdminRating, AdminReport } from "@decivino/validators";
+import {
+  useInfiniteQuery,
+  useQuery,
+  type QueryKey,
+  type UseQueryResult,
+} from "@tanstack/react-query";
+import { useAppRuntime } from "@/hooks/use-app-runtime";
+import { createPagedQueryOptions, type PagedQuery } from "@/lib/query-cache/paged-query";
+import { ACCOUNT_KEY_PREFIX } from "@/lib/query-cache/persisted-queries";
+
+export const QUEUE_NAMES = ["claims", "reports", "ratings", "venues"] as const;
+export type QueueName = (typeof QUEUE_NAMES)[number];
+
+const ADMIN_KEY_PREFIX = [...ACCOUNT_KEY_PREFIX, "admin"];
+
+export function getQueueKeyPrefix(queueName: QueueName): QueryKey {
+  return [...ADMIN_KEY_PREFIX, queueName];
+}
+
+/** Returns a function that refetches the open queue together with the counts, so that they agree. */
+export function useQueueRefresh(): () => Promise<void> {
+  const { queryClient } = useAppRuntime();
+  return () => queryClient.invalidateQueries({ queryKey: ADMIN_KEY_PREFIX });
+}
+
+export function useAdminCountsQuery(): UseQueryResult<AdminCounts> {
+  const { admin } = useAppRuntime().backendClient;
+  return useQuery({ queryKey: [...ADMIN_KEY_PREFIX, "counts"], queryFn: admin.getCounts });
+}
+
+export function useAdminClaimsQuery(): PagedQuery<AdminClaim> {
+  const { admin } = useAppRuntime().backendClient;
+  return useInfiniteQuery(createPagedQueryOptions(getQueueKeyPrefix("claims"), admin.listClaims));
+}
+
+export function useAdminReportsQuery(): PagedQuery<AdminReport> {
+  const { admin } = useAppRuntime().backendClient;
+  return useInfiniteQuery(createPagedQueryOptions(getQueueKeyPrefix("reports"), admin.listReports));
+}
+
+export function useAdminRatingsQuery(): PagedQuery<AdminRating> {
+  const { admin } = useAppRuntime().backendClient;
+  return useInfiniteQuery(createPagedQueryOptions(getQueueKeyPrefix("ratings"), admin.listRatings));
+}

@@ -1,0 +1,10 @@
+import type { IconName } from "./icons";
+
+export type MenuAction = {
+  icon: IconName;
+  title: string;
+  description?: string;
+  isDestructive?: boolean;
+  disabled?: boolean;
+  onPress: () => void;
+};
