@@ -1,31 +1,12 @@
-import { groupWinesByColour, normalizeSearchText } from "@decivino/common";
+import { groupWinesByColour } from "@decivino/common";
 import { WINE_COLOURS, type Language, type Wine, type WineColour } from "@decivino/validators";
 import type { TFunction } from "i18next";
 import { formatTimestampDate } from "./device-time";
 
-export type WineFilter = { colour?: WineColour; sparkling?: boolean; searchText: string };
-export const EMPTY_WINE_FILTER: WineFilter = { searchText: "" };
+export type WineFilter = { colour?: WineColour; sparkling?: boolean; q: string };
+export const EMPTY_WINE_FILTER: WineFilter = { q: "" };
 
 export type WineListItem = Wine | { id: WineColour; wineCount: number };
-
-export function filterWines(
-  wines: readonly Wine[],
-  { colour, sparkling, searchText }: WineFilter,
-): Wine[] {
-  const words = normalizeSearchText(searchText).split(" ").filter(Boolean);
-
-  function matchesWords({ name, producer, vintage }: Wine): boolean {
-    const text = normalizeSearchText(`${name} ${producer} ${vintage ?? ""}`);
-    return words.every((word) => text.includes(word));
-  }
-
-  return wines.filter(
-    (wine) =>
-      (colour === undefined || wine.colour === colour) &&
-      (sparkling === undefined || wine.sparkling === sparkling) &&
-      (words.length === 0 || matchesWords(wine)),
-  );
-}
 
 /** Returns each colour's heading followed by its wines, as one array for a virtualized list. */
 export function createWineListItems(wines: readonly Wine[], language: Language): WineListItem[] {

@@ -18,13 +18,14 @@ type VenueCardProps = Pick<AccessibilityProps, "accessibilityActions" | "onAcces
   distanceKm?: number;
   /** The time that the open status describes. Defaults to the current time. */
   statusInstant?: Date;
+  disabled?: boolean;
 };
 
 export function VenueCard({
   venue,
   distanceKm,
   statusInstant,
-  ...accessibilityProps
+  ...pressableProps
 }: VenueCardProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
@@ -36,7 +37,7 @@ export function VenueCard({
         role="button"
         testID="venue-card"
         onPress={() => router.push(`/venue/${venue.id}`)}
-        {...accessibilityProps}
+        {...pressableProps}
       >
         <View style={styles.content}>
           <VenuePhoto venue={venue} style={styles.thumbnail} />

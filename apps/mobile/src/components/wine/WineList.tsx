@@ -1,3 +1,4 @@
+import { filterWines } from "@decivino/common";
 import type { VenueDetail } from "@decivino/validators";
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from "@shopify/flash-list";
 import { useRef, useState, type ReactElement } from "react";
@@ -10,7 +11,6 @@ import { SPACING } from "@/lib/theme";
 import {
   createWineListItems,
   EMPTY_WINE_FILTER,
-  filterWines,
   formatConfirmationDate,
   type WineFilter,
   type WineListItem,

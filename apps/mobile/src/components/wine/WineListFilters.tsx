@@ -24,12 +24,12 @@ export function WineListFilters({ wines, filter, onChange }: WineListFiltersProp
 
   return (
     <View>
-      {(wines.length >= MIN_SEARCHABLE_WINE_COUNT || filter.searchText !== "") && (
+      {(wines.length >= MIN_SEARCHABLE_WINE_COUNT || filter.q !== "") && (
         <View style={styles.search}>
           <SearchField
             label={t("wine.list.search")}
-            value={filter.searchText}
-            onChangeText={(searchText) => onChange({ ...filter, searchText })}
+            value={filter.q}
+            onChangeText={(q) => onChange({ ...filter, q })}
           />
         </View>
       )}
