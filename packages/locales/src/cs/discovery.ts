@@ -60,7 +60,7 @@ export const discovery = {
     recent: "Nedávná hledání",
     clearRecent: "Vymazat nedávná hledání",
     places: "Místa",
-    didYouMean: "Měli jste na mysli",
+    didYouMean: "Možná hledáte",
     notFound: "Místo nenalezeno",
     notFoundHint: "Zkontrolujte překlepy, nebo zkuste nejbližší město.",
     offline: "Bez připojení najdete jen nedávná místa a podniky, které jste už viděli.",

@@ -20,7 +20,7 @@ export const wineSearch = {
     message: "Žádný zdejší podnik zatím nemá v Decivinu vinný lístek. Zkuste jiné místo.",
   },
   offline: {
-    title: "V uložených vinných lístcích nic není",
+    title: "V uložených vinných lístcích jsme nic nenašli",
     message:
       "Bez připojení hledáme jen v oblíbených podnicích a v těch, které jste si už otevřeli.",
   },
