@@ -12,12 +12,22 @@ export type MailSender = { send: (message: MailMessage) => Promise<void> };
 export type PushMessage = { title: string; body: string; eventId: string };
 export type PushSender = { send: (userIds: string[], message: PushMessage) => Promise<void> };
 
+/** Identifies the published phone app. A link or file is omitted while its setting is absent. */
+export type PhoneAppConfig = {
+  id: string;
+  appleTeamId?: string;
+  androidCertificateFingerprints?: string[];
+  appStoreUrl?: string;
+  playStoreUrl?: string;
+};
+
 export type BackendConfig = {
   /** The origin in links, without a trailing slash. */
   publicUrl: string;
   authSecret: string;
   contactEmail: string;
   trustedProxyCount: number;
+  phoneApp?: PhoneAppConfig;
 };
 
 /** What most controllers need, and all that a command has. */

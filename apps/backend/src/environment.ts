@@ -19,6 +19,20 @@ const originSchema = createUrlSchema("https", "http")
 
 const integerSchema = z.string().regex(/^\d+$/, "must be a non-negative integer").transform(Number);
 
+const fingerprintListSchema = z
+  .string()
+  .transform((list) => list.split(",").map((fingerprint) => fingerprint.trim().toUpperCase()))
+  .pipe(
+    z.array(
+      z
+        .string()
+        .regex(
+          /^[\dA-F]{2}(:[\dA-F]{2}){31}$/,
+          "must be comma-separated SHA-256 fingerprints, each 32 colon-separated hexadecimal bytes",
+        ),
+    ),
+  );
+
 export const cliEnvironmentSchema = z.object({
   DATABASE_URL: createUrlSchema("postgresql", "postgres"),
 });
@@ -33,6 +47,13 @@ export const serverEnvironmentSchema = cliEnvironmentSchema.extend({
   CONTACT_EMAIL: z.email(),
   TRUSTED_PROXY_COUNT: integerSchema,
   APP_ID: z.string().default("app.decivino"),
+  APPLE_TEAM_ID: z
+    .string()
+    .regex(/^[A-Z\d]{10}$/, "must be 10 capital letters or digits")
+    .optional(),
+  ANDROID_CERTIFICATE_FINGERPRINTS: fingerprintListSchema.optional(),
+  APP_STORE_URL: createUrlSchema("https").optional(),
+  PLAY_STORE_URL: createUrlSchema("https").optional(),
   HOST: z.string().default("127.0.0.1"),
   PORT: integerSchema.pipe(z.number().max(65_535)).default(3000),
   LOG_LEVEL: z.enum(["fatal", "error", "warn", "info", "debug", "trace", "silent"]).default("info"),

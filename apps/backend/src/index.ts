@@ -38,6 +38,13 @@ async function main(): Promise<void> {
       authSecret: environment.AUTH_SECRET,
       contactEmail: environment.CONTACT_EMAIL,
       trustedProxyCount: environment.TRUSTED_PROXY_COUNT,
+      phoneApp: {
+        id: environment.APP_ID,
+        appleTeamId: environment.APPLE_TEAM_ID,
+        androidCertificateFingerprints: environment.ANDROID_CERTIFICATE_FINGERPRINTS,
+        appStoreUrl: environment.APP_STORE_URL,
+        playStoreUrl: environment.PLAY_STORE_URL,
+      },
     },
   };
 

@@ -1,7 +1,9 @@
 export * from "./backend-error";
 export * from "./client";
 export * from "./date-format";
+export * from "./day-schedule";
 export * from "./distance";
+export * from "./glass-icon";
 export * from "./legal-documents";
 export * from "./locale";
 export * from "./money";
@@ -13,6 +15,7 @@ export * from "./ratings";
 export * from "./search-text";
 export * from "./sort-key";
 export * from "./transport";
+export * from "./wine-labels";
 export * from "./wine-list";
 export * from "./wine-search/wine-query";
 export * from "./wine-search/wine-results";

@@ -5,3 +5,9 @@ export const LOCALE_BY_LANGUAGE: Record<Language, string> = {
   pl: "pl-PL",
   en: "en-GB",
 };
+
+export const NATIVE_NAME_BY_LANGUAGE: Record<Language, string> = {
+  cs: "Čeština",
+  pl: "Polski",
+  en: "English",
+};

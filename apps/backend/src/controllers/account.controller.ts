@@ -4,8 +4,9 @@ import {
   type AccountExport,
   type UpdateUserInput,
   type User,
+  type VerifyCodeInput,
 } from "@decivino/validators";
-import type { StoreDependencies } from "../dependencies";
+import type { BackendDependencies, StoreDependencies } from "../dependencies";
 import type { VenueLinkRecord } from "../models/records";
 import { toUser } from "../models/user.model";
 import { assertNotSuspended, runUserTransaction } from "./authorization";
@@ -13,6 +14,7 @@ import { listBlockedUsers } from "./blocks.controller";
 import { listOwnClaims } from "./claims.controller";
 import { loadRatingDetails } from "./rating-details";
 import { lockRatingTargets, updateRatingTotals } from "./rating-totals";
+import { redeemSignInCode } from "./sign-in.controller";
 import { indexPublicVenues } from "./venue-links.controller";
 
 export function updateAccount(
@@ -39,6 +41,19 @@ export function deleteAccount({ dataStore }: StoreDependencies, userId: string):
     await updateRatingTotals(transaction, targets, { removed: ratings });
     await transaction.users.deleteUser(userId);
   });
+}
+
+/** Returns whether `input.email` had an account. Unlike signing in, this never creates one. */
+export async function deleteAccountByCode(
+  dependencies: BackendDependencies,
+  input: VerifyCodeInput,
+  clientAddress: string,
+): Promise<boolean> {
+  const user = await redeemSignInCode(dependencies, input, clientAddress, ({ users }) =>
+    users.findByEmail(input.email),
+  );
+  if (user) await deleteAccount(dependencies, user.id);
+  return user !== undefined;
 }
 
 export async function exportAccount(

@@ -2,10 +2,12 @@ import { randomInt, timingSafeEqual } from "node:crypto";
 import { MILLISECONDS_PER_MINUTE } from "@decivino/common";
 import {
   SIGN_IN_CODE_LENGTH,
+  type Language,
   type RequestCodeInput,
   type Session,
   type VerifyCodeInput,
 } from "@decivino/validators";
+import type { Repositories } from "../database/data-store";
 import type { BackendConfig, BackendDependencies } from "../dependencies";
 import { RequestError } from "../errors";
 import { renderSignInMail } from "../mail/messages";
@@ -63,11 +65,13 @@ export async function requestSignInCode(
   });
 }
 
-export async function verifySignInCode(
+/** Consumes a valid code and runs `operation` in the same transaction. */
+export async function redeemSignInCode<Result>(
   { dataStore, clock, config }: BackendDependencies,
   { email, code }: VerifyCodeInput,
   clientAddress: string,
-): Promise<Session> {
+  operation: (transaction: Repositories, language: Language) => Promise<Result>,
+): Promise<Result> {
   const emailHash = computeKeyedHash(config, email);
   const codeHash = hashCode(config, { email, code });
   const invalidCodeError = new RequestError("invalid_code", "code is wrong or has been used");
@@ -98,8 +102,18 @@ export async function verifySignInCode(
 
     await transaction.signInCodes.deleteCode(emailHash);
     await refundRateLimits(transaction, config, failureLimits);
-    return createSession(transaction, { email, language }, now);
+    return operation(transaction, language);
   });
   if (outcome instanceof RequestError) throw outcome;
   return outcome;
+}
+
+export function verifySignInCode(
+  dependencies: BackendDependencies,
+  input: VerifyCodeInput,
+  clientAddress: string,
+): Promise<Session> {
+  return redeemSignInCode(dependencies, input, clientAddress, (transaction, language) =>
+    createSession(transaction, { email: input.email, language }, dependencies.clock.now()),
+  );
 }

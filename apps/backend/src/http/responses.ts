@@ -1,5 +1,7 @@
 import { constants, gzipSync } from "node:zlib";
+import { ERROR_STATUS_BY_CODE } from "@decivino/validators";
 import type { Context } from "hono";
+import type { RequestError } from "../errors";
 
 const MIN_COMPRESSED_LENGTH = 1024;
 const GZIP_ENCODING_PATTERN = /\bgzip\b(?!\s*;\s*q=0(\.0*)?\s*(,|$))/i;
@@ -13,7 +15,7 @@ const DEFAULT_HEADERS = {
   Vary: "Accept-Encoding",
 };
 
-type ResponseOptions = { status?: number; headers?: Record<string, string> };
+export type ResponseOptions = { status?: number; headers?: Record<string, string> };
 
 /**
  * Adds the security headers and compresses text. Doing this here rather than in middleware lets
@@ -46,4 +48,14 @@ export function createJsonResponse(
     status,
     headers: { "Content-Type": "application/json", ...headers },
   });
+}
+
+export function getErrorResponseOptions({
+  code,
+  retryAfterSeconds,
+}: RequestError): Required<ResponseOptions> {
+  return {
+    status: ERROR_STATUS_BY_CODE[code],
+    headers: retryAfterSeconds === undefined ? {} : { "Retry-After": String(retryAfterSeconds) },
+  };
 }

@@ -1,10 +1,12 @@
-import { ERROR_STATUS_BY_CODE, type ErrorResponse } from "@decivino/validators";
+import type { ErrorResponse } from "@decivino/validators";
 import type { Context, ErrorHandler } from "hono";
+import { accepts } from "hono/accepts";
 import { HTTPException } from "hono/http-exception";
 import type { Logger } from "pino";
 import type { z } from "zod";
 import { RequestError } from "../errors";
-import { createJsonResponse } from "../http/responses";
+import { createJsonResponse, getErrorResponseOptions } from "../http/responses";
+import { createErrorPageResponse } from "../pages/page-response";
 
 const MAX_REPORTED_ISSUE_COUNT = 50;
 
@@ -23,18 +25,26 @@ function toRequestError(error: Error): RequestError {
     return new RequestError("validation_failed", "the request body is not valid JSON");
   }
   if (error instanceof HTTPException && error.status === 415) {
-    return new RequestError("unsupported_media_type", "Content-Type must be application/json");
+    return new RequestError(
+      "unsupported_media_type",
+      "Content-Type must be application/json, or application/x-www-form-urlencoded for a page",
+    );
   }
   return new RequestError("internal_error", "the request failed unexpectedly");
 }
 
+/** Answers a browser's navigation with a page, and every other client with JSON. */
 export function createErrorResponse(context: Context, error: RequestError): Response {
-  const { code, message, fields, retryAfterSeconds } = error;
-  const body: ErrorResponse = { error: { code, message, fields } };
-  return createJsonResponse(context, JSON.stringify(body), {
-    status: ERROR_STATUS_BY_CODE[code],
-    headers: retryAfterSeconds === undefined ? {} : { "Retry-After": String(retryAfterSeconds) },
+  const mediaType = accepts(context, {
+    header: "Accept",
+    supports: ["application/json", "text/html"],
+    default: "application/json",
   });
+  if (mediaType === "text/html") return createErrorPageResponse(context, error);
+
+  const { code, message, fields } = error;
+  const body: ErrorResponse = { error: { code, message, fields } };
+  return createJsonResponse(context, JSON.stringify(body), getErrorResponseOptions(error));
 }
 
 export function createErrorHandler(logger: Logger): ErrorHandler {

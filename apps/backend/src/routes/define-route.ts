@@ -17,6 +17,7 @@ import { SerializedJson } from "../models/serialized-json";
 
 export const BEARER_SCHEME_NAME = "session";
 export const BINARY_SCHEMA = { type: "string", format: "binary" } as const;
+export const HTML_CONTENT = { "text/html": { schema: { type: "string" } } } as const;
 
 type RouteDeclaration<
   Access = AccessLevel,
@@ -34,6 +35,8 @@ type RouteDeclaration<
   params?: Params;
   query?: Query;
   body?: Body;
+  /** Defaults to JSON. */
+  bodyMediaType?: "application/json" | "application/x-www-form-urlencoded";
   /** Accepts a raw body of any Content-Type, which the handler reads from `context.req`. */
   maxUploadBytes?: number;
   /** Properties that this schema does not name are removed. Without a schema the status is 204. */
@@ -62,8 +65,12 @@ type ValidatedContext = Context<
 /** Registers one route on the app. */
 export type Route = (app: App, dependencies: BackendDependencies) => void;
 
-function describeRequestBody({ body, maxUploadBytes }: RouteDeclaration): RouteConfig["request"] {
-  if (body) return { body: { required: true, content: { "application/json": { schema: body } } } };
+function describeRequestBody({
+  body,
+  bodyMediaType = "application/json",
+  maxUploadBytes,
+}: RouteDeclaration): RouteConfig["request"] {
+  if (body) return { body: { required: true, content: { [bodyMediaType]: { schema: body } } } };
   if (!maxUploadBytes) return {};
   return { body: { required: true, content: { "*/*": { schema: BINARY_SCHEMA } } } };
 }
@@ -81,7 +88,7 @@ function describeResponses(route: RouteDeclaration): RouteConfig["responses"] {
   }
   responses.default = {
     description: "Error",
-    content: { "application/json": { schema: errorResponseSchema } },
+    content: { "application/json": { schema: errorResponseSchema }, ...HTML_CONTENT },
   };
   return responses;
 }

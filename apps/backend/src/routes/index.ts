@@ -1,5 +1,7 @@
+import { accountDeletionRoutes } from "./account-deletion.routes";
 import { accountRoutes } from "./account.routes";
 import { adminRoutes } from "./admin.routes";
+import { appLinkRoutes } from "./app-links.routes";
 import { authRoutes } from "./auth.routes";
 import { blockRoutes } from "./blocks.routes";
 import { catalogRoutes } from "./catalog.routes";
@@ -8,6 +10,8 @@ import type { Route } from "./define-route";
 import { feedbackRoutes } from "./feedback.routes";
 import { registerOpenApiRoute } from "./openapi.routes";
 import { operatorRoutes } from "./operator.routes";
+import { pageFileRoutes } from "./page-files.routes";
+import { pageRoutes } from "./pages.routes";
 import { photoRoutes } from "./photos.routes";
 import { ratingRoutes } from "./ratings.routes";
 import { reportRoutes } from "./reports.routes";
@@ -30,5 +34,9 @@ export const ROUTES: Route[] = [
   ...feedbackRoutes,
   ...adminRoutes,
   ...wineImportRoutes,
+  ...pageRoutes,
+  ...pageFileRoutes,
+  ...accountDeletionRoutes,
+  ...appLinkRoutes,
   registerOpenApiRoute,
 ];

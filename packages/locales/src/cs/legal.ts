@@ -3,17 +3,17 @@ export const legal = {
   addressUnavailable: "Adresu se nepodařilo načíst. Klepnutím to zkusíte znovu.",
   documents: {
     "responsible-drinking": {
-      title: "Pijte s rozumem",
+      title: "Pijte s rozumem",
       introduction:
         "Díky skleničce ochutnáte dobré víno, aniž byste museli dopít lahev. Alkohol ale nikdy není bez rizika: čím méně pijete, tím je riziko menší.",
       sections: {
         abstinence: {
           heading: "Kdy nepít vůbec",
-          text: "Nepijte, pokud vám ještě nebylo 18 let, jste těhotná nebo kojíte, chystáte se řídit či jet na kole nebo užíváte léky, které se s alkoholem nesnášejí.",
+          text: "Nepijte, pokud vám ještě nebylo 18 let, jste těhotná nebo kojíte, chystáte se řídit či jet na kole nebo užíváte léky, které se s alkoholem nesnášejí.",
         },
         moderation: {
-          heading: "U stolu",
-          text: "Svou míru si určete předem. Dejte si menší skleničku, něco snězte, prokládejte víno vodou a naplánujte si cestu domů.",
+          heading: "U stolu",
+          text: "Svou míru si určete předem. Dejte si menší skleničku, něco snězte, prokládejte víno vodou a naplánujte si cestu domů.",
         },
         support: {
           heading: "Když máte obavy",
@@ -24,73 +24,73 @@ export const legal = {
     terms: {
       title: "Podmínky používání",
       introduction:
-        "Decivino je bezplatný průvodce podniky, které nalévají víno po skleničce a udržují ho čerstvé. Víno neprodává a nepřijímá rezervace ani platby.",
+        "Decivino je bezplatný průvodce podniky, které nalévají víno po skleničce a udržují ho čerstvé. Víno neprodává a nepřijímá rezervace ani platby.",
       sections: {
         account: {
           heading: "Kdo může Decivino používat",
-          text: "Musí vám být alespoň 18 let. K prohlížení účet nepotřebujete. Chcete-li ukládat, odebírat nebo hodnotit, přihlaste se vlastní e-mailovou adresou a kódy nikomu nesdělujte. Účet můžete kdykoli smazat.",
+          text: "Musí vám být alespoň 18 let. K prohlížení účet nepotřebujete. Chcete-li ukládat, odebírat nebo hodnotit, přihlaste se vlastní e-mailovou adresou a kódy nikomu nesdělujte. Účet můžete kdykoli smazat.",
         },
         listings: {
-          heading: "Vína, ceny a otevírací doba",
-          text: "Tyto údaje zadávají podniky a naši správci a nemusí být vždy aktuální. Platí to, co vám podnik sdělí na místě.",
+          heading: "Vína, ceny a otevírací doba",
+          text: "Tyto údaje zadávají podniky a naši správci a nemusí být vždy aktuální. Platí to, co vám podnik sdělí na místě.",
         },
         ratings: {
           heading: "Vaše hodnocení",
-          text: "Hodnoťte jen to, co jste sami vyzkoušeli. Nezveřejňujte reklamu, urážky, nic nezákonného ani cizí osobní údaje. Texty zůstávají vaše a dovolujete nám je v Decivinu zobrazovat, dokud je nesmažete.\nU každého autora ověřujeme e-mailovou adresu, návštěvu podniku ale ne.",
+          text: "Hodnoťte jen to, co jste sami vyzkoušeli. Nezveřejňujte reklamu, urážky, nic nezákonného ani cizí osobní údaje. Texty zůstávají vaše a dovolujete nám je v Decivinu zobrazovat, dokud je nesmažete.\nU každého autora ověřujeme e-mailovou adresu, návštěvu podniku ale ne.",
         },
         operators: {
           heading: "Pokud provozujete podnik",
-          text: "Žádejte jen o správu podniku, který smíte zastupovat a který používá systém na uchování vína. Odpovídáte za správnost údajů, za práva k fotografii i za dodržování místních pravidel pro propagaci alkoholu. Na hodnocení můžete odpovídat, ale nemůžete je mazat ani hodnotit vlastní podnik.",
+          text: "Žádejte jen o správu podniku, který smíte zastupovat a který používá systém na uchování vína. Odpovídáte za správnost údajů, za práva k fotografii i za dodržování místních pravidel pro propagaci alkoholu. Na hodnocení můžete odpovídat, ale nemůžete je mazat ani hodnotit vlastní podnik.",
         },
         moderation: {
           heading: "Moderování",
-          text: "Každý člen může nahlásit hodnocení či odpověď a zablokovat autora. Při porušení těchto podmínek mohou naši správci skrýt hodnocení nebo podnik, odstranit odpověď a pozastavit účtu možnost přispívat. Pokud s rozhodnutím nesouhlasíte, napište nám.",
+          text: "Každý člen může nahlásit hodnocení či odpověď a zablokovat autora. Při porušení těchto podmínek mohou naši správci skrýt hodnocení nebo podnik, odstranit odpověď a pozastavit účtu možnost přispívat. Pokud s rozhodnutím nesouhlasíte, napište nám.",
         },
         availability: {
-          heading: "Dostupnost a změny",
-          text: "Decivino se může měnit a občas nemusí být dostupné. Platné podmínky najdete vždy zde. Vaše zákonná spotřebitelská práva nijak neomezují.",
+          heading: "Dostupnost a změny",
+          text: "Decivino se může měnit a občas nemusí být dostupné. Platné podmínky najdete vždy zde. Vaše zákonná spotřebitelská práva nijak neomezují.",
         },
       },
     },
     privacy: {
       title: "Ochrana soukromí",
       introduction:
-        "Decivino uchovává jen to, co potřebuje k fungování. Neobsahuje reklamu ani analytiku a jeho webové stránky neukládají cookies.",
+        "Decivino uchovává jen to, co potřebuje k fungování. Neobsahuje reklamu ani analytiku a jeho webové stránky neukládají cookies.",
       sections: {
         account: {
           heading: "Co ukládáme",
-          text: "Abychom mohli vést váš účet, ukládáme e-mailovou adresu, zobrazované jméno, jazyk, nastavení oznámení, čas vzniku a posledního použití každého přihlášení a to, co sami přidáte: oblíbené podniky, odběry, hodnocení, nahlášení, blokované autory, žádosti o správu a podniky, které provozujete.",
+          text: "Abychom mohli vést váš účet, ukládáme e-mailovou adresu, zobrazované jméno, jazyk, nastavení oznámení, čas vzniku a posledního použití každého přihlášení a to, co sami přidáte: oblíbené podniky, odběry, hodnocení, nahlášení, blokované autory, žádosti o správu a podniky, které provozujete.",
         },
         visibility: {
           heading: "Kdo to vidí",
-          text: "Vaše hodnocení jsou veřejná včetně poznámek, data a zobrazovaného jména. Ostatní členové ani podniky vaši e-mailovou adresu nevidí. Přístup k ní mají naši správci, aby mohli vyřizovat žádosti a moderovat.",
+          text: "Vaše hodnocení jsou veřejná včetně poznámek, data a zobrazovaného jména. Ostatní členové ani podniky vaši e-mailovou adresu nevidí. Přístup k ní mají naši správci, aby mohli vyřizovat žádosti a moderovat.",
         },
         location: {
           heading: "Vaše poloha",
-          text: "Pokud to povolíte, aplikace zjišťuje polohu jen ve chvíli, kdy ji používáte. Při hledání nám posílá hledaný text a polohu zaokrouhlenou zhruba na 100 metrů. Ani jedno neukládáme ani nezaznamenáváme. Hledat můžete i podle obce.",
+          text: "Pokud to povolíte, aplikace zjišťuje polohu jen ve chvíli, kdy ji používáte. Při hledání nám posílá hledaný text a polohu zaokrouhlenou zhruba na 100 metrů. Ani jedno neukládáme ani nezaznamenáváme. Hledat můžete i podle obce.",
         },
         device: {
           heading: "Ve vašem telefonu",
-          text: "Aplikace si pamatuje přihlášení, nastavení, nedávná hledání, zaokrouhlený střed posledního hledání, akce přidané do kalendáře a offline kopie podniků, vín, akcí, hodnocení, oblíbených a odběrů. Odhlášením se seznamy vašeho účtu odstraní.\nDo kalendáře aplikace zapisuje, ale události v něm nečte. Otevírá jen fotografie a soubory, které sami vyberete.",
+          text: "Aplikace si pamatuje přihlášení, nastavení, nedávná hledání, zaokrouhlený střed posledního hledání, akce přidané do kalendáře a offline kopie podniků, vín, akcí, hodnocení, oblíbených a odběrů. Odhlášením se seznamy vašeho účtu odstraní.\nDo kalendáře aplikace zapisuje, ale události v něm nečte. Otevírá jen fotografie a soubory, které sami vyberete.",
         },
         providers: {
           heading: "Další služby",
-          text: "Mapy poskytuje na iPhonu Apple a na Androidu Google. Podle svých vlastních zásad dostávají vaši IP adresu a oblast, kterou si prohlížíte. Naše e-maily procházejí poštovním serverem.\nPokud povolíte oznámení, uložíme si token vašeho telefonu a doručuje je Apple nebo Google.\nKdyž aplikace selže, může službě Sentry odeslat typ chyby, její místo v kódu a verzi aplikace a systému. Hlášení neobsahuje e-mailovou adresu, polohu ani nic, co jste napsali.",
+          text: "Mapy poskytuje na iPhonu Apple a na Androidu Google. Podle svých vlastních zásad dostávají vaši IP adresu a oblast, kterou si prohlížíte. Naše e-maily procházejí poštovním serverem.\nPokud povolíte oznámení, uložíme si token vašeho telefonu a doručuje je Apple nebo Google.\nKdyž aplikace selže, může službě Sentry odeslat typ chyby, její místo v kódu a verzi aplikace a systému. Hlášení neobsahuje e-mailovou adresu, polohu ani nic, co jste napsali.",
         },
         retention: {
           heading: "Jak dlouho údaje uchováváme",
-          text: "Kód platí 10 minut a přihlášení končí po 90 dnech nečinnosti. Kvůli ochraně před zneužitím počítáme pokusy zhruba po dobu jednoho dne, a to pod nečitelným otiskem vaší e-mailové a IP adresy.\nVše ostatní zůstává, dokud to nesmažete nebo nezrušíte účet. Údaje, vína, akce a odpovědi zveřejněné jménem podniku zůstanou u podniku bez vazby na vás.",
+          text: "Kód platí 10 minut a přihlášení končí po 90 dnech nečinnosti. Kvůli ochraně před zneužitím počítáme pokusy zhruba po dobu jednoho dne, a to pod nečitelným otiskem vaší e-mailové a IP adresy.\nVše ostatní zůstává, dokud to nesmažete nebo nezrušíte účet. Údaje, vína, akce a odpovědi zveřejněné jménem podniku zůstanou u podniku bez vazby na vás.",
         },
         rights: {
           heading: "Vaše práva",
-          text: "V Profilu si můžete změnit jméno, exportovat své údaje a smazat účet. Smazat ho lze i na našem webu. Chcete-li opravit jiné údaje, omezit jejich zpracování nebo vznést námitku, napište nám. Stížnost můžete podat u dozorového úřadu, v Česku u Úřadu pro ochranu osobních údajů.",
+          text: "V Profilu si můžete změnit jméno, exportovat své údaje a smazat účet. Smazat ho lze i na našem webu. Chcete-li opravit jiné údaje, omezit jejich zpracování nebo vznést námitku, napište nám. Stížnost můžete podat u dozorového úřadu, v Česku u Úřadu pro ochranu osobních údajů.",
         },
       },
     },
     contact: {
       title: "Kontakt",
       introduction:
-        "Napište nám, pokud máte dotaz, žádost ohledně svých údajů nebo nesouhlasíte s naším rozhodnutím. Jde-li o váš účet, pište z adresy, kterou se přihlašujete.",
+        "Napište nám, pokud máte dotaz, žádost ohledně svých údajů nebo nesouhlasíte s naším rozhodnutím. Jde-li o váš účet, pište z adresy, kterou se přihlašujete.",
       sections: {
         reservations: {
           heading: "Rezervace",
@@ -98,11 +98,11 @@ export const legal = {
         },
         corrections: {
           heading: "Něco nesedí?",
-          text: "Špatnou otevírací dobu nebo chybějící víno nahlaste v aplikaci přímo u podniku či vína. Dozví se o tom podnik i my.",
+          text: "Špatnou otevírací dobu nebo chybějící víno nahlaste v aplikaci přímo u podniku či vína. Dozví se o tom podnik i my.",
         },
         operators: {
           heading: "Pro podniky",
-          text: "Pokud používáte systém na uchování vína, požádejte o zařazení v aplikaci v části Profil. Rozhodnutí vám pošleme e-mailem.",
+          text: "Pokud používáte systém na uchování vína, požádejte o zařazení v aplikaci v části Profil. Rozhodnutí vám pošleme e-mailem.",
         },
       },
     },
@@ -112,7 +112,7 @@ export const legal = {
       sections: {
         places: {
           heading: "Názvy míst",
-          text: "Hledání míst využívá data GeoNames pod licencí Creative Commons Uveďte původ 4.0 (CC BY 4.0). Data jsme profiltrovali, nově zaindexovali a doplnili o další místa.",
+          text: "Hledání míst využívá data GeoNames pod licencí Creative Commons Uveďte původ 4.0 (CC BY 4.0). Data jsme profiltrovali, nově zaindexovali a doplnili o další místa.",
         },
         fonts: {
           heading: "Písma",
@@ -124,7 +124,7 @@ export const legal = {
         },
         software: {
           heading: "Software",
-          text: "Decivino běží na otevřeném softwaru, mimo jiné na projektech React Native, Expo, React Native Paper a Hono, které mají licenci MIT.",
+          text: "Decivino běží na otevřeném softwaru, mimo jiné na projektech React Native, Expo, React Native Paper a Hono, které mají licenci MIT.",
         },
       },
     },

@@ -1,0 +1,31 @@
+/** @jsxImportSource hono/jsx */
+import type { JSX } from "hono/jsx/jsx-runtime";
+
+type FormFieldProps = JSX.IntrinsicElements["input"] & {
+  name: string;
+  label: string;
+  errorMessage: string | undefined;
+};
+
+export function FormField({ label, errorMessage, ...inputProps }: FormFieldProps): JSX.Element {
+  const { name } = inputProps;
+  const errorId = errorMessage && `${name}-error`;
+
+  return (
+    <div class="field">
+      <label for={name}>{label}</label>
+      <input
+        id={name}
+        required
+        aria-invalid={errorMessage ? "true" : undefined}
+        aria-describedby={errorId}
+        {...inputProps}
+      />
+      {errorMessage && (
+        <p id={errorId} role="alert">
+          {errorMessage}
+        </p>
+      )}
+    </div>
+  );
+}

@@ -1,0 +1,33 @@
+/** @jsxImportSource hono/jsx */
+import type { VenueSummary } from "@decivino/validators";
+import type { PropsWithChildren } from "hono/jsx";
+import type { JSX } from "hono/jsx/jsx-runtime";
+import { usePageRequest } from "../page-context";
+import { VenueActions } from "./VenueActions";
+
+type VenueCardProps = PropsWithChildren<{
+  heading: string;
+  venue: VenueSummary;
+  phone: string | null;
+}>;
+
+export function VenueCard({ heading, venue, phone, children }: VenueCardProps): JSX.Element {
+  const { t, getHref } = usePageRequest();
+
+  return (
+    <section class="card">
+      <h2 class="overline">{heading}</h2>
+      <a class="venue-link" href={getHref(`/venue/${venue.id}`)}>
+        <h3>{venue.name}</h3>
+        <p class="secondary">{venue.address}</p>
+      </a>
+      {children}
+      <VenueActions position={venue} phone={phone} />
+      {venue.activeWineCount > 0 && (
+        <a class="button tonal" href={getHref(`/venue/${venue.id}/menu`)}>
+          {t("wine.list.showAll", { count: venue.activeWineCount })}
+        </a>
+      )}
+    </section>
+  );
+}

@@ -1,0 +1,39 @@
+/** @jsxImportSource hono/jsx */
+import { groupWinesByColour } from "@decivino/common";
+import type { VenueDetail } from "@decivino/validators";
+import type { JSX } from "hono/jsx/jsx-runtime";
+import { usePageRequest } from "../page-context";
+import { WineListStatus } from "./WineListStatus";
+import { WineRow } from "./WineRow";
+
+const PREVIEW_WINE_COUNT = 4;
+
+type WineListPreviewProps = { venue: VenueDetail };
+
+/** Shows the same number of wines of each colour, and links to the menu. */
+export function WineListPreview({ venue }: WineListPreviewProps): JSX.Element {
+  const { t, language, getHref } = usePageRequest();
+  const sections = groupWinesByColour(venue.wines, language);
+  const previewWines = sections.flatMap(({ wines }) =>
+    wines.slice(0, Math.ceil(PREVIEW_WINE_COUNT / sections.length)),
+  );
+
+  return (
+    <section>
+      <h2>{t("pages.menu.title")}</h2>
+      <WineListStatus venue={venue} />
+      {previewWines.length > 0 && (
+        <>
+          <ul class="rows">
+            {previewWines.map((wine) => (
+              <WineRow wine={wine} showsColour />
+            ))}
+          </ul>
+          <a class="button tonal" href={getHref(`/venue/${venue.id}/menu`)}>
+            {t("wine.list.showAll", { count: venue.wines.length })}
+          </a>
+        </>
+      )}
+    </section>
+  );
+}

@@ -1,0 +1,43 @@
+/** @jsxImportSource hono/jsx */
+import { formatMoney, formatVolume, listPours } from "@decivino/common";
+import type { Wine } from "@decivino/validators";
+import type { JSX } from "hono/jsx/jsx-runtime";
+import { usePageRequest } from "../page-context";
+import { GlassIcon } from "./GlassIcon";
+import { RatingSummary } from "./RatingSummary";
+
+type WineRowProps = { wine: Wine; showsColour?: boolean };
+
+export function WineRow({ wine, showsColour }: WineRowProps): JSX.Element {
+  const { t, language, getHref } = usePageRequest();
+  const details = [
+    wine.producer,
+    showsColour && t(`vocabulary.colour.${wine.colour}`),
+    wine.sparkling && t("vocabulary.sparkling"),
+  ];
+
+  return (
+    <li>
+      <a class="row" href={getHref(`/wine/${wine.id}`)}>
+        {showsColour && <GlassIcon colour={wine.colour} isSparkling={wine.sparkling} />}
+        <div class="row-text">
+          <h3>
+            {wine.name} <span class="vintage">{wine.vintage ?? t("vocabulary.nonVintage")}</span>
+          </h3>
+          <p class="caption">
+            {details.filter(Boolean).join(" · ")}{" "}
+            {wine.ratingAvg !== null && <RatingSummary average={wine.ratingAvg} />}
+          </p>
+        </div>
+        <dl class="pours">
+          {listPours(wine).map(({ glassMl, priceMinor }) => (
+            <>
+              <dt>{formatVolume(glassMl)}</dt>
+              <dd>{formatMoney(priceMinor, wine.currency, language)}</dd>
+            </>
+          ))}
+        </dl>
+      </a>
+    </li>
+  );
+}

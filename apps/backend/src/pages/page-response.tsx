@@ -1,0 +1,45 @@
+/** @jsxImportSource hono/jsx */
+import type { Context } from "hono";
+import { renderToString } from "hono/jsx/dom/server";
+import type { JSX } from "hono/jsx/jsx-runtime";
+import type { RequestError } from "../errors";
+import { createResponse, getErrorResponseOptions, type ResponseOptions } from "../http/responses";
+import { ErrorPage } from "./ErrorPage";
+import { PageContext, readPageRequest } from "./page-context";
+import { STYLESHEET_HASH } from "./styles/stylesheet";
+
+const PAGE_HEADERS = {
+  "Content-Type": "text/html; charset=utf-8",
+  "Content-Security-Policy": [
+    "default-src 'none'",
+    `style-src '${STYLESHEET_HASH}'`,
+    "font-src 'self'",
+    "img-src 'self'",
+    "form-action 'self'",
+    "base-uri 'none'",
+    "frame-ancestors 'none'",
+  ].join("; "),
+  Vary: "Accept-Encoding, Accept-Language",
+};
+
+export function createPageResponse(
+  context: Context,
+  page: JSX.Element,
+  { status, headers }: ResponseOptions = {},
+): Response {
+  const markup = renderToString(
+    <PageContext.Provider value={readPageRequest(context)}>{page}</PageContext.Provider>,
+  );
+  return createResponse(context, `<!doctype html>${markup}`, {
+    status,
+    headers: { ...PAGE_HEADERS, ...headers },
+  });
+}
+
+export function createErrorPageResponse(context: Context, error: RequestError): Response {
+  return createPageResponse(
+    context,
+    <ErrorPage code={error.code} />,
+    getErrorResponseOptions(error),
+  );
+}
