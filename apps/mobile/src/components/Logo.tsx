@@ -10,7 +10,7 @@ export function Logo({ size }: LogoProps): ReactElement {
   return (
     <Image
       source={logoSource}
-      alt="Decivino"
+      accessibilityLabel="Decivino"
       tintColor={colors.primary}
       style={{ width: size, height: size }}
     />

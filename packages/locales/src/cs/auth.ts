@@ -9,7 +9,7 @@ export const auth = {
     label: "E-mail",
     submit: "Poslat kód",
     consent:
-      "Pokračováním přijímáte podmínky používání a berete na vědomí zásady ochrany osobních údajů.",
+      "Pokračováním přijímáte podmínky používání a berete na vědomí zásady ochrany soukromí.",
   },
   code: {
     title: "Podívejte se do e-mailu",

@@ -13,7 +13,6 @@ export const profile = {
   adminQueue: "Administrace",
   listVenue: "Přidat svůj podnik",
   claims: "Moje žádosti",
-  aboutSystem: "O systému",
   signOut: "Odhlásit se",
   signedOut: "Odhlásili jsme vás.",
   signOutOffline: {

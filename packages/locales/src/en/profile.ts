@@ -12,7 +12,6 @@ export const profile = {
   adminQueue: "Admin Queue",
   listVenue: "List your venue",
   claims: "My venue requests",
-  aboutSystem: "About the System",
   signOut: "Sign out",
   signedOut: "You're signed out.",
   signOutOffline: {

@@ -12,7 +12,6 @@ export const profile = {
   adminQueue: "Administracja",
   listVenue: "Dodaj swój lokal",
   claims: "Moje wnioski",
-  aboutSystem: "O systemie",
   signOut: "Wyloguj się",
   signedOut: "Wylogowano.",
   signOutOffline: {

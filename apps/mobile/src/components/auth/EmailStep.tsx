@@ -4,6 +4,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useAppForm } from "@/components/form/use-app-form";
 import { useRequestCodeMutation } from "@/hooks/auth/use-sign-in-mutations";
+import { LegalConsent } from "./LegalConsent";
 import { SignInStep } from "./SignInStep";
 
 const emailFormSchema = requestCodeSchema.pick({ email: true });
@@ -49,6 +50,7 @@ export function EmailStep({ defaultEmail, isExpired, onCodeSent }: EmailStepProp
             />
           )}
         </form.AppField>
+        <LegalConsent />
       </SignInStep>
     </form.AppForm>
   );

@@ -24,22 +24,27 @@ export function FavouriteRow({ venue, isEditing, onRemove }: FavouriteRowProps):
   return (
     // The key stops a recycled row from inheriting another venue's swipe offset.
     <SwipeToRemove key={venue.id} onRemove={() => onRemove(venue)}>
-      <VenueCard
-        venue={venue}
-        distanceKm={userPosition ? calculateDistanceKm(userPosition, venue) : undefined}
-        accessibilityActions={[{ name: "remove", label: t("favourites.remove") }]}
-        onAccessibilityAction={() => onRemove(venue)}
-      />
-      {isEditing && (
-        <View style={styles.removeButton}>
-          <IconAction
-            isFloating
-            icon="trash-can-outline"
-            color={colors.error}
-            label={t("favourites.removeVenue", { name: venue.name })}
-            onPress={() => onRemove(venue)}
+      {(isSwiping) => (
+        <>
+          <VenueCard
+            venue={venue}
+            distanceKm={userPosition ? calculateDistanceKm(userPosition, venue) : undefined}
+            disabled={isSwiping}
+            accessibilityActions={[{ name: "remove", label: t("favourites.remove") }]}
+            onAccessibilityAction={() => onRemove(venue)}
           />
-        </View>
+          {isEditing && (
+            <View style={styles.removeButton}>
+              <IconAction
+                isFloating
+                icon="trash-can-outline"
+                color={colors.error}
+                label={t("favourites.removeVenue", { name: venue.name })}
+                onPress={() => onRemove(venue)}
+              />
+            </View>
+          )}
+        </>
       )}
     </SwipeToRemove>
   );

@@ -8,7 +8,11 @@ import { RADIUS, SPACING } from "@/lib/theme";
 
 const REMOVAL_THRESHOLD = 96;
 
-type SwipeToRemoveProps = { onRemove: () => void; children: ReactNode };
+type SwipeToRemoveProps = {
+  onRemove: () => void;
+  /** Pressable children must be disabled while swiping: the end of a mouse drag presses them. */
+  children: (isSwiping: boolean) => ReactNode;
+};
 
 export function SwipeToRemove({ onRemove, children }: SwipeToRemoveProps): ReactElement {
   const { t } = useTranslation();
@@ -27,7 +31,7 @@ export function SwipeToRemove({ onRemove, children }: SwipeToRemoveProps): React
       ref={swipeableRef}
       rightThreshold={REMOVAL_THRESHOLD}
       onSwipeableOpenStartDrag={() => setIsSwiping(true)}
-      onSwipeableWillClose={() => setIsSwiping(false)}
+      onSwipeableClose={() => setIsSwiping(false)}
       onSwipeableOpen={handleOpen}
       renderRightActions={() => (
         <View aria-hidden style={[styles.action, { backgroundColor }]}>
@@ -38,9 +42,7 @@ export function SwipeToRemove({ onRemove, children }: SwipeToRemoveProps): React
         </View>
       )}
     >
-      {children}
-      {/* Receives the release of a mouse drag, which would otherwise press the children. */}
-      {isSwiping && <View style={StyleSheet.absoluteFill} />}
+      {children(isSwiping)}
     </Swipeable>
   );
 }

@@ -1,9 +1,19 @@
+import { LEGAL_DOCUMENTS, type LegalDocumentName } from "@decivino/common";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { MenuRow } from "@/components/MenuRow";
 import { RowGroup } from "@/components/RowGroup";
 import { Section } from "@/components/Section";
+import type { IconName } from "@/lib/icons";
+
+const ICON_BY_DOCUMENT: Record<LegalDocumentName, IconName> = {
+  "responsible-drinking": "hand-heart-outline",
+  terms: "file-document-outline",
+  privacy: "lock-outline",
+  contact: "email-outline",
+  licences: "license",
+};
 
 export function AboutSection(): ReactElement {
   const { t } = useTranslation();
@@ -13,9 +23,17 @@ export function AboutSection(): ReactElement {
       <RowGroup>
         <MenuRow
           icon="bottle-wine-outline"
-          title={t("profile.aboutSystem")}
+          title={t("about.title")}
           onPress={() => router.push("/about-system")}
         />
+        {LEGAL_DOCUMENTS.map((document) => (
+          <MenuRow
+            key={document}
+            icon={ICON_BY_DOCUMENT[document]}
+            title={t(`legal.documents.${document}.title`)}
+            onPress={() => router.push(`/legal/${document}`)}
+          />
+        ))}
       </RowGroup>
     </Section>
   );
