@@ -8,6 +8,7 @@ import {
   createOptionalTextSchema,
   createPageSchema,
   pageQuerySchema,
+  queryBooleanSchema,
   searchQuerySchema,
 } from "./primitives.validator";
 import { venueRatingDetailSchema, wineRatingDetailSchema } from "./ratings.validator";
@@ -19,6 +20,8 @@ export const adminCountsSchema = z.object({
   pendingClaimCount: countSchema,
   openReportCount: countSchema,
   pendingVenueCount: countSchema,
+  /** Ratings created in the last seven days. */
+  recentRatingCount: countSchema,
 });
 export type AdminCounts = z.output<typeof adminCountsSchema>;
 
@@ -29,6 +32,7 @@ export const adminUserSchema = userSchema.pick({
   suspended: true,
 });
 export type AdminUser = z.output<typeof adminUserSchema>;
+export const adminUserPageSchema = createPageSchema(adminUserSchema);
 export const updateSuspensionSchema = z.object({ suspended: z.boolean() });
 
 export const updateVenueStatusSchema = z.object({ status: z.enum(VENUE_STATUSES) });
@@ -74,6 +78,11 @@ export const adminRatingSchema = z.discriminatedUnion("type", [
 ]);
 export type AdminRating = z.output<typeof adminRatingSchema>;
 export const adminRatingPageSchema = createPageSchema(adminRatingSchema);
+
+export const adminRatingQuerySchema = pageQuerySchema.extend({
+  hidden: queryBooleanSchema.optional(),
+});
+export type AdminRatingQuery = z.output<typeof adminRatingQuerySchema>;
 
 export const moderateRatingSchema = z
   .object({ hidden: z.boolean(), reason: createOptionalTextSchema(LIMITS.reasonLength) })

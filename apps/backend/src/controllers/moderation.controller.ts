@@ -1,3 +1,4 @@
+import { MILLISECONDS_PER_DAY } from "@decivino/common";
 import type {
   AdminCounts,
   AdminRating,
@@ -9,11 +10,18 @@ import { NotFoundError, RequestError } from "../errors";
 import { loadRatingDetails } from "./rating-details";
 import { lockRating, updateRatingTotals } from "./rating-totals";
 
-export async function countAdminQueues({ dataStore }: StoreDependencies): Promise<AdminCounts> {
+const RECENT_RATING_WINDOW_MS = 7 * MILLISECONDS_PER_DAY;
+
+export async function countAdminQueues({
+  dataStore,
+  clock,
+}: StoreDependencies): Promise<AdminCounts> {
+  const cutoff = new Date(clock.now().getTime() - RECENT_RATING_WINDOW_MS);
   return {
     pendingClaimCount: await dataStore.claims.countPending(),
     openReportCount: await dataStore.reports.countGroups(),
     pendingVenueCount: await dataStore.venues.countPending(),
+    recentRatingCount: await dataStore.ratings.countCreatedAfter(cutoff),
   };
 }
 

@@ -12,6 +12,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       suspended boolean not null,
       "createdAt" timestamptz(3) not null
     );
+    create index on users ("createdAt", id) where suspended;
 
     create table sessions (
       "tokenHash" text primary key,

@@ -32,6 +32,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     create index on ratings ("wineId", "createdAt", id) where "wineId" is not null;
     create index on ratings ("venueId", type, "createdAt", id);
     create index on ratings ("createdAt", id);
+    create index on ratings ("createdAt", id) where hidden;
     create index on ratings ("replyAuthorId") where "replyAuthorId" is not null;
 
     create table "ratingTombstones" (

@@ -22,6 +22,7 @@ export type RatingRepository = {
   listByUser: (userId: string) => Promise<RatingRecord[]>;
   /** Newest first. */
   listPage: (filter: RatingFilter, cursor?: string) => Promise<Page<RatingRecord>>;
+  countCreatedAfter: (cutoff: Date) => Promise<number>;
   saveRatings: (ratings: RatingRecord[]) => Promise<void>;
   /** Also deletes the reports of the rating and of its reply. */
   deleteRating: (ratingId: string) => Promise<void>;
@@ -73,6 +74,15 @@ export function createRatingRepository(database: Database): RatingRepository {
       let query = ratings.where((builder) => builder.and(columnValues));
       if (viewerId) query = query.where(matchVisibleToViewer(viewerId));
       return selectChronologicalPage(query, "desc", cursor);
+    },
+
+    async countCreatedAfter(cutoff) {
+      const { count } = await database
+        .selectFrom("ratings")
+        .select(database.fn.countAll<number>().as("count"))
+        .where("createdAt", ">", cutoff.toISOString())
+        .executeTakeFirstOrThrow();
+      return count;
     },
 
     saveRatings: (rows) =>

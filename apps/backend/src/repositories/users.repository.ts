@@ -1,10 +1,14 @@
+import type { Page } from "@decivino/validators";
 import type { Database } from "../database/tables";
 import type { UserRecord } from "../models/records";
 import { matchAnyValue } from "./conditions";
+import { selectChronologicalPage } from "./pagination";
 
 export type UserRepository = {
   findByEmail: (email: string) => Promise<UserRecord | undefined>;
   listUsers: (userIds: string[]) => Promise<UserRecord[]>;
+  /** Newest account first. */
+  listSuspendedPage: (cursor: string | undefined) => Promise<Page<UserRecord>>;
   /** Locks the user until the transaction ends. */
   lockUser: (userId: string) => Promise<UserRecord | undefined>;
   /** Returns the stored user with `user.email`, after inserting `user` if there is none. */
@@ -24,6 +28,13 @@ export function createUserRepository(database: Database): UserRepository {
 
     listUsers: (userIds) =>
       database.selectFrom("users").selectAll().where(matchAnyValue("id", userIds)).execute(),
+
+    listSuspendedPage: (cursor) =>
+      selectChronologicalPage(
+        database.selectFrom("users").selectAll().where("suspended", "=", true),
+        "desc",
+        cursor,
+      ),
 
     lockUser: (userId) =>
       database

@@ -1,7 +1,9 @@
 import {
   adminCountsSchema,
   adminRatingPageSchema,
+  adminRatingQuerySchema,
   adminRatingSchema,
+  adminUserPageSchema,
   adminUserSchema,
   adminVenuePageSchema,
   adminVenueQuerySchema,
@@ -27,7 +29,7 @@ export const adminRoutes = [
     {
       method: "get",
       path: "/admin/counts",
-      summary: "Count the claims, reports and venues that await a decision",
+      summary: "Count the claims, reports and venues that await a decision, and recent ratings",
       access: "admin",
       response: adminCountsSchema,
     },
@@ -70,12 +72,13 @@ export const adminRoutes = [
     {
       method: "get",
       path: "/admin/ratings",
-      summary: "List all ratings, newest first",
+      summary: "List ratings, hidden or not, newest first",
       access: "admin",
-      query: pageQuerySchema,
+      query: adminRatingQuerySchema,
       response: adminRatingPageSchema,
     },
-    ({ dataStore }, { query }) => listRatingDetails(dataStore, {}, query.cursor),
+    ({ dataStore }, { query: { cursor, ...filter } }) =>
+      listRatingDetails(dataStore, filter, cursor),
   ),
   defineRoute(
     {
@@ -88,6 +91,17 @@ export const adminRoutes = [
       response: adminRatingSchema,
     },
     (dependencies, { params, body }) => moderateRating(dependencies, params.id, body),
+  ),
+  defineRoute(
+    {
+      method: "get",
+      path: "/admin/users/suspended",
+      summary: "List suspended users, newest account first",
+      access: "admin",
+      query: pageQuerySchema,
+      response: adminUserPageSchema,
+    },
+    ({ dataStore }, { query }) => dataStore.users.listSuspendedPage(query.cursor),
   ),
   defineRoute(
     {

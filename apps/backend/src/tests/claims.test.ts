@@ -19,6 +19,7 @@ describe.each(STORES)("claims and listing on $storeName", ({ it }) => {
       pendingClaimCount: 1,
       pendingVenueCount: 1,
       openReportCount: 0,
+      recentRatingCount: 0,
     });
     expect((await admin.listClaims()).items).toMatchObject([
       {

@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import { MILLISECONDS_PER_DAY } from "@decivino/common";
 import { describe, expect } from "vitest";
 import { STORES } from "./support/fixtures";
 import { buildVenueScores } from "./support/record-factories";
@@ -149,6 +150,30 @@ describe.each(STORES)("moderation on $storeName", ({ it }) => {
       hoursGroup,
       { ...laterReport, reportCount: 1 },
     ]);
+  });
+
+  it("lists hidden ratings and suspended users apart from the others", async ({ backend }) => {
+    const { venueId, ratingId, author, reader, moderator } = await createAnsweredRating(backend);
+    await reader.venues.upsertRating(venueId, buildVenueScores(5));
+
+    await moderator.admin.moderateRating(ratingId, { hidden: true, reason: "Spam" });
+    await moderator.admin.setUserSuspended(author.userId, true);
+
+    expect(listIds((await moderator.admin.listRatings({ hidden: true })).items)).toEqual([
+      ratingId,
+    ]);
+    expect((await moderator.admin.listSuspendedUsers()).items).toEqual([
+      { id: author.userId, email: author.email, displayName: "Karel", suspended: true },
+    ]);
+  });
+
+  it("counts a rating as recent for seven days", async ({ backend }) => {
+    const { moderator } = await createAnsweredRating(backend);
+
+    backend.clock.advanceTime(6.9 * MILLISECONDS_PER_DAY);
+    expect(await moderator.admin.getCounts()).toMatchObject({ recentRatingCount: 1 });
+    backend.clock.advanceTime(0.2 * MILLISECONDS_PER_DAY);
+    expect(await moderator.admin.getCounts()).toMatchObject({ recentRatingCount: 0 });
   });
 
   it("stops a suspended user from posting and renaming until they are reinstated", async ({

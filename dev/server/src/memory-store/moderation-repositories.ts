@@ -32,6 +32,8 @@ export function createRatingRepository(openTable: OpenTable): RatingRepository {
         );
       return paginateChronologically(rows, "desc", cursor);
     },
+    countCreatedAfter: (cutoff) =>
+      ratings.listRows().filter(({ createdAt }) => createdAt > cutoff.toISOString()).length,
     saveRatings(records) {
       ratings.deleteRows({ id: records.map(({ id }) => id) });
       records.forEach(ratings.insertRow);

@@ -9,7 +9,7 @@ import type {
   VenueLinkTableName,
 } from "@decivino/backend/repositories/venue-links.repository";
 import { createAsyncRepository } from "./async-repository";
-import { sortRows } from "./memory-pagination";
+import { paginateChronologically, sortRows } from "./memory-pagination";
 import type { OpenTable } from "./memory-tables";
 
 /** The tables, besides sessions, whose rows are deleted with their user. */
@@ -37,6 +37,8 @@ export function createUserRepository(openTable: OpenTable): UserRepository {
   return createAsyncRepository({
     findByEmail: (email) => users.findRow({ email }),
     listUsers: (ids) => users.listRows({ id: ids }),
+    listSuspendedPage: (cursor) =>
+      paginateChronologically(users.listRows({ suspended: true }), "desc", cursor),
     lockUser: (id) => users.findRow({ id }),
     findOrInsertUser(user) {
       const storedUser = users.findRow({ email: user.email });

@@ -4,6 +4,7 @@ import {
   adminRatingPageSchema,
   adminRatingSchema,
   adminReportPageSchema,
+  adminUserPageSchema,
   adminUserSchema,
   adminVenuePageSchema,
   adminVenueSchema,
@@ -11,6 +12,7 @@ import {
   type AdminClaim,
   type AdminCounts,
   type AdminRating,
+  type AdminRatingQuery,
   type AdminReport,
   type AdminUser,
   type AdminVenue,
@@ -33,8 +35,9 @@ export type AdminResource = {
   removeOperator: (venueId: string, userId: string) => Promise<void>;
   listReports: (cursor?: string) => Promise<Page<AdminReport>>;
   resolveReport: (reportId: string) => Promise<void>;
-  listRatings: (cursor?: string) => Promise<Page<AdminRating>>;
+  listRatings: (query?: AdminRatingQuery) => Promise<Page<AdminRating>>;
   moderateRating: (ratingId: string, input: ModerateRatingRequest) => Promise<AdminRating>;
+  listSuspendedUsers: (cursor?: string) => Promise<Page<AdminUser>>;
   setUserSuspended: (userId: string, suspended: boolean) => Promise<AdminUser>;
 };
 
@@ -90,11 +93,11 @@ export function createAdminResource(sendRequest: Transport): AdminResource {
         path: `/admin/reports/${reportId}/resolve`,
         schema: noContentSchema,
       }),
-    listRatings: (cursor) =>
+    listRatings: (query) =>
       sendRequest({
         method: "GET",
         path: "/admin/ratings",
-        query: { cursor },
+        query,
         schema: adminRatingPageSchema,
       }),
     moderateRating: (ratingId, input) =>
@@ -103,6 +106,13 @@ export function createAdminResource(sendRequest: Transport): AdminResource {
         path: `/admin/ratings/${ratingId}`,
         json: input,
         schema: adminRatingSchema,
+      }),
+    listSuspendedUsers: (cursor) =>
+      sendRequest({
+        method: "GET",
+        path: "/admin/users/suspended",
+        query: { cursor },
+        schema: adminUserPageSchema,
       }),
     setUserSuspended: (userId, suspended) =>
       sendRequest({

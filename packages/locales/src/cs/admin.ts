@@ -54,10 +54,22 @@ export const admin = {
   ratings: {
     title: "Hodnocení",
     tabLabel: "Hodnocení, za posledních 7 dní: {{itemCount}}",
-    recent: {
-      filter: "Nejnovější",
-      empty: "Zatím žádná hodnocení",
-      emptyHint: "Hodnocení všech vín a podniků se tu řadí od nejnovějšího.",
+    views: {
+      recent: {
+        filter: "Nejnovější",
+        empty: "Zatím žádná hodnocení",
+        emptyHint: "Hodnocení všech vín a podniků se tu řadí od nejnovějšího.",
+      },
+      hidden: {
+        filter: "Skrytá",
+        empty: "Žádná skrytá hodnocení",
+        emptyHint: "Hodnocení, které skryjete, tu můžete obnovit.",
+      },
+      suspended: {
+        filter: "Pozastavené účty",
+        empty: "Žádné pozastavené účty",
+        emptyHint: "Účet pozastavíte v nabídce u kteréhokoli jeho hodnocení.",
+      },
     },
     hide: "Skrýt hodnocení",
     restore: "Obnovit hodnocení",

@@ -24,7 +24,7 @@ export const claim = {
       "V Decivinu jsou jen podniky, které otevřené lahve uchovávají v profesionálním systému. Každou žádost ověříme a odpovíme e-mailem.",
     existingVenueIntro:
       "Jakmile ověříme, že podnik provozujete, budete moct upravovat jeho vína, otevírací dobu a akce. Odpovíme e-mailem.",
-    verification: "Pro ověření",
+    verification: "Ověření",
     message: "Vybavení a vaše role",
     messageHint:
       "Jaký systém na uchování vína používáte a jak se s vámi spojíme? Hosté tento text neuvidí.",

@@ -54,10 +54,22 @@ export const admin = {
   ratings: {
     title: "Ratings",
     tabLabel: "Ratings, {{itemCount}} in the last 7 days",
-    recent: {
-      filter: "Newest",
-      empty: "No ratings yet",
-      emptyHint: "Ratings of all wines and venues appear here, newest first.",
+    views: {
+      recent: {
+        filter: "Newest",
+        empty: "No ratings yet",
+        emptyHint: "Ratings of all wines and venues appear here, newest first.",
+      },
+      hidden: {
+        filter: "Hidden",
+        empty: "No hidden ratings",
+        emptyHint: "A rating that you hide can be restored here.",
+      },
+      suspended: {
+        filter: "Suspended accounts",
+        empty: "Nobody is suspended",
+        emptyHint: "To stop someone from posting, open the menu on one of their ratings.",
+      },
     },
     hide: "Hide rating",
     restore: "Restore rating",

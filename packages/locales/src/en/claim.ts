@@ -24,7 +24,7 @@ export const claim = {
       "Decivino lists venues that keep open bottles fresh with a professional preservation system. We check each request and answer by e-mail.",
     existingVenueIntro:
       "Once we've checked that you run this venue, you can edit its wines, hours and events. We answer by e-mail.",
-    verification: "For our check",
+    verification: "Verification",
     message: "Equipment and your role",
     messageHint:
       "Which preservation system do you use, and how can we reach you? Guests don't see this.",

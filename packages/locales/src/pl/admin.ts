@@ -55,10 +55,22 @@ export const admin = {
   ratings: {
     title: "Oceny",
     tabLabel: "Oceny, z ostatnich 7 dni: {{itemCount}}",
-    recent: {
-      filter: "Najnowsze",
-      empty: "Nie ma jeszcze ocen",
-      emptyHint: "Tu pojawią się oceny wszystkich win i lokali, od najnowszej.",
+    views: {
+      recent: {
+        filter: "Najnowsze",
+        empty: "Nie ma jeszcze ocen",
+        emptyHint: "Tu pojawią się oceny wszystkich win i lokali, od najnowszej.",
+      },
+      hidden: {
+        filter: "Ukryte",
+        empty: "Brak ukrytych ocen",
+        emptyHint: "Ukrytą ocenę możesz tutaj przywrócić.",
+      },
+      suspended: {
+        filter: "Zawieszone konta",
+        empty: "Brak zawieszonych kont",
+        emptyHint: "Konto zawiesisz w menu przy dowolnej jego ocenie.",
+      },
     },
     hide: "Ukryj ocenę",
     restore: "Przywróć ocenę",

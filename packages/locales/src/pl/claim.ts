@@ -24,7 +24,7 @@ export const claim = {
       "W Decivino są tylko lokale, które przechowują otwarte butelki w profesjonalnym systemie konserwacji. Sprawdzamy każdy wniosek i odpowiadamy e-mailem.",
     existingVenueIntro:
       "Gdy potwierdzimy, że prowadzisz ten lokal, uzyskasz dostęp do edycji win, godzin i wydarzeń. Odpowiemy e-mailem.",
-    verification: "Do weryfikacji",
+    verification: "Weryfikacja",
     message: "Wyposażenie i Twoja rola",
     messageHint:
       "Jakiego systemu konserwacji używasz i jak się z Tobą skontaktować? Goście tego nie zobaczą.",

@@ -1,4 +1,11 @@
-import type { AdminClaim, AdminCounts, AdminRating, AdminReport } from "@decivino/validators";
+import type {
+  AdminClaim,
+  AdminCounts,
+  AdminRating,
+  AdminRatingQuery,
+  AdminReport,
+  AdminUser,
+} from "@decivino/validators";
 import {
   useInfiniteQuery,
   useQuery,
@@ -39,7 +46,20 @@ export function useAdminReportsQuery(): PagedQuery<AdminReport> {
   return useInfiniteQuery(createPagedQueryOptions(getQueueKeyPrefix("reports"), admin.listReports));
 }
 
-export function useAdminRatingsQuery(): PagedQuery<AdminRating> {
+export function useAdminRatingsQuery(
+  filter: Omit<AdminRatingQuery, "cursor">,
+): PagedQuery<AdminRating> {
   const { admin } = useAppRuntime().backendClient;
-  return useInfiniteQuery(createPagedQueryOptions(getQueueKeyPrefix("ratings"), admin.listRatings));
+  return useInfiniteQuery(
+    createPagedQueryOptions([...getQueueKeyPrefix("ratings"), filter], (cursor) =>
+      admin.listRatings({ ...filter, cursor }),
+    ),
+  );
+}
+
+export function useSuspendedUsersQuery(): PagedQuery<AdminUser> {
+  const { admin } = useAppRuntime().backendClient;
+  return useInfiniteQuery(
+    createPagedQueryOptions([...ADMIN_KEY_PREFIX, "suspendedUsers"], admin.listSuspendedUsers),
+  );
 }

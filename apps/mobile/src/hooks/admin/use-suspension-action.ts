@@ -1,5 +1,5 @@
 import type { AdminUser } from "@decivino/validators";
-import { useMutation } from "@tanstack/react-query";
+import { useMutation, type UseMutationResult } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 import { useAppRuntime } from "@/hooks/use-app-runtime";
 import type { MenuAction } from "@/lib/menu-action";
@@ -10,17 +10,22 @@ import { showToast } from "@/stores/toast-store";
 
 export type UserRelation = "author" | "replyAuthor" | "operator" | "claimant";
 
-/** Returns a factory of the menu action that suspends a user after confirmation, or reinstates them. */
-export function useSuspensionAction(): (user: AdminUser, relation: UserRelation) => MenuAction {
+export function useSuspensionToggle(): UseMutationResult<AdminUser, Error, AdminUser> {
   const { t } = useTranslation();
   const { admin } = useAppRuntime().backendClient;
-  const administratorId = useCurrentUser()?.id;
-  const isOffline = useIsOffline();
-  const { mutate: toggleSuspension } = useMutation({
+  return useMutation({
     mutationFn: ({ id, suspended }: AdminUser) => admin.setUserSuspended(id, !suspended),
     onSuccess: ({ email, suspended }) =>
       showToast(t(`admin.users.${suspended ? "suspended" : "reinstated"}`, { email })),
   });
+}
+
+/** Returns a factory of the menu action that suspends a user after confirmation, or reinstates them. */
+export function useSuspensionAction(): (user: AdminUser, relation: UserRelation) => MenuAction {
+  const { t } = useTranslation();
+  const administratorId = useCurrentUser()?.id;
+  const isOffline = useIsOffline();
+  const { mutate: toggleSuspension } = useSuspensionToggle();
 
   function requestSuspension(user: AdminUser): void {
     void requestConfirmation({

@@ -1,6 +1,7 @@
 import { calculateDistanceKm } from "@decivino/common";
 import { newVenueSchema, type NewVenue, type VenueDetail } from "@decivino/validators";
 import { z } from "zod";
+import { createFormIssue } from "@/lib/operator/form-issues";
 import { formatCoordinates, parseCoordinates } from "./coordinates-text";
 
 /** A pin farther from the selected place may be in another country, or have its axes swapped. */
@@ -13,14 +14,21 @@ export type SelectedPlace = z.output<typeof selectedPlaceSchema>;
 export const venueContactSchema = newVenueSchema
   .pick({ name: true, address: true, phone: true, website: true })
   .extend({
-    place: selectedPlaceSchema.nullable().refine((place): boolean => place !== null, {
-      message: "place is required",
-      params: { reason: "place_required" },
-    }),
-    coordinates: z.string().refine(parseCoordinates, {
-      message: "coordinates must be a latitude and a longitude in decimal degrees",
-      params: { reason: "invalid_coordinates" },
-    }),
+    place: selectedPlaceSchema
+      .nullable()
+      .refine(
+        (place): boolean => place !== null,
+        createFormIssue("place_required", "place is required"),
+      ),
+    coordinates: z
+      .string()
+      .refine(
+        parseCoordinates,
+        createFormIssue(
+          "invalid_coordinates",
+          "coordinates must be a latitude and a longitude in decimal degrees",
+        ),
+      ),
   })
   .transform(({ place, coordinates, ...contact }, context): NewVenue => {
     const pin = parseCoordinates(coordinates);
@@ -28,10 +36,11 @@ export const venueContactSchema = newVenueSchema
       return { ...contact, ...pin, country: place.country };
 
     context.addIssue({
-      code: "custom",
+      ...createFormIssue(
+        "pin_too_far",
+        `coordinates must be within ${MAX_PIN_DISTANCE_KM} km of place`,
+      ),
       path: ["coordinates"],
-      message: `coordinates must be within ${MAX_PIN_DISTANCE_KM} km of place`,
-      params: { reason: "pin_too_far" },
     });
     return z.NEVER;
   });

@@ -1,33 +1,42 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { QueueList } from "@/components/admin/QueueList";
+import { RadioChips } from "@/components/operator/RadioChips";
 import { StatusMessage } from "@/components/StatusMessage";
-import { useAdminRatingsQuery } from "@/hooks/admin/use-admin-queries";
-import { HideRatingSheet } from "./HideRatingSheet";
-import { ModeratedRatingCard } from "./ModeratedRatingCard";
+import { ModeratedRatingList } from "./ModeratedRatingList";
+import { SuspendedUserList } from "./SuspendedUserList";
+
+const VIEW_NAMES = ["recent", "hidden", "suspended"] as const;
 
 export function RatingQueue(): ReactElement {
   const { t } = useTranslation();
-  const ratingsQuery = useAdminRatingsQuery();
-  const [ratingIdToHide, setRatingIdToHide] = useState<string | null>(null);
+  const [viewName, setViewName] = useState<(typeof VIEW_NAMES)[number]>("recent");
+  const emptyMessage = (
+    <StatusMessage
+      icon={viewName === "suspended" ? "account-check-outline" : "star-outline"}
+      title={t(`admin.ratings.views.${viewName}.empty`)}
+      message={t(`admin.ratings.views.${viewName}.emptyHint`)}
+    />
+  );
 
   return (
     <>
-      <QueueList
-        query={ratingsQuery}
-        renderCard={(rating) => (
-          <ModeratedRatingCard rating={rating} onHide={() => setRatingIdToHide(rating.id)} />
-        )}
-        emptyMessage={
-          <StatusMessage
-            icon="star-outline"
-            title={t("admin.ratings.recent.empty")}
-            message={t("admin.ratings.recent.emptyHint")}
-          />
-        }
+      <RadioChips
+        label={t("admin.filter")}
+        choices={VIEW_NAMES.map((value) => ({
+          value,
+          label: t(`admin.ratings.views.${value}.filter`),
+        }))}
+        selectedValue={viewName}
+        onSelect={setViewName}
       />
-      {ratingIdToHide !== null && (
-        <HideRatingSheet ratingId={ratingIdToHide} onDismiss={() => setRatingIdToHide(null)} />
+      {viewName === "suspended" ? (
+        <SuspendedUserList emptyMessage={emptyMessage} />
+      ) : (
+        <ModeratedRatingList
+          key={viewName}
+          isHiddenOnly={viewName === "hidden"}
+          emptyMessage={emptyMessage}
+        />
       )}
     </>
   );
