@@ -7,21 +7,15 @@ import {
 } from "@decivino/validators";
 import type { Repositories } from "../database/data-store";
 import type { StoreDependencies } from "../dependencies";
-import { NotFoundError, RequestError } from "../errors";
+import { RequestError } from "../errors";
 import type { VenueRecord } from "../models/records";
 import { createWineRecord } from "../models/wine.model";
 import { planWineImport } from "../spreadsheets/wines/plan-wine-import";
 import { readWineList, type WineList } from "../spreadsheets/wines/read-wine-list";
 import { writeWineListTemplate } from "../spreadsheets/wines/template";
 import { writeWineList } from "../spreadsheets/wines/write-wine-list";
-import { lockVenue } from "./venues.controller";
+import { getVenue, lockVenue } from "./venues.controller";
 import { saveWineListChanges } from "./wines.controller";
-
-async function getVenue(repositories: Repositories, venueId: string): Promise<VenueRecord> {
-  const venue = await repositories.venues.findVenue(venueId);
-  if (!venue) throw new NotFoundError("venue", venueId);
-  return venue;
-}
 
 async function compareWithStoredWines(
   repositories: Repositories,

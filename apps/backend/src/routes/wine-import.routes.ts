@@ -11,30 +11,35 @@ import {
   getWineListTemplate,
   importWines,
 } from "../controllers/wine-import.controller";
-import type { AppContext } from "../http/app-context";
 import { createJsonResponse, createResponse } from "../http/responses";
-import { BINARY_SCHEMA, defineRoute } from "./define-route";
+import { BINARY_SCHEMA, defineRoute, type Route } from "./define-route";
 
-const CSV_ROUTE = {
-  method: "get",
-  access: { operatorOf: "venue" },
-  params: idParamsSchema,
-  query: wineExportQuerySchema,
-  customResponses: {
-    200: {
-      description: "UTF-8 CSV with a byte order mark",
-      content: { "text/csv": { schema: BINARY_SCHEMA } },
+function defineCsvRoute(name: string, summary: string, createCsv: typeof exportWines): Route {
+  return defineRoute(
+    {
+      method: "get",
+      path: `/operator/venues/{id}/wines/${name}`,
+      summary,
+      access: { operatorOf: "venue" },
+      params: idParamsSchema,
+      query: wineExportQuerySchema,
+      customResponses: {
+        200: {
+          description: "UTF-8 CSV with a byte order mark",
+          content: { "text/csv": { schema: BINARY_SCHEMA } },
+        },
+      },
     },
-  },
-} as const;
-
-function createCsvResponse(context: AppContext, csv: string, fileName: string): Response {
-  return createResponse(context, csv, {
-    headers: {
-      "Content-Type": "text/csv; charset=utf-8",
-      "Content-Disposition": `attachment; filename="${fileName}"`,
+    async (dependencies, { context, session, params, query }) => {
+      const csv = await createCsv(dependencies, params.id, query.language ?? session.user.language);
+      return createResponse(context, csv, {
+        headers: {
+          "Content-Type": "text/csv; charset=utf-8",
+          "Content-Disposition": `attachment; filename="wine-list-${name}.csv"`,
+        },
+      });
     },
-  });
+  );
 }
 
 export const wineImportRoutes = [
@@ -64,34 +69,6 @@ export const wineImportRoutes = [
       return createJsonResponse(context, JSON.stringify(result), { status: 400 });
     },
   ),
-  defineRoute(
-    {
-      ...CSV_ROUTE,
-      path: "/operator/venues/{id}/wines/export",
-      summary: "Export the active wines",
-    },
-    async (dependencies, { context, session, params, query }) => {
-      const csv = await exportWines(
-        dependencies,
-        params.id,
-        query.language ?? session.user.language,
-      );
-      return createCsvResponse(context, csv, "wine-list.csv");
-    },
-  ),
-  defineRoute(
-    {
-      ...CSV_ROUTE,
-      path: "/operator/venues/{id}/wines/template",
-      summary: "Get an example wine list in the venue's currency",
-    },
-    async (dependencies, { context, session, params, query }) => {
-      const csv = await getWineListTemplate(
-        dependencies,
-        params.id,
-        query.language ?? session.user.language,
-      );
-      return createCsvResponse(context, csv, "wine-list-template.csv");
-    },
-  ),
+  defineCsvRoute("export", "Export the active wines", exportWines),
+  defineCsvRoute("template", "Get an example list in the venue's currency", getWineListTemplate),
 ];

@@ -3,7 +3,13 @@ import { legacyHookDecode } from "@exodus/bytes/encoding.js";
 import Papa from "papaparse";
 import { RequestError } from "../../errors";
 import type { CodePage } from "./code-page";
-import { HEADER_SEARCH_ROW_COUNT, MAX_CELL_COUNT, MAX_ROW_NUMBER, type Sheet } from "./sheet";
+import {
+  HEADER_SEARCH_ROW_COUNT,
+  MAX_CELL_COUNT,
+  MAX_CELL_COUNT_PER_ROW,
+  MAX_ROW_NUMBER,
+  type Sheet,
+} from "./sheet";
 
 const DELIMITERS = ["\t", ";", ","];
 /** Papa Parse takes quadratic time in the number of quoted cells on one line. */
@@ -23,7 +29,11 @@ export type CsvOptions = {
  */
 function findHeaderDelimiter(lines: string[], isColumnTitle: CsvOptions["isColumnTitle"]): string {
   const titleCounts = DELIMITERS.map((delimiter) =>
-    Math.max(...lines.map((line) => line.split(delimiter).filter(isColumnTitle).length)),
+    Math.max(
+      ...lines.map(
+        (line) => line.split(delimiter, MAX_CELL_COUNT_PER_ROW).filter(isColumnTitle).length,
+      ),
+    ),
   );
   return DELIMITERS[titleCounts.indexOf(Math.max(...titleCounts))] ?? ",";
 }

@@ -28,7 +28,7 @@ function hasAnyWord(text: string, words: ReadonlySet<string>): boolean {
 }
 
 function isNote(text: string): boolean {
-  return /^[*(]|[.!]$/.test(text) || hasAnyWord(text, NOTE_WORDS);
+  return /^[*(]|[.!]$|^[^\p{L}\d]+$/u.test(text) || hasAnyWord(text, NOTE_WORDS);
 }
 
 /** Follows the rows that have a single cell, and knows the style of the wines under them. */

@@ -88,6 +88,7 @@ describe("layouts", () => {
     ["the venue's own headings", ["Víno;Barva;0,1 l", "Lehká", "Pálava;bílé;95", "Plná"]],
     ["a price per decilitre", ["Odrůda;Barva;Kč/dcl", "Pálava;bílé;95"]],
     ["a heading above the header", ["Bílá vína", "Název;0,1", "Pálava;95"]],
+    ["a separator line", ["Wine;Colour;100 ml", "Pálava;white;95", "-----"]],
     ["a numbered heading", ["No.;Wine;100 ml", "1;White;", "2;Pálava;95"]],
     ["a note inside a section", ["Wine;100 ml", "White", "Ask for a taste.", "Pálava;95"]],
   ])("reads %s", async (_, lines) => {
