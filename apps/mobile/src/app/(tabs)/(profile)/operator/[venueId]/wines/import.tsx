@@ -6,14 +6,17 @@ import { ImportErrorList } from "@/components/wine-import/ImportErrorList";
 import { ImportPreview } from "@/components/wine-import/ImportPreview";
 import { ImportSourcePicker } from "@/components/wine-import/ImportSourcePicker";
 import { PasteCellsSheet } from "@/components/wine-import/PasteCellsSheet";
+import { useOperatorVenueQuery } from "@/hooks/operator/use-operator-venue";
 import { useFormExit } from "@/hooks/use-form-exit";
 import { useWineImport } from "@/hooks/wine-import/use-wine-import";
 
 export default function WineImportScreen(): ReactElement {
   const { t } = useTranslation();
   const { venueId } = useLocalSearchParams<{ venueId: string }>();
+  const { data: venue } = useOperatorVenueQuery(venueId);
   const { preview, closePreview, filePreview, textPreview, confirmation } = useWineImport(venueId);
   const [isPasteSheetOpen, setIsPasteSheetOpen] = useState(false);
+  const sourceName = preview && (preview.fileName ?? t("wineImport.paste.sourceName"));
   const hasUnsavedInput = preview !== undefined || textPreview.variables !== undefined;
 
   useFormExit(hasUnsavedInput, confirmation.data?.errorCount === 0);
@@ -21,7 +24,7 @@ export default function WineImportScreen(): ReactElement {
   return (
     <Screen
       title={t(preview ? "wineImport.preview.title" : "wineImport.title")}
-      subtitle={preview && (preview.fileName ?? t("wineImport.paste.sourceName"))}
+      subtitle={[venue?.name, sourceName].filter(Boolean).join(" · ")}
       onBack={preview && closePreview}
     >
       {!preview && (
