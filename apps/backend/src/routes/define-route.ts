@@ -59,7 +59,7 @@ type RouteResult<Result> = z.output<Result> | SerializedJson<z.output<Result>> |
 type ValidatedContext = Context<
   AppEnvironment,
   string,
-  { out: Record<"param" | "query" | "json", unknown> }
+  { out: Record<"param" | "query" | "json" | "form", unknown> }
 >;
 
 /** Registers one route on the app. */
@@ -158,7 +158,7 @@ export function defineRoute<
         session: context.get("session"),
         params: context.req.valid("param"),
         query: context.req.valid("query"),
-        body: context.req.valid("json"),
+        body: context.req.valid("json") ?? context.req.valid("form"),
       } as RouteRequest<Access, Params, Query, Body>;
       return serializeResult(context, route, await handleRequest(dependencies, request));
     });
