@@ -46,6 +46,7 @@ export const operator = {
   profile: {
     title: "Profil a fotka",
     summary: "Název, adresa, kontakt, popis",
+    about: "O podniku",
     descriptionHint: "Co naléváte a jak to u vás vypadá?",
   },
   photo: {

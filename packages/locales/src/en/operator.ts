@@ -33,7 +33,7 @@ export const operator = {
     title: "For your guests",
     menu: {
       title: "By-the-glass menu",
-      description: "An always current page to link to or print",
+      description: "A live page to link to or print",
       share: "Share the menu",
     },
     tableCard: {
@@ -46,6 +46,7 @@ export const operator = {
   profile: {
     title: "Profile and photo",
     summary: "Name, address, contact, description",
+    about: "About the venue",
     descriptionHint: "What do you pour, and what is the place like?",
   },
   photo: {

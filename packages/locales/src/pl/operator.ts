@@ -46,6 +46,7 @@ export const operator = {
   profile: {
     title: "Profil i zdjęcie",
     summary: "Nazwa, adres, kontakt, opis",
+    about: "O lokalu",
     descriptionHint: "Co nalewacie i jaki klimat ma lokal?",
   },
   photo: {

@@ -1,4 +1,4 @@
-import { replaceDayHours, suggestRange, toHoursFormValues } from "@/lib/operator/hours-form";
+import { addSuggestedRange, replaceDayHours, toHoursFormValues } from "@/lib/operator/hours-form";
 
 const LUNCH = { opens: "11:00", closes: "14:00" };
 const EVENING = { opens: "16:00", closes: "23:00" };
@@ -22,14 +22,18 @@ describe("replaceDayHours", () => {
   });
 });
 
-describe("suggestRange", () => {
+describe("addSuggestedRange", () => {
   it.each([
-    [[], EVENING],
-    [[EVENING], LUNCH],
-    [[LUNCH], { opens: "16:00", closes: "22:00" }],
-    [[{ opens: "10:00", closes: "18:30" }], { opens: "20:30", closes: "02:30" }],
-  ])("follows %j with %j", (ranges, expectedRange) => {
-    expect(suggestRange(ranges)).toEqual(expectedRange);
+    [[], [EVENING]],
+    [[EVENING], [LUNCH, EVENING]],
+    [[LUNCH], [LUNCH, EVENING]],
+    [[{ opens: "11:00", closes: "01:00" }], [LUNCH, { opens: "16:00", closes: "01:00" }]],
+    [
+      [LUNCH, EVENING],
+      [LUNCH, EVENING, { opens: "00:00", closes: "01:00" }],
+    ],
+  ])("turns %j into %j", (ranges, expectedRanges) => {
+    expect(addSuggestedRange(ranges)).toEqual(expectedRanges);
   });
 });
 

@@ -33,7 +33,7 @@ export function DateInput({
   const colors = useColors();
   const language = useLanguage();
   const [isOpen, setIsOpen] = useState(false);
-  const weekday = capitalizeFirstLetter(formatLocalDate(date, "weekdayShort", language));
+  const dateStyle = date.slice(0, 4) === minDate.slice(0, 4) ? "weekdayDayMonth" : "dayMonthYear";
   const selectedDate = toCalendarDate(date);
   const startDate = toCalendarDate(minDate);
 
@@ -41,7 +41,7 @@ export function DateInput({
     <>
       <PickerButton
         {...buttonProps}
-        valueText={`${weekday} ${formatLocalDate(date, "dayMonthYear", language)}`}
+        valueText={capitalizeFirstLetter(formatLocalDate(date, dateStyle, language))}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
@@ -67,4 +67,6 @@ export function DateInput({
   );
 }
 
-const styles = StyleSheet.create({ calendar: { height: 430, marginHorizontal: -SPACING.lg } });
+const styles = StyleSheet.create({
+  calendar: { height: 430, marginHorizontal: -SPACING.lg, marginBottom: -SPACING.xl },
+});

@@ -12,9 +12,8 @@ import { formatTimeOfDay } from "@/lib/time-of-day";
 export type TimeRange = Pick<OpeningInterval, "opens" | "closes">;
 type HoursFormValues = Omit<OpeningSchedule, "timeZone">;
 
-const DEFAULT_RANGE: TimeRange = { opens: "16:00", closes: "23:00" };
-const SUGGESTED_GAP_MINUTES = 2 * 60;
-const SUGGESTED_DURATION_MINUTES = 6 * 60;
+const EVENING_RANGE: TimeRange = { opens: "16:00", closes: "23:00" };
+const LUNCH_RANGE: TimeRange = { opens: "11:00", closes: "14:00" };
 
 export const hoursFormSchema = z.object({
   hours: openingHoursInputSchema,
@@ -49,15 +48,23 @@ export function replaceDayHours(
   ];
 }
 
-/** Returns the likeliest addition to a day: an evening, a lunch before it, or hours after a break. */
-export function suggestRange(ranges: readonly TimeRange[]): TimeRange {
+/** Adds the likeliest range: an evening, a lunch before it, an afternoon break, or a later hour. */
+export function addSuggestedRange(ranges: readonly TimeRange[]): TimeRange[] {
   const lastRange = ranges.at(-1);
-  if (!lastRange) return DEFAULT_RANGE;
-  if (ranges.every(({ opens }) => opens > "14:00")) return { opens: "11:00", closes: "14:00" };
+  if (!lastRange) return [EVENING_RANGE];
+  if (ranges.every(({ opens }) => opens > LUNCH_RANGE.closes)) return [LUNCH_RANGE, ...ranges];
 
-  const opensMinutes = parseTimeOfDay(lastRange.closes) + SUGGESTED_GAP_MINUTES;
-  return {
-    opens: formatTimeOfDay(opensMinutes),
-    closes: formatTimeOfDay(opensMinutes + SUGGESTED_DURATION_MINUTES),
-  };
+  const { opens, closes } = lastRange;
+  if (opens < closes && closes <= EVENING_RANGE.opens) return [...ranges, EVENING_RANGE];
+  if (ranges.length === 1 && opens < LUNCH_RANGE.closes) {
+    return [
+      { opens, closes: LUNCH_RANGE.closes },
+      { opens: EVENING_RANGE.opens, closes },
+    ];
+  }
+  const closingMinute = parseTimeOfDay(closes);
+  return [
+    ...ranges,
+    { opens: formatTimeOfDay(closingMinute + 60), closes: formatTimeOfDay(closingMinute + 120) },
+  ];
 }

@@ -7,7 +7,7 @@ import { ActionButton } from "@/components/ActionButton";
 import { BottomSheet } from "@/components/BottomSheet";
 import { MenuRow } from "@/components/MenuRow";
 import { SurfaceCard } from "@/components/SurfaceCard";
-import { replaceDayHours, suggestRange, type TimeRange } from "@/lib/operator/hours-form";
+import { addSuggestedRange, replaceDayHours, type TimeRange } from "@/lib/operator/hours-form";
 import { useLanguage } from "@/stores/preferences-store";
 import { IntervalEditor } from "./IntervalEditor";
 import { WeekdayChips } from "./WeekdayChips";
@@ -40,7 +40,7 @@ export function DayHoursSheet({
   const isOpen = ranges.length > 0;
 
   function addRange(): void {
-    setRanges([...ranges, suggestRange(ranges)]);
+    setRanges(addSuggestedRange(ranges));
   }
 
   function applyDraft(): void {
