@@ -34,6 +34,17 @@ export class NotFoundError extends RequestError {
   }
 }
 
+/** No device of `undeliveredUserIds` received the notification; the other users need no retry. */
+export class PushDeliveryError extends Error {
+  override readonly name = "PushDeliveryError";
+  readonly undeliveredUserIds: string[];
+
+  constructor(undeliveredUserIds: string[], cause: unknown) {
+    super(`the notification did not reach ${undeliveredUserIds.length} users`, { cause });
+    this.undeliveredUserIds = undeliveredUserIds;
+  }
+}
+
 /** Joins the messages of an error and its causes, for a terminal. */
 export function formatErrorChain(error: unknown): string {
   if (error instanceof AggregateError) return error.errors.map(formatErrorChain).join(", ");

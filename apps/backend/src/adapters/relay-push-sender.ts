@@ -2,7 +2,8 @@ import type { PushToken } from "@decivino/validators";
 import type { Logger } from "pino";
 import { z } from "zod";
 import type { PushMessage, PushSender } from "../dependencies";
-import type { PushTokenRepository } from "../repositories/push-tokens.repository";
+import { PushDeliveryError } from "../errors";
+import type { PushTokenRepository, UserPushToken } from "../repositories/push-tokens.repository";
 
 /** Below the job expiry, so that a slow request fails before its job is handed out again. */
 const DEFAULT_TIMEOUT_MS = 15_000;
@@ -10,6 +11,9 @@ const MAX_TOKENS_PER_NOTIFICATION = 500;
 
 /** What APNs and FCM answer for an uninstalled app. Other errors can be a relay's misconfiguration. */
 const DEAD_TOKEN_PATTERN = /Unregistered|NotRegistered|Requested entity was not found/i;
+/** A malformed token, or one of another app or environment: a retry cannot succeed. */
+const INVALID_TOKEN_PATTERN =
+  /BadDeviceToken|DeviceTokenNotForTopic|not a valid FCM registration token|SenderId mismatch/i;
 
 const relayResponseSchema = z.object({
   counts: z.number(),
@@ -27,6 +31,9 @@ type RelayOptions = {
 };
 
 type RelayNotification = { tokens: string[] } & Record<string, unknown>;
+
+/** A token in neither list cannot be delivered to. */
+type DeliveryResult = { deliveredTokens: string[]; retryableTokens: string[]; cause?: unknown };
 
 function buildNotifications(
   pushTokens: PushToken[],
@@ -57,6 +64,16 @@ function buildNotifications(
   return notifications;
 }
 
+/** Omits a user with any notified device, to which each retry would repeat the notification. */
+function listUndeliveredUserIds(pushTokens: UserPushToken[], results: DeliveryResult[]): string[] {
+  function collectUserIds(listName: "deliveredTokens" | "retryableTokens"): Set<string> {
+    const tokens = new Set(results.flatMap((result) => result[listName]));
+    return new Set(pushTokens.filter(({ token }) => tokens.has(token)).map(({ userId }) => userId));
+  }
+  const deliveredUserIds = collectUserIds("deliveredTokens");
+  return [...collectUserIds("retryableTokens")].filter((userId) => !deliveredUserIds.has(userId));
+}
+
 /** Sends through a gorush relay, and deletes the tokens that it reports as dead. */
 export function createRelayPushSender({
   url,
@@ -66,7 +83,7 @@ export function createRelayPushSender({
   pushTokens,
   logger,
 }: RelayOptions): PushSender {
-  async function postNotification(notification: RelayNotification): Promise<void> {
+  async function postNotification(notification: RelayNotification): Promise<DeliveryResult> {
     const response = await fetch(new URL("/api/push", url), {
       method: "POST",
       headers: {
@@ -86,7 +103,6 @@ export function createRelayPushSender({
       .map(({ token }) => token);
     if (deadTokens.length > 0) await pushTokens.deleteTokens(deadTokens);
 
-    // Logged rather than thrown: a retry would notify the rest of the batch a second time.
     const droppedCount = notification.tokens.length - acceptedCount;
     if (droppedCount > 0 || failures.length > deadTokens.length) {
       const providerErrors = [...new Set(failures.map(({ error }) => error))];
@@ -95,14 +111,36 @@ export function createRelayPushSender({
         "the push relay did not deliver to every token",
       );
     }
+
+    const errorsByToken = new Map(failures.map(({ token, error }) => [token, error]));
+    const result: DeliveryResult = { deliveredTokens: [], retryableTokens: [] };
+    for (const token of notification.tokens) {
+      // gorush reports the failure of a whole FCM request under an empty token.
+      const error = errorsByToken.get(token) ?? errorsByToken.get("");
+      if (error === undefined) result.deliveredTokens.push(token);
+      else if (!DEAD_TOKEN_PATTERN.test(error) && !INVALID_TOKEN_PATTERN.test(error)) {
+        result.retryableTokens.push(token);
+        result.cause = error;
+      }
+    }
+    return result;
   }
 
   return {
     async send(userIds, message) {
       const recipientTokens = await pushTokens.listByUsers(userIds);
-      await Promise.all(
-        buildNotifications(recipientTokens, message, apnsTopic).map(postNotification),
+      const results = await Promise.all(
+        buildNotifications(recipientTokens, message, apnsTopic).map((notification) =>
+          postNotification(notification).catch((cause: unknown) => ({
+            deliveredTokens: [],
+            retryableTokens: notification.tokens,
+            cause,
+          })),
+        ),
       );
+      const undeliveredUserIds = listUndeliveredUserIds(recipientTokens, results);
+      if (undeliveredUserIds.length === 0) return;
+      throw new PushDeliveryError(undeliveredUserIds, results.find(({ cause }) => cause)?.cause);
     },
   };
 }

@@ -10,6 +10,8 @@ export type EventPushJob = {
   eventId: string;
   change: EventChange;
   afterSubscriptionId: number;
+  /** Restricts the batch to the subscriptions that an earlier job failed to notify. */
+  undeliveredSubscriptionIds?: number[];
 };
 
 /** A payload outlives account deletion, so it never holds a user's ID or e-mail address. */
@@ -30,9 +32,9 @@ export type JobRepository = {
   failJob: (job: ActiveJob) => Promise<void>;
 };
 
-// The job of a killed process runs again within 45 s: 25 s to expire, up to 10 s until
-// maintenance detects that, and up to 10 s of backoff.
-const RETRY_OPTIONS = { expireInSeconds: 25, retryLimit: 10, retryDelay: 5, retryBackoff: true };
+// The job of a killed process runs again within 60 s: 25 s to expire, up to 10 s until
+// maintenance detects that, and up to 16 s of backoff even at its third failure.
+const RETRY_OPTIONS = { expireInSeconds: 25, retryLimit: 11, retryDelay: 2, retryBackoff: true };
 export const JOB_MAINTENANCE_OPTIONS = { maintenanceIntervalSeconds: 5, deleteAfterDays: 30 };
 
 /** PostgreSQL reads 32 hexadecimal digits as a UUID. */

@@ -3,8 +3,10 @@ import type { Database } from "../database/tables";
 import type { PushTokenRecord } from "../models/records";
 import { matchAnyValue } from "./conditions";
 
+export type UserPushToken = PushToken & { userId: string };
+
 export type PushTokenRepository = {
-  listByUsers: (userIds: string[]) => Promise<PushToken[]>;
+  listByUsers: (userIds: string[]) => Promise<UserPushToken[]>;
   /** Replaces the session's previous token, and takes the token from any other session. */
   saveToken: (pushToken: PushTokenRecord) => Promise<void>;
   deleteTokens: (tokens: string[]) => Promise<void>;
@@ -16,7 +18,7 @@ export function createPushTokenRepository(database: Database): PushTokenReposito
       database
         .selectFrom("pushTokens")
         .innerJoin("sessions", "sessions.tokenHash", "pushTokens.sessionTokenHash")
-        .select(["token", "platform"])
+        .select(["userId", "token", "platform"])
         .where(matchAnyValue("userId", userIds))
         .execute(),
 

@@ -91,12 +91,14 @@ export function createPushTokenRepository(openTable: OpenTable): PushTokenReposi
   const pushTokens = openTable("pushTokens");
 
   return createAsyncRepository({
-    listByUsers(userIds) {
-      const sessions = openTable("sessions").listRows({ userId: userIds });
-      return pushTokens
-        .listRows({ sessionTokenHash: sessions.map(({ tokenHash }) => tokenHash) })
-        .map(({ token, platform }) => ({ token, platform }));
-    },
+    listByUsers: (userIds) =>
+      openTable("sessions")
+        .listRows({ userId: userIds })
+        .flatMap(({ userId, tokenHash }) =>
+          pushTokens
+            .listRows({ sessionTokenHash: tokenHash })
+            .map(({ token, platform }) => ({ userId, token, platform })),
+        ),
     saveToken(pushToken) {
       pushTokens.deleteRows({ sessionTokenHash: pushToken.sessionTokenHash });
       pushTokens.replaceRows({ token: pushToken.token }, pushToken);
