@@ -32,8 +32,16 @@ it.each([
   await expect(countRows(Buffer.from(text))).rejects.toMatchObject(TOO_LARGE);
 });
 
-it("refuses a workbook that unpacks past the limit, whatever size it declares", async () => {
-  const workbook = createWorkbook({ Wines: " ".repeat(LIMITS.spreadsheetUnpackedBytes) });
+it("refuses sheets that together unpack past the limit", async () => {
+  const sheetXml = " ".repeat(LIMITS.spreadsheetUnpackedBytes / 3);
+
+  await expect(
+    countRows(createWorkbook({ White: sheetXml, Rosé: sheetXml, Red: sheetXml })),
+  ).rejects.toMatchObject(TOO_LARGE);
+});
+
+it("refuses a sheet that unpacks past 20 MB, whatever size it declares", async () => {
+  const workbook = createWorkbook({ Wines: " ".repeat(20 * 1024 * 1024) });
   await expect(countRows(workbook)).rejects.toMatchObject(TOO_LARGE);
 
   const declaredSizeOffset = 22;
