@@ -15,6 +15,14 @@ import { closeServer } from "./http/close-server";
 import { startJobWorker } from "./jobs/job-worker";
 import { createLogger } from "./logger";
 
+const HTTP_SERVER_OPTIONS = {
+  // Longer than a proxy's idle timeout, so that it never reuses a connection that is being closed.
+  keepAliveTimeout: 130_000,
+  // The app's upload timeout: a stalled body must not keep its position in the upload queue.
+  requestTimeout: 60_000,
+  connectionsCheckingInterval: 5000,
+};
+
 async function main(): Promise<void> {
   const environment = parseEnvironment(serverEnvironmentSchema, process.env);
   const logger = createLogger(environment.LOG_LEVEL);
@@ -49,7 +57,10 @@ async function main(): Promise<void> {
   };
 
   const handleRequest = getRequestListener(createApp(dependencies).fetch);
-  const server = createServer((request, response) => void handleRequest(request, response));
+  const server = createServer(
+    HTTP_SERVER_OPTIONS,
+    (request, response) => void handleRequest(request, response),
+  );
   const shutdownSignal = Promise.race([once(process, "SIGTERM"), once(process, "SIGINT")]);
   await once(server.listen(environment.PORT, environment.HOST), "listening");
   const jobWorker = startJobWorker(dependencies);
@@ -59,6 +70,8 @@ async function main(): Promise<void> {
   logger.info("shutting down");
   await Promise.all([closeServer(server), jobWorker.stop()]);
   await dataStore.close();
+  // A socket whose peer has stopped answering never finishes closing, and would block the exit.
+  process.exit(0);
 }
 
 main().catch((error: unknown) => {

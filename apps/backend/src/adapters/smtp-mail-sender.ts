@@ -2,7 +2,7 @@ import { createTransport } from "nodemailer";
 import type { MailSender } from "../dependencies";
 
 /** Below the app's 10 s request timeout, so that a sign-in request can report the failure. */
-const DEFAULT_TIMEOUT_MS = 8000;
+const DEFAULT_TIMEOUT_MS = 6000;
 
 type SmtpOptions = { url: string; from: string; timeoutMs?: number };
 

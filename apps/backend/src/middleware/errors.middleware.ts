@@ -5,6 +5,7 @@ import { HTTPException } from "hono/http-exception";
 import type { Logger } from "pino";
 import type { z } from "zod";
 import { RequestError } from "../errors";
+import { isBodyTruncated } from "../http/request-body";
 import { createJsonResponse, getErrorResponseOptions } from "../http/responses";
 import { createErrorPageResponse } from "../pages/page-response";
 
@@ -18,8 +19,11 @@ export function createValidationError({ issues }: z.core.$ZodError): RequestErro
   return new RequestError("validation_failed", message, { fields: Object.fromEntries(entries) });
 }
 
-function toRequestError(error: Error): RequestError {
+function toRequestError(error: Error, context: Context): RequestError {
   if (error instanceof RequestError) return error;
+  if (isBodyTruncated(context)) {
+    return new RequestError("validation_failed", "the connection closed before the body ended");
+  }
   // Hono's body validator throws these two.
   if (error instanceof HTTPException && error.status === 400) {
     return new RequestError("validation_failed", "the request body is not valid JSON");
@@ -49,7 +53,7 @@ export function createErrorResponse(context: Context, error: RequestError): Resp
 
 export function createErrorHandler(logger: Logger): ErrorHandler {
   return (error, context) => {
-    const response = createErrorResponse(context, toRequestError(error));
+    const response = createErrorResponse(context, toRequestError(error, context));
     if (response.status >= 500) logger.error({ error }, "request failed");
     return response;
   };

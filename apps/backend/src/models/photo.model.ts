@@ -1,10 +1,18 @@
 import { randomUUID } from "node:crypto";
-import { LIMITS } from "@decivino/validators";
 import sharp, { type ResizeOptions } from "sharp";
 import { RequestError } from "../errors";
+import { assertWithinPixelLimits, disablePngTextChunks } from "./image-limits";
 import type { PhotoRecord, PhotoSize } from "./records";
 
-const ACCEPTED_FORMATS = ["jpeg", "png", "webp"];
+const PNG_SIGNATURE = "89504e47";
+/** JPEG, PNG or WebP. To identify another format, such as SVG, sharp would parse the whole file. */
+const SIGNATURE_PATTERN = new RegExp(`^(ffd8ff|${PNG_SIGNATURE}|52494646.{8}57454250)`);
+const SIGNATURE_BYTE_COUNT = 12;
+
+// An upload is never decoded twice, so libvips's operation cache would only retain memory.
+sharp.cache(false);
+// Each further thread would hold its own row buffers.
+sharp.concurrency(1);
 
 const RESIZE_OPTIONS_BY_SIZE: Record<PhotoSize, ResizeOptions> = {
   detail: { width: 1600, height: 1600 },
@@ -30,19 +38,16 @@ async function encodeJpeg(image: Uint8Array, size: PhotoSize): Promise<PhotoReco
 /** Re-encodes an upload in each size. Its dimensions are checked before any pixel is decoded. */
 export async function createPhotoRecords(
   venueId: string,
-  image: Uint8Array,
+  upload: Uint8Array,
 ): Promise<PhotoRecord[]> {
-  if (image.length === 0) throwUnsupportedImage();
-  const { format, width, height } = await sharp(image, { limitInputPixels: false, failOn: "error" })
+  const image = Buffer.from(upload.buffer, upload.byteOffset, upload.byteLength);
+  const signature = image.toString("hex", 0, SIGNATURE_BYTE_COUNT);
+  if (!SIGNATURE_PATTERN.test(signature)) throwUnsupportedImage();
+  if (signature.startsWith(PNG_SIGNATURE)) disablePngTextChunks(image);
+  const metadata = await sharp(image, { limitInputPixels: false, failOn: "error" })
     .metadata()
     .catch(throwUnsupportedImage);
-  if (!ACCEPTED_FORMATS.includes(format)) throwUnsupportedImage();
-  if (width * height > LIMITS.photoPixelCount) {
-    throw new RequestError(
-      "payload_too_large",
-      `an image has at most ${LIMITS.photoPixelCount} pixels, received ${width} x ${height}`,
-    );
-  }
+  assertWithinPixelLimits(metadata);
 
   const id = randomUUID();
   const detailBytes = await encodeJpeg(image, "detail");

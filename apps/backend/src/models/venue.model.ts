@@ -1,14 +1,12 @@
 import { randomUUID } from "node:crypto";
 import {
   MIN_VENUE_RATING_COUNT,
-  type Coordinates,
   type NewVenue,
   type UpdateVenueInput,
   type VenueDetail,
   type VenueStatus,
   type VenueSummary,
 } from "@decivino/validators";
-import { find as findTimeZones } from "geo-tz/all";
 import {
   isSupportedCountry,
   parsePhoneNumberFromString,
@@ -17,6 +15,7 @@ import {
 import { FieldError } from "../errors";
 import { calculateVenueAverages, EMPTY_VENUE_RATING_TOTALS } from "./rating-totals.model";
 import type { PhotoSize, VenueRecord } from "./records";
+import { findTimeZone } from "./time-zone";
 
 function parseCountry(country: string): CountryCode {
   if (isSupportedCountry(country)) return country;
@@ -33,10 +32,6 @@ function parsePhone(
     throw new FieldError("phone", `must be a valid number in country ${country} or start with +`);
   }
   return { phone: phoneNumber.number, formattedPhone: phoneNumber.formatInternational() };
-}
-
-function findTimeZone({ lat, lng }: Coordinates): string {
-  return findTimeZones(lat, lng)[0] ?? "UTC";
 }
 
 /** Derives the time zone and the E.164 phone number. Throws a `FieldError` on `phone` or `country`. */

@@ -1,11 +1,9 @@
 import { errorResponseSchema, LIMITS } from "@decivino/validators";
 import type { RouteConfig } from "@hono/zod-openapi";
 import type { Context, MiddlewareHandler } from "hono";
-import { bodyLimit } from "hono/body-limit";
 import type { z } from "zod";
 import type { ActiveSession } from "../controllers/sessions.controller";
 import type { BackendDependencies } from "../dependencies";
-import { RequestError } from "../errors";
 import type { App, AppContext, AppEnvironment } from "../http/app-context";
 import { createJsonResponse, createResponse } from "../http/responses";
 import {
@@ -13,6 +11,7 @@ import {
   type AccessLevel,
   type GuestAccessLevel,
 } from "../middleware/access.middleware";
+import { createBodyLimitMiddleware, createUploadMiddleware } from "../middleware/body.middleware";
 import { SerializedJson } from "../models/serialized-json";
 
 export const BEARER_SCHEME_NAME = "session";
@@ -105,13 +104,8 @@ function createMiddleware(
 ): MiddlewareHandler[] {
   const middleware: MiddlewareHandler[] = [];
   if (access !== "public") middleware.push(createAccessMiddleware(dependencies, access));
-  const maxSize = body ? LIMITS.jsonBodyBytes : maxUploadBytes;
-  if (maxSize) {
-    const onError = (): never => {
-      throw new RequestError("payload_too_large", `the request body exceeds ${maxSize} bytes`);
-    };
-    middleware.push(bodyLimit({ maxSize, onError }));
-  }
+  if (body) middleware.push(createBodyLimitMiddleware(LIMITS.jsonBodyBytes));
+  if (maxUploadBytes) middleware.push(...createUploadMiddleware(maxUploadBytes));
   return middleware;
 }
 

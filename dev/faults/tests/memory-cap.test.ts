@@ -1,0 +1,167 @@
+import { readFileSync } from "node:fs";
+import { createWorkbook } from "@decivino/backend/tests/spreadsheets/create-workbook";
+import {
+  buildEventFields,
+  buildVenueScores,
+  VENUE_FIELDS,
+} from "@decivino/backend/tests/support/record-factories";
+import { countOutcomes, getOutcome, repeatRequest } from "@decivino/backend/tests/support/results";
+import { LIMITS } from "@decivino/validators";
+import { describe, expect } from "vitest";
+import type { BackendProcess } from "./support/backend-process";
+import { it as baseTest } from "./support/fixtures";
+import { IS_LONG_RUN } from "./support/run-mode";
+import * as uploads from "./support/uploads";
+
+const MEMORY_CAP_KIB = 512 * 1024;
+
+/**
+ * The allocator setting of docs/deployment.md, and RLIMIT_DATA, past which the kernel refuses
+ * writable memory. It does not count mapped files, so the peak resident size is checked as well.
+ */
+const COMMAND_PREFIX = [
+  "env",
+  "MALLOC_MMAP_THRESHOLD_=131072",
+  "prlimit",
+  `--data=${MEMORY_CAP_KIB * 1024}`,
+];
+
+const it = baseTest.extend<{ backend: BackendProcess }>({
+  backend: async ({ deployment }, provide) =>
+    provide(await deployment.startBackend(COMMAND_PREFIX)),
+});
+
+function getPeakResidentKib(pid: number) {
+  return Number(/VmHWM:\s+(\d+)/.exec(readFileSync(`/proc/${pid}/status`, "utf8"))![1]);
+}
+
+describe.runIf(process.platform === "linux")("under a 512 MiB memory cap", () => {
+  it("refuses each upload past a limit, and names the limit", async ({ data, backend }) => {
+    const { id } = await data.createVenue();
+    const { operator, wineImport } = backend.createClient(
+      (await data.createUser({ isAdmin: true })).token,
+    );
+
+    for (const [sendUpload, bytes, expectedStatus, expectedMessage] of [
+      [operator.uploadPhoto, Buffer.alloc(LIMITS.photoBytes + 1), 413, "15728640 bytes"],
+      [operator.uploadPhoto, await uploads.createJpegHeader(10_000, 6001), 413, "60000000 pixels"],
+      [operator.uploadPhoto, await uploads.createJpegHeader(65_000, 900), 413, "16384 on a side"],
+      [
+        operator.uploadPhoto,
+        await uploads.createJpegHeader(10_000, 6000, { progressive: true }),
+        413,
+        "16666666 pixels",
+      ],
+      [
+        operator.uploadPhoto,
+        await uploads.createImage(10_001, 1).png().toBuffer(),
+        413,
+        "10000 on a side",
+      ],
+      [operator.uploadPhoto, await uploads.createWebpHeader(10_000, 6000), 413, "16666666 pixels"],
+      [operator.uploadPhoto, uploads.createCompressedSvg(), 415, "JPEG, PNG or WebP"],
+      [wineImport.importWines, Buffer.alloc(LIMITS.spreadsheetBytes + 1), 413, "5242880 bytes"],
+      [wineImport.importWines, uploads.createUnderstatedArchive(), 413, "must unpack to at most"],
+      [
+        wineImport.importWines,
+        createWorkbook({ Wines: '<row r="1048576"><c r="XFD1048576"><v>1</v></c></row>' }),
+        413,
+        "cells",
+      ],
+      [
+        wineImport.importWines,
+        uploads.createWineCsv(LIMITS.spreadsheetRowCount + 1),
+        413,
+        "row 10001",
+      ],
+      [
+        wineImport.importWines,
+        uploads.createWineCsv(LIMITS.winesPerVenue + 1),
+        409,
+        "limit is 2000",
+      ],
+    ] as const) {
+      await expect(sendUpload(id, bytes)).rejects.toMatchObject({
+        status: expectedStatus,
+        message: expect.stringContaining(expectedMessage),
+      });
+    }
+    expect(getPeakResidentKib(backend.pid)).toBeLessThan(MEMORY_CAP_KIB);
+  });
+
+  it("refuses each request past a length, count or rate limit", async ({ data, backend }) => {
+    const { id } = await data.createVenue();
+    const wine = await data.createWine(id);
+    const client = backend.createClient((await data.createUser({ isAdmin: true })).token);
+    const member = backend.createClient((await data.createUser()).token);
+    const email = "anna@example.com";
+    const rateWine = (length: number) =>
+      client.wines.upsertRating(wine.id, { stars: 4, note: "🍷".repeat(length) });
+    const rateVenue = (length: number) =>
+      client.venues.upsertRating(id, { ...buildVenueScores(4), comment: "🍷".repeat(length) });
+
+    expect({
+      jsonBody: await getOutcome(rateWine(LIMITS.jsonBodyBytes / 4)),
+      notes: await repeatRequest(2, (index) => rateWine(LIMITS.wineNoteLength + index)),
+      comments: await repeatRequest(2, (index) => rateVenue(LIMITS.commentLength + index)),
+      claims: await repeatRequest(11, () =>
+        client.claims.createClaim({ venue: VENUE_FIELDS, message: "My bar" }),
+      ),
+      events: await repeatRequest(31, () => client.operator.createEvent(id, buildEventFields())),
+      verifications: await repeatRequest(11, () =>
+        client.auth.verifyCode({ email, code: "000000" }),
+      ),
+      codeRequests: await repeatRequest(6, () => client.auth.requestCode({ email })),
+      writes: await repeatRequest(301, () => member.operator.deletePhoto(id)),
+    }).toEqual({
+      jsonBody: "payload_too_large",
+      notes: { ok: 1, validation_failed: 1 },
+      comments: { ok: 1, validation_failed: 1 },
+      claims: { ok: 10, claim_limit_reached: 1 },
+      events: { ok: 30, rate_limited: 1 },
+      verifications: { invalid_code: 10, rate_limited: 1 },
+      codeRequests: { ok: 5, rate_limited: 1 },
+      writes: { forbidden: 300, rate_limited: 1 },
+    });
+    expect(getPeakResidentKib(backend.pid)).toBeLessThan(MEMORY_CAP_KIB);
+  });
+
+  it("accepts the largest legal uploads of each kind at once", async ({
+    data,
+    backend,
+    annotate,
+  }) => {
+    const { operator, wineImport } = backend.createClient(
+      (await data.createUser({ isAdmin: true })).token,
+    );
+    const images = await Promise.all([
+      uploads.createImage(10_000, 6000).jpeg({ optimiseCoding: false }).toBuffer(),
+      uploads.createImage(10_000, 6000, 4).png({ compressionLevel: 1 }).toBuffer(),
+      uploads
+        .createImage(5000, 3333)
+        .jpeg({ progressive: true, chromaSubsampling: "4:4:4" })
+        .toBuffer(),
+      uploads.createPngWithLargeComments(),
+    ]);
+    const photos = images.map(uploads.padToPhotoLimit);
+    const spreadsheets = [
+      uploads.createWineCsv(LIMITS.winesPerVenue, 1290),
+      uploads.createPaddedWorkbook(0.98 * LIMITS.spreadsheetUnpackedBytes),
+    ];
+    async function uploadPhoto(photo: Buffer<ArrayBuffer>) {
+      await operator.uploadPhoto((await data.createVenue()).id, photo);
+    }
+    async function importWines(spreadsheet: Buffer<ArrayBuffer>) {
+      const { created } = await wineImport.importWines((await data.createVenue()).id, spreadsheet);
+      expect(created).toHaveLength(LIMITS.winesPerVenue);
+    }
+    const sendUploads = () => [...spreadsheets.map(importWines), ...photos.map(uploadPhoto)];
+
+    const requests = Array.from({ length: IS_LONG_RUN ? 3 : 1 }, sendUploads).flat();
+
+    expect(await countOutcomes(requests)).toEqual({ ok: requests.length });
+    const peakResidentKib = getPeakResidentKib(backend.pid);
+    expect(peakResidentKib).toBeLessThan(MEMORY_CAP_KIB);
+    await annotate(`peak resident size ${Math.round(peakResidentKib / 1024)} MiB`);
+  });
+});

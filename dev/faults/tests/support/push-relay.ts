@@ -1,0 +1,41 @@
+import { startHttpServer } from "@decivino/dev-server/http-server";
+import { Hono } from "hono";
+
+type Notification = { tokens: string[]; data: { body: { eventId: string } } };
+type RelayFailure = { status?: 500; errorsByToken?: Record<string, string> };
+
+/** Answers as gorush does in synchronous mode, and records each delivery. */
+export async function startPushRelay() {
+  const server = await startHttpServer();
+  const deliveries: { eventId: string; token: string }[] = [];
+  const relay = {
+    url: server.url,
+    close: server.close,
+    /** Replace it to delay each notification, or to fail it as the result describes. */
+    interceptNotification: async (_: Notification): Promise<RelayFailure | void> => undefined,
+    /** Sorted, with a token repeated for each delivery. */
+    listNotifiedTokens: (eventId: string) =>
+      deliveries
+        .filter((delivery) => delivery.eventId === eventId)
+        .map(({ token }) => token)
+        .sort(),
+  };
+
+  server.serveApp(
+    new Hono().post("/api/push", async (context) => {
+      const [notification]: Notification[] = (await context.req.json()).notifications;
+      const { status, errorsByToken = {} } =
+        (await relay.interceptNotification(notification)) ?? {};
+      if (status) return context.body(null, status);
+
+      const logs = [];
+      for (const token of notification.tokens) {
+        const error = errorsByToken[token];
+        if (error) logs.push({ type: "failed-push", token, error });
+        else deliveries.push({ eventId: notification.data.body.eventId, token });
+      }
+      return context.json({ success: "ok", counts: notification.tokens.length, logs });
+    }),
+  );
+  return relay;
+}
