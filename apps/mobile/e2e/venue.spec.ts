@@ -61,7 +61,7 @@ test("today's hours follow a closure and expand to the week", async ({ app, back
   });
   await app.openPath(`/venue/${id}`);
 
-  await page.getByRole("button", { name: "Today closed" }).click();
+  await page.getByRole("button", { name: "Today: closed" }).click();
 
   await expect(page.getByTestId("weekday-hours")).toContainText([
     "Monday11:00–14:00 17:00–02:00",

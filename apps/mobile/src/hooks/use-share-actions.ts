@@ -1,8 +1,7 @@
-import { formatEventPeriod } from "@decivino/common";
+import { formatEventPeriod, formatWineTitle } from "@decivino/common";
 import type { EventWithVenue, VenueSummary, WineWithVenue } from "@decivino/validators";
 import { useMutation } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
-import { formatWineTitle } from "@/lib/wine-labels";
 import { useLanguage } from "@/stores/preferences-store";
 import { useAppRuntime } from "./use-app-runtime";
 

@@ -1,41 +1,5 @@
-import {
-  getEpochDay,
-  getLocalDateTime,
-  getLocalMinutes,
-  getWeekday,
-  getWeekdayIntervals,
-  MILLISECONDS_PER_MINUTE,
-} from "@decivino/common";
-import type {
-  ClosedDateRange,
-  OpeningInterval,
-  OpeningSchedule,
-  VenueEvent,
-} from "@decivino/validators";
-
-type DaySchedule = {
-  weekday: number;
-  /** Empty during a closure. */
-  intervals: OpeningInterval[];
-  /** The closures that have not ended, earliest first. */
-  closures: (ClosedDateRange & { daysUntilStart: number })[];
-};
-
-/** Returns the schedule of the date that `instant` has in the venue's time zone. */
-export function getDaySchedule(
-  { hours, closedDateRanges, timeZone }: OpeningSchedule,
-  instant: Date,
-): DaySchedule {
-  const epochDay = getEpochDay(getLocalDateTime(instant, timeZone).date);
-  const weekday = getWeekday(epochDay);
-  const closures = closedDateRanges
-    .filter(({ endDate }) => getEpochDay(endDate) >= epochDay)
-    .map((range) => ({ ...range, daysUntilStart: getEpochDay(range.startDate) - epochDay }))
-    .sort((left, right) => left.daysUntilStart - right.daysUntilStart);
-  const isClosed = closures.some(({ daysUntilStart }) => daysUntilStart <= 0);
-
-  return { weekday, intervals: isClosed ? [] : getWeekdayIntervals(hours, weekday), closures };
-}
+import { getLocalMinutes, MILLISECONDS_PER_MINUTE } from "@decivino/common";
+import type { VenueEvent } from "@decivino/validators";
 
 export function differsFromDeviceTime(timeZone: string, instant: Date): boolean {
   const deviceMinutes =

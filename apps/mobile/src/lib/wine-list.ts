@@ -6,10 +6,10 @@ import { formatTimestampDate } from "./device-time";
 export type WineFilter = { colour?: WineColour; sparkling?: boolean; q: string };
 export const EMPTY_WINE_FILTER: WineFilter = { q: "" };
 
-export type WineListItem = Wine | { id: WineColour; wineCount: number };
+export type WineListEntry = Wine | { id: WineColour; wineCount: number };
 
 /** Returns each colour's heading followed by its wines, as one array for a virtualized list. */
-export function createWineListItems(wines: readonly Wine[], language: Language): WineListItem[] {
+export function createWineListEntries(wines: readonly Wine[], language: Language): WineListEntry[] {
   return groupWinesByColour(wines, language).flatMap((section) => [
     { id: section.colour, wineCount: section.wines.length },
     ...section.wines,

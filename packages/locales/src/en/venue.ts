@@ -12,7 +12,7 @@ export const venue = {
   shareText: "I recommend {{name}} ({{address}}) for good wine by the glass.",
   localTime: "Venue's local time ({{timeZone}})",
   hours: {
-    today: "Today {{hours}}",
+    today: "Today: {{hours}}",
     closed: "closed",
     allDay: "open 24 hours",
     unknown: "Check the hours with the venue",

@@ -1,4 +1,4 @@
-import { createWineListItems, selectFeaturedWines } from "@/lib/wine-list";
+import { createWineListEntries, selectFeaturedWines } from "@/lib/wine-list";
 
 const WINES = [
   { name: "Frankovka", colour: "red", ratingCount: 0 },
@@ -12,7 +12,7 @@ function listIds(items) {
 }
 
 it("lists each colour under a heading, sparkling first and then in the language's alphabet", () => {
-  expect(listIds(createWineListItems(WINES, "cs"))).toEqual([
+  expect(listIds(createWineListEntries(WINES, "cs"))).toEqual([
     "white",
     "Sekt",
     "Hibernal",

@@ -29,6 +29,8 @@ export function EventOverview({ event }: EventOverviewProps): ReactElement {
   const { shareEvent } = useShareActions();
   const { phone, timeZone } = event.venue;
   const isCancelled = event.status === "cancelled";
+  // A time range gets its own line, or it could wrap at its dash.
+  const period = formatEventPeriod(event, timeZone, "full", language).replace(/ (?=\S+–)/, "\n");
 
   return (
     <CoverScreen title={event.title} picture={<VenueCover venue={event.venue} />}>
@@ -48,7 +50,7 @@ export function EventOverview({ event }: EventOverviewProps): ReactElement {
             <RowGroup>
               <MenuRow
                 icon="clock-outline"
-                title={capitalizeFirstLetter(formatEventPeriod(event, timeZone, "full", language))}
+                title={capitalizeFirstLetter(period)}
                 description={
                   differsFromDeviceTime(timeZone, new Date(event.startsAt))
                     ? t("venue.localTime", { timeZone })

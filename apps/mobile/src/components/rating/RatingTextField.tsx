@@ -15,7 +15,7 @@ export function RatingTextField({ storedText, ...fieldProps }: RatingTextFieldPr
   const { t } = useTranslation();
   const field = useFieldContext<string>();
 
-  // The form ignores new default values as soon as any field, such as the stars, is touched.
+  // The form ignores new default values once one field, such as the stars, is touched.
   useEffect(() => {
     if (field.state.meta.isPristine && field.state.value !== storedText)
       field.setValue(storedText, { dontUpdateMeta: true, dontValidate: true });

@@ -1,12 +1,13 @@
 import {
   capitalizeFirstLetter,
-  formatLocalDate,
+  formatClosure,
+  formatIntervals,
   formatWeekday,
+  getDaySchedule,
   getWeekdayIntervals,
   WEEKDAYS_FROM_MONDAY,
 } from "@decivino/common";
-import type { OpeningInterval, OpeningSchedule } from "@decivino/validators";
-import type { TFunction } from "i18next";
+import type { OpeningSchedule } from "@decivino/validators";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -17,18 +18,11 @@ import { useColors } from "@/hooks/use-colors";
 import { useCurrentMinute } from "@/hooks/use-current-minute";
 import { FONT_FAMILIES } from "@/lib/fonts";
 import { SPACING } from "@/lib/theme";
-import { differsFromDeviceTime, getDaySchedule } from "@/lib/venue-time";
+import { differsFromDeviceTime } from "@/lib/venue-time";
 import { useLanguage } from "@/stores/preferences-store";
 
 /** A closure that starts within this many days is shown without expanding the week. */
 const CLOSURE_NOTICE_DAYS = 7;
-
-function formatIntervals(intervals: OpeningInterval[], separator: string, t: TFunction): string {
-  const texts = intervals.map(({ opens, closes }) =>
-    opens === "00:00" && closes === "00:00" ? t("venue.hours.allDay") : `${opens}–${closes}`,
-  );
-  return texts.join(separator) || t("venue.hours.closed");
-}
 
 type OpeningHoursRowProps = { schedule: OpeningSchedule };
 
@@ -91,19 +85,12 @@ export function OpeningHoursRow({ schedule }: OpeningHoursRowProps): ReactElemen
           })}
         </View>
       )}
-      {visibleClosures.map(({ startDate, endDate }, index) => (
+      {visibleClosures.map((closure, index) => (
         <View key={index} style={styles.details}>
           <Tag
             tone="warning"
             icon="calendar-remove-outline"
-            label={t(startDate === endDate ? "venue.hours.closedOn" : "venue.hours.closedBetween", {
-              startDate: formatLocalDate(
-                startDate,
-                startDate.slice(0, 4) === endDate.slice(0, 4) ? "dayMonth" : "dayMonthYear",
-                language,
-              ),
-              endDate: formatLocalDate(endDate, "dayMonthYear", language),
-            })}
+            label={formatClosure(closure, language, t)}
           />
         </View>
       ))}

@@ -1,3 +1,4 @@
+import { formatWineStyle, formatWineTitle } from "@decivino/common";
 import type { WineFields } from "@decivino/validators";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -8,7 +9,6 @@ import { SurfaceCard } from "@/components/SurfaceCard";
 import { WineGlassIcon } from "@/components/wine/WineGlassIcon";
 import { SPACING } from "@/lib/theme";
 import type { FieldChange } from "@/lib/wine-import-labels";
-import { formatWineStyle, formatWineTitle } from "@/lib/wine-labels";
 import { FieldChangeLine } from "./FieldChangeLine";
 
 type PreviewWineCardProps = { wine: WineFields; changes: FieldChange[] };

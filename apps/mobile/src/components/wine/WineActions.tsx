@@ -1,3 +1,4 @@
+import { formatWineTitle } from "@decivino/common";
 import type { WineWithVenue } from "@decivino/validators";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -8,7 +9,6 @@ import { WineRatingSheet } from "@/components/rating/WineRatingSheet";
 import { ScreenFooter } from "@/components/ScreenFooter";
 import { useOwnRatingQuery } from "@/hooks/ratings/use-own-rating-query";
 import { useShareActions } from "@/hooks/use-share-actions";
-import { formatWineTitle } from "@/lib/wine-labels";
 
 type WineActionsProps = { wine: WineWithVenue };
 

@@ -1,3 +1,4 @@
+import { formatWineStyle, formatWineTitle } from "@decivino/common";
 import type { WineWithVenue } from "@decivino/validators";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -12,7 +13,6 @@ import { Tag } from "@/components/Tag";
 import { ReportRow } from "@/components/venue/ReportRow";
 import { VenueLinkRow } from "@/components/venue/VenueLinkRow";
 import { SPACING } from "@/lib/theme";
-import { formatWineStyle, formatWineTitle } from "@/lib/wine-labels";
 import { PourPrices } from "./PourPrices";
 
 type WineInformationProps = { wine: WineWithVenue; cover: ReactNode };

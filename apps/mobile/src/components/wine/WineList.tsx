@@ -9,18 +9,18 @@ import { SecondaryText } from "@/components/SecondaryText";
 import { StatusMessage } from "@/components/StatusMessage";
 import { SPACING } from "@/lib/theme";
 import {
-  createWineListItems,
+  createWineListEntries,
   EMPTY_WINE_FILTER,
   formatConfirmationDate,
   type WineFilter,
-  type WineListItem,
+  type WineListEntry,
 } from "@/lib/wine-list";
 import { useLanguage } from "@/stores/preferences-store";
 import { WineListFilters } from "./WineListFilters";
 import { WineRow } from "./WineRow";
 import { WineSectionHeading } from "./WineSectionHeading";
 
-function renderItem({ item }: ListRenderItemInfo<WineListItem>): ReactElement {
+function renderItem({ item }: ListRenderItemInfo<WineListEntry>): ReactElement {
   return "wineCount" in item ? (
     <WineSectionHeading colour={item.id} wineCount={item.wineCount} />
   ) : (
@@ -33,7 +33,7 @@ type WineListProps = { venue: VenueDetail };
 export function WineList({ venue: { wines, wineListConfirmedAt } }: WineListProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
-  const listRef = useRef<FlashListRef<WineListItem>>(null);
+  const listRef = useRef<FlashListRef<WineListEntry>>(null);
   const [filter, setFilter] = useState(EMPTY_WINE_FILTER);
 
   function applyFilter(newFilter: WineFilter): void {
@@ -55,7 +55,7 @@ export function WineList({ venue: { wines, wineListConfirmedAt } }: WineListProp
       <WineListFilters wines={wines} filter={filter} onChange={applyFilter} />
       <FlashList
         ref={listRef}
-        data={createWineListItems(filterWines(wines, filter), language)}
+        data={createWineListEntries(filterWines(wines, filter), language)}
         renderItem={renderItem}
         keyExtractor={({ id }) => id}
         getItemType={(item) => ("wineCount" in item ? "heading" : "wine")}

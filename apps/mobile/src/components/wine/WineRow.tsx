@@ -1,4 +1,4 @@
-import { formatMoney, formatVolume } from "@decivino/common";
+import { formatMoney, formatVolume, formatWineStyle, formatWineTitle } from "@decivino/common";
 import type { Wine } from "@decivino/validators";
 import { router } from "expo-router";
 import type { ReactElement, ReactNode } from "react";
@@ -8,7 +8,6 @@ import { Text, TouchableRipple } from "react-native-paper";
 import { RatingSummary } from "@/components/rating/RatingSummary";
 import { SecondaryText } from "@/components/SecondaryText";
 import { SPACING } from "@/lib/theme";
-import { formatWineStyle, formatWineTitle } from "@/lib/wine-labels";
 import { useLanguage } from "@/stores/preferences-store";
 import { WineGlassIcon } from "./WineGlassIcon";
 

@@ -1,4 +1,4 @@
-import { formatMoney, formatVolume } from "@decivino/common";
+import { formatMoney, formatVolume, formatWineTitle } from "@decivino/common";
 import type { Wine } from "@decivino/validators";
 import { router } from "expo-router";
 import type { ReactElement, ReactNode } from "react";
@@ -9,7 +9,6 @@ import { SecondaryText } from "@/components/SecondaryText";
 import { WineGlassIcon } from "@/components/wine/WineGlassIcon";
 import { useColors } from "@/hooks/use-colors";
 import { SPACING } from "@/lib/theme";
-import { formatWineTitle } from "@/lib/wine-labels";
 import { useLanguage } from "@/stores/preferences-store";
 
 type EditableWineRowProps = { wine: Wine; isDimmed?: boolean; trailing?: ReactNode };

@@ -1,4 +1,4 @@
-import { groupWinesByColour } from "@decivino/common";
+import { filterWines, groupWinesByColour } from "@decivino/common";
 import type { OperatorVenue, Wine } from "@decivino/validators";
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import { useMemo, useRef, useState, type ReactElement } from "react";
@@ -12,7 +12,6 @@ import { StatusMessage } from "@/components/StatusMessage";
 import { useOperatorVenueQuery } from "@/hooks/operator/use-operator-venue";
 import { usePullToRefresh } from "@/hooks/use-pull-to-refresh";
 import { SPACING } from "@/lib/theme";
-import { filterWines } from "@/lib/wine-list";
 import { useLanguage } from "@/stores/preferences-store";
 import { ConfirmationStatus } from "./ConfirmationStatus";
 import { WineSwitchRow } from "./WineSwitchRow";
@@ -33,7 +32,7 @@ export function WineSwitchList({ venue }: WineSwitchListProps): ReactElement {
     () => groupWinesByColour(venue.wines, language).flatMap((section) => section.wines),
     [venue.wines, language],
   );
-  const matches = filterWines(sortedWines, { searchText: filter.query });
+  const matches = filterWines(sortedWines, { q: filter.query });
   const inactiveMatches = matches.filter((wine) => !wine.active);
 
   function updateFilter(changes: Partial<WineFilter>): void {

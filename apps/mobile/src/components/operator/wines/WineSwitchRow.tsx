@@ -1,10 +1,10 @@
+import { formatWineTitle } from "@decivino/common";
 import type { Wine } from "@decivino/validators";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useWineAvailability } from "@/hooks/operator/use-wine-mutations";
 import { useColors } from "@/hooks/use-colors";
-import { formatWineTitle } from "@/lib/wine-labels";
 import { useIsOffline } from "@/stores/connectivity-store";
 import { AvailabilitySwitch } from "./AvailabilitySwitch";
 import { EditableWineRow } from "./EditableWineRow";
