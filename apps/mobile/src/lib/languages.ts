@@ -1,10 +1,5 @@
-import { LANGUAGES, type Language } from "@decivino/validators";
-
-export const NATIVE_NAME_BY_LANGUAGE: Record<Language, string> = {
-  cs: "Čeština",
-  pl: "Polski",
-  en: "English",
-};
+import { NATIVE_NAME_BY_LANGUAGE } from "@decivino/common";
+import { LANGUAGES } from "@decivino/validators";
 
 export const LANGUAGE_CHOICES = LANGUAGES.map((value) => ({
   value,

@@ -4,8 +4,9 @@ import { KeyboardAvoidingView, StyleSheet, View } from "react-native";
 import { Modal, Portal } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { IconAction } from "@/components/IconAction";
+import { Logo } from "@/components/Logo";
 import { useColors } from "@/hooks/use-colors";
-import { SPACING } from "@/lib/theme";
+import { SPACING, TOUCH_TARGET_SIZE } from "@/lib/theme";
 import { useActiveToken, useCurrentUser } from "@/stores/session-store";
 import { closeSignInPrompt } from "@/stores/sign-in-prompt-store";
 import { CodeStep } from "./CodeStep";
@@ -57,14 +58,17 @@ export function SignInOverlay(): ReactElement {
             style={[styles.fill, { paddingTop: insets.top, paddingBottom: insets.bottom }]}
           >
             <View style={styles.header}>
+              <View style={styles.backSlot}>
+                {isCodeSent && !isSignedIn && (
+                  <IconAction
+                    icon="arrow-left"
+                    label={t("common.back")}
+                    onPress={() => setIsCodeSent(false)}
+                  />
+                )}
+              </View>
+              <Logo size={44} />
               <IconAction icon="close" label={t("common.close")} onPress={closeSignInPrompt} />
-              {isCodeSent && !isSignedIn && (
-                <IconAction
-                  icon="arrow-left"
-                  label={t("common.back")}
-                  onPress={() => setIsCodeSent(false)}
-                />
-              )}
             </View>
             {!isComplete && renderStep()}
           </View>
@@ -77,5 +81,12 @@ export function SignInOverlay(): ReactElement {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   modal: { marginTop: 0, marginBottom: 0 },
-  header: { flexDirection: "row-reverse", justifyContent: "space-between", padding: SPACING.xs },
+  header: {
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "space-between",
+    padding: SPACING.xs,
+    paddingTop: SPACING.md,
+  },
+  backSlot: { width: TOUCH_TARGET_SIZE },
 });

@@ -1,7 +1,6 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
-import { Logo } from "@/components/Logo";
 import { ScreenFooter } from "@/components/ScreenFooter";
 import { ScrollContent } from "@/components/ScrollContent";
 import { SecondaryText } from "@/components/SecondaryText";
@@ -9,13 +8,13 @@ import { SPACING } from "@/lib/theme";
 
 type SignInStepProps = { title: string; message: string; footer: ReactNode; children: ReactNode };
 
+/** The introduction is compact, so that the field stays above the keyboard on a small phone. */
 export function SignInStep({ title, message, footer, children }: SignInStepProps): ReactElement {
   return (
     <>
       <ScrollContent>
         <View style={styles.introduction}>
-          <Logo size={56} />
-          <Text role="heading" variant="headlineMedium" style={styles.centered}>
+          <Text role="heading" variant="headlineSmall" style={styles.centered}>
             {title}
           </Text>
           <SecondaryText variant="bodyLarge" style={styles.centered}>
@@ -30,6 +29,6 @@ export function SignInStep({ title, message, footer, children }: SignInStepProps
 }
 
 const styles = StyleSheet.create({
-  introduction: { alignItems: "center", gap: SPACING.sm, marginBottom: SPACING.sm },
-  centered: { alignSelf: "stretch", textAlign: "center" },
+  introduction: { gap: SPACING.sm },
+  centered: { textAlign: "center" },
 });

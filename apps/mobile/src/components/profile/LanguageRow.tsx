@@ -1,3 +1,4 @@
+import { NATIVE_NAME_BY_LANGUAGE } from "@decivino/common";
 import type { Language } from "@decivino/validators";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -5,7 +6,7 @@ import { BottomSheet } from "@/components/BottomSheet";
 import { MenuRow } from "@/components/MenuRow";
 import { RadioList } from "@/components/RadioList";
 import { SecondaryText } from "@/components/SecondaryText";
-import { LANGUAGE_CHOICES, NATIVE_NAME_BY_LANGUAGE } from "@/lib/languages";
+import { LANGUAGE_CHOICES } from "@/lib/languages";
 import { setLanguage, useLanguage } from "@/stores/preferences-store";
 
 export function LanguageRow(): ReactElement {
