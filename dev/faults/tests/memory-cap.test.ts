@@ -61,7 +61,8 @@ describe.runIf(process.platform === "linux")("under a 512 MiB memory cap", () =>
       [operator.uploadPhoto, await uploads.createWebpHeader(10_000, 6000), 413, "16666666 pixels"],
       [operator.uploadPhoto, uploads.createCompressedSvg(), 415, "JPEG, PNG or WebP"],
       [wineImport.importWines, Buffer.alloc(LIMITS.spreadsheetBytes + 1), 413, "5242880 bytes"],
-      [wineImport.importWines, uploads.createUnderstatedArchive(), 413, "must unpack to at most"],
+      [wineImport.importWines, uploads.createUnderstatedArchive(1, 4096), 413, "20971520"],
+      [wineImport.importWines, uploads.createUnderstatedArchive(400, 10), 413, "52428800"],
       [
         wineImport.importWines,
         createWorkbook({ Wines: '<row r="1048576"><c r="XFD1048576"><v>1</v></c></row>' }),

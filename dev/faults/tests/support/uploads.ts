@@ -74,18 +74,18 @@ export function createWineCsv(wineCount: number, descriptionLength = 0) {
   return Buffer.from(buildWineRows(wineCount, descriptionLength).join("\n"));
 }
 
-/** A ZIP entry that declares 100 bytes and expands to 4 GB. */
-export function createUnderstatedArchive() {
+/** ZIP entries that each declare 100 bytes and expand to `entryMebibytes`. */
+export function createUnderstatedArchive(entryCount: number, entryMebibytes: number) {
   const block = deflateRawSync(Buffer.alloc(MEBIBYTE, " "), {
     finishFlush: constants.Z_FULL_FLUSH,
   });
-  const content = Buffer.concat([...Array(4096).fill(block), deflateRawSync("")]);
+  const content = Buffer.concat([...Array(entryMebibytes).fill(block), deflateRawSync("")]);
   const workbook = createWorkbook({ Wines: "" });
   const [compressedSizeOffset, unpackedSizeOffset, nameLengthOffset, nameOffset] = [18, 22, 26, 30];
   const header = workbook.subarray(0, nameOffset + workbook.readUInt16LE(nameLengthOffset));
   header.writeUInt32LE(content.length, compressedSizeOffset);
   header.writeUInt32LE(100, unpackedSizeOffset);
-  return Buffer.concat([header, content]);
+  return Buffer.concat(Array(entryCount).fill([header, content]).flat());
 }
 
 /** A full wine list, and three sheets of formatted empty cells that add `paddingBytes` of XML. */
