@@ -27,7 +27,7 @@ export function getDatabaseUrl(): string {
   return process.env.DATABASE_URL || DEFAULT_DATABASE_URL;
 }
 
-function replaceDatabaseName(databaseUrl: string, databaseName: string): string {
+export function replaceDatabaseName(databaseUrl: string, databaseName: string): string {
   const url = new URL(databaseUrl);
   url.pathname = databaseName;
   return url.href;
@@ -64,6 +64,13 @@ function createDatabase(databaseUrl: string, templateUrl?: string): Promise<void
   );
 }
 
+export function dropDatabase(databaseUrl: string): Promise<void> {
+  return executeMaintenanceStatement(
+    databaseUrl,
+    `drop database ${getDatabaseIdentifier(databaseUrl)} with (force)`,
+  );
+}
+
 export async function ensureDatabaseExists(databaseUrl: string): Promise<void> {
   try {
     await executeStatement(databaseUrl, "select 1");
@@ -82,9 +89,5 @@ export async function createTemporaryDatabase(templateUrl?: string): Promise<Tem
   const databaseName = `decivino_test_${randomBytes(8).toString("hex")}`;
   const databaseUrl = replaceDatabaseName(getDatabaseUrl(), databaseName);
   await createDatabase(databaseUrl, templateUrl);
-  return {
-    databaseUrl,
-    drop: () =>
-      executeMaintenanceStatement(databaseUrl, `drop database ${databaseName} with (force)`),
-  };
+  return { databaseUrl, drop: () => dropDatabase(databaseUrl) };
 }

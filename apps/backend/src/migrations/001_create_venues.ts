@@ -36,7 +36,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       "wineListConfirmedAt" timestamptz(3),
       "updatedAt" timestamptz(3) not null
     ) with (toast_tuple_target = 8160);
-    create index on venues using gist ("unitVector") where status = 'approved';
+    create index on venues using gist ("unitVector") include (id) where status = 'approved';
     create index on venues using gin ("searchName" gin_trgm_ops);
     create index on venues ("searchName", id);
     create index on venues (status, "searchName", id) where status <> 'approved';
@@ -71,6 +71,10 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       description text not null
     );
     create index on wines ("venueId");
+    -- Covers wine search, which would otherwise read a table page for each wine in the radius.
+    create index wines_search_idx on wines ("venueId") include (
+      id, "ratingScore", "priceMinor", "glassMl", sparkling, colour, currency, name, "searchText"
+    ) where active;
 
     create table events (
       id uuid primary key,

@@ -17,10 +17,11 @@ import type { VenueRecord } from "../models/records";
 import { SerializedJson } from "../models/serialized-json";
 import { toVenueProfile } from "../models/venue.model";
 import {
+  createWineSearchStatement,
   NEARBY_VENUES_STATEMENT,
   VENUE_DETAIL_STATEMENT,
-  WINE_SEARCH_STATEMENTS,
 } from "./catalog.statements";
+import { escapeLikePattern } from "./conditions";
 import { createPage, decodeCursor, type SortKey } from "./pagination";
 
 /** The most frequent guest reads. They cover approved venues only and return finished JSON. */
@@ -46,8 +47,11 @@ export const wineSortKeySchema = z.tuple([
 
 const FIRST_PAGE_SORT_KEY = [null, null, null, null, null, null];
 
-function createAlternationPattern(alternatives: string[]): string {
-  return alternatives.map((text) => text.replace(/[\\^$.*+?()[\]{}|]/g, "\\$&")).join("|");
+/** Returns the alternative `like` patterns of each word. */
+export function createWineSearchPatterns(query: string): string[][] {
+  return parseWineQuery(query).map((alternatives) =>
+    alternatives.map((text) => `%${escapeLikePattern(text)}%`),
+  );
 }
 
 export function createCatalogRepository(pool: ConnectionPool): CatalogRepository {
@@ -78,11 +82,11 @@ export function createCatalogRepository(pool: ConnectionPool): CatalogRepository
     },
 
     async searchWines({ lat, lng, radiusKm, q = "", colour, sparkling, sort, cursor }) {
-      const patterns = parseWineQuery(q).map(createAlternationPattern);
+      const patterns = createWineSearchPatterns(q);
       const sortKey = cursor ? decodeCursor(cursor, wineSortKeySchema) : FIRST_PAGE_SORT_KEY;
       const { rows } = await pool.query<{ wineJson: string; sortKeyJson: string }>(
-        WINE_SEARCH_STATEMENTS[sort],
-        [lat, lng, radiusKm, patterns, colour, sparkling, ...sortKey],
+        createWineSearchStatement(sort, patterns.length),
+        [lat, lng, radiusKm, colour, sparkling, ...sortKey, ...patterns],
       );
       const page = createPage(rows, (row) => JSON.parse(row.sortKeyJson) as SortKey);
       const items = page.items.map((row) => row.wineJson);

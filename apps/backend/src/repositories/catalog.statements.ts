@@ -7,7 +7,7 @@ import { PUBLIC_WINE_COLUMNS } from "./wines.repository";
 // Kysely cannot name a statement, so the prepared ones are plain SQL. Only constants are
 // interpolated; request values are parameters.
 
-type PreparedStatement = { name: string; text: string };
+type Statement = { name?: string; text: string };
 
 function formatColumns(tableName: string, columns: readonly string[]): string {
   return columns.map((column) => `${tableName}."${column}"`).join(", ");
@@ -26,7 +26,7 @@ const IS_APPROVED_WITHIN_RADIUS = `
   and venues."unitVector" <@ cube_enlarge(${CENTER}, ${MAX_DISTANCE}, 3)
   and ${DISTANCE} <= ${MAX_DISTANCE}`;
 
-export const NEARBY_VENUES_STATEMENT: PreparedStatement = {
+export const NEARBY_VENUES_STATEMENT: Statement = {
   name: "nearby_venues",
   text: `
     select "summaryJson" from venues
@@ -36,7 +36,7 @@ export const NEARBY_VENUES_STATEMENT: PreparedStatement = {
 };
 
 /** $1 is the venue ID and $2 is the current time. */
-export const VENUE_DETAIL_STATEMENT: PreparedStatement = {
+export const VENUE_DETAIL_STATEMENT: Statement = {
   name: "venue_detail",
   text: `
     select
@@ -63,28 +63,42 @@ export const VENUE_DETAIL_STATEMENT: PreparedStatement = {
 
 const SORT_KEY_COLUMNS = `"groupDistance", "groupCurrency", "sortValue", distance, name, id`;
 
+/** The expressions of the first three `SORT_KEY_COLUMNS`. */
+const LEADING_SORT_KEYS: Record<WineSortOrder, string> = {
+  distance: `0::float8, '', 0::float8`,
+  rating: `0::float8, '', -"ratingScore"`,
+  price: `min(distance) over (partition by currency), currency, "priceMinor"::float8 / "glassMl"`,
+};
+
+/** Each connection keeps the plan of every prepared statement, so long queries are not prepared. */
+const MAX_PREPARED_WORD_COUNT = 4;
+
 /**
- * `leadingSortKey` holds the expressions of the first three `SORT_KEY_COLUMNS`. $4 is an array of
- * regular expressions, $5 is colour, $6 is sparkling, and $7 to $12 are the cursor's sort key. A
- * null parameter filters nothing. Venues are joined nearest first, so that a sort by distance
- * stops once the page is full.
+ * $4 is colour, $5 is sparkling, and $6 to $11 are the cursor's sort key; each filters nothing when
+ * null. An array of `like` patterns follows for each word. Venues are joined nearest first, so that
+ * a sort by distance stops once the page is full. `matches` reads only indexed columns.
  */
-function createWineSearchStatement(sort: WineSortOrder, leadingSortKey: string): PreparedStatement {
+export function createWineSearchStatement(sort: WineSortOrder, wordCount: number): Statement {
+  const conditions = [
+    "colour = $4",
+    "sparkling = $5",
+    ...Array.from({ length: wordCount }, (_, index) => `"searchText" like any($${12 + index})`),
+  ];
   return {
-    name: `wine_search_by_${sort}`,
+    name: wordCount <= MAX_PREPARED_WORD_COUNT ? `wine_search_${sort}_${wordCount}` : undefined,
     text: `
       with matches (${SORT_KEY_COLUMNS}) as (
-        select ${leadingSortKey}, nearby.distance, wines.name, wines.id
+        select ${LEADING_SORT_KEYS[sort]}, nearby.distance, wines.name, wines.id
         from (
           select id, ${DISTANCE} as distance from venues
           where ${IS_APPROVED_WITHIN_RADIUS}
           order by distance
         ) nearby
         join wines on wines."venueId" = nearby.id
-        where active and coalesce(colour = $5 and sparkling = $6 and "searchText" ~ all($4), true)
+        where active and coalesce(${conditions.join(" and ")}, true)
       ), page as (
         select * from matches
-        where coalesce((${SORT_KEY_COLUMNS}) > ($7, $8, $9, $10, $11, $12), true)
+        where coalesce((${SORT_KEY_COLUMNS}) > ($6, $7, $8, $9, $10, $11), true)
         order by ${SORT_KEY_COLUMNS}
         limit ${PAGE_SIZE + 1}
       )
@@ -101,12 +115,3 @@ function createWineSearchStatement(sort: WineSortOrder, leadingSortKey: string):
       order by ${SORT_KEY_COLUMNS}`,
   };
 }
-
-export const WINE_SEARCH_STATEMENTS: Record<WineSortOrder, PreparedStatement> = {
-  distance: createWineSearchStatement("distance", `0::float8, '', 0::float8`),
-  rating: createWineSearchStatement("rating", `0::float8, '', -"ratingScore"`),
-  price: createWineSearchStatement(
-    "price",
-    `min(distance) over (partition by currency), currency, "priceMinor"::float8 / "glassMl"`,
-  ),
-};

@@ -4,3 +4,7 @@ import { sql, type RawBuilder } from "kysely";
 export function matchAnyValue(column: string, values: readonly string[]): RawBuilder<boolean> {
   return sql`${sql.ref(column)} = any(${values})`;
 }
+
+export function escapeLikePattern(text: string): string {
+  return text.replace(/[\\%_]/g, "\\$&");
+}

@@ -8,11 +8,12 @@ import {
 } from "@decivino/validators";
 import { sql, type RawBuilder, type SelectQueryBuilder } from "kysely";
 import { z } from "zod";
+import { truncateIndexedText } from "../database/indexed-text";
 import type { Database, Tables } from "../database/tables";
 import { upsertRows } from "../database/upsert-rows";
 import type { VenueRecord } from "../models/records";
 import { toVenueSummary } from "../models/venue.model";
-import { matchAnyValue } from "./conditions";
+import { escapeLikePattern, matchAnyValue } from "./conditions";
 import { createPage, decodeCursor, PAGE_SIZE } from "./pagination";
 
 export type VenueRepository = {
@@ -56,17 +57,10 @@ export const VENUE_COLUMNS = ["id", ...MUTABLE_COLUMNS] as const;
 
 const TRIGRAM_LENGTH = 3;
 
-/** Normalization can expand one character to 18, and a B-tree entry holds about 2,700 bytes. */
-const MAX_SEARCH_NAME_LENGTH = 500;
-
 export const venueNameKeySchema = z.tuple([newVenueSchema.shape.name, idSchema]);
 
 function toSearchName(name: string): string {
-  return [...normalizeSearchText(name)].slice(0, MAX_SEARCH_NAME_LENGTH).join("");
-}
-
-function escapeLikePattern(text: string): string {
-  return text.replace(/[\\%_]/g, "\\$&");
+  return truncateIndexedText(normalizeSearchText(name));
 }
 
 /** A word too short for the trigram index matches only at the start of a word, which is indexed. */

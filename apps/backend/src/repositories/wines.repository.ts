@@ -1,6 +1,7 @@
 import { buildWineSearchText, calculateRatingScore } from "@decivino/common";
 import { wineFieldsSchema, wineSchema } from "@decivino/validators";
 import type { SelectQueryBuilder } from "kysely";
+import { truncateIndexedText } from "../database/indexed-text";
 import type { Database, Tables } from "../database/tables";
 import { upsertRows } from "../database/upsert-rows";
 import type { WineRecord } from "../models/records";
@@ -27,7 +28,7 @@ const RATING_COLUMNS = ["ratingSum", "ratingCount", "ratingAvg", "ratingScore"] 
 function toWineRow(wine: WineRecord): Tables["wines"] {
   return {
     ...wine,
-    searchText: buildWineSearchText(wine),
+    searchText: truncateIndexedText(buildWineSearchText(wine)),
     ratingScore: calculateRatingScore(wine),
   };
 }

@@ -1,20 +1,27 @@
-import { startHttpServer } from "@decivino/dev-server/http-server";
 import { Hono } from "hono";
+import { startHttpServer } from "../http-server";
 
 type Notification = { tokens: string[]; data: { body: { eventId: string } } };
 type RelayFailure = { status?: 500; errorsByToken?: Record<string, string> };
 
+export type PushRelay = {
+  url: string;
+  /** Replace it to delay each notification, or to fail it as the result describes. */
+  interceptNotification: (notification: Notification) => Promise<RelayFailure | void> | void;
+  /** Sorted, with a token repeated for each delivery. */
+  listNotifiedTokens: (eventId: string) => string[];
+  close: () => Promise<void>;
+};
+
 /** Answers as gorush does in synchronous mode, and records each delivery. */
-export async function startPushRelay() {
+export async function startPushRelay(): Promise<PushRelay> {
   const server = await startHttpServer();
   const deliveries: { eventId: string; token: string }[] = [];
-  const relay = {
+  const relay: PushRelay = {
     url: server.url,
     close: server.close,
-    /** Replace it to delay each notification, or to fail it as the result describes. */
-    interceptNotification: async (_: Notification): Promise<RelayFailure | void> => undefined,
-    /** Sorted, with a token repeated for each delivery. */
-    listNotifiedTokens: (eventId: string) =>
+    interceptNotification: () => undefined,
+    listNotifiedTokens: (eventId) =>
       deliveries
         .filter((delivery) => delivery.eventId === eventId)
         .map(({ token }) => token)
@@ -23,7 +30,8 @@ export async function startPushRelay() {
 
   server.serveApp(
     new Hono().post("/api/push", async (context) => {
-      const [notification]: Notification[] = (await context.req.json()).notifications;
+      const body = await context.req.json<{ notifications: [Notification] }>();
+      const [notification] = body.notifications;
       const { status, errorsByToken = {} } =
         (await relay.interceptNotification(notification)) ?? {};
       if (status) return context.body(null, status);
