@@ -10,6 +10,8 @@ export const claim = {
   location: {
     title: "Poloha na mapě",
     search: "Najít obec nebo čtvrť",
+    sheetTitle: "Kde podnik je?",
+    notFound: "Místo nenalezeno. Zkuste nejbližší město.",
     searchHint: "Nejdřív vyberte obec, potom označte vchod.",
     map: "Mapa pro umístění špendlíku",
     pin: "Vchod do podniku",

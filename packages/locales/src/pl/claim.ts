@@ -10,6 +10,8 @@ export const claim = {
   location: {
     title: "Położenie na mapie",
     search: "Znajdź miejscowość",
+    sheetTitle: "Gdzie jest lokal?",
+    notFound: "Nie znaleziono miejsca. Wpisz najbliższe miasto.",
     searchHint: "Najpierw wybierz miejscowość, potem zaznacz wejście.",
     map: "Mapa do ustawienia pinezki",
     pin: "Wejście do lokalu",

@@ -1,34 +1,44 @@
 import type { Place } from "@decivino/validators";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard } from "react-native";
+import { BottomSheet } from "@/components/BottomSheet";
 import { FieldError } from "@/components/form/FieldError";
-import { SearchField } from "@/components/SearchField";
+import { MenuRow } from "@/components/MenuRow";
+import { SurfaceCard } from "@/components/SurfaceCard";
 import { useBoundField } from "@/hooks/use-bound-field";
+import { formatPlaceRegion } from "@/lib/discovery/search-labels";
 import type { SelectedPlace } from "@/lib/venue-form/venue-contact";
-import { PlaceResults } from "./PlaceResults";
+import { PlacePicker } from "./PlacePicker";
 
+/** Searches in a sheet, because the keyboard would cover results shown below the field. */
 export function PlaceField(): ReactElement {
   const { t } = useTranslation();
-  const { setValue, errorText } = useBoundField<SelectedPlace | null>();
-  const [{ text, isSelected }, setSearch] = useState({ text: "", isSelected: false });
-
-  function selectPlace({ name, countryName, lat, lng, country }: Place): void {
-    setValue({ lat, lng, country });
-    setSearch({ text: `${name}, ${countryName}`, isSelected: true });
-    Keyboard.dismiss();
-  }
+  const { value, setValue, errorText } = useBoundField<SelectedPlace | Place | null>();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  // A stored venue starts with its own position, which has no name.
+  const namedPlace = value && "name" in value ? value : undefined;
 
   return (
     <>
-      <SearchField
-        label={t("claim.location.search")}
-        value={text}
-        selectTextOnFocus
-        onChangeText={(newText) => setSearch({ text: newText, isSelected: false })}
-      />
+      <SurfaceCard isPadded={false}>
+        <MenuRow
+          icon={namedPlace ? "map-marker-outline" : "magnify"}
+          title={namedPlace?.name ?? t("claim.location.search")}
+          description={namedPlace && formatPlaceRegion(namedPlace)}
+          onPress={() => setIsSheetOpen(true)}
+        />
+      </SurfaceCard>
       <FieldError text={errorText} />
-      {!isSelected && text.trim() !== "" && <PlaceResults text={text} onSelect={selectPlace} />}
+      {isSheetOpen && (
+        <BottomSheet title={t("claim.location.sheetTitle")} onDismiss={() => setIsSheetOpen(false)}>
+          <PlacePicker
+            onSelect={(place) => {
+              setValue(place);
+              setIsSheetOpen(false);
+            }}
+          />
+        </BottomSheet>
+      )}
     </>
   );
 }

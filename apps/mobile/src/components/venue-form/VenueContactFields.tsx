@@ -1,6 +1,6 @@
 import { BackendError } from "@decivino/common";
 import { useStore } from "@tanstack/react-form";
-import type { ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { withFieldGroup } from "@/components/form/use-app-form";
 import { Section } from "@/components/Section";
@@ -23,7 +23,11 @@ export const VenueContactFields = withFieldGroup({
   render: function VenueContactFields({ group, submitError }): ReactElement {
     const { t } = useTranslation();
     const place = useStore(group.store, (state) => state.values.place);
-    const isPhoneRejected = submitError instanceof BackendError && "phone" in submitError.fields;
+    const [dismissedError, setDismissedError] = useState<Error | null>(null);
+    const isPhoneRejected =
+      submitError !== dismissedError &&
+      submitError instanceof BackendError &&
+      "phone" in submitError.fields;
 
     return (
       <>
@@ -45,6 +49,7 @@ export const VenueContactFields = withFieldGroup({
               label={t("claim.contact.phone")}
               hint={t("claim.contact.phoneHint")}
               inputMode="tel"
+              onChange={() => setDismissedError(submitError)}
               serverErrorText={isPhoneRejected ? t("validation.invalidPhone") : undefined}
             />
           )}
