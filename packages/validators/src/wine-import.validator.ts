@@ -33,6 +33,7 @@ const IMPORT_ERROR_CODES = [
   "ambiguous_volume",
   "invalid_price",
   "ambiguous_price",
+  "price_count_mismatch",
   "invalid_currency",
   "conflicting_currency",
   "conflicting_rows",

@@ -111,6 +111,8 @@ export const wineImport = {
     invalid_volume: "„{{value}}“ není objem sklenky. Zadejte například 150 ml nebo 0,15 l.",
     ambiguous_volume: "K hodnotě „{{value}}“ doplňte jednotku: ml, cl, dl nebo l.",
     invalid_price: "„{{value}}“ není cena. Zadejte jednu částku s nejvýše dvěma desetinnými místy.",
+    price_count_mismatch:
+      "V buňce „{{value}}“ uveďte cenu pro každý objem a oddělte je lomítky. U objemu, který neprodáváte, napište pomlčku.",
     ambiguous_price:
       "Cenu „{{value}}“ lze číst dvěma způsoby. Napište ji bez oddělovače tisíců a s nejvýše dvěma desetinnými místy.",
     invalid_currency: "Měnu v hodnotě „{{value}}“ nepodporujeme. Použijte CZK, EUR nebo PLN.",

@@ -102,6 +102,8 @@ export const wineImport = {
     invalid_volume: "“{{value}}” isn't a glass size. Write it like 150 ml or 0.15 l.",
     ambiguous_volume: "Add a unit to “{{value}}”: ml, cl, dl or l.",
     invalid_price: "“{{value}}” isn't a price. Use one amount with at most two decimals.",
+    price_count_mismatch:
+      "“{{value}}” needs one price for each size, separated by slashes. Put a dash for a size you don't sell.",
     ambiguous_price:
       "“{{value}}” can be read two ways. Write it with no thousands separator and at most two decimals.",
     invalid_currency: "The currency in “{{value}}” isn't supported. Use CZK, EUR or PLN.",

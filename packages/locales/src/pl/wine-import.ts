@@ -112,6 +112,8 @@ export const wineImport = {
     ambiguous_volume: "Do wartości „{{value}}” dopisz jednostkę: ml, cl, dl lub l.",
     invalid_price:
       "„{{value}}” to nie cena. Wpisz jedną kwotę z najwyżej dwoma miejscami po przecinku.",
+    price_count_mismatch:
+      "W komórce „{{value}}” podaj cenę każdej pojemności i rozdziel je ukośnikami. Przy pojemności, której nie sprzedajesz, wpisz myślnik.",
     ambiguous_price:
       "Cenę „{{value}}” można odczytać na dwa sposoby. Wpisz ją bez separatora tysięcy i z najwyżej dwoma miejscami po przecinku.",
     invalid_currency: "Nie obsługujemy waluty w wartości „{{value}}”. Użyj CZK, EUR lub PLN.",

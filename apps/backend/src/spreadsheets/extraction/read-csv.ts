@@ -2,7 +2,6 @@ import { isUtf8 } from "node:buffer";
 import { legacyHookDecode } from "@exodus/bytes/encoding.js";
 import Papa from "papaparse";
 import { RequestError } from "../../errors";
-import type { CodePage } from "./code-page";
 import {
   HEADER_SEARCH_ROW_COUNT,
   MAX_CELL_COUNT,
@@ -19,7 +18,7 @@ const MAX_QUOTE_COUNT = 2 * MAX_CELL_COUNT;
 
 export type CsvOptions = {
   /** The encoding of a file that is neither UTF-8 nor UTF-16. */
-  codePage: CodePage;
+  codePage: string;
   isColumnTitle: (text: string) => boolean;
 };
 

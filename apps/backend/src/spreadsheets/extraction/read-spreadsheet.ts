@@ -6,6 +6,10 @@ import { listFilledCells, MAX_CELL_COUNT, MAX_CELL_COUNT_PER_ROW, type Sheet } f
 
 const ZIP_SIGNATURE = [0x50, 0x4b, 0x03, 0x04];
 
+export function isZipArchive(bytes: Uint8Array): boolean {
+  return ZIP_SIGNATURE.every((byte, index) => bytes[index] === byte);
+}
+
 function omitEmptyRows(sheets: Sheet[]): Sheet[] {
   let totalCellCount = 0;
   return sheets.map(({ name, rows }) => ({
@@ -31,6 +35,5 @@ export async function readSpreadsheet(bytes: Uint8Array, options: CsvOptions): P
       `file must be at most ${LIMITS.spreadsheetBytes} bytes`,
     );
   }
-  const isArchive = ZIP_SIGNATURE.every((byte, index) => bytes[index] === byte);
-  return omitEmptyRows(isArchive ? await readXlsx(bytes) : [readCsv(bytes, options)]);
+  return omitEmptyRows(isZipArchive(bytes) ? await readXlsx(bytes) : [readCsv(bytes, options)]);
 }

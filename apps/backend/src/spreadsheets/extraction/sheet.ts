@@ -2,6 +2,8 @@ import { LIMITS, type RowLocation } from "@decivino/validators";
 
 export type SheetRow = RowLocation & {
   cells: string[];
+  /** By column index, the values of the merged cells that start in an earlier row. */
+  mergedCells?: Map<number, string>;
   /** The row has an unbalanced quote, so it can contain the text of later rows. */
   hasMalformedQuotes?: boolean;
 };
@@ -21,4 +23,22 @@ export const HEADER_SEARCH_ROW_COUNT = 50;
 
 export function listFilledCells({ cells }: SheetRow): string[] {
   return cells.filter((cell) => cell !== "");
+}
+
+/** Returns the only distinct value; some programs repeat a heading in each of its merged cells. */
+export function getSingleValue(cells: string[] = []): string | undefined {
+  const [first, second] = new Set(cells.filter((cell) => cell !== ""));
+  return second === undefined ? first : undefined;
+}
+
+/** Call it only for a row of data: in a header or a heading, the repeated values would mislead. */
+export function fillMergedCells(row: SheetRow, excludedIndexes: number[] = []): SheetRow {
+  const { cells, mergedCells } = row;
+  if (!mergedCells) return row;
+  return {
+    ...row,
+    cells: cells.map((cell, index) =>
+      excludedIndexes.includes(index) ? cell : (mergedCells.get(index) ?? cell),
+    ),
+  };
 }

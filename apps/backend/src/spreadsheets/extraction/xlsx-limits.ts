@@ -1,5 +1,5 @@
 import { LIMITS } from "@decivino/validators";
-import { Unzip, UnzipInflate, zipSync } from "fflate";
+import { Unzip, UnzipInflate } from "fflate";
 import { RequestError } from "../../errors";
 import { MAX_CELL_COUNT } from "./sheet";
 
@@ -57,7 +57,7 @@ function unpackEntries(archive: Uint8Array): Map<string, Buffer> {
   return entries;
 }
 
-function parseColumnNumber(letters: string): number {
+export function parseColumnNumber(letters: string): number {
   return [...letters].reduce((number, letter) => number * 26 + letter.charCodeAt(0) - 64, 0);
 }
 
@@ -87,11 +87,8 @@ function countAddressedCells(sheetXml: string): number {
   return rowCount + dataRowCount * dataColumnCount;
 }
 
-/**
- * Checks the real unpacked size and the addressed range, and returns an uncompressed archive of the
- * checked entries, so that the parser cannot be given different data by a false ZIP directory.
- */
-export function repackWithinLimits(archive: Uint8Array): Uint8Array {
+/** Returns the archive's entries by path, after checking their real size and the addressed range. */
+export function unpackWithinLimits(archive: Uint8Array): Map<string, Buffer> {
   const entries = unpackEntries(archive);
   const cellCount = [...entries.values()]
     .filter((content) => content.includes("sheetData"))
@@ -102,5 +99,5 @@ export function repackWithinLimits(archive: Uint8Array): Uint8Array {
       `XLSX must address at most ${MAX_ADDRESSED_CELL_COUNT} cells and hold at most ${MAX_CELL_COUNT} values`,
     );
   }
-  return zipSync(Object.fromEntries(entries), { level: 0 });
+  return entries;
 }

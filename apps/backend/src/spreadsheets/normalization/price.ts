@@ -1,13 +1,14 @@
 import { normalizeSearchText, parseAmount } from "@decivino/common";
 import { CURRENCIES, LIMITS, type Currency } from "@decivino/validators";
 import { CellError } from "./cell-error";
-import { createKeywordMap } from "./keywords";
+import { createKeywordMap, createKeywordSet, normalizePhrase } from "./keywords";
+import { isEmptyMarker } from "./text";
 import { findVolumeText, parseVolume } from "./volume";
 
 const CURRENCY_BY_KEYWORD = createKeywordMap<Currency>({
-  CZK: "czk, kc, korun",
+  CZK: "czk, kc, korun, korunach",
   PLN: "pln, zl, zlotych",
-  EUR: "eur, €, euro, euros",
+  EUR: "eur, €, euro, euros, eurech",
 });
 
 /** Also matches unsupported currencies, so that they are reported and not replaced by the default. */
@@ -16,7 +17,21 @@ const CURRENCY_PATTERN = new RegExp(
   "u",
 );
 
+const NO_PRICE_PATTERN = /^(?:[x×]|brak|není)$/i;
+const NOT_POURED_KEYWORDS = createKeywordSet(`
+  sold out, out of stock, bottle only, vyprodano, doslo, neni skladem, jen lahev, pouze lahev,
+  wyprzedane, niedostepne, chwilowo brak, tylko butelka`);
+
 export type Price = { priceMinor: number; currency?: Currency; volumeMl?: number };
+
+/** True for a remark instead of a price, such as `sold out` or `bottle only`. */
+export function isNotPouredRemark(text: string): boolean {
+  return !/\d/.test(text) && NOT_POURED_KEYWORDS.has(normalizePhrase(text));
+}
+
+export function isPriceAbsent(text: string): boolean {
+  return isEmptyMarker(text) || NO_PRICE_PATTERN.test(text) || isNotPouredRemark(text);
+}
 
 export function findCurrencyText(normalizedText: string): string | undefined {
   return CURRENCY_PATTERN.exec(normalizedText)?.[0];
@@ -35,7 +50,8 @@ function roundBinaryNoise(decimalText: string): string {
 
 /** Parses an amount with an optional currency and an optional volume, as in `95 Kč / 0,15 l`. */
 export function parsePrice(text: string): Price {
-  const normalizedText = normalizeSearchText(text);
+  // `45 Kč/dcl` is the price of one decilitre.
+  const normalizedText = normalizeSearchText(text).replace(/\/ ?(?=dc?l\b)/, "/1 ");
   const currencyText = findCurrencyText(normalizedText);
   const volumeText = findVolumeText(normalizedText);
   let amountText = normalizedText.replace(/(?<=[a-z])\.$/, "").replace(currencyText ?? "", "");

@@ -2,8 +2,10 @@ import type { z } from "zod";
 import { CellError } from "./cell-error";
 
 const EMPTY_MARKER_SOURCE = "(?:[-–—/]+|[nN]/[aA])$";
+const DITTO_MARK_SOURCE = String.raw`(?:[-–] ?(?:["“”„]|//|\|\||II) ?[-–]|["〃]|[dD]i?tto\.?|[jJ]\.? ?w\.)$`;
 const FORMULA_ERROR_SOURCE = String.raw`#(?:[\p{Lu}/_0]+[!?]|N/A|N/D|NENÍ_K_DISPOZICI|#{3,})$`;
 
+const DITTO_MARK_PATTERN = new RegExp(`^${DITTO_MARK_SOURCE}`);
 const EMPTY_MARKER_PATTERN = new RegExp(`^${EMPTY_MARKER_SOURCE}`);
 const FORMULA_ERROR_PATTERN = new RegExp(`^${FORMULA_ERROR_SOURCE}`, "u");
 
@@ -12,13 +14,18 @@ const FORMULA_ERROR_PATTERN = new RegExp(`^${FORMULA_ERROR_SOURCE}`, "u");
  * apostrophe. Matching leading apostrophes too keeps that reversible.
  */
 export const ESCAPED_TEXT_PATTERN = new RegExp(
-  `^'*(?:[-=+@]|${EMPTY_MARKER_SOURCE}|${FORMULA_ERROR_SOURCE})`,
+  `^'*(?:[-=+@]|${EMPTY_MARKER_SOURCE}|${DITTO_MARK_SOURCE}|${FORMULA_ERROR_SOURCE})`,
   "u",
 );
 
 /** True for an empty cell and for what people type in place of one. */
 export function isEmptyMarker(text: string): boolean {
   return text === "" || EMPTY_MARKER_PATTERN.test(text);
+}
+
+/** True for a mark that means "same as above", such as `-//-`, `dtto` or `j.w.`. */
+export function isDittoMark(text: string): boolean {
+  return DITTO_MARK_PATTERN.test(text);
 }
 
 export function parseWithSchema<Value>(value: unknown, schema: z.ZodType<Value>): Value {

@@ -14,7 +14,7 @@ export type WineStyle = { colour?: WineColour; sparkling?: boolean };
 
 const COLOUR_BY_KEYWORD = createKeywordMap<WineColour>({
   white: "white, whites, bile, bila, bily, biele, biale, bialy, biala",
-  rosé: "rose, roses, pink, rosato, rosado, ruzove, ruzova, ruzovy, rozowe, rozowy, rozowa",
+  rosé: "rose, roses, pink, rosato, rosado, rosat, ruzove, ruzova, ruzovy, rozowe, rozowy, rozowa",
   orange: `orange, amber, oranzove, oranzova, oranzovy, oranz, pomaranczowe, pomaranczowy,
     pomaranczowa, bursztynowe`,
   red: "red, reds, cervene, cervena, cerveny, czerwone, czerwony, czerwona",
@@ -29,11 +29,16 @@ const EFFERVESCENCE_BY_KEYWORD = createKeywordMap({
 
 const HEADING_FILLER_WORDS = createKeywordSet(`
   wine, wines, vino, vina, wino, wina, and, a, i, oraz, by, the, glass, po, sklence, sklenicce,
-  rozlevana, rozlevane, na, kieliszki, our, nase, nasze, dry, suche, sucha, wytrawne, skin, contact`);
+  rozlevana, rozlevane, na, kieliszki, our, nase, nasze, dry, suche, sucha, polosuche, polosucha, polosladke,
+  polosladka, wytrawne, polwytrawne, polslodkie, skin, contact`);
 
 /** A wine's own name is never plural, so these words mark a heading such as `Moravská bílá vína`. */
 const PLURAL_WORDS = createKeywordSet("wines, whites, reds, vina, wina, sekty, szampany");
 const MAX_HEADING_QUALIFIER_COUNT = 2;
+
+/** By their appellations' rules, these are white unless the label says rosé. */
+const WHITE_SPARKLING_PATTERN =
+  /\b(?:blanc de (?:blanc|noir)s?|cava|champagne|cremant|franciacorta|prosecco)\b/;
 
 function findSingleMeaning<Meaning>(
   words: string[],
@@ -84,7 +89,7 @@ export function findHeadingStyle(text: string): WineStyle | undefined {
 }
 
 /** Other colour words in a name prove nothing: a `Tramín červený` is white. */
-export function findColourInName(name: string): WineColour | undefined {
+export function findSparklingWineColour(name: string): WineColour | undefined {
   if (findWineStyle(name).colour === "rosé") return "rosé";
-  return /\bblanc de (?:blanc|noir)s?\b/.test(normalizePhrase(name)) ? "white" : undefined;
+  return WHITE_SPARKLING_PATTERN.test(normalizePhrase(name)) ? "white" : undefined;
 }

@@ -67,6 +67,8 @@ export type ColumnMeaning = {
   volumeMl?: number;
   unit?: VolumeUnit;
   currencyText?: string;
+  /** The sizes of a column that has several prices in each cell: `0,1 l / 0,75 l`. */
+  sizes?: ColumnMeaning[];
 };
 
 function findVolumeUnit(words: string[]): VolumeUnit | undefined {
@@ -107,10 +109,34 @@ function classifyPourTitle(title: string): ColumnMeaning | undefined {
   return isGlass ? { role: "glass", isGlass } : undefined;
 }
 
+/** Classifies each size in text such as `100/150 ml` or `Glass / Bottle`, in a title or a cell. */
+export function classifyCombinedSizes(
+  text: string,
+  defaultUnit?: VolumeUnit,
+): ColumnMeaning[] | undefined {
+  if (!text.includes("/") || text.length > MAX_LABEL_LENGTH) return undefined;
+  const normalizedText = normalizeSearchText(text);
+  const unit = findVolumeText(normalizedText)?.replace(/^[\d., ]+/, "") ?? defaultUnit ?? "";
+  const parts = normalizedText.split(/ ?\/ ?/).map((part) => part.replace(/\d$/, `$& ${unit}`));
+  const sizes = parts.flatMap((part) => classifyPourTitle(part) ?? []);
+  if (sizes.length < parts.length || sizes[0]?.role === "bottle") return undefined;
+
+  const pours = sizes.filter(({ role }) => role !== "bottle");
+  const volumes = new Set(pours.map(({ volumeMl }) => volumeMl));
+  // A size without a volume is a pour only as in `Glass / Bottle`; `Glass / 150 ml` is one title.
+  if (volumes.has(undefined)) return pours.length === 1 && pours[0]?.isGlass ? sizes : undefined;
+  // `1 dcl / 100 ml` names one size twice.
+  return volumes.size < pours.length ? sizes.slice(0, 1) : sizes;
+}
+
 export function classifyWineColumnTitle(title: string): ColumnMeaning | undefined {
   if (title === "" || title.length > MAX_LABEL_LENGTH) return undefined;
   const normalizedTitle = normalizeSearchText(title.replace(/(?<=\p{Ll}{2})(?=\p{Lu})|_/gu, " "));
   const role = ROLE_BY_TITLE.get(normalizeColumnTitle(normalizedTitle));
   if (role === "quantity") return { role, unit: findVolumeUnit(splitWords(normalizedTitle)) };
-  return role ? { role } : classifyPourTitle(normalizedTitle);
+  if (role) return { role };
+
+  const sizes = classifyCombinedSizes(normalizedTitle);
+  if (!sizes) return classifyPourTitle(normalizedTitle);
+  return { ...sizes[0], role: "price", currencyText: findCurrencyText(normalizedTitle), sizes };
 }

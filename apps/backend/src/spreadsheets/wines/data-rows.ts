@@ -1,31 +1,35 @@
-import { listFilledCells, type Sheet, type SheetRow } from "../extraction/sheet";
+import {
+  fillMergedCells,
+  getSingleValue,
+  listFilledCells,
+  type Sheet,
+  type SheetRow,
+} from "../extraction/sheet";
 import { getCell, type ImportReport } from "../import-report";
 import { createKeywordSet, normalizePhrase } from "../normalization/keywords";
 import { findHeadingStyle, type WineStyle } from "../normalization/wine-style";
 import { classifyWineColumnTitle } from "./column-title";
+import { findDescriptionRows } from "./description-rows";
 import { parseWineHeader, type WineHeader } from "./header";
-import { createWineLayout, type WineLayout } from "./layout";
+import { createWineLayout, hasNumericPrice, type WineLayout } from "./layout";
 import { SectionTracker } from "./section-tracker";
 
 export type DataRow = {
   row: SheetRow;
   layout: WineLayout;
   sectionStyle: WineStyle;
+  sectionProducer: string | undefined;
+  /** The row under the wine that holds its description. */
+  descriptionRow?: SheetRow;
   /** The following rows that only add a pour, as under a vertically merged name cell. */
   continuationRows: SheetRow[];
 };
 
 const TOTAL_LABELS = createKeywordSet("total, totals, sum, celkem, soucet, razem, suma, lacznie");
 
-/** Returns the only distinct value; some programs repeat a heading in each of its merged cells. */
-function getSingleValue(cells: string[]): string | undefined {
-  const [first, second] = new Set(cells.filter((cell) => cell !== ""));
-  return second === undefined ? first : undefined;
-}
-
 /** Returns the text of a heading or a note. A known heading may have a row number beside it. */
 function findLabel(row: SheetRow, layout: WineLayout): string | undefined {
-  if (layout.pours.some(({ price }) => /\d/.test(getCell(row, price)))) return undefined;
+  if (hasNumericPrice(row, layout)) return undefined;
   const knownValue = getSingleValue(layout.knownColumns.map((column) => getCell(row, column)));
   return knownValue && findHeadingStyle(knownValue) ? knownValue : getSingleValue(row.cells);
 }
@@ -73,6 +77,18 @@ function isContinuation(row: SheetRow, { row: firstRow, layout }: DataRow): bool
   );
 }
 
+function createDataRow(row: SheetRow, layout: WineLayout, sections: SectionTracker): DataRow {
+  // A merged price can also span a wine and a line of text, which must not become a second wine.
+  const priceIndexes = layout.pours.map(({ price }) => price.index);
+  return {
+    row: fillMergedCells(row, priceIndexes),
+    layout,
+    sectionStyle: sections.style,
+    sectionProducer: sections.producer,
+    continuationRows: [],
+  };
+}
+
 /** Separates the rows of wines from repeated headers, section headings, notes and totals. */
 export function listDataRows(
   { name, rows }: Sheet,
@@ -96,11 +112,11 @@ export function listDataRows(
     }
   }
 
-  const firstHeading =
-    firstHeader.sectionHeading ?? getSingleValue(rows[headerIndex - 1]?.cells ?? []);
+  const firstHeading = firstHeader.sectionHeading ?? getSingleValue(rows[headerIndex - 1]?.cells);
   if (firstHeading && findHeadingStyle(firstHeading)) sections.recordHeading(firstHeading);
 
   let nextIndex = headerIndex + firstHeader.rowCount;
+  const descriptionRows = findDescriptionRows(rows.slice(nextIndex), layout);
   for (const [index, row] of rows.entries()) {
     if (index < nextIndex || !report.validateRowShape(row, layout.headerRow)) continue;
     const label = findLabel(row, layout);
@@ -112,6 +128,8 @@ export function listDataRows(
       nextIndex = index + header.rowCount;
       if (header.sectionHeading) recordHeading(row, header.sectionHeading);
       previous = undefined;
+    } else if (previous && descriptionRows.has(row)) {
+      previous.descriptionRow = row;
     } else if (isTotalRow(row, layout)) {
       report.addSkippedRow(row, listFilledCells(row).join(" "));
     } else if (label && (!isNameUnderWine || sections.isLikelyLabel(label))) {
@@ -120,7 +138,7 @@ export function listDataRows(
     } else if (previous && isContinuation(row, previous)) {
       previous.continuationRows.push(row);
     } else {
-      previous = { row, layout, sectionStyle: sections.style, continuationRows: [] };
+      previous = createDataRow(row, layout, sections);
       dataRows.push(previous);
       sections.recordWine();
     }

@@ -1,6 +1,6 @@
 import type { Currency } from "@decivino/validators";
 import type { SheetRow } from "../extraction/sheet";
-import type { ImportReport } from "../import-report";
+import { getCell, type ImportReport } from "../import-report";
 import { parseCurrency } from "../normalization/price";
 import type { ColumnRole } from "./column-title";
 import { NAME_ROLES, type WineColumn, type WineHeader } from "./header";
@@ -98,4 +98,8 @@ export function createWineLayout(header: WineHeader, report: ImportReport): Wine
     unpricedVolume,
     bottles: listColumns("bottle"),
   };
+}
+
+export function hasNumericPrice(row: SheetRow, { pours }: WineLayout): boolean {
+  return pours.some(({ price }) => /\d/.test(getCell(row, price)));
 }

@@ -14,7 +14,8 @@ function omitInactiveDuplicates(storedWines: readonly StoredWine[]): StoredWine[
 }
 
 function calculateSpecificity({ fields }: ListedWine): number {
-  return 2 * Number(fields.sparkling !== undefined) + Number(fields.colour !== undefined);
+  // `sparkling` counts twice, because a colour section does not exclude sparkling wines.
+  return listSuppliedIdentityFields(fields).length + Number(fields.sparkling !== undefined);
 }
 
 /** Returns, for each listed wine, the stored wines that agree with every identity field that it supplies. */

@@ -1,10 +1,12 @@
 import type { Sheet, SheetRow } from "../extraction/sheet";
 import { getCell, type ImportReport } from "../import-report";
 import { listDataRows, type DataRow } from "./data-rows";
+import { resolveDittoMarks } from "./ditto-marks";
 import type { WineHeader } from "./header";
 import type { WineLayout } from "./layout";
+import { applyPriceDefaults, findPriceDefaults } from "./price-notes";
 import { parseRowFields, type ListedFields } from "./row-fields";
-import { hasBottlePrice, parseRowPours, type ListedPour } from "./row-pours";
+import { isNotSoldByGlass, parseRowPours, type ListedPour } from "./row-pours";
 
 export type WineRow = {
   row: SheetRow;
@@ -15,19 +17,23 @@ export type WineRow = {
 
 /** Returns the rows that have no error and are sold by the glass. */
 export function parseWineSheet(sheet: Sheet, header: WineHeader, report: ImportReport): WineRow[] {
+  const rows = resolveDittoMarks(sheet.rows);
+  const priceDefaults = findPriceDefaults(rows, report);
   const wineRows: WineRow[] = [];
-  const bottleRows: DataRow[] = [];
+  const unpricedRows: DataRow[] = [];
 
-  for (const dataRow of listDataRows(sheet, header, report)) {
-    const { row, layout, sectionStyle, continuationRows } = dataRow;
+  for (const dataRow of listDataRows({ ...sheet, rows }, header, report)) {
+    const { row, layout, continuationRows } = dataRow;
     const previousErrorCount = report.errors.length;
     const pourRows = [row, ...continuationRows];
-    const pours = pourRows.flatMap((pourRow) => parseRowPours(pourRow, layout, report));
+    const pours = pourRows
+      .flatMap((pourRow) => parseRowPours(pourRow, layout, report))
+      .map((pour) => applyPriceDefaults(pour, priceDefaults));
     const priceColumn = layout.pours[0]?.price;
 
     if (priceColumn && pours.length === 0 && report.errors.length === previousErrorCount) {
-      if (pourRows.some((pourRow) => hasBottlePrice(pourRow, layout))) {
-        bottleRows.push(dataRow);
+      if (pourRows.some((pourRow) => isNotSoldByGlass(pourRow, layout))) {
+        unpricedRows.push(dataRow);
         continue;
       }
       report.addError(row, {
@@ -36,13 +42,13 @@ export function parseWineSheet(sheet: Sheet, header: WineHeader, report: ImportR
         message: "a glass price is required",
       });
     }
-    const fields = parseRowFields(row, layout, sectionStyle, report);
+    const fields = parseRowFields(dataRow, report);
     if (report.errors.length === previousErrorCount) wineRows.push({ row, layout, fields, pours });
   }
 
   // With one row per pour, the bottle's row of an imported wine is not an omission.
   const importedNames = new Set(wineRows.map(({ row, layout }) => getCell(row, layout.name)));
-  for (const { row, layout } of bottleRows) {
+  for (const { row, layout } of unpricedRows) {
     const name = getCell(row, layout.name);
     if (layout.bottles.length > 0 || !importedNames.has(name)) report.addSkippedRow(row, name);
   }

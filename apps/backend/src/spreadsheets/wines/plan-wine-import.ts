@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from "node:util";
 import type { Currency, WineFields, WineImportResult } from "@decivino/validators";
 import { getCell, sortByLocation, type ImportReport } from "../import-report";
+import { findSparklingWineColour, findWineStyle } from "../normalization/wine-style";
 import { matchWines, type StoredWine } from "./match-wines";
 import type { ListedWine } from "./merge-wine-rows";
 import type { WineList } from "./read-wine-list";
@@ -16,7 +17,10 @@ function createNewWine(
   defaultCurrency: Currency,
   report: ImportReport,
 ): WineFields | undefined {
-  const { colour, glassMl, priceMinor } = fields;
+  const { name, glassMl, priceMinor } = fields;
+  // The name supplies only defaults, so that it never prevents a match with a stored wine.
+  const colour = fields.colour ?? (fields.sparkling ? findSparklingWineColour(name) : undefined);
+  const sparkling = fields.sparkling ?? findWineStyle(name).sparkling ?? false;
   if (!colour) {
     const column = layout.colour ?? layout.categories[0];
     const value = getCell(row, column);
@@ -41,11 +45,11 @@ function createNewWine(
   if (!colour || !glassMl || priceMinor === undefined) return undefined;
 
   return {
-    name: fields.name,
+    name,
     producer: fields.producer ?? "",
     vintage: fields.vintage ?? null,
     colour,
-    sparkling: fields.sparkling ?? false,
+    sparkling,
     glassMl,
     priceMinor,
     currency: fields.currency ?? defaultCurrency,

@@ -5,12 +5,12 @@ import { parseBoolean } from "../normalization/boolean";
 import { isEmptyMarker, parseText } from "../normalization/text";
 import { parseVintage } from "../normalization/vintage";
 import {
-  findColourInName,
   findWineStyle,
   parseSparkling,
   parseWineStyle,
   type WineStyle,
 } from "../normalization/wine-style";
+import type { DataRow } from "./data-rows";
 import type { WineLayout } from "./layout";
 import { parseGlassVolume } from "./row-pours";
 
@@ -33,17 +33,24 @@ function parseRowStyle(
     report.parseCell(row, layout.sparkling, parseSparkling) ??
     styles.find((style) => style.sparkling !== undefined)?.sparkling ??
     (layout.sparkling && false);
-  return {
-    colour: colour ?? (sparkling ? findColourInName(getCell(row, layout.name)) : undefined),
-    sparkling,
-  };
+  return { colour, sparkling };
+}
+
+function parseDescriptionRow(
+  row: SheetRow,
+  { headerRow }: WineLayout,
+  report: ImportReport,
+): string | undefined {
+  const index = row.cells.findIndex((cell) => cell !== "");
+  const column = { index, title: headerRow.cells[index] ?? "" };
+  return report.parseCell(row, column, (text) =>
+    parseText(text, wineFieldsSchema.shape.description),
+  );
 }
 
 /** Parses every field of `row` other than its priced pours. An empty optional cell clears its field. */
 export function parseRowFields(
-  row: SheetRow,
-  layout: WineLayout,
-  sectionStyle: WineStyle,
+  { row, layout, sectionStyle, sectionProducer, descriptionRow }: DataRow,
   report: ImportReport,
 ): ListedFields {
   function parseTextField(field: "name" | "producer" | "description"): string {
@@ -67,11 +74,13 @@ export function parseRowFields(
   }
   return {
     name: parseTextField("name"),
-    producer: parseOptionalTextField("producer"),
+    producer: parseOptionalTextField("producer") ?? sectionProducer,
     vintage: layout.vintage && (report.parseCell(row, layout.vintage, parseVintage) ?? null),
     ...parseRowStyle(row, layout, sectionStyle, report),
     glassMl: parseGlassVolume(row, layout.unpricedVolume, report),
-    description: parseOptionalTextField("description"),
+    description: descriptionRow
+      ? parseDescriptionRow(descriptionRow, layout, report)
+      : parseOptionalTextField("description"),
     active: report.parseCell(row, layout.active, parseBoolean) ?? true,
   };
 }

@@ -1,42 +1,21 @@
-import { findCountry } from "../normalization/country";
-import { createKeywordSet, normalizePhrase, splitWords } from "../normalization/keywords";
 import { findHeadingStyle, type WineStyle } from "../normalization/wine-style";
+import {
+  findProducerName,
+  hasHeadingWord,
+  isKnownHeading,
+  isNote,
+  isSubheading,
+} from "./section-labels";
 
-const SUBHEADINGS = createKeywordSet(`
-  morava, moravia, morawy, cechy, bohemia, mikulovsko, znojemsko, slovacko, velkopavlovicko,
-  malopolska, dolny slask, lubuskie, bordeaux, burgundy, burgundsko, burgundia, loire, rhone, alsace,
-  mosel, wachau, rioja, tuscany, toskansko, toskania, piedmont, piemont, new world, old world,
-  novy svet, nowy swiat, svet, zahranici, dry, off dry, semi dry, suche, sucha, polosuche, polosucha,
-  polosladke, polosladka, wytrawne, polwytrawne, polslodkie`);
-
-const HEADING_WORDS = createKeywordSet(`
-  wines, vina, wina, dessert, sweet, fortified, specials, dezertni, sladke, nabidka, doporucujeme,
-  deserowe, slodkie, wzmacniane, oferta, polecamy`);
-
-const NOTE_WORDS = createKeywordSet(`
-  prices, vat, allergens, contain, updated, ceny, dph, alergeny, obsahuji, platnost, aktualizovano,
-  zawieraja, aktualizacja`);
-
-function isSubheading(text: string): boolean {
-  return text
-    .split(/[-–,/(]/, 2)
-    .some((part) => findCountry(part) ?? SUBHEADINGS.has(normalizePhrase(part)));
-}
-
-function hasAnyWord(text: string, words: ReadonlySet<string>): boolean {
-  return splitWords(text).some((word) => words.has(word));
-}
-
-function isNote(text: string): boolean {
-  return /^[*(]|[.!]$|^[^\p{L}\d]+$/u.test(text) || hasAnyWord(text, NOTE_WORDS);
-}
-
-/** Follows the rows that have a single cell, and knows the style of the wines under them. */
+/** Follows the rows that have a single cell, and knows what they state about the wines under them. */
 export class SectionTracker {
   style: WineStyle;
+  producer: string | undefined;
   private readonly sheetStyle: WineStyle;
   /** The value of a `Still` or `Sparkling` heading that has colour headings under it. */
   private parentSparkling: boolean | undefined;
+  /** True when colour headings divide each producer's wines, rather than the reverse. */
+  private isGroupedByProducer = false;
   private isSectionEmpty = true;
   private hasSubheadings = false;
   private hasCustomHeadings = false;
@@ -55,10 +34,10 @@ export class SectionTracker {
   isLikelyLabel(text: string): boolean {
     return (
       this.hasCustomHeadings ||
-      findHeadingStyle(text) !== undefined ||
-      isSubheading(text) ||
+      isKnownHeading(text) ||
       isNote(text) ||
-      hasAnyWord(text, HEADING_WORDS)
+      hasHeadingWord(text) ||
+      this.findProducerHeading(text) !== undefined
     );
   }
 
@@ -70,18 +49,34 @@ export class SectionTracker {
   recordHeading(text: string): boolean {
     const headingStyle = findHeadingStyle(text);
     if (headingStyle) {
+      this.isGroupedByProducer ||= this.isSectionEmpty && this.producer !== undefined;
+      if (!this.isGroupedByProducer) this.producer = undefined;
       this.openSection(headingStyle);
       return true;
     }
-    if ((this.isSectionEmpty || this.hasSubheadings) && isSubheading(text)) {
+    const producer = this.findProducerHeading(text);
+    if (producer) {
+      this.producer = producer;
+      if (this.isGroupedByProducer) this.openSection({});
+      return true;
+    }
+    const opensSubsection = (this.isSectionEmpty || this.hasSubheadings) && isSubheading(text);
+    if (!opensSubsection && isNote(text)) return false;
+
+    if (!this.isSectionEmpty) this.producer = undefined;
+    if (opensSubsection) {
       this.hasSubheadings = true;
       return true;
     }
-    if (isNote(text)) return false;
     this.hasCustomHeadings = true;
     // The wines under `Dessert wines` must not inherit the colour of the section above them.
     if (!this.isSectionEmpty) this.openSection({});
     return false;
+  }
+
+  /** Only a section that starts with a producer has more; elsewhere the text can name a wine. */
+  private findProducerHeading(text: string): string | undefined {
+    return this.isSectionEmpty || this.producer ? findProducerName(text) : undefined;
   }
 
   private openSection({ colour, sparkling }: WineStyle): void {

@@ -16,21 +16,28 @@ function formatRowXml(cells: Cell[], rowIndex: number) {
   return `<row r="${rowIndex + 1}">${cellsXml.join("")}</row>`;
 }
 
-/** Returns a minimal XLSX file. A sheet is its rows, or the XML inside its `sheetData`. */
-export function createWorkbook(sheetsByName: Record<string, Cell[][] | string>) {
+function formatMergesXml(ranges: string[] = []) {
+  return `<mergeCells>${ranges.map((range) => `<mergeCell ref="${range}"/>`).join("")}</mergeCells>`;
+}
+
+/** Returns a minimal XLSX file. A sheet is its rows, the XML inside its `sheetData`, or `null` for a chart. */
+export function createWorkbook(
+  sheetsByName: Record<string, Cell[][] | string | null>,
+  mergedRangesByName: Record<string, string[]> = {},
+) {
   const names = Object.keys(sheetsByName);
   const relationshipType = "http://schemas.openxmlformats.org/officeDocument/2006/relationships";
   const sheets = names.map(
     (name, index) => `<sheet name="${name}" sheetId="${index + 1}" r:id="rId${index}"/>`,
   );
   const relationships = names.map(
-    (_, index) =>
-      `<Relationship Id="rId${index}" Type="${relationshipType}/worksheet" Target="worksheets/sheet${index}.xml"/>`,
+    (name, index) =>
+      `<Relationship Id="rId${index}" Type="${relationshipType}/${sheetsByName[name] === null ? "chartsheet" : "worksheet"}" Target="worksheets/sheet${index}.xml"/>`,
   );
-  const worksheets = Object.values(sheetsByName).map((rows, index) => [
+  const worksheets = Object.entries(sheetsByName).map(([name, rows], index) => [
     `xl/worksheets/sheet${index}.xml`,
     strToU8(
-      `<worksheet><sheetData>${typeof rows === "string" ? rows : rows.map(formatRowXml).join("")}</sheetData></worksheet>`,
+      `<worksheet><sheetData>${typeof rows === "string" ? rows : (rows ?? []).map(formatRowXml).join("")}</sheetData>${formatMergesXml(mergedRangesByName[name])}</worksheet>`,
     ),
   ]);
   return Buffer.from(

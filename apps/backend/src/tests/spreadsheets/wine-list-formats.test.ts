@@ -37,8 +37,9 @@ describe("file formats", () => {
     ["tab-separated UTF-16", Buffer.from(`\ufeff${text.replaceAll(";", "\t")}`, "utf16le")],
     ["Windows-1250", createSinglebyteEncoder("windows-1250")(text)],
     [
-      "XLSX after a sheet of notes",
+      "XLSX after a chart and a sheet of notes",
       createWorkbook({
+        Graf: null,
         Pokyny: [["Ceny vyplňte v korunách."]],
         Lístek: [
           ["Název", "Barva", "Šumivé", "Objem", "Cena"],
@@ -56,6 +57,31 @@ describe("file formats", () => {
     const { wines } = await readWineList(Buffer.from("Name;Price\nMourvèdre;7", "latin1"), "FR");
 
     expect(wines).toMatchObject([{ fields: { name: "Mourvèdre" } }]);
+  });
+
+  it("applies a vertically merged cell to each wine beside it, on its own sheet", async () => {
+    const workbook = createWorkbook(
+      {
+        Graf: null,
+        Pokyny: [["Ceny vyplňte v korunách."]],
+        Lístek: [
+          ["Barva", "Vinařství", "Název", "Cena"],
+          [null, null, null, "0,1 l"],
+          ["bílé", "U Lípy", "Pálava", 95],
+          [null, "Pod Kaplí", "Kerner", 80],
+          ["červené", null, "André", 90],
+          [null, null, "Merlot", 99],
+        ],
+      },
+      { Pokyny: ["B3:B6"], Lístek: ["A1:A2", "B1:B2", "C1:C2", "A3:A4", "A5:A6", "B4:B5"] },
+    );
+
+    expect((await planImport(workbook)).created).toMatchObject([
+      { name: "Pálava", colour: "white", producer: "U Lípy", glassMl: 100 },
+      { name: "Kerner", colour: "white", producer: "Pod Kaplí" },
+      { name: "André", colour: "red", producer: "Pod Kaplí" },
+      { name: "Merlot", colour: "red", producer: "" },
+    ]);
   });
 
   it("takes colours from sheet names and names the sheet of an error", async () => {
@@ -88,12 +114,41 @@ describe("layouts", () => {
     ["the venue's own headings", ["Víno;Barva;0,1 l", "Lehká", "Pálava;bílé;95", "Plná"]],
     ["a price per decilitre", ["Odrůda;Barva;Kč/dcl", "Pálava;bílé;95"]],
     ["a heading above the header", ["Bílá vína", "Název;0,1", "Pálava;95"]],
+    ["a size in two languages", ["Wine;Colour;1 dcl / 100 ml", "Pálava;white;95"]],
+    [
+      "a glass and a bottle in one cell",
+      ["Wine;Colour;Size;Glass / Bottle", "Pálava;white;100;95 / 480"],
+    ],
     ["a separator line", ["Wine;Colour;100 ml", "Pálava;white;95", "-----"]],
     ["a numbered heading", ["No.;Wine;100 ml", "1;White;", "2;Pálava;95"]],
     ["a note inside a section", ["Wine;100 ml", "White", "Ask for a taste.", "Pálava;95"]],
   ])("reads %s", async (_, lines) => {
     expect((await planImport(lines)).created).toMatchObject([
       { name: "Pálava", colour: "white", glassMl: 100, priceMinor: 9500, extraPours: [] },
+    ]);
+  });
+
+  it("keeps a producer heading across the colour headings under it", async () => {
+    const { created } = await planImport([
+      "Wine;100 ml",
+      "Winnica Stok",
+      "White",
+      "Solaris;25",
+      "Red",
+      "Regent;27",
+      "Weingut Hof",
+      "Red",
+      "Zweigelt;29",
+      "Guest wines",
+      "White",
+      "Furmint;31",
+    ]);
+
+    expect(created.map(({ producer }) => producer)).toEqual([
+      "Winnica Stok",
+      "Winnica Stok",
+      "Weingut Hof",
+      "",
     ]);
   });
 
@@ -138,6 +193,9 @@ describe("errors", () => {
     ["missing_colour", 5, null, ["Name;100 ml", "Red", "André;90", "Dessert wines", "Tokaji;150"]],
     ["ambiguous_section", 3, null, ["Name;100 ml", "Sparkling", "White", "Pálava;95"]],
     ["invalid_currency", 1, "100 ml (£)", ["Name;Colour;100 ml (£)", "Pálava;white;7"]],
+    ["invalid_currency", 1, "Prices in £", ["Prices in £", header, "Pálava;white;150;7"]],
+    ["missing_volume", 2, null, ["Name;Colour;Price", "Pálava;white;95", "", "125 ml on request"]],
+    ["price_count_mismatch", 2, "0,1 / 0,75 l", ["Name;Colour;0,1 / 0,75 l", "Pálava;white;480"]],
     ["conflicting_currency", 2, "Price", [`${header};Currency`, "Pálava;white;150;€4;CZK"]],
     ["duplicate_pour", 3, "Price", [header, "Pálava;white;150;95", "PALAVA;white;0,15 l;99"]],
     [

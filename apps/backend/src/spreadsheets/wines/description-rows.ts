@@ -1,0 +1,22 @@
+import { getSingleValue, type SheetRow } from "../extraction/sheet";
+import { hasNumericPrice, type WineLayout } from "./layout";
+import { isKnownHeading } from "./section-labels";
+
+function isFreeText(row: SheetRow | undefined): row is SheetRow {
+  const text = getSingleValue(row?.cells);
+  return text !== undefined && /\p{L}/u.test(text) && !isKnownHeading(text);
+}
+
+/**
+ * Returns the rows of descriptions in a list that is laid out like a menu, with a line of text under
+ * every wine. If the first wine also has one above it, the lines can be headings instead.
+ */
+export function findDescriptionRows(rows: SheetRow[], layout: WineLayout): Set<SheetRow> {
+  const wineIndexes = rows.flatMap((row, index) => (hasNumericPrice(row, layout) ? index : []));
+  const followingRows = wineIndexes.map((index) => rows[index + 1]);
+  const [firstWineIndex = 0] = wineIndexes;
+  if (layout.description || wineIndexes.length < 2 || isFreeText(rows[firstWineIndex - 1])) {
+    return new Set();
+  }
+  return new Set(followingRows.every(isFreeText) ? followingRows : []);
+}
