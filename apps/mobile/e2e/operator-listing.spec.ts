@@ -1,0 +1,147 @@
+import { getWeekdayIntervals } from "@decivino/common";
+import path from "node:path";
+import { expect, expectAccessiblePage, test } from "./support/fixtures";
+import { getButton } from "./support/locators";
+import { pickDate, pickTime } from "./support/pickers";
+
+test("an operator switches venue and confirms its stale wine list with one tap", async ({
+  app,
+  backend,
+  page,
+}) => {
+  const venue = await backend.getVenueByName("Réva & sůl");
+  await app.openPath("/profile", { login: "operator" });
+  await getButton(page, "Operator Console").click();
+  await page.getByRole("radio", { name: venue.name }).click();
+  await expect(page.getByText("hasn't been confirmed in the last 30 days")).toBeVisible();
+  await expectAccessiblePage(page);
+
+  await getButton(page, "Yes, it's current").click();
+  await expect(page.getByText("hasn't been confirmed")).toBeHidden();
+  const { wineListConfirmedAt } = await backend.guest.venues.getVenue(venue.id);
+  expect(Date.parse(wineListConfirmedAt!)).toBeGreaterThan(Date.parse(venue.wineListConfirmedAt!));
+
+  await page.reload();
+  await getButton(page, "Share the menu").click();
+  await getButton(page, /^Table card/).click();
+  const venueUrl = `${backend.url}/venue/${venue.id}`;
+  await expect
+    .poll(() => app.getCalls("shareMessage"))
+    .toMatchObject([{ url: `${venueUrl}/menu` }]);
+  await expect
+    .poll(() => app.getCalls("openUrl"))
+    .toMatchObject([{ url: `${venueUrl}/table-card` }]);
+});
+
+test("an administrator completes another venue's profile from its checklist", async ({
+  app,
+  backend,
+  page,
+}) => {
+  const { id } = await backend.getVenueByName("Vinotéka U Jeřábu");
+  await app.openPath(`/operator/${id}`, { login: "admin" });
+  await getButton(page, "Add a photo").click();
+
+  await page.getByLabel("Phone").fill("602 123 456");
+  await page.getByLabel("Website").fill("www.example.com");
+  await app.pickFile(getButton(page, "Choose a photo"), path.join(__dirname, "../assets/icon.png"));
+  await expect(getButton(page, "Delete photo")).toBeEnabled();
+  await expectAccessiblePage(page);
+  await getButton(page, "Save").click();
+
+  await expect(page.getByText("Visible to guests")).toBeVisible();
+  await expect(getButton(page, "Add a photo")).toBeHidden();
+  expect(await backend.guest.venues.getVenue(id)).toMatchObject({
+    phone: "+420602123456",
+    website: "https://www.example.com",
+    photoUrl: expect.any(String),
+  });
+});
+
+test("an operator is refused the console of a venue that they do not run", async ({
+  app,
+  backend,
+  page,
+}) => {
+  const { id } = await backend.getVenueByName("Hanácká sklenka");
+  await app.openPath(`/operator/${id}`, { login: "operator" });
+
+  await expect(page.getByText("You don't have permission to do that.")).toBeVisible();
+});
+
+test("hours take a break, a copy and a closure, and an overnight overlap is explained", async ({
+  app,
+  backend,
+  page,
+}) => {
+  const { id } = await backend.getVenueByName("Třetí deci");
+  await page.clock.setSystemTime("2040-06-10T12:00:00Z");
+  await app.openPath(`/operator/${id}`, { login: "operator" });
+  await getButton(page, /^Opening hours/).click();
+
+  await getButton(page, /^Saturday/).click();
+  await pickTime(getButton(page, /^Opens/), "00:30");
+  await getButton(page, "Apply").click();
+  await getButton(page, "Save").click();
+  await expect(getButton(page, /^Saturday/)).toContainText("Overlaps Friday 11:00–01:00.");
+  await expect(page.getByText("Check the marked fields.")).toBeVisible();
+  await expectAccessiblePage(page);
+
+  await getButton(page, /^Friday/).click();
+  await getButton(page, "Add more hours").click();
+  await expect(page.getByText("Closes the next day.")).toBeVisible();
+  await page.getByRole("checkbox", { name: "Saturday" }).click();
+  await expectAccessiblePage(page);
+  await getButton(page, "Apply").click();
+  await getButton(page, "Add a closure").click();
+  await pickDate(getButton(page, "First day"), "2040-06-20");
+  await pickDate(getButton(page, "Last day"), "2040-06-22");
+  await getButton(page, "Save").click();
+
+  await expect(page.getByText("Visible to guests")).toBeVisible();
+  const { hours, closedDateRanges } = await backend.guest.venues.getVenue(id);
+  expect(getWeekdayIntervals(hours, 6)).toMatchObject([
+    { opens: "11:00", closes: "14:00" },
+    { opens: "16:00", closes: "01:00" },
+  ]);
+  expect(closedDateRanges).toEqual([{ startDate: "2040-06-20", endDate: "2040-06-22" }]);
+});
+
+test("feedback charts read out their figures, and a reply is published and deleted", async ({
+  app,
+  backend,
+  page,
+}) => {
+  const { id } = await backend.getVenueByName("Třetí deci");
+  const member = await backend.createMember();
+  await member.venues.upsertRating(id, {
+    wine: 1,
+    service: 1,
+    ambience: 2,
+    value: 1,
+    comment: "A long wait.",
+  });
+  const getReply = async () => (await backend.guest.venues.listRatings(id)).items[0]?.operatorReply;
+  await app.openPath(`/operator/${id}/feedback`, { login: "operator" });
+
+  await expect(page.getByRole("img", { name: "1 star: 1 rating" })).toBeVisible();
+  await expect(
+    page.getByRole("radiogroup", { name: "Month by month" }).getByRole("radio"),
+  ).toHaveCount(12);
+  await expectAccessiblePage(page);
+
+  await getButton(page, "All reviews (43)").click();
+  await getButton(page, /^Reply$/)
+    .first()
+    .click();
+  await page.getByLabel("Your reply").fill("Sorry, we were short of staff.");
+  await getButton(page, "Publish reply").click();
+  await expect(page.getByRole("dialog")).toBeHidden();
+  await expect(page.getByText("Sorry, we were short of staff.")).toBeVisible();
+  expect(await getReply()).toBe("Sorry, we were short of staff.");
+
+  await getButton(page, "Edit reply").first().click();
+  await getButton(page, "Delete reply").click();
+  await getButton(page, /^Delete$/).click();
+  await expect.poll(getReply).toBeNull();
+});
