@@ -2,6 +2,7 @@
 const TRANSFORMED_PACKAGE_PREFIXES = [
   "@expo",
   "@formatjs",
+  "@iconify-icons",
   "@react-native",
   "@sentry",
   "@shopify/flash-list",

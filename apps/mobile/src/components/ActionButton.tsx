@@ -1,9 +1,10 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
-import { ActivityIndicator, Icon, Text, TouchableRipple } from "react-native-paper";
+import { ActivityIndicator, Text, TouchableRipple } from "react-native-paper";
 import { useColors } from "@/hooks/use-colors";
 import type { IconName } from "@/lib/icons";
 import { SPACING, TOUCH_TARGET_SIZE } from "@/lib/theme";
+import { Icon } from "./Icon";
 
 export type ActionButtonProps = {
   label: string;

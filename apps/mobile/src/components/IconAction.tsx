@@ -1,9 +1,10 @@
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
-import { Icon, TouchableRipple } from "react-native-paper";
+import { TouchableRipple } from "react-native-paper";
 import { useColors } from "@/hooks/use-colors";
 import type { IconName } from "@/lib/icons";
 import { FLOATING_SHADOW, TOUCH_TARGET_SIZE } from "@/lib/theme";
+import { Icon } from "./Icon";
 
 type IconActionProps = {
   icon: IconName;

@@ -1,9 +1,10 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { Icon, Text, TouchableRipple } from "react-native-paper";
+import { Text, TouchableRipple } from "react-native-paper";
 import { useColors } from "@/hooks/use-colors";
 import type { IconName } from "@/lib/icons";
 import { SPACING } from "@/lib/theme";
+import { Icon } from "./Icon";
 import { SecondaryText } from "./SecondaryText";
 
 type MenuRowProps = {

@@ -1,11 +1,11 @@
 import type { ReactElement, Ref } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, TextInput, View, type TextInputProps } from "react-native";
-import { Icon } from "react-native-paper";
 import { LIMITS } from "@decivino/validators";
 import { useColors } from "@/hooks/use-colors";
 import { FONT_FAMILIES } from "@/lib/fonts";
 import { FLOATING_SHADOW, RADIUS, SPACING, TOUCH_TARGET_SIZE } from "@/lib/theme";
+import { Icon } from "./Icon";
 import { IconAction } from "./IconAction";
 
 type SearchFieldProps = Omit<TextInputProps, "style"> & {

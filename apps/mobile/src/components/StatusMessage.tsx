@@ -1,9 +1,10 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { Icon, Text } from "react-native-paper";
+import { Text } from "react-native-paper";
 import { useColors } from "@/hooks/use-colors";
 import type { IconName } from "@/lib/icons";
 import { RADIUS, SPACING } from "@/lib/theme";
+import { Icon } from "./Icon";
 import { SecondaryText } from "./SecondaryText";
 
 type StatusMessageProps = {

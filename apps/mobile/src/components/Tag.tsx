@@ -1,9 +1,10 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { Icon, Text } from "react-native-paper";
+import { Text } from "react-native-paper";
 import { useToneColors, type Tone } from "@/hooks/use-tone-colors";
 import type { IconName } from "@/lib/icons";
 import { SPACING } from "@/lib/theme";
+import { Icon } from "./Icon";
 
 type TagProps = { label: string; tone?: Tone; icon?: IconName };
 

@@ -1,9 +1,10 @@
 import type { ReactElement } from "react";
 import { Pressable, StyleSheet, View } from "react-native";
-import { Icon, Text } from "react-native-paper";
+import { Text } from "react-native-paper";
 import { useColors } from "@/hooks/use-colors";
 import type { IconName } from "@/lib/icons";
 import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from "@/lib/theme";
+import { Icon } from "./Icon";
 
 type ToggleChipProps = {
   label: string;

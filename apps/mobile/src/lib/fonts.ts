@@ -2,7 +2,6 @@ import { DMSans_400Regular } from "@expo-google-fonts/dm-sans/400Regular";
 import { DMSans_500Medium } from "@expo-google-fonts/dm-sans/500Medium";
 import { DMSans_700Bold } from "@expo-google-fonts/dm-sans/700Bold";
 import { Fraunces_600SemiBold } from "@expo-google-fonts/fraunces/600SemiBold";
-import MaterialCommunityIcons from "@expo/vector-icons/MaterialCommunityIcons";
 
 /** Each weight is its own family, so styles set `fontFamily` and never `fontWeight`. */
 export const FONT_FAMILIES = {
@@ -17,5 +16,4 @@ export const FONT_ASSETS = {
   DMSans_500Medium,
   DMSans_700Bold,
   Fraunces_600SemiBold,
-  ...MaterialCommunityIcons.font,
 };

@@ -1,7 +1,7 @@
 import { Tabs } from "expo-router/js-tabs";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Icon } from "react-native-paper";
+import { Icon } from "@/components/Icon";
 import { TabBar } from "@/components/shell/TabBar";
 import { useLocationUpdates } from "@/hooks/discovery/use-location-updates";
 
@@ -34,7 +34,7 @@ export default function TabsLayout(): ReactElement {
           options={{
             title: t(`common.tabs.${titleKey}`),
             tabBarIcon: ({ focused, color, size }) => (
-              <Icon source={focused ? selectedIcon : icon} color={color as string} size={size} />
+              <Icon source={focused ? selectedIcon : icon} color={color} size={size} />
             ),
           }}
         />

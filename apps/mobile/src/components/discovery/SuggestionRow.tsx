@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { Icon, Text, TouchableRipple } from "react-native-paper";
+import { Text, TouchableRipple } from "react-native-paper";
+import { Icon } from "@/components/Icon";
 import { SecondaryText } from "@/components/SecondaryText";
 import { useColors } from "@/hooks/use-colors";
 import type { IconName } from "@/lib/icons";

@@ -2,7 +2,8 @@ import { useRef, useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import Swipeable, { type SwipeableMethods } from "react-native-gesture-handler/ReanimatedSwipeable";
-import { Icon, Text } from "react-native-paper";
+import { Text } from "react-native-paper";
+import { Icon } from "@/components/Icon";
 import { useToneColors } from "@/hooks/use-tone-colors";
 import { RADIUS, SPACING } from "@/lib/theme";
 

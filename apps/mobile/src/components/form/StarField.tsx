@@ -1,7 +1,8 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { Icon, Text, TouchableRipple } from "react-native-paper";
+import { Text, TouchableRipple } from "react-native-paper";
+import { Icon } from "@/components/Icon";
 import { SecondaryText } from "@/components/SecondaryText";
 import { useAppRuntime } from "@/hooks/use-app-runtime";
 import { useBoundField } from "@/hooks/use-bound-field";

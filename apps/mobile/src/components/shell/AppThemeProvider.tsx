@@ -1,17 +1,14 @@
-import MaterialCommunityIcons from "@expo/vector-icons/MaterialCommunityIcons";
 import { StatusBar } from "expo-status-bar";
 import type { ReactElement, ReactNode } from "react";
 import { useColorScheme } from "react-native";
 import { PaperProvider, type ProviderProps } from "react-native-paper";
 import { useReducedMotion } from "react-native-reanimated";
+import { Icon } from "@/components/Icon";
 import type { IconName } from "@/lib/icons";
 import { createAppTheme } from "@/lib/theme";
 
-// Icons are decorative: the control that contains one carries the accessible name.
 const PAPER_SETTINGS: ProviderProps["settings"] = {
-  icon: ({ name, color, size }) => (
-    <MaterialCommunityIcons name={name as IconName} color={color} size={size} aria-hidden />
-  ),
+  icon: ({ name, color, size }) => <Icon source={name as IconName} color={color} size={size} />,
 };
 
 type AppThemeProviderProps = { children: ReactNode };

@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { Pressable, StyleSheet, View } from "react-native";
-import { Icon, Text } from "react-native-paper";
+import { Text } from "react-native-paper";
+import { Icon } from "@/components/Icon";
 import { useColors } from "@/hooks/use-colors";
 import type { IconName } from "@/lib/icons";
 import { RADIUS, SPACING } from "@/lib/theme";

@@ -1,0 +1,47 @@
+import { fireEvent, render, screen } from "@testing-library/react-native";
+import { I18nextProvider } from "react-i18next";
+import { DateInput } from "@/components/form/DateInput";
+import { TimeInput } from "@/components/form/TimeInput";
+import { Icon } from "@/components/Icon";
+import { AppThemeProvider } from "@/components/shell/AppThemeProvider";
+import { i18n } from "@/lib/i18n";
+import { createIconSvg } from "@/lib/icons";
+
+jest.useFakeTimers();
+
+function openPicker(input) {
+  render(<I18nextProvider i18n={i18n}>{input}</I18nextProvider>, { wrapper: AppThemeProvider });
+  fireEvent.press(screen.getByRole("button"));
+}
+
+function listDrawnIcons() {
+  return [...new Set(screen.UNSAFE_getAllByType(Icon).map(({ props }) => props.source))].sort();
+}
+
+it("rejects a name that is not in the icon set", () => {
+  expect(() => createIconSvg("beer")).toThrow('name "beer" is not exported by lib/icon-set.ts');
+});
+
+it("draws the time picker's icon in both of its modes", () => {
+  openPicker(<TimeInput label="Opens" time="18:00" onChange={jest.fn()} />);
+  expect(listDrawnIcons()).toEqual(["keyboard-outline"]);
+
+  fireEvent.press(screen.getByLabelText("toggle keyboard"));
+  expect(listDrawnIcons()).toEqual(["clock-outline"]);
+});
+
+it("draws the calendar's icons, also while a year is chosen", () => {
+  openPicker(<DateInput label="Day" date="2027-03-10" minDate="2027-03-01" onChange={jest.fn()} />);
+  // The calendar renders once it has a size.
+  for (const view of screen.UNSAFE_root.findAll(
+    ({ type, props }) => type === "View" && props.onLayout,
+  ))
+    fireEvent(view, "layout", {
+      persist() {},
+      nativeEvent: { layout: { width: 390, height: 430 } },
+    });
+  expect(listDrawnIcons()).toEqual(["chevron-left", "chevron-right", "close", "menu-down"]);
+
+  fireEvent.press(screen.getByLabelText("March 2027"));
+  expect(listDrawnIcons()).toContain("menu-up");
+});
