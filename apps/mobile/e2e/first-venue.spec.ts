@@ -21,6 +21,7 @@ test("a venue goes from an empty database to a guest's search", async ({
     await getButton(page, "List your venue").click();
     await page.getByLabel("Venue name").fill("U Starého lisu");
     await page.getByLabel("Address").fill("Kozí 3, Olomouc");
+    await getButton(page, "Find the town or district").click();
     await page.getByRole("searchbox").fill("olomouc");
     await getButton(page, /^Olomouc/)
       .first()
