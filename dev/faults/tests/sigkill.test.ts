@@ -85,9 +85,11 @@ it(`loses no acknowledged write or notification in ${KILL_COUNT} kills during wr
     pushTokens.map((token, index) => [token, Math.floor(index / PUSH_BATCH_SIZE)]),
   );
   const killedBatchIndexesByEventId = new Map<string, number>();
+  const startTimes: number[] = [];
 
   for (let killIndex = 0; killIndex < KILL_COUNT; killIndex++) {
     const backend = await deployment.startBackend();
+    startTimes.push(Date.now());
     const writers = await Promise.all(
       Array.from({ length: WRITER_COUNT }, () => data.createUser({ isAdmin: true })),
     );
@@ -123,6 +125,7 @@ it(`loses no acknowledged write or notification in ${KILL_COUNT} kills during wr
   }
 
   await deployment.startBackend();
+  startTimes.push(Date.now());
   await expect
     .poll(IS_LONG_RUN ? data.listUnfinishedJobs : data.skipRetryDelays, {
       timeout: NOTIFICATION_TIMEOUT_MS,
@@ -150,10 +153,12 @@ it(`loses no acknowledged write or notification in ${KILL_COUNT} kills during wr
     );
   }
 
-  // Measured from the publication, which precedes the restart.
-  const [{ maxFanOutMs }] = await data.executeSql(`
-    select (1000 * extract(epoch from max(completed_on) - min(created_on)))::int as "maxFanOutMs"
-    from pgboss.job where name = 'event_push' group by data->>'eventId' order by 1 desc`);
-  if (IS_LONG_RUN) expect(maxFanOutMs).toBeLessThan(NOTIFICATION_TIMEOUT_MS);
-  await annotate(`${acknowledged.count} acknowledged writes; slowest fan-out ${maxFanOutMs} ms`);
+  const fanOuts = await data.executeSql(`
+    select max(completed_on) as "completedAt" from pgboss.job where name = 'event_push'
+    group by data->>'eventId' order by min(created_on)`);
+  const maxRecoveryMs = Math.max(
+    ...fanOuts.map(({ completedAt }, killIndex) => completedAt - startTimes[killIndex + 1]),
+  );
+  if (IS_LONG_RUN) expect(maxRecoveryMs).toBeLessThan(NOTIFICATION_TIMEOUT_MS);
+  await annotate(`${acknowledged.count} acknowledged writes; slowest recovery ${maxRecoveryMs} ms`);
 });

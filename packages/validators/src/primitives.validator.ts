@@ -86,7 +86,9 @@ export function createQueryNumberSchema(numberSchema: z.ZodNumber): z.ZodType<nu
   );
 }
 
-export const queryBooleanSchema = z.stringbool({ truthy: ["true", "1"], falsy: ["false", "0"] });
+export const queryBooleanSchema = z
+  .stringbool({ truthy: ["true", "1"], falsy: ["false", "0"] })
+  .meta({ enum: ["true", "false", "1", "0"] });
 
 export const idSchema = z.guid().toLowerCase();
 export const idParamsSchema = z.object({ id: idSchema });

@@ -12,7 +12,7 @@ import {
   importWines,
 } from "../controllers/wine-import.controller";
 import { createJsonResponse, createResponse } from "../http/responses";
-import { BINARY_SCHEMA, defineRoute, type Route } from "./define-route";
+import { BINARY_SCHEMA, defineRoute, type Route, HTML_CONTENT } from "./define-route";
 
 function defineCsvRoute(name: string, summary: string, createCsv: typeof exportWines): Route {
   return defineRoute(
@@ -58,6 +58,7 @@ export const wineImportRoutes = [
           description: "Row errors, unless dryRun is set, or an invalid parameter",
           content: {
             "application/json": { schema: wineImportResultSchema.or(errorResponseSchema) },
+            ...HTML_CONTENT,
           },
         },
       },
