@@ -64,7 +64,7 @@ test.describe("in another time zone", () => {
       await page.getByRole("button", { name }).click();
 
     await expect(page.getByText("19:00–21:30")).toBeVisible();
-    await expect(page.getByText("Venue's local time (Europe/Prague)")).toBeVisible();
+    await expect(page.getByText("Venue’s local time (Europe/Prague)")).toBeVisible();
     expect(await app.getCalls("openDialer")).toMatchObject([{ phoneNumber: venue.phone }]);
     expect(await app.getCalls("shareMessage")).toMatchObject([
       {

@@ -18,7 +18,7 @@ test("a reported reply and a reported rating disappear without a refetch", async
   );
 
   for (const [actionName, text] of [
-    ["Report the venue's reply", REPLY],
+    ["Report the venue’s reply", REPLY],
     ["Report this rating", COMMENT],
   ] as const) {
     await page.getByRole("button", MENU_BUTTON).click();
@@ -51,7 +51,7 @@ test("a blocked author's ratings stay hidden until the member unblocks them", as
   await page.getByRole("tab", { name: "Profile" }).click();
   await page.getByRole("button", { name: "Blocked authors" }).click();
   await page.getByRole("button", { name: "Unblock Rude Reviewer" }).click();
-  await expect(page.getByText("You haven't blocked anyone")).toBeVisible();
+  await expect(page.getByText("You haven’t blocked anyone")).toBeVisible();
   await page.getByRole("tab", { name: "Venues" }).click();
   await expect(page.getByText(COMMENT)).toBeVisible();
 });

@@ -13,11 +13,11 @@ test("an operator switches venue and confirms its stale wine list with one tap",
   await app.openPath("/profile", { login: "operator" });
   await getButton(page, "Operator Console").click();
   await page.getByRole("radio", { name: venue.name }).click();
-  await expect(page.getByText("hasn't been confirmed in the last 30 days")).toBeVisible();
+  await expect(page.getByText("hasn’t been confirmed in the last 30 days")).toBeVisible();
   await expectAccessiblePage(page);
 
-  await getButton(page, "Yes, it's current").click();
-  await expect(page.getByText("hasn't been confirmed")).toBeHidden();
+  await getButton(page, "Yes, it’s current").click();
+  await expect(page.getByText("hasn’t been confirmed")).toBeHidden();
   const { wineListConfirmedAt } = await backend.guest.venues.getVenue(venue.id);
   expect(Date.parse(wineListConfirmedAt!)).toBeGreaterThan(Date.parse(venue.wineListConfirmedAt!));
 
@@ -66,7 +66,7 @@ test("an operator is refused the console of a venue that they do not run", async
   const { id } = await backend.getVenueByName("Hanácká sklenka");
   await app.openPath(`/operator/${id}`, { login: "operator" });
 
-  await expect(page.getByText("You don't have permission to do that.")).toBeVisible();
+  await expect(page.getByText("You don’t have permission to do that.")).toBeVisible();
 });
 
 test("hours take a break, a copy and a closure, and an overnight overlap is explained", async ({
@@ -130,7 +130,7 @@ test("feedback charts read out their figures, and a reply is published and delet
   ).toHaveCount(12);
   await expectAccessiblePage(page);
 
-  await getButton(page, "All reviews (43)").click();
+  await getButton(page, "All ratings (43)").click();
   await getButton(page, /^Reply$/)
     .first()
     .click();

@@ -53,7 +53,7 @@ test("My ratings edits and deletes a rating, and says why it was hidden", async 
 
   await page.getByRole("button", { name: "Delete your rating" }).click();
   await page.getByRole("button", { name: "Delete", exact: true }).click();
-  await expect(page.getByText("You haven't rated anything yet")).toBeVisible();
+  await expect(page.getByText("You haven’t rated anything yet")).toBeVisible();
 });
 
 test("a member exports their data and deletes the account", async ({ app, backend, page }) => {

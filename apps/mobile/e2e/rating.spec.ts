@@ -145,7 +145,7 @@ test("an operator pages through their venue's ratings but cannot add one", async
   await app.openPath(`/venue/${venue.id}/ratings`, { login: "operator" });
 
   await expect(page.getByRole("button", { name: "Add your rating" })).toBeDisabled();
-  await expect(page.getByText("You can't rate your own venue or its wines.")).toBeVisible();
+  await expect(page.getByText("You can’t rate your own venue or its wines.")).toBeVisible();
   await page.getByText("Authors have a confirmed e-mail; visits are not verified.").hover();
   await expectAccessiblePage(page);
   await expect

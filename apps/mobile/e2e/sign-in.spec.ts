@@ -32,7 +32,7 @@ test("a first sign-in asks for a name and completes the action that prompted it"
   const code = await backend.getLatestCode("jana@decivino.test");
   const codeInput = page.getByRole("textbox", { name: "Six-digit code" });
   await codeInput.pressSequentially(code === "000000" ? "111111" : "000000");
-  await expect(page.getByRole("alert")).toContainText("That code isn't right.");
+  await expect(page.getByRole("alert")).toContainText("That code isn’t right.");
   await expectAccessiblePage(page);
   await codeInput.fill(`Your code: ${code.slice(0, 3)} ${code.slice(3)}`);
 

@@ -109,7 +109,7 @@ test("the wine list filters, and opens and shares a wine while offline", async (
 
   await expect(page.getByText(wine.description)).toBeVisible();
   await expect(page.getByRole("button", { name: "Rate now" })).toBeDisabled();
-  await expect(page.getByText("You can rate again when you're back online.")).toBeVisible();
+  await expect(page.getByText("You can rate again when you’re back online.")).toBeVisible();
   expect(await app.getCalls("shareMessage")).toMatchObject([
     { text: expect.stringContaining(wine.name), url: `${backend.url}/wine/${wine.id}` },
   ]);

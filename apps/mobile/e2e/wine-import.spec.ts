@@ -43,7 +43,9 @@ test("an operator imports a file, and a guest sees the new prices with the old r
   await expectAccessiblePage(page);
   expect(await backend.guest.wines.getWine(wine.id)).toMatchObject({ priceMinor: wine.priceMinor });
 
-  await page.getByRole("switch", { name: `Deactivate ${missingCount} missing wines` }).click();
+  await page
+    .getByRole("switch", { name: `Take ${missingCount} missing wines off the list` })
+    .click();
   await page.getByRole("button", { name: `Save ${missingCount + 2} changes` }).click();
   await expect(page.getByText("Your wine list is up to date.")).toBeVisible();
 

@@ -9,7 +9,7 @@ export const admin = {
   openConsole: "Otevřít ve správě podniku",
   claims: {
     title: "Žádosti",
-    tabLabel: "Žádosti, čeká: {{itemCount}}",
+    tabLabel: "Žádosti, čekající: {{itemCount}}",
     venueStatus: {
       pending: "Nový podnik",
       approved: "Podnik už je zveřejněný",
@@ -19,7 +19,7 @@ export const admin = {
     approval: {
       title: "Má podnik systém na uchování vína?",
       message:
-        "Schválením potvrzujete, že podnik {{name}} uchovává otevřené lahve v profesionálním systému. Jeho provozovatelem se stane {{email}}.",
+        "Schválením potvrzujete, že podnik {{name}} používá profesionální systém na uchování vína. Jeho provozovatelem se stane {{email}}.",
     },
     rejection: {
       action: "Zamítnout žádost",
@@ -30,8 +30,9 @@ export const admin = {
     },
     approved: "Žádost schválena: {{name}}",
     rejected: "Žádost zamítnuta: {{name}}",
-    alreadyDecided: "O této žádosti už rozhodl některý ze správců. Platí dřívější rozhodnutí.",
-    empty: "Žádná žádost nečeká",
+    alreadyDecided:
+      "O této žádosti už rozhodl některý z administrátorů. Platí dřívější rozhodnutí.",
+    empty: "Žádné čekající žádosti",
     emptyHint: "Žádosti o přidání nebo správu podniku se tu řadí od nejstarší.",
   },
   reports: {
@@ -82,11 +83,11 @@ export const admin = {
     action: "Odebrat odpověď",
     title: "Odebrat odpověď podniku?",
     message: "Odpověď nepůjde obnovit. Hodnocení zůstane.",
-    done: "Odpověď je odebraná.",
+    done: "Odpověď byla odebrána.",
   },
   venues: {
     title: "Podniky",
-    tabLabel: "Podniky, čeká: {{itemCount}}",
+    tabLabel: "Podniky, čekající: {{itemCount}}",
     search: "Hledat podle názvu",
     filter: {
       pending: "Čekající",
@@ -120,14 +121,14 @@ export const admin = {
     },
     empty: "Žádné podniky",
     emptyHint: "Zkuste jinou část názvu. Najdete tu importované podniky i ty ze žádostí.",
-    emptyFilterHint: "V tomto stavu jsme žádný podnik nenašli.",
+    emptyFilterHint: "Tomuto filtru neodpovídá žádný podnik.",
     clearFilter: "Hledat ve všech",
   },
   operatorRemoval: {
     action: "Odebrat provozovatele",
     title: "Odebrat provozovatele?",
     message: "Účet {{email}} už nebude moct upravovat podnik {{name}}. Vína i akce zůstanou.",
-    done: "Provozovatel je odebraný.",
+    done: "Provozovatel byl odebrán.",
   },
   users: {
     summary: {
@@ -145,7 +146,7 @@ export const admin = {
     suspension: {
       title: "Pozastavit tento účet?",
       message:
-        "Účet {{email}} si bude moct vše prohlížet, ale nic nezveřejní. Dřívější hodnocení zůstanou vidět.",
+        "Z účtu {{email}} půjde dál vše prohlížet, ale nepůjde nic zveřejnit. Dřívější hodnocení zůstanou vidět.",
       confirm: "Pozastavit",
     },
     reinstate: "Obnovit účet",

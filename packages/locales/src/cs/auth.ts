@@ -22,7 +22,7 @@ export const auth = {
   },
   name: {
     title: "Jak vám máme říkat?",
-    message: "Toto jméno se zobrazí u vašich hodnocení. Váš e-mail nikdy.",
+    message: "Toto jméno se zobrazí u vašich hodnocení. Váš e-mail ostatní neuvidí.",
     submit: "Pokračovat",
   },
 } as const;

@@ -4,7 +4,7 @@ export const claim = {
     address: "Adresa",
     addressHint: "Ulice, číslo a obec",
     phone: "Telefon (nepovinné)",
-    phoneHint: "Hosté si na něm zarezervují stůl.",
+    phoneHint: "Na toto číslo hosté volají kvůli rezervaci.",
     website: "Web (nepovinné)",
   },
   location: {
@@ -23,7 +23,7 @@ export const claim = {
   },
   form: {
     newVenueIntro:
-      "V Decivinu jsou jen podniky, které otevřené lahve uchovávají v profesionálním systému. Každou žádost ověříme a odpovíme e-mailem.",
+      "V Decivinu jsou jen podniky, které otevřené lahve chrání profesionálním systémem na uchování vína. Každou žádost ověříme a odpovíme e-mailem.",
     existingVenueIntro:
       "Jakmile ověříme, že podnik provozujete, budete moct upravovat jeho vína, otevírací dobu a akce. Odpovíme e-mailem.",
     verification: "Ověření",
@@ -31,17 +31,17 @@ export const claim = {
     messageHint:
       "Jaký systém na uchování vína používáte a jak se s vámi spojíme? Hosté tento text neuvidí.",
     submit: "Odeslat žádost",
-    sent: "Žádost jsme přijali. Odpovíme e-mailem.",
+    sent: "Žádost je odeslaná. Odpovíme e-mailem.",
   },
   status: {
-    pending: "Posuzujeme",
+    pending: "Posuzuje se",
     approved: "Schváleno",
     rejected: "Zamítnuto",
   },
   sentOn: "Odesláno {{date}}",
   pendingHint: "Jakmile rozhodneme, pošleme vám e-mail.",
   reason: "Důvod: {{reason}}",
-  accessRemoved: "Správce vám mezitím přístup k tomuto podniku odebral.",
+  accessRemoved: "Administrátor vám mezitím přístup k tomuto podniku odebral.",
   openConsole: "Otevřít správu podniku",
   empty: "Zatím žádné žádosti",
   emptyHint:

@@ -26,7 +26,7 @@ export const common = {
   unavailableOffline: "Bude k dispozici, až budete znovu online.",
   notFound: {
     title: "Už není k dispozici",
-    message: "Obsah už nejspíš není aktuální, nebo je odkaz neúplný.",
+    message: "Obsah už možná není aktuální, byl odstraněn, nebo je odkaz neúplný.",
     action: "Hledat dál",
   },
   discard: {
@@ -45,7 +45,7 @@ export const common = {
   starCount_other: "{{count}} hvězdiček",
   starMeaning: {
     "1": "Špatné",
-    "2": "Slabší",
+    "2": "Ucházející",
     "3": "Dobré",
     "4": "Velmi dobré",
     "5": "Výborné",

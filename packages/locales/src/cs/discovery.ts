@@ -26,7 +26,7 @@ export const discovery = {
   radius: {
     title: "Okruh hledání",
     value: "{{radiusKm}}\u00a0km",
-    widen: "Hledat do {{radiusKm}}\u00a0km",
+    widen: "Hledat v okruhu {{radiusKm}}\u00a0km",
     description: {
       "1": "Kousek pěšky",
       "5": "Pár zastávek tramvají",
@@ -42,7 +42,7 @@ export const discovery = {
     hiddenCount_few: "{{count}} skryté podniky",
     hiddenCount_many: "{{count}} skrytého podniku",
     hiddenCount_other: "{{count}} skrytých podniků",
-    title: "Kdy se chystáte?",
+    title: "Kdy chcete vyrazit?",
     day: "Den",
     today: "Dnes",
     time: "Čas",
@@ -62,17 +62,17 @@ export const discovery = {
     places: "Místa",
     didYouMean: "Možná hledáte",
     notFound: "Místo nenalezeno",
-    notFoundHint: "Zkontrolujte překlepy, nebo zkuste nejbližší město.",
+    notFoundHint: "Zkontrolujte název, nebo zkuste nejbližší město.",
     offline: "Bez připojení najdete jen nedávná místa a podniky, které jste už viděli.",
   },
   empty: {
     nearest: "Nejbližší podniky",
     noVenues: {
       title: "Do {{radiusKm}}\u00a0km žádný podnik",
-      message: "Uvádíme jen podniky, které udržují otevřené lahve čerstvé.",
+      message: "Uvádíme jen podniky, kde víno zůstává svěží i po otevření lahve.",
     },
     filtered: {
-      title: "V tuto dobu nemá nikdo otevřeno",
+      title: "V tuto dobu je všude zavřeno",
       message: "Podniky do {{radiusKm}}\u00a0km mají zavřeno, nebo otevírací dobu neuvádějí.",
       action: "Zobrazit všechny podniky",
     },

@@ -8,12 +8,12 @@ export const event = {
   },
   cancelled: "Podnik tuto akci zrušil.",
   ended: "Tato akce už skončila",
-  showUpcoming: "Zobrazit chystané akce",
+  showUpcoming: "Zobrazit nadcházející akce",
   list: {
     title: "Akce",
     showAll: "Všechny akce ({{total}})",
-    empty: "Žádné chystané akce",
-    emptyHint: "Odběratelům dáme o každé nové hned vědět.",
+    empty: "Žádné nadcházející akce",
+    emptyHint: "O každé nové akci dáme odběratelům hned vědět.",
   },
   calendar: {
     add: "Přidat do kalendáře",

@@ -24,7 +24,7 @@ export const legal = {
     terms: {
       title: "Podmínky používání",
       introduction:
-        "Decivino je bezplatný průvodce podniky, které nalévají víno po skleničce a udržují ho čerstvé. Víno neprodává a nepřijímá rezervace ani platby.",
+        "Decivino je bezplatný průvodce podniky, které nalévají víno po skleničce a dbají o jeho svěžest. Víno neprodává a nepřijímá rezervace ani platby.",
       sections: {
         account: {
           heading: "Kdo může Decivino používat",
@@ -32,7 +32,7 @@ export const legal = {
         },
         listings: {
           heading: "Vína, ceny a otevírací doba",
-          text: "Tyto údaje zadávají podniky a naši správci a nemusí být vždy aktuální. Platí to, co vám podnik sdělí na místě.",
+          text: "Tyto údaje zadávají podniky a naši administrátoři. Nemusí být vždy aktuální. Platí to, co vám podnik sdělí na místě.",
         },
         ratings: {
           heading: "Vaše hodnocení",
@@ -44,11 +44,11 @@ export const legal = {
         },
         moderation: {
           heading: "Moderování",
-          text: "Každý člen může nahlásit hodnocení či odpověď a zablokovat autora. Při porušení těchto podmínek mohou naši správci skrýt hodnocení nebo podnik, odstranit odpověď a pozastavit účtu možnost přispívat. Pokud s rozhodnutím nesouhlasíte, napište nám.",
+          text: "Každý člen může nahlásit hodnocení či odpověď a zablokovat autora. Při porušení těchto podmínek mohou naši administrátoři skrýt hodnocení nebo podnik, odstranit odpověď a pozastavit účtu možnost přispívat. Pokud s rozhodnutím nesouhlasíte, napište nám.",
         },
         availability: {
           heading: "Dostupnost a změny",
-          text: "Decivino se může měnit a občas nemusí být dostupné. Platné podmínky najdete vždy zde. Vaše zákonná spotřebitelská práva nijak neomezují.",
+          text: "Decivino se může měnit a občas nemusí být dostupné. Platné podmínky najdete vždy zde. Nijak neomezují práva, která jako spotřebitel máte ze zákona.",
         },
       },
     },
@@ -59,11 +59,11 @@ export const legal = {
       sections: {
         account: {
           heading: "Co ukládáme",
-          text: "Abychom mohli vést váš účet, ukládáme e-mailovou adresu, zobrazované jméno, jazyk, nastavení oznámení, čas vzniku a posledního použití každého přihlášení a to, co sami přidáte: oblíbené podniky, odběry, hodnocení, nahlášení, blokované autory, žádosti o správu a podniky, které provozujete.",
+          text: "Abychom mohli vést váš účet, ukládáme e-mailovou adresu, zobrazované jméno, jazyk, nastavení oznámení, čas vzniku a posledního použití každého přihlášení a to, co sami přidáte: oblíbené podniky, odběry, hodnocení, hlášení, zablokované autory, žádosti o správu a podniky, které provozujete.",
         },
         visibility: {
           heading: "Kdo to vidí",
-          text: "Vaše hodnocení jsou veřejná včetně poznámek, data a zobrazovaného jména. Ostatní členové ani podniky vaši e-mailovou adresu nevidí. Přístup k ní mají naši správci, aby mohli vyřizovat žádosti a moderovat.",
+          text: "Vaše hodnocení jsou veřejná včetně poznámek, data a zobrazovaného jména. Ostatní členové ani podniky vaši e-mailovou adresu nevidí. Přístup k ní mají naši administrátoři, aby mohli vyřizovat žádosti a moderovat.",
         },
         location: {
           heading: "Vaše poloha",
@@ -75,11 +75,11 @@ export const legal = {
         },
         providers: {
           heading: "Další služby",
-          text: "Mapy poskytuje na iPhonu Apple a na Androidu Google. Podle svých vlastních zásad dostávají vaši IP adresu a oblast, kterou si prohlížíte. Naše e-maily procházejí poštovním serverem.\nPokud povolíte oznámení, uložíme si token vašeho telefonu a doručuje je Apple nebo Google.\nKdyž aplikace selže, může službě Sentry odeslat typ chyby, její místo v kódu a verzi aplikace a systému. Hlášení neobsahuje e-mailovou adresu, polohu ani nic, co jste napsali.",
+          text: "Mapy poskytuje na iPhonu Apple a na Androidu Google. Podle svých vlastních zásad dostávají vaši IP adresu a oblast, kterou si prohlížíte. Naše e-maily procházejí poštovním serverem.\nPokud povolíte oznámení, uložíme si token vašeho telefonu. Oznámení pak doručuje Apple nebo Google.\nKdyž aplikace selže, může službě Sentry odeslat typ chyby, její místo v kódu a verzi aplikace a systému. Zpráva o chybě neobsahuje e-mailovou adresu, polohu ani nic, co jste napsali.",
         },
         retention: {
           heading: "Jak dlouho údaje uchováváme",
-          text: "Kód platí 10 minut a přihlášení končí po 90 dnech nečinnosti. Kvůli ochraně před zneužitím počítáme pokusy zhruba po dobu jednoho dne, a to pod nečitelným otiskem vaší e-mailové a IP adresy.\nVše ostatní zůstává, dokud to nesmažete nebo nezrušíte účet. Údaje, vína, akce a odpovědi zveřejněné jménem podniku zůstanou u podniku bez vazby na vás.",
+          text: "Kód platí 10 minut a přihlášení končí po 90 dnech nečinnosti. Kvůli ochraně před zneužitím počítáme pokusy zhruba po dobu jednoho dne, a to pod nečitelným otiskem vaší e-mailové a IP adresy.\nVše ostatní zůstává, dokud to nesmažete nebo dokud nesmažete celý účet. Údaje, vína, akce a odpovědi zveřejněné jménem podniku zůstanou u podniku bez vazby na vás.",
         },
         rights: {
           heading: "Vaše práva",
@@ -90,7 +90,7 @@ export const legal = {
     contact: {
       title: "Kontakt",
       introduction:
-        "Napište nám, pokud máte dotaz, žádost ohledně svých údajů nebo nesouhlasíte s naším rozhodnutím. Jde-li o váš účet, pište z adresy, kterou se přihlašujete.",
+        "Napište nám, pokud máte dotaz či žádost ohledně svých údajů nebo pokud nesouhlasíte s naším rozhodnutím. Jde-li o váš účet, pište z adresy, kterou se přihlašujete.",
       sections: {
         reservations: {
           heading: "Rezervace",
@@ -98,7 +98,7 @@ export const legal = {
         },
         corrections: {
           heading: "Něco nesedí?",
-          text: "Špatnou otevírací dobu nebo chybějící víno nahlaste v aplikaci přímo u podniku či vína. Dozví se o tom podnik i my.",
+          text: "Chybnou otevírací dobu nebo chybějící víno nahlaste v aplikaci přímo u podniku či vína. Dozví se o tom podnik i my.",
         },
         operators: {
           heading: "Pro podniky",
@@ -112,7 +112,7 @@ export const legal = {
       sections: {
         places: {
           heading: "Názvy míst",
-          text: "Hledání míst využívá data GeoNames pod licencí Creative Commons Uveďte původ 4.0 (CC BY 4.0). Data jsme profiltrovali, nově zaindexovali a doplnili o další místa.",
+          text: "Hledání míst využívá data GeoNames pod licencí Creative Commons Uveďte původ 4.0 (CC BY 4.0). Data jsme protřídili, znovu zaindexovali a doplnili o další místa.",
         },
         fonts: {
           heading: "Písma",

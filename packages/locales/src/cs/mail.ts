@@ -1,10 +1,10 @@
 export const mail = {
-  footer: "Decivino – dobré víno po skleničkách. Máte dotaz? Napište nám na {{contactEmail}}",
+  footer: "Decivino – dobré víno po skleničce. Máte dotaz? Napište nám na {{contactEmail}}",
   signIn: {
     subject: "{{code}} je váš kód pro Decivino",
     heading: "Váš ověřovací kód",
     instruction:
-      "Zadáním tohoto kódu potvrdíte ve službě Decivino svou e-mailovou adresu. Platí {{minutes}} minut a lze ho použít jen jednou.",
+      "Zadáním tohoto kódu v Decivinu potvrdíte svou e-mailovou adresu. Platí {{minutes}} minut a lze ho použít jen jednou.",
     warning: "Kód nikomu nesdělujte. Pokud jste o něj nežádali, můžete tento e-mail ignorovat.",
   },
   claimApproved: {

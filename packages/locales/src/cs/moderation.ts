@@ -6,11 +6,11 @@ export const moderation = {
       rating: "Nahlásit hodnocení",
       reply: "Nahlásit odpověď podniku",
       wine: "Nahlásit víno",
-      venue: "Nahlásit chybu",
+      venue: "Nahlásit problém",
     },
     abuseHint:
-      "Obsah se vám přestane zobrazovat a posoudí ho moderátor. Autor se nedozví, kdo ho nahlásil.",
-    listingHint: "Dáme vědět podniku i našim moderátorům. Vaše jméno neuvidí.",
+      "Obsah se vám přestane zobrazovat a posoudí ho administrátor. Autor se nedozví, kdo ho nahlásil.",
+    listingHint: "Dáme vědět podniku i našim administrátorům. Vaše jméno neuvidí.",
     reasonLabel: "Co je špatně?",
     submit: "Odeslat hlášení",
     sent: "Děkujeme, hlášení jsme přijali.",
@@ -26,7 +26,7 @@ export const moderation = {
   },
   block: {
     action: "Zablokovat autora",
-    hint: "Jeho hodnocení už neuvidíte. Nedozví se o tom.",
+    hint: "Hodnocení této osoby už neuvidíte. Nedozví se o tom.",
     blocked: "Zablokováno: {{name}}",
     unblocked: "Odblokováno: {{name}}",
   },

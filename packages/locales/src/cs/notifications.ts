@@ -1,7 +1,7 @@
 export const notifications = {
   title: "Oznámení",
   venueEvents: "Akce podniků",
-  venueEventsHint: "Když podnik, který odebíráte, ohlásí, přesune nebo zruší akci.",
+  venueEventsHint: "Když podnik z vašich odběrů zveřejní, přesune nebo zruší akci.",
   scope: "Nastavení platí pro všechny telefony s vaším účtem. Jiná oznámení Decivino neposílá.",
   disabled: "Oznámení o akcích máte ve svém účtu vypnutá.",
   undetermined: "Tento telefon zatím oznámení z aplikace Decivino nezobrazuje.",

@@ -11,10 +11,10 @@ export const operator = {
     pending:
       "Hosté podnik uvidí, jakmile ho schválíme. Vinný lístek a otevírací dobu si můžete připravit už teď.",
     hidden:
-      "Správce tento podnik skryl. Vína, otevírací doba i hodnocení zůstávají uložené. Kontakt na nás najdete v Profilu.",
+      "Administrátor tento podnik skryl. Vína, otevírací doba i hodnocení zůstávají uložené. Kontakt na nás najdete v Profilu.",
   },
   checklist: {
-    title: "Doplňte svůj profil",
+    title: "Doplňte profil podniku",
     progress: "Hotovo {{completeCount}} z {{totalCount}}",
     wines: "Přidejte vína po skleničce",
     hours: "Přidejte otevírací dobu",
@@ -65,9 +65,9 @@ export const operator = {
     hint: "Klepnutím na den nastavíte časy nebo je zkopírujete.",
     notSet: "Nezadáno",
     isOpen: "V tento den otevřeno",
-    opens: "Otevíráme",
-    closes: "Zavíráme",
-    overnight: "Zavíráte až následující den.",
+    opens: "Otevírá",
+    closes: "Zavírá",
+    overnight: "Zavírá až následující den.",
     allDay: "Otevřeno 24 hodin.",
     overlap: "Překrývá se s časem {{opens}}–{{closes}} ({{day}}).",
     add: "Přidat další čas",
@@ -109,7 +109,7 @@ export const operator = {
     vintage: "Ročník",
     colour: "Barva",
     pours: "Míry a ceny",
-    poursHint: "První je vaše běžná sklenka a zobrazuje se v seznamech.",
+    poursHint: "První je základní sklenička a zobrazuje se v seznamech.",
     volume: "Objem (ml)",
     price: "Cena ({{currency}})",
     currency: "Měna",
@@ -126,7 +126,7 @@ export const operator = {
     add: "Nová akce",
     repeat: "Naplánovat znovu",
     empty: {
-      title: "Nic v plánu",
+      title: "Žádné naplánované akce",
       message:
         "Chystáte degustaci nebo večer s vinařem? Zveřejněte akci a odběratelé dostanou oznámení.",
     },
@@ -138,7 +138,7 @@ export const operator = {
     startTime: "Čas začátku",
     endDate: "Datum konce",
     endTime: "Čas konce",
-    timeZone: "Platí místní čas podniku ({{timeZone}}), kde je teď {{time}}.",
+    timeZone: "Platí místní čas podniku ({{timeZone}}). Teď je tam {{time}}.",
     descriptionHint: "Vína, cena a způsob rezervace.",
     notification: {
       published: "Odběratelé dostanou oznámení hned po zveřejnění.",
@@ -164,7 +164,7 @@ export const operator = {
     title: "Zpětná vazba",
     tabs: {
       overview: "Přehled",
-      reviews: "Recenze",
+      reviews: "Hodnocení",
       wines: "Vína",
     },
     emptyHint:
@@ -174,7 +174,7 @@ export const operator = {
     trend: "Měsíc po měsíci",
     trendHint: "Průměrné hodnocení za poslední rok. Klepnutím na měsíc zobrazíte čísla.",
     recentComments: "Nejnovější komentáře",
-    allReviews: "Všechny recenze ({{ratingCount}})",
+    allReviews: "Všechna hodnocení ({{ratingCount}})",
     bestWines: "Nejlépe hodnocená",
     worstWines: "Nejhůře hodnocená",
     recentWineRatings: "Nejnovější hodnocení",
@@ -184,18 +184,18 @@ export const operator = {
     edit: "Upravit odpověď",
     title: "Veřejná odpověď",
     text: "Vaše odpověď",
-    hint: "Pod recenzí ji uvidí všichni.",
+    hint: "Pod hodnocením ji uvidí všichni.",
     publish: "Zveřejnit odpověď",
     saved: "Odpověď je zveřejněná.",
     deletion: {
       action: "Smazat odpověď",
-      title: "Smazat vaši odpověď?",
-      message: "Recenze zůstane a později můžete odpovědět znovu.",
+      title: "Smazat odpověď?",
+      message: "Hodnocení zůstane a později můžete odpovědět znovu.",
     },
   },
   reports: {
     title: "Hlášení hostů",
-    summary: "Chybějící vína, chybné časy",
+    summary: "Chybějící vína, chybná otevírací doba",
     openCount: "K řešení: {{reportCount}}",
     count_one: "Nahlášeno jednou, {{date}}",
     count_few: "Nahlášeno {{count}}× od {{date}}",
@@ -208,16 +208,16 @@ export const operator = {
     },
     hours: {
       reason: "Chybná otevírací doba",
-      fix: "Upravit časy",
+      fix: "Upravit otevírací dobu",
     },
     closure: {
       reason: "Trvale zavřeno",
       fix: "Zadat termín",
-      hint: "Máte zavřeno jen dočasně? Zadejte termín. Pokud jste skončili natrvalo, nechte hlášení otevřené, vidí ho i správci.",
+      hint: "Máte zavřeno jen dočasně? Zadejte termín. Pokud jste zavřeli natrvalo, nechte hlášení otevřené, vidí ho i administrátoři.",
     },
     resolve: "Vyřešeno",
     resolved: "Hlášení je vyřešené.",
-    wineDeactivated: "Staženo z nabídky. Znovu ho zapnete ve vinném lístku.",
+    wineDeactivated: "Víno je stažené z nabídky. Vrátit ho můžete v části Vinný lístek.",
     empty: {
       title: "Není co opravovat",
       message: "Když host nahlásí chybějící víno nebo chybnou otevírací dobu, uvidíte to tady.",

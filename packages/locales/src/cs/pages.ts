@@ -8,7 +8,7 @@ export const pages = {
     requirement: "V telefonu je potřeba mít aplikaci Decivino.",
     download: "Ještě aplikaci nemáte?",
     invitation: {
-      home: "Zjistěte, co se dnes večer nalévá ve vašem okolí.",
+      home: "Zjistěte, jaká vína nalévají ve vašem okolí.",
       venue: "Uložte si podnik, hodnoťte jeho vína a mějte přehled o akcích.",
       wine: "Právě ho ochutnáváte? Zapište si svůj dojem.",
       event: "Odebírejte akce podniku a dozvíte se o změnách i novinkách.",
@@ -34,13 +34,13 @@ export const pages = {
   tableCard: {
     title: "Kartička na stůl",
     printHint:
-      "Vytiskněte stránku z nabídky prohlížeče. Na list A4 se vejdou čtyři kartičky, rozstřihněte je podle čárkovaných čar.",
+      "Vytiskněte stránku z nabídky prohlížeče. Na list A4 se vejdou čtyři kartičky, rozstřihněte je podél přerušovaných čar.",
     instruction: "Naskenujte si dnešní vinný lístek",
     qrCode: "QR kód, který otevře vinný lístek",
   },
   deletion: {
     introduction:
-      "Účet v Decivinu tu můžete smazat i bez aplikace. Pošleme vám e-mailem kód, kterým potvrdíte, že je váš.",
+      "Účet v Decivinu tu můžete smazat i bez aplikace. Pošleme vám e-mailem kód, kterým potvrdíte, že účet patří vám.",
     scope: "Co natrvalo odstraníte",
     invalidEmail: "Zadejte celou e-mailovou adresu, kterou se přihlašujete.",
     changeEmail: "Použít jinou adresu",

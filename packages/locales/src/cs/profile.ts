@@ -1,8 +1,8 @@
 export const profile = {
   invitation: {
-    title: "Ať na ta dobrá nezapomenete",
+    title: "Ať na dobrá vína nezapomenete",
     message:
-      "Po přihlášení si můžete ukládat oblíbené podniky, hodnotit vína a dozvíte se o degustacích.",
+      "Po přihlášení můžete ukládat oblíbené podniky, hodnotit vína a dostávat oznámení o degustacích.",
   },
   displayName: "Zobrazované jméno",
   addName: "Doplňte své jméno",
@@ -26,16 +26,16 @@ export const profile = {
     openTarget: "Otevřít: {{name}}",
     edit: "Upravit hodnocení: {{name}}",
     delete: "Smazat hodnocení: {{name}}",
-    hidden: "Moderátor toto hodnocení před ostatními skryl.",
-    hiddenWithReason: "Moderátor toto hodnocení před ostatními skryl. Důvod: {{reason}}",
+    hidden: "Administrátor toto hodnocení před ostatními skryl.",
+    hiddenWithReason: "Administrátor toto hodnocení před ostatními skryl. Důvod: {{reason}}",
     targetUnavailable: "Už není v nabídce, hodnocení proto můžete jen smazat.",
     empty: "Zatím nemáte žádné hodnocení",
     emptyHint: "Ohodnoťte víno rovnou při ochutnávání a své poznámky pak najdete tady.",
     findWines: "Najít vína",
   },
   blocked: {
-    title: "Blokovaní autoři",
-    hint: "Hodnocení těchto lidí se vám nezobrazují. Oni o tom nevědí.",
+    title: "Zablokovaní autoři",
+    hint: "Hodnocení těchto lidí se vám nezobrazují. Nedozvědí se o tom.",
     since: "Zablokováno {{date}}",
     unblock: "Odblokovat",
     unblockUser: "Odblokovat: {{name}}",
@@ -48,7 +48,7 @@ export const profile = {
     message: "Smazáním účtu {{email}} natrvalo odstraníte:",
     ratings: "Svá hodnocení a poznámky",
     savedVenues: "Oblíbené podniky a odběry",
-    requests: "Žádosti, nahlášení a blokování",
+    requests: "Žádosti, hlášení a blokování",
     identity: "Své jméno a e-mailovou adresu",
     operatorNote:
       "Vaše podniky zůstanou v aplikaci i s víny a akcemi, ale ztratíte přístup k jejich správě.",

@@ -5,7 +5,7 @@ export const spreadsheet = {
     vintage: "Ročník",
     colour: "Barva",
     sparkling: "Šumivé",
-    glass: "Sklenka",
+    glass: "Sklenička",
     price: "Cena",
     currency: "Měna",
     description: "Popis",

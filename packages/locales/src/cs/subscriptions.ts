@@ -2,10 +2,10 @@ export const subscriptions = {
   title: "Odběry",
   subscribed: "Odběr je zapnutý. O nových akcích vám dáme vědět.",
   subscribedWithoutNotifications: "Odběr je zapnutý, ale oznámení máte vypnutá.",
-  removeVenue: "Zrušit odběr podniku {{name}}",
+  removeVenue: "Zrušit odběr akcí podniku {{name}}",
   removed: "Odběr zrušen: {{name}}",
   noEvents: "Žádné nadcházející akce",
   allEvents: "Všechny akce ({{total}})",
   empty: "Zatím nic neodebíráte",
-  emptyHint: "Klepněte u podniku na Odebírat a dozvíte se o jeho degustacích a dalších akcích.",
+  emptyHint: "Klepněte u podniku na „Odebírat“ a dozvíte se o jeho degustacích a dalších akcích.",
 } as const;

@@ -1,6 +1,6 @@
 export const venue = {
   title: "Podnik",
-  keptFresh: "Stále čerstvé",
+  keptFresh: "Stále svěží víno",
   call: "Zavolat",
   navigate: "Navigovat",
   subscribe: "Odebírat",
@@ -21,8 +21,8 @@ export const venue = {
   },
   listing: {
     title: "Údaje o podniku",
-    report: "Nahlásit chybu",
-    reportHint: "Špatná otevírací doba nebo trvale zavřeno",
+    report: "Nahlásit problém",
+    reportHint: "Chybná otevírací doba nebo trvale zavřeno",
     claim: "Tento podnik provozuji",
     claimHint: "Spravujte jeho vína, otevírací dobu a akce",
     manage: "Otevřít správu podniku",

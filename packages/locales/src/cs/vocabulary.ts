@@ -1,5 +1,5 @@
 export const vocabulary = {
-  tagline: "Najděte podniky, kde nalévají kvalitní víno po skleničce a udržují ho čerstvé.",
+  tagline: "Najděte podniky, kde nalévají kvalitní víno po skleničce a dbají o jeho svěžest.",
   responsibleDrinking: "Víno je jen pro dospělé. Vychutnávejte ho s mírou, a když pijete, neřiďte.",
   colour: { white: "Bílé", rosé: "Růžové", orange: "Oranžové", red: "Červené" },
   colourSection: {

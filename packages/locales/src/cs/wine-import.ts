@@ -3,7 +3,7 @@ export const wineImport = {
   introduction:
     "Použijte tabulku v Excelu nebo CSV, kterou už máte. Před uložením uvidíte všechny změny.",
   requirements:
-    "U nového vína stačí název, barva, objem sklenky a cena. Vinařství, ročník, popis a další objemy jsou nepovinné.",
+    "U nového vína stačí název, barva, objem skleničky a cena. Vinařství, ročník, popis a další objemy jsou nepovinné.",
   example: {
     header: { name: "Název", colour: "Barva", volume: "Objem", price: "Cena" },
     white: { name: "Pálava", colour: "bílé", volume: "0,15 l", price: "95 Kč" },
@@ -30,10 +30,10 @@ export const wineImport = {
   },
   preview: {
     title: "Kontrola importu",
-    deactivateMissing_one: "Deaktivovat {{count}} chybějící víno",
-    deactivateMissing_few: "Deaktivovat {{count}} chybějící vína",
-    deactivateMissing_many: "Deaktivovat {{count}} chybějícího vína",
-    deactivateMissing_other: "Deaktivovat {{count}} chybějících vín",
+    deactivateMissing_one: "Stáhnout z nabídky {{count}} chybějící víno",
+    deactivateMissing_few: "Stáhnout z nabídky {{count}} chybějící vína",
+    deactivateMissing_many: "Stáhnout z nabídky {{count}} chybějícího vína",
+    deactivateMissing_other: "Stáhnout z nabídky {{count}} chybějících vín",
     deactivateHint: "Hodnocení zůstanou pro případ, že se víno vrátí.",
     missingKept: "V tabulce nejsou. Hosté je uvidí i nadále.",
     missingDeactivated: "V tabulce nejsou. Hosté je už neuvidí.",
@@ -41,7 +41,7 @@ export const wineImport = {
     skippedRowCount_few: "Vynechali jsme {{count}} řádky.",
     skippedRowCount_many: "Vynechali jsme {{count}} řádku.",
     skippedRowCount_other: "Vynechali jsme {{count}} řádků.",
-    skippedRowsHint: "Poznámky, součty a vína bez ceny za sklenku se neimportují.",
+    skippedRowsHint: "Poznámky, součty a vína bez ceny za skleničku se neimportují.",
     ignoredColumns: "Vynechané sloupce: {{columns}}",
     apply_one: "Uložit {{count}} změnu",
     apply_few: "Uložit {{count}} změny",
@@ -58,9 +58,9 @@ export const wineImport = {
   },
   field: {
     status: "Stav",
-    active: "Aktivní",
-    inactive: "Neaktivní",
-    standardGlass: "Základní sklenka",
+    active: "V nabídce",
+    inactive: "Mimo nabídku",
+    standardGlass: "Základní sklenička",
     description: "Popis",
     removed: "Odebráno",
   },
@@ -77,20 +77,20 @@ export const wineImport = {
   },
   fileError: {
     tooLarge:
-      "Soubor je příliš velký. Zkopírujte jen vinný lístek do nového, nejvýše 5 MB a 10 000 řádků.",
+      "Soubor je příliš velký. Zkopírujte samotný vinný lístek do nového souboru (nejvýše 5 MB a 10 000 řádků).",
     unsupported:
       "Soubor nedokážeme přečíst. Uložte ho jako sešit Excelu (.xlsx) bez hesla nebo jako CSV.",
-    tooManyWines: "Podnik může mít nejvýše {{limit}} vín včetně neaktivních.",
+    tooManyWines: "Podnik může mít nejvýše {{limit}} vín včetně těch mimo nabídku.",
   },
   errorCode: {
     header_not_found:
-      "Nenašli jsme názvy sloupců. Přidejte nad vína řádek jako Název, Barva, Objem, Cena.",
+      "Nenašli jsme názvy sloupců. Přidejte nad vína řádek se záhlavím, například Název, Barva, Objem, Cena.",
     multiple_sheets:
       "Vinný lístek je na více listech ({{value}}). Ponechte jen ten aktuální, nebo vložte jeho buňky.",
     duplicate_column:
       "Tento sloupec znamená totéž co „{{value}}“. Jeden z nich přejmenujte nebo odstraňte.",
     missing_column: "Chybí povinný sloupec.",
-    no_data_rows: "Pod názvy sloupců není žádné víno s cenou za sklenku.",
+    no_data_rows: "Pod názvy sloupců není žádné víno s cenou za skleničku.",
     malformed_quotes:
       "Uvozovky nejsou uzavřené nebo jsou na špatném místě. Odstraňte je, nebo použijte sešit Excelu.",
     unexpected_cell:
@@ -101,14 +101,14 @@ export const wineImport = {
     missing_colour:
       "U nového vína chybí barva: bílé, růžové, oranžové nebo červené. Uveďte ji ve sloupci Barva nebo v nadpisu oddílu.",
     missing_volume:
-      "U ceny chybí objem sklenky. Uveďte ho ve sloupci Objem nebo v názvu sloupce, například „Cena 0,15 l“.",
-    missing_price: "Chybí cena za sklenku.",
+      "U ceny chybí objem skleničky. Uveďte ho ve sloupci Objem nebo v názvu sloupce, například „Cena 0,15 l“.",
+    missing_price: "Chybí cena za skleničku.",
     invalid_value: "Hodnotu „{{value}}“ nedokážeme přečíst. Napište ji znovu.",
     text_too_long: "Text je příliš dlouhý. Zkraťte ho.",
     invalid_vintage: "„{{value}}“ není ročník. Zadejte čtyřmístný rok nebo NV.",
     invalid_colour: "Barvu „{{value}}“ neznáme. Zadejte bílé, růžové, oranžové nebo červené.",
     invalid_boolean: "Místo „{{value}}“ zadejte ano nebo ne.",
-    invalid_volume: "„{{value}}“ není objem sklenky. Zadejte například 150 ml nebo 0,15 l.",
+    invalid_volume: "„{{value}}“ není objem skleničky. Zadejte například 150 ml nebo 0,15 l.",
     ambiguous_volume: "K hodnotě „{{value}}“ doplňte jednotku: ml, cl, dl nebo l.",
     invalid_price: "„{{value}}“ není cena. Zadejte jednu částku s nejvýše dvěma desetinnými místy.",
     price_count_mismatch:
@@ -120,8 +120,8 @@ export const wineImport = {
     conflicting_rows:
       "Na řádku {{value}} je stejné víno s jiným popisem nebo dostupností. Sjednoťte je, nebo změňte název.",
     duplicate_pour: "Cena tohoto vína a objemu už je na řádku {{value}}.",
-    too_many_pours: "Víno může mít nejvýše čtyři objemy sklenky.",
+    too_many_pours: "Víno může mít nejvýše čtyři objemy skleničky.",
     multiple_matches:
-      "Názvu „{{value}}“ odpovídá více vašich vín. Doplňte vinařství, ročník či barvu, nebo deaktivujte duplicitní víno.",
+      "Názvu „{{value}}“ odpovídá více vašich vín. Doplňte vinařství, ročník či barvu, nebo duplicitní víno stáhněte z nabídky.",
   },
 } as const;

@@ -5,8 +5,8 @@ export const wineSearch = {
   sort: { distance: "Nejbližší", rating: "Nejlépe hodnocená", price: "Nejlevnější" },
   sortDescription: {
     distance: "Nejdřív podniky, které máte nejblíž",
-    rating: "Mnoho dobrých hodnocení váží víc než jedno",
-    price: "Podle ceny za 100\u00a0ml, ať je sklenička jakákoli",
+    rating: "Mnoho dobrých hodnocení má větší váhu než jediné",
+    price: "Podle ceny za 100\u00a0ml, bez ohledu na objem skleničky",
   },
   pricePer100Ml: "{{price}} / 100\u00a0ml",
   mixedCurrencies: "Ceny v různých měnách řadíme zvlášť.",

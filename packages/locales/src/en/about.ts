@@ -27,6 +27,6 @@ export const about = {
   },
   listing: {
     title: "Why only equipped venues",
-    text: "From the street you can't tell how long a bottle has been open. So a venue appears in Decivino only after we have approved it as equipped with a preservation system, whoever made it.",
+    text: "From the street you can’t tell how long a bottle has been open. So a venue appears in Decivino only after we have approved it as equipped with a preservation system, whoever made it.",
   },
 } as const;

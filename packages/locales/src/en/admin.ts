@@ -24,8 +24,8 @@ export const admin = {
     rejection: {
       action: "Reject claim",
       hint: "We send the reason to {{email}}.",
-      noSystem: "We couldn't confirm a preservation system.",
-      notVerified: "We couldn't confirm that you run this venue.",
+      noSystem: "We couldn’t confirm a preservation system.",
+      notVerified: "We couldn’t confirm that you run this venue.",
       duplicate: "This venue is already listed.",
     },
     approved: "Claim for {{name}} approved.",
@@ -80,8 +80,8 @@ export const admin = {
   },
   replyRemoval: {
     action: "Remove reply",
-    title: "Remove the venue's reply?",
-    message: "The reply can't be restored. The rating stays.",
+    title: "Remove the venue’s reply?",
+    message: "The reply can’t be restored. The rating stays.",
     done: "Reply removed.",
   },
   venues: {
@@ -135,14 +135,14 @@ export const admin = {
     },
     suspend: {
       author: "Suspend author",
-      replyAuthor: "Suspend the reply's author",
+      replyAuthor: "Suspend the reply’s author",
       operator: "Suspend operator",
       claimant: "Suspend claimant",
     },
     suspension: {
       title: "Suspend this account?",
       message:
-        "{{email}} can still browse, but can't post anything that others see. Earlier ratings stay visible.",
+        "{{email}} can still browse, but can’t post anything that others see. Earlier ratings stay visible.",
       confirm: "Suspend",
     },
     reinstate: "Reinstate account",

@@ -3,17 +3,17 @@ export const auth = {
   email: {
     title: "Sign in to Decivino",
     message:
-      "We'll e-mail you a six-digit code. No password needed. If you're new, this creates your account.",
+      "We’ll e-mail you a six-digit code. No password needed. If you’re new, this creates your account.",
     expiredTitle: "Sign in again",
-    expiredMessage: "You've been signed out. Sign in to carry on where you left off.",
+    expiredMessage: "You’ve been signed out. Sign in to carry on where you left off.",
     label: "E-mail",
     submit: "Send code",
     consent:
-      "By continuing you accept the terms of use and confirm that you've read the privacy policy.",
+      "By continuing you accept the terms of use and confirm that you’ve read the privacy policy.",
   },
   code: {
     title: "Check your e-mail",
-    message: "We sent a code to {{email}}. It's valid for 10 minutes.",
+    message: "We sent a code to {{email}}. It’s valid for 10 minutes.",
     label: "Six-digit code",
     incomplete: "Enter all six digits.",
     resend: "Send a new code",

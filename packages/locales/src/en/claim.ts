@@ -16,8 +16,8 @@ export const claim = {
     map: "Map for placing the pin",
     pin: "Venue entrance",
     placePin: "Tap the map at the entrance",
-    usePosition: "I'm at the venue now",
-    positionUnavailable: "Your position isn't available. Enter the coordinates instead.",
+    usePosition: "I’m at the venue now",
+    positionUnavailable: "Your position isn’t available. Enter the coordinates instead.",
     coordinates: "Coordinates",
     coordinatesHint: "You can also paste them from a maps app.",
   },
@@ -25,13 +25,13 @@ export const claim = {
     newVenueIntro:
       "Decivino lists venues that keep open bottles fresh with a professional preservation system. We check each request and answer by e-mail.",
     existingVenueIntro:
-      "Once we've checked that you run this venue, you can edit its wines, hours and events. We answer by e-mail.",
+      "Once we’ve checked that you run this venue, you can edit its wines, hours and events. We answer by e-mail.",
     verification: "Verification",
     message: "Equipment and your role",
     messageHint:
-      "Which preservation system do you use, and how can we reach you? Guests don't see this.",
+      "Which preservation system do you use, and how can we reach you? Guests don’t see this.",
     submit: "Send request",
-    sent: "Request sent. We'll answer by e-mail.",
+    sent: "Request sent. We’ll answer by e-mail.",
   },
   status: {
     pending: "In review",
@@ -39,7 +39,7 @@ export const claim = {
     rejected: "Not approved",
   },
   sentOn: "Sent on {{date}}",
-  pendingHint: "We'll e-mail you as soon as we've decided.",
+  pendingHint: "We’ll e-mail you as soon as we’ve decided.",
   reason: "Reason: {{reason}}",
   accessRemoved: "An administrator has since removed your access to this venue.",
   openConsole: "Open the Operator Console",

@@ -21,9 +21,9 @@ export const common = {
   showMore: "Show more",
   clearSearch: "Clear search",
   loading: "Loading",
-  loadFailed: "This didn't load",
+  loadFailed: "This didn’t load",
   offlineBanner: "Offline – data may be outdated",
-  unavailableOffline: "Available again when you're back online.",
+  unavailableOffline: "Available again when you’re back online.",
   notFound: {
     title: "No longer available",
     message: "It may have ended or been removed, or the link is incomplete.",
@@ -31,13 +31,13 @@ export const common = {
   },
   discard: {
     title: "Discard your changes?",
-    message: "What you entered hasn't been saved.",
+    message: "What you entered hasn’t been saved.",
     confirm: "Discard",
     cancel: "Keep editing",
   },
   recovery: {
     title: "Something broke",
-    message: "Decivino couldn't show this screen. Everything you saved is safe.",
+    message: "Decivino couldn’t show this screen. Everything you saved is safe.",
   },
   starCount_one: "{{count}} star",
   starCount_other: "{{count}} stars",

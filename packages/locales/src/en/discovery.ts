@@ -13,8 +13,8 @@ export const discovery = {
   truncated: "Many venues here, so only the nearest are shown",
   center: { position: "Near you", mapArea: "Area on the map" },
   location: {
-    denied: "Decivino can't use your location. Allow it in Settings, or search for a place.",
-    unavailable: "Your location isn't available. Switch location on, or search for a place.",
+    denied: "Decivino can’t use your location. Allow it in Settings, or search for a place.",
+    unavailable: "Your location isn’t available. Switch location on, or search for a place.",
     timeout: "Finding you is taking a while. You can search for a place instead.",
     unknown: "Location unavailable. Search for any place.",
     outdated: "Showing your last known location",
@@ -57,7 +57,7 @@ export const discovery = {
     didYouMean: "Did you mean",
     notFound: "Place not found",
     notFoundHint: "Check the spelling, or try the nearest town.",
-    offline: "While you're offline, only recent places and venues you've seen can be found.",
+    offline: "While you’re offline, only recent places and venues you’ve seen can be found.",
   },
   empty: {
     nearest: "Nearest venues",
@@ -67,13 +67,13 @@ export const discovery = {
     },
     filtered: {
       title: "Nothing open at this time",
-      message: "Venues within {{radiusKm}}\u00a0km are closed or haven't listed their hours.",
+      message: "Venues within {{radiusKm}}\u00a0km are closed or haven’t listed their hours.",
       action: "Show all venues",
     },
     offline: {
       title: "Nothing saved for this area",
-      message: "Its venues will appear as soon as you're back online.",
+      message: "Its venues will appear as soon as you’re back online.",
     },
-    failed: { title: "Venues didn't load", message: "Please try again in a moment." },
+    failed: { title: "Venues didn’t load", message: "Please try again in a moment." },
   },
 } as const;

@@ -23,7 +23,7 @@ export const event = {
     cancelled: "The venue has cancelled this event. Delete it from your calendar too.",
     result: {
       added: "The event is in your calendar.",
-      denied: "Decivino isn't allowed to add to your calendar. You can allow it in Settings.",
+      denied: "Decivino isn’t allowed to add to your calendar. You can allow it in Settings.",
       unavailable: "This phone has no calendar to add to. Set one up in your calendar app first.",
     },
     duplicate: {

@@ -4,14 +4,14 @@ export const moderation = {
   report: {
     title: {
       rating: "Report this rating",
-      reply: "Report the venue's reply",
+      reply: "Report the venue’s reply",
       wine: "Report this wine",
       venue: "Report a problem",
     },
     abuseHint:
-      "You'll stop seeing it, and a moderator will review it. Its author won't learn who reported it.",
-    listingHint: "We'll tell the venue and our moderators. Your name isn't shown.",
-    reasonLabel: "What's wrong?",
+      "You’ll stop seeing it, and an administrator will review it. Its author won’t learn who reported it.",
+    listingHint: "We’ll tell the venue and our administrators. Your name isn’t shown.",
+    reasonLabel: "What’s wrong?",
     submit: "Send report",
     sent: "Thank you. Your report has been sent.",
   },
@@ -26,7 +26,7 @@ export const moderation = {
   },
   block: {
     action: "Block this author",
-    hint: "You won't see their ratings. They aren't told.",
+    hint: "You won’t see their ratings. They aren’t told.",
     blocked: "{{name}} is blocked.",
     unblocked: "{{name}} is unblocked.",
   },

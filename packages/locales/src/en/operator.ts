@@ -9,9 +9,9 @@ export const operator = {
   },
   statusHint: {
     pending:
-      "Guests will see the venue once it's approved. You can prepare the wine list and hours now.",
+      "Guests will see the venue once it’s approved. You can prepare the wine list and hours now.",
     hidden:
-      "An administrator has hidden this venue. Its wines, hours and ratings are kept. You'll find our contact details in Profile.",
+      "An administrator has hidden this venue. Its wines, hours and ratings are kept. You’ll find our contact details in Profile.",
   },
   checklist: {
     title: "Complete your listing",
@@ -24,8 +24,8 @@ export const operator = {
   },
   confirmation: {
     reminder:
-      "Your wine list hasn't been confirmed in the last 30 days, and guests can see that. Is it still current?",
-    confirmList: "Yes, it's current",
+      "Your wine list hasn’t been confirmed in the last 30 days, and guests can see that. Is it still current?",
+    confirmList: "Yes, it’s current",
     confirm: "Confirm",
     done: "Wine list confirmed.",
   },
@@ -52,7 +52,7 @@ export const operator = {
   photo: {
     add: "Choose a photo",
     replace: "Change photo",
-    hint: "A landscape photo works best. It's published as soon as you choose it.",
+    hint: "A landscape photo works best. It’s published as soon as you choose it.",
     saved: "Photo published.",
     deletion: {
       action: "Delete photo",
@@ -78,7 +78,7 @@ export const operator = {
   },
   closures: {
     title: "Closures",
-    hint: "Holidays, private parties and other days when you won't open.",
+    hint: "Holidays, private parties and other days when you won’t open.",
     startDate: "First day",
     endDate: "Last day",
     add: "Add a closure",
@@ -137,7 +137,7 @@ export const operator = {
     startTime: "Start time",
     endDate: "End date",
     endTime: "End time",
-    timeZone: "Times are local to the venue ({{timeZone}}), where it's now {{time}}.",
+    timeZone: "Times are local to the venue ({{timeZone}}), where it’s now {{time}}.",
     descriptionHint: "Wines, price and how to book.",
     notification: {
       published: "Subscribers get a notification as soon as you publish.",
@@ -154,7 +154,7 @@ export const operator = {
   cancellation: {
     action: "Cancel event",
     title: "Cancel this event?",
-    message: "Subscribers will be notified that “{{title}}” is cancelled. This can't be undone.",
+    message: "Subscribers will be notified that “{{title}}” is cancelled. This can’t be undone.",
     confirm: "Cancel and notify",
     keep: "Keep event",
     done: "Event cancelled.",
@@ -163,17 +163,17 @@ export const operator = {
     title: "Feedback",
     tabs: {
       overview: "Overview",
-      reviews: "Reviews",
+      reviews: "Ratings",
       wines: "Wines",
     },
     emptyHint:
-      "Put the table card on your tables. Its QR code takes guests straight to the wine they're tasting.",
+      "Put the table card on your tables. Its QR code takes guests straight to the wine they’re tasting.",
     threshold: "Guests see your averages once you have {{minimum}} ratings.",
     distribution: "Ratings by stars",
     trend: "Month by month",
     trendHint: "Average rating over the last year. Tap a month for its figures.",
     recentComments: "Recent comments",
-    allReviews: "All reviews ({{ratingCount}})",
+    allReviews: "All ratings ({{ratingCount}})",
     bestWines: "Best rated",
     worstWines: "Lowest rated",
     recentWineRatings: "Recent ratings",
@@ -183,13 +183,13 @@ export const operator = {
     edit: "Edit reply",
     title: "Public reply",
     text: "Your reply",
-    hint: "Everyone sees it under the review.",
+    hint: "Everyone sees it under the rating.",
     publish: "Publish reply",
     saved: "Reply published.",
     deletion: {
       action: "Delete reply",
       title: "Delete your reply?",
-      message: "The review stays, and you can reply again later.",
+      message: "The rating stays, and you can reply again later.",
     },
   },
   reports: {
@@ -210,7 +210,7 @@ export const operator = {
     closure: {
       reason: "Closed for good",
       fix: "Add a closure",
-      hint: "Only closed for a while? Add the dates. If you've closed for good, leave this report open: administrators see it too.",
+      hint: "Only closed for a while? Add the dates. If you’ve closed for good, leave this report open: administrators see it too.",
     },
     resolve: "Mark resolved",
     resolved: "Report resolved.",

@@ -8,7 +8,7 @@ export const pages = {
     requirement: "You need Decivino installed on this phone.",
     download: "Don’t have the app yet?",
     invitation: {
-      home: "See who is pouring what near you tonight.",
+      home: "See who is pouring what near you.",
       venue: "Save this venue, rate its wines and hear about its events.",
       wine: "Tasting it now? Note what you think.",
       event: "Subscribe to the venue to hear about changes and new events.",

@@ -1,6 +1,6 @@
 export const subscriptions = {
   title: "Subscriptions",
-  subscribed: "Subscribed. We'll tell you about new events here.",
+  subscribed: "Subscribed. We’ll tell you about new events here.",
   subscribedWithoutNotifications: "Subscribed, but notifications are off.",
   removeVenue: "Unsubscribe from {{name}}",
   removed: "Unsubscribed from {{name}}",

@@ -8,9 +8,9 @@ export const venue = {
   subscribeToEvents: "Subscribe to events",
   subscribedToEvents: "Subscribed to events",
   rate: "Rate",
-  actionsUnavailableOffline: "You can rate and subscribe when you're back online.",
+  actionsUnavailableOffline: "You can rate and subscribe when you’re back online.",
   shareText: "I recommend {{name}} ({{address}}) for good wine by the glass.",
-  localTime: "Venue's local time ({{timeZone}})",
+  localTime: "Venue’s local time ({{timeZone}})",
   hours: {
     today: "Today: {{hours}}",
     closed: "closed",
@@ -28,8 +28,8 @@ export const venue = {
     manage: "Manage in the Operator Console",
   },
   linkFailed: {
-    dialer: "This device couldn't start the call. The number is {{phoneNumber}}.",
+    dialer: "This device couldn’t start the call. The number is {{phoneNumber}}.",
     maps: "No maps app could be opened.",
-    url: "The link couldn't be opened.",
+    url: "The link couldn’t be opened.",
   },
 } as const;

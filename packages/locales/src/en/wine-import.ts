@@ -1,7 +1,7 @@
 export const wineImport = {
   title: "Import wine list",
   introduction:
-    "Use the Excel or CSV file you already keep. You'll see every change before it's saved.",
+    "Use the Excel or CSV file you already keep. You’ll see every change before it’s saved.",
   requirements:
     "A new wine needs a name, colour, glass size and price. Producer, vintage, description and more glass sizes are optional.",
   example: {
@@ -30,14 +30,14 @@ export const wineImport = {
   },
   preview: {
     title: "Check the import",
-    deactivateMissing_one: "Deactivate {{count}} missing wine",
-    deactivateMissing_other: "Deactivate {{count}} missing wines",
+    deactivateMissing_one: "Take {{count}} missing wine off the list",
+    deactivateMissing_other: "Take {{count}} missing wines off the list",
     deactivateHint: "Ratings are kept for when a wine returns.",
     missingKept: "Not in the spreadsheet. Guests will still see them.",
     missingDeactivated: "Not in the spreadsheet. Guests will no longer see them.",
     skippedRowCount_one: "{{count}} row was skipped.",
     skippedRowCount_other: "{{count}} rows were skipped.",
-    skippedRowsHint: "Notes, totals and wines without a glass price aren't imported.",
+    skippedRowsHint: "Notes, totals and wines without a glass price aren’t imported.",
     ignoredColumns: "Columns not imported: {{columns}}",
     apply_one: "Save {{count}} change",
     apply_other: "Save {{count}} changes",
@@ -52,8 +52,8 @@ export const wineImport = {
   },
   field: {
     status: "Status",
-    active: "Active",
-    inactive: "Inactive",
+    active: "On the list",
+    inactive: "Off the list",
     standardGlass: "Standard glass",
     description: "Description",
     removed: "Removed",
@@ -71,8 +71,8 @@ export const wineImport = {
     tooLarge:
       "That file is too large. Copy just the wine list into a new one, of up to 5 MB and 10,000 rows.",
     unsupported:
-      "We can't read that file. Save it as an Excel workbook (.xlsx) without a password, or as CSV.",
-    tooManyWines: "A venue can have at most {{limit}} wines, inactive ones included.",
+      "We can’t read that file. Save it as an Excel workbook (.xlsx) without a password, or as CSV.",
+    tooManyWines: "A venue can have at most {{limit}} wines, including those off the list.",
   },
   errorCode: {
     header_not_found:
@@ -92,27 +92,27 @@ export const wineImport = {
     missing_colour:
       "A new wine needs a colour: white, rosé, orange or red. Give it in a Colour column or a section heading.",
     missing_volume:
-      "The price has no glass size. Give it in a Volume column or in the price's title, such as “Price 125 ml”.",
+      "The price has no glass size. Give it in a Volume column or in the price’s title, such as “Price 125 ml”.",
     missing_price: "The glass price is missing.",
-    invalid_value: "We can't read “{{value}}”. Type the cell again.",
+    invalid_value: "We can’t read “{{value}}”. Type the cell again.",
     text_too_long: "The text is too long. Shorten it.",
-    invalid_vintage: "“{{value}}” isn't a vintage. Use a four-digit year or NV.",
-    invalid_colour: "“{{value}}” isn't a colour we know. Use white, rosé, orange or red.",
+    invalid_vintage: "“{{value}}” isn’t a vintage. Use a four-digit year or NV.",
+    invalid_colour: "“{{value}}” isn’t a colour we know. Use white, rosé, orange or red.",
     invalid_boolean: "Use yes or no instead of “{{value}}”.",
-    invalid_volume: "“{{value}}” isn't a glass size. Write it like 150 ml or 0.15 l.",
+    invalid_volume: "“{{value}}” isn’t a glass size. Write it like 150 ml or 0.15 l.",
     ambiguous_volume: "Add a unit to “{{value}}”: ml, cl, dl or l.",
-    invalid_price: "“{{value}}” isn't a price. Use one amount with at most two decimals.",
+    invalid_price: "“{{value}}” isn’t a price. Use one amount with at most two decimals.",
     price_count_mismatch:
-      "“{{value}}” needs one price for each size, separated by slashes. Put a dash for a size you don't sell.",
+      "“{{value}}” needs one price for each size, separated by slashes. Put a dash for a size you don’t sell.",
     ambiguous_price:
       "“{{value}}” can be read two ways. Write it with no thousands separator and at most two decimals.",
-    invalid_currency: "The currency in “{{value}}” isn't supported. Use CZK, EUR or PLN.",
+    invalid_currency: "The currency in “{{value}}” isn’t supported. Use CZK, EUR or PLN.",
     conflicting_currency: "This wine has prices in two currencies ({{value}}). Use one.",
     conflicting_rows:
       "Row {{value}} lists the same wine with another description or availability. Make them agree, or change the name.",
     duplicate_pour: "Row {{value}} already has a price for this wine and glass size.",
     too_many_pours: "A wine can have at most four glass sizes.",
     multiple_matches:
-      "“{{value}}” matches several of your wines. Add the producer, vintage or colour, or deactivate a duplicate.",
+      "“{{value}}” matches several of your wines. Add the producer, vintage or colour, or take a duplicate off the list.",
   },
 } as const;

@@ -21,6 +21,6 @@ export const wineSearch = {
   },
   offline: {
     title: "No match in your saved wine lists",
-    message: "While you're offline, only your favourites and venues you've opened are searched.",
+    message: "While you’re offline, only your favourites and venues you’ve opened are searched.",
   },
 } as const;

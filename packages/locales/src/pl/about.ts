@@ -16,7 +16,7 @@ export const about = {
   },
   sparkling: {
     title: "Wino musujące: stale pod ciśnieniem",
-    text: "Próżnia pozbawiłaby wino bąbelków. Dlatego butelkę zamyka się korkiem ciśnieniowym i dopełnia dwutlenkiem węgla. Ciśnienie zatrzymuje bąbelki w winie aż do następnego kieliszka.",
+    text: "Próżnia pozbawiłaby wino bąbelków. Dlatego butelkę zamyka się szczelnym korkiem z blokadą i dopełnia dwutlenkiem węgla. Ciśnienie zatrzymuje bąbelki w winie aż do następnego kieliszka.",
     gas: "Dwutlenek węgla",
     bottle: "Szczelny korek",
     glass: "Drobne bąbelki",
@@ -26,7 +26,7 @@ export const about = {
     text: "Chłód tłumi aromat, a ciepło uwydatnia alkohol. Większość systemów utrzymuje więc każde wino w temperaturze, która mu służy.",
   },
   listing: {
-    title: "Dlaczego tylko wyposażone lokale",
-    text: "Z ulicy nie widać, jak długo butelka jest otwarta. Dlatego lokal trafia do Decivino dopiero wtedy, gdy zatwierdzimy, że ma system konserwacji wina. Producent nie ma znaczenia.",
+    title: "Dlaczego tylko lokale z systemem",
+    text: "Z ulicy nie widać, jak długo butelka jest otwarta. Dlatego lokal trafia do Decivino dopiero wtedy, gdy potwierdzimy, że ma system konserwacji wina. Marka systemu nie ma znaczenia.",
   },
 } as const;

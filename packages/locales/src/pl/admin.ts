@@ -12,7 +12,7 @@ export const admin = {
     tabLabel: "Wnioski, oczekujące: {{itemCount}}",
     venueStatus: {
       pending: "Nowy lokal",
-      approved: "Lokal już opublikowany",
+      approved: "Lokal jest już widoczny",
       hidden: "Lokal pozostanie ukryty do przywrócenia",
     },
     reject: "Odrzuć",
@@ -24,7 +24,7 @@ export const admin = {
     rejection: {
       action: "Odrzuć wniosek",
       hint: "Powód wyślemy na adres {{email}}.",
-      noSystem: "Nie udało się potwierdzić systemu konserwacji wina.",
+      noSystem: "Nie udało się potwierdzić, że lokal ma system konserwacji wina.",
       notVerified: "Nie udało się potwierdzić, że prowadzisz ten lokal.",
       duplicate: "Ten lokal jest już w Decivino.",
     },
@@ -40,7 +40,7 @@ export const admin = {
     tabLabel: "Zgłoszenia, otwarte: {{itemCount}}",
     replyReason: "Odpowiedź lokalu: {{reason}}",
     keep: "Zostaw",
-    resolve: "Załatwione",
+    resolve: "Rozwiązane",
     fix: "Edytuj lokal",
     openVenue: "Zobacz jako gość",
     hideVenue: {
@@ -48,7 +48,7 @@ export const admin = {
       title: "Ukryć ten lokal?",
       message: "Goście nie znajdą już lokalu {{name}}. Możesz go przywrócić w sekcji Lokale.",
     },
-    resolved: "Zgłoszenie zamknięte.",
+    resolved: "Zgłoszenie rozwiązane.",
     empty: "Brak otwartych zgłoszeń",
     emptyHint: "Tu pojawią się zgłoszone oceny, odpowiedzi, wina i lokale.",
   },
@@ -96,7 +96,7 @@ export const admin = {
       all: "Wszystkie",
     },
     status: {
-      pending: "Czeka",
+      pending: "Oczekuje",
       approved: "Widoczny",
       hidden: "Ukryty",
     },
@@ -120,16 +120,16 @@ export const admin = {
       done: "Zatwierdzone lokale: {{venueCount}}",
     },
     empty: "Brak lokali",
-    emptyHint: "Spróbuj innej części nazwy. Znajdziesz tu lokale z importu i z wniosków.",
+    emptyHint: "Wpisz inny fragment nazwy. Znajdziesz tu lokale z importu i z wniosków.",
     emptyFilterHint: "Nie znaleziono lokalu o tym statusie.",
     clearFilter: "Szukaj we wszystkich",
   },
   operatorRemoval: {
-    action: "Usuń właściciela",
-    title: "Usunąć właściciela lokalu?",
+    action: "Odbierz dostęp",
+    title: "Odebrać dostęp do lokalu?",
     message:
       "Konto {{email}} straci dostęp do panelu lokalu {{name}}. Wina i wydarzenia pozostaną.",
-    done: "Właściciel usunięty.",
+    done: "Dostęp został odebrany.",
   },
   users: {
     summary: {
@@ -139,10 +139,10 @@ export const admin = {
       claimant: "Wnioskodawca: {{email}}",
     },
     suspend: {
-      author: "Zawieś autora",
-      replyAuthor: "Zawieś autora odpowiedzi",
-      operator: "Zawieś właściciela",
-      claimant: "Zawieś wnioskodawcę",
+      author: "Zawieś konto autora",
+      replyAuthor: "Zawieś konto autora odpowiedzi",
+      operator: "Zawieś konto właściciela",
+      claimant: "Zawieś konto wnioskodawcy",
     },
     suspension: {
       title: "Zawiesić to konto?",

@@ -5,7 +5,7 @@ export const auth = {
     message:
       "Wyślemy Ci e-mailem sześciocyfrowy kod, hasło nie jest potrzebne. Jeśli nie masz konta, założymy je.",
     expiredTitle: "Zaloguj się ponownie",
-    expiredMessage: "Twoja sesja wygasła. Zaloguj się, aby kontynuować od tego samego miejsca.",
+    expiredMessage: "Twoja sesja wygasła. Zaloguj się, aby wrócić do przerwanej czynności.",
     label: "E-mail",
     submit: "Wyślij kod",
     consent:
@@ -17,12 +17,12 @@ export const auth = {
     label: "Sześciocyfrowy kod",
     incomplete: "Wpisz wszystkie sześć cyfr.",
     resend: "Wyślij nowy kod",
-    resendIn: "Nowy kod wyślesz za {{seconds}} s",
+    resendIn: "Wyślij nowy kod za {{seconds}} s",
     resent: "Nowy kod jest w drodze. Sprawdź też folder ze spamem.",
   },
   name: {
     title: "Jak się do Ciebie zwracać?",
-    message: "Ta nazwa pojawi się przy Twoich ocenach. Twój adres e-mail – nigdy.",
+    message: "Ta nazwa pojawi się przy Twoich ocenach. Inni nie zobaczą Twojego adresu e-mail.",
     submit: "Dalej",
   },
 } as const;

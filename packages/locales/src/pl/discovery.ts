@@ -48,7 +48,7 @@ export const discovery = {
     time: "Godzina",
     earlier: "Pół godziny wcześniej",
     later: "Pół godziny później",
-    localTimeHint: "Liczy się czas miejscowy każdego lokalu.",
+    localTimeHint: "Obowiązuje czas miejscowy każdego lokalu.",
     apply: "Pokaż otwarte lokale",
     anyTime: "Dowolna pora",
   },
@@ -69,10 +69,10 @@ export const discovery = {
     nearest: "Najbliższe lokale",
     noVenues: {
       title: "Brak lokali w promieniu {{radiusKm}}\u00a0km",
-      message: "Pokazujemy tylko lokale, które dbają o świeżość otwartych butelek.",
+      message: "Pokazujemy tylko lokale, które dbają o świeżość wina po otwarciu butelki.",
     },
     filtered: {
-      title: "O tej porze nic nie jest otwarte",
+      title: "O tej porze wszystko jest zamknięte",
       message:
         "Lokale w promieniu {{radiusKm}}\u00a0km są zamknięte lub nie podają godzin otwarcia.",
       action: "Pokaż wszystkie lokale",

@@ -10,7 +10,7 @@ export const errors = {
   id_conflict: "Nie udało się zapisać. Otwórz formularz jeszcze raz i spróbuj ponownie.",
   already_operator: "Już zarządzasz tym lokalem.",
   claim_exists: "Twój wniosek dotyczący tego lokalu jest już rozpatrywany.",
-  claim_limit_reached: "Masz zbyt wiele otwartych wniosków. Poczekaj, aż je rozpatrzymy.",
+  claim_limit_reached: "Masz zbyt wiele oczekujących wniosków. Poczekaj, aż je rozpatrzymy.",
   claim_already_decided: "Ten wniosek został już rozpatrzony.",
   wine_limit_reached: "Karta win ma już maksymalną liczbę pozycji.",
   venue_not_approved: "Tylko zatwierdzony lokal może publikować i przekładać wydarzenia.",

@@ -13,7 +13,7 @@ export const event = {
     title: "Wydarzenia",
     showAll: "Wszystkie wydarzenia ({{total}})",
     empty: "Brak nadchodzących wydarzeń",
-    emptyHint: "O każdym nowym od razu powiadamiamy subskrybentów.",
+    emptyHint: "O każdym nowym wydarzeniu od razu powiadamiamy subskrybentów.",
   },
   calendar: {
     add: "Dodaj do kalendarza",

@@ -5,7 +5,7 @@ export const legal = {
     "responsible-drinking": {
       title: "Pij odpowiedzialnie",
       introduction:
-        "Kieliszek pozwala spróbować dobrego wina bez kończenia całej butelki. Alkohol zawsze wiąże się jednak z ryzykiem: im mniej pijesz, tym jest ono mniejsze.",
+        "Kieliszek pozwala spróbować dobrego wina bez wypijania całej butelki. Alkohol zawsze wiąże się jednak z ryzykiem: im mniej pijesz, tym jest ono mniejsze.",
       sections: {
         abstinence: {
           heading: "Kiedy nie pić wcale",
@@ -17,7 +17,7 @@ export const legal = {
         },
         support: {
           heading: "Jeśli coś Cię niepokoi",
-          text: "Jeśli martwi Cię Twoje picie lub picie bliskiej osoby, porozmawiaj z lekarzem albo zgłoś się do poradni leczenia uzależnień. Gdy kogoś nie można dobudzić lub ma on trudności z oddychaniem, natychmiast zadzwoń pod 112.",
+          text: "Jeśli martwi Cię Twoje picie lub picie bliskiej osoby, porozmawiaj z lekarzem albo zgłoś się do poradni leczenia uzależnień. Gdy ktoś nie daje się dobudzić lub ma trudności z oddychaniem, natychmiast zadzwoń pod 112.",
         },
       },
     },
@@ -32,7 +32,7 @@ export const legal = {
         },
         listings: {
           heading: "Wina, ceny i godziny",
-          text: "Te informacje wprowadzają lokale i nasi administratorzy, więc mogą być nieaktualne. Obowiązuje to, co lokal poda na miejscu.",
+          text: "Te informacje wprowadzają lokale i nasi administratorzy. Nie zawsze są aktualne. Obowiązuje to, co lokal poda na miejscu.",
         },
         ratings: {
           heading: "Twoje oceny",
@@ -40,7 +40,7 @@ export const legal = {
         },
         operators: {
           heading: "Jeśli prowadzisz lokal",
-          text: "Zgłaszaj tylko lokal, który masz prawo reprezentować i który używa systemu konserwacji wina. Odpowiadasz za aktualność danych, prawa do zdjęcia i przestrzeganie lokalnych przepisów o promocji alkoholu. Możesz odpowiadać na oceny, ale nie możesz ich usuwać ani oceniać własnego lokalu.",
+          text: "Składaj wniosek tylko w imieniu lokalu, który masz prawo reprezentować i który używa systemu konserwacji wina. Odpowiadasz za aktualność danych, prawa do zdjęcia i przestrzeganie lokalnych przepisów o promocji alkoholu. Możesz odpowiadać na oceny, ale nie możesz ich usuwać ani oceniać własnego lokalu.",
         },
         moderation: {
           heading: "Moderacja",
@@ -63,7 +63,7 @@ export const legal = {
         },
         visibility: {
           heading: "Kto to widzi",
-          text: "Twoje oceny są publiczne wraz z notatkami, datą i wyświetlaną nazwą. Inni użytkownicy ani lokale nie widzą Twojego adresu e-mail. Mają do niego dostęp nasi administratorzy, aby rozpatrywać wnioski i moderować treści.",
+          text: "Twoje oceny są publiczne wraz z notatkami, datą i wyświetlaną nazwą. Ani inni użytkownicy, ani lokale nie widzą Twojego adresu e-mail. Mają do niego dostęp nasi administratorzy, aby rozpatrywać wnioski i moderować treści.",
         },
         location: {
           heading: "Twoja lokalizacja",
@@ -75,7 +75,7 @@ export const legal = {
         },
         providers: {
           heading: "Inne usługi",
-          text: "Mapy dostarcza Apple na iPhonie i Google na Androidzie. Na własnych zasadach otrzymują Twój adres IP i oglądany obszar. Nasze e-maile przechodzą przez serwer pocztowy.\nJeśli zezwolisz na powiadomienia, zapiszemy token Twojego telefonu, a dostarczy je Apple lub Google.\nW razie awarii aplikacja może wysłać do Sentry typ błędu, jego miejsce w kodzie oraz wersję aplikacji i systemu. Raport nie zawiera adresu e-mail, lokalizacji ani żadnych wpisanych treści.",
+          text: "Mapy dostarcza Apple na iPhonie i Google na Androidzie. Na własnych zasadach otrzymują Twój adres IP i oglądany obszar. Nasze e-maile przechodzą przez serwer pocztowy.\nJeśli zezwolisz na powiadomienia, zapiszemy token Twojego telefonu. Powiadomienia dostarcza Apple lub Google.\nW razie awarii aplikacja może wysłać do Sentry typ błędu, jego miejsce w kodzie oraz wersję aplikacji i systemu. Raport nie zawiera adresu e-mail, lokalizacji ani żadnych wpisanych treści.",
         },
         retention: {
           heading: "Jak długo przechowujemy dane",
@@ -90,7 +90,7 @@ export const legal = {
     contact: {
       title: "Kontakt",
       introduction:
-        "Napisz do nas, jeśli masz pytanie, wniosek dotyczący swoich danych lub chcesz odwołać się od decyzji. W sprawach konta pisz z adresu, którym się logujesz.",
+        "Napisz do nas, jeśli masz pytanie lub prośbę dotyczącą swoich danych albo chcesz odwołać się od decyzji. W sprawach konta pisz z adresu, którym się logujesz.",
       sections: {
         reservations: {
           heading: "Rezerwacje",
@@ -102,7 +102,7 @@ export const legal = {
         },
         operators: {
           heading: "Dla lokali",
-          text: "Jeśli używasz systemu konserwacji wina, zgłoś lokal w aplikacji, w zakładce Profil. Decyzję wyślemy e-mailem.",
+          text: "Jeśli używasz systemu konserwacji wina, złóż wniosek o dodanie lokalu w aplikacji, w zakładce Profil. Decyzję wyślemy e-mailem.",
         },
       },
     },

@@ -10,16 +10,16 @@ export const mail = {
   },
   claimApproved: {
     subject: "Możesz już zarządzać lokalem {{venueName}} w Decivino",
-    heading: "Twoje zgłoszenie zostało zatwierdzone",
-    decision: "Sprawdziliśmy zgłoszenie i od teraz możesz zarządzać lokalem {{venueName}}.",
+    heading: "Twój wniosek został zatwierdzony",
+    decision: "Rozpatrzyliśmy wniosek i od teraz możesz zarządzać lokalem {{venueName}}.",
     nextStep:
       "W aplikacji otwórz Profil, a potem Panel lokalu, aby dodać godziny otwarcia, kartę win i wydarzenia.",
   },
   claimRejected: {
-    subject: "Twoje zgłoszenie lokalu {{venueName}} w Decivino",
-    heading: "Nie mogliśmy zatwierdzić Twojego zgłoszenia",
+    subject: "Twój wniosek dotyczący lokalu {{venueName}} w Decivino",
+    heading: "Nie mogliśmy zatwierdzić Twojego wniosku",
     decision:
-      "Sprawdziliśmy zgłoszenie dotyczące lokalu {{venueName}} i musieliśmy je odrzucić z tego powodu:",
-    nextStep: "Jeśli coś się zmieni, możesz wysłać nowe zgłoszenie z aplikacji.",
+      "Rozpatrzyliśmy wniosek dotyczący lokalu {{venueName}} i musieliśmy go odrzucić z następującego powodu:",
+    nextStep: "Jeśli coś się zmieni, możesz wysłać nowy wniosek z aplikacji.",
   },
 } as const;

@@ -6,11 +6,12 @@ export const moderation = {
       rating: "Zgłoś ocenę",
       reply: "Zgłoś odpowiedź lokalu",
       wine: "Zgłoś wino",
-      venue: "Zgłoś błąd",
+      venue: "Zgłoś problem",
     },
     abuseHint:
-      "Przestaniesz widzieć tę treść, a moderator ją sprawdzi. Autor nie dowie się, kto ją zgłosił.",
-    listingHint: "Powiadomimy lokal i naszych moderatorów. Nie zobaczą, od kogo jest zgłoszenie.",
+      "Przestaniesz widzieć tę treść, a administrator ją sprawdzi. Autor nie dowie się, kto ją zgłosił.",
+    listingHint:
+      "Powiadomimy lokal i naszych administratorów. Nie zobaczą, od kogo jest zgłoszenie.",
     reasonLabel: "Co jest nie tak?",
     submit: "Wyślij zgłoszenie",
     sent: "Dziękujemy, zgłoszenie zostało wysłane.",

@@ -1,10 +1,11 @@
 export const onboarding = {
   confirmAge: "Mam ukończone 18 lat",
   location: {
-    title: "Zobacz, co nalewają w pobliżu",
+    title: "Zobacz, co podają w pobliżu",
     message:
       "Dzięki lokalizacji Decivino pokaże najbliższe lokale. Bez niej wystarczy wyszukać miejsce.",
-    privacy: "Używamy jej tylko przy otwartej aplikacji i nie zapisujemy na naszych serwerach.",
+    privacy:
+      "Używamy lokalizacji tylko wtedy, gdy aplikacja jest otwarta, i nie zapisujemy jej na naszych serwerach.",
     allow: "Zezwól",
     decline: "Nie teraz",
   },

@@ -5,10 +5,10 @@ export const pages = {
   app: {
     open: "Otwórz w aplikacji",
     rate: "Oceń w aplikacji",
-    requirement: "Potrzebujesz aplikacji Decivino w tym telefonie.",
+    requirement: "Potrzebujesz aplikacji Decivino na tym telefonie.",
     download: "Nie masz jeszcze aplikacji?",
     invitation: {
-      home: "Sprawdź, co dziś wieczorem podają w Twojej okolicy.",
+      home: "Sprawdź, jakie wina podają w Twojej okolicy.",
       venue: "Zapisz ten lokal, oceniaj jego wina i śledź wydarzenia.",
       wine: "Właśnie go próbujesz? Zapisz swoje wrażenia.",
       event: "Subskrybuj lokal, aby wiedzieć o zmianach i nowych wydarzeniach.",
@@ -17,7 +17,7 @@ export const pages = {
   venue: {
     hours: "Godziny otwarcia",
     ratings: "Oceny",
-    website: "Strona",
+    website: "Strona WWW",
     phone: "Telefon",
   },
   wine: {
@@ -29,18 +29,18 @@ export const pages = {
   },
   menu: {
     title: "Wina na kieliszki",
-    hint: "Wybierz wino, aby o nim przeczytać i je ocenić.",
+    hint: "Dotknij wina, aby o nim przeczytać i je ocenić.",
   },
   tableCard: {
-    title: "Karta na stolik",
+    title: "Tabliczka na stolik",
     printHint:
-      "Wydrukuj tę stronę z menu przeglądarki. Na arkuszu A4 mieszczą się cztery karty. Wytnij je wzdłuż przerywanych linii.",
+      "Wydrukuj tę stronę z menu przeglądarki. Na arkuszu A4 mieszczą się cztery tabliczki. Wytnij je wzdłuż przerywanych linii.",
     instruction: "Zeskanuj i zobacz dzisiejszą kartę win",
     qrCode: "Kod QR otwierający kartę win",
   },
   deletion: {
     introduction:
-      "Tutaj usuniesz konto Decivino bez używania aplikacji. Wyślemy Ci e-mailem kod, aby potwierdzić, że należy do Ciebie.",
+      "Tutaj usuniesz konto Decivino bez używania aplikacji. Wyślemy Ci e-mailem kod, aby potwierdzić, że konto należy do Ciebie.",
     scope: "Co trwale usuniesz",
     invalidEmail: "Wpisz pełny adres e-mail, którym się logujesz.",
     changeEmail: "Użyj innego adresu",

@@ -1,7 +1,8 @@
 export const profile = {
   invitation: {
     title: "Zapamiętaj to, co dobre",
-    message: "Zaloguj się, aby zapisywać ulubione lokale, oceniać wina i wiedzieć o degustacjach.",
+    message:
+      "Zaloguj się, aby zapisywać ulubione lokale, oceniać wina i dowiadywać się o degustacjach.",
   },
   displayName: "Wyświetlana nazwa",
   addName: "Dodaj swoją nazwę",
@@ -26,8 +27,8 @@ export const profile = {
     openTarget: "Otwórz: {{name}}",
     edit: "Edytuj ocenę: {{name}}",
     delete: "Usuń ocenę: {{name}}",
-    hidden: "Moderator ukrył tę ocenę przed innymi.",
-    hiddenWithReason: "Moderator ukrył tę ocenę przed innymi. Powód: {{reason}}",
+    hidden: "Administrator ukrył tę ocenę przed innymi.",
+    hiddenWithReason: "Administrator ukrył tę ocenę przed innymi. Powód: {{reason}}",
     targetUnavailable: "Tej pozycji już nie ma, więc ocenę można tylko usunąć.",
     empty: "Nie masz jeszcze ocen",
     emptyHint: "Oceń wino podczas degustacji, a swoje notatki znajdziesz tutaj.",
@@ -35,7 +36,7 @@ export const profile = {
   },
   blocked: {
     title: "Zablokowani autorzy",
-    hint: "Nie widzisz ocen tych osób. One o tym nie wiedzą.",
+    hint: "Nie widzisz ocen tych osób. Nie informujemy ich o tym.",
     since: "Zablokowano {{date}}",
     unblock: "Odblokuj",
     unblockUser: "Odblokuj: {{name}}",

@@ -1,6 +1,6 @@
 export const venue = {
   title: "Lokal",
-  keptFresh: "Zawsze świeże",
+  keptFresh: "Zawsze świeże wino",
   call: "Zadzwoń",
   navigate: "Nawiguj",
   subscribe: "Subskrybuj",
@@ -9,7 +9,7 @@ export const venue = {
   subscribedToEvents: "Subskrypcja włączona",
   rate: "Oceń",
   actionsUnavailableOffline: "Oceny i subskrypcje zadziałają, gdy wróci połączenie.",
-  shareText: "Na dobre wino na kieliszki polecam lokal {{name}} ({{address}}).",
+  shareText: "Polecam lokal {{name}} ({{address}}) – podają tam dobre wino na kieliszki.",
   localTime: "Czas miejscowy lokalu ({{timeZone}})",
   hours: {
     today: "Dziś {{hours}}",
@@ -21,7 +21,7 @@ export const venue = {
   },
   listing: {
     title: "Dane lokalu",
-    report: "Zgłoś błąd",
+    report: "Zgłoś problem",
     reportHint: "Błędne godziny lub lokal zamknięty na stałe",
     claim: "Prowadzę ten lokal",
     claimHint: "Aktualizuj wina, godziny i wydarzenia",

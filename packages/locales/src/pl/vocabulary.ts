@@ -38,6 +38,6 @@ export const vocabulary = {
     opensToday: "Otwarcie o {{time}}",
     opensOnDay: "Otwarcie: {{day}} {{time}}",
     closed: "Zamknięte",
-    unknown: "Brak godzin otwarcia",
+    unknown: "Nie podano godzin",
   },
 } as const;

@@ -30,11 +30,11 @@ export const wineImport = {
   },
   preview: {
     title: "Sprawdź import",
-    deactivateMissing_one: "Dezaktywuj {{count}} brakujące wino",
-    deactivateMissing_few: "Dezaktywuj {{count}} brakujące wina",
-    deactivateMissing_many: "Dezaktywuj {{count}} brakujących win",
-    deactivateMissing_other: "Dezaktywuj {{count}} brakującego wina",
-    deactivateHint: "Oceny zostaną na wypadek powrotu wina.",
+    deactivateMissing_one: "Zdejmij z karty {{count}} brakujące wino",
+    deactivateMissing_few: "Zdejmij z karty {{count}} brakujące wina",
+    deactivateMissing_many: "Zdejmij z karty {{count}} brakujących win",
+    deactivateMissing_other: "Zdejmij z karty {{count}} brakującego wina",
+    deactivateHint: "Oceny zostaną na wypadek, gdyby wino wróciło do karty.",
     missingKept: "Nie ma ich w arkuszu. Goście nadal będą je widzieć.",
     missingDeactivated: "Nie ma ich w arkuszu. Goście przestaną je widzieć.",
     skippedRowCount_one: "Pominięto {{count}} wiersz.",
@@ -58,8 +58,8 @@ export const wineImport = {
   },
   field: {
     status: "Status",
-    active: "Aktywne",
-    inactive: "Nieaktywne",
+    active: "W karcie",
+    inactive: "Poza kartą",
     standardGlass: "Podstawowy kieliszek",
     description: "Opis",
     removed: "Usunięto",
@@ -77,10 +77,10 @@ export const wineImport = {
   },
   fileError: {
     tooLarge:
-      "Plik jest za duży. Skopiuj samą kartę win do nowego, maksymalnie 5 MB i 10 000 wierszy.",
+      "Plik jest za duży. Skopiuj samą kartę win do nowego pliku (najwyżej 5 MB i 10 000 wierszy).",
     unsupported:
       "Nie możemy odczytać tego pliku. Zapisz go jako skoroszyt Excela (.xlsx) bez hasła lub jako CSV.",
-    tooManyWines: "Lokal może mieć najwyżej {{limit}} win, łącznie z nieaktywnymi.",
+    tooManyWines: "Lokal może mieć najwyżej {{limit}} win, łącznie z tymi poza kartą.",
   },
   errorCode: {
     header_not_found:
@@ -123,6 +123,6 @@ export const wineImport = {
     duplicate_pour: "Cena tego wina w tej pojemności jest już w wierszu {{value}}.",
     too_many_pours: "Wino może mieć najwyżej cztery pojemności kieliszka.",
     multiple_matches:
-      "Do nazwy „{{value}}” pasuje kilka Twoich win. Dodaj producenta, rocznik lub kolor albo dezaktywuj duplikat.",
+      "Do nazwy „{{value}}” pasuje kilka Twoich win. Dodaj producenta, rocznik lub kolor albo zdejmij duplikat z karty.",
   },
 } as const;

@@ -2,11 +2,11 @@ export const wineSearch = {
   label: "Wino, szczep lub producent",
   changePlace: "{{name}}, zmień miejsce",
   sortTitle: "Sortowanie",
-  sort: { distance: "Najbliżej", rating: "Najlepiej oceniane", price: "Najtańsze" },
+  sort: { distance: "Najbliższe", rating: "Najlepiej oceniane", price: "Najtańsze" },
   sortDescription: {
     distance: "Najpierw najbliższe lokale",
     rating: "Wiele dobrych ocen znaczy więcej niż jedna",
-    price: "Według ceny za 100\u00a0ml, niezależnie od kieliszka",
+    price: "Według ceny za 100\u00a0ml, niezależnie od pojemności kieliszka",
   },
   pricePer100Ml: "{{price}} / 100\u00a0ml",
   mixedCurrencies: "Ceny w różnych walutach sortujemy osobno.",

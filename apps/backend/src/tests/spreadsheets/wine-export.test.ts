@@ -101,7 +101,7 @@ it("writes text that starts like a formula with an apostrophe", async () => {
   ]);
 
   expect(writeWineList(created, "cs")).toBe(
-    "\ufeffNázev;Vinařství;Ročník;Barva;Šumivé;Sklenka (ml);Cena;Měna;Popis\r\n" +
+    "\ufeffNázev;Vinařství;Ročník;Barva;Šumivé;Sklenička (ml);Cena;Měna;Popis\r\n" +
       `"'=1+1";"'@home";NV;Červené;ne;150;89,50;CZK;"'-10 %"\r\n`,
   );
 });

@@ -22,7 +22,7 @@ it("lists only what differs between the old and the new wine", () => {
   const next = { ...WINE, active: true, extraPours: [{ glassMl: 175, priceMinor: 900 }] };
 
   expect(listFieldChanges(WINE, next, "en", t)).toEqual([
-    { label: "Status", previous: "Inactive", next: "Active" },
+    { label: "Status", previous: "Off the list", next: "On the list" },
     { label: "175\u00a0ml", next: "€9" },
     { label: "50\u00a0ml", previous: "€3" },
   ]);
@@ -30,7 +30,7 @@ it("lists only what differs between the old and the new wine", () => {
 
 it("lists the pours of a new wine, and that it starts inactive", () => {
   expect(listFieldChanges(undefined, WINE, "en", t).map(({ next }) => next)).toEqual([
-    "Inactive",
+    "Off the list",
     "€6.50",
     "€3",
   ]);
@@ -39,5 +39,5 @@ it("lists the pours of a new wine, and that it starts inactive", () => {
 it("gives an unknown row error code a general message", () => {
   const error = { sheet: null, row: 2, column: null, code: "added_later", value: "x", message: "" };
 
-  expect(translateRowError(error, t)).toBe("We can't read “x”. Type the cell again.");
+  expect(translateRowError(error, t)).toBe("We can’t read “x”. Type the cell again.");
 });

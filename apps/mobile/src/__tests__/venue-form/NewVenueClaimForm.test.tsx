@@ -47,7 +47,7 @@ it("lists a venue at the device's position when the platform cannot draw a map",
   fireEvent.press(screen.getByText("Find the town or district"));
   fireEvent.changeText(await screen.findByRole("searchbox"), "krakow");
   fireEvent.press(await screen.findByText("Kraków"));
-  fireEvent.press(screen.getByText("I'm at the venue now"));
+  fireEvent.press(screen.getByText("I’m at the venue now"));
   await screen.findByDisplayValue("50.051200, 19.944900");
   fireEvent.press(screen.getByText("Send request"));
 
