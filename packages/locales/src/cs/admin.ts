@@ -102,6 +102,9 @@ export const admin = {
     },
     hide: "Skrýt",
     restore: "Obnovit",
+    openClaim: "Čekající žádost",
+    showClaims: "Přejít na žádosti",
+    alreadyChanged: "Stav už mezitím změnil jiný administrátor.",
     openMap: "Ověřit polohu v mapách",
     call: "Zavolat do podniku",
     openWebsite: "Otevřít web",
@@ -110,6 +113,10 @@ export const admin = {
       hidden: "Podnik {{name}} je skrytý.",
     },
     bulk: {
+      approveAll: "Schválit všechny ({{venueCount}})",
+      approveFirst: "Schválit prvních {{venueCount}}",
+      consequence:
+        "Hosté tyto podniky ({{venueCount}}) uvidí hned. Netýká se to podniků s čekající žádostí.",
       action_one: "Schválit {{count}} podnik",
       action_few: "Schválit tyto {{count}} podniky",
       action_many: "Schválit {{count}} podniku",

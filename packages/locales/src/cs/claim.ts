@@ -41,6 +41,7 @@ export const claim = {
   sentOn: "Odesláno {{date}}",
   pendingHint: "Jakmile rozhodneme, pošleme vám e-mail.",
   reason: "Důvod: {{reason}}",
+  resubmit: "Upravit a odeslat znovu",
   accessRemoved: "Administrátor vám mezitím přístup k tomuto podniku odebral.",
   openConsole: "Otevřít správu podniku",
   empty: "Zatím žádné žádosti",

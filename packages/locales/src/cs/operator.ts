@@ -173,6 +173,8 @@ export const operator = {
     distribution: "Hodnocení podle hvězdiček",
     trend: "Měsíc po měsíci",
     trendHint: "Průměrné hodnocení za poslední rok. Klepnutím na měsíc zobrazíte čísla.",
+    reportHint:
+      "Hodnocení posoudí administrátor, do té doby zůstane veřejné. Autor se nedozví, kdo ho nahlásil.",
     recentComments: "Nejnovější komentáře",
     allReviews: "Všechna hodnocení ({{ratingCount}})",
     bestWines: "Nejlépe hodnocená",

@@ -20,6 +20,7 @@ export const validation = {
     invalid_price: "Zadejte jen částku, např. 125 nebo 12,50.",
     ambiguous_price: "Tisíce, nebo desetinná místa? Pište např. 1250 nebo 1,25.",
     excessive_price: "Tato cena je příliš vysoká.",
+    invalid_time: "Zadejte čas, např. 17 nebo 1730.",
     skipped_time: "Tento čas kvůli přechodu na letní čas neexistuje.",
     past_time: "Tento čas už uplynul.",
     place_required: "Vyberte obec z nabídky.",

@@ -101,6 +101,9 @@ export const admin = {
     },
     hide: "Hide",
     restore: "Restore",
+    openClaim: "Claim waiting",
+    showClaims: "Go to claims",
+    alreadyChanged: "Another administrator has already changed this.",
     openMap: "Check the pin in maps",
     call: "Call the venue",
     openWebsite: "Open the website",
@@ -109,6 +112,10 @@ export const admin = {
       hidden: "{{name}} is now hidden.",
     },
     bulk: {
+      approveAll: "Approve all ({{venueCount}})",
+      approveFirst: "Approve the first {{venueCount}}",
+      consequence:
+        "Guests will see these venues ({{venueCount}}) straight away. Venues with a waiting claim aren’t included.",
       action_one: "Approve {{count}} venue",
       action_other: "Approve these {{count}} venues",
       title: "Do they all have a preservation system?",

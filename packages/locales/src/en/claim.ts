@@ -41,6 +41,7 @@ export const claim = {
   sentOn: "Sent on {{date}}",
   pendingHint: "We’ll e-mail you as soon as we’ve decided.",
   reason: "Reason: {{reason}}",
+  resubmit: "Edit and send again",
   accessRemoved: "An administrator has since removed your access to this venue.",
   openConsole: "Open the Operator Console",
   empty: "No requests yet",

@@ -172,6 +172,8 @@ export const operator = {
     distribution: "Ratings by stars",
     trend: "Month by month",
     trendHint: "Average rating over the last year. Tap a month for its figures.",
+    reportHint:
+      "An administrator will review it, and it stays public until then. Its author won’t learn who reported it.",
     recentComments: "Recent comments",
     allReviews: "All ratings ({{ratingCount}})",
     bestWines: "Best rated",

@@ -21,6 +21,7 @@ export const validation = {
     invalid_price: "Enter just the amount, like 12.50.",
     ambiguous_price: "Thousands or decimals? Write it like 1250 or 1.25.",
     excessive_price: "That price is too high.",
+    invalid_time: "Enter a time, like 17 or 1730.",
     skipped_time: "The clocks go forward that night and skip this time.",
     past_time: "This time has already passed.",
     place_required: "Choose the town from the suggestions.",

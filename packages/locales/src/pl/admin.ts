@@ -102,6 +102,9 @@ export const admin = {
     },
     hide: "Ukryj",
     restore: "Przywróć",
+    openClaim: "Oczekujący wniosek",
+    showClaims: "Przejdź do wniosków",
+    alreadyChanged: "Inny administrator zmienił już ten status.",
     openMap: "Sprawdź położenie w mapach",
     call: "Zadzwoń do lokalu",
     openWebsite: "Otwórz stronę WWW",
@@ -110,6 +113,10 @@ export const admin = {
       hidden: "Lokal {{name}} został ukryty.",
     },
     bulk: {
+      approveAll: "Zatwierdź wszystkie ({{venueCount}})",
+      approveFirst: "Zatwierdź pierwsze {{venueCount}}",
+      consequence:
+        "Goście od razu zobaczą te lokale ({{venueCount}}). Nie dotyczy to lokali z oczekującym wnioskiem.",
       action_one: "Zatwierdź {{count}} lokal",
       action_few: "Zatwierdź te {{count}} lokale",
       action_many: "Zatwierdź te {{count}} lokali",

@@ -41,6 +41,7 @@ export const claim = {
   sentOn: "Wysłano {{date}}",
   pendingHint: "Gdy podejmiemy decyzję, wyślemy Ci e-mail.",
   reason: "Powód: {{reason}}",
+  resubmit: "Popraw i wyślij ponownie",
   accessRemoved: "Administrator odebrał Ci dostęp do tego lokalu.",
   openConsole: "Otwórz panel lokalu",
   empty: "Nie masz jeszcze wniosków",

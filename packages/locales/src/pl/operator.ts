@@ -173,6 +173,8 @@ export const operator = {
     distribution: "Oceny według gwiazdek",
     trend: "Miesiąc po miesiącu",
     trendHint: "Średnia ocena z ostatniego roku. Dotknij miesiąca, aby zobaczyć liczby.",
+    reportHint:
+      "Ocena pozostanie publiczna, dopóki nie sprawdzi jej administrator. Autor nie dowie się, kto ją zgłosił.",
     recentComments: "Najnowsze komentarze",
     allReviews: "Wszystkie oceny ({{ratingCount}})",
     bestWines: "Najwyżej oceniane",

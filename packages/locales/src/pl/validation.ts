@@ -21,6 +21,7 @@ export const validation = {
     invalid_price: "Wpisz samą kwotę, np. 12,50.",
     ambiguous_price: "Tysiące czy część dziesiętna? Wpisz np. 1250 lub 1,25.",
     excessive_price: "Ta cena jest za wysoka.",
+    invalid_time: "Wpisz godzinę, np. 17 lub 1730.",
     skipped_time: "Ta godzina nie istnieje z powodu zmiany czasu na letni.",
     past_time: "Ten termin już minął.",
     place_required: "Wybierz miejscowość z podpowiedzi.",
