@@ -59,5 +59,9 @@ describe.each([
 
       expect(invalidMessages).toEqual([]);
     });
+
+    it("use only typographic apostrophes and quotation marks", () => {
+      expect([...messages].filter(([, text]) => /['"]/.test(text))).toEqual([]);
+    });
   });
 });
