@@ -10,13 +10,13 @@ type RequestErrorDetails = {
 export class RequestError extends Error {
   override readonly name = "RequestError";
   readonly code: ErrorCode;
-  readonly fields: Record<string, string> | undefined;
+  readonly fields: Record<string, string>;
   readonly retryAfterSeconds: number | undefined;
 
   constructor(code: ErrorCode, message: string, details: RequestErrorDetails = {}) {
     super(message, { cause: details.cause });
     this.code = code;
-    this.fields = details.fields;
+    this.fields = details.fields ?? {};
     this.retryAfterSeconds = details.retryAfterSeconds;
   }
 }

@@ -1,11 +1,11 @@
 import { z } from "zod";
 import { SIGN_IN_CODE_LENGTH } from "./limits";
-import { languageSchema } from "./primitives.validator";
+import { createOptionalSchema, languageSchema } from "./primitives.validator";
 import { emailSchema, userSchema } from "./users.validator";
 
 export const requestCodeSchema = z.object({
   email: emailSchema,
-  language: languageSchema.optional(),
+  language: createOptionalSchema(languageSchema),
 });
 export type RequestCodeInput = z.output<typeof requestCodeSchema>;
 

@@ -3,6 +3,7 @@ import { LIMITS } from "./limits";
 import {
   createListSchema,
   createMultilineTextSchema,
+  createOptionalSchema,
   idSchema,
   timestampSchema,
 } from "./primitives.validator";
@@ -24,9 +25,9 @@ export const claimMessageSchema = createMultilineTextSchema(LIMITS.commentLength
 
 export const createClaimSchema = z
   .object({
-    id: idSchema.optional(),
-    venueId: idSchema.optional(),
-    venue: newVenueSchema.optional(),
+    id: createOptionalSchema(idSchema),
+    venueId: createOptionalSchema(idSchema),
+    venue: createOptionalSchema(newVenueSchema),
     message: claimMessageSchema,
   })
   .refine(({ venueId, venue }) => (venueId === undefined) !== (venue === undefined), {

@@ -2,6 +2,7 @@ import { z } from "zod";
 import { LIMITS } from "./limits";
 import {
   createMultilineTextSchema,
+  createOptionalSchema,
   createTextSchema,
   describeIssue,
   idSchema,
@@ -34,7 +35,10 @@ const eventFieldsSchema = z.object({
 });
 
 export const createEventSchema = eventFieldsSchema
-  .extend({ id: idSchema.optional(), description: eventFieldsSchema.shape.description.default("") })
+  .extend({
+    id: createOptionalSchema(idSchema),
+    description: eventFieldsSchema.shape.description.default(""),
+  })
   .refine(({ startsAt, endsAt }) => Date.parse(endsAt) > Date.parse(startsAt), {
     path: ["endsAt"],
     ...describeIssue("end_before_start", "endsAt must be later than startsAt"),

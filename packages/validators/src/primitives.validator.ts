@@ -64,6 +64,16 @@ export function createOptionalTextSchema(
     .transform((text) => text || null);
 }
 
+/** An optional request property, for which `null` means absent, as it does in responses. */
+export function createOptionalSchema<Output, Input>(
+  schema: z.ZodType<Output, Input>,
+): z.ZodOptional<z.ZodType<Output | undefined, Input | null>> {
+  return schema
+    .nullable()
+    .transform((value) => value ?? undefined)
+    .optional();
+}
+
 export function createListSchema<Item extends z.ZodType>(
   itemSchema: Item,
 ): z.ZodObject<{ items: z.ZodArray<Item> }> {

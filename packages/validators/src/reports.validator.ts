@@ -1,5 +1,13 @@
 import { z } from "zod";
-import { countSchema, createListSchema, idSchema, timestampSchema } from "./primitives.validator";
+import { LIMITS } from "./limits";
+import {
+  countSchema,
+  createListSchema,
+  createOptionalSchema,
+  createTextSchema,
+  idSchema,
+  timestampSchema,
+} from "./primitives.validator";
 
 const ABUSE_REASONS = ["offensive", "spam", "off_topic", "personal_data"] as const;
 
@@ -14,30 +22,21 @@ export const REPORT_REASONS_BY_TARGET_TYPE = {
 const reportTargetTypeSchema = z.enum(["rating", "reply", "wine", "venue"]);
 export type ReportTargetType = z.output<typeof reportTargetTypeSchema>;
 
-const reportReasonSchema = z.enum([
-  ...ABUSE_REASONS,
-  ...REPORT_REASONS_BY_TARGET_TYPE.wine,
-  ...REPORT_REASONS_BY_TARGET_TYPE.venue,
-]);
-export type ReportReason = z.output<typeof reportReasonSchema>;
+export type ReportReason = (typeof REPORT_REASONS_BY_TARGET_TYPE)[ReportTargetType][number];
+
+/** False for a reason in the reporter's own words, which is shown untranslated. */
+export function isStandardReportReason(reason: string): reason is ReportReason {
+  return Object.values<readonly string[]>(REPORT_REASONS_BY_TARGET_TYPE).flat().includes(reason);
+}
 
 const reportFieldsSchema = z.object({
   targetType: reportTargetTypeSchema,
   targetId: idSchema,
-  reason: reportReasonSchema,
+  /** One of `REPORT_REASONS_BY_TARGET_TYPE`, or free text. */
+  reason: createTextSchema(LIMITS.reasonLength).min(1),
 });
 
-export const createReportSchema = reportFieldsSchema
-  .extend({ id: idSchema.optional() })
-  .superRefine(({ targetType, reason }, context) => {
-    const allowedReasons: readonly ReportReason[] = REPORT_REASONS_BY_TARGET_TYPE[targetType];
-    if (allowedReasons.includes(reason)) return;
-    context.addIssue({
-      code: "custom",
-      path: ["reason"],
-      message: `reason for targetType ${targetType} must be one of ${allowedReasons.join(", ")}, received ${reason}`,
-    });
-  });
+export const createReportSchema = reportFieldsSchema.extend({ id: createOptionalSchema(idSchema) });
 export type CreateReportInput = z.output<typeof createReportSchema>;
 
 export const reportSchema = reportFieldsSchema.extend({ id: idSchema, createdAt: timestampSchema });

@@ -2,9 +2,14 @@ import { z } from "zod";
 import { countSchema, languageSchema, queryBooleanSchema } from "./primitives.validator";
 import { wineSchema } from "./wines.validator";
 
+/** A parameter without a value, as in `?dryRun`, is true. */
+const queryFlagSchema = z
+  .preprocess((value) => (value === "" ? "true" : value), queryBooleanSchema)
+  .default(false);
+
 export const wineImportQuerySchema = z.object({
-  dryRun: queryBooleanSchema.default(false),
-  deactivateMissing: queryBooleanSchema.default(false),
+  dryRun: queryFlagSchema,
+  deactivateMissing: queryFlagSchema,
 });
 export type WineImportQuery = z.output<typeof wineImportQuerySchema>;
 

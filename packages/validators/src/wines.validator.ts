@@ -5,6 +5,7 @@ import { LIMITS, MAX_VINTAGE, MIN_GLASS_ML, MIN_VINTAGE } from "./limits";
 import {
   countSchema,
   createMultilineTextSchema,
+  createOptionalSchema,
   createPageSchema,
   createTextSchema,
   describeIssue,
@@ -83,12 +84,12 @@ const { shape } = wineFieldsSchema;
 
 export const createWineSchema = wineFieldsSchema
   .extend({
-    id: idSchema.optional(),
+    id: createOptionalSchema(idSchema),
     producer: shape.producer.default(""),
     vintage: shape.vintage.default(null),
     sparkling: shape.sparkling.default(false),
     /** Defaults to the currency of the venue's country. */
-    currency: shape.currency.optional(),
+    currency: createOptionalSchema(shape.currency),
     extraPours: shape.extraPours.default([]),
     description: shape.description.default(""),
     active: shape.active.default(true),

@@ -9,12 +9,13 @@ import {
 import type { BackendDependencies, StoreDependencies } from "../dependencies";
 import type { VenueLinkRecord } from "../models/records";
 import { toUser } from "../models/user.model";
-import { assertNotSuspended, runUserTransaction } from "./authorization";
+import { assertNotSuspended } from "./authorization";
 import { listBlockedUsers } from "./blocks.controller";
 import { listOwnClaims } from "./claims.controller";
 import { loadRatingDetails } from "./rating-details";
 import { lockRatingTargets, updateRatingTotals } from "./rating-totals";
 import { redeemSignInCode } from "./sign-in.controller";
+import { runUserTransaction } from "./user-transaction";
 import { indexPublicVenues } from "./venue-links.controller";
 
 export function updateAccount(
@@ -32,10 +33,11 @@ export function updateAccount(
 
 export function deleteAccount({ dataStore }: StoreDependencies, userId: string): Promise<void> {
   return runUserTransaction(dataStore, userId, async (transaction) => {
-    const targets = await lockRatingTargets(
-      transaction,
-      await transaction.ratings.listByUser(userId),
-    );
+    const targets = await lockRatingTargets(transaction, [
+      ...(await transaction.ratings.listByUser(userId)),
+      // The deletion clears `replyAuthorId`, which a concurrent edit would write back.
+      ...(await transaction.ratings.listByReplyAuthor(userId)),
+    ]);
     // Read again: an administrator may have hidden a rating while this waited for the locks.
     const ratings = await transaction.ratings.listByUser(userId);
     await updateRatingTotals(transaction, targets, { removed: ratings });
@@ -65,6 +67,7 @@ export async function exportAccount(
   const subscriptions = await dataStore.subscriptions.listByUser(user.id);
   const venuesById = await indexPublicVenues(dataStore, [...favourites, ...subscriptions]);
   const ratings = await loadRatingDetails(dataStore, await dataStore.ratings.listByUser(user.id));
+  const repliedRatings = await dataStore.ratings.listByReplyAuthor(user.id);
   const sessions = await dataStore.sessions.listByUser(user.id);
 
   function describeLink({ venueId, createdAt }: VenueLinkRecord): Record<string, string | null> {
@@ -78,6 +81,11 @@ export async function exportAccount(
     favourites: favourites.map(describeLink),
     subscriptions: subscriptions.map(describeLink),
     ratings: ratingDetailSchema.array().parse(ratings),
+    replies: repliedRatings.map(({ id, venueId, operatorReply }) => ({
+      ratingId: id,
+      venueId,
+      reply: operatorReply,
+    })),
     claims: (await listOwnClaims(dependencies, user.id)).items,
     reports: reportSchema.array().parse(await dataStore.reports.listByUser(user.id)),
     blocks: (await listBlockedUsers(dependencies, user.id)).items,

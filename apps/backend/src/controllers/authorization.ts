@@ -1,7 +1,6 @@
 import type { Report, User } from "@decivino/validators";
-import type { DataStore, Repositories } from "../database/data-store";
+import type { Repositories } from "../database/data-store";
 import { NotFoundError, RequestError } from "../errors";
-import type { UserRecord } from "../models/records";
 
 export type OperatedResource = "venue" | "wine" | "event" | "rating" | "report";
 
@@ -46,20 +45,4 @@ export async function assertOperatorAccess(
 
 export function assertNotSuspended(user: User): void {
   if (user.suspended) throw new RequestError("account_suspended", "the account is suspended");
-}
-
-/**
- * Runs `operation` with the user locked. One user's writes therefore run in sequence, and none
- * can overlap the deletion of their account.
- */
-export function runUserTransaction<Result>(
-  dataStore: DataStore,
-  userId: string,
-  operation: (transaction: Repositories, user: UserRecord) => Promise<Result>,
-): Promise<Result> {
-  return dataStore.runTransaction(async (transaction) => {
-    const user = await transaction.users.lockUser(userId);
-    if (!user) throw new RequestError("unauthenticated", "the account has been deleted");
-    return operation(transaction, user);
-  });
 }

@@ -2,7 +2,7 @@ import type { BlockedUser, List } from "@decivino/validators";
 import type { StoreDependencies } from "../dependencies";
 import { FieldError, NotFoundError } from "../errors";
 import { indexById } from "../models/index-by-id";
-import { runUserTransaction } from "./authorization";
+import { runUserTransaction } from "./user-transaction";
 
 export async function listBlockedUsers(
   { dataStore }: StoreDependencies,

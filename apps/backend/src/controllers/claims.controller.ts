@@ -14,8 +14,8 @@ import { indexById } from "../models/index-by-id";
 import type { ClaimRecord, VenueRecord } from "../models/records";
 import { createVenueRecord } from "../models/venue.model";
 import { loadAdminVenues } from "./admin-venues.controller";
-import { runUserTransaction } from "./authorization";
 import { createRecordOnce } from "./idempotency";
+import { runUserTransaction } from "./user-transaction";
 import { getPublicVenue, getVenue, lockVenue } from "./venues.controller";
 
 type ClaimDecision = { status: "approved"; reason: null } | { status: "rejected"; reason: string };

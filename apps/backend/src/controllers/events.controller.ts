@@ -1,25 +1,22 @@
-import type {
-  CreateEventInput,
-  EventWithVenue,
-  UpdateEventInput,
-  VenueEvent,
-} from "@decivino/validators";
+import type { CreateEventInput, EventWithVenue, UpdateEventInput } from "@decivino/validators";
 import type { Repositories } from "../database/data-store";
 import type { BackendConfig, BackendDependencies, StoreDependencies } from "../dependencies";
 import { FieldError, NotFoundError, RequestError } from "../errors";
-import type { VenueRecord } from "../models/records";
+import type { EventRecord, VenueRecord } from "../models/records";
 import { toVenueSummary } from "../models/venue.model";
 import type { EventChange } from "../repositories/jobs.repository";
-import { runUserTransaction } from "./authorization";
 import { createRecordOnce } from "./idempotency";
 import { consumeRateLimits } from "./rate-limits";
+import { runUserTransaction } from "./user-transaction";
 import { findPublicVenue, isPublicVenue, lockVenue } from "./venues.controller";
+
+type PublicEvent = EventRecord & EventWithVenue;
 
 /** Returns `undefined` once the event has ended or while its venue is not public. */
 export async function findPublicEvent(
   { dataStore, clock }: StoreDependencies,
   eventId: string,
-): Promise<EventWithVenue | undefined> {
+): Promise<PublicEvent | undefined> {
   const event = await dataStore.events.findEvent(eventId);
   if (!event || event.endsAt <= clock.now().toISOString()) return undefined;
   const venue = await findPublicVenue(dataStore, event.venueId);
@@ -29,13 +26,13 @@ export async function findPublicEvent(
 export async function getPublicEvent(
   dependencies: StoreDependencies,
   eventId: string,
-): Promise<EventWithVenue> {
+): Promise<PublicEvent> {
   const event = await findPublicEvent(dependencies, eventId);
   if (!event) throw new NotFoundError("event", eventId);
   return event;
 }
 
-async function getEvent(repositories: Repositories, eventId: string): Promise<VenueEvent> {
+async function getEvent(repositories: Repositories, eventId: string): Promise<EventRecord> {
   const event = await repositories.events.findEvent(eventId);
   if (!event) throw new NotFoundError("event", eventId);
   return event;
@@ -45,7 +42,7 @@ async function getEvent(repositories: Repositories, eventId: string): Promise<Ve
 async function lockEvent(
   transaction: Repositories,
   eventId: string,
-): Promise<{ event: VenueEvent; venue: VenueRecord }> {
+): Promise<{ event: EventRecord; venue: VenueRecord }> {
   const { venueId } = await getEvent(transaction, eventId);
   const venue = await lockVenue(transaction, venueId);
   return { venue, event: await getEvent(transaction, eventId) };
@@ -74,7 +71,7 @@ export function publishEvent(
   userId: string,
   venueId: string,
   input: CreateEventInput,
-): Promise<VenueEvent> {
+): Promise<EventRecord> {
   return runUserTransaction(dataStore, userId, (transaction) =>
     createRecordOnce(transaction, {
       id: input.id,
@@ -83,7 +80,7 @@ export function publishEvent(
       findRecord: transaction.events.findEvent,
       async createRecord(id) {
         await authorizeAnnouncement(transaction, config, await lockVenue(transaction, venueId));
-        const event: VenueEvent = { ...input, id, venueId, status: "scheduled" };
+        const event: EventRecord = { ...input, id, venueId, status: "scheduled", revision: 0 };
         await transaction.events.saveEvent(event);
         await enqueuePush(transaction, id, "published");
         return event;
@@ -96,13 +93,13 @@ export function updateEvent(
   { dataStore, config }: BackendDependencies,
   eventId: string,
   changes: UpdateEventInput,
-): Promise<VenueEvent> {
+): Promise<EventRecord> {
   return dataStore.runTransaction(async (transaction) => {
     const { event, venue } = await lockEvent(transaction, eventId);
     if (event.status === "cancelled") {
       throw new RequestError("event_not_editable", `event with id ${eventId} is cancelled`);
     }
-    const updatedEvent = { ...event, ...changes };
+    const updatedEvent = { ...event, ...changes, revision: event.revision + 1 };
     if (updatedEvent.endsAt <= updatedEvent.startsAt) {
       throw new FieldError("endsAt", `must be later than startsAt ${updatedEvent.startsAt}`);
     }
@@ -118,11 +115,15 @@ export function updateEvent(
 export function cancelEvent(
   { dataStore }: StoreDependencies,
   eventId: string,
-): Promise<VenueEvent> {
+): Promise<EventRecord> {
   return dataStore.runTransaction(async (transaction) => {
     const { event } = await lockEvent(transaction, eventId);
     if (event.status === "cancelled") return event;
-    const cancelledEvent: VenueEvent = { ...event, status: "cancelled" };
+    const cancelledEvent: EventRecord = {
+      ...event,
+      status: "cancelled",
+      revision: event.revision + 1,
+    };
     await transaction.events.saveEvent(cancelledEvent);
     await enqueuePush(transaction, eventId, "cancelled");
     return cancelledEvent;

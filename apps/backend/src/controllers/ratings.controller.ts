@@ -12,17 +12,20 @@ import type { Repositories } from "../database/data-store";
 import type { StoreDependencies } from "../dependencies";
 import { RequestError } from "../errors";
 import type { RatingContent, RatingKey, RatingMetadata, RatingRecord } from "../models/records";
-import { runUserTransaction } from "./authorization";
 import { loadRatingDetails } from "./rating-details";
 import { lockRating, lockRatingTargets, updateRatingTotals } from "./rating-totals";
+import { runUserTransaction } from "./user-transaction";
 import { getPublicVenue } from "./venues.controller";
 import { getPublicWine, getWine } from "./wines.controller";
 
 /** The wine or the venue that a route's `id` parameter names. */
 type RatedEntity = { type: RatingRecord["type"]; id: string };
 
+export type UpsertOutcome = { isCreated: boolean };
+
 type SavedRating<Content> = RatingMetadata &
   Content &
+  UpsertOutcome &
   Pick<RatingDetail, "authorName" | "venueName" | "isTargetPublic">;
 
 async function createRatingMetadata(
@@ -67,7 +70,13 @@ function upsertRating<Content extends RatingContent>(
       removed: previousRating && [previousRating],
       added: [rating],
     });
-    return { ...rating, authorName: user.displayName, venueName: venue.name, isTargetPublic: true };
+    return {
+      ...rating,
+      authorName: user.displayName,
+      venueName: venue.name,
+      isTargetPublic: true,
+      isCreated: !previousRating,
+    };
   });
 }
 
@@ -76,7 +85,7 @@ export async function upsertWineRating(
   userId: string,
   wineId: string,
   input: UpsertWineRatingInput,
-): Promise<WineRatingDetail> {
+): Promise<WineRatingDetail & UpsertOutcome> {
   const { name, venue } = await getPublicWine(dependencies.dataStore, wineId);
   const content = { ...input, type: "wine", wineId } as const;
   return { ...(await upsertRating(dependencies, userId, venue, content)), wineName: name };
@@ -87,7 +96,7 @@ export async function upsertVenueRating(
   userId: string,
   venueId: string,
   input: UpsertVenueRatingInput,
-): Promise<VenueRatingDetail> {
+): Promise<VenueRatingDetail & UpsertOutcome> {
   const venue = await getPublicVenue(dependencies.dataStore, venueId);
   return upsertRating(dependencies, userId, venue, { ...input, type: "venue", wineId: null });
 }

@@ -3,8 +3,8 @@ import type { Repositories } from "../database/data-store";
 import type { StoreDependencies } from "../dependencies";
 import { NotFoundError } from "../errors";
 import type { VenueRatingRecord } from "../models/records";
-import { runUserTransaction } from "./authorization";
 import { lockRating } from "./rating-totals";
+import { runUserTransaction } from "./user-transaction";
 
 async function saveReply(
   transaction: Repositories,

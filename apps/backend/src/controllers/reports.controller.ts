@@ -11,10 +11,11 @@ import type { StoreDependencies } from "../dependencies";
 import { NotFoundError } from "../errors";
 import { indexById } from "../models/index-by-id";
 import type { ReportGroup } from "../repositories/reports.repository";
-import { isOperatorReport, runUserTransaction } from "./authorization";
+import { isOperatorReport } from "./authorization";
 import { createRecordOnce } from "./idempotency";
 import { loadRatingDetails } from "./rating-details";
 import { lockRating } from "./rating-totals";
+import { runUserTransaction } from "./user-transaction";
 import { getPublicVenue } from "./venues.controller";
 import { getPublicWine } from "./wines.controller";
 

@@ -5,7 +5,7 @@ import type { Repositories } from "../database/data-store";
 import type { StoreDependencies } from "../dependencies";
 import { RequestError } from "../errors";
 import { createUserRecord, toUser } from "../models/user.model";
-import { runUserTransaction } from "./authorization";
+import { runUserTransaction } from "./user-transaction";
 
 const TOKEN_BYTE_COUNT = 32;
 const IDLE_TIMEOUT_MS = 90 * MILLISECONDS_PER_DAY;

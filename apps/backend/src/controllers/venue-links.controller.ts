@@ -4,7 +4,7 @@ import type { StoreDependencies } from "../dependencies";
 import { indexById } from "../models/index-by-id";
 import type { VenueLinkRecord, VenueRecord } from "../models/records";
 import { toVenueSummary } from "../models/venue.model";
-import { runUserTransaction } from "./authorization";
+import { runUserTransaction } from "./user-transaction";
 import { getPublicVenue, isPublicVenue } from "./venues.controller";
 
 export type VenueListName = "favourites" | "subscriptions";

@@ -12,8 +12,8 @@ import { FieldError, NotFoundError, RequestError } from "../errors";
 import type { VenueRecord, WineRecord } from "../models/records";
 import { toVenueSummary } from "../models/venue.model";
 import { createWineRecord } from "../models/wine.model";
-import { runUserTransaction } from "./authorization";
 import { createRecordOnce } from "./idempotency";
+import { runUserTransaction } from "./user-transaction";
 import { findPublicVenue, lockVenue } from "./venues.controller";
 
 /** Returns an active or inactive wine of a venue of any status. */

@@ -1,12 +1,9 @@
-import type {
-  UpsertVenueRatingInput,
-  UpsertWineRatingInput,
-  VenueEvent,
-} from "@decivino/validators";
+import type { UpsertVenueRatingInput, UpsertWineRatingInput } from "@decivino/validators";
 import type { GeneratedAlways, Kysely, Nullable } from "kysely";
 import type {
   BlockRecord,
   ClaimRecord,
+  EventRecord,
   IdempotencyKeyRecord,
   PhotoRecord,
   PushTokenRecord,
@@ -28,7 +25,7 @@ type VenueLinkTable = Omit<VenueLinkRecord, "id"> & { id: GeneratedAlways<number
 export type Tables = {
   blocks: BlockRecord;
   claims: ClaimRecord;
-  events: VenueEvent;
+  events: EventRecord;
   favourites: VenueLinkTable;
   idempotencyKeys: IdempotencyKeyRecord;
   operators: VenueLinkTable;

@@ -18,6 +18,8 @@ export function getClientAddress(
 
   const ipv4Address = IPV4_PATTERN.exec(address)?.[0];
   if (ipv4Address) return ipv4Address;
-  if (!isIPv6(address)) return address;
-  return expandIPv6(address.toLowerCase()).split(":", IPV6_PREFIX_GROUP_COUNT).join(":");
+  // With a port, an IPv6 address is in brackets.
+  const ipv6Address = /^\[(.*)\]/.exec(address)?.[1] ?? address;
+  if (!isIPv6(ipv6Address)) return address;
+  return expandIPv6(ipv6Address.toLowerCase()).split(":", IPV6_PREFIX_GROUP_COUNT).join(":");
 }

@@ -83,7 +83,8 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       description text not null,
       "startsAt" timestamptz(3) not null,
       "endsAt" timestamptz(3) not null check ("endsAt" > "startsAt"),
-      status text not null check (status in ('scheduled', 'cancelled'))
+      status text not null check (status in ('scheduled', 'cancelled')),
+      revision integer not null default 0
     );
     create index on events ("venueId", "endsAt");
   `.execute(database);

@@ -7,6 +7,7 @@ import type {
   UpsertWineRatingInput,
   User,
   VenueDetail,
+  VenueEvent,
   VenueRatingAverages,
   VenueStatus,
   Wine,
@@ -59,6 +60,9 @@ export type PhotoRecord = {
 };
 
 export type WineRecord = Wine & { ratingSum: number };
+
+/** `revision` starts at 0 and increases with each edit and with cancellation. */
+export type EventRecord = VenueEvent & { revision: number };
 
 /** A favourite, a subscription or an operator's link. `id` increases with each new link. */
 export type VenueLinkRecord = { id: number; userId: string; venueId: string; createdAt: string };

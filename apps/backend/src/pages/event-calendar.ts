@@ -1,9 +1,10 @@
 import type { EventWithVenue } from "@decivino/validators";
 import createCalendar, { ICalEventStatus } from "ical-generator";
+import type { EventRecord } from "../models/records";
 
-/** Times are in UTC. The stable UID lets a calendar recognise a second download of one event. */
+/** Times are in UTC. A calendar replaces its entry with one of the same UID and a higher SEQUENCE. */
 export function serializeEventCalendar(
-  event: EventWithVenue,
+  event: EventRecord & EventWithVenue,
   publicUrl: string,
   now: Date,
 ): string {
@@ -13,6 +14,7 @@ export function serializeEventCalendar(
     events: [
       {
         id: event.id,
+        sequence: event.revision,
         stamp: now,
         start: new Date(event.startsAt),
         end: new Date(event.endsAt),

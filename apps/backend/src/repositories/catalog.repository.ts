@@ -1,4 +1,4 @@
-import { parseWineQuery } from "@decivino/common";
+import { parseWineQuery, type SortKey } from "@decivino/common";
 import {
   CURRENCIES,
   idSchema,
@@ -22,7 +22,7 @@ import {
   VENUE_DETAIL_STATEMENT,
 } from "./catalog.statements";
 import { escapeLikePattern } from "./conditions";
-import { createPage, decodeCursor, type SortKey } from "./pagination";
+import { createPage, decodeCursor } from "./pagination";
 
 /** The most frequent guest reads. They cover approved venues only and return finished JSON. */
 export type CatalogRepository = {

@@ -1,12 +1,12 @@
-import type { VenueEvent } from "@decivino/validators";
 import type { Database } from "../database/tables";
+import type { EventRecord } from "../models/records";
 import { matchAnyValue } from "./conditions";
 
 export type EventRepository = {
-  findEvent: (eventId: string) => Promise<VenueEvent | undefined>;
+  findEvent: (eventId: string) => Promise<EventRecord | undefined>;
   /** Ordered by `startsAt`. */
-  listByVenues: (venueIds: string[], endsAfter?: Date) => Promise<VenueEvent[]>;
-  saveEvent: (event: VenueEvent) => Promise<void>;
+  listByVenues: (venueIds: string[], endsAfter?: Date) => Promise<EventRecord[]>;
+  saveEvent: (event: EventRecord) => Promise<void>;
 };
 
 export function createEventRepository(database: Database): EventRepository {

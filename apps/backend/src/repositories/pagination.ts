@@ -1,3 +1,4 @@
+import type { SortKey } from "@decivino/common";
 import { idSchema, timestampInputSchema, type Page } from "@decivino/validators";
 import { sql, type SelectQueryBuilder } from "kysely";
 import { z } from "zod";
@@ -5,11 +6,9 @@ import { FieldError } from "../errors";
 
 export const PAGE_SIZE = 30;
 
-/** The values that a list is ordered by. A cursor encodes those of a page's last row. */
-export type SortKey = readonly (string | number)[];
-
 export type SortDirection = "asc" | "desc";
 
+/** A cursor encodes the sort key of a page's last row. */
 export function decodeCursor<Key extends SortKey>(cursor: string, keySchema: z.ZodType<Key>): Key {
   try {
     return keySchema.parse(JSON.parse(Buffer.from(cursor, "base64url").toString()));

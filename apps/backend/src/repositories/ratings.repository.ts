@@ -20,6 +20,7 @@ export type RatingRepository = {
   findByKey: (key: RatingKey) => Promise<RatingRecord | undefined>;
   /** Newest first. */
   listByUser: (userId: string) => Promise<RatingRecord[]>;
+  listByReplyAuthor: (userId: string) => Promise<RatingRecord[]>;
   /** Newest first. */
   listPage: (filter: RatingFilter, cursor?: string) => Promise<Page<RatingRecord>>;
   countCreatedAfter: (cutoff: Date) => Promise<number>;
@@ -69,6 +70,8 @@ export function createRatingRepository(database: Database): RatingRepository {
 
     listByUser: (userId) =>
       ratings.where("userId", "=", userId).orderBy("createdAt", "desc").execute(),
+
+    listByReplyAuthor: (userId) => ratings.where("replyAuthorId", "=", userId).execute(),
 
     listPage({ viewerId, ...columnValues }, cursor) {
       let query = ratings.where((builder) => builder.and(columnValues));

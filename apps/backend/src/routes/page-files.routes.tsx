@@ -8,6 +8,7 @@ import { createResponse } from "../http/responses";
 import { Logo } from "../pages/components/Logo";
 import { serializeEventCalendar } from "../pages/event-calendar";
 import { readFontFile } from "../pages/fonts";
+import { renderPreviewImage } from "../pages/preview-image";
 import { BINARY_SCHEMA, defineRoute } from "./define-route";
 
 const ASSET_CACHE_HEADERS = { "Cache-Control": "public, max-age=2592000" };
@@ -61,6 +62,20 @@ export const pageFileRoutes = [
     (_dependencies, { context }) =>
       createResponse(context, renderToString(<Logo />), {
         headers: { "Content-Type": "image/svg+xml", ...ASSET_CACHE_HEADERS },
+      }),
+  ),
+
+  defineRoute(
+    {
+      method: "get",
+      path: "/preview.png",
+      summary: "Get the link preview image of a page without a photo",
+      access: "public",
+      customResponses: describeFileResponse("image/png"),
+    },
+    async (_dependencies, { context }) =>
+      createResponse(context, await renderPreviewImage(), {
+        headers: { "Content-Type": "image/png", ...ASSET_CACHE_HEADERS },
       }),
   ),
 ];

@@ -10,6 +10,8 @@ import {
   wineRatingDetailSchema,
   wineRatingPageSchema,
 } from "@decivino/validators";
+import type { RouteConfig } from "@hono/zod-openapi";
+import type { z } from "zod";
 import {
   listPublicVenueRatings,
   listPublicWineRatings,
@@ -20,8 +22,25 @@ import {
   getOwnWineRating,
   upsertVenueRating,
   upsertWineRating,
+  type UpsertOutcome,
 } from "../controllers/ratings.controller";
+import type { AppContext } from "../http/app-context";
+import { createJsonResponse } from "../http/responses";
 import { defineRoute } from "./define-route";
+
+function describeUpsertResponses(schema: z.ZodType): RouteConfig["responses"] {
+  const content = { "application/json": { schema } };
+  return { 200: { description: "Replaced", content }, 201: { description: "Created", content } };
+}
+
+function createUpsertResponse(
+  context: AppContext,
+  schema: z.ZodType,
+  rating: UpsertOutcome,
+): Response {
+  const status = rating.isCreated ? 201 : 200;
+  return createJsonResponse(context, JSON.stringify(schema.parse(rating)), { status });
+}
 
 export const ratingRoutes = [
   defineRoute(
@@ -57,10 +76,12 @@ export const ratingRoutes = [
       access: "contributor",
       params: idParamsSchema,
       body: upsertWineRatingSchema,
-      response: wineRatingDetailSchema,
+      customResponses: describeUpsertResponses(wineRatingDetailSchema),
     },
-    (dependencies, { session, params, body }) =>
-      upsertWineRating(dependencies, session.user.id, params.id, body),
+    async (dependencies, { context, session, params, body }) => {
+      const rating = await upsertWineRating(dependencies, session.user.id, params.id, body);
+      return createUpsertResponse(context, wineRatingDetailSchema, rating);
+    },
   ),
   defineRoute(
     {
@@ -106,10 +127,12 @@ export const ratingRoutes = [
       access: "contributor",
       params: idParamsSchema,
       body: upsertVenueRatingSchema,
-      response: venueRatingDetailSchema,
+      customResponses: describeUpsertResponses(venueRatingDetailSchema),
     },
-    (dependencies, { session, params, body }) =>
-      upsertVenueRating(dependencies, session.user.id, params.id, body),
+    async (dependencies, { context, session, params, body }) => {
+      const rating = await upsertVenueRating(dependencies, session.user.id, params.id, body);
+      return createUpsertResponse(context, venueRatingDetailSchema, rating);
+    },
   ),
   defineRoute(
     {

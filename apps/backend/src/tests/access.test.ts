@@ -106,6 +106,7 @@ it("opens only the listed routes to guests", () => {
     "GET /legal/{document}",
     "GET /openapi.json",
     "GET /photos/{id}/{size}",
+    "GET /preview.png",
     "GET /service-info",
     "GET /venue/{id}",
     "GET /venue/{id}/menu",

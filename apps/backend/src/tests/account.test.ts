@@ -96,6 +96,7 @@ describe.each(STORES)("accounts on $storeName", ({ it }) => {
         { service: 2, operatorReply: "Sorry!" },
         { stars: 1, note: "Corked" },
       ],
+      replies: [{ reply: "Thank you!" }],
       claims: [{ message: "We use argon.", status: "approved" }],
       reports: [{ reason: "wrong_hours" }],
       blocks: [{ userId: otherMember.userId }],

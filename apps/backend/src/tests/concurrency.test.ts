@@ -1,4 +1,5 @@
 import { expect } from "vitest";
+import { lockRating } from "../controllers/rating-totals";
 import { it } from "./support/fixtures";
 import { buildVenueScores, VENUE_FIELDS } from "./support/record-factories";
 import { collectPages, countOutcomes } from "./support/results";
@@ -82,4 +83,34 @@ it("makes one decision when two administrators decide a claim at once", async ({
   );
   await backend.runDueJobs();
   expect(backend.mailSender.messages).toHaveLength(1);
+});
+
+it("defers the deletion of a reply's author until an edit of that rating commits", async ({
+  backend,
+  database,
+}) => {
+  const venue = await backend.createVenue();
+  const { operator, account } = await backend.createOperator(venue.id);
+  const { id } = await (
+    await backend.createMember()
+  ).venues.upsertRating(venue.id, buildVenueScores(4));
+  await operator.upsertReply(id, { reply: "Thank you." });
+  const listBlockedQueries = () =>
+    database.executeSql(
+      "select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'",
+    );
+
+  const { deletion } = await backend.dataStore.runTransaction(async (transaction) => {
+    const { rating } = await lockRating(transaction, id);
+    const deletion = account.deleteAccount();
+    await expect.poll(listBlockedQueries, { timeout: 4000 }).toHaveLength(1);
+    await transaction.ratings.saveRatings([rating]);
+    return { deletion };
+  });
+  await deletion;
+
+  expect(await backend.dataStore.ratings.findRating(id)).toMatchObject({
+    operatorReply: "Thank you.",
+    replyAuthorId: null,
+  });
 });

@@ -55,6 +55,7 @@ it("allows 100 codes an hour per address", async ({ backend }) => {
 
 it.for([
   ["an IPv6 /64", (index: number) => `2001:db8:0:1:${index}::1`],
+  ["an IPv6 /64 with a port", (index: number) => `[2001:db8:0:1:${index}::1]:443`],
   ["entries before the trusted proxy's", (index: number) => `198.51.100.${index}, ${ADDRESS}`],
   ["an address with varying ports", (index: number) => `${ADDRESS}:${50_000 + index}`],
 ] as const)("counts %s as one client", async ([, formatHeader], { backend }) => {

@@ -5,9 +5,8 @@ import {
   getChronologicalKey,
   type ChronologicalRow,
   type SortDirection,
-  type SortKey,
 } from "@decivino/backend/repositories/pagination";
-import { compareSortKeys } from "@decivino/common";
+import { compareSortKeys, type SortKey } from "@decivino/common";
 import type { Page } from "@decivino/validators";
 import type { z } from "zod";
 

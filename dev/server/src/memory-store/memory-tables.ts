@@ -1,6 +1,7 @@
 import type {
   BlockRecord,
   ClaimRecord,
+  EventRecord,
   IdempotencyKeyRecord,
   PhotoRecord,
   PushTokenRecord,
@@ -15,12 +16,11 @@ import type {
   WineRecord,
 } from "@decivino/backend/models/records";
 import type { ActiveJob } from "@decivino/backend/repositories/jobs.repository";
-import type { VenueEvent } from "@decivino/validators";
 
 type RowByTable = {
   blocks: BlockRecord;
   claims: ClaimRecord;
-  events: VenueEvent;
+  events: EventRecord;
   favourites: VenueLinkRecord;
   idempotencyKeys: IdempotencyKeyRecord;
   jobs: ActiveJob;

@@ -21,6 +21,7 @@ export function createRatingRepository(openTable: OpenTable): RatingRepository {
     listRatings: (ids) => ratings.listRows({ id: ids }),
     findByKey: ratings.findRow,
     listByUser: (userId) => sortRows(ratings.listRows({ userId }), getChronologicalKey, "desc"),
+    listByReplyAuthor: (replyAuthorId) => ratings.listRows({ replyAuthorId }),
     listPage({ viewerId, ...filter }, cursor) {
       const rows = ratings
         .listRows(filter)

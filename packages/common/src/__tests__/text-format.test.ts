@@ -2,6 +2,7 @@ import { describe, expect, it } from "vitest";
 import { formatEventPeriod, formatWeekday } from "../date-format";
 import { formatDistance, formatRating } from "../number-format";
 import { normalizeSearchText } from "../search-text";
+import { formatWineTitle } from "../wine-labels";
 
 describe("number formats", () => {
   it.each([
@@ -47,4 +48,13 @@ describe("normalizeSearchText", () => {
   ])("folds %j to %j", (text, expectedText) => {
     expect(normalizeSearchText(text)).toBe(expectedText);
   });
+});
+
+it.each([
+  ["Pálava", 2022, "Pálava 2022"],
+  ["Pálava 2022, kabinet", null, "Pálava 2022, kabinet"],
+  ["Brut NV", null, "Brut NV"],
+  ["Cuvée 1811", null, "Cuvée 1811 NV"],
+])("titles the wine %j of vintage %s as %j", (name, vintage, expectedTitle) => {
+  expect(formatWineTitle({ name, vintage }, () => "NV")).toBe(expectedTitle);
 });

@@ -2,7 +2,7 @@
 import type { JSX } from "hono/jsx/jsx-runtime";
 import { GlassIcon, type GlassIconProps } from "./GlassIcon";
 
-const DEFAULT_GLASSES: GlassIconProps[] = [
+export const DEFAULT_GLASSES: GlassIconProps[] = [
   { colour: "white", isSparkling: true },
   { colour: "rosé" },
   { colour: "red" },

@@ -38,9 +38,10 @@ export function PageHead({ title, metadata }: PageHeadProps): JSX.Element {
           <meta property="og:title" content={title} />
           <meta property="og:description" content={metadata.description} />
           <meta property="og:url" content={metadata.publicUrl + getHref(path)} />
-          {metadata.photoUrl && (
-            <meta property="og:image" content={metadata.publicUrl + metadata.photoUrl} />
-          )}
+          <meta
+            property="og:image"
+            content={metadata.publicUrl + (metadata.photoUrl ?? "/preview.png")}
+          />
           <link rel="canonical" href={metadata.publicUrl + getHref(path)} />
           {LANGUAGES.map((option) => (
             <link

@@ -1,5 +1,5 @@
 /** @jsxImportSource hono/jsx */
-import { formatMoney, formatVolume, listPours } from "@decivino/common";
+import { formatMoney, formatVintage, formatVolume, listPours } from "@decivino/common";
 import type { Wine } from "@decivino/validators";
 import type { JSX } from "hono/jsx/jsx-runtime";
 import { usePageRequest } from "../page-context";
@@ -22,7 +22,7 @@ export function WineRow({ wine, showsColour }: WineRowProps): JSX.Element {
         {showsColour && <GlassIcon colour={wine.colour} isSparkling={wine.sparkling} />}
         <div class="row-text">
           <h3>
-            {wine.name} <span class="vintage">{wine.vintage ?? t("vocabulary.nonVintage")}</span>
+            {wine.name} <span class="vintage">{formatVintage(wine, t)}</span>
           </h3>
           <p class="caption">
             {details.filter(Boolean).join(" · ")}{" "}

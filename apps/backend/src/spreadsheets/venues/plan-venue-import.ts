@@ -24,7 +24,7 @@ function buildRecordOrReport(
     return buildVenueRecord(fields, stored, now);
   } catch (error) {
     if (!(error instanceof FieldError)) throw error;
-    const column = Object.entries(layout).find(([field]) => error.fields?.[field])?.[1];
+    const column = Object.entries(layout).find(([field]) => field in error.fields)?.[1];
     report.addError(row, {
       code: "invalid_value",
       column,

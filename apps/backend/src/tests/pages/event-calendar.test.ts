@@ -3,6 +3,7 @@ import ICAL from "ical.js";
 import { expect } from "vitest";
 import type { VenueRecord } from "../../models/records";
 import { it } from "../support/fixtures";
+import { buildEventFields } from "../support/record-factories";
 import type { TestBackend } from "../support/test-backend";
 
 async function downloadCalendar(
@@ -40,6 +41,23 @@ it("keeps the instants of an event that spans the end of daylight saving", async
       url: `https://decivino.example/event/${id}`,
     },
   ]);
+});
+
+it("increases the sequence number with each change to an event", async ({ backend }) => {
+  const venue = await backend.createVenue();
+  const { operator } = await backend.createOperator(venue.id);
+  const { id } = await operator.createEvent(venue.id, buildEventFields());
+  async function getSequenceNumber() {
+    const response = await backend.guest.sendRequest(`/event/${id}/calendar.ics`);
+    const [entry] = ICAL.Component.fromString(await response.text()).getAllSubcomponents();
+    return entry?.getFirstPropertyValue("sequence");
+  }
+
+  expect(await getSequenceNumber()).toBe(0);
+  await operator.updateEvent(id, buildEventFields(9));
+  expect(await getSequenceNumber()).toBe(1);
+  await operator.cancelEvent(id);
+  expect(await getSequenceNumber()).toBe(2);
 });
 
 it("marks a cancelled event as cancelled", async ({ backend }) => {

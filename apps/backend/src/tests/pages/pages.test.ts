@@ -117,6 +117,16 @@ it("encodes the menu's URL, without a language, in the table card's QR code", as
   );
 });
 
+it("gives a venue without a photo a link preview image", async ({ backend }) => {
+  const { sendRequest } = backend.guest;
+  const html = await (await sendRequest(`/venue/${(await backend.createVenue()).id}`)).text();
+  const [, imageUrl] = /property="og:image" content="(https:.*?)"/.exec(html)!;
+
+  const image = await (await sendRequest(imageUrl)).arrayBuffer();
+
+  expect(await sharp(image).metadata()).toMatchObject({ format: "png", width: 1200, height: 630 });
+});
+
 it("serves the fonts that the stylesheet names, and no other file", async ({ backend }) => {
   const { sendRequest } = backend.guest;
   const fontPaths = (await (await sendRequest("/")).text()).match(/\/fonts\/[^)]+/g)!;

@@ -4,7 +4,7 @@ import { createWineSchema, type VenueEvent } from "@decivino/validators";
 import { lockVenue } from "../../controllers/venues.controller";
 import { saveWineListChanges } from "../../controllers/wines.controller";
 import type { StoreDependencies } from "../../dependencies";
-import type { VenueRecord, WineRecord } from "../../models/records";
+import type { EventRecord, VenueRecord, WineRecord } from "../../models/records";
 import { createVenueRecord } from "../../models/venue.model";
 import { createWineRecord } from "../../models/wine.model";
 
@@ -73,10 +73,11 @@ export function createRecordFactories({ dataStore, clock }: StoreDependencies) {
       return venue;
     },
     async createEvent(venueId: string, overrides: Partial<VenueEvent> = {}) {
-      const event: VenueEvent = {
+      const event: EventRecord = {
         id: randomUUID(),
         venueId,
         status: "scheduled",
+        revision: 0,
         ...buildEventFields(),
         ...overrides,
       };

@@ -1,4 +1,4 @@
-import type { VenueRecord } from "@decivino/backend/models/records";
+import type { EventRecord, VenueRecord } from "@decivino/backend/models/records";
 import {
   addDays,
   getEpochDay,
@@ -7,14 +7,14 @@ import {
   MILLISECONDS_PER_MINUTE,
   resolveLocalDateTime,
 } from "@decivino/common";
-import type { Language, VenueEvent } from "@decivino/validators";
+import type { Language } from "@decivino/validators";
 import { EVENT_TEMPLATES } from "../content/event-templates";
 import { TEST_OPERATOR_VENUES } from "../content/scenarios";
 import type { VenueProfile } from "../content/venues/venue-profile";
 import { createRandomSource, getCyclicItem, type RandomSource } from "../random-source";
 import { createSampleId } from "./identifiers";
 
-type EventSlot = { dayOffset: number; status?: VenueEvent["status"] };
+type EventSlot = { dayOffset: number; status?: EventRecord["status"] };
 
 /** Venues with shorter lists hold no events. */
 const MIN_WINE_COUNT = 15;
@@ -49,7 +49,7 @@ export function buildEvents(
   profile: VenueProfile,
   language: Language,
   now: Date,
-): VenueEvent[] {
+): EventRecord[] {
   const random = createRandomSource(`${venue.id}/events`);
   const today = getLocalDateTime(now, venue.timeZone).date;
   const templates = random.shuffleItems(EVENT_TEMPLATES, ({ tag }) =>
@@ -68,6 +68,7 @@ export function buildEvents(
       startsAt: start.toISOString(),
       endsAt: new Date(start.getTime() + durationMinutes * MILLISECONDS_PER_MINUTE).toISOString(),
       status,
+      revision: 0,
     };
   });
 }

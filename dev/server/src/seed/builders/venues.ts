@@ -1,5 +1,6 @@
 import { applyVenueRating, applyWineRating } from "@decivino/backend/models/rating-totals.model";
 import type {
+  EventRecord,
   RatingRecord,
   UserRecord,
   VenueRecord,
@@ -7,7 +8,6 @@ import type {
 } from "@decivino/backend/models/records";
 import { applyVenueChanges, createVenueRecord } from "@decivino/backend/models/venue.model";
 import { addDays, getLocalDateTime } from "@decivino/common";
-import type { VenueEvent } from "@decivino/validators";
 import { CITIES } from "../content/cities";
 import { PENDING_CLAIMS, TEST_MEMBER_VENUES, TEST_OPERATOR_VENUES } from "../content/scenarios";
 import type { CityProfile, VenueProfile } from "../content/venues/venue-profile";
@@ -23,7 +23,7 @@ export type SampleVenue = Pick<VenueProfile, "cover"> & {
   venue: VenueRecord;
   operator: UserRecord | undefined;
   wines: WineRecord[];
-  events: VenueEvent[];
+  events: EventRecord[];
   ratings: RatingRecord[];
 };
 

@@ -1,4 +1,4 @@
-import type { AdminReport } from "@decivino/validators";
+import { isStandardReportReason, type AdminReport } from "@decivino/validators";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { ActionButtonProps } from "@/components/ActionButton";
@@ -22,7 +22,9 @@ export function ReportDecision({
 }: ReportDecisionProps): ReactElement {
   const { t } = useTranslation();
   const { mutate, isPending, variables } = useResolveReportMutation();
-  const reason = t(`moderation.reason.${report.reason}`);
+  const reason = isStandardReportReason(report.reason)
+    ? t(`moderation.reason.${report.reason}`)
+    : report.reason;
   const reasonText =
     report.targetType === "reply" ? t("admin.reports.replyReason", { reason }) : reason;
   const date = formatTimestampDate(report.createdAt, useLanguage());

@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
 import { ActionButton } from "@/components/ActionButton";
+import { Notice } from "@/components/Notice";
 import { SecondaryText } from "@/components/SecondaryText";
 import { SurfaceCard } from "@/components/SurfaceCard";
 import { Tag } from "@/components/Tag";
@@ -14,10 +15,12 @@ import { SPACING } from "@/lib/theme";
 import { useIsOffline } from "@/stores/connectivity-store";
 import { useLanguage } from "@/stores/preferences-store";
 
-function getReportTopic({ targetType, reason }: OpenReport): "wine" | "hours" | "closure" {
-  if (targetType === "wine") return "wine";
-  return reason === "wrong_hours" ? "hours" : "closure";
-}
+/** A reason in the reporter's own words has no topic, and so no suggested fix. */
+const TOPIC_BY_REASON = new Map<string, "wine" | "hours" | "closure">([
+  ["not_available", "wine"],
+  ["wrong_hours", "hours"],
+  ["closed_permanently", "closure"],
+]);
 
 type VenueReportCardProps = { report: OpenReport };
 
@@ -26,7 +29,7 @@ export function VenueReportCard({ report }: VenueReportCardProps): ReactElement 
   const language = useLanguage();
   const isOffline = useIsOffline();
   const { mutate, isPending, variables } = useResolveVenueReportMutation(report);
-  const topic = getReportTopic(report);
+  const topic = TOPIC_BY_REASON.get(report.reason);
 
   function fixListing(): void {
     if (topic === "wine") mutate({ deactivatesWine: true });
@@ -35,7 +38,11 @@ export function VenueReportCard({ report }: VenueReportCardProps): ReactElement 
 
   return (
     <SurfaceCard>
-      <Tag tone="warning" icon="flag-outline" label={t(`operator.reports.${topic}.reason`)} />
+      {topic ? (
+        <Tag tone="warning" icon="flag-outline" label={t(`operator.reports.${topic}.reason`)} />
+      ) : (
+        <Notice tone="warning" icon="flag-outline" message={report.reason} />
+      )}
       <View>
         <Text role="heading" variant="titleMedium">
           {report.wineName ?? report.venueName}
@@ -51,14 +58,16 @@ export function VenueReportCard({ report }: VenueReportCardProps): ReactElement 
         <Text variant="bodyMedium">{t("operator.reports.closure.hint")}</Text>
       )}
       <View style={styles.actions}>
-        <ActionButton
-          mode="tonal"
-          label={t(`operator.reports.${topic}.fix`)}
-          isPending={isPending && variables.deactivatesWine}
-          disabled={isOffline}
-          onPress={fixListing}
-          style={styles.action}
-        />
+        {topic && (
+          <ActionButton
+            mode="tonal"
+            label={t(`operator.reports.${topic}.fix`)}
+            isPending={isPending && variables.deactivatesWine}
+            disabled={isOffline}
+            onPress={fixListing}
+            style={styles.action}
+          />
+        )}
         <ActionButton
           mode="outlined"
           label={t(topic === "wine" ? "operator.reports.wine.dismiss" : "operator.reports.resolve")}
