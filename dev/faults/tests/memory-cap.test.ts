@@ -1,4 +1,5 @@
 import { readFileSync } from "node:fs";
+import { MAX_XML_BYTES } from "@decivino/backend/spreadsheets/extraction/xlsx-limits";
 import { createWorkbook } from "@decivino/backend/tests/spreadsheets/create-workbook";
 import {
   buildEventFields,
@@ -147,7 +148,7 @@ describe.runIf(process.platform === "linux")("under a 512 MiB memory cap", () =>
     const photos = images.map(uploads.padToPhotoLimit);
     const spreadsheets = [
       uploads.createWineCsv(LIMITS.winesPerVenue, 1290),
-      uploads.createPaddedWorkbook(0.98 * LIMITS.spreadsheetUnpackedBytes),
+      uploads.createPaddedWorkbook(0.95 * MAX_XML_BYTES),
     ];
     async function uploadPhoto(photo: Buffer<ArrayBuffer>) {
       await operator.uploadPhoto((await data.createVenue()).id, photo);

@@ -6,8 +6,8 @@ import { MAX_CELL_COUNT } from "./sheet";
 /** Deflate expands at most about 1,000 times, so one chunk adds about 4 MB before it is counted. */
 const CHUNK_BYTES = 4096;
 const MAX_ENTRY_COUNT = 500;
-/** The parser holds about four times the size of the entry that it reads. */
-const MAX_ENTRY_BYTES = 20 * 1024 * 1024;
+/** The parser holds about four times the size of all XML entries together. */
+export const MAX_XML_BYTES = 20 * 1024 * 1024;
 const MAX_ADDRESSED_CELL_COUNT = 4_000_000;
 
 /** A row's opening tag, or an `r` attribute: its value, then the end of a cell that has no value. */
@@ -18,17 +18,17 @@ function unpackEntries(archive: Uint8Array): Map<string, Buffer> {
   const entries = new Map<string, Buffer>();
   let entryCount = 0;
   let unpackedBytes = 0;
-  let maxEntryBytes = 0;
+  let xmlBytes = 0;
 
   function assertWithinLimits(declaredBytes = 0): void {
     if (
       unpackedBytes + declaredBytes > LIMITS.spreadsheetUnpackedBytes ||
-      Math.max(maxEntryBytes, declaredBytes) > MAX_ENTRY_BYTES ||
+      xmlBytes > MAX_XML_BYTES ||
       entryCount > MAX_ENTRY_COUNT
     ) {
       throw new RequestError(
         "payload_too_large",
-        `XLSX must unpack to at most ${LIMITS.spreadsheetUnpackedBytes} bytes, in at most ${MAX_ENTRY_COUNT} entries of ${MAX_ENTRY_BYTES} bytes`,
+        `XLSX must unpack to at most ${LIMITS.spreadsheetUnpackedBytes} bytes in ${MAX_ENTRY_COUNT} entries, with at most ${MAX_XML_BYTES} bytes of XML`,
       );
     }
   }
@@ -37,12 +37,10 @@ function unpackEntries(archive: Uint8Array): Map<string, Buffer> {
     entryCount += 1;
     assertWithinLimits(entry.originalSize);
     const chunks: Uint8Array[] = [];
-    let entryBytes = 0;
     entry.ondata = (error, chunk, isFinal): void => {
       if (error) throw error;
       unpackedBytes += chunk.length;
-      entryBytes += chunk.length;
-      maxEntryBytes = Math.max(maxEntryBytes, entryBytes);
+      if (entry.name.includes(".xml")) xmlBytes += chunk.length;
       chunks.push(chunk);
       if (isFinal) entries.set(entry.name, Buffer.concat(chunks.splice(0)));
     };
