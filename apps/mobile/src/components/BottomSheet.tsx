@@ -1,14 +1,16 @@
-import type { ReactElement, ReactNode } from "react";
+import { useId, useLayoutEffect, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { KeyboardAvoidingView, StyleSheet, View } from "react-native";
+import { Keyboard, KeyboardAvoidingView, StyleSheet, View } from "react-native";
 import { Modal, Portal, Text } from "react-native-paper";
 import Animated, { useReducedMotion, type CSSAnimationProperties } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useColors } from "@/hooks/use-colors";
 import { confirmDiscard } from "@/lib/discard-confirmation";
 import { RADIUS, SPACING } from "@/lib/theme";
+import { pushSheet } from "@/stores/sheet-store";
 import { IconAction } from "./IconAction";
 import { ScrollContent } from "./ScrollContent";
+import { AccessibilityLayer } from "./shell/AccessibilityLayer";
 
 const ENTER_ANIMATION = {
   animationName: {
@@ -41,6 +43,14 @@ export function BottomSheet({
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
+  const sheetId = useId();
+
+  // A layout effect runs before the portal mounts a field with `autoFocus`.
+  useLayoutEffect(() => {
+    // `KeyboardAvoidingView` ignores a keyboard that opened before it mounted.
+    Keyboard.dismiss();
+    return pushSheet(sheetId);
+  }, [sheetId]);
 
   function requestDismissal(): void {
     if (isDirty) void confirmDiscard().then((isConfirmed) => isConfirmed && onDismiss());
@@ -50,7 +60,7 @@ export function BottomSheet({
   return (
     <Portal>
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-        <View style={styles.fill}>
+        <AccessibilityLayer sheetId={sheetId}>
           <Modal
             visible
             onDismiss={requestDismissal}
@@ -78,7 +88,7 @@ export function BottomSheet({
               {footer !== undefined && <View style={styles.footer}>{footer}</View>}
             </Animated.View>
           </Modal>
-        </View>
+        </AccessibilityLayer>
       </KeyboardAvoidingView>
     </Portal>
   );

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Icon, Text } from "react-native-paper";
+import { useAnnouncement } from "@/hooks/use-announcement";
 import { useToneColors, type Tone } from "@/hooks/use-tone-colors";
 import type { IconName } from "@/lib/icons";
 import { RADIUS, SPACING } from "@/lib/theme";
@@ -11,14 +12,16 @@ type NoticeProps = { message: string; tone?: Tone; icon?: IconName; children?: R
 export function Notice({
   message,
   tone = "neutral",
-  icon = "information-outline",
+  icon = tone === "negative" ? "alert-circle-outline" : "information-outline",
   children,
 }: NoticeProps): ReactElement {
   const { color, backgroundColor } = useToneColors(tone);
+  const isAlert = tone === "negative";
+  useAnnouncement(isAlert ? message : undefined);
 
   return (
     <View
-      role={tone === "negative" ? "alert" : undefined}
+      {...(isAlert && { role: "alert", "aria-live": "polite" })}
       style={[styles.notice, { backgroundColor }]}
     >
       <View style={styles.row}>

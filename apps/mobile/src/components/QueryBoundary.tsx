@@ -1,9 +1,10 @@
 import type { ReactNode } from "react";
+import type { QueryResult } from "@/lib/query-cache/query-result";
 import { QueryFailure } from "./QueryFailure";
 import { Skeleton } from "./Skeleton";
 
 type QueryBoundaryProps<Data> = {
-  query: { data: Data | undefined; error: Error | null; refetch: () => Promise<unknown> };
+  query: QueryResult<Data>;
   skeleton?: ReactNode;
   children: (data: Data) => ReactNode;
 };

@@ -1,11 +1,12 @@
 import type { ReactElement } from "react";
+import type { QueryResult } from "@/lib/query-cache/query-result";
 import { QueryFailure } from "./QueryFailure";
 import { Screen } from "./Screen";
 import { Skeleton } from "./Skeleton";
 
 type QueryFallbackScreenProps = {
   title: string;
-  query: { error: Error | null; refetch: () => Promise<unknown> };
+  query: QueryResult<unknown>;
 };
 
 /** Replaces a `CoverScreen` while its query has no data. */

@@ -70,6 +70,8 @@ export type PushGateway = {
   getDeviceToken: () => Promise<PushToken | null>;
   /** Binds `token` to the current session on the backend. */
   register: (token: PushToken) => Promise<void>;
+  /** Stops deliveries to the current token. On Android it rejects without a connection. */
+  invalidateDeviceToken: () => Promise<void>;
   subscribeToTokenChanges: (listener: (token: PushToken) => void) => Unsubscribe;
   /** Reports each tap once, including the tap that started the app. */
   subscribeToTaps: (listener: (eventId: string) => void) => Unsubscribe;

@@ -1,14 +1,9 @@
 import { hasErrorCode } from "@decivino/common";
-import { useQuery, useQueryClient, type QueryKey } from "@tanstack/react-query";
-import { useEffect } from "react";
-import type { CachedRecord } from "@/lib/query-cache/cached-records";
+import { hashKey, useQuery, useQueryClient, type QueryKey } from "@tanstack/react-query";
+import { useEffect, useState } from "react";
 import { PERSISTED_QUERIES } from "@/lib/query-cache/persisted-queries";
-
-export type SeededQuery<Data> = {
-  data: Data | undefined;
-  error: Error | null;
-  refetch: () => Promise<unknown>;
-};
+import type { QueryResult } from "@/lib/query-cache/query-result";
+import type { CachedRecord } from "./use-cached-records";
 
 /**
  * Queries a wine or an event, and returns the newest of the query's data and `cachedRecords`.
@@ -17,13 +12,15 @@ export type SeededQuery<Data> = {
 export function useSeededQuery<Data>(
   options: { queryKey: QueryKey; queryFn: () => Promise<Data> },
   cachedRecords: CachedRecord<Data>[],
-): SeededQuery<Data> {
+): QueryResult<Data> {
   const queryClient = useQueryClient();
   const { data, dataUpdatedAt, error, refetch } = useQuery(options);
-  const isRemoved = hasErrorCode(error, "not_found");
-  const [newestRecord] = [{ data, updatedAt: dataUpdatedAt }, ...cachedRecords].sort(
-    (left, right) => right.updatedAt - left.updatedAt,
-  );
+  const queryHash = hashKey(options.queryKey);
+
+  // A refetch clears `error`, so the 404 is kept in state.
+  const [removedQueryHash, setRemovedQueryHash] = useState<string>();
+  const isRemoved = removedQueryHash === queryHash;
+  if (!isRemoved && hasErrorCode(error, "not_found")) setRemovedQueryHash(queryHash);
 
   useEffect(() => {
     // The venue on the previous screen still lists the removed record.
@@ -31,5 +28,8 @@ export function useSeededQuery<Data>(
       void queryClient.invalidateQueries({ queryKey: PERSISTED_QUERIES.venue.keyPrefix });
   }, [isRemoved, queryClient]);
 
-  return { data: isRemoved ? undefined : newestRecord?.data, error, refetch };
+  const [newestRecord] = [{ data, updatedAt: dataUpdatedAt }, ...cachedRecords].sort(
+    (left, right) => right.updatedAt - left.updatedAt,
+  );
+  return { data: isRemoved ? data : newestRecord?.data, error, refetch };
 }

@@ -1,17 +1,30 @@
 import { createBackendClient, type BackendClient } from "@decivino/common";
 import type { QueryClient } from "@tanstack/react-query";
-import type { DeviceServices, PushGateway } from "@/device/device-services";
+import type {
+  DeviceServices,
+  LocationService,
+  PushGateway,
+  Unsubscribe,
+} from "@/device/device-services";
 import { useOperatorStore } from "@/stores/operator-store";
 import { usePreferencesStore } from "@/stores/preferences-store";
+import { usePushStore } from "@/stores/push-store";
 import { useSearchStore } from "@/stores/search-store";
 import { useSessionStore } from "@/stores/session-store";
 import { createAppTransport } from "./app-transport";
 import { startConnectivityMonitor } from "./connectivity-monitor";
+import { centerOnUser } from "./discovery/user-location";
 import { createQueryClient, syncQueriesWithSession } from "./query-cache/query-client";
 import { startQueryPersistence } from "./query-cache/query-persistence";
 import { startVenueCatalogSync } from "./query-cache/venue-catalog";
 
-const PERSISTED_STORES = [useOperatorStore, usePreferencesStore, useSearchStore, useSessionStore];
+const PERSISTED_STORES = [
+  useOperatorStore,
+  usePreferencesStore,
+  usePushStore,
+  useSearchStore,
+  useSessionStore,
+];
 
 export type AppRuntime = DeviceServices & {
   backendClient: BackendClient;
@@ -19,6 +32,16 @@ export type AppRuntime = DeviceServices & {
   pushGateway: PushGateway;
   stop: () => void;
 };
+
+/** A guest's searches stay when that guest signs in. */
+function resetStoresOnSignOut(location: LocationService): Unsubscribe {
+  return useSessionStore.subscribe(({ session }, { session: previousSession }) => {
+    if (!previousSession || session?.user.id === previousSession.user.id) return;
+    useOperatorStore.setState(useOperatorStore.getInitialState());
+    useSearchStore.setState(useSearchStore.getInitialState());
+    void centerOnUser(location);
+  });
+}
 
 /** Restores stored state and starts the background work that lasts as long as the app. */
 export async function startAppRuntime(services: DeviceServices): Promise<AppRuntime> {
@@ -28,6 +51,7 @@ export async function startAppRuntime(services: DeviceServices): Promise<AppRunt
   const queryClient = createQueryClient(services.crashReporter);
   const persistence = startQueryPersistence(queryClient);
   const stopSessionSync = syncQueriesWithSession(queryClient);
+  const stopStoreReset = resetStoresOnSignOut(services.location);
   const stopVenueCatalogSync = startVenueCatalogSync(queryClient);
   const stopConnectivityMonitor = startConnectivityMonitor(services.network, backendClient);
   await persistence.restored;
@@ -40,6 +64,7 @@ export async function startAppRuntime(services: DeviceServices): Promise<AppRunt
     stop() {
       stopConnectivityMonitor();
       stopVenueCatalogSync();
+      stopStoreReset();
       stopSessionSync();
       persistence.stop();
       queryClient.clear();

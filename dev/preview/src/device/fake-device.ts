@@ -34,6 +34,7 @@ export type DeviceCall =
   | { type: "playHaptics"; pattern: "selection" | "success" }
   | { type: "pickFile"; kind: FileKind }
   | ({ type: "registerPushToken" } & PushToken)
+  | { type: "invalidatePushToken" }
   | { type: "reportError"; message: string };
 
 /** Holds only JSON values, so that it can be persisted and read from a browser test. */

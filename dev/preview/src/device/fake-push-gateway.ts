@@ -3,15 +3,16 @@ import type { PushGateway } from "@/device/device-services";
 import { recordCall, type FakeDevice } from "./fake-device";
 import { createFakePermission } from "./fake-permissions";
 
+/** Tokens must differ between devices: the backend binds each to the last session that sent it. */
+function createDeviceToken(): PushToken {
+  return { token: `fake-${Math.random().toString(36).slice(2)}`, platform: "android" };
+}
+
 export function createFakePushGateway(
   device: FakeDevice,
   saveToken: PushGateway["register"],
 ): PushGateway {
-  // Tokens must differ between devices: the backend binds each to the last session that sent it.
-  const deviceToken: PushToken = {
-    token: `fake-${Math.random().toString(36).slice(2)}`,
-    platform: "android",
-  };
+  let deviceToken = createDeviceToken();
 
   return {
     ...createFakePermission(device, "notifications"),
@@ -19,6 +20,13 @@ export function createFakePushGateway(
     register: async (token) => {
       await saveToken(token);
       recordCall(device, { type: "registerPushToken", ...token });
+    },
+    invalidateDeviceToken: () => {
+      if (device.getState().networkMode === "offline")
+        return Promise.reject(new Error("invalidateDeviceToken requires a connection"));
+      deviceToken = createDeviceToken();
+      recordCall(device, { type: "invalidatePushToken" });
+      return Promise.resolve();
     },
     subscribeToTokenChanges: () => () => {},
     subscribeToTaps: (listener) => {

@@ -14,6 +14,7 @@ jest.mock("expo-notifications", () => ({
   requestPermissionsAsync: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
   setNotificationHandler: jest.fn(),
+  unregisterForNotificationsAsync: jest.fn(),
 }));
 const notifications = jest.mocked(Notifications);
 
@@ -87,6 +88,14 @@ describe("device token", () => {
     await gateway.register(await gateway.getDeviceToken());
 
     expect(saveToken).toHaveBeenCalledWith(PUSH_TOKEN);
+  });
+
+  it("is invalidated by the platform, whose failure is reported to the caller", async () => {
+    notifications.unregisterForNotificationsAsync.mockRejectedValue(
+      new Error("SERVICE_NOT_AVAILABLE"),
+    );
+
+    await expect(gateway.invalidateDeviceToken()).rejects.toThrow("SERVICE_NOT_AVAILABLE");
   });
 
   it("is null when the platform's registration fails", async () => {

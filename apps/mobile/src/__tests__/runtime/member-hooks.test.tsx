@@ -1,11 +1,16 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
 import { QueryClientProvider } from "@tanstack/react-query";
 import { act, cleanup, fireEvent, render, renderHook, screen } from "@testing-library/react-native";
 import { Profiler } from "react";
 import { I18nextProvider } from "react-i18next";
 import { FavouriteButton } from "@/components/favourites/FavouriteButton";
 import { usePushRegistration } from "@/hooks/push/use-push-registration";
+import { useRatingDeletion } from "@/hooks/ratings/use-rating-mutations";
 import { AppRuntimeContext } from "@/hooks/use-app-runtime";
+import { useWineQuery } from "@/hooks/wines/use-wine-query";
 import { i18n } from "@/lib/i18n";
+import { settleConfirmation } from "@/stores/confirmation-store";
+import { addRecentVenue, useSearchStore } from "@/stores/search-store";
 import { endSession, startSession } from "@/stores/session-store";
 import { useToastStore } from "@/stores/toast-store";
 import { createFakeDevice } from "../../../../../dev/preview/src/device/fake-device";
@@ -19,6 +24,7 @@ import {
   SESSION,
   startTestRuntime,
   VENUE,
+  VENUE_KEY,
 } from "./test-runtime";
 
 function createWrapper(runtime) {
@@ -105,4 +111,96 @@ it("registers the push token on start, rotation and sign-in, but not for a guest
     ["Bearer stored-token", "second"],
     ["Bearer other-token", "third"],
   ]);
+});
+
+it("invalidates the push token of an offline sign-out on reconnection, even after a restart", async () => {
+  const fetch = async (url) =>
+    url.includes("health") ? Response.json({ status: "ok" }) : new Response(null, { status: 204 });
+  const device = createFakeDevice({ permissionStatuses: { notifications: "granted" } });
+  const listPushCalls = () =>
+    device
+      .getState()
+      .calls.map(({ type }) => type)
+      .filter((type) => type.endsWith("PushToken"));
+  await loadStorageFixture();
+  const { unmount } = renderHook(usePushRegistration, {
+    wrapper: createWrapper(await startTestRuntime(fetch, device)),
+  });
+  await flushUpdates();
+  await flushUpdates(() => device.setState({ networkMode: "offline" }));
+  await flushUpdates(endSession);
+  unmount();
+
+  renderHook(usePushRegistration, {
+    wrapper: createWrapper(await startTestRuntime(fetch, device)),
+  });
+  await flushUpdates();
+  expect(listPushCalls()).toEqual(["registerPushToken"]);
+  expect(await AsyncStorage.getItem("decivino:push")).toContain('"isTokenRegistered":true');
+
+  for (const networkMode of ["online", "offline", "online"])
+    await flushUpdates(() => device.setState({ networkMode }));
+  expect(listPushCalls()).toEqual(["registerPushToken", "invalidatePushToken"]);
+});
+
+it("erases the searches on sign-out, but keeps a guest's on sign-in", async () => {
+  await loadStorageFixture();
+  await startTestRuntime();
+
+  await flushUpdates(endSession);
+  expect(JSON.parse(await AsyncStorage.getItem("decivino:search")).state).toMatchObject({
+    center: { kind: "capital" },
+    recentPlaces: [],
+    recentVenueIds: [],
+  });
+
+  addRecentVenue(VENUE.id);
+  await flushUpdates(() => startSession(OTHER_SESSION));
+  expect(useSearchStore.getState().recentVenueIds).toEqual([VENUE.id]);
+});
+
+it("deletes the confirmed rating when its row is recycled during the confirmation", async () => {
+  const fetch = jest.fn(async () => new Response(null, { status: 204 }));
+  const runtime = await startTestRuntime(fetch);
+  const queryKey = ["account", "ratings"];
+  const ratings = [1, 2].map((index) => ({
+    id: createId(index),
+    type: "wine",
+    wineId: createId(10 + index),
+  }));
+  startSession(SESSION);
+  runtime.queryClient.setQueryData(queryKey, { pages: [{ items: ratings }], pageParams: [null] });
+  const { result, rerender } = renderHook(useRatingDeletion, {
+    initialProps: ratings[0],
+    wrapper: createWrapper(runtime),
+  });
+
+  await flushUpdates(result.current.requestDeletion);
+  rerender(ratings[1]);
+  await flushUpdates(() => settleConfirmation(true));
+
+  expect(fetch.mock.calls.map(([url]) => url)).toEqual([
+    expect.stringContaining(ratings[0].wineId),
+  ]);
+  expect(runtime.queryClient.getQueryData(queryKey).pages).toEqual([{ items: [ratings[1]] }]);
+});
+
+it("shows a wine from a venue that is cached after mount, but never again after a 404", async () => {
+  let resolveResponse;
+  const runtime = await startTestRuntime(
+    () => new Promise((resolve) => (resolveResponse = resolve)),
+  );
+  const [wine] = VENUE.wines;
+  const { result } = renderHook(useWineQuery, {
+    initialProps: wine.id,
+    wrapper: createWrapper(runtime),
+  });
+  await flushUpdates();
+
+  await flushUpdates(() => runtime.queryClient.setQueryData(VENUE_KEY, VENUE));
+  expect(result.current.data).toMatchObject(wine);
+
+  await flushUpdates(() => resolveResponse(createErrorResponse(404, "not_found")));
+  await flushUpdates(result.current.refetch);
+  expect(result.current.data).toBeUndefined();
 });

@@ -1,20 +1,32 @@
 import { act, fireEvent, renderRouter, screen } from "expo-router/testing-library";
-import { BackHandler, Text } from "react-native";
+import { AccessibilityInfo, BackHandler, Keyboard, Platform, Text } from "react-native";
+import { Snackbar } from "react-native-paper";
 import * as rootLayout from "@/app/_layout";
+import { BottomSheet } from "@/components/BottomSheet";
 import { AppProviders } from "@/components/shell/AppProviders";
+import { i18n } from "@/lib/i18n";
 import { completeOnboarding } from "@/stores/preferences-store";
-import { promptSignIn } from "@/stores/sign-in-prompt-store";
+import { closeSignInPrompt, promptSignIn } from "@/stores/sign-in-prompt-store";
+import { showToast } from "@/stores/toast-store";
 import { createTestServices } from "./test-runtime";
 
 const reportError = jest.fn();
 
 function renderRootLayout(HomeScreen) {
-  const services = { ...createTestServices(), crashReporter: { reportError } };
+  const fetch = async () => new Response(null, { status: 204 });
+  const services = { ...createTestServices(fetch), crashReporter: { reportError } };
   completeOnboarding();
   renderRouter(
     { _layout: rootLayout, index: () => <HomeScreen /> },
     { wrapper: ({ children }) => <AppProviders services={services}>{children}</AppProviders> },
   );
+}
+
+function isHiddenFromTalkBack(text) {
+  let element = screen.getByText(text, { includeHiddenElements: true });
+  while (element && element.props.importantForAccessibility !== "no-hide-descendants")
+    element = element.parent;
+  return element !== null;
 }
 
 it("hides the screen from assistive technology until hardware back closes sign-in", async () => {
@@ -31,6 +43,59 @@ it("hides the screen from assistive technology until hardware back closes sign-i
   await act(async () => handleBackPress());
   expect(screen.getByText("Home")).toBeVisible();
   expect(await promptResult).toBeNull();
+});
+
+it("returns from the code step to the e-mail step on hardware back", async () => {
+  const addBackListener = jest.spyOn(BackHandler, "addEventListener");
+  renderRootLayout(() => <Text>Home</Text>);
+  await screen.findByText("Home");
+  await act(async () => void promptSignIn());
+  fireEvent.changeText(screen.getByLabelText(i18n.t("auth.email.label")), "jana@example.com");
+  fireEvent.press(screen.getByText(i18n.t("auth.email.submit")));
+  await screen.findByLabelText(i18n.t("auth.code.label"));
+
+  const [, handleBackPress] = addBackListener.mock.lastCall;
+  await act(async () => handleBackPress());
+
+  expect(screen.getByDisplayValue("jana@example.com")).toBeOnTheScreen();
+  act(closeSignInPrompt);
+});
+
+it("closes the keyboard under a sheet and exposes only the top layer to screen readers", async () => {
+  const dismissKeyboard = jest.spyOn(Keyboard, "dismiss");
+  renderRootLayout(() => (
+    <>
+      <Text>Home</Text>
+      <BottomSheet title="Sheet" isDirty onDismiss={jest.fn()} />
+    </>
+  ));
+  await screen.findByText("Sheet");
+  expect(["Home", "Sheet"].map(isHiddenFromTalkBack)).toEqual([true, false]);
+  dismissKeyboard.mockClear();
+
+  fireEvent.press(screen.getByRole("button", { name: "Close" }));
+  expect(["Sheet", i18n.t("common.discard.title")].map(isHiddenFromTalkBack)).toEqual([
+    true,
+    false,
+  ]);
+  expect(dismissKeyboard).toHaveBeenCalledTimes(1);
+
+  fireEvent.press(screen.getByText(i18n.t("common.discard.cancel")));
+  expect(isHiddenFromTalkBack("Sheet")).toBe(false);
+});
+
+it("shows a toast above an open keyboard, and announces it on iOS", async () => {
+  jest.spyOn(Keyboard, "isVisible").mockReturnValue(true);
+  jest.spyOn(Keyboard, "metrics").mockReturnValue({ height: 300 });
+  renderRootLayout(() => <Text>Home</Text>);
+  await screen.findByText("Home");
+
+  await act(async () => showToast("Saved"));
+
+  expect(screen.UNSAFE_getByType(Snackbar).props.wrapperStyle).toEqual({ bottom: 436 });
+  expect(AccessibilityInfo.announceForAccessibilityWithOptions.mock.calls).toEqual(
+    Platform.select({ ios: [["Saved", { queue: true }]], android: [] }),
+  );
 });
 
 it("replaces a screen that fails to render, reports the error and recovers on retry", async () => {

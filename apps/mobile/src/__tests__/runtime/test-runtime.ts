@@ -3,6 +3,7 @@ import { onlineManager } from "@tanstack/react-query";
 import { startAppRuntime } from "@/lib/app-runtime";
 import { useConnectivityStore } from "@/stores/connectivity-store";
 import { usePreferencesStore } from "@/stores/preferences-store";
+import { usePushStore } from "@/stores/push-store";
 import { useSearchStore } from "@/stores/search-store";
 import { useSessionStore } from "@/stores/session-store";
 import { closeSignInPrompt } from "@/stores/sign-in-prompt-store";
@@ -14,6 +15,7 @@ import storedValues from "./storage-format-1.json";
 const STORES = [
   useConnectivityStore,
   usePreferencesStore,
+  usePushStore,
   useSearchStore,
   useSessionStore,
   useToastStore,

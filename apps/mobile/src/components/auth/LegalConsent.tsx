@@ -1,7 +1,7 @@
 import type { LegalDocumentName } from "@decivino/common";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { ActionButton } from "@/components/ActionButton";
 import { BottomSheet } from "@/components/BottomSheet";
 import { LegalDocument } from "@/components/legal/LegalDocument";
@@ -12,11 +12,6 @@ const CONSENT_DOCUMENTS = ["terms", "privacy"] as const;
 export function LegalConsent(): ReactElement {
   const { t } = useTranslation();
   const [visibleDocument, setVisibleDocument] = useState<LegalDocumentName | null>(null);
-
-  function showDocument(document: LegalDocumentName): void {
-    Keyboard.dismiss();
-    setVisibleDocument(document);
-  }
 
   return (
     <View>
@@ -29,7 +24,7 @@ export function LegalConsent(): ReactElement {
             key={document}
             mode="text"
             label={t(`legal.documents.${document}.title`)}
-            onPress={() => showDocument(document)}
+            onPress={() => setVisibleDocument(document)}
           />
         ))}
       </View>

@@ -18,9 +18,7 @@ export function ResendCodeButton({ email, onResent }: ResendCodeButtonProps): Re
 
   return (
     <>
-      {error && (
-        <Notice tone="negative" icon="alert-circle-outline" message={translateError(error, t)} />
-      )}
+      {error && <Notice tone="negative" message={translateError(error, t)} />}
       <ActionButton
         mode="text"
         label={seconds > 0 ? t("auth.code.resendIn", { seconds }) : t("auth.code.resend")}

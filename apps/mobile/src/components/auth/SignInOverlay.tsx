@@ -23,6 +23,7 @@ export function SignInOverlay(): ReactElement {
   const [email, setEmail] = useState(user?.email ?? "");
   const [isCodeSent, setIsCodeSent] = useState(false);
   const isComplete = isSignedIn && user?.displayName !== null;
+  const canGoBack = isCodeSent && !isSignedIn;
 
   useEffect(() => {
     if (isComplete) closeSignInPrompt();
@@ -31,6 +32,11 @@ export function SignInOverlay(): ReactElement {
   function handleCodeSent(recipientEmail: string): void {
     setEmail(recipientEmail);
     setIsCodeSent(true);
+  }
+
+  function handleBack(): void {
+    if (canGoBack) setIsCodeSent(false);
+    else closeSignInPrompt();
   }
 
   function renderStep(): ReactElement {
@@ -45,7 +51,7 @@ export function SignInOverlay(): ReactElement {
         visible
         dismissable={false}
         dismissableBackButton
-        onDismiss={closeSignInPrompt}
+        onDismiss={handleBack}
         overlayAccessibilityLabel={t("auth.dialogLabel")}
         style={[styles.modal, { backgroundColor: colors.background }]}
         contentContainerStyle={styles.fill}
@@ -59,12 +65,8 @@ export function SignInOverlay(): ReactElement {
           >
             <View style={styles.header}>
               <View style={styles.backSlot}>
-                {isCodeSent && !isSignedIn && (
-                  <IconAction
-                    icon="arrow-left"
-                    label={t("common.back")}
-                    onPress={() => setIsCodeSent(false)}
-                  />
+                {canGoBack && (
+                  <IconAction icon="arrow-left" label={t("common.back")} onPress={handleBack} />
                 )}
               </View>
               <Logo size={44} />

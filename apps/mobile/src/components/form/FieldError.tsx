@@ -1,11 +1,13 @@
 import type { ReactElement } from "react";
 import { Text } from "react-native-paper";
+import { useAnnouncement } from "@/hooks/use-announcement";
 import { useColors } from "@/hooks/use-colors";
 
 type FieldErrorProps = { text: string | undefined };
 
 export function FieldError({ text }: FieldErrorProps): ReactElement | null {
   const colors = useColors();
+  useAnnouncement(text);
   if (text === undefined) return null;
 
   return (

@@ -26,11 +26,7 @@ export function SubmitControls({
   return (
     <>
       {isValid && mutation.error && (
-        <Notice
-          tone="negative"
-          icon="alert-circle-outline"
-          message={translateError(mutation.error, t)}
-        />
+        <Notice tone="negative" message={translateError(mutation.error, t)} />
       )}
       <WriteButton
         label={submitLabel ?? t("common.save")}

@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { Portal, useTheme } from "react-native-paper";
 import { SignInOverlay } from "@/components/auth/SignInOverlay";
 import { useIsSignInPromptOpen } from "@/stores/sign-in-prompt-store";
+import { AccessibilityLayer } from "./AccessibilityLayer";
 import { BackgroundTasks } from "./BackgroundTasks";
 import { ConfirmationHost } from "./ConfirmationHost";
 import { ToastHost } from "./ToastHost";
@@ -21,7 +22,9 @@ export function AppShell(): ReactElement {
       {/* The screens have their own portal host, so that `aria-hidden` covers their sheets too. */}
       <View aria-hidden={isSignInPromptOpen} collapsable={false} style={styles.screens}>
         <Portal.Host>
-          <Stack screenOptions={{ headerShown: false }} />
+          <AccessibilityLayer>
+            <Stack screenOptions={{ headerShown: false }} />
+          </AccessibilityLayer>
           <ConfirmationHost />
         </Portal.Host>
       </View>

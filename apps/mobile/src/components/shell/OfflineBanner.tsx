@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Icon, Text } from "react-native-paper";
+import { useAnnouncement } from "@/hooks/use-announcement";
 import { useColors } from "@/hooks/use-colors";
 import { SPACING } from "@/lib/theme";
 import { useIsOffline } from "@/stores/connectivity-store";
@@ -9,8 +10,9 @@ import { useIsOffline } from "@/stores/connectivity-store";
 export function OfflineBanner(): ReactElement | null {
   const { t } = useTranslation();
   const colors = useColors();
-  const isOffline = useIsOffline();
-  if (!isOffline) return null;
+  const message = useIsOffline() ? t("common.offlineBanner") : undefined;
+  useAnnouncement(message);
+  if (message === undefined) return null;
 
   return (
     <View
@@ -20,7 +22,7 @@ export function OfflineBanner(): ReactElement | null {
     >
       <Icon source="cloud-off-outline" size={16} color={colors.onTertiaryContainer} />
       <Text variant="labelMedium" style={[styles.label, { color: colors.onTertiaryContainer }]}>
-        {t("common.offlineBanner")}
+        {message}
       </Text>
     </View>
   );

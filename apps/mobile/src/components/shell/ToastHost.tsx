@@ -1,6 +1,8 @@
 import type { ReactElement } from "react";
-import { KeyboardAvoidingView, StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { Portal, Snackbar } from "react-native-paper";
+import { useAnnouncement } from "@/hooks/use-announcement";
+import { useKeyboardHeight } from "@/hooks/use-keyboard-height";
 import { RADIUS } from "@/lib/theme";
 import { dismissToast, useToastStore } from "@/stores/toast-store";
 
@@ -12,32 +14,26 @@ const BOTTOM_OFFSET = 136;
 
 export function ToastHost(): ReactElement | null {
   const { toast, toastId } = useToastStore();
+  const keyboardHeight = useKeyboardHeight();
+  useAnnouncement(toast?.message);
   if (!toast) return null;
 
   // Portals stack in mount order, so a new key puts the toast above any open sheet.
   return (
     <Portal key={toastId}>
-      <KeyboardAvoidingView behavior="padding" style={styles.layer}>
-        <View style={styles.layer}>
-          <Snackbar
-            visible
-            role="status"
-            action={toast.action}
-            duration={toast.action ? DURATION_WITH_ACTION_MS : DURATION_MS}
-            onDismiss={() => dismissToast(toastId)}
-            wrapperStyle={styles.wrapper}
-            style={styles.toast}
-          >
-            {toast.message}
-          </Snackbar>
-        </View>
-      </KeyboardAvoidingView>
+      <Snackbar
+        visible
+        role="status"
+        action={toast.action}
+        duration={toast.action ? DURATION_WITH_ACTION_MS : DURATION_MS}
+        onDismiss={() => dismissToast(toastId)}
+        wrapperStyle={{ bottom: BOTTOM_OFFSET + keyboardHeight }}
+        style={styles.toast}
+      >
+        {toast.message}
+      </Snackbar>
     </Portal>
   );
 }
 
-const styles = StyleSheet.create({
-  layer: { flex: 1, pointerEvents: "box-none" },
-  wrapper: { bottom: BOTTOM_OFFSET },
-  toast: { borderRadius: RADIUS.control },
-});
+const styles = StyleSheet.create({ toast: { borderRadius: RADIUS.control } });

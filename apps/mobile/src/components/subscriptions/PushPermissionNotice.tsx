@@ -6,12 +6,12 @@ import {
   usePushPermissionMutation,
   usePushPermissionStatus,
 } from "@/hooks/push/use-push-permission";
-import { useAppRuntime } from "@/hooks/use-app-runtime";
+import { useLinkActions } from "@/hooks/use-link-actions";
 
 /** Shown while this device lacks the notification permission, with the way to grant it. */
 export function PushPermissionNotice(): ReactElement | null {
   const { t } = useTranslation();
-  const { links } = useAppRuntime();
+  const { openSettings } = useLinkActions();
   const status = usePushPermissionStatus();
   const { mutate: requestPermission } = usePushPermissionMutation();
   if (status === undefined || status === "granted") return null;
@@ -19,10 +19,7 @@ export function PushPermissionNotice(): ReactElement | null {
   return (
     <Notice tone="warning" icon="bell-off-outline" message={t(`notifications.${status}`)}>
       {status === "denied" ? (
-        <ActionButton
-          label={t("notifications.openSettings")}
-          onPress={() => void links.openSettings()}
-        />
+        <ActionButton label={t("notifications.openSettings")} onPress={openSettings} />
       ) : (
         <ActionButton label={t("notifications.enable")} onPress={requestPermission} />
       )}

@@ -10,7 +10,7 @@ import { MenuRow } from "@/components/MenuRow";
 import { RowGroup } from "@/components/RowGroup";
 import { SecondaryText } from "@/components/SecondaryText";
 import { VenuePhoto } from "@/components/venue/VenuePhoto";
-import { useCurrentMinute } from "@/hooks/use-current-minute";
+import { useUpcomingEvents } from "@/hooks/events/use-upcoming-events";
 import { RADIUS, SPACING } from "@/lib/theme";
 
 const MAX_EVENT_COUNT = 3;
@@ -19,8 +19,7 @@ type SubscriptionCardProps = { venue: SubscribedVenue; onRemove: (venue: Subscri
 
 export function SubscriptionCard({ venue, onRemove }: SubscriptionCardProps): ReactElement {
   const { t } = useTranslation();
-  const currentMinute = useCurrentMinute();
-  const events = venue.events.filter(({ endsAt }) => new Date(endsAt) > currentMinute);
+  const events = useUpcomingEvents(venue.events);
 
   return (
     <RowGroup>

@@ -35,7 +35,6 @@ export function ImportErrorList({
           <>
             <Notice
               tone="negative"
-              icon="alert-circle-outline"
               message={t("wineImport.errors.summary", { count: errorCount })}
             />
             {ignoredColumns.length > 0 && (

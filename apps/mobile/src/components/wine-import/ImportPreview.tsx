@@ -43,11 +43,7 @@ export function ImportPreview({
       />
       <ScreenFooter>
         {confirmation.error && (
-          <Notice
-            tone="negative"
-            icon="alert-circle-outline"
-            message={translateFileError(confirmation.error, t)}
-          />
+          <Notice tone="negative" message={translateFileError(confirmation.error, t)} />
         )}
         <WriteButton
           label={

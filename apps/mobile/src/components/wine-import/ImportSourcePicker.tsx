@@ -34,11 +34,7 @@ export function ImportSourcePicker({
         <ExampleTable />
         <SecondaryText variant="bodySmall">{t("wineImport.requirements")}</SecondaryText>
         {filePreview.error && (
-          <Notice
-            tone="negative"
-            icon="alert-circle-outline"
-            message={translateFileError(filePreview.error, t)}
-          />
+          <Notice tone="negative" message={translateFileError(filePreview.error, t)} />
         )}
         <WriteButton
           icon="file-table-outline"

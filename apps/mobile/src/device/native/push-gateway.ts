@@ -39,6 +39,7 @@ export function createPushGateway(
   return {
     getDeviceToken,
     register: saveToken,
+    invalidateDeviceToken: Notifications.unregisterForNotificationsAsync,
 
     async getPermissionStatus() {
       // From Android 13, `status` is "denied" even before the first request.

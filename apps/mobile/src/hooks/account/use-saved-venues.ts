@@ -8,6 +8,7 @@ import {
 } from "@tanstack/react-query";
 import { useAppRuntime } from "@/hooks/use-app-runtime";
 import { PERSISTED_QUERIES } from "@/lib/query-cache/persisted-queries";
+import type { QueryResult } from "@/lib/query-cache/query-result";
 import { useLanguage } from "@/stores/preferences-store";
 
 // The cache holds only what the backend has confirmed, and pending changes are applied on read.
@@ -16,12 +17,6 @@ import { useLanguage } from "@/stores/preferences-store";
 export type VenueByListName = { favourites: VenueSummary; subscriptions: SubscribedVenue };
 export type ListName = keyof VenueByListName;
 type ListChange<Name extends ListName> = { venue: VenueByListName[Name]; isSaved: boolean };
-
-type SavedVenuesQuery<Name extends ListName> = {
-  data: VenueByListName[Name][] | undefined;
-  error: Error | null;
-  refetch: () => Promise<unknown>;
-};
 
 function applyChange<Name extends ListName>(
   venues: VenueByListName[Name][],
@@ -59,7 +54,9 @@ export function useConfirmedVenuesQuery<Name extends ListName, Data = List<Venue
 }
 
 /** Sorted by name, so that Undo returns a venue to its previous index. */
-export function useSavedVenuesQuery<Name extends ListName>(listName: Name): SavedVenuesQuery<Name> {
+export function useSavedVenuesQuery<Name extends ListName>(
+  listName: Name,
+): QueryResult<VenueByListName[Name][]> {
   const collator = new Intl.Collator(useLanguage());
   const { data, error, refetch } = useConfirmedVenuesQuery(listName);
   const pendingChanges = usePendingChanges(listName);

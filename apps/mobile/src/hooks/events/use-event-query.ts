@@ -1,17 +1,30 @@
-import type { EventWithVenue } from "@decivino/validators";
+import type { EventWithVenue, List, SubscribedVenue, VenueDetail } from "@decivino/validators";
 import { useAppRuntime } from "@/hooks/use-app-runtime";
-import { useSeededQuery, type SeededQuery } from "@/hooks/use-seeded-query";
-import { findEventInVenues } from "@/lib/query-cache/cached-records";
+import { useCachedRecords } from "@/hooks/use-cached-records";
+import { useSeededQuery } from "@/hooks/use-seeded-query";
 import { PERSISTED_QUERIES } from "@/lib/query-cache/persisted-queries";
+import type { QueryResult } from "@/lib/query-cache/query-result";
 
-export function useEventQuery(eventId: string): SeededQuery<EventWithVenue> {
-  const { backendClient, queryClient } = useAppRuntime();
+export function useEventQuery(eventId: string): QueryResult<EventWithVenue> {
+  const { backendClient } = useAppRuntime();
+  const venues = useCachedRecords<VenueDetail>(PERSISTED_QUERIES.venue.keyPrefix);
+  const subscribedVenues = useCachedRecords<List<SubscribedVenue>>(
+    PERSISTED_QUERIES.subscriptions.keyPrefix,
+  ).flatMap(({ data: { items }, updatedAt }) => items.map((data) => ({ data, updatedAt })));
+
+  const cachedEvents = [...venues, ...subscribedVenues].flatMap(({ data: venue, updatedAt }) => {
+    const event = venue.events.find(({ id }) => id === eventId);
+    if (!event) return [];
+    // A subscribed venue carries no phone number.
+    const phone = venues.find(({ data }) => data.id === venue.id)?.data.phone ?? null;
+    return { data: { ...event, venue: { ...venue, phone } }, updatedAt };
+  });
 
   return useSeededQuery(
     {
       queryKey: [...PERSISTED_QUERIES.event.keyPrefix, eventId],
       queryFn: () => backendClient.events.getEvent(eventId),
     },
-    findEventInVenues(queryClient, eventId),
+    cachedEvents,
   );
 }

@@ -3,13 +3,18 @@ import { noop } from "@tanstack/react-query";
 import { useEffect } from "react";
 import { useAppRuntime } from "@/hooks/use-app-runtime";
 import { useIsOffline } from "@/stores/connectivity-store";
-import { getActiveSession, useActiveToken } from "@/stores/session-store";
+import { setTokenRegistered, usePushStore } from "@/stores/push-store";
+import { getActiveSession, useActiveToken, useCurrentUser } from "@/stores/session-store";
 import { usePushPermissionStatus } from "./use-push-permission";
 
-/** Binds the device token to the session on start, sign-in, permission, reconnection and rotation. */
+/**
+ * Binds the device token to the session on start, sign-in, permission, reconnection and rotation.
+ * After a sign-out, which may never reach the backend, it invalidates the token.
+ */
 export function usePushRegistration(): void {
   const { pushGateway } = useAppRuntime();
   const sessionToken = useActiveToken();
+  const isGuest = useCurrentUser() === null;
   const isPermitted = usePushPermissionStatus() === "granted";
   const isOffline = useIsOffline();
 
@@ -17,10 +22,20 @@ export function usePushRegistration(): void {
     if (!sessionToken || !isPermitted || isOffline) return;
 
     function registerToken(pushToken: PushToken | null): void {
-      if (pushToken && getActiveSession()) pushGateway.register(pushToken).catch(noop);
+      if (!pushToken || !getActiveSession()) return;
+      setTokenRegistered(true);
+      pushGateway.register(pushToken).catch(noop);
     }
 
     void pushGateway.getDeviceToken().then(registerToken);
     return pushGateway.subscribeToTokenChanges(registerToken);
   }, [pushGateway, sessionToken, isPermitted, isOffline]);
+
+  // `isOffline` is a dependency so that a failed invalidation is repeated on reconnection.
+  useEffect(() => {
+    if (isGuest && usePushStore.getState().isTokenRegistered)
+      pushGateway
+        .invalidateDeviceToken()
+        .then(() => setTokenRegistered(getActiveSession() !== null), noop);
+  }, [pushGateway, isGuest, isOffline]);
 }

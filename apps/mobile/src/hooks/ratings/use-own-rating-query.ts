@@ -1,24 +1,15 @@
 import type { BackendClient } from "@decivino/common";
 import type { Page, RatingDetail } from "@decivino/validators";
-import {
-  useQuery,
-  type InfiniteData,
-  type QueryClient,
-  type QueryKey,
-} from "@tanstack/react-query";
+import { useQuery, type InfiniteData, type QueryKey } from "@tanstack/react-query";
 import { useAppRuntime } from "@/hooks/use-app-runtime";
+import { useCachedRecords } from "@/hooks/use-cached-records";
+import { flattenPages } from "@/lib/query-cache/paged-query";
 import { ACCOUNT_KEY_PREFIX, PERSISTED_QUERIES } from "@/lib/query-cache/persisted-queries";
-import { useCurrentUser } from "@/stores/session-store";
+import type { QueryResult } from "@/lib/query-cache/query-result";
 
 type RatingType = RatingDetail["type"];
+/** `null` when the user has not rated the target. */
 type OwnRating<Type extends RatingType> = Extract<RatingDetail, { type: Type }> | null;
-
-type OwnRatingQuery<Type extends RatingType> = {
-  /** `null` when the user has not rated the target; `undefined` while that is unknown. */
-  data: OwnRating<Type> | undefined;
-  error: Error | null;
-  refetch: () => Promise<unknown>;
-};
 
 export function getRatingTargetId(rating: RatingDetail): string {
   return rating.type === "wine" ? rating.wineId : rating.venueId;
@@ -40,27 +31,23 @@ export function createOwnRatingQueryOptions<Type extends RatingType>(
   };
 }
 
-function listCachedRatings(queryClient: QueryClient, userId: string | undefined): RatingDetail[] {
-  const data = queryClient.getQueryData<InfiniteData<Page<RatingDetail>>>(
-    PERSISTED_QUERIES.ownRatings.keyPrefix,
-  );
-  const ratings = data?.pages.flatMap(({ items }) => items) ?? [];
-  return ratings.filter((rating) => rating.userId === userId);
-}
-
 /** Until the response arrives, `data` comes from the cached My ratings list. */
 export function useOwnRatingQuery<Type extends RatingType>(
   type: Type,
   targetId: string,
-): OwnRatingQuery<Type> {
-  const { backendClient, queryClient } = useAppRuntime();
+): QueryResult<OwnRating<Type>> {
+  const { backendClient } = useAppRuntime();
   const { data, error, refetch } = useQuery(
     createOwnRatingQueryOptions(backendClient, type, targetId),
   );
-  const cachedRating = listCachedRatings(queryClient, useCurrentUser()?.id).find(
-    (rating): rating is NonNullable<OwnRating<Type>> =>
-      rating.type === type && getRatingTargetId(rating) === targetId,
-  );
+  const cachedRating = useCachedRecords<InfiniteData<Page<RatingDetail>>>(
+    PERSISTED_QUERIES.ownRatings.keyPrefix,
+  )
+    .flatMap((record) => flattenPages(record.data))
+    .find(
+      (rating): rating is NonNullable<OwnRating<Type>> =>
+        rating.type === type && getRatingTargetId(rating) === targetId,
+    );
 
   return { data: data === undefined ? cachedRating : data, error, refetch };
 }

@@ -3,9 +3,11 @@ import type {
   UpsertVenueRatingRequest,
   UpsertWineRatingRequest,
 } from "@decivino/validators";
-import { useMutation, type UseMutationResult } from "@tanstack/react-query";
+import { useMutation, type QueryClient, type UseMutationResult } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 import { useAppRuntime } from "@/hooks/use-app-runtime";
+import { PERSISTED_QUERIES } from "@/lib/query-cache/persisted-queries";
+import { updatePagedItems } from "@/lib/query-cache/update-paged-items";
 import { requestConfirmation } from "@/stores/confirmation-store";
 import { showToast } from "@/stores/toast-store";
 import {
@@ -15,6 +17,21 @@ import {
 } from "./use-own-rating-query";
 
 type UpsertMutation<Request> = UseMutationResult<RatingDetail, Error, Request>;
+
+/** Replaces the cached copies of `rating`; a `replacement` of `null` removes them. */
+function replaceCachedRating(
+  queryClient: QueryClient,
+  rating: RatingDetail,
+  replacement: RatingDetail | null,
+): void {
+  queryClient.setQueryData(
+    getOwnRatingQueryKey(rating.type, getRatingTargetId(rating)),
+    replacement,
+  );
+  updatePagedItems<RatingDetail>(queryClient, PERSISTED_QUERIES.ownRatings.keyPrefix, (item) =>
+    item.id === rating.id ? replacement : item,
+  );
+}
 
 function useUpsertMutation<Request>(
   upsertRating: (request: Request) => Promise<RatingDetail>,
@@ -26,10 +43,7 @@ function useUpsertMutation<Request>(
     mutationFn: upsertRating,
     meta: { hasInlineError: true },
     onSuccess(rating) {
-      queryClient.setQueryData(
-        getOwnRatingQueryKey(rating.type, getRatingTargetId(rating)),
-        rating,
-      );
+      replaceCachedRating(queryClient, rating, rating);
       haptics.playSuccess();
       showToast(t("rating.saved"));
     },
@@ -68,12 +82,13 @@ type RatingDeletion = { requestDeletion: () => void; isPending: boolean };
 export function useRatingDeletion(rating: RatingDetail): RatingDeletion {
   const { t } = useTranslation();
   const { backendClient, queryClient } = useAppRuntime();
-  const { deleteRating } = rating.type === "wine" ? backendClient.wines : backendClient.venues;
-  const targetId = getRatingTargetId(rating);
-  const { mutate, isPending } = useMutation({
-    mutationFn: () => deleteRating(targetId),
-    onSuccess() {
-      queryClient.setQueryData(getOwnRatingQueryKey(rating.type, targetId), null);
+
+  // The rating is a variable, because a list can recycle the row while the confirmation is open.
+  const { mutate, isPending, variables } = useMutation({
+    mutationFn: (deletedRating: RatingDetail) =>
+      backendClient[`${deletedRating.type}s`].deleteRating(getRatingTargetId(deletedRating)),
+    onSuccess(_result, deletedRating) {
+      replaceCachedRating(queryClient, deletedRating, null);
       showToast(t("rating.deletion.done"));
     },
   });
@@ -86,8 +101,8 @@ export function useRatingDeletion(rating: RatingDetail): RatingDeletion {
       }),
       confirmLabel: t("common.delete"),
       isDestructive: true,
-    }).then((isConfirmed) => isConfirmed && mutate());
+    }).then((isConfirmed) => isConfirmed && mutate(rating));
   }
 
-  return { requestDeletion, isPending };
+  return { requestDeletion, isPending: isPending && variables.id === rating.id };
 }

@@ -1,7 +1,11 @@
 import type { RatingDetail, VenueRating, WineRating } from "@decivino/validators";
 import { useInfiniteQuery } from "@tanstack/react-query";
 import { useAppRuntime } from "@/hooks/use-app-runtime";
-import { createPagedQueryOptions, type PagedQuery } from "@/lib/query-cache/paged-query";
+import {
+  createPagedQueryOptions,
+  flattenPages,
+  type PagedQuery,
+} from "@/lib/query-cache/paged-query";
 import { PERSISTED_QUERIES } from "@/lib/query-cache/persisted-queries";
 import { useCurrentUser } from "@/stores/session-store";
 import { useOwnRatingQuery } from "./use-own-rating-query";
@@ -22,10 +26,8 @@ export function useRatings(type: RatingDetail["type"], targetId: string): Rating
       [...PERSISTED_QUERIES[`${type}Ratings`].keyPrefix, targetId],
       (cursor) => listRatings(targetId, cursor),
     ),
-    select: ({ pages }) =>
-      pages
-        .flatMap(({ items }) => items)
-        .filter(({ userId }) => ownRating === undefined || userId !== user?.id),
+    select: (data) =>
+      flattenPages(data).filter(({ userId }) => ownRating === undefined || userId !== user?.id),
   });
 
   return { ownRating, ratingsQuery };

@@ -6,10 +6,10 @@ import {
 } from "@decivino/common";
 import type { VenueDetail } from "@decivino/validators";
 import type { SearchArea } from "@/device/map-view";
-import { useAppRuntime } from "@/hooks/use-app-runtime";
+import { useCachedRecords } from "@/hooks/use-cached-records";
 import { useVenueCatalog } from "@/hooks/venues/use-venue-catalog";
-import { getVenueQueryKey } from "@/hooks/venues/use-venue-query";
 import type { NearbyWine } from "@/lib/discovery/nearby-wines";
+import { PERSISTED_QUERIES } from "@/lib/query-cache/persisted-queries";
 import type { WineCriteria } from "./use-wine-search-query";
 
 /** Searches the cached wine lists, those of favourites and opened venues, by the backend's rules. */
@@ -17,12 +17,13 @@ export function useCachedWineSearch(
   { center, radiusKm }: SearchArea,
   criteria: WineCriteria,
 ): NearbyWine[] {
-  const { queryClient } = useAppRuntime();
+  const details = useCachedRecords<VenueDetail>(PERSISTED_QUERIES.venue.keyPrefix);
+  const winesByVenueId = new Map(details.map(({ data }) => [data.id, data.wines]));
   const venues = useVenueCatalog((catalog) => filterByRadius(catalog, center, radiusKm)) ?? [];
-  const wines = venues.flatMap(({ item: venue, distanceKm }) => {
-    const detail = queryClient.getQueryData<VenueDetail>(getVenueQueryKey(venue.id));
-    return detail?.wines.map((wine) => ({ ...wine, venue, distanceKm })) ?? [];
-  });
+  const wines = venues.flatMap(
+    ({ item: venue, distanceKm }) =>
+      winesByVenueId.get(venue.id)?.map((wine) => ({ ...wine, venue, distanceKm })) ?? [],
+  );
 
   const matches = filterWines(wines, criteria);
   const getSortKey = createWineSortKeyGetter(matches, criteria.sort);

@@ -1,10 +1,5 @@
 import type { Page, WineSearchQuery, WineWithVenue } from "@decivino/validators";
-import {
-  keepPreviousData,
-  useInfiniteQuery,
-  type InfiniteData,
-  type QueryClient,
-} from "@tanstack/react-query";
+import { keepPreviousData, useInfiniteQuery } from "@tanstack/react-query";
 import type { SearchArea } from "@/device/map-view";
 import { useAppRuntime } from "@/hooks/use-app-runtime";
 import { createRadiusQuery } from "@/lib/discovery/search-area";
@@ -12,10 +7,9 @@ import { listWinesInArea, type NearbyWine } from "@/lib/discovery/nearby-wines";
 import { createPagedQueryOptions, type PagedQuery } from "@/lib/query-cache/paged-query";
 import { upsertCatalogVenues } from "@/lib/query-cache/venue-catalog";
 
-const KEY_PREFIX = ["wineSearch"];
+export const WINE_SEARCH_KEY_PREFIX = ["wineSearch"];
 
 export type WineCriteria = Pick<WineSearchQuery, "q" | "colour" | "sparkling" | "sort">;
-type CachedWine = { wine: WineWithVenue; updatedAt: number };
 
 export function useWineSearchQuery(
   area: SearchArea,
@@ -34,22 +28,10 @@ export function useWineSearchQuery(
   }
 
   return useInfiniteQuery({
-    ...createPagedQueryOptions([...KEY_PREFIX, query], fetchPage),
+    ...createPagedQueryOptions([...WINE_SEARCH_KEY_PREFIX, query], fetchPage),
     // Sorting each page alone keeps a new page from inserting rows above the scroll position.
     select: ({ pages }) =>
       pages.flatMap(({ items }) => listWinesInArea(items, area, criteria.sort)),
     placeholderData: keepPreviousData,
   });
-}
-
-/** Returns the wine from the latest cached search that lists it. */
-export function findSearchedWine(queryClient: QueryClient, wineId: string): CachedWine | undefined {
-  return queryClient
-    .getQueriesData<InfiniteData<Page<WineWithVenue>>>({ queryKey: KEY_PREFIX })
-    .flatMap(([queryKey, data]) => {
-      const wine = data?.pages.flatMap(({ items }) => items).find(({ id }) => id === wineId);
-      const updatedAt = queryClient.getQueryState(queryKey)?.dataUpdatedAt ?? 0;
-      return wine ? [{ wine, updatedAt }] : [];
-    })
-    .sort((left, right) => right.updatedAt - left.updatedAt)[0];
 }

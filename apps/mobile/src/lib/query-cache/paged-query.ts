@@ -9,7 +9,7 @@ import type {
 /** `data` holds the items of every loaded page. */
 export type PagedQuery<Item> = UseInfiniteQueryResult<Item[]>;
 
-function flattenPages<Item>({ pages }: InfiniteData<Page<Item>>): Item[] {
+export function flattenPages<Item>({ pages }: InfiniteData<Page<Item>>): Item[] {
   return pages.flatMap((page) => page.items);
 }
 
