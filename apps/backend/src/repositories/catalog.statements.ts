@@ -19,19 +19,23 @@ function formatTimestampColumn(column: string): string {
 
 // $1 is lat, $2 is lng and $3 is radiusKm. Distances are chord lengths on the unit sphere.
 const CENTER = "(select to_unit_vector($1, $2))";
-const DISTANCE = `(venues."unitVector" <-> ${CENTER})`;
+const DISTANCE = `("unitVector" <-> ${CENTER})`;
 const MAX_DISTANCE = `(select 2 * sin($3::float8 / ${2 * EARTH_RADIUS_KM}))`;
-const IS_APPROVED_WITHIN_RADIUS = `
-  venues.status = 'approved'
-  and venues."unitVector" <@ cube_enlarge(${CENTER}, ${MAX_DISTANCE}, 3)
-  and ${DISTANCE} <= ${MAX_DISTANCE}`;
+
+/** Reads only the index, which returns the nearest venue first, so a limit stops the scan. */
+const SELECT_NEARBY_VENUE_IDS = `
+  select id, ${DISTANCE} as distance from venues
+  where status = 'approved'
+    and "unitVector" <@ cube_enlarge(${CENTER}, ${MAX_DISTANCE}, 3)
+    and ${DISTANCE} <= ${MAX_DISTANCE}
+  order by distance`;
 
 export const NEARBY_VENUES_STATEMENT: Statement = {
   name: "nearby_venues",
   text: `
-    select "summaryJson" from venues
-    where ${IS_APPROVED_WITHIN_RADIUS}
-    order by ${DISTANCE}, id
+    select (select "summaryJson" from venues where id = nearby.id)
+    from (${SELECT_NEARBY_VENUE_IDS} fetch first ${LIMITS.nearbyVenueCount + 1} rows with ties) nearby
+    order by distance, id
     limit ${LIMITS.nearbyVenueCount + 1}`,
 };
 
@@ -63,6 +67,10 @@ export const VENUE_DETAIL_STATEMENT: Statement = {
 
 const SORT_KEY_COLUMNS = `"groupDistance", "groupCurrency", "sortValue", distance, name, id`;
 
+const FIRST_ROWS_CLAUSE = `order by ${SORT_KEY_COLUMNS} limit ${PAGE_SIZE + 1}`;
+/** The matches are already in this order, so the search stops once the page is full. */
+const NEAREST_ROWS_CLAUSE = `order by distance fetch first ${PAGE_SIZE + 1} rows with ties`;
+
 /** The expressions of the first three `SORT_KEY_COLUMNS`. */
 const LEADING_SORT_KEYS: Record<WineSortOrder, string> = {
   distance: `0::float8, '', 0::float8`,
@@ -75,8 +83,7 @@ const MAX_PREPARED_WORD_COUNT = 4;
 
 /**
  * $4 is colour, $5 is sparkling, and $6 to $11 are the cursor's sort key; each filters nothing when
- * null. An array of `like` patterns follows for each word. Venues are joined nearest first, so that
- * a sort by distance stops once the page is full. `matches` reads only indexed columns.
+ * null. An array of `like` patterns follows for each word. `matches` reads only indexed columns.
  */
 export function createWineSearchStatement(sort: WineSortOrder, wordCount: number): Statement {
   const conditions = [
@@ -89,18 +96,13 @@ export function createWineSearchStatement(sort: WineSortOrder, wordCount: number
     text: `
       with matches (${SORT_KEY_COLUMNS}) as (
         select ${LEADING_SORT_KEYS[sort]}, nearby.distance, wines.name, wines.id
-        from (
-          select id, ${DISTANCE} as distance from venues
-          where ${IS_APPROVED_WITHIN_RADIUS}
-          order by distance
-        ) nearby
+        from (${SELECT_NEARBY_VENUE_IDS}) nearby
         join wines on wines."venueId" = nearby.id
         where active and coalesce(${conditions.join(" and ")}, true)
       ), page as (
         select * from matches
         where coalesce((${SORT_KEY_COLUMNS}) > ($6, $7, $8, $9, $10, $11), true)
-        order by ${SORT_KEY_COLUMNS}
-        limit ${PAGE_SIZE + 1}
+        ${sort === "distance" ? NEAREST_ROWS_CLAUSE : FIRST_ROWS_CLAUSE}
       )
       select
         json_build_array(${SORT_KEY_COLUMNS})::text as "sortKeyJson",
@@ -112,6 +114,6 @@ export function createWineSearchStatement(sort: WineSortOrder, wordCount: number
           join venues on venues.id = wine."venueId"
         ) as "wineJson"
       from page
-      order by ${SORT_KEY_COLUMNS}`,
+      ${FIRST_ROWS_CLAUSE}`,
   };
 }

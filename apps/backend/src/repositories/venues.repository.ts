@@ -12,6 +12,7 @@ import { truncateIndexedText } from "../database/indexed-text";
 import type { Database, Tables } from "../database/tables";
 import { upsertRows } from "../database/upsert-rows";
 import type { VenueRecord } from "../models/records";
+import { serializeAsciiJson } from "../models/serialized-json";
 import { toVenueSummary } from "../models/venue.model";
 import { escapeLikePattern, matchAnyValue } from "./conditions";
 import { createPage, decodeCursor, PAGE_SIZE } from "./pagination";
@@ -107,12 +108,21 @@ export function createVenueRepository(database: Database): VenueRepository {
         .orderBy("searchName")
         .limit(limit)
         .execute();
-      // Sorted after the limit: sorting before it would read every match of a common word.
-      const wordMatches = await selectApproved()
-        .where("searchName", "not like", prefixPattern)
-        .where(matchNameWords(text))
+      if (prefixMatches.length === limit) return prefixMatches;
+      // Materializing hides the limit from the planner, which would scan the table for common words.
+      const wordMatches = await database
+        .with(
+          (cte) => cte("matches").materialized(),
+          () =>
+            selectApproved()
+              .where("searchName", "not like", prefixPattern)
+              .where(matchNameWords(text)),
+        )
+        .selectFrom("matches")
+        .selectAll()
         .limit(limit - prefixMatches.length)
         .execute();
+      // Sorted after the limit: sorting before it would read every match of a common word.
       wordMatches.sort((left, right) => left.name.localeCompare(right.name));
       return [...prefixMatches, ...wordMatches];
     },
@@ -142,7 +152,7 @@ export function createVenueRepository(database: Database): VenueRepository {
         rows: venues.map((venue) => ({
           ...venue,
           searchName: toSearchName(venue.name),
-          summaryJson: JSON.stringify(toVenueSummary(venue)),
+          summaryJson: serializeAsciiJson(toVenueSummary(venue)),
         })),
         insertOnlyColumns: ["id"],
         updatedColumns: [...MUTABLE_COLUMNS, "searchName", "summaryJson"],

@@ -16,6 +16,7 @@ describe.each(STORES)("wine search on $storeName", ({ it }) => {
     [{ q: "riesling" }, ["Riesling Sekt", "Ryzlink rýnský"]],
     [{ q: "VOLARIK ryzlink" }, ["Ryzlink rýnský"]],
     [{ q: "blaufränkisch" }, ["Frankovka 100% (barrique)"]],
+    [{ q: "ryzlink ry rynsky vinarstvi volarik" }, ["Ryzlink rýnský"]],
     [{ q: "%" }, ["Frankovka 100% (barrique)"]],
     [{ q: "r_zlink" }, []],
     [{ q: "r.*k [ \\" }, []],
@@ -38,6 +39,19 @@ describe.each(STORES)("wine search on $storeName", ({ it }) => {
       expect(listNames(await searchWines(backend, query))).toEqual(expectedNames);
     },
   );
+
+  it("finds a wine whose normalized text exceeds the size of an index entry", async ({
+    backend,
+  }) => {
+    const venue = await backend.createVenue();
+    // Hangul syllables and squared katakana words normalize to several letters of three bytes.
+    const indexes = [...Array(120).keys()];
+    const name = String.fromCodePoint(...indexes.map((index) => 0xac01 + 89 * index));
+    const producer = String.fromCodePoint(...indexes.map((index) => 0x3300 + (index % 88)));
+    await backend.createWine(venue.id, { name, producer });
+
+    expect(listNames(await searchWines(backend, { q: name.slice(0, 5) }))).toEqual([name]);
+  });
 
   it("ranks forty ratings that average 4.8 above one of 5, and unrated wines last", async ({
     backend,

@@ -32,7 +32,7 @@ export type BackendProcess = {
   sendSignal: (signal: NodeJS.Signals) => Promise<number | string | null>;
 };
 
-/** Runs the output of `buildBackend`. */
+/** Runs the output of `buildBackend` as `npm start` does. */
 export function spawnBackend({
   environment,
   commandPrefix = [],
@@ -41,6 +41,7 @@ export function spawnBackend({
   const [command, ...args] = [
     ...commandPrefix,
     process.execPath,
+    "--max-old-space-size=512",
     join(BUILD_DIRECTORY, "index.js"),
   ];
   const child = spawn(command, args, {
