@@ -6,6 +6,7 @@ import {
   type User,
   type VerifyCodeInput,
 } from "@decivino/validators";
+import type { Repositories } from "../database/data-store";
 import type { BackendDependencies, StoreDependencies } from "../dependencies";
 import type { VenueLinkRecord } from "../models/records";
 import { toUser } from "../models/user.model";
@@ -31,9 +32,31 @@ export function updateAccount(
   });
 }
 
-export function deleteAccount({ dataStore }: StoreDependencies, userId: string): Promise<void> {
+/** Without its claim, a proposed venue would look like an imported one that awaits approval. */
+async function hidePendingVenues(
+  { venues }: Repositories,
+  venueIds: string[],
+  now: Date,
+): Promise<void> {
+  const pendingVenues = (await venues.lockVenues(venueIds)).filter(
+    ({ status }) => status === "pending",
+  );
+  await venues.saveVenues(
+    pendingVenues.map((venue) => ({ ...venue, status: "hidden", updatedAt: now.toISOString() })),
+  );
+}
+
+export function deleteAccount(
+  { dataStore, clock }: StoreDependencies,
+  userId: string,
+): Promise<void> {
   return runUserTransaction(dataStore, userId, async (transaction) => {
+    const claimedVenueIds = (await transaction.claims.listByUser(userId))
+      .filter(({ status }) => status === "pending")
+      .map(({ venueId }) => venueId);
+    // One call takes every lock, because it sorts them to avoid deadlocks.
     const targets = await lockRatingTargets(transaction, [
+      ...claimedVenueIds.map((venueId) => ({ venueId, wineId: null })),
       ...(await transaction.ratings.listByUser(userId)),
       // The deletion clears `replyAuthorId`, which a concurrent edit would write back.
       ...(await transaction.ratings.listByReplyAuthor(userId)),
@@ -41,6 +64,7 @@ export function deleteAccount({ dataStore }: StoreDependencies, userId: string):
     // Read again: an administrator may have hidden a rating while this waited for the locks.
     const ratings = await transaction.ratings.listByUser(userId);
     await updateRatingTotals(transaction, targets, { removed: ratings });
+    await hidePendingVenues(transaction, claimedVenueIds, clock.now());
     await transaction.users.deleteUser(userId);
   });
 }

@@ -4,7 +4,7 @@ import type { Logger } from "pino";
 import { RequestError } from "../errors";
 
 /** With the query timeout, this stays below the app's 10 s request timeout. */
-const CONNECTION_TIMEOUT_MS = 5000;
+const DEFAULT_CONNECTION_TIMEOUT_MS = 5000;
 
 /** SQLSTATE prefixes: connection, idle transaction, rollback, resources, operator intervention. */
 const TRANSIENT_ERROR_PATTERN = /^(08|25P03|40|53|57)/;
@@ -13,6 +13,8 @@ export type ConnectionOptions = {
   databaseUrl: string;
   logger: Logger;
   poolSize?: number;
+  /** Includes the wait for a free connection. */
+  connectionTimeoutMs?: number;
   /** 0 disables the timeout, for migrations and bulk loads. */
   queryTimeoutMs?: number;
 };
@@ -49,12 +51,13 @@ export function createConnectionPool({
   databaseUrl,
   logger,
   poolSize = 10,
+  connectionTimeoutMs = DEFAULT_CONNECTION_TIMEOUT_MS,
   queryTimeoutMs = 4000,
 }: ConnectionOptions): ConnectionPool {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     max: poolSize,
-    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    connectionTimeoutMillis: connectionTimeoutMs,
     query_timeout: queryTimeoutMs,
     // The server-side timeouts release the locks of a client that has timed out or vanished.
     statement_timeout: queryTimeoutMs,

@@ -104,6 +104,26 @@ describe.each(STORES)("accounts on $storeName", ({ it }) => {
     expect(JSON.stringify(accountExport).match(/[\w-]+@example\.com/g)).toEqual([member.email]);
   });
 
+  it("hides the venue that a deleted account proposed, but not one that it claimed", async ({
+    backend,
+  }) => {
+    const { claims, account } = await backend.createMember();
+    const { admin } = await backend.createAdmin();
+    const { id: venueId } = await backend.createVenue({ name: "Claimed" });
+    await claims.createClaim({ venueId, message: "We use argon." });
+    await claims.createClaim({
+      venue: { ...VENUE_FIELDS, name: "Proposed" },
+      message: "We use argon.",
+    });
+
+    await account.deleteAccount();
+
+    expect((await admin.listVenues({})).items).toMatchObject([
+      { name: "Claimed", status: "approved" },
+      { name: "Proposed", status: "hidden" },
+    ]);
+  });
+
   it("revokes a deleted account's sessions and removes its ratings, but keeps its venue", async ({
     backend,
   }) => {

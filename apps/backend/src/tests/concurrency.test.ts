@@ -103,7 +103,7 @@ it("defers the deletion of a reply's author until an edit of that rating commits
   const { deletion } = await backend.dataStore.runTransaction(async (transaction) => {
     const { rating } = await lockRating(transaction, id);
     const deletion = account.deleteAccount();
-    await expect.poll(listBlockedQueries, { timeout: 4000 }).toHaveLength(1);
+    await expect.poll(listBlockedQueries, { timeout: 15_000 }).toHaveLength(1);
     await transaction.ratings.saveRatings([rating]);
     return { deletion };
   });

@@ -5,6 +5,7 @@ import { isDittoMark } from "../normalization/text";
 
 /** Replaces each ditto mark with the last value above it. */
 export function resolveDittoMarks(rows: SheetRow[]): SheetRow[] {
+  if (!rows.some(({ cells }) => cells.some(isDittoMark))) return rows;
   const lastValues: string[] = [];
   let copiedLength = 0;
 

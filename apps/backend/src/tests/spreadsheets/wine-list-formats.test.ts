@@ -191,6 +191,12 @@ describe("errors", () => {
     ["invalid_volume", 2, "Volume", ["Name;Colour;Volume;Glass price", "Pálava;white;0,75;95"]],
     ["missing_colour", 3, null, ["Name;100 ml", "Sparkling", "Lambrusco;95"]],
     ["missing_colour", 5, null, ["Name;100 ml", "Red", "André;90", "Dessert wines", "Tokaji;150"]],
+    [
+      "missing_colour",
+      5,
+      null,
+      ["Name;100 ml", "Red", "André;90", "Our dessert wines", "Tokaji;150", "Prices include VAT"],
+    ],
     ["ambiguous_section", 3, null, ["Name;100 ml", "Sparkling", "White", "Pálava;95"]],
     ["invalid_currency", 1, "100 ml (£)", ["Name;Colour;100 ml (£)", "Pálava;white;7"]],
     ["invalid_currency", 1, "Prices in £", ["Prices in £", header, "Pálava;white;150;7"]],

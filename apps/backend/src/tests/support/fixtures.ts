@@ -20,7 +20,13 @@ const ROOT_TABLES = [
 
 async function openTestDatabase() {
   const { databaseUrl, drop } = await createTemporaryDatabase();
-  const dataStore = await openPostgresDataStore({ databaseUrl, logger: createLogger("silent") });
+  const dataStore = await openPostgresDataStore({
+    databaseUrl,
+    logger: createLogger("silent"),
+    // With timeouts, the outcome of concurrent requests would depend on the speed of the machine.
+    connectionTimeoutMs: 0,
+    queryTimeoutMs: 0,
+  });
   const client = new pg.Client(databaseUrl);
   await client.connect();
   const executeSql = async (text: string, values?: unknown[]) =>
