@@ -1,17 +1,11 @@
 import assert from "node:assert/strict";
 import { execFileSync } from "node:child_process";
-import { readdirSync, readFileSync, statSync } from "node:fs";
+import { readdirSync, readFileSync } from "node:fs";
 import path from "node:path";
-import { ROOT_DIRECTORY, runReleaseCommand } from "./release-command";
+import { exportPhoneBundles, HAS_HERMES_COMPILER, MAX_ANDROID_MEGABYTES } from "./phone-export";
+import { ROOT_DIRECTORY } from "./release-command";
 
-const EXPORT_DIRECTORY = path.join(ROOT_DIRECTORY, "apps/mobile/dist");
 const BACKEND_OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, "apps/backend/dist");
-const ANDROID_TARGET_BYTES = 10_000_000;
-/** React Native ships its Linux Hermes compiler for x64 only. */
-const HAS_HERMES_COMPILER = process.platform !== "linux" || process.arch === "x64";
-
-type ExportedFiles = { bundle: string; assets: { path: string }[] };
-type ExportMetadata = { fileMetadata: Record<"android" | "ios", ExportedFiles> };
 
 /** Returns the paths of the modules in a source map, relative to the repository root. */
 function listSources(sourceMapPath: string, baseDirectory: string): string[] {
@@ -27,48 +21,22 @@ function assertProductionSources(label: string, sources: string[], entryPath: st
   console.log(`ok  ${label}: ${sources.length} modules, none from dev/`);
 }
 
-function sumFileSizes(exportedPaths: string[]): number {
-  return [...new Set(exportedPaths)].reduce(
-    (sum, exportedPath) => sum + statSync(path.join(EXPORT_DIRECTORY, exportedPath)).size,
-    0,
-  );
-}
-
-function formatMegabytes(byteCount: number): string {
-  return `${(byteCount / 1_000_000).toFixed(2)} MB`;
-}
-
-function printAndroidSize({ bundle, assets }: ExportedFiles): void {
-  const bytecodeBytes = sumFileSizes([bundle]);
-  const assetBytes = sumFileSizes(assets.map((asset) => asset.path));
-  const totalBytes = bytecodeBytes + assetBytes;
-  console.log(
-    `Android: ${formatMegabytes(bytecodeBytes)} bytecode + ${formatMegabytes(assetBytes)} assets = ${formatMegabytes(totalBytes)}`,
-    `(target ${formatMegabytes(ANDROID_TARGET_BYTES)}: ${totalBytes <= ANDROID_TARGET_BYTES ? "met" : "missed"})`,
-  );
+function assertAndroidBudget(megabytes: number): void {
+  const description = `android bytecode and assets: ${megabytes.toFixed(2)} MB of ${MAX_ANDROID_MEGABYTES} MB`;
+  assert.ok(megabytes <= MAX_ANDROID_MEGABYTES, description);
+  console.log(`ok  ${description}`);
 }
 
 export function checkPhoneBundles(): void {
   console.log("Exporting the Android and iOS bundles");
-  const bytecodeFlags = HAS_HERMES_COMPILER ? [] : ["--no-bytecode"];
-  runReleaseCommand(
-    "expo",
-    "export",
-    "--output-dir",
-    EXPORT_DIRECTORY,
-    ...bytecodeFlags,
-    "--source-maps",
-  );
-
-  const metadataJson = readFileSync(path.join(EXPORT_DIRECTORY, "metadata.json"), "utf8");
-  const { android, ios } = (JSON.parse(metadataJson) as ExportMetadata).fileMetadata;
-  for (const [platform, { bundle }] of Object.entries({ Android: android, iOS: ios })) {
-    const sources = listSources(path.join(EXPORT_DIRECTORY, `${bundle}.map`), ROOT_DIRECTORY);
+  for (const phoneExport of exportPhoneBundles(["android", "ios"])) {
+    const { platform, sourceMapPath, bundleMegabytes, assetMegabytes } = phoneExport;
+    const sources = listSources(sourceMapPath, ROOT_DIRECTORY);
     assertProductionSources(`${platform} bundle`, sources, "apps/mobile/index.ts");
+    if (platform === "android" && HAS_HERMES_COMPILER)
+      assertAndroidBudget(bundleMegabytes + assetMegabytes);
   }
-
-  if (HAS_HERMES_COMPILER) printAndroidSize(android);
-  else
+  if (!HAS_HERMES_COMPILER)
     console.log(
       `Bytecode was not compiled or measured: Hermes has no compiler for linux-${process.arch}`,
     );
