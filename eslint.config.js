@@ -132,6 +132,16 @@ export default defineConfig(
     },
   },
   {
+    // React Compiler silently skips a function that breaks one of these rules.
+    files: ["apps/mobile/src/**"],
+    ignores: TEST_FILES,
+    rules: {
+      "react-hooks/invariant": "error",
+      "react-hooks/rule-suppression": "error",
+      "react-hooks/todo": "error",
+    },
+  },
+  {
     // Public pages use hono/jsx, which takes HTML attribute names and needs no keys.
     files: ["apps/backend/**"],
     rules: { "react/jsx-key": "off", "react/no-unknown-property": "off" },

@@ -1,4 +1,4 @@
-import { groupWinesByColour } from "@decivino/common";
+import { filterWines, type WineListSection } from "@decivino/common";
 import { WINE_COLOURS, type Language, type Wine, type WineColour } from "@decivino/validators";
 import type { TFunction } from "i18next";
 import { formatTimestampDate } from "./device-time";
@@ -8,12 +8,15 @@ export const EMPTY_WINE_FILTER: WineFilter = { q: "" };
 
 export type WineListEntry = Wine | { id: WineColour; wineCount: number };
 
-/** Returns each colour's heading followed by its wines, as one array for a virtualized list. */
-export function createWineListEntries(wines: readonly Wine[], language: Language): WineListEntry[] {
-  return groupWinesByColour(wines, language).flatMap((section) => [
-    { id: section.colour, wineCount: section.wines.length },
-    ...section.wines,
-  ]);
+/** Returns each colour's heading followed by its matching wines, as one array for a virtualized list. */
+export function createWineListEntries(
+  sections: WineListSection[],
+  filter: WineFilter,
+): WineListEntry[] {
+  return sections.flatMap(({ colour, wines }) => {
+    const matches = filterWines(wines, filter);
+    return matches.length === 0 ? [] : [{ id: colour, wineCount: matches.length }, ...matches];
+  });
 }
 
 /** Takes the most often rated wines from each colour in turn, so that a few show the list's range. */

@@ -1,10 +1,10 @@
 import fc from "fast-check";
-import { createClusterIndex, listClusters } from "@/lib/discovery/venue-clusters";
+import { listClusters } from "@/lib/discovery/venue-clusters";
 import { createMapRegion } from "@/lib/map-region";
 import { createVenue, moveNorth, OLOMOUC } from "./venue-fixtures";
 
 function getClusterSizes(venues, region) {
-  return listClusters(createClusterIndex(venues), region)
+  return listClusters(venues, region)
     .map((cluster) => cluster.venues.length)
     .sort();
 }
@@ -28,7 +28,7 @@ it("shows each of 500 visible venues once, in at most 100 markers", () => {
           }),
         );
 
-        const clusters = listClusters(createClusterIndex(venues), region);
+        const clusters = listClusters(venues, region);
 
         expect(clusters.length).toBeLessThanOrEqual(100);
         expect(clusters.flatMap((cluster) => cluster.venues.map(({ id }) => id)).sort()).toEqual(

@@ -2,7 +2,7 @@ import type { AdminUser } from "@decivino/validators";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { Icon } from "react-native-paper";
+import { Icon } from "@/components/Icon";
 import { SecondaryText } from "@/components/SecondaryText";
 import { Tag } from "@/components/Tag";
 import type { UserRelation } from "@/hooks/admin/use-suspension-action";

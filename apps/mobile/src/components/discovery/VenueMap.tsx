@@ -39,11 +39,12 @@ export function VenueMap({ MapView, center, results }: VenueMapProps): ReactElem
         />
       </View>
       <View style={styles.controls}>
-        {pannedCenter && (
+        {(isLoading || pannedCenter) && (
           <FloatingButton
             icon="magnify"
-            label={t("discovery.searchThisArea")}
-            onPress={() => setSearchCenter({ kind: "mapArea", ...pannedCenter })}
+            label={t(pannedCenter ? "discovery.searchThisArea" : "discovery.searching")}
+            isPending={!pannedCenter}
+            onPress={() => pannedCenter && setSearchCenter({ kind: "mapArea", ...pannedCenter })}
           />
         )}
         <View style={styles.spacer} />
@@ -52,12 +53,7 @@ export function VenueMap({ MapView, center, results }: VenueMapProps): ReactElem
             <FloatingButton
               isPrimary
               icon="format-list-bulleted"
-              label={
-                isLoading
-                  ? t("discovery.searching")
-                  : t("discovery.showList", { venueCount: venues.length })
-              }
-              isPending={isLoading}
+              label={t("discovery.showList", { venueCount: isLoading ? "…" : venues.length })}
               onPress={() => setViewMode("list")}
             />
           }

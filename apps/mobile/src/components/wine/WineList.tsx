@@ -1,7 +1,7 @@
-import { filterWines } from "@decivino/common";
+import { groupWinesByColour } from "@decivino/common";
 import type { VenueDetail } from "@decivino/validators";
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from "@shopify/flash-list";
-import { useRef, useState, type ReactElement } from "react";
+import { useMemo, useRef, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { ActionButton } from "@/components/ActionButton";
@@ -35,6 +35,7 @@ export function WineList({ venue: { wines, wineListConfirmedAt } }: WineListProp
   const language = useLanguage();
   const listRef = useRef<FlashListRef<WineListEntry>>(null);
   const [filter, setFilter] = useState(EMPTY_WINE_FILTER);
+  const sections = useMemo(() => groupWinesByColour(wines, language), [wines, language]);
 
   function applyFilter(newFilter: WineFilter): void {
     setFilter(newFilter);
@@ -55,7 +56,7 @@ export function WineList({ venue: { wines, wineListConfirmedAt } }: WineListProp
       <WineListFilters wines={wines} filter={filter} onChange={applyFilter} />
       <FlashList
         ref={listRef}
-        data={createWineListEntries(filterWines(wines, filter), language)}
+        data={createWineListEntries(sections, filter)}
         renderItem={renderItem}
         keyExtractor={({ id }) => id}
         getItemType={(item) => ("wineCount" in item ? "heading" : "wine")}

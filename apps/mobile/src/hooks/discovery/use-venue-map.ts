@@ -3,11 +3,7 @@ import type { Coordinates, VenueSummary } from "@decivino/validators";
 import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import type { MapViewProps } from "@/device/map-view";
-import {
-  createClusterIndex,
-  listClusters,
-  type VenueCluster,
-} from "@/lib/discovery/venue-clusters";
+import { listClusters, type VenueCluster } from "@/lib/discovery/venue-clusters";
 import { createMapRegion } from "@/lib/map-region";
 import { useSearchRadius } from "@/stores/search-store";
 import { useMapCamera } from "./use-map-camera";
@@ -37,8 +33,10 @@ export function useVenueMap(
     radiusKm,
   );
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
-  const index = useMemo(() => createClusterIndex(venues.map(({ item }) => item)), [venues]);
-  const clusters = useMemo(() => listClusters(index, visibleRegion), [index, visibleRegion]);
+  const clusters = useMemo(() => {
+    const summaries = venues.map(({ item }) => item);
+    return listClusters(summaries, visibleRegion);
+  }, [venues, visibleRegion]);
 
   function openCluster(cluster: VenueCluster<VenueSummary>): void {
     const clusterRadiusKm = Math.max(

@@ -27,17 +27,22 @@ function getVenues(queryClient: QueryClient, queryKey: QueryKey): VenueSummary[]
   return queryClient.getQueryData<List<VenueSummary>>(queryKey)?.items ?? [];
 }
 
+function countJsonBytes(value: unknown): number {
+  return new TextEncoder().encode(JSON.stringify(value)).length;
+}
+
 /** Keeps the favourites, then the newest other venues, up to the size limit. */
 function evictVenues(venues: VenueSummary[], favouriteVenues: VenueSummary[]): VenueSummary[] {
+  if (countJsonBytes(venues) <= MAX_CATALOG_BYTES) return venues;
+
   const favouriteIds = new Set(favouriteVenues.map(({ id }) => id));
   const venuesByPriority = [...venues].sort(
     (left, right) => Number(favouriteIds.has(right.id)) - Number(favouriteIds.has(left.id)),
   );
-  const encoder = new TextEncoder();
   const retainedVenues = new Set<VenueSummary>();
   let byteCount = 0;
   for (const item of venuesByPriority) {
-    byteCount += encoder.encode(JSON.stringify(item)).length;
+    byteCount += countJsonBytes(item);
     if (byteCount > MAX_CATALOG_BYTES) break;
     retainedVenues.add(item);
   }

@@ -26,7 +26,7 @@ export function TrendPlot({ months, selectedIndex, width }: TrendPlotProps): Rea
   const language = useLanguage();
   const columnWidth = (width - AXIS_WIDTH) / months.length;
   const averages = months.flatMap(({ ratingAvg }) => ratingAvg ?? []);
-  const minStars = Math.floor(Math.min(DEFAULT_MIN_STARS, ...averages));
+  const minStars = Math.min(DEFAULT_MIN_STARS, ...averages.map(Math.floor));
   const getX = (index: number): number => AXIS_WIDTH + (index + 0.5) * columnWidth;
   const getY = (stars: number): number =>
     GRID_TOP + ((MAX_STARS - stars) / (MAX_STARS - minStars)) * GRID_HEIGHT;

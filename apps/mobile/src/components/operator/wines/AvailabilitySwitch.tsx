@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { Pressable, StyleSheet, View } from "react-native";
-import { Icon } from "react-native-paper";
+import { Icon } from "@/components/Icon";
 import { useColors } from "@/hooks/use-colors";
 import { RADIUS, SPACING } from "@/lib/theme";
 
