@@ -1,11 +1,17 @@
 import type { ReactElement, ReactNode } from "react";
-import { ScrollView, StyleSheet } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 import { SPACING } from "@/lib/theme";
 
-type ChipRowProps = { children: ReactNode };
+export type ChipRowProps = {
+  /** `scroll` is one line from edge to edge of the screen; the other layouts wrap. */
+  layout?: "scroll" | "wrap" | "centered";
+  children: ReactNode;
+};
 
-/** One line of chips that scrolls from edge to edge of the screen. */
-export function ChipRow({ children }: ChipRowProps): ReactElement {
+export function ChipRow({ layout = "scroll", children }: ChipRowProps): ReactElement {
+  if (layout !== "scroll")
+    return <View style={[styles.wrap, layout === "centered" && styles.centered]}>{children}</View>;
+
   return (
     <ScrollView
       horizontal
@@ -22,4 +28,6 @@ export function ChipRow({ children }: ChipRowProps): ReactElement {
 const styles = StyleSheet.create({
   row: { flexGrow: 0, flexShrink: 0 },
   content: { gap: SPACING.sm, paddingHorizontal: SPACING.lg },
+  wrap: { flexDirection: "row", flexWrap: "wrap", columnGap: SPACING.sm },
+  centered: { justifyContent: "center" },
 });

@@ -1,10 +1,11 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { Icon, Text } from "react-native-paper";
+import { Text } from "react-native-paper";
 import { useAnnouncement } from "@/hooks/use-announcement";
 import { useToneColors, type Tone } from "@/hooks/use-tone-colors";
 import type { IconName } from "@/lib/icons";
 import { RADIUS, SPACING } from "@/lib/theme";
+import { Icon } from "./Icon";
 
 type NoticeProps = { message: string; tone?: Tone; icon?: IconName; children?: ReactNode };
 

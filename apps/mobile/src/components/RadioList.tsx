@@ -6,7 +6,7 @@ import { RowGroup } from "./RowGroup";
 
 export type Choice<Value> = { value: Value; label: string; description?: string };
 
-type RadioListProps<Value> = {
+export type RadioListProps<Value> = {
   /** The accessible name of the group. */
   label: string;
   choices: readonly Choice<Value>[];

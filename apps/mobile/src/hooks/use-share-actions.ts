@@ -6,6 +6,7 @@ import { useLanguage } from "@/stores/preferences-store";
 import { useAppRuntime } from "./use-app-runtime";
 
 type ShareActions = {
+  shareLink: (title: string, url: string) => void;
   shareVenue: (venue: VenueSummary) => void;
   shareWine: (wine: WineWithVenue) => void;
   shareEvent: (event: EventWithVenue) => void;
@@ -22,6 +23,7 @@ export function useShareActions(): ShareActions {
   });
 
   return {
+    shareLink: (title, url) => shareMessage({ subject: title, text: title, url }),
     shareVenue: ({ id, name, address }) =>
       shareMessage({
         subject: name,

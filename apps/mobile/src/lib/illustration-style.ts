@@ -17,3 +17,13 @@ export const OUTLINE_PROPS = {
   strokeLinecap: "round",
   strokeLinejoin: "round",
 } as const;
+
+export const ONBOARDING_COLORS = {
+  background: "#4A0E23",
+  shadow: "#330817",
+  midtone: "#611731",
+  highlight: "#7A1F3D",
+  glass: LINE_COLOR,
+  lamp: "#F6CF83",
+  redWine: "#C92F52",
+} as const;

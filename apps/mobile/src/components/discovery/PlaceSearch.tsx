@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { IconAction } from "@/components/IconAction";
 import { SearchField } from "@/components/SearchField";
 import { usePlaceInput } from "@/hooks/discovery/use-place-input";
-import { useBackAction } from "@/hooks/discovery/use-back-action";
+import { useBackAction } from "@/hooks/use-back-action";
 import { useColors } from "@/hooks/use-colors";
 import { useDebouncedValue } from "@/hooks/use-debounced-value";
 import { formatCenterName } from "@/lib/discovery/search-labels";

@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from "react";
-import { Keyboard } from "react-native";
 import { BottomSheet } from "@/components/BottomSheet";
 import { RadioList, type Choice } from "@/components/RadioList";
 import { ToggleChip } from "@/components/ToggleChip";
@@ -32,10 +31,7 @@ export function SelectChip<Value extends string | number>({
         label={label}
         accessibilityLabel={`${title}: ${label}`}
         isSelected={false}
-        onPress={() => {
-          Keyboard.dismiss();
-          setIsSheetOpen(true);
-        }}
+        onPress={() => setIsSheetOpen(true)}
       />
       {isSheetOpen && (
         <BottomSheet title={title} onDismiss={() => setIsSheetOpen(false)}>

@@ -4,8 +4,8 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
 import { IconAction } from "@/components/IconAction";
+import { RadioChips } from "@/components/operator/RadioChips";
 import { SurfaceCard } from "@/components/SurfaceCard";
-import { ToggleChip } from "@/components/ToggleChip";
 import { addMinutes } from "@/lib/discovery/open-filter";
 import { SPACING } from "@/lib/theme";
 
@@ -40,17 +40,13 @@ export function TimeStepper({ value, minDate, onChange }: TimeStepperProps): Rea
           onPress={() => onChange(addMinutes(value, STEP_MINUTES))}
         />
       </View>
-      <View role="radiogroup" aria-label={t("discovery.filter.time")} style={styles.presets}>
-        {PRESET_TIMES.map((time) => (
-          <ToggleChip
-            key={time}
-            role="radio"
-            label={time}
-            isSelected={time === value.time}
-            onPress={() => onChange({ ...value, time })}
-          />
-        ))}
-      </View>
+      <RadioChips
+        layout="centered"
+        label={t("discovery.filter.time")}
+        choices={PRESET_TIMES.map((time) => ({ value: time, label: time }))}
+        selectedValue={value.time}
+        onSelect={(time) => onChange({ ...value, time })}
+      />
     </SurfaceCard>
   );
 }
@@ -59,10 +55,4 @@ const styles = StyleSheet.create({
   card: { padding: SPACING.sm },
   stepper: { flexDirection: "row", alignItems: "center", justifyContent: "center" },
   time: { minWidth: 140, textAlign: "center" },
-  presets: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    justifyContent: "center",
-    columnGap: SPACING.sm,
-  },
 });

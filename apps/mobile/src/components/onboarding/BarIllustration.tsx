@@ -1,9 +1,9 @@
 import { WINE_TINTS } from "@decivino/common";
 import type { ReactElement } from "react";
 import Svg, { Circle, Defs, Ellipse, G, Path, RadialGradient, Rect, Stop } from "react-native-svg";
-import { ILLUSTRATION_COLORS } from "./illustration-colors";
+import { ONBOARDING_COLORS } from "@/lib/illustration-style";
 
-const { shadow, midtone, highlight, glass, lamp, redWine } = ILLUSTRATION_COLORS;
+const { shadow, midtone, highlight, glass, lamp, redWine } = ONBOARDING_COLORS;
 
 /** Each shape has its origin at the centre of its foot. */
 const WINE_GLASS = {

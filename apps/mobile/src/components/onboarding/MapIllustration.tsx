@@ -1,9 +1,9 @@
 import { WINE_TINTS } from "@decivino/common";
 import type { ReactElement } from "react";
 import Svg, { Circle, Ellipse, G, Path, Rect } from "react-native-svg";
-import { ILLUSTRATION_COLORS } from "./illustration-colors";
+import { ONBOARDING_COLORS } from "@/lib/illustration-style";
 
-const { background, shadow, highlight, glass, lamp, redWine } = ILLUSTRATION_COLORS;
+const { background, shadow, highlight, glass, lamp, redWine } = ONBOARDING_COLORS;
 
 const BLOCK_INDEXES = [-5, -4, -3, -2, -1, 0, 1, 2, 3, 4];
 const RIVER_PATH = "M250-250C110-190 190-70 110 10S-60 60-110 130-200 190-260 200";

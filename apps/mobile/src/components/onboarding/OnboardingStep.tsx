@@ -3,8 +3,8 @@ import type { ReactElement, ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useColors } from "@/hooks/use-colors";
+import { ONBOARDING_COLORS } from "@/lib/illustration-style";
 import { RADIUS, SPACING } from "@/lib/theme";
-import { ILLUSTRATION_COLORS } from "./illustration-colors";
 
 type OnboardingStepProps = { illustration: ReactNode; footer: ReactNode; children: ReactNode };
 
@@ -35,9 +35,9 @@ export function OnboardingStep({
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1, backgroundColor: ILLUSTRATION_COLORS.background },
+  screen: { flex: 1, backgroundColor: ONBOARDING_COLORS.background },
   // The shadow fades the illustration into the status bar.
-  statusBarArea: { zIndex: 1, boxShadow: `0 0 20px 20px ${ILLUSTRATION_COLORS.background}` },
+  statusBarArea: { zIndex: 1, boxShadow: `0 0 20px 20px ${ONBOARDING_COLORS.background}` },
   scrollContent: { flexGrow: 1 },
   illustrationArea: { flexGrow: 1, minHeight: 140 },
   illustration: { ...StyleSheet.absoluteFill, bottom: -RADIUS.sheet },

@@ -5,8 +5,8 @@ import { Text } from "react-native-paper";
 import { ActionButton } from "@/components/ActionButton";
 import { Logo } from "@/components/Logo";
 import { Notice } from "@/components/Notice";
+import { RadioChips } from "@/components/operator/RadioChips";
 import { SecondaryText } from "@/components/SecondaryText";
-import { ToggleChip } from "@/components/ToggleChip";
 import { LANGUAGE_CHOICES } from "@/lib/languages";
 import { SPACING } from "@/lib/theme";
 import { setLanguage, useLanguage } from "@/stores/preferences-store";
@@ -33,17 +33,13 @@ export function WelcomeStep({ onConfirmAge }: WelcomeStepProps): ReactElement {
         </View>
         <SecondaryText variant="bodyLarge">{t("vocabulary.tagline")}</SecondaryText>
       </View>
-      <View role="radiogroup" aria-label={t("profile.language")} style={styles.languages}>
-        {LANGUAGE_CHOICES.map(({ value, label }) => (
-          <ToggleChip
-            key={value}
-            role="radio"
-            label={label}
-            isSelected={value === language}
-            onPress={() => setLanguage(value)}
-          />
-        ))}
-      </View>
+      <RadioChips
+        layout="wrap"
+        label={t("profile.language")}
+        choices={LANGUAGE_CHOICES}
+        selectedValue={language}
+        onSelect={setLanguage}
+      />
       <Notice icon="hand-heart-outline" message={t("vocabulary.responsibleDrinking")} />
     </OnboardingStep>
   );
@@ -53,5 +49,4 @@ const styles = StyleSheet.create({
   introduction: { gap: SPACING.sm },
   // The negative margin cancels the blank edge of the logo.
   brand: { flexDirection: "row", alignItems: "center", marginLeft: -10 },
-  languages: { flexDirection: "row", flexWrap: "wrap", columnGap: SPACING.sm },
 });

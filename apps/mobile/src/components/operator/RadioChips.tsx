@@ -1,26 +1,21 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
-import { ChipRow } from "@/components/ChipRow";
-import type { Choice } from "@/components/RadioList";
+import { ChipRow, type ChipRowProps } from "@/components/ChipRow";
+import type { RadioListProps } from "@/components/RadioList";
 import { ToggleChip } from "@/components/ToggleChip";
 
-type RadioChipsProps<Value> = {
-  /** The accessible name of the group. */
-  label: string;
-  choices: readonly Choice<Value>[];
-  selectedValue: Value;
-  onSelect: (value: Value) => void;
-};
+type RadioChipsProps<Value> = RadioListProps<Value> & Pick<ChipRowProps, "layout">;
 
 export function RadioChips<Value extends string>({
   label,
   choices,
   selectedValue,
   onSelect,
+  layout,
 }: RadioChipsProps<Value>): ReactElement {
   return (
     <View role="radiogroup" aria-label={label}>
-      <ChipRow>
+      <ChipRow layout={layout}>
         {choices.map((choice) => (
           <ToggleChip
             key={choice.value}

@@ -5,19 +5,14 @@ import { useTranslation } from "react-i18next";
 import { ActionButton } from "@/components/ActionButton";
 import type { LocationService } from "@/device/device-services";
 import { useAppRuntime } from "@/hooks/use-app-runtime";
+import { applyTimeout } from "@/lib/promise-timeout";
 import { showToast } from "@/stores/toast-store";
 
 const POSITION_TIMEOUT_MS = 15_000;
 
 async function requestPosition(location: LocationService): Promise<Coordinates | null> {
   if ((await location.requestPermission()) !== "granted") return null;
-  return new Promise((resolve, reject) => {
-    const timer = setTimeout(() => resolve(null), POSITION_TIMEOUT_MS);
-    void location
-      .getPosition()
-      .then(resolve, reject)
-      .finally(() => clearTimeout(timer));
-  });
+  return applyTimeout(location.getPosition(), POSITION_TIMEOUT_MS);
 }
 
 type CurrentPositionButtonProps = { onLocate: (position: Coordinates) => void };

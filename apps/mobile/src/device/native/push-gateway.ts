@@ -1,6 +1,7 @@
 import { idSchema, pushTokenSchema, type PushToken } from "@decivino/validators";
 import * as Notifications from "expo-notifications";
 import { Platform } from "react-native";
+import { applyTimeout } from "@/lib/promise-timeout";
 import type { PushGateway } from "../device-services";
 
 const DEVICE_TOKEN_TIMEOUT_MS = 10_000;
@@ -18,13 +19,9 @@ function parseDeviceToken(deviceToken: { type: string; data: unknown }): PushTok
 }
 
 /** Without a connection the iOS call never settles; without a Firebase file the Android call rejects. */
-async function getDeviceToken(): Promise<PushToken | null> {
-  let timer: ReturnType<typeof setTimeout> | undefined;
-  const timeout = new Promise<null>((resolve) => {
-    timer = setTimeout(() => resolve(null), DEVICE_TOKEN_TIMEOUT_MS);
-  });
+function getDeviceToken(): Promise<PushToken | null> {
   const deviceToken = Notifications.getDevicePushTokenAsync().then(parseDeviceToken, () => null);
-  return Promise.race([deviceToken, timeout]).finally(() => clearTimeout(timer));
+  return applyTimeout(deviceToken, DEVICE_TOKEN_TIMEOUT_MS);
 }
 
 export function createPushGateway(

@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useAppRuntime } from "@/hooks/use-app-runtime";
+import { useLinkActions } from "@/hooks/use-link-actions";
 import { centerOnUser } from "@/lib/discovery/user-location";
 import { showToast } from "@/stores/toast-store";
 
@@ -9,7 +10,8 @@ type MyLocation = { isLocating: boolean; requestLocation: () => void };
 /** The user's own request to be located: it may ask for permission, and it explains a failure. */
 export function useMyLocation(): MyLocation {
   const { t } = useTranslation();
-  const { location, links } = useAppRuntime();
+  const { location } = useAppRuntime();
+  const { openSettings } = useLinkActions();
   const [isLocating, setIsLocating] = useState(false);
 
   async function locateWithPermission(): Promise<void> {
@@ -18,13 +20,10 @@ export function useMyLocation(): MyLocation {
 
     const outcome = await centerOnUser(location);
     if (outcome === "located") return;
-    const settingsAction = {
-      label: t("common.settings"),
-      onPress: () => void links.openSettings(),
-    };
+
     showToast(
       t(`discovery.location.${outcome}`),
-      outcome === "denied" ? settingsAction : undefined,
+      outcome === "denied" ? { label: t("common.settings"), onPress: openSettings } : undefined,
     );
   }
 

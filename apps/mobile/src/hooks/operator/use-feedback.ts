@@ -1,9 +1,8 @@
-import type { Page, VenueFeedback, VenueRating } from "@decivino/validators";
+import type { VenueFeedback, VenueRating } from "@decivino/validators";
 import {
   useInfiniteQuery,
   useMutation,
   useQuery,
-  type InfiniteData,
   type QueryClient,
   type UseMutationResult,
   type UseQueryResult,
@@ -11,6 +10,7 @@ import {
 import { useTranslation } from "react-i18next";
 import { useAppRuntime } from "@/hooks/use-app-runtime";
 import { createPagedQueryOptions, type PagedQuery } from "@/lib/query-cache/paged-query";
+import { updatePagedItems } from "@/lib/query-cache/update-paged-items";
 import { showToast } from "@/stores/toast-store";
 import { OPERATOR_KEY_PREFIX } from "./use-operator-venue";
 
@@ -35,21 +35,14 @@ export function useReviewsQuery(venueId: string): PagedQuery<VenueRating> {
 }
 
 function cacheReview(queryClient: QueryClient, review: VenueRating): void {
-  const replaceReview = (ratings: VenueRating[]): VenueRating[] =>
-    ratings.map((rating) => (rating.id === review.id ? review : rating));
+  const replaceReview = (rating: VenueRating): VenueRating =>
+    rating.id === review.id ? review : rating;
 
   queryClient.setQueryData<VenueFeedback>(
     [...FEEDBACK_KEY_PREFIX, review.venueId],
-    (data) => data && { ...data, recentVenueRatings: replaceReview(data.recentVenueRatings) },
+    (data) => data && { ...data, recentVenueRatings: data.recentVenueRatings.map(replaceReview) },
   );
-  queryClient.setQueryData<InfiniteData<Page<VenueRating>>>(
-    [...REVIEWS_KEY_PREFIX, review.venueId],
-    (data) =>
-      data && {
-        ...data,
-        pages: data.pages.map((page) => ({ ...page, items: replaceReview(page.items) })),
-      },
-  );
+  updatePagedItems(queryClient, [...REVIEWS_KEY_PREFIX, review.venueId], replaceReview);
 }
 
 /** The variable is the reply's text. */

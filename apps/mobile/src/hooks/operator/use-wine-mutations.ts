@@ -10,6 +10,7 @@ import { randomUUID } from "expo-crypto";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useAppRuntime } from "@/hooks/use-app-runtime";
+import type { FormSubmission } from "@/lib/form/edited-fields";
 import type { WineFormOutput } from "@/lib/operator/wine-form";
 import { showToast } from "@/stores/toast-store";
 import {
@@ -38,17 +39,17 @@ function cacheWine(queryClient: QueryClient, savedWine: Wine): void {
 export function useSaveWineMutation(
   venueId: string,
   wineId: string | undefined,
-): UseMutationResult<Wine, Error, WineFormOutput> {
+): UseMutationResult<Wine, Error, FormSubmission<WineFormOutput>> {
   const { t } = useTranslation();
   const { backendClient, queryClient } = useAppRuntime();
   const [newWineId] = useState(randomUUID);
 
   return useMutation({
     meta: { hasInlineError: true },
-    mutationFn: (fields) =>
+    mutationFn: ({ fields, editedFields }) =>
       wineId === undefined
         ? backendClient.operator.createWine(venueId, { ...fields, id: newWineId })
-        : backendClient.operator.updateWine(wineId, fields),
+        : backendClient.operator.updateWine(wineId, editedFields),
     onSuccess(wine) {
       cacheWine(queryClient, wine);
       showToast(t("operator.wineForm.saved", { name: wine.name }));
@@ -61,13 +62,13 @@ type WineAvailability = { isActive: boolean; setActive: (active: boolean) => voi
 /** A pending change is applied on read, so the switch moves at once and a failure moves it back. */
 export function useWineAvailability(wine: Wine): WineAvailability {
   const { backendClient, queryClient, haptics } = useAppRuntime();
-  // Not filtered by wine: the hook keeps its last result when a recycled row changes the filter.
+  const mutationKey = [...AVAILABILITY_MUTATION_KEY, wine.id];
   const pendingChanges = useMutationState({
-    filters: { mutationKey: AVAILABILITY_MUTATION_KEY, status: "pending" },
+    filters: { mutationKey, status: "pending" },
     select: ({ state }) => state.variables as AvailabilityChange,
   });
   const { mutate } = useMutation({
-    mutationKey: AVAILABILITY_MUTATION_KEY,
+    mutationKey,
     // Quick successive taps must reach the backend in order.
     scope: { id: "wineAvailability" },
     meta: { hasOwnInvalidation: true },
@@ -85,7 +86,7 @@ export function useWineAvailability(wine: Wine): WineAvailability {
   });
 
   return {
-    isActive: pendingChanges.findLast(({ wineId }) => wineId === wine.id)?.active ?? wine.active,
+    isActive: pendingChanges.at(-1)?.active ?? wine.active,
     setActive(active) {
       haptics.playSelection();
       mutate({ wineId: wine.id, active });

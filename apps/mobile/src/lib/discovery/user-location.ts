@@ -2,6 +2,7 @@ import { calculateDistanceKm } from "@decivino/common";
 import type { Coordinates } from "@decivino/validators";
 import { getLocales } from "expo-localization";
 import type { LocationService } from "@/device/device-services";
+import { applyTimeout } from "@/lib/promise-timeout";
 import { usePreferencesStore } from "@/stores/preferences-store";
 import {
   markPositionOutdated,
@@ -50,17 +51,11 @@ async function locateUser(
   shouldMoveCenter: CenterPredicate,
 ): Promise<LocationOutcome> {
   let expectedCenter = getSearchCenter();
-  let timer: ReturnType<typeof setTimeout> | undefined;
-  const outcome = await Promise.race([
-    updatePosition(
-      location,
-      (position) => getSearchCenter() === expectedCenter && shouldMoveCenter(position),
-    ),
-    new Promise<LocationOutcome>((resolve) => {
-      timer = setTimeout(() => resolve("timeout"), POSITION_TIMEOUT_MS);
-    }),
-  ]);
-  clearTimeout(timer);
+  const update = updatePosition(
+    location,
+    (position) => getSearchCenter() === expectedCenter && shouldMoveCenter(position),
+  );
+  const outcome = (await applyTimeout(update, POSITION_TIMEOUT_MS)) ?? "timeout";
   if (outcome === "timeout") markPositionOutdated();
 
   // A slow fix, as in a cellar, keeps the last position. Denying or switching off location erases it.

@@ -9,8 +9,8 @@ import { RowGroup } from "@/components/RowGroup";
 import { Section } from "@/components/Section";
 import { useAppRuntime } from "@/hooks/use-app-runtime";
 import { useLinkActions } from "@/hooks/use-link-actions";
+import { useShareActions } from "@/hooks/use-share-actions";
 import { SPACING } from "@/lib/theme";
-import { showToast } from "@/stores/toast-store";
 
 const PUBLIC_PAGES = [
   { name: "menu", path: "menu", icon: "book-open-outline" },
@@ -21,15 +21,9 @@ type PublicLinksProps = { venue: OperatorVenue };
 
 export function PublicLinks({ venue }: PublicLinksProps): ReactElement {
   const { t } = useTranslation();
-  const { backendUrl, sharing } = useAppRuntime();
+  const { backendUrl } = useAppRuntime();
   const { openUrl } = useLinkActions();
-
-  function sharePage(title: string, url: string): void {
-    const text = `${venue.name} – ${title}`;
-    sharing
-      .shareMessage({ subject: text, text, url })
-      .catch(() => showToast(t("errors.internal_error")));
-  }
+  const { shareLink } = useShareActions();
 
   return (
     <Section title={t("operator.links.title")}>
@@ -51,7 +45,7 @@ export function PublicLinks({ venue }: PublicLinksProps): ReactElement {
               <IconAction
                 icon="share-variant-outline"
                 label={t(`operator.links.${name}.share`)}
-                onPress={() => sharePage(title, url)}
+                onPress={() => shareLink(`${venue.name} – ${title}`, url)}
               />
             </View>
           );

@@ -5,6 +5,7 @@ import type { ReactElement } from "react";
 import { useAppForm } from "@/components/form/use-app-form";
 import { useUpdateVenueMutation } from "@/hooks/operator/use-venue-mutations";
 import { useCurrentMinute } from "@/hooks/use-current-minute";
+import { pickEditedFields } from "@/lib/form/edited-fields";
 import { hoursFormSchema, toHoursFormValues } from "@/lib/operator/hours-form";
 import { ClosuresField } from "./ClosuresField";
 import { WeeklyHoursField } from "./WeeklyHoursField";
@@ -18,7 +19,7 @@ export function HoursForm({ venue }: HoursFormProps): ReactElement {
     defaultValues: toHoursFormValues(venue, today),
     validationLogic: revalidateLogic(),
     validators: { onDynamic: hoursFormSchema },
-    onSubmit: ({ value }) => mutation.mutate(value),
+    onSubmit: ({ value, formApi }) => mutation.mutate(pickEditedFields(formApi.state, value)),
   });
 
   return (

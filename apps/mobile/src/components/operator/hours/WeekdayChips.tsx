@@ -1,10 +1,10 @@
 import { capitalizeFirstLetter, formatWeekday, WEEKDAYS_FROM_MONDAY } from "@decivino/common";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import { Text } from "react-native-paper";
+import { ChipRow } from "@/components/ChipRow";
 import { ToggleChip } from "@/components/ToggleChip";
-import { SPACING } from "@/lib/theme";
 import { useLanguage } from "@/stores/preferences-store";
 
 type WeekdayChipsProps = {
@@ -35,7 +35,7 @@ export function WeekdayChips({
   return (
     <View role="group" aria-label={t("operator.hours.copyTo")}>
       <Text variant="titleSmall">{t("operator.hours.copyTo")}</Text>
-      <View style={styles.chips}>
+      <ChipRow layout="wrap">
         {weekdays.map((weekday) => (
           <ToggleChip
             key={weekday}
@@ -50,11 +50,7 @@ export function WeekdayChips({
           isSelected={isEverySelected}
           onPress={() => onChange(isEverySelected ? [] : weekdays)}
         />
-      </View>
+      </ChipRow>
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  chips: { flexDirection: "row", flexWrap: "wrap", columnGap: SPACING.sm },
-});

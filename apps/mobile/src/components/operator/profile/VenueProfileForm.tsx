@@ -6,6 +6,7 @@ import { useAppForm } from "@/components/form/use-app-form";
 import { Section } from "@/components/Section";
 import { VenueContactFields } from "@/components/venue-form/VenueContactFields";
 import { useUpdateVenueMutation } from "@/hooks/operator/use-venue-mutations";
+import { pickEditedFields } from "@/lib/form/edited-fields";
 import { createVenueContactValues, venueContactSchema } from "@/lib/venue-form/venue-contact";
 import { PhotoEditor } from "./PhotoEditor";
 
@@ -13,6 +14,17 @@ const profileFormSchema = updateVenueSchema
   .pick({ description: true })
   .required()
   .extend({ contact: venueContactSchema });
+
+const LOCATION_FIELD_NAMES = ["contact.place", "contact.coordinates"];
+const FIELD_NAMES_BY_KEY = {
+  name: ["contact.name"],
+  address: ["contact.address"],
+  phone: ["contact.phone"],
+  website: ["contact.website"],
+  lat: LOCATION_FIELD_NAMES,
+  lng: LOCATION_FIELD_NAMES,
+  country: LOCATION_FIELD_NAMES,
+};
 
 type VenueProfileFormProps = { venue: OperatorVenue };
 
@@ -23,9 +35,11 @@ export function VenueProfileForm({ venue }: VenueProfileFormProps): ReactElement
     defaultValues: { contact: createVenueContactValues(venue), description: venue.description },
     validationLogic: revalidateLogic(),
     validators: { onDynamic: profileFormSchema },
-    onSubmit({ value }) {
+    onSubmit({ value, formApi }) {
       const { contact, description } = profileFormSchema.parse(value);
-      mutation.mutate({ ...contact, description });
+      mutation.mutate(
+        pickEditedFields(formApi.state, { ...contact, description }, FIELD_NAMES_BY_KEY),
+      );
     },
   });
 

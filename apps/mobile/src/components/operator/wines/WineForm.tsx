@@ -6,6 +6,7 @@ import { StyleSheet } from "react-native";
 import { InputRow } from "@/components/form/InputRow";
 import { useAppForm } from "@/components/form/use-app-form";
 import { useSaveWineMutation } from "@/hooks/operator/use-wine-mutations";
+import { pickEditedFields } from "@/lib/form/edited-fields";
 import { createWineFormValues, toWineFormValues, wineFormSchema } from "@/lib/operator/wine-form";
 import { useLanguage } from "@/stores/preferences-store";
 import { PourFields } from "./PourFields";
@@ -24,7 +25,10 @@ export function WineForm({ venue, wine }: WineFormProps): ReactElement {
     defaultValues: wine ? toWineFormValues(wine, language) : createWineFormValues(venue),
     validationLogic: revalidateLogic(),
     validators: { onDynamic: wineFormSchema },
-    onSubmit: ({ value }) => mutation.mutate(wineFormSchema.parse(value)),
+    onSubmit({ value, formApi }) {
+      const fields = wineFormSchema.parse(value);
+      mutation.mutate({ fields, editedFields: pickEditedFields(formApi.state, fields) });
+    },
   });
   const colourChoices = WINE_COLOURS.map((value) => ({
     value,

@@ -1,17 +1,14 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { AccessGuard } from "@/components/AccessGuard";
 import { OwnRatingList } from "@/components/profile/OwnRatingList";
-import { Screen } from "@/components/Screen";
+import { ProtectedScreen } from "@/components/ProtectedScreen";
 
 export default function OwnRatingsScreen(): ReactElement {
   const { t } = useTranslation();
 
   return (
-    <AccessGuard minimumRole="member">
-      <Screen title={t("profile.ratings.title")}>
-        <OwnRatingList />
-      </Screen>
-    </AccessGuard>
+    <ProtectedScreen title={t("profile.ratings.title")}>
+      <OwnRatingList />
+    </ProtectedScreen>
   );
 }

@@ -7,6 +7,7 @@ import { ImportPreview } from "@/components/wine-import/ImportPreview";
 import { ImportSourcePicker } from "@/components/wine-import/ImportSourcePicker";
 import { PasteCellsSheet } from "@/components/wine-import/PasteCellsSheet";
 import { useOperatorVenueQuery } from "@/hooks/operator/use-operator-venue";
+import { useBackAction } from "@/hooks/use-back-action";
 import { useFormExit } from "@/hooks/use-form-exit";
 import { useWineImport } from "@/hooks/wine-import/use-wine-import";
 
@@ -20,6 +21,7 @@ export default function WineImportScreen(): ReactElement {
   const hasUnsavedInput = preview !== undefined || textPreview.variables !== undefined;
 
   useFormExit(hasUnsavedInput, confirmation.data?.errorCount === 0);
+  useBackAction(preview !== undefined, closePreview);
 
   return (
     <Screen
