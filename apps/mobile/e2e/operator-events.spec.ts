@@ -1,6 +1,6 @@
 import { expect, expectAccessiblePage, test } from "./support/fixtures";
 import { getButton } from "./support/locators";
-import { pickDate, pickTime } from "./support/pickers";
+import { pickDate, typeTime } from "./support/pickers";
 
 test("acceptance check 7: a subscriber's notification opens the event that the operator published", async ({
   app,
@@ -51,13 +51,14 @@ test.describe("on a phone in another time zone", () => {
     await getButton(page, "New event").click();
     await page.getByLabel("Event title").fill("Midsummer");
     await pickDate(getButton(page, "Start date"), "2040-06-21");
-    await pickTime(getButton(page, "Start time"), "19:30");
-    await pickTime(getButton(page, "End time"), "01:00");
+    await typeTime(page.getByLabel("Start time"), "19.30");
+    await expect(page.getByLabel("End time")).toHaveValue("22:30");
+    await typeTime(page.getByLabel("End time"), "17");
     await getButton(page, "Publish and notify").click();
     await expect(page.getByText("The end must be after the start.")).toBeVisible();
     await expect(page.getByText("Times are local to the venue (Europe/Prague)")).toBeVisible();
     await expectAccessiblePage(page);
-    await pickDate(getButton(page, "End date"), "2040-06-22");
+    await typeTime(page.getByLabel("End time"), "1");
     await getButton(page, "Publish and notify").click();
     await expect(getButton(page, "Midsummer")).toContainText(/21 Jun, 19:30.*22 Jun, 01:00/);
     expect(await getEvent()).toMatchObject({

@@ -2,7 +2,7 @@ import { getWeekdayIntervals } from "@decivino/common";
 import path from "node:path";
 import { expect, expectAccessiblePage, test } from "./support/fixtures";
 import { getButton } from "./support/locators";
-import { pickDate, pickTime } from "./support/pickers";
+import { pickDate, typeTime } from "./support/pickers";
 
 test("an operator switches venue and confirms its stale wine list with one tap", async ({
   app,
@@ -80,7 +80,10 @@ test("hours take a break, a copy and a closure, and an overnight overlap is expl
   await getButton(page, /^Opening hours/).click();
 
   await getButton(page, /^Saturday/).click();
-  await pickTime(getButton(page, /^Opens/), "00:30");
+  await typeTime(page.getByLabel("Opens"), "0.3");
+  await getButton(page, "Apply").click();
+  await expect(page.getByText("Enter a time")).toBeVisible();
+  await typeTime(page.getByLabel("Opens"), "030");
   await getButton(page, "Apply").click();
   await getButton(page, "Save").click();
   await expect(getButton(page, /^Saturday/)).toContainText("Overlaps Friday 11:00–01:00.");
@@ -107,14 +110,14 @@ test("hours take a break, a copy and a closure, and an overnight overlap is expl
   expect(closedDateRanges).toEqual([{ startDate: "2040-06-20", endDate: "2040-06-22" }]);
 });
 
-test("feedback charts read out their figures, and a reply is published and deleted", async ({
+test("feedback charts read out their figures, a reply is published and deleted, and a review is reported", async ({
   app,
   backend,
   page,
 }) => {
   const { id } = await backend.getVenueByName("Třetí deci");
   const member = await backend.createMember();
-  await member.venues.upsertRating(id, {
+  const rating = await member.venues.upsertRating(id, {
     wine: 1,
     service: 1,
     ambience: 2,
@@ -144,4 +147,13 @@ test("feedback charts read out their figures, and a reply is published and delet
   await getButton(page, "Delete reply").click();
   await getButton(page, /^Delete$/).click();
   await expect.poll(getReply).toBeNull();
+
+  await getButton(page, "Report rating").first().click();
+  await page.getByRole("radio", { name: "Spam or advertising" }).click();
+  await getButton(page, "Send report").click();
+  await expect(page.getByRole("dialog")).toBeHidden();
+  const { admin } = await backend.signIn("admin");
+  expect((await admin.listReports()).items).toContainEqual(
+    expect.objectContaining({ targetId: rating.id, reason: "spam" }),
+  );
 });

@@ -14,6 +14,7 @@ export * from "./palette";
 export * from "./ratings";
 export * from "./search-text";
 export * from "./sort-key";
+export * from "./time-text";
 export * from "./transport";
 export * from "./wine-labels";
 export * from "./wine-list";

@@ -1,7 +1,6 @@
 export const operator = {
   venues: "Vaše podniky",
   description: "Popis (nepovinné)",
-  confirmTime: "OK",
   status: {
     approved: "Viditelný pro hosty",
     pending: "Čeká na schválení",

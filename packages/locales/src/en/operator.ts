@@ -1,7 +1,6 @@
 export const operator = {
   venues: "Your venues",
   description: "Description (optional)",
-  confirmTime: "OK",
   status: {
     approved: "Visible to guests",
     pending: "Awaiting approval",

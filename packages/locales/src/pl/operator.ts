@@ -1,7 +1,6 @@
 export const operator = {
   venues: "Twoje lokale",
   description: "Opis (opcjonalnie)",
-  confirmTime: "OK",
   status: {
     approved: "Widoczny dla gości",
     pending: "Czeka na zatwierdzenie",

@@ -1,4 +1,4 @@
-import { normalizeSearchText } from "@decivino/common";
+import { normalizeSearchText, normalizeTimeText } from "@decivino/common";
 import type { OpeningInterval } from "@decivino/validators";
 import { CellError } from "./cell-error";
 import { createKeywordSet } from "./keywords";
@@ -10,8 +10,6 @@ const CLOSED_KEYWORDS = createKeywordSet(
 const ALL_DAY_KEYWORDS = createKeywordSet(`
   24h, 24 h, 24/7, 24 hours, 24 hodin, nonstop, non-stop, non stop, calodobowo, cala dobe`);
 
-const TIME_PATTERN = /^(\d{1,2})(?:[:.]([0-5]\d)(?::00)?)? ?(?:(am|pm)|h|hod\.?)?$/;
-
 function createHoursError(): CellError {
   return new CellError(
     "invalid_value",
@@ -20,12 +18,9 @@ function createHoursError(): CellError {
 }
 
 function parseTime(text: string): string {
-  const [, hourText, minutes = "00", meridiem] = TIME_PATTERN.exec(text) ?? [];
-  const hour = Number(hourText);
-  const isValid = meridiem ? hour <= 12 : hour < 24 || (hour === 24 && minutes === "00");
-  if (!isValid) throw createHoursError();
-  const hourOfDay = meridiem ? (hour % 12) + (meridiem === "pm" ? 12 : 0) : hour % 24;
-  return `${String(hourOfDay).padStart(2, "0")}:${minutes}`;
+  const time = normalizeTimeText(text);
+  if (time === undefined) throw createHoursError();
+  return time;
 }
 
 function parseRange(text: string): Pick<OpeningInterval, "opens" | "closes"> {

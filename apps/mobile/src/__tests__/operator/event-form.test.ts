@@ -1,5 +1,6 @@
 import type { VenueEvent } from "@decivino/validators";
 import {
+  changePeriodEnd,
   createEventFormSchema,
   createEventFormValues,
   isRescheduled,
@@ -46,6 +47,7 @@ describe("createEventFormSchema", () => {
     ["2030-02-01 18:00", "2030-02-01 18:00", "endsAt", "end_before_start"],
     ["2030-01-10 18:00", "2030-01-11 00:30", "endsAt", "past_time"],
     ["2030-03-31 02:30", "2030-03-31 05:00", "startsAt", "skipped_time"],
+    ["2030-02-01 18:00", "2030-02-01 21:7", "endsAt", "invalid_time"],
   ])("rejects %s to %s on %s as %s", (start, end, name, reason) => {
     expect(parseForm(start, end).error?.issues).toMatchObject([
       { path: [name], params: { reason } },
@@ -99,5 +101,21 @@ describe("createEventFormValues", () => {
       title: "Harvest night",
       ...createPeriod("2030-01-12 20:00", "2030-01-13 02:30"),
     });
+  });
+});
+
+describe("changePeriodEnd", () => {
+  it.each([
+    ["2030-02-01 21:00", "01:00", "2030-02-02"],
+    ["2030-02-02 02:00", "23:00", "2030-02-01"],
+    ["2030-02-01 21:00", "17:00", "2030-02-01"],
+    ["2030-02-02 21:00", "15:00", "2030-02-02"],
+    ["2030-02-03 21:00", "01:00", "2030-02-03"],
+  ])("dates an end of %s retyped as %s on %s", (end, time, expectedDate) => {
+    const initialPeriod = createPeriod("2030-02-01 18:00", end);
+    const firstDigitEnd = { ...initialPeriod.endsAt, time: `0${time[0]}:00` };
+    const period = changePeriodEnd(initialPeriod, firstDigitEnd);
+
+    expect(changePeriodEnd(period, { ...period.endsAt, time }).endsAt.date).toBe(expectedDate);
   });
 });

@@ -12,23 +12,18 @@ type DateTimeFieldProps = {
   dateLabel: string;
   timeLabel: string;
   minDate: string;
-  /** Called while the form still holds the previous value. */
-  onBeforeChange?: (value: LocalDateTime) => void;
+  /** Stores the value, together with any field that depends on it. */
+  onChange: (value: LocalDateTime) => void;
 };
 
 export function DateTimeField({
   dateLabel,
   timeLabel,
   minDate,
-  onBeforeChange,
+  onChange,
 }: DateTimeFieldProps): ReactElement {
-  const { value, setValue, errorText } = useBoundField<LocalDateTime>();
+  const { value, errorText } = useBoundField<LocalDateTime>();
   const hasError = errorText !== undefined;
-
-  function changeValue(nextValue: LocalDateTime): void {
-    onBeforeChange?.(nextValue);
-    setValue(nextValue);
-  }
 
   return (
     <View style={styles.field}>
@@ -38,14 +33,14 @@ export function DateTimeField({
           date={value.date}
           minDate={minDate}
           hasError={hasError}
-          onChange={(date) => changeValue({ ...value, date })}
+          onChange={(date) => onChange({ ...value, date })}
           style={styles.date}
         />
         <TimeInput
           label={timeLabel}
           time={value.time}
           hasError={hasError}
-          onChange={(time) => changeValue({ ...value, time })}
+          onChange={(time) => onChange({ ...value, time })}
         />
       </InputRow>
       <FieldError text={errorText} />

@@ -1,44 +1,65 @@
-import { parseTimeOfDay } from "@decivino/validators";
-import { useState, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
-import { TimePickerModal } from "react-native-paper-dates";
-import "@/lib/picker-translations";
-import { formatTimeOfDay } from "@/lib/time-of-day";
-import { useLanguage } from "@/stores/preferences-store";
-import { PickerButton, type PickerAppearanceProps } from "./PickerButton";
+import { normalizeTimeText } from "@decivino/common";
+import { useRef, useState, type ReactElement } from "react";
+import { Pressable, StyleSheet, TextInput } from "react-native";
+import { useTheme } from "react-native-paper";
+import { SecondaryText } from "@/components/SecondaryText";
+import { RADIUS, SPACING } from "@/lib/theme";
 
-type TimeInputProps = PickerAppearanceProps & {
-  /** `HH:mm`. */
+type TimeInputProps = {
+  label: string;
+  /** `HH:mm`, or the typed text while it is not a time. `onChange` receives the same. */
   time: string;
+  hasError: boolean;
   onChange: (time: string) => void;
 };
 
-export function TimeInput({ time, onChange, ...buttonProps }: TimeInputProps): ReactElement {
-  const { t } = useTranslation();
-  const language = useLanguage();
-  const [isOpen, setIsOpen] = useState(false);
-  const minuteOfDay = parseTimeOfDay(time);
+/** A time typed on the number pad. It has the shape of the `PickerButton` that it stands beside. */
+export function TimeInput({ label, time, hasError, onChange }: TimeInputProps): ReactElement {
+  const { colors, fonts } = useTheme();
+  const inputRef = useRef<TextInput>(null);
+  // Set while the input has focus, so that "1" does not become "01:00" before the next digit.
+  const [typedText, setTypedText] = useState<string | null>(null);
+  const outlineColor = typedText === null ? colors.outline : colors.primary;
 
   return (
-    <>
-      <PickerButton {...buttonProps} valueText={time} onPress={() => setIsOpen(true)} />
-      {isOpen && (
-        <TimePickerModal
-          visible
-          use24HourClock
-          locale={language}
-          label={buttonProps.label}
-          cancelLabel={t("common.cancel")}
-          confirmLabel={t("operator.confirmTime")}
-          hours={Math.floor(minuteOfDay / 60)}
-          minutes={minuteOfDay % 60}
-          onDismiss={() => setIsOpen(false)}
-          onConfirm={({ hours, minutes }) => {
-            setIsOpen(false);
-            onChange(formatTimeOfDay(hours * 60 + minutes));
-          }}
-        />
-      )}
-    </>
+    <Pressable
+      accessible={false}
+      tabIndex={-1}
+      onPress={() => inputRef.current?.focus()}
+      style={[
+        styles.outline,
+        { backgroundColor: colors.surface, borderColor: hasError ? colors.error : outlineColor },
+      ]}
+    >
+      <SecondaryText aria-hidden variant="labelSmall" style={hasError && { color: colors.error }}>
+        {label}
+      </SecondaryText>
+      <TextInput
+        ref={inputRef}
+        aria-label={label}
+        inputMode="decimal"
+        selectTextOnFocus
+        value={typedText ?? time}
+        onFocus={() => setTypedText(time)}
+        onBlur={() => setTypedText(null)}
+        onChangeText={(text) => {
+          setTypedText(text);
+          onChange(normalizeTimeText(text) ?? text);
+        }}
+        cursorColor={colors.primary}
+        style={[fonts.bodyLarge, styles.input, { color: colors.onSurface }]}
+      />
+    </Pressable>
   );
 }
+
+const styles = StyleSheet.create({
+  outline: {
+    flex: 1,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.sm,
+    borderRadius: RADIUS.control,
+    borderWidth: 1,
+  },
+  input: { padding: 0, outlineStyle: "solid", outlineWidth: 0 },
+});

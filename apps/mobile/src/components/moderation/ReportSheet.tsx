@@ -13,10 +13,21 @@ import { WriteButton } from "@/components/WriteButton";
 import { useReportMutation } from "@/hooks/moderation/use-report-mutation";
 import { translateError } from "@/lib/error-messages";
 
-type ReportSheetProps = { targetType: ReportTargetType; targetId: string; onDismiss: () => void };
+type ReportSheetProps = {
+  targetType: ReportTargetType;
+  targetId: string;
+  /** Replaces the default explanation of what a report does. */
+  hint?: string;
+  onDismiss: () => void;
+};
 
 /** Open it through `runMemberAction`. */
-export function ReportSheet({ targetType, targetId, onDismiss }: ReportSheetProps): ReactElement {
+export function ReportSheet({
+  targetType,
+  targetId,
+  hint,
+  onDismiss,
+}: ReportSheetProps): ReactElement {
   const { t } = useTranslation();
   const { mutate, isPending, error } = useReportMutation();
   const reasons = REPORT_REASONS_BY_TARGET_TYPE[targetType];
@@ -50,7 +61,7 @@ export function ReportSheet({ targetType, targetId, onDismiss }: ReportSheetProp
       }
     >
       <SecondaryText>
-        {t(`moderation.report.${isAbuseReport ? "abuseHint" : "listingHint"}`)}
+        {hint ?? t(`moderation.report.${isAbuseReport ? "abuseHint" : "listingHint"}`)}
       </SecondaryText>
       <RadioList
         label={t("moderation.report.reasonLabel")}

@@ -11,14 +11,18 @@ import {
   type VenueEvent,
 } from "@decivino/validators";
 import { z } from "zod";
+import { isValidTime } from "@/lib/time-of-day";
 import { hasEventEnded } from "@/lib/venue-time";
 import { createFormIssue } from "./form-issues";
 
+const LATEST_OVERNIGHT_END_TIME = "06:00";
 const TIME_FIELD_NAMES = ["startsAt", "endsAt"] as const;
 type TimeFieldName = (typeof TIME_FIELD_NAMES)[number];
 
 /** Wall-clock readings in the venue's time zone. */
 type EventPeriod = Record<TimeFieldName, LocalDateTime>;
+/** `isEndDateChosen` is undefined until the end is first edited. */
+export type EditedPeriod = EventPeriod & { isEndDateChosen?: boolean };
 export type EventFormValues = EventPeriod & { title: string; description: string };
 
 export function isEventUpcoming(event: VenueEvent, now: Date): boolean {
@@ -34,8 +38,27 @@ export function isRescheduled(period: EventPeriod, event: VenueEvent, timeZone: 
   return TIME_FIELD_NAMES.some((name) => !isReadingOf(period[name], event[name], timeZone));
 }
 
+function listInvalidTimeFields(period: EventPeriod): TimeFieldName[] {
+  return TIME_FIELD_NAMES.filter((name) => !isValidTime(period[name].time));
+}
+
+/** An end time in the early morning moves to the day after the start, unless another date was chosen. */
+export function changePeriodEnd(period: EditedPeriod, endsAt: LocalDateTime): EditedPeriod {
+  const { startsAt, endsAt: previousEnd } = period;
+  const inferEndDate = (time: string): string =>
+    isValidTime(time) && time < startsAt.time && time <= LATEST_OVERNIGHT_END_TIME
+      ? addDays(startsAt.date, 1)
+      : startsAt.date;
+  const isEndDateChosen =
+    endsAt.date !== previousEnd.date ||
+    (period.isEndDateChosen ?? previousEnd.date !== inferEndDate(previousEnd.time));
+  const date = isEndDateChosen ? endsAt.date : inferEndDate(endsAt.time);
+  return { startsAt, endsAt: { ...endsAt, date }, isEndDateChosen };
+}
+
 /** Moves the period to `startsAt`, keeping its wall-clock duration. */
 export function movePeriod(period: EventPeriod, startsAt: LocalDateTime): EventPeriod {
+  if (listInvalidTimeFields(period).length > 0) return { startsAt, endsAt: period.endsAt };
   const getTime = (reading: LocalDateTime): number =>
     resolveLocalDateTime(reading, "UTC").getTime();
   const durationMs = getTime(period.endsAt) - getTime(period.startsAt);
@@ -86,6 +109,13 @@ export function createEventFormSchema(
   return z
     .custom<EventFormValues>()
     .transform((values, context): CreateEventRequest => {
+      const invalidFieldNames = listInvalidTimeFields(values);
+      for (const name of invalidFieldNames) {
+        const message = `${name}.time must be HH:mm, received ${values[name].time}`;
+        context.addIssue({ ...createFormIssue("invalid_time", message), path: [name] });
+      }
+      if (invalidFieldNames.length > 0) return z.NEVER;
+
       const event = {
         ...values,
         startsAt: resolveTimestamp(values, "startsAt"),

@@ -7,7 +7,7 @@ import {
   type OpeningSchedule,
 } from "@decivino/validators";
 import { z } from "zod";
-import { formatTimeOfDay } from "@/lib/time-of-day";
+import { formatTimeOfDay, isValidTime } from "@/lib/time-of-day";
 
 export type TimeRange = Pick<OpeningInterval, "opens" | "closes">;
 type HoursFormValues = Omit<OpeningSchedule, "timeZone">;
@@ -30,6 +30,10 @@ export function toHoursFormValues(
     hours,
     closedDateRanges: closedDateRanges.filter(({ endDate }) => endDate >= yesterday),
   };
+}
+
+export function isValidRange({ opens, closes }: TimeRange): boolean {
+  return isValidTime(opens) && isValidTime(closes);
 }
 
 /** Gives each of `weekdays` the same `ranges`. With none, the days are marked closed, not unknown. */

@@ -1,7 +1,7 @@
 import { getLocalDateTime, type LocalDateTime } from "@decivino/common";
 import { LIMITS, type OperatorVenue, type VenueEvent } from "@decivino/validators";
 import { revalidateLogic, useStore } from "@tanstack/react-form";
-import type { ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { DateTimeField } from "@/components/form/DateTimeField";
 import { useAppForm } from "@/components/form/use-app-form";
@@ -9,12 +9,15 @@ import { Notice } from "@/components/Notice";
 import { useSaveEventMutation } from "@/hooks/operator/use-event-mutations";
 import { useCurrentMinute } from "@/hooks/use-current-minute";
 import {
+  changePeriodEnd,
   createEventFormSchema,
   createEventFormValues,
   isRescheduled,
   movePeriod,
   toEventFormValues,
+  type EditedPeriod,
 } from "@/lib/operator/event-form";
+import { isValidTime } from "@/lib/time-of-day";
 import { differsFromDeviceTime } from "@/lib/venue-time";
 import { CancelEventButton } from "./CancelEventButton";
 
@@ -45,9 +48,19 @@ export function EventForm({ venue, event, template }: EventFormProps): ReactElem
     if (!event) return "published";
     return isRescheduled(values, event, timeZone) ? "rescheduled" : "edited";
   });
+  // The start passes through other times while it is typed, so the duration is taken from here.
+  const [referencePeriod, setReferencePeriod] = useState<EditedPeriod>(form.state.values);
 
-  function moveEnd(startsAt: LocalDateTime): void {
-    form.setFieldValue("endsAt", movePeriod(form.state.values, startsAt).endsAt);
+  function changeStart(startsAt: LocalDateTime): void {
+    form.setFieldValue("startsAt", startsAt);
+    if (isValidTime(startsAt.time))
+      form.setFieldValue("endsAt", movePeriod(referencePeriod, startsAt).endsAt);
+  }
+
+  function changeEnd(endsAt: LocalDateTime): void {
+    const period = changePeriodEnd({ ...referencePeriod, ...form.state.values }, endsAt);
+    form.setFieldValue("endsAt", period.endsAt);
+    setReferencePeriod(period);
   }
 
   return (
@@ -62,7 +75,7 @@ export function EventForm({ venue, event, template }: EventFormProps): ReactElem
               dateLabel={t("operator.eventForm.startDate")}
               timeLabel={t("operator.eventForm.startTime")}
               minDate={venueNow.date}
-              onBeforeChange={moveEnd}
+              onChange={changeStart}
             />
           )}
         </form.AppField>
@@ -71,6 +84,7 @@ export function EventForm({ venue, event, template }: EventFormProps): ReactElem
             <DateTimeField
               dateLabel={t("operator.eventForm.endDate")}
               timeLabel={t("operator.eventForm.endTime")}
+              onChange={changeEnd}
               minDate={venueNow.date}
             />
           )}

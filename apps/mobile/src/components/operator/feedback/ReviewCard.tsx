@@ -7,6 +7,7 @@ import { RatingCard } from "@/components/rating/RatingCard";
 import { Tag } from "@/components/Tag";
 import { SPACING } from "@/lib/theme";
 import { useIsOffline } from "@/stores/connectivity-store";
+import { ReportRatingButton } from "./ReportRatingButton";
 
 const MAX_LOW_SCORE = 2;
 
@@ -18,7 +19,7 @@ export function ReviewCard({ review, onReply }: ReviewCardProps): ReactElement {
   const hasReply = review.operatorReply !== null;
 
   return (
-    <RatingCard rating={review}>
+    <RatingCard rating={review} action={<ReportRatingButton ratingId={review.id} />}>
       <View style={styles.scores}>
         {RATING_CRITERIA.map((criterion) => (
           <Tag

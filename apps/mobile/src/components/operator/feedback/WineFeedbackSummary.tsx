@@ -7,6 +7,7 @@ import { RatingSummary } from "@/components/rating/RatingSummary";
 import { RowGroup } from "@/components/RowGroup";
 import { Section } from "@/components/Section";
 import { NoFeedbackMessage } from "./NoFeedbackMessage";
+import { ReportRatingButton } from "./ReportRatingButton";
 
 const RANKING_NAMES = ["bestWines", "worstWines"] as const;
 
@@ -38,6 +39,7 @@ export function WineFeedbackSummary({ feedback }: WineFeedbackSummaryProps): Rea
             rating={rating}
             title={rating.wineName}
             subtitle={rating.authorName ?? t("vocabulary.anonymousAuthor")}
+            action={<ReportRatingButton ratingId={rating.id} />}
           />
         ))}
       </Section>

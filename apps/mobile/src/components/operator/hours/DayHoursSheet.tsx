@@ -7,7 +7,12 @@ import { ActionButton } from "@/components/ActionButton";
 import { BottomSheet } from "@/components/BottomSheet";
 import { MenuRow } from "@/components/MenuRow";
 import { SurfaceCard } from "@/components/SurfaceCard";
-import { addSuggestedRange, replaceDayHours, type TimeRange } from "@/lib/operator/hours-form";
+import {
+  addSuggestedRange,
+  isValidRange,
+  replaceDayHours,
+  type TimeRange,
+} from "@/lib/operator/hours-form";
 import { useLanguage } from "@/stores/preferences-store";
 import { IntervalEditor } from "./IntervalEditor";
 import { WeekdayChips } from "./WeekdayChips";
@@ -31,6 +36,7 @@ export function DayHoursSheet({
   const language = useLanguage();
   const [editedRanges, setRanges] = useState<TimeRange[] | null>(null);
   const [targetWeekdays, setTargetWeekdays] = useState<number[]>([]);
+  const [showsTimeErrors, setShowsTimeErrors] = useState(false);
   const ranges = editedRanges ?? getWeekdayIntervals(hours, weekday);
   const draftHours = replaceDayHours(hours, [weekday, ...targetWeekdays], ranges);
   // In the order of `ranges`, so that a row does not move while it is edited.
@@ -39,11 +45,18 @@ export function DayHoursSheet({
   );
   const isOpen = ranges.length > 0;
 
+  function validateRanges(): boolean {
+    const isValid = ranges.every(isValidRange);
+    setShowsTimeErrors(!isValid);
+    return isValid;
+  }
+
   function addRange(): void {
-    setRanges(addSuggestedRange(ranges));
+    if (validateRanges()) setRanges(addSuggestedRange(ranges));
   }
 
   function applyDraft(): void {
+    if (!validateRanges()) return;
     onApply(draftHours);
     onDismiss();
   }
@@ -70,8 +83,9 @@ export function DayHoursSheet({
       {intervals.map((interval, index) => (
         <IntervalEditor
           key={index}
-          hours={draftHours}
+          hours={draftHours.filter(isValidRange)}
           interval={interval}
+          showsTimeErrors={showsTimeErrors}
           onChange={(range) =>
             setRanges(intervals.map((other) => (other === interval ? range : other)))
           }

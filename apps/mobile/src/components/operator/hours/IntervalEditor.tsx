@@ -2,16 +2,20 @@ import { findContainingInterval, type OpeningInterval } from "@decivino/validato
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { FieldError } from "@/components/form/FieldError";
 import { InputRow } from "@/components/form/InputRow";
 import { TimeInput } from "@/components/form/TimeInput";
 import { SecondaryText } from "@/components/SecondaryText";
-import type { TimeRange } from "@/lib/operator/hours-form";
+import { isValidRange, type TimeRange } from "@/lib/operator/hours-form";
 import { SPACING } from "@/lib/theme";
+import { isValidTime } from "@/lib/time-of-day";
 import { OverlapError } from "./OverlapError";
 
 type IntervalEditorProps = {
   hours: OpeningInterval[];
   interval: OpeningInterval;
+  /** False while typing, when a time is briefly incomplete. */
+  showsTimeErrors: boolean;
   onChange: (range: TimeRange) => void;
   onRemove: () => void;
 };
@@ -19,11 +23,14 @@ type IntervalEditorProps = {
 export function IntervalEditor({
   hours,
   interval,
+  showsTimeErrors,
   onChange,
   onRemove,
 }: IntervalEditorProps): ReactElement {
   const { t } = useTranslation();
   const { opens, closes } = interval;
+  const isValid = isValidRange(interval);
+  const hasOverlap = isValid && findContainingInterval(hours, interval) !== undefined;
 
   return (
     <View style={styles.editor}>
@@ -33,22 +40,24 @@ export function IntervalEditor({
         <TimeInput
           label={t("operator.hours.opens")}
           time={opens}
-          hasError={findContainingInterval(hours, interval) !== undefined}
+          hasError={hasOverlap || (showsTimeErrors && !isValidTime(opens))}
           onChange={(time) => onChange({ opens: time, closes })}
         />
         <TimeInput
           label={t("operator.hours.closes")}
           time={closes}
+          hasError={showsTimeErrors && !isValidTime(closes)}
           onChange={(time) => onChange({ opens, closes: time })}
         />
       </InputRow>
-      {closes === opens && (
+      {isValid && closes === opens && (
         <SecondaryText variant="bodySmall">{t("operator.hours.allDay")}</SecondaryText>
       )}
-      {closes < opens && closes !== "00:00" && (
+      {isValid && closes < opens && closes !== "00:00" && (
         <SecondaryText variant="bodySmall">{t("operator.hours.overnight")}</SecondaryText>
       )}
-      <OverlapError hours={hours} interval={interval} />
+      {hasOverlap && <OverlapError hours={hours} interval={interval} />}
+      {showsTimeErrors && !isValid && <FieldError text={t("validation.reason.invalid_time")} />}
     </View>
   );
 }

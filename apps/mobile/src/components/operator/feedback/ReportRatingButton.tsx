@@ -1,0 +1,32 @@
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { IconAction } from "@/components/IconAction";
+import { ReportSheet } from "@/components/moderation/ReportSheet";
+import { runMemberAction } from "@/lib/member-action";
+
+type ReportRatingButtonProps = { ratingId: string };
+
+/** Offers no blocking, because Feedback shows every rating that guests see. */
+export function ReportRatingButton({ ratingId }: ReportRatingButtonProps): ReactElement {
+  const { t } = useTranslation();
+  // A list can recycle this row for another rating while the sheet is open.
+  const [targetId, setTargetId] = useState<string | null>(null);
+
+  return (
+    <>
+      <IconAction
+        icon="flag-outline"
+        label={t("moderation.report.title.rating")}
+        onPress={() => runMemberAction(() => setTargetId(ratingId))}
+      />
+      {targetId !== null && (
+        <ReportSheet
+          targetType="rating"
+          targetId={targetId}
+          hint={t("operator.feedback.reportHint")}
+          onDismiss={() => setTargetId(null)}
+        />
+      )}
+    </>
+  );
+}
