@@ -28,6 +28,9 @@ test("approving a claim confirms the preservation system, and a claim decided el
   ).toBeVisible();
   await expectAccessiblePage(page);
 
+  await page.getByRole("tab", { name: /^Venues, \d+ waiting/ }).click();
+  await expect(getCard(page, "U Sedmé kašny")).toContainText("Open claim");
+  await getCard(page, "U Sedmé kašny").getByRole("button", { name: "Go to claims" }).click();
   await getCard(page, "U Sedmé kašny").getByRole("button", { name: "Approve" }).click();
   await expect(page.getByText("Does it have a preservation system?")).toBeVisible();
   await page.getByRole("button", { name: "Yes, approve" }).click();
@@ -44,7 +47,7 @@ test("approving a claim confirms the preservation system, and a claim decided el
   expect((await member.claims.listClaims()).items).toMatchObject([{ status: "rejected" }]);
 });
 
-test("an administrator works through imported venues singly and a page at a time", async ({
+test("an administrator works through imported venues singly and all at once", async ({
   app,
   backend,
   page,
@@ -61,12 +64,12 @@ test("an administrator works through imported venues singly and a page at a time
   ]);
   await page.getByRole("tab", { name: /^Venues, \d+ waiting/ }).click();
   await page.getByRole("searchbox").fill("import 1");
-  await expect(page.getByRole("button", { name: "Approve these 10 venues" })).toBeVisible();
+  await expect(page.getByRole("button", { name: "Approve all (10)" })).toBeVisible();
   await expectAccessiblePage(page);
 
   const firstCard = getCard(page, "Import 10");
   await page.route(
-    `${backend.url}/admin/venues/*`,
+    `${backend.url}/admin/venues`,
     (route) =>
       route.fulfill({ status: 429, json: { error: { code: "rate_limited", message: "test" } } }),
     { times: 1 },
@@ -81,11 +84,9 @@ test("an administrator works through imported venues singly and a page at a time
   await expect(page.getByText("Import 10 is now hidden.")).toBeVisible();
 
   await page.getByRole("searchbox").fill("import");
-  for (const venueCount of [30, 9]) {
-    await page.getByRole("button", { name: `Approve these ${venueCount} venues` }).click();
-    await page.getByRole("button", { name: "Yes, approve" }).click();
-    await expect(page.getByText(`Venues approved: ${venueCount}`)).toBeVisible();
-  }
+  await page.getByRole("button", { name: "Approve all (39)" }).click();
+  await page.getByRole("button", { name: "Yes, approve" }).click();
+  await expect(page.getByText("Venues approved: 39")).toBeVisible();
   await expect(page.getByText("No venues here")).toBeVisible();
 
   await page.getByRole("radio", { name: "Hidden" }).click();

@@ -1,7 +1,7 @@
 import { calculateDistanceKm } from "@decivino/common";
 import { expect, expectAccessiblePage, POSITION_PRESETS, test } from "./support/fixtures";
 
-test("a member lists a venue with a map pin and opens the console once it is approved", async ({
+test("a member lists a venue with a map pin, corrects it after a rejection and opens the console", async ({
   app,
   backend,
   page,
@@ -33,9 +33,21 @@ test("a member lists a venue with a map pin and opens the console once it is app
   await submitButton.click();
   await expect(page.getByText("In review")).toBeVisible();
   await expectAccessiblePage(page);
-  const claim = (await admin.admin.listClaims()).items.at(-1)!;
+  const getLatestClaim = async () => (await admin.admin.listClaims()).items.at(-1)!;
+
+  await admin.admin.rejectClaim((await getLatestClaim()).id, { reason: "Wrong house number." });
+  await page.reload();
+  const resubmitButton = page.getByRole("button", { name: "Edit and send again" });
+  await resubmitButton.click();
+  await page.getByLabel("Address").fill("Kozí 5, Olomouc");
+  await submitButton.click();
+  await expect(page.getByText("In review")).toBeVisible();
+  await expect(resubmitButton).toBeHidden();
+  const claim = await getLatestClaim();
+  expect(claim.message).toBe("Owner; an argon dispenser.");
   expect(claim.venue).toMatchObject({
     name: "U Starého lisu",
+    address: "Kozí 5, Olomouc",
     country: "CZ",
     phone: "+420585222333",
   });
@@ -78,4 +90,6 @@ test("a member claims a listed venue and reads why the claim was rejected", asyn
   await page.goto("/claims");
   await expect(page.getByText("Not approved")).toBeVisible();
   await expect(page.getByText("Reason: The owner doesn't know you.")).toBeVisible();
+  await page.getByRole("button", { name: "Edit and send again" }).click();
+  await expect(page.getByLabel("Equipment and your role")).toHaveValue("I manage the bar.");
 });

@@ -7,6 +7,7 @@ import {
   createMultilineTextSchema,
   createOptionalTextSchema,
   createPageSchema,
+  idSchema,
   pageQuerySchema,
   queryBooleanSchema,
   searchQuerySchema,
@@ -37,6 +38,18 @@ export const updateSuspensionSchema = z.object({ suspended: z.boolean() });
 
 export const updateVenueStatusSchema = z.object({ status: z.enum(VENUE_STATUSES) });
 
+export const venueIdListSchema = z.object({
+  venueIds: z.array(idSchema).max(LIMITS.venuesPerStatusChange),
+});
+export type VenueIdList = z.output<typeof venueIdListSchema>;
+
+/** Applies only to the venues that still have `previousStatus`. */
+export const venueStatusChangeSchema = venueIdListSchema.extend({
+  status: z.enum(VENUE_STATUSES),
+  previousStatus: z.enum(VENUE_STATUSES),
+});
+export type VenueStatusChange = z.output<typeof venueStatusChangeSchema>;
+
 export const adminVenueSchema = venueDetailSchema
   .pick({
     id: true,
@@ -50,7 +63,11 @@ export const adminVenueSchema = venueDetailSchema
     website: true,
     activeWineCount: true,
   })
-  .extend({ ...updateVenueStatusSchema.shape, operators: z.array(adminUserSchema) });
+  .extend({
+    ...updateVenueStatusSchema.shape,
+    operators: z.array(adminUserSchema),
+    hasPendingClaim: z.boolean(),
+  });
 export type AdminVenue = z.output<typeof adminVenueSchema>;
 export const adminVenuePageSchema = createPageSchema(adminVenueSchema);
 

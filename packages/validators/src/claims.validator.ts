@@ -7,12 +7,26 @@ import {
   idSchema,
   timestampSchema,
 } from "./primitives.validator";
+import { venueDetailSchema } from "./venue-details.validator";
 import { newVenueSchema } from "./venues.validator";
+
+export const submittedVenueSchema = venueDetailSchema.pick({
+  name: true,
+  address: true,
+  lat: true,
+  lng: true,
+  country: true,
+  formattedPhone: true,
+  website: true,
+});
+export type SubmittedVenue = z.output<typeof submittedVenueSchema>;
 
 export const claimSchema = z.object({
   id: idSchema,
   venueId: idSchema,
   venueName: z.string(),
+  /** What the claimant entered for a new venue; `null` in a claim for an existing venue. */
+  submittedVenue: submittedVenueSchema.nullable(),
   message: z.string(),
   status: z.enum(["pending", "approved", "rejected"]),
   reason: z.string().nullable(),

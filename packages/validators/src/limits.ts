@@ -23,6 +23,7 @@ export const LIMITS = {
   priceMinor: 10_000_000,
   winesPerVenue: 2000,
   openClaimsPerMember: 10,
+  venuesPerStatusChange: 1000,
   jsonBodyBytes: 64 * KIBIBYTE,
   spreadsheetBytes: 5 * MEBIBYTE,
   spreadsheetUnpackedBytes: 50 * MEBIBYTE,

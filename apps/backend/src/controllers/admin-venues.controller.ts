@@ -1,4 +1,11 @@
-import type { AdminVenue, AdminVenueQuery, Page, VenueStatus } from "@decivino/validators";
+import type {
+  AdminVenue,
+  AdminVenueQuery,
+  Page,
+  VenueIdList,
+  VenueStatus,
+  VenueStatusChange,
+} from "@decivino/validators";
 import type { Repositories } from "../database/data-store";
 import type { StoreDependencies } from "../dependencies";
 import { indexById } from "../models/index-by-id";
@@ -24,9 +31,11 @@ export async function loadAdminVenues(
   venues: VenueRecord[],
 ): Promise<AdminVenue[]> {
   const operators = await listOperators(repositories, venues);
+  const claimedVenueIds = await repositories.claims.listClaimedVenueIds(venues.map(({ id }) => id));
   return venues.map((venue) => ({
     ...venue,
     operators: operators.filter(({ venueId }) => venueId === venue.id),
+    hasPendingClaim: claimedVenueIds.includes(venue.id),
   }));
 }
 
@@ -47,6 +56,25 @@ export function setVenueStatus(
     const updatedAt = clock.now().toISOString();
     const venue = { ...(await lockVenue(transaction, venueId)), status, updatedAt };
     await transaction.venues.saveVenues([venue]);
-    return { ...venue, operators: await listOperators(transaction, [venue]) };
+    return {
+      ...venue,
+      operators: await listOperators(transaction, [venue]),
+      hasPendingClaim: (await transaction.claims.listClaimedVenueIds([venueId])).length > 0,
+    };
+  });
+}
+
+/** Skips a venue whose status has changed since it was listed, so that no newer decision is overwritten. */
+export function changeVenueStatuses(
+  { dataStore, clock }: StoreDependencies,
+  { venueIds, status, previousStatus }: VenueStatusChange,
+): Promise<VenueIdList> {
+  return dataStore.runTransaction(async (transaction) => {
+    const updatedAt = clock.now().toISOString();
+    const changedVenues = (await transaction.venues.lockVenues(venueIds))
+      .filter((venue) => venue.status === previousStatus)
+      .map((venue) => ({ ...venue, status, updatedAt }));
+    await transaction.venues.saveVenues(changedVenues);
+    return { venueIds: changedVenues.map(({ id }) => id) };
   });
 }

@@ -1,5 +1,6 @@
 import {
   LIMITS,
+  submittedVenueSchema,
   type AdminClaim,
   type Claim,
   type CreateClaimInput,
@@ -70,6 +71,7 @@ export function createClaim(
           id,
           userId: user.id,
           venueId: venue.id,
+          submittedVenue: input.venue ? submittedVenueSchema.parse(venue) : null,
           message: input.message,
           status: "pending",
           reason: null,

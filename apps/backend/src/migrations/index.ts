@@ -4,6 +4,7 @@ import * as createUsers from "./002_create_users";
 import * as createVenueLinks from "./003_create_venue_links";
 import * as createRatings from "./004_create_ratings";
 import * as createModeration from "./005_create_moderation";
+import * as addSubmittedVenue from "./006_add_submitted_venue";
 
 /** Imported statically so that the bundled build contains them. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -12,4 +13,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   "003_create_venue_links": createVenueLinks,
   "004_create_ratings": createRatings,
   "005_create_moderation": createModeration,
+  "006_add_submitted_venue": addSubmittedVenue,
 };

@@ -1,6 +1,7 @@
 import type { Page } from "@decivino/validators";
 import type { Database } from "../database/tables";
 import type { ClaimRecord } from "../models/records";
+import { matchAnyValue } from "./conditions";
 import { selectChronologicalPage } from "./pagination";
 
 export type ClaimRepository = {
@@ -9,6 +10,8 @@ export type ClaimRepository = {
   listByUser: (userId: string) => Promise<ClaimRecord[]>;
   /** Oldest first. */
   listPendingPage: (cursor: string | undefined) => Promise<Page<ClaimRecord>>;
+  /** Returns the elements of `venueIds` that have a pending claim. */
+  listClaimedVenueIds: (venueIds: string[]) => Promise<string[]>;
   countPending: () => Promise<number>;
   saveClaim: (claim: ClaimRecord) => Promise<void>;
 };
@@ -24,6 +27,16 @@ export function createClaimRepository(database: Database): ClaimRepository {
 
     listPendingPage: (cursor) =>
       selectChronologicalPage(claims.selectAll().where("status", "=", "pending"), "asc", cursor),
+
+    async listClaimedVenueIds(venueIds) {
+      const rows = await claims
+        .select("venueId")
+        .distinct()
+        .where("status", "=", "pending")
+        .where(matchAnyValue("venueId", venueIds))
+        .execute();
+      return rows.map(({ venueId }) => venueId);
+    },
 
     async countPending() {
       const { count } = await claims

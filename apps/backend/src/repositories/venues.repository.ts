@@ -29,6 +29,8 @@ export type VenueRepository = {
   searchApproved: (text: string, limit: number) => Promise<VenueRecord[]>;
   /** Ordered by name. */
   listPage: (query: AdminVenueQuery) => Promise<Page<VenueRecord>>;
+  /** Pending venues without a pending claim, matched and ordered as in `listPage`. */
+  listUnclaimedPendingIds: (text: string | undefined, limit: number) => Promise<string[]>;
   countPending: () => Promise<number>;
   /** Inserts or replaces whole records, so lock an existing venue before deriving its replacement. */
   saveVenues: (venues: VenueRecord[]) => Promise<void>;
@@ -136,6 +138,21 @@ export function createVenueRepository(database: Database): VenueRepository {
         query = query.where(sql<boolean>`("searchName", id) > (${toSearchName(name)}, ${id})`);
       }
       return createPage(await query.limit(PAGE_SIZE + 1).execute(), ({ name, id }) => [name, id]);
+    },
+
+    async listUnclaimedPendingIds(text, limit) {
+      const claimedVenueIds = database
+        .selectFrom("claims")
+        .select("venueId")
+        .where("status", "=", "pending");
+      let query = database
+        .selectFrom("venues")
+        .select("id")
+        .where("status", "=", "pending")
+        .where("id", "not in", claimedVenueIds);
+      if (text) query = query.where(matchNameWords(text));
+      const rows = await query.orderBy("searchName").orderBy("id").limit(limit).execute();
+      return rows.map(({ id }) => id);
     },
 
     async countPending() {

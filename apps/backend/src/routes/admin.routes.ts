@@ -9,13 +9,20 @@ import {
   adminVenueQuerySchema,
   adminVenueSchema,
   idParamsSchema,
+  LIMITS,
   moderateRatingSchema,
   pageQuerySchema,
   updateSuspensionSchema,
   updateVenueStatusSchema,
   userIdParamsSchema,
+  venueIdListSchema,
+  venueStatusChangeSchema,
 } from "@decivino/validators";
-import { listAdminVenues, setVenueStatus } from "../controllers/admin-venues.controller";
+import {
+  changeVenueStatuses,
+  listAdminVenues,
+  setVenueStatus,
+} from "../controllers/admin-venues.controller";
 import {
   countAdminQueues,
   moderateRating,
@@ -45,6 +52,33 @@ export const adminRoutes = [
       response: adminVenuePageSchema,
     },
     (dependencies, { query }) => listAdminVenues(dependencies, query),
+  ),
+  defineRoute(
+    {
+      method: "get",
+      path: "/admin/venues/unclaimed",
+      summary: "List the IDs of the first pending venues, by name, that have no pending claim",
+      access: "admin",
+      query: adminVenueQuerySchema.pick({ q: true }),
+      response: venueIdListSchema,
+    },
+    async ({ dataStore }, { query }) => ({
+      venueIds: await dataStore.venues.listUnclaimedPendingIds(
+        query.q,
+        LIMITS.venuesPerStatusChange,
+      ),
+    }),
+  ),
+  defineRoute(
+    {
+      method: "patch",
+      path: "/admin/venues",
+      summary: "Change the status of the venues that still have previousStatus, and list their IDs",
+      access: "admin",
+      body: venueStatusChangeSchema,
+      response: venueIdListSchema,
+    },
+    (dependencies, { body }) => changeVenueStatuses(dependencies, body),
   ),
   defineRoute(
     {

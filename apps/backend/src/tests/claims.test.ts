@@ -60,7 +60,7 @@ describe.each(STORES)("claims and listing on $storeName", ({ it }) => {
 
     const [mail] = backend.mailSender.messages;
     expect((await member.claims.listClaims()).items).toMatchObject([
-      { status: "rejected", reason },
+      { status: "rejected", reason, submittedVenue: { name, address: VENUE_FIELDS.address } },
     ]);
     expect((await admin.listVenues({})).items).toMatchObject([{ status: "hidden", operators: [] }]);
     expect(mail.subject).toBe(`Your request for ${name} on Decivino`);
@@ -76,6 +76,8 @@ describe.each(STORES)("claims and listing on $storeName", ({ it }) => {
     const [first, second] = await Promise.all(
       members.map(({ claims }) => claims.createClaim({ venueId, message })),
     );
+
+    expect(first.submittedVenue).toBeNull();
 
     await admin.rejectClaim(first.id, { reason: "Not the owner" });
     expect((await admin.listVenues({})).items).toMatchObject([{ status: "approved" }]);
@@ -136,5 +138,32 @@ describe.each(STORES)("claims and listing on $storeName", ({ it }) => {
       listIds(await collectPages((cursor) => admin.listVenues({ status: "pending", cursor }))),
     ).toEqual(listIds(pendingVenues));
     expect(listNames((await admin.listVenues({ q: "44" })).items)).toEqual(["Bar 44", "Šenk 44"]);
+  });
+
+  it("approves more venues than the write limit at once, except the claimed and the since hidden", async ({
+    backend,
+  }) => {
+    const importedVenues = Array.from({ length: 320 }, (_, index) =>
+      buildVenueRecord({ name: `Šenk ${index + 100}`, status: "pending" }),
+    );
+    await backend.dataStore.venues.saveVenues(importedVenues);
+    const { claims } = await backend.createMember();
+    const { admin } = await backend.createAdmin();
+    const claim = await claims.createClaim({ venue: VENUE_FIELDS, message });
+
+    const { venueIds } = await admin.listUnclaimedVenueIds();
+    expect(venueIds).toEqual(listIds(importedVenues));
+    expect(await admin.listUnclaimedVenueIds("senk 101")).toEqual({ venueIds: [venueIds[1]] });
+
+    await admin.setVenueStatus(venueIds[0], "hidden");
+    const approval = { venueIds, status: "approved", previousStatus: "pending" } as const;
+    const { venueIds: approvedIds } = await admin.changeVenueStatuses(approval);
+
+    expect(new Set(approvedIds)).toEqual(new Set(venueIds.slice(1)));
+    expect(await backend.guest.venues.getVenue(venueIds[319])).toMatchObject({ name: "Šenk 419" });
+    expect((await admin.listVenues({ status: "pending" })).items).toMatchObject([
+      { id: claim.venueId, hasPendingClaim: true },
+    ]);
+    expect(await admin.changeVenueStatuses(approval)).toEqual({ venueIds: [] });
   });
 });

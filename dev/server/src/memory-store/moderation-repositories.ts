@@ -98,6 +98,8 @@ export function createClaimRepository(openTable: OpenTable): ClaimRepository {
     listByUser: (userId) => sortRows(claims.listRows({ userId }), getChronologicalKey, "desc"),
     listPendingPage: (cursor) =>
       paginateChronologically(claims.listRows({ status: "pending" }), "asc", cursor),
+    listClaimedVenueIds: (venueIds) =>
+      venueIds.filter((venueId) => claims.findRow({ venueId, status: "pending" })),
     countPending: () => claims.listRows({ status: "pending" }).length,
     saveClaim: (claim) => claims.replaceRows({ id: claim.id }, claim),
   });

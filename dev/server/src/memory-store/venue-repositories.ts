@@ -18,8 +18,13 @@ function filterByNameWords(venues: VenueRecord[], text: string): VenueRecord[] {
   );
 }
 
+function getNameKey({ name, id }: VenueRecord): [string, string] {
+  return [normalizeSearchText(name), id];
+}
+
 export function createVenueRepository(openTable: OpenTable): VenueRepository {
   const venues = openTable("venues");
+  const claims = openTable("claims");
   const listApproved = (): VenueRecord[] => venues.listRows({ status: "approved" });
 
   return createAsyncRepository({
@@ -39,10 +44,15 @@ export function createVenueRepository(openTable: OpenTable): VenueRepository {
       }).slice(0, limit),
     listPage: ({ status, q = "", cursor }) =>
       paginateRows(filterByNameWords(venues.listRows({ status }), q), {
-        getSortKey: ({ name, id }) => [normalizeSearchText(name), id],
+        getSortKey: getNameKey,
         keySchema: venueNameKeySchema,
         cursor,
       }),
+    listUnclaimedPendingIds: (text, limit) =>
+      sortRows(filterByNameWords(venues.listRows({ status: "pending" }), text ?? ""), getNameKey)
+        .map(({ id }) => id)
+        .filter((venueId) => !claims.findRow({ venueId, status: "pending" }))
+        .slice(0, limit),
     countPending: () => venues.listRows({ status: "pending" }).length,
     saveVenues(records) {
       venues.deleteRows({ id: records.map(({ id }) => id) });

@@ -9,6 +9,7 @@ import {
   adminVenuePageSchema,
   adminVenueSchema,
   claimSchema,
+  venueIdListSchema,
   type AdminClaim,
   type AdminCounts,
   type AdminRating,
@@ -21,7 +22,9 @@ import {
   type ModerateRatingRequest,
   type Page,
   type RejectClaimInput,
+  type VenueIdList,
   type VenueStatus,
+  type VenueStatusChange,
 } from "@decivino/validators";
 import { noContentSchema, type Transport } from "../transport";
 
@@ -32,6 +35,9 @@ export type AdminResource = {
   rejectClaim: (claimId: string, input: RejectClaimInput) => Promise<Claim>;
   listVenues: (query: AdminVenueQuery) => Promise<Page<AdminVenue>>;
   setVenueStatus: (venueId: string, status: VenueStatus) => Promise<AdminVenue>;
+  listUnclaimedVenueIds: (q?: string) => Promise<VenueIdList>;
+  /** Returns the venues that changed. */
+  changeVenueStatuses: (change: VenueStatusChange) => Promise<VenueIdList>;
   removeOperator: (venueId: string, userId: string) => Promise<void>;
   listReports: (cursor?: string) => Promise<Page<AdminReport>>;
   resolveReport: (reportId: string) => Promise<void>;
@@ -73,6 +79,20 @@ export function createAdminResource(sendRequest: Transport): AdminResource {
         path: `/admin/venues/${venueId}`,
         json: { status },
         schema: adminVenueSchema,
+      }),
+    listUnclaimedVenueIds: (q) =>
+      sendRequest({
+        method: "GET",
+        path: "/admin/venues/unclaimed",
+        query: { q },
+        schema: venueIdListSchema,
+      }),
+    changeVenueStatuses: (change) =>
+      sendRequest({
+        method: "PATCH",
+        path: "/admin/venues",
+        json: change,
+        schema: venueIdListSchema,
       }),
     removeOperator: (venueId, userId) =>
       sendRequest({

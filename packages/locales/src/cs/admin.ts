@@ -117,13 +117,7 @@ export const admin = {
       approveFirst: "Schválit prvních {{venueCount}}",
       consequence:
         "Hosté tyto podniky ({{venueCount}}) uvidí hned. Netýká se to podniků s čekající žádostí.",
-      action_one: "Schválit {{count}} podnik",
-      action_few: "Schválit tyto {{count}} podniky",
-      action_many: "Schválit {{count}} podniku",
-      action_other: "Schválit těchto {{count}} podniků",
       title: "Mají všechny systém na uchování vína?",
-      message:
-        "Hosté uvidí všechny podniky z tohoto seznamu. První je {{firstName}}, poslední {{lastName}}.",
       done: "Schválené podniky: {{venueCount}}",
     },
     empty: "Žádné podniky",

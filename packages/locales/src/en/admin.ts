@@ -116,10 +116,7 @@ export const admin = {
       approveFirst: "Approve the first {{venueCount}}",
       consequence:
         "Guests will see these venues ({{venueCount}}) straight away. Venues with a waiting claim aren’t included.",
-      action_one: "Approve {{count}} venue",
-      action_other: "Approve these {{count}} venues",
       title: "Do they all have a preservation system?",
-      message: "Guests will see every venue in this list, from {{firstName}} to {{lastName}}.",
       done: "Venues approved: {{venueCount}}",
     },
     empty: "No venues here",

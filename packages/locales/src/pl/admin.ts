@@ -117,13 +117,7 @@ export const admin = {
       approveFirst: "Zatwierdź pierwsze {{venueCount}}",
       consequence:
         "Goście od razu zobaczą te lokale ({{venueCount}}). Nie dotyczy to lokali z oczekującym wnioskiem.",
-      action_one: "Zatwierdź {{count}} lokal",
-      action_few: "Zatwierdź te {{count}} lokale",
-      action_many: "Zatwierdź te {{count}} lokali",
-      action_other: "Zatwierdź {{count}} lokalu",
       title: "Czy wszystkie mają system konserwacji wina?",
-      message:
-        "Goście zobaczą wszystkie lokale z tej listy. Pierwszy to {{firstName}}, ostatni to {{lastName}}.",
       done: "Zatwierdzone lokale: {{venueCount}}",
     },
     empty: "Brak lokali",

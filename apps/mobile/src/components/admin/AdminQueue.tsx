@@ -25,7 +25,12 @@ export function AdminQueue(): ReactElement {
     ratings: { count: counts?.recentRatingCount, content: <RatingQueue /> },
     venues: {
       count: counts?.pendingVenueCount,
-      content: <VenueQueue initialFilter={counts?.pendingVenueCount === 0 ? "all" : "pending"} />,
+      content: (
+        <VenueQueue
+          initialFilter={counts?.pendingVenueCount === 0 ? "all" : "pending"}
+          onShowClaims={() => setSelectedName("claims")}
+        />
+      ),
     },
   };
 

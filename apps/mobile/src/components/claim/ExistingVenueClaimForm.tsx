@@ -15,10 +15,13 @@ import { OwnClaimCard } from "./OwnClaimCard";
 
 const formSchema = z.object({ message: claimMessageSchema });
 
-type ExistingVenueClaimFormProps = { venueId: string };
+type ExistingVenueClaimFormProps = { venueId: string; initialMessage?: string };
 
 /** Gives way to the user's pending claim or to the console, because the backend would refuse a second claim. */
-export function ExistingVenueClaimForm({ venueId }: ExistingVenueClaimFormProps): ReactElement {
+export function ExistingVenueClaimForm({
+  venueId,
+  initialMessage = "",
+}: ExistingVenueClaimFormProps): ReactElement {
   const { t } = useTranslation();
   const isOperator = useIsVenueOperator(venueId);
   const pendingClaim = useOwnClaimsQuery().data?.find(
@@ -26,7 +29,7 @@ export function ExistingVenueClaimForm({ venueId }: ExistingVenueClaimFormProps)
   );
   const mutation = useCreateClaimMutation();
   const form = useAppForm({
-    defaultValues: { message: "" },
+    defaultValues: { message: initialMessage },
     validationLogic: revalidateLogic(),
     validators: { onDynamic: formSchema },
     onSubmit: ({ value }) => mutation.mutate({ ...formSchema.parse(value), venueId }),

@@ -1,4 +1,4 @@
-import { claimMessageSchema } from "@decivino/validators";
+import { claimMessageSchema, type Claim } from "@decivino/validators";
 import { revalidateLogic } from "@tanstack/react-form";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -12,11 +12,19 @@ import { ClaimMessageField } from "./ClaimMessageField";
 
 const formSchema = z.object({ venue: venueContactSchema, message: claimMessageSchema });
 
-export function NewVenueClaimForm(): ReactElement {
+type NewVenueClaimFormProps = {
+  /** Prefills the form. */
+  rejectedClaim?: Claim;
+};
+
+export function NewVenueClaimForm({ rejectedClaim }: NewVenueClaimFormProps): ReactElement {
   const { t } = useTranslation();
   const mutation = useCreateClaimMutation();
   const form = useAppForm({
-    defaultValues: { venue: createVenueContactValues(), message: "" },
+    defaultValues: {
+      venue: createVenueContactValues(rejectedClaim?.submittedVenue),
+      message: rejectedClaim?.message ?? "",
+    },
     validationLogic: revalidateLogic(),
     validators: { onDynamic: formSchema },
     onSubmit: ({ value }) => mutation.mutate(formSchema.parse(value)),

@@ -1,8 +1,10 @@
 import type { Claim } from "@decivino/validators";
+import { router } from "expo-router";
 import type { ComponentProps, ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Text } from "react-native-paper";
+import { ActionButton } from "@/components/ActionButton";
 import { Notice } from "@/components/Notice";
 import { SecondaryText } from "@/components/SecondaryText";
 import { SurfaceCard } from "@/components/SurfaceCard";
@@ -18,12 +20,12 @@ const TAG_PROPS_BY_STATUS: Record<Claim["status"], Omit<ComponentProps<typeof Ta
   rejected: { tone: "negative", icon: "close" },
 };
 
-type OwnClaimCardProps = { claim: Claim };
+type OwnClaimCardProps = { claim: Claim; canResubmit?: boolean };
 
-export function OwnClaimCard({ claim }: OwnClaimCardProps): ReactElement {
+export function OwnClaimCard({ claim, canResubmit }: OwnClaimCardProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
-  const { venueId, venueName, status, reason, createdAt } = claim;
+  const { id, venueId, venueName, status, reason, createdAt } = claim;
   const isOperator = useIsVenueOperator(venueId);
 
   return (
@@ -39,6 +41,14 @@ export function OwnClaimCard({ claim }: OwnClaimCardProps): ReactElement {
       </View>
       {status === "pending" && <SecondaryText>{t("claim.pendingHint")}</SecondaryText>}
       {reason !== null && <Notice message={t("claim.reason", { reason })} />}
+      {canResubmit && (
+        <ActionButton
+          mode="tonal"
+          icon="pencil-outline"
+          label={t("claim.resubmit")}
+          onPress={() => router.push(`/claims/${id}`)}
+        />
+      )}
       {status === "approved" &&
         (isOperator ? (
           <OpenConsoleButton venueId={venueId} />

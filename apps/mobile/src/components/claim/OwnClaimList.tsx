@@ -1,3 +1,4 @@
+import type { Claim } from "@decivino/validators";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -9,6 +10,14 @@ import { WriteButton } from "@/components/WriteButton";
 import { useOwnClaimsQuery } from "@/hooks/claims/use-claims";
 import { usePullToRefresh } from "@/hooks/use-pull-to-refresh";
 import { OwnClaimCard } from "./OwnClaimCard";
+
+/** A new venue gets another ID when it is submitted again, so a later claim is matched by name. */
+function canResubmitClaim({ status, venueName, createdAt }: Claim, claims: Claim[]): boolean {
+  return (
+    status === "rejected" &&
+    !claims.some((claim) => claim.venueName === venueName && claim.createdAt > createdAt)
+  );
+}
 
 export function OwnClaimList(): ReactElement {
   const { t } = useTranslation();
@@ -22,7 +31,9 @@ export function OwnClaimList(): ReactElement {
           <CardList
             {...pullToRefreshProps}
             data={claims}
-            renderItem={({ item }) => <OwnClaimCard claim={item} />}
+            renderItem={({ item }) => (
+              <OwnClaimCard claim={item} canResubmit={canResubmitClaim(item, claims)} />
+            )}
             ListEmptyComponent={
               <StatusMessage
                 icon="storefront-outline"

@@ -19,7 +19,7 @@ import { ACCOUNT_KEY_PREFIX } from "@/lib/query-cache/persisted-queries";
 export const QUEUE_NAMES = ["claims", "reports", "ratings", "venues"] as const;
 export type QueueName = (typeof QUEUE_NAMES)[number];
 
-const ADMIN_KEY_PREFIX = [...ACCOUNT_KEY_PREFIX, "admin"];
+export const ADMIN_KEY_PREFIX = [...ACCOUNT_KEY_PREFIX, "admin"];
 
 export function getQueueKeyPrefix(queueName: QueueName): QueryKey {
   return [...ADMIN_KEY_PREFIX, queueName];

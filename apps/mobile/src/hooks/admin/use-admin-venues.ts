@@ -1,9 +1,16 @@
-import type { AdminUser, AdminVenue, AdminVenueQuery, VenueStatus } from "@decivino/validators";
+import type {
+  AdminUser,
+  AdminVenue,
+  AdminVenueQuery,
+  VenueIdList,
+  VenueStatusChange,
+} from "@decivino/validators";
 import {
   keepPreviousData,
   useInfiniteQuery,
   useMutation,
   useMutationState,
+  useQuery,
   type UseMutationResult,
 } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
@@ -12,16 +19,21 @@ import { createPagedQueryOptions, type PagedQuery } from "@/lib/query-cache/page
 import { updatePagedItems } from "@/lib/query-cache/update-paged-items";
 import { requestConfirmation } from "@/stores/confirmation-store";
 import { showToast } from "@/stores/toast-store";
-import { getQueueKeyPrefix } from "./use-admin-queries";
+import { ADMIN_KEY_PREFIX, getQueueKeyPrefix } from "./use-admin-queries";
 
 const VENUES_KEY_PREFIX = getQueueKeyPrefix("venues");
+const UNCLAIMED_KEY_PREFIX = [...ADMIN_KEY_PREFIX, "unclaimedVenues"];
 const STATUS_MUTATION_KEY = ["venueStatus"];
-const CONCURRENT_REQUEST_COUNT = 5;
 
-type StatusChange = { venueIds: string[]; status: VenueStatus };
-
-function applyStatusChange(venue: AdminVenue, { venueIds, status }: StatusChange): AdminVenue {
+function applyStatusChange(venue: AdminVenue, { venueIds, status }: VenueStatusChange): AdminVenue {
   return venueIds.includes(venue.id) ? { ...venue, status } : venue;
+}
+
+function usePendingStatusChanges(): VenueStatusChange[] {
+  return useMutationState({
+    filters: { mutationKey: STATUS_MUTATION_KEY, status: "pending" },
+    select: ({ state }) => state.variables as VenueStatusChange,
+  });
 }
 
 /** Shows status changes while they are still being sent, so that the next decision need not wait. */
@@ -29,10 +41,7 @@ export function useAdminVenuesQuery(
   filter: Omit<AdminVenueQuery, "cursor">,
 ): PagedQuery<AdminVenue> {
   const { admin } = useAppRuntime().backendClient;
-  const pendingChanges = useMutationState({
-    filters: { mutationKey: STATUS_MUTATION_KEY, status: "pending" },
-    select: ({ state }) => state.variables as StatusChange,
-  });
+  const pendingChanges = usePendingStatusChanges();
 
   return useInfiniteQuery({
     ...createPagedQueryOptions([...VENUES_KEY_PREFIX, filter], (cursor) =>
@@ -47,44 +56,59 @@ export function useAdminVenuesQuery(
   });
 }
 
-function useStatusMutation<Change extends StatusChange>(
-  onChanged?: (change: Change) => void,
-): UseMutationResult<void, Error, Change> {
+/** Returns the pending venues that match `searchText` and that no claim decides, loaded or not. */
+export function useUnclaimedVenueIds(searchText: string): string[] {
+  const { admin } = useAppRuntime().backendClient;
+  const changedIds = new Set(usePendingStatusChanges().flatMap(({ venueIds }) => venueIds));
+  const { data } = useQuery({
+    queryKey: [...UNCLAIMED_KEY_PREFIX, searchText],
+    queryFn: () => admin.listUnclaimedVenueIds(searchText),
+  });
+  return data?.venueIds.filter((id) => !changedIds.has(id)) ?? [];
+}
+
+function useStatusMutation<Change extends VenueStatusChange>(
+  onChanged?: (appliedChange: Change) => void,
+): UseMutationResult<VenueIdList, Error, Change> {
+  const { t } = useTranslation();
   const { backendClient, queryClient } = useAppRuntime();
 
   return useMutation({
     mutationKey: STATUS_MUTATION_KEY,
     // Two changes to one venue must reach the backend in order.
     scope: { id: "venueStatus" },
-    async mutationFn({ venueIds, status }) {
-      for (let index = 0; index < venueIds.length; index += CONCURRENT_REQUEST_COUNT) {
-        const batch = venueIds.slice(index, index + CONCURRENT_REQUEST_COUNT);
-        await Promise.all(batch.map((id) => backendClient.admin.setVenueStatus(id, status)));
-      }
-    },
-    onSuccess(_result, change) {
+    mutationFn: ({ venueIds, status, previousStatus }) =>
+      backendClient.admin.changeVenueStatuses({ venueIds, status, previousStatus }),
+    onSuccess({ venueIds }, change) {
+      const appliedChange = { ...change, venueIds };
       updatePagedItems<AdminVenue>(queryClient, VENUES_KEY_PREFIX, (venue) =>
-        applyStatusChange(venue, change),
+        applyStatusChange(venue, appliedChange),
       );
-      onChanged?.(change);
+      queryClient.setQueriesData<VenueIdList>(
+        { queryKey: UNCLAIMED_KEY_PREFIX },
+        (data) => data && { venueIds: data.venueIds.filter((id) => !venueIds.includes(id)) },
+      );
+      if (venueIds.length === 0) showToast(t("admin.venues.alreadyChanged"));
+      else onChanged?.(appliedChange);
     },
-    // The requests before the failed one have taken effect.
-    onError: () => void queryClient.invalidateQueries(),
   });
 }
 
-type UndoableStatusChange = StatusChange & { previousStatus: VenueStatus; successMessage: string };
+type UndoableStatusChange = VenueStatusChange & {
+  getSuccessMessage: (venueCount: number) => string;
+};
 
 /** Returns a function that changes the status of venues and then offers Undo. */
 export function useVenueStatusChange(): (change: UndoableStatusChange) => void {
   const { t } = useTranslation();
   const { mutate: undoChange } = useStatusMutation();
 
-  return useStatusMutation<UndoableStatusChange>(({ venueIds, previousStatus, successMessage }) =>
-    showToast(successMessage, {
-      label: t("common.undo"),
-      onPress: () => undoChange({ venueIds, status: previousStatus }),
-    }),
+  return useStatusMutation<UndoableStatusChange>(
+    ({ venueIds, status, previousStatus, getSuccessMessage }) =>
+      showToast(getSuccessMessage(venueIds.length), {
+        label: t("common.undo"),
+        onPress: () => undoChange({ venueIds, status: previousStatus, previousStatus: status }),
+      }),
   ).mutate;
 }
 

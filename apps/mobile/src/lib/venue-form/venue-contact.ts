@@ -1,5 +1,5 @@
 import { calculateDistanceKm } from "@decivino/common";
-import { newVenueSchema, type NewVenue, type VenueDetail } from "@decivino/validators";
+import { newVenueSchema, type NewVenue, type SubmittedVenue } from "@decivino/validators";
 import { z } from "zod";
 import { createFormIssue } from "@/lib/operator/form-issues";
 import { formatCoordinates, parseCoordinates } from "./coordinates-text";
@@ -47,7 +47,7 @@ export const venueContactSchema = newVenueSchema
 type VenueContactValues = z.input<typeof venueContactSchema>;
 
 /** Returns blank values without a venue. */
-export function createVenueContactValues(venue?: VenueDetail): VenueContactValues {
+export function createVenueContactValues(venue?: SubmittedVenue | null): VenueContactValues {
   return {
     name: venue?.name ?? "",
     address: venue?.address ?? "",

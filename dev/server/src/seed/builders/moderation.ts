@@ -1,4 +1,5 @@
 import type { ClaimRecord, ReportRecord, UserRecord } from "@decivino/backend/models/records";
+import { submittedVenueSchema } from "@decivino/validators";
 import { OPEN_REPORTS, PENDING_CLAIMS } from "../content/scenarios";
 import { createRandomSource, getCyclicItem } from "../random-source";
 import { createSampleId } from "./identifiers";
@@ -12,12 +13,14 @@ export function buildClaims(
 ): { claim: ClaimRecord; claimant: UserRecord }[] {
   return PENDING_CLAIMS.map(({ venueName, claimantName, message }, index) => {
     const claimant = buildUser(claimantName, "cs", now);
+    const { venue } = getVenueByName(venues, venueName);
     return {
       claimant,
       claim: {
         id: createSampleId("claim", venueName),
         userId: claimant.id,
-        venueId: getVenueByName(venues, venueName).venue.id,
+        venueId: venue.id,
+        submittedVenue: venue.status === "pending" ? submittedVenueSchema.parse(venue) : null,
         message,
         status: "pending",
         reason: null,

@@ -21,20 +21,26 @@ const TONE_BY_STATUS: Record<VenueStatus, Tone> = {
   hidden: "neutral",
 };
 
-type AdminVenueCardProps = { venue: AdminVenue };
+type AdminVenueCardProps = { venue: AdminVenue; onShowClaims: () => void };
 
-export function AdminVenueCard({ venue }: AdminVenueCardProps): ReactElement {
+export function AdminVenueCard({ venue, onShowClaims }: AdminVenueCardProps): ReactElement {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
   const venueActions = useVenueActions(venue);
   const changeStatus = useVenueStatusChange();
   const requestOperatorRemoval = useOperatorRemoval();
   const createSuspensionAction = useSuspensionAction();
-  const { id, name, address, status, operators, activeWineCount } = venue;
+  const { id, name, address, status, operators, activeWineCount, hasPendingClaim } = venue;
+  // Deciding only the venue would leave its claimant without an answer or access.
+  const isDecidedByClaim = hasPendingClaim && status === "pending";
 
   function setStatus(newStatus: "approved" | "hidden"): void {
-    const successMessage = t(`admin.venues.changed.${newStatus}`, { name });
-    changeStatus({ venueIds: [id], status: newStatus, previousStatus: status, successMessage });
+    changeStatus({
+      venueIds: [id],
+      status: newStatus,
+      previousStatus: status,
+      getSuccessMessage: () => t(`admin.venues.changed.${newStatus}`, { name }),
+    });
   }
 
   const operatorActions = operators.flatMap((operator): MenuAction[] => [
@@ -63,9 +69,19 @@ export function AdminVenueCard({ venue }: AdminVenueCardProps): ReactElement {
         <UserSummary key={operator.id} user={operator} relation="operator" />
       ))}
       <View style={styles.footer}>
-        <Tag tone={TONE_BY_STATUS[status]} label={t(`admin.venues.status.${status}`)} />
+        {!isDecidedByClaim && (
+          <Tag tone={TONE_BY_STATUS[status]} label={t(`admin.venues.status.${status}`)} />
+        )}
+        {hasPendingClaim && <Tag tone="accent" label={t("admin.venues.openClaim")} />}
         <View style={styles.buttons}>
-          {status !== "hidden" && (
+          {isDecidedByClaim && (
+            <ActionButton
+              mode="tonal"
+              label={t("admin.venues.showClaims")}
+              onPress={onShowClaims}
+            />
+          )}
+          {!isDecidedByClaim && status !== "hidden" && (
             <ActionButton
               mode="text"
               label={t("admin.venues.hide")}
@@ -73,7 +89,7 @@ export function AdminVenueCard({ venue }: AdminVenueCardProps): ReactElement {
               onPress={() => setStatus("hidden")}
             />
           )}
-          {status !== "approved" && (
+          {!isDecidedByClaim && status !== "approved" && (
             <ActionButton
               mode="tonal"
               label={t(status === "pending" ? "admin.approve" : "admin.venues.restore")}

@@ -1,36 +1,34 @@
-import type { AdminVenue } from "@decivino/validators";
+import { LIMITS } from "@decivino/validators";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ScreenFooter } from "@/components/ScreenFooter";
 import { WriteButton } from "@/components/WriteButton";
-import { useVenueStatusChange } from "@/hooks/admin/use-admin-venues";
+import { useUnclaimedVenueIds, useVenueStatusChange } from "@/hooks/admin/use-admin-venues";
 import { requestConfirmation } from "@/stores/confirmation-store";
 
-type BulkApprovalFooterProps = {
-  /** The pending venues that the list has loaded. */
-  venues: AdminVenue[];
-};
+type BulkApprovalFooterProps = { searchText: string };
 
-export function BulkApprovalFooter({ venues }: BulkApprovalFooterProps): ReactElement {
+export function BulkApprovalFooter({ searchText }: BulkApprovalFooterProps): ReactElement | null {
   const { t } = useTranslation();
   const changeStatus = useVenueStatusChange();
-  const count = venues.length;
+  const venueIds = useUnclaimedVenueIds(searchText);
+  const venueCount = venueIds.length;
+  const labelKey = venueCount < LIMITS.venuesPerStatusChange ? "approveAll" : "approveFirst";
+  if (venueCount <= 1) return null;
 
   async function requestApproval(): Promise<void> {
     const isConfirmed = await requestConfirmation({
       title: t("admin.venues.bulk.title"),
-      message: t("admin.venues.bulk.message", {
-        firstName: venues[0]?.name ?? "",
-        lastName: venues.at(-1)?.name ?? "",
-      }),
+      message: t("admin.venues.bulk.consequence", { venueCount }),
       confirmLabel: t("admin.confirmApproval"),
     });
     if (!isConfirmed) return;
     changeStatus({
-      venueIds: venues.map(({ id }) => id),
+      venueIds,
       status: "approved",
       previousStatus: "pending",
-      successMessage: t("admin.venues.bulk.done", { venueCount: count }),
+      getSuccessMessage: (approvedCount) =>
+        t("admin.venues.bulk.done", { venueCount: approvedCount }),
     });
   }
 
@@ -38,7 +36,7 @@ export function BulkApprovalFooter({ venues }: BulkApprovalFooterProps): ReactEl
     <ScreenFooter>
       <WriteButton
         icon="check-all"
-        label={t("admin.venues.bulk.action", { count })}
+        label={t(`admin.venues.bulk.${labelKey}`, { venueCount })}
         onPress={() => void requestApproval()}
       />
     </ScreenFooter>

@@ -15,9 +15,9 @@ import { BulkApprovalFooter } from "./BulkApprovalFooter";
 
 const STATUS_FILTERS = [...VENUE_STATUSES, "all"] as const;
 
-type VenueQueueProps = { initialFilter: (typeof STATUS_FILTERS)[number] };
+type VenueQueueProps = { initialFilter: (typeof STATUS_FILTERS)[number]; onShowClaims: () => void };
 
-export function VenueQueue({ initialFilter }: VenueQueueProps): ReactElement {
+export function VenueQueue({ initialFilter, onShowClaims }: VenueQueueProps): ReactElement {
   const { t } = useTranslation();
   const [filter, setFilter] = useState(initialFilter);
   const [searchText, setSearchText] = useState("");
@@ -26,7 +26,6 @@ export function VenueQueue({ initialFilter }: VenueQueueProps): ReactElement {
     status: filter === "all" ? undefined : filter,
     q: queryText,
   });
-  const { data: venues = [], isPlaceholderData } = venuesQuery;
 
   return (
     <>
@@ -49,7 +48,7 @@ export function VenueQueue({ initialFilter }: VenueQueueProps): ReactElement {
       <QueueList
         key={`${filter}:${queryText}`}
         query={venuesQuery}
-        renderCard={(venue) => <AdminVenueCard venue={venue} />}
+        renderCard={(venue) => <AdminVenueCard venue={venue} onShowClaims={onShowClaims} />}
         emptyMessage={
           <StatusMessage
             icon="store-search-outline"
@@ -66,9 +65,7 @@ export function VenueQueue({ initialFilter }: VenueQueueProps): ReactElement {
           </StatusMessage>
         }
       />
-      {filter === "pending" && venues.length > 1 && !isPlaceholderData && (
-        <BulkApprovalFooter venues={venues} />
-      )}
+      {filter === "pending" && <BulkApprovalFooter searchText={queryText} />}
     </>
   );
 }

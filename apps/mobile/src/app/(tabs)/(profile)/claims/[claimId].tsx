@@ -1,0 +1,31 @@
+import { useLocalSearchParams } from "expo-router";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { AccessGuard } from "@/components/AccessGuard";
+import { ExistingVenueClaimForm } from "@/components/claim/ExistingVenueClaimForm";
+import { NewVenueClaimForm } from "@/components/claim/NewVenueClaimForm";
+import { NotFoundMessage } from "@/components/NotFoundMessage";
+import { QueryBoundary } from "@/components/QueryBoundary";
+import { Screen } from "@/components/Screen";
+import { useOwnClaimsQuery } from "@/hooks/claims/use-claims";
+
+export default function ClaimResubmissionScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { claimId } = useLocalSearchParams<{ claimId: string }>();
+  const claimsQuery = useOwnClaimsQuery();
+  const claim = claimsQuery.data?.find(({ id, status }) => id === claimId && status === "rejected");
+
+  function renderForm(): ReactElement {
+    if (!claim) return <NotFoundMessage />;
+    if (claim.submittedVenue) return <NewVenueClaimForm rejectedClaim={claim} />;
+    return <ExistingVenueClaimForm venueId={claim.venueId} initialMessage={claim.message} />;
+  }
+
+  return (
+    <AccessGuard minimumRole="member">
+      <Screen title={claim?.venueName ?? t("profile.claims")}>
+        <QueryBoundary query={claimsQuery}>{renderForm}</QueryBoundary>
+      </Screen>
+    </AccessGuard>
+  );
+}
