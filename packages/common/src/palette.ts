@@ -33,7 +33,7 @@ export const PALETTE = {
     star: "#F0BE5A",
     open: "#86D6A8",
     openContainer: "#173626",
-    error: "#F5B5AE",
+    error: "#FF9785",
     errorContainer: "#551B17",
   },
 };

@@ -6,7 +6,7 @@ import Animated, { useReducedMotion, type CSSAnimationProperties } from "react-n
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useColors } from "@/hooks/use-colors";
 import { confirmDiscard } from "@/lib/discard-confirmation";
-import { RADIUS, SPACING } from "@/lib/theme";
+import { LIMITED_FONT_SCALE, RADIUS, SPACING } from "@/lib/theme";
 import { pushSheet } from "@/stores/sheet-store";
 import { IconAction } from "./IconAction";
 import { ScrollContent } from "./ScrollContent";
@@ -75,16 +75,23 @@ export function BottomSheet({
               style={[
                 styles.sheet,
                 { backgroundColor: colors.background, paddingBottom: insets.bottom },
+                // In the dark scheme, the backdrop is almost the colour of the sheet.
+                { boxShadow: `0 -1px 0 ${colors.outlineVariant}` },
                 !isMotionReduced && ENTER_ANIMATION,
               ]}
             >
               <View style={styles.header}>
-                <Text role="heading" variant="titleLarge" style={styles.fill}>
+                <Text
+                  role="heading"
+                  variant="titleLarge"
+                  maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+                  style={styles.title}
+                >
                   {title}
                 </Text>
                 <IconAction icon="close" label={t("common.close")} onPress={requestDismissal} />
               </View>
-              <ScrollContent>{children}</ScrollContent>
+              <ScrollContent contentContainerStyle={styles.content}>{children}</ScrollContent>
               {footer !== undefined && <View style={styles.footer}>{footer}</View>}
             </Animated.View>
           </Modal>
@@ -101,10 +108,11 @@ const styles = StyleSheet.create({
   sheet: { flexShrink: 1, borderTopLeftRadius: RADIUS.sheet, borderTopRightRadius: RADIUS.sheet },
   header: {
     flexDirection: "row",
-    alignItems: "center",
     paddingTop: SPACING.md,
     paddingLeft: SPACING.lg,
     paddingRight: SPACING.sm,
   },
-  footer: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
+  title: { flex: 1, minWidth: 0, paddingVertical: SPACING.md },
+  content: { paddingTop: SPACING.xs, paddingBottom: SPACING.lg },
+  footer: { gap: SPACING.sm, padding: SPACING.lg, paddingTop: SPACING.sm },
 });

@@ -8,7 +8,7 @@ import Animated, { type CSSTransitionProperties } from "react-native-reanimated"
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useColors } from "@/hooks/use-colors";
 import { navigateBack } from "@/lib/navigation";
-import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from "@/lib/theme";
+import { LIMITED_FONT_SCALE, RADIUS, SPACING, TOUCH_TARGET_SIZE } from "@/lib/theme";
 import { IconAction } from "./IconAction";
 
 const COVER_ASPECT_RATIO = 16 / 10;
@@ -82,7 +82,11 @@ export function CoverScreen({
         />
         <View aria-hidden style={[styles.fill, styles.inert]}>
           {!isCoverVisible && (
-            <Text variant="titleMedium" numberOfLines={1} maxFontSizeMultiplier={1.5}>
+            <Text
+              variant="titleMedium"
+              numberOfLines={1}
+              maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+            >
               {title}
             </Text>
           )}

@@ -11,7 +11,7 @@ type MenuRowProps = {
   title: string;
   description?: string;
   icon?: IconName;
-  /** Replaces the chevron. A control, such as a switch, belongs only in a row without `onPress`. */
+  /** Replaces the chevron. A control belongs only in a row without `onPress`. */
   trailing?: ReactNode;
   onPress?: () => void;
   isDestructive?: boolean;
@@ -66,6 +66,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
   },
-  texts: { flex: 1 },
+  texts: { flex: 1, minWidth: "55%" },
   disabled: { opacity: 0.5 },
 });

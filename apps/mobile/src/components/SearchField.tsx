@@ -4,7 +4,13 @@ import { StyleSheet, TextInput, View, type TextInputProps } from "react-native";
 import { LIMITS } from "@decivino/validators";
 import { useColors } from "@/hooks/use-colors";
 import { FONT_FAMILIES } from "@/lib/fonts";
-import { FLOATING_SHADOW, RADIUS, SPACING, TOUCH_TARGET_SIZE } from "@/lib/theme";
+import {
+  FLOATING_SHADOW,
+  LIMITED_FONT_SCALE,
+  RADIUS,
+  SPACING,
+  TOUCH_TARGET_SIZE,
+} from "@/lib/theme";
 import { Icon } from "./Icon";
 import { IconAction } from "./IconAction";
 
@@ -36,6 +42,7 @@ export function SearchField({ label, isFloating, ...inputProps }: SearchFieldPro
         placeholder={label}
         placeholderTextColor={colors.onSurfaceVariant}
         selectionColor={colors.primary}
+        maxFontSizeMultiplier={LIMITED_FONT_SCALE}
         autoCorrect={false}
         enterKeyHint="search"
         maxLength={LIMITS.searchQueryLength}

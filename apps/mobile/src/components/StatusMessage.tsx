@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
 import { useColors } from "@/hooks/use-colors";
 import type { IconName } from "@/lib/icons";
@@ -15,7 +15,7 @@ type StatusMessageProps = {
   children?: ReactNode;
 };
 
-/** The empty, error or offline state of a screen or a list. */
+/** The empty, error or offline state of a screen or a list. It scrolls when large text does not fit. */
 export function StatusMessage({
   icon,
   title,
@@ -25,7 +25,11 @@ export function StatusMessage({
   const colors = useColors();
 
   return (
-    <View style={styles.container}>
+    <ScrollView
+      alwaysBounceVertical={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.container}
+    >
       <View style={[styles.iconCircle, { backgroundColor: colors.primaryContainer }]}>
         <Icon source={icon} size={36} color={colors.primary} />
       </View>
@@ -36,7 +40,7 @@ export function StatusMessage({
         {message !== undefined && <SecondaryText style={styles.centered}>{message}</SecondaryText>}
       </View>
       {children}
-    </View>
+    </ScrollView>
   );
 }
 
@@ -46,10 +50,10 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "center",
     gap: SPACING.lg,
-    paddingHorizontal: SPACING.xl,
-    paddingVertical: SPACING.xxl,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.xl,
   },
   iconCircle: { padding: 20, borderRadius: RADIUS.pill },
-  texts: { gap: SPACING.sm },
+  texts: { maxWidth: 320, gap: SPACING.sm },
   centered: { textAlign: "center" },
 });

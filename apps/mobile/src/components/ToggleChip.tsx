@@ -56,7 +56,12 @@ export function ToggleChip({
 }
 
 const styles = StyleSheet.create({
-  target: { minHeight: TOUCH_TARGET_SIZE, minWidth: TOUCH_TARGET_SIZE, justifyContent: "center" },
+  target: {
+    minHeight: TOUCH_TARGET_SIZE,
+    minWidth: TOUCH_TARGET_SIZE,
+    justifyContent: "center",
+    paddingVertical: SPACING.xs,
+  },
   pressed: { opacity: 0.7 },
   chip: {
     flexDirection: "row",

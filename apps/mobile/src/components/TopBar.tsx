@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { navigateBack } from "@/lib/navigation";
-import { SPACING } from "@/lib/theme";
+import { LIMITED_FONT_SCALE, SPACING } from "@/lib/theme";
 import { IconAction } from "./IconAction";
 import { SecondaryText } from "./SecondaryText";
 
@@ -35,7 +35,7 @@ export function TopBar({
           role="heading"
           variant={isTabRoot ? "headlineMedium" : "titleLarge"}
           numberOfLines={2}
-          maxFontSizeMultiplier={1.5}
+          maxFontSizeMultiplier={LIMITED_FONT_SCALE}
         >
           {title}
         </Text>

@@ -4,6 +4,9 @@ import { Image, Platform } from "react-native";
 
 const mockAnimateToRegion = jest.fn();
 const mockRecordMount = jest.fn();
+const mockUseReducedMotion = jest.fn();
+
+jest.mock("react-native-reanimated", () => ({ useReducedMotion: () => mockUseReducedMotion() }));
 
 jest.mock("react-native-maps", () => {
   const { Component } = jest.requireActual("react");
@@ -57,6 +60,10 @@ function emitLayout() {
   emitMapEvent("layout", { nativeEvent: { layout: { width: 390, height: 700 } } });
 }
 
+beforeEach(() => {
+  mockUseReducedMotion.mockReturnValue(false);
+});
+
 it("defers a camera change until the map is ready and has a size", () => {
   render(createMap());
   screen.rerender(createMap({ camera: BRNO }));
@@ -66,6 +73,15 @@ it("defers a camera change until the map is ready and has a size", () => {
   emitLayout();
 
   expect(mockAnimateToRegion.mock.calls).toEqual([[NATIVE_BRNO, 350]]);
+});
+
+it("moves without animation when motion is reduced", () => {
+  mockUseReducedMotion.mockReturnValue(true);
+  render(createMap({ camera: BRNO }));
+  emitLayout();
+  emitMapEvent("mapReady");
+
+  expect(mockAnimateToRegion.mock.calls).toEqual([[NATIVE_BRNO, 0]]);
 });
 
 it("moves only when the camera's identity changes", () => {

@@ -55,6 +55,12 @@ export function TopicCard({
 const styles = StyleSheet.create({
   figure: { aspectRatio: 16 / 10, justifyContent: "flex-end" },
   captions: { height: "18%", flexDirection: "row", alignItems: "center" },
-  caption: { flex: 1, textAlign: "center", color: LINE_COLOR },
+  caption: {
+    flex: 1,
+    paddingHorizontal: SPACING.xs,
+    lineHeight: 13,
+    textAlign: "center",
+    color: LINE_COLOR,
+  },
   texts: { gap: SPACING.sm, padding: SPACING.lg },
 });

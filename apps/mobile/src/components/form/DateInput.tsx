@@ -3,7 +3,6 @@ import { useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { Calendar } from "react-native-paper-dates";
 import { BottomSheet } from "@/components/BottomSheet";
-import { useColors } from "@/hooks/use-colors";
 import { getDeviceDate } from "@/lib/device-time";
 import "@/lib/picker-translations";
 import { SPACING } from "@/lib/theme";
@@ -30,7 +29,6 @@ export function DateInput({
   onChange,
   ...buttonProps
 }: DateInputProps): ReactElement {
-  const colors = useColors();
   const language = useLanguage();
   const [isOpen, setIsOpen] = useState(false);
   const dateStyle = date.slice(0, 4) === minDate.slice(0, 4) ? "weekdayDayMonth" : "dayMonthYear";
@@ -46,7 +44,7 @@ export function DateInput({
       />
       {isOpen && (
         <BottomSheet title={buttonProps.label} onDismiss={() => setIsOpen(false)}>
-          <View style={[styles.calendar, { backgroundColor: colors.elevation.level3 }]}>
+          <View style={styles.calendar}>
             <Calendar
               mode="single"
               locale={language}
@@ -68,5 +66,5 @@ export function DateInput({
 }
 
 const styles = StyleSheet.create({
-  calendar: { height: 430, marginHorizontal: -SPACING.lg, marginBottom: -SPACING.xl },
+  calendar: { height: 430, marginHorizontal: -SPACING.lg, marginBottom: -SPACING.lg },
 });

@@ -3,7 +3,7 @@ import { Keyboard, StyleSheet, View, type StyleProp, type ViewStyle } from "reac
 import { Text, TouchableRipple } from "react-native-paper";
 import { SecondaryText } from "@/components/SecondaryText";
 import { useColors } from "@/hooks/use-colors";
-import { RADIUS, SPACING } from "@/lib/theme";
+import { LIMITED_FONT_SCALE, RADIUS, SPACING } from "@/lib/theme";
 
 export type PickerAppearanceProps = {
   label: string;
@@ -31,17 +31,19 @@ export function PickerButton({
         Keyboard.dismiss();
         onPress();
       }}
-      style={[
-        styles.button,
-        { backgroundColor: colors.surface, borderColor: hasError ? colors.error : colors.outline },
-        style,
-      ]}
+      style={[styles.button, { borderColor: hasError ? colors.error : colors.outline }, style]}
     >
       <View>
-        <SecondaryText variant="labelSmall" style={hasError && { color: colors.error }}>
+        <SecondaryText
+          variant="labelSmall"
+          maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+          style={hasError && { color: colors.error }}
+        >
           {label}
         </SecondaryText>
-        <Text variant="bodyLarge">{valueText}</Text>
+        <Text variant="bodyLarge" maxFontSizeMultiplier={LIMITED_FONT_SCALE}>
+          {valueText}
+        </Text>
       </View>
     </TouchableRipple>
   );

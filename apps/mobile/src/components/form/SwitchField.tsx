@@ -1,7 +1,6 @@
 import type { ReactElement } from "react";
-import { Switch } from "react-native-paper";
-import { MenuRow } from "@/components/MenuRow";
 import { SurfaceCard } from "@/components/SurfaceCard";
+import { SwitchRow } from "@/components/SwitchRow";
 import { useBoundField } from "@/hooks/use-bound-field";
 
 type SwitchFieldProps = { label: string; description?: string };
@@ -11,11 +10,7 @@ export function SwitchField({ label, description }: SwitchFieldProps): ReactElem
 
   return (
     <SurfaceCard isPadded={false}>
-      <MenuRow
-        title={label}
-        description={description}
-        trailing={<Switch aria-label={label} value={value} onValueChange={setValue} />}
-      />
+      <SwitchRow title={label} description={description} isChecked={value} onChange={setValue} />
     </SurfaceCard>
   );
 }

@@ -2,12 +2,15 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
+import { Icon } from "@/components/Icon";
 import { Notice } from "@/components/Notice";
 import { RowGroup } from "@/components/RowGroup";
 import { ScreenFooter } from "@/components/ScreenFooter";
 import { ScrollContent } from "@/components/ScrollContent";
+import { SurfaceCard } from "@/components/SurfaceCard";
 import { WriteButton } from "@/components/WriteButton";
 import { useDeleteAccountMutation } from "@/hooks/account/use-account-data";
+import { useColors } from "@/hooks/use-colors";
 import { SPACING } from "@/lib/theme";
 import { requestConfirmation } from "@/stores/confirmation-store";
 import { useCurrentUser } from "@/stores/session-store";
@@ -22,6 +25,7 @@ const DELETED_DATA = [
 
 export function AccountDeletion(): ReactElement | null {
   const { t } = useTranslation();
+  const colors = useColors();
   const user = useCurrentUser();
   const { mutate, isPending } = useDeleteAccountMutation();
   if (!user) return null;
@@ -39,11 +43,16 @@ export function AccountDeletion(): ReactElement | null {
     <>
       <ScrollContent>
         <Text variant="bodyLarge">{t("profile.deletion.message", { email: user.email })}</Text>
-        <View style={styles.list}>
+        <SurfaceCard>
           {DELETED_DATA.map(({ key, icon }) => (
-            <Notice key={key} icon={icon} message={t(`profile.deletion.${key}`)} />
+            <View key={key} style={styles.item}>
+              <Icon source={icon} size={22} color={colors.onSurfaceVariant} />
+              <Text variant="bodyLarge" style={styles.label}>
+                {t(`profile.deletion.${key}`)}
+              </Text>
+            </View>
           ))}
-        </View>
+        </SurfaceCard>
         {user.operatedVenueIds.length > 0 && (
           <Notice tone="warning" message={t("profile.deletion.operatorNote")} />
         )}
@@ -63,4 +72,7 @@ export function AccountDeletion(): ReactElement | null {
   );
 }
 
-const styles = StyleSheet.create({ list: { gap: SPACING.xs } });
+const styles = StyleSheet.create({
+  item: { flexDirection: "row", alignItems: "center", gap: SPACING.md },
+  label: { flex: 1 },
+});

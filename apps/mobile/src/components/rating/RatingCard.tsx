@@ -14,7 +14,7 @@ import { Stars } from "./Stars";
 
 type RatingCardProps = {
   rating: WineRating | VenueRating;
-  /** Defaults to the author's name. */
+  /** The rated wine or venue, shown in place of the author's name. */
   title?: string;
   subtitle?: string;
   /** An `IconAction` beside the title. */
@@ -45,7 +45,7 @@ export function RatingCard({
     <SurfaceCard>
       <View style={styles.header}>
         <View style={styles.titles}>
-          <Text variant="titleSmall">
+          <Text variant={title === undefined ? "titleSmall" : "titleMedium"}>
             {title ?? rating.authorName ?? t("vocabulary.anonymousAuthor")}
           </Text>
           {subtitle !== undefined && <SecondaryText variant="bodySmall">{subtitle}</SecondaryText>}

@@ -1,11 +1,11 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Switch } from "react-native-paper";
 import { MenuRow } from "@/components/MenuRow";
 import { RowGroup } from "@/components/RowGroup";
 import { ScrollContent } from "@/components/ScrollContent";
 import { SecondaryText } from "@/components/SecondaryText";
+import { SwitchRow } from "@/components/SwitchRow";
 import { useUpdateUserMutation } from "@/hooks/account/use-account";
 import { useIsOffline } from "@/stores/connectivity-store";
 import { useCurrentUser } from "@/stores/session-store";
@@ -16,22 +16,17 @@ export function NotificationSettings(): ReactElement {
   const user = useCurrentUser();
   const isOffline = useIsOffline();
   const { mutate, isPending, variables } = useUpdateUserMutation({ hasOwnInvalidation: true });
-  const isEnabled = (isPending ? variables : user)?.notificationsEnabled;
+  const isEnabled = (isPending ? variables : user)?.notificationsEnabled ?? false;
 
   return (
     <ScrollContent>
       <RowGroup>
-        <MenuRow
+        <SwitchRow
           title={t("notifications.venueEvents")}
           description={t(isOffline ? "common.unavailableOffline" : "notifications.venueEventsHint")}
-          trailing={
-            <Switch
-              aria-label={t("notifications.venueEvents")}
-              value={isEnabled}
-              disabled={isOffline}
-              onValueChange={(notificationsEnabled) => mutate({ notificationsEnabled })}
-            />
-          }
+          isChecked={isEnabled}
+          disabled={isOffline}
+          onChange={(notificationsEnabled) => mutate({ notificationsEnabled })}
         />
         <MenuRow
           title={t("subscriptions.title")}

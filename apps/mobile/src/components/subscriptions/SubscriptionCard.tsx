@@ -33,9 +33,7 @@ export function SubscriptionCard({ venue, onRemove }: SubscriptionCardProps): Re
             <VenuePhoto venue={venue} style={styles.thumbnail} />
             <View style={styles.fill}>
               <Text variant="titleMedium">{venue.name}</Text>
-              <SecondaryText variant="bodySmall" numberOfLines={1}>
-                {venue.address}
-              </SecondaryText>
+              <SecondaryText variant="bodySmall">{venue.address}</SecondaryText>
             </View>
           </View>
         </TouchableRipple>

@@ -3,6 +3,7 @@ import { Pressable, StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
 import { Icon } from "@/components/Icon";
 import { useColors } from "@/hooks/use-colors";
+import { useHasLargeText } from "@/hooks/use-has-large-text";
 import type { IconName } from "@/lib/icons";
 import { RADIUS, SPACING } from "@/lib/theme";
 
@@ -24,6 +25,7 @@ export function RoundAction({
   disabled,
 }: RoundActionProps): ReactElement {
   const colors = useColors();
+  const hasLargeText = useHasLargeText();
 
   return (
     <Pressable
@@ -33,6 +35,7 @@ export function RoundAction({
       onPress={() => onPress()}
       style={({ pressed }) => [
         styles.action,
+        hasLargeText && styles.halfWidth,
         pressed && styles.pressed,
         disabled && styles.disabled,
       ]}
@@ -54,6 +57,7 @@ export function RoundAction({
 
 const styles = StyleSheet.create({
   action: { flexGrow: 1, minWidth: "22%", alignItems: "center", gap: SPACING.xs },
+  halfWidth: { minWidth: "50%" },
   pressed: { opacity: 0.7 },
   disabled: { opacity: 0.4 },
   circle: { padding: SPACING.lg, borderRadius: RADIUS.pill },

@@ -2,11 +2,11 @@ import type { WineImportResult } from "@decivino/validators";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { Switch, Text } from "react-native-paper";
-import { MenuRow } from "@/components/MenuRow";
+import { Text } from "react-native-paper";
 import { Notice } from "@/components/Notice";
 import { RowGroup } from "@/components/RowGroup";
 import { SecondaryText } from "@/components/SecondaryText";
+import { SwitchRow } from "@/components/SwitchRow";
 import { useColors } from "@/hooks/use-colors";
 import { SPACING } from "@/lib/theme";
 
@@ -26,7 +26,6 @@ export function PreviewSummary({
   const { t } = useTranslation();
   const colors = useColors();
   const { missing, ignoredColumns, skippedRows } = result;
-  const switchLabel = t("wineImport.preview.deactivateMissing", { count: missing.length });
   const omissions = [
     skippedRows.length > 0 &&
       t("wineImport.preview.skippedRowCount", { count: skippedRows.length }),
@@ -53,16 +52,11 @@ export function PreviewSummary({
           ))}
         </View>
         {missing.length > 0 && (
-          <MenuRow
-            title={switchLabel}
+          <SwitchRow
+            title={t("wineImport.preview.deactivateMissing", { count: missing.length })}
             description={t("wineImport.preview.deactivateHint")}
-            trailing={
-              <Switch
-                aria-label={switchLabel}
-                value={deactivateMissing}
-                onValueChange={onDeactivateMissingChange}
-              />
-            }
+            isChecked={deactivateMissing}
+            onChange={onDeactivateMissingChange}
           />
         )}
       </RowGroup>

@@ -12,15 +12,16 @@ type PourPricesProps = { wine: Wine };
 export function PourPrices({ wine }: PourPricesProps): ReactElement {
   const language = useLanguage();
   const { color, backgroundColor } = useToneColors("accent");
+  const pours = listPours(wine);
 
   return (
     <View style={styles.pours}>
-      {listPours(wine).map(({ glassMl, priceMinor }) => (
+      {pours.map(({ glassMl, priceMinor }) => (
         <View key={glassMl} accessible testID="pour" style={[styles.pour, { backgroundColor }]}>
           <Text variant="labelMedium" style={{ color }}>
             {formatVolume(glassMl)}
           </Text>
-          <Text variant="titleLarge" style={{ color }}>
+          <Text variant={pours.length > 2 ? "titleMedium" : "titleLarge"} style={{ color }}>
             {formatMoney(priceMinor, wine.currency, language)}
           </Text>
         </View>
@@ -32,9 +33,9 @@ export function PourPrices({ wine }: PourPricesProps): ReactElement {
 const styles = StyleSheet.create({
   pours: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.sm },
   pour: {
-    minWidth: 88,
-    paddingHorizontal: SPACING.md,
-    paddingVertical: SPACING.sm,
+    flexGrow: 1,
+    alignItems: "center",
+    padding: SPACING.sm,
     borderRadius: RADIUS.control,
   },
 });

@@ -7,6 +7,7 @@ import { StyleSheet, View } from "react-native";
 import { Text, TouchableRipple } from "react-native-paper";
 import { RatingSummary } from "@/components/rating/RatingSummary";
 import { SecondaryText } from "@/components/SecondaryText";
+import { useHasLargeText } from "@/hooks/use-has-large-text";
 import { SPACING } from "@/lib/theme";
 import { useLanguage } from "@/stores/preferences-store";
 import { WineGlassIcon } from "./WineGlassIcon";
@@ -20,6 +21,7 @@ type WineRowProps = {
 export function WineRow({ wine, children }: WineRowProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
+  const hasLargeText = useHasLargeText();
 
   return (
     <TouchableRipple
@@ -31,18 +33,22 @@ export function WineRow({ wine, children }: WineRowProps): ReactElement {
         <View style={styles.row}>
           <WineGlassIcon wine={wine} />
           <View style={styles.details}>
-            <Text variant="titleMedium">{formatWineTitle(wine, t)}</Text>
-            {wine.producer !== "" && <SecondaryText>{wine.producer}</SecondaryText>}
-            <View style={styles.metadata}>
+            <View style={!hasLargeText && styles.row}>
+              <View style={!hasLargeText && styles.details}>
+                <Text variant="titleMedium">{formatWineTitle(wine, t)}</Text>
+                {wine.producer !== "" && <SecondaryText>{wine.producer}</SecondaryText>}
+              </View>
+              <View style={hasLargeText ? styles.line : styles.price}>
+                <Text variant="titleSmall">
+                  {formatMoney(wine.priceMinor, wine.currency, language)}
+                </Text>
+                <SecondaryText variant="bodySmall">{formatVolume(wine.glassMl)}</SecondaryText>
+              </View>
+            </View>
+            <View style={styles.line}>
               <SecondaryText variant="bodySmall">{formatWineStyle(wine, t)}</SecondaryText>
               <RatingSummary average={wine.ratingAvg} ratingCount={wine.ratingCount} />
             </View>
-          </View>
-          <View style={styles.price}>
-            <Text variant="titleSmall">
-              {formatMoney(wine.priceMinor, wine.currency, language)}
-            </Text>
-            <SecondaryText variant="bodySmall">{formatVolume(wine.glassMl)}</SecondaryText>
           </View>
         </View>
         {children}
@@ -55,6 +61,6 @@ const styles = StyleSheet.create({
   container: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
   row: { flexDirection: "row", gap: SPACING.md },
   details: { flex: 1, gap: 2 },
-  metadata: { flexDirection: "row", flexWrap: "wrap", columnGap: SPACING.sm },
+  line: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: SPACING.sm },
   price: { alignItems: "flex-end", gap: 2, paddingTop: 2 },
 });

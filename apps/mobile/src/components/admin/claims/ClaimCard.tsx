@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
 import { CardHeader } from "@/components/admin/CardHeader";
-import { DecisionButtons } from "@/components/admin/DecisionButtons";
+import { DecisionButtons } from "@/components/DecisionButtons";
 import { UserSummary } from "@/components/admin/UserSummary";
 import { SecondaryText } from "@/components/SecondaryText";
 import { SurfaceCard } from "@/components/SurfaceCard";

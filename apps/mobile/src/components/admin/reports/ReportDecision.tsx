@@ -2,7 +2,7 @@ import { isStandardReportReason, type AdminReport } from "@decivino/validators";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { ActionButtonProps } from "@/components/ActionButton";
-import { DecisionButtons } from "@/components/admin/DecisionButtons";
+import { DecisionButtons } from "@/components/DecisionButtons";
 import { Notice } from "@/components/Notice";
 import { useResolveReportMutation } from "@/hooks/admin/use-resolve-report-mutation";
 import { formatTimestampDate } from "@/lib/device-time";

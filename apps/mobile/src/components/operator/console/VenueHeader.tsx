@@ -26,7 +26,7 @@ export function VenueHeader({ venue }: VenueHeaderProps): ReactElement {
       <View style={styles.header}>
         <VenuePhoto venue={venue} style={styles.photo} />
         <View style={styles.details}>
-          <Text role="heading" variant="headlineSmall">
+          <Text role="heading" variant="titleLarge">
             {venue.name}
           </Text>
           <SecondaryText variant="bodySmall">{venue.address}</SecondaryText>

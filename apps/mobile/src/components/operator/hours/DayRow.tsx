@@ -7,6 +7,7 @@ import { Text, TouchableRipple } from "react-native-paper";
 import { Icon } from "@/components/Icon";
 import { SecondaryText } from "@/components/SecondaryText";
 import { useColors } from "@/hooks/use-colors";
+import { useHasLargeText } from "@/hooks/use-has-large-text";
 import { SPACING } from "@/lib/theme";
 import { useLanguage } from "@/stores/preferences-store";
 import { OverlapError } from "./OverlapError";
@@ -17,26 +18,29 @@ export function DayRow({ hours, weekday, onPress }: DayRowProps): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
   const language = useLanguage();
+  const hasLargeText = useHasLargeText();
   const intervals = getWeekdayIntervals(hours, weekday);
 
   return (
     <TouchableRipple role="button" onPress={onPress}>
       <View style={styles.row}>
-        <Text variant="bodyLarge" style={styles.day}>
-          {capitalizeFirstLetter(formatWeekday(weekday, "weekdayLong", language))}
-        </Text>
-        <View style={styles.intervals}>
-          {intervals.map((interval, index) => (
-            <View key={index}>
-              <Text variant="bodyLarge">{`${interval.opens}–${interval.closes}`}</Text>
-              <OverlapError hours={hours} interval={interval} />
-            </View>
-          ))}
-          {intervals.length === 0 && (
-            <SecondaryText variant="bodyLarge">
-              {t(hours.length === 0 ? "operator.hours.notSet" : "vocabulary.openStatus.closed")}
-            </SecondaryText>
-          )}
+        <View style={[styles.texts, !hasLargeText && styles.columns]}>
+          <Text variant="bodyLarge" style={!hasLargeText && styles.day}>
+            {capitalizeFirstLetter(formatWeekday(weekday, "weekdayLong", language))}
+          </Text>
+          <View style={!hasLargeText && styles.intervals}>
+            {intervals.map((interval, index) => (
+              <View key={index}>
+                <Text variant="bodyLarge">{`${interval.opens}–${interval.closes}`}</Text>
+                <OverlapError hours={hours} interval={interval} />
+              </View>
+            ))}
+            {intervals.length === 0 && (
+              <SecondaryText variant="bodyLarge">
+                {t(hours.length === 0 ? "operator.hours.notSet" : "vocabulary.openStatus.closed")}
+              </SecondaryText>
+            )}
+          </View>
         </View>
         <Icon source="pencil-outline" size={20} color={colors.outline} />
       </View>
@@ -52,6 +56,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
   },
+  texts: { flex: 1 },
+  columns: { flexDirection: "row", alignItems: "center", gap: SPACING.sm },
   day: { flex: 1 },
   intervals: { flex: 1.15 },
 });

@@ -5,7 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { ActionButton } from "@/components/ActionButton";
 import { SecondaryText } from "@/components/SecondaryText";
 import { useConfirmWineListMutation } from "@/hooks/operator/use-venue-mutations";
-import { SPACING } from "@/lib/theme";
+import { LIMITED_FONT_SCALE, SPACING } from "@/lib/theme";
 import { formatConfirmationDate } from "@/lib/wine-list";
 import { useIsOffline } from "@/stores/connectivity-store";
 import { useLanguage } from "@/stores/preferences-store";
@@ -20,7 +20,11 @@ export function ConfirmationStatus({ venue }: ConfirmationStatusProps): ReactEle
 
   return (
     <View style={styles.row}>
-      <SecondaryText variant="bodySmall" style={styles.status}>
+      <SecondaryText
+        variant="bodySmall"
+        maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+        style={styles.status}
+      >
         {formatConfirmationDate(venue.wineListConfirmedAt, language, t)}
       </SecondaryText>
       <ActionButton

@@ -4,7 +4,7 @@ import { ActionButton, type ActionButtonProps } from "@/components/ActionButton"
 import { SPACING } from "@/lib/theme";
 import { useIsOffline } from "@/stores/connectivity-store";
 
-type DecisionButtonsProps = { secondary: ActionButtonProps; primary: ActionButtonProps };
+type DecisionButtonsProps = { secondary: ActionButtonProps; primary?: ActionButtonProps };
 
 /** The two answers to a card, side by side where they fit. Disabled while offline. */
 export function DecisionButtons({ secondary, primary }: DecisionButtonsProps): ReactElement {
@@ -13,7 +13,9 @@ export function DecisionButtons({ secondary, primary }: DecisionButtonsProps): R
   return (
     <View style={styles.row}>
       <ActionButton mode="outlined" disabled={isOffline} style={styles.button} {...secondary} />
-      <ActionButton mode="tonal" disabled={isOffline} style={styles.button} {...primary} />
+      {primary && (
+        <ActionButton mode="tonal" disabled={isOffline} style={styles.button} {...primary} />
+      )}
     </View>
   );
 }
