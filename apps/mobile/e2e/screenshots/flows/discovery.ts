@@ -1,0 +1,58 @@
+import { POSITION_PRESETS } from "../../support/fixtures";
+import type { Flow } from "../flow";
+import { closeSheet, fillField, goOffline, pressControl, waitForText } from "../steps";
+
+const searchPlaces = (text: string) => fillField("discovery.search.label", text, "searchbox");
+const searchWines = (text: string) => fillField("wineSearch.label", text, "searchbox");
+
+export const DISCOVERY_FLOWS: Flow[] = [
+  {
+    path: "/",
+    scenes: {
+      map: [],
+      "venue-list": [pressControl("discovery.showList")],
+      "radius-sheet": [pressControl("discovery.radius.title")],
+      "open-at-sheet": [closeSheet, pressControl("discovery.filter.openAt")],
+      "place-search": [closeSheet, pressControl("discovery.search.label", "searchbox")],
+      "place-suggestions": [searchPlaces("Pra"), waitForText("discovery.search.places")],
+      "place-not-found": [searchPlaces("qqxxzz"), waitForText("discovery.search.notFound")],
+      "place-search-offline": [
+        goOffline,
+        searchPlaces("Tře"),
+        waitForText("discovery.search.offline"),
+      ],
+    },
+  },
+  {
+    path: "/",
+    scenes: {
+      "map-selection": [({ page }) => page.locator("[aria-pressed=false]").last().click()],
+    },
+  },
+  {
+    path: "/",
+    position: POSITION_PRESETS.Ostrava,
+    scenes: {
+      "map-empty": [waitForText("discovery.empty.nearest")],
+      "wine-search-empty": [pressControl("common.tabs.wines", "tab")],
+    },
+  },
+  {
+    path: "/",
+    permissionAnswers: { location: "deny" },
+    scenes: { "map-location-denied": [pressControl("discovery.myLocation")] },
+  },
+  {
+    path: "/wines",
+    scenes: {
+      "wine-search": [],
+      "wine-sort-sheet": [pressControl("wineSearch.sortTitle")],
+      "wine-search-no-match": [
+        closeSheet,
+        searchWines("qqxxzz"),
+        waitForText("wineSearch.noMatch.title"),
+      ],
+      "wine-search-place": [pressControl("wineSearch.changePlace")],
+    },
+  },
+];

@@ -1,0 +1,17 @@
+import { ADMIN_FLOWS } from "./admin";
+import { DISCOVERY_FLOWS } from "./discovery";
+import { MEMBER_FLOWS } from "./member";
+import { OPERATOR_FLOWS } from "./operator";
+import { PUBLIC_PAGE_FLOWS } from "./public-pages";
+import { REQUEST_STATE_FLOWS } from "./request-states";
+import { VENUE_FLOWS } from "./venue";
+
+export const FLOWS_BY_AREA = {
+  discovery: DISCOVERY_FLOWS,
+  venue: VENUE_FLOWS,
+  member: MEMBER_FLOWS,
+  operator: OPERATOR_FLOWS,
+  admin: ADMIN_FLOWS,
+  pages: PUBLIC_PAGE_FLOWS,
+  states: REQUEST_STATE_FLOWS,
+};

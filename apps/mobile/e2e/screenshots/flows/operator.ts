@@ -1,0 +1,99 @@
+import { createNewOperator, NEW_VENUE_NAME } from "../accounts";
+import type { Flow } from "../flow";
+import { closeSheet, fillField, goBack, pressControl } from "../steps";
+
+function pasteCells(price: string) {
+  const cells = [
+    "Name\tProducer\tColour\t100 ml",
+    "Barolo\tCascina Nebbiavalle\tred\t395",
+    `Pálava Brut\tVinařství Na Výsluní\tsparkling white\t${price}`,
+  ].join("\n");
+  return [fillField("wineImport.paste.label", cells), pressControl("wineImport.paste.submit")];
+}
+
+export const OPERATOR_FLOWS: Flow[] = [
+  {
+    path: "/claims",
+    login: "member",
+    scenes: {
+      "claims-empty": [],
+      "new-venue-form": [pressControl("profile.listVenue")],
+      "new-venue-invalid": [pressControl("claim.form.submit")],
+      "new-venue-place-sheet": [pressControl("claim.location.search")],
+    },
+  },
+  { path: "/venue/:venue/claim", login: "member", scenes: { "claim-form": [] } },
+  { path: "/claims", login: createNewOperator, scenes: { claims: [] } },
+  {
+    path: "/operator/:venue",
+    login: "operator",
+    scenes: {
+      console: [],
+      "operator-profile": [pressControl("operator.profile.title")],
+      "photo-deletion-sheet": [pressControl("operator.photo.deletion.action")],
+      "operator-reports": [closeSheet, goBack, pressControl("operator.reports.title")],
+      feedback: [goBack, pressControl("operator.feedback.title")],
+      "feedback-wines": [pressControl("operator.feedback.tabs.wines", "radio")],
+      "feedback-reviews": [pressControl("operator.feedback.tabs.reviews", "radio")],
+      "reply-sheet": [pressControl("operator.reply.edit")],
+      "reply-deletion-sheet": [pressControl("operator.reply.deletion.action")],
+    },
+  },
+  {
+    path: "/operator/:venue",
+    login: "operator",
+    venueName: "Réva & sůl",
+    scenes: {
+      "console-reminder": [],
+      "operator-hours": [pressControl("operator.hours.title")],
+      "day-hours-sheet": [pressControl(/\d:\d\d–/)],
+      "operator-closure": [closeSheet, pressControl("operator.closures.add")],
+    },
+  },
+  {
+    path: "/operator/:venue/wines",
+    login: "operator",
+    scenes: {
+      "operator-wines": [],
+      "new-wine-form": [pressControl("operator.wines.add")],
+      "new-wine-invalid": [pressControl("common.save")],
+      import: [goBack, pressControl("operator.wines.import")],
+      "import-paste-sheet": [pressControl("wineImport.paste.title")],
+      "import-invalid": pasteCells("1.250"),
+      "import-preview": [pressControl("wineImport.errors.editCells"), ...pasteCells("125")],
+    },
+  },
+  { path: "/operator/:venue/wines/:wine", login: "operator", scenes: { "wine-form": [] } },
+  {
+    path: "/operator/:venue/events",
+    login: "operator",
+    scenes: {
+      "operator-events": [],
+      "past-event": [pressControl("operator.events.past", "radio"), pressControl(/\d:\d\d/)],
+      "new-event-form": [goBack, pressControl("operator.events.add")],
+      "date-picker": [pressControl("operator.eventForm.startDate")],
+    },
+  },
+  {
+    path: "/operator/:venue/events/:event",
+    login: "operator",
+    scenes: {
+      "event-form": [],
+      "event-cancellation-sheet": [pressControl("operator.cancellation.action")],
+    },
+  },
+  {
+    path: "/operator/:venue",
+    login: createNewOperator,
+    venueName: NEW_VENUE_NAME,
+    scenes: {
+      "console-empty": [],
+      "operator-profile-empty": [pressControl("operator.profile.title")],
+      "operator-wines-empty": [goBack, pressControl("operator.wines.title")],
+      "operator-hours-empty": [goBack, pressControl("operator.hours.title")],
+      "operator-events-empty": [goBack, pressControl("operator.events.title")],
+      "operator-reports-empty": [goBack, pressControl("operator.reports.title")],
+      "feedback-empty": [goBack, pressControl("operator.feedback.title")],
+    },
+  },
+];

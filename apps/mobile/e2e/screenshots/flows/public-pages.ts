@@ -1,0 +1,39 @@
+import { LEGAL_DOCUMENTS } from "@decivino/common";
+import { TEST_LOGINS } from "@decivino/dev-server/seed/test-logins";
+import type { Flow } from "../flow";
+import { enterMailedCode, fillField, pressControl } from "../steps";
+
+const PATHS_BY_NAME = {
+  venue: "/venue/:venue",
+  menu: "/venue/:venue/menu",
+  "table-card": "/venue/:venue/table-card",
+  wine: "/wine/:wine",
+  event: "/event/:event",
+  "event-cancelled": "/event/:cancelledEvent",
+  "not-found": "/unknown",
+  ...Object.fromEntries(LEGAL_DOCUMENTS.map((name) => [name, `/legal/${name}`])),
+};
+
+export const PUBLIC_PAGE_FLOWS: Flow[] = [
+  {
+    path: "/",
+    isPublicPage: true,
+    scenes: {
+      "page-home": [],
+      "page-deletion": [pressControl("profile.deletion.title", "link")],
+      "page-deletion-code": [
+        fillField("auth.email.label", TEST_LOGINS.member),
+        pressControl("auth.email.submit"),
+      ],
+      "page-deletion-done": [
+        enterMailedCode(TEST_LOGINS.member),
+        pressControl("profile.deletion.submit"),
+      ],
+    },
+  },
+  ...Object.entries(PATHS_BY_NAME).map(([name, path]) => ({
+    path,
+    isPublicPage: true,
+    scenes: { [`page-${name}`]: [] },
+  })),
+];
