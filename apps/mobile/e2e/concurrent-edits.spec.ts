@@ -13,7 +13,7 @@ test("each console form keeps what another operator changed in its other fields"
   backend,
   page,
 }) => {
-  const { id, wines } = await backend.getVenueByName("Třetí deci");
+  const { id, wines, events } = await backend.getVenueByName("Třetí deci");
   const { operator: otherOperator } = await backend.signIn("admin");
   const wineId = wines[0]!.id;
   await otherOperator.updateWine(wineId, { extraPours: [{ glassMl: 750, priceMinor: 90_000 }] });
@@ -34,6 +34,13 @@ test("each console form keeps what another operator changed in its other fields"
     name: "Čtvrté deci",
     description: "New terrace",
   });
+
+  const event = events.findLast(({ status }) => status === "scheduled")!;
+  const endsAt = new Date(Date.parse(event.endsAt) + 3_600_000).toISOString();
+  await page.goto(`/operator/${id}/events/${event.id}`);
+  await page.getByLabel("Event title").fill("Furmint evening");
+  await otherOperator.updateEvent(event.id, { endsAt });
+  expect(await saveForm(page)).toMatchObject({ title: "Furmint evening", endsAt });
 
   const hours = [{ weekday: 1, opens: "10:00", closes: "12:00", closed: false }];
   await page.goto(`/operator/${id}/hours`);

@@ -1,16 +1,13 @@
 import type { Page } from "@playwright/test";
 import { randomUUID } from "node:crypto";
 import { expect, expectAccessiblePage, POSITION_PRESETS, test } from "./support/fixtures";
+import { getButton } from "./support/locators";
 
 const LOCATION_DENIED = { permissionAnswers: { location: "deny" } } as const;
 /** The point that the gazetteer returns, from which the sample venues are measured. */
 const OLOMOUC_CENTER = { lat: 49.59552, lng: 17.25175 };
 const VENUE_AT_2_KM = /Hanácká sklenka.*2\.0\skm/;
 const VENUE_AT_8_KM = /Vyhlídka Na Kopečku.*8\.0\skm/;
-
-function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole("button", { name });
-}
 
 async function submitSearch(page: Page, text: string) {
   await page.getByRole("searchbox").click();

@@ -53,7 +53,7 @@ export function BottomSheet({
   }, [sheetId]);
 
   function requestDismissal(): void {
-    if (isDirty) void confirmDiscard().then((isConfirmed) => isConfirmed && onDismiss());
+    if (isDirty) confirmDiscard(onDismiss);
     else onDismiss();
   }
 

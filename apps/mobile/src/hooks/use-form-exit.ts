@@ -9,9 +9,9 @@ export function useFormExit(isDirty: boolean, isSaved: boolean): void {
   const navigation = useNavigation();
   const isFocused = useIsFocused();
 
-  usePreventRemove(isDirty && !isSaved, ({ data }) => {
-    void confirmDiscard().then((isConfirmed) => isConfirmed && navigation.dispatch(data.action));
-  });
+  usePreventRemove(isDirty && !isSaved, ({ data }) =>
+    confirmDiscard(() => navigation.dispatch(data.action)),
+  );
 
   useEffect(() => {
     if (isSaved && isFocused) navigateBack();

@@ -6,22 +6,19 @@ type Confirmation = {
   confirmLabel: string;
   cancelLabel?: string;
   isDestructive?: boolean;
+  onConfirm: () => void;
 };
-type ConfirmationState = {
-  confirmation: (Confirmation & { resolve: (isConfirmed: boolean) => void }) | null;
-};
+
+type ConfirmationState = { confirmation: Confirmation | null };
 
 export const useConfirmationStore = create<ConfirmationState>(() => ({ confirmation: null }));
 
 export function settleConfirmation(isConfirmed: boolean): void {
-  useConfirmationStore.getState().confirmation?.resolve(isConfirmed);
+  const { confirmation } = useConfirmationStore.getState();
   useConfirmationStore.setState({ confirmation: null });
+  if (isConfirmed) confirmation?.onConfirm();
 }
 
-/** Shows a dialog and resolves with whether the user confirmed. */
-export function requestConfirmation(confirmation: Confirmation): Promise<boolean> {
-  settleConfirmation(false);
-  return new Promise((resolve) =>
-    useConfirmationStore.setState({ confirmation: { ...confirmation, resolve } }),
-  );
+export function requestConfirmation(confirmation: Confirmation): void {
+  useConfirmationStore.setState({ confirmation });
 }

@@ -33,6 +33,10 @@ export function useCurrentUser(): User | null {
   return useSessionStore((state) => state.session?.user ?? null);
 }
 
+export function useIsVenueOperator(venueId: string): boolean {
+  return useCurrentUser()?.operatedVenueIds.includes(venueId) ?? false;
+}
+
 export function startSession(session: Session): void {
   useSessionStore.setState({ session, isExpired: false });
 }

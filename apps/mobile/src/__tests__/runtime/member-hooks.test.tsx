@@ -114,8 +114,9 @@ it("registers the push token on start, rotation and sign-in, but not for a guest
 });
 
 it("invalidates the push token of an offline sign-out on reconnection, even after a restart", async () => {
-  const fetch = async (url) =>
-    url.includes("health") ? Response.json({ status: "ok" }) : new Response(null, { status: 204 });
+  const fetch = jest.fn(async (url) =>
+    url.includes("health") ? Response.json({ status: "ok" }) : new Response(null, { status: 204 }),
+  );
   const device = createFakeDevice({ permissionStatuses: { notifications: "granted" } });
   const listPushCalls = () =>
     device

@@ -13,7 +13,7 @@ import { createTestServices } from "./test-runtime";
 const reportError = jest.fn();
 
 function renderRootLayout(HomeScreen) {
-  const fetch = async () => new Response(null, { status: 204 });
+  const fetch = jest.fn(async () => new Response(null, { status: 204 }));
   const services = { ...createTestServices(fetch), crashReporter: { reportError } };
   completeOnboarding();
   renderRouter(

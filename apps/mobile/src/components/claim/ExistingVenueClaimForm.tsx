@@ -8,7 +8,7 @@ import { Notice } from "@/components/Notice";
 import { ScrollContent } from "@/components/ScrollContent";
 import { StatusMessage } from "@/components/StatusMessage";
 import { useCreateClaimMutation, useOwnClaimsQuery } from "@/hooks/claims/use-claims";
-import { useIsVenueOperator } from "@/hooks/ratings/use-rating-access";
+import { useIsVenueOperator } from "@/stores/session-store";
 import { ClaimMessageField } from "./ClaimMessageField";
 import { OpenConsoleButton } from "./OpenConsoleButton";
 import { OwnClaimCard } from "./OwnClaimCard";

@@ -9,9 +9,9 @@ import { Notice } from "@/components/Notice";
 import { SecondaryText } from "@/components/SecondaryText";
 import { SurfaceCard } from "@/components/SurfaceCard";
 import { Tag } from "@/components/Tag";
-import { useIsVenueOperator } from "@/hooks/ratings/use-rating-access";
 import { formatTimestampDate } from "@/lib/device-time";
 import { useLanguage } from "@/stores/preferences-store";
+import { useIsVenueOperator } from "@/stores/session-store";
 import { OpenConsoleButton } from "./OpenConsoleButton";
 
 const TAG_PROPS_BY_STATUS: Record<Claim["status"], Omit<ComponentProps<typeof Tag>, "label">> = {

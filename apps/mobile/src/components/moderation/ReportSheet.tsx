@@ -42,13 +42,7 @@ export function ReportSheet({
       onDismiss={onDismiss}
       footer={
         <>
-          {error && (
-            <Notice
-              tone="negative"
-              icon="alert-circle-outline"
-              message={translateError(error, t)}
-            />
-          )}
+          {error && <Notice tone="negative" message={translateError(error, t)} />}
           <WriteButton
             label={t("moderation.report.submit")}
             disabled={reason === null}

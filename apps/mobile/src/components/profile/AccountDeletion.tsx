@@ -31,12 +31,13 @@ export function AccountDeletion(): ReactElement | null {
   if (!user) return null;
 
   function confirmDeletion(): void {
-    void requestConfirmation({
+    requestConfirmation({
       title: t("profile.deletion.confirmTitle"),
       message: t("profile.deletion.confirmMessage"),
       confirmLabel: t("profile.deletion.confirm"),
       isDestructive: true,
-    }).then((isConfirmed) => isConfirmed && mutate());
+      onConfirm: () => mutate(),
+    });
   }
 
   return (

@@ -4,8 +4,8 @@ import { useTranslation } from "react-i18next";
 import { MenuRow } from "@/components/MenuRow";
 import { RowGroup } from "@/components/RowGroup";
 import { Section } from "@/components/Section";
-import { useIsVenueOperator } from "@/hooks/ratings/use-rating-access";
 import { runMemberAction } from "@/lib/member-action";
+import { useIsVenueOperator } from "@/stores/session-store";
 import { ReportRow } from "./ReportRow";
 
 type VenueListingSectionProps = { venueId: string };

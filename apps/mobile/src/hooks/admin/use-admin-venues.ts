@@ -132,7 +132,7 @@ export function useOperatorRemoval(): (link: OperatorLink) => void {
   });
 
   return (link) =>
-    void requestConfirmation({
+    requestConfirmation({
       title: t("admin.operatorRemoval.title"),
       message: t("admin.operatorRemoval.message", {
         email: link.operator.email,
@@ -140,5 +140,6 @@ export function useOperatorRemoval(): (link: OperatorLink) => void {
       }),
       confirmLabel: t("admin.remove"),
       isDestructive: true,
-    }).then((isConfirmed) => isConfirmed && mutate(link));
+      onConfirm: () => mutate(link),
+    });
 }

@@ -58,11 +58,12 @@ export function useClaimApproval({ id, venueName, claimant }: AdminClaim): Claim
   );
 
   function requestApproval(): void {
-    void requestConfirmation({
+    requestConfirmation({
       title: t("admin.claims.approval.title"),
       message: t("admin.claims.approval.message", { name: venueName, email: claimant.email }),
       confirmLabel: t("admin.confirmApproval"),
-    }).then((isConfirmed) => isConfirmed && mutate({ claimId: id }));
+      onConfirm: () => mutate({ claimId: id }),
+    });
   }
 
   return { requestApproval, isPending: isPending && variables.claimId === id };

@@ -54,10 +54,11 @@ export function useReplyRemoval(): (ratingId: string) => void {
   });
 
   return (ratingId) =>
-    void requestConfirmation({
+    requestConfirmation({
       title: t("admin.replyRemoval.title"),
       message: t("admin.replyRemoval.message"),
       confirmLabel: t("admin.remove"),
       isDestructive: true,
-    }).then((isConfirmed) => isConfirmed && mutate(ratingId));
+      onConfirm: () => mutate(ratingId),
+    });
 }

@@ -28,12 +28,13 @@ export function useSuspensionAction(): (user: AdminUser, relation: UserRelation)
   const { mutate: toggleSuspension } = useSuspensionToggle();
 
   function requestSuspension(user: AdminUser): void {
-    void requestConfirmation({
+    requestConfirmation({
       title: t("admin.users.suspension.title"),
       message: t("admin.users.suspension.message", { email: user.email }),
       confirmLabel: t("admin.users.suspension.confirm"),
       isDestructive: true,
-    }).then((isConfirmed) => isConfirmed && toggleSuspension(user));
+      onConfirm: () => toggleSuspension(user),
+    });
   }
 
   return (user, relation) => ({

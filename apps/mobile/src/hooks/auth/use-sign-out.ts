@@ -20,11 +20,12 @@ export function useSignOut(): () => void {
   }
 
   function confirmSignOut(): void {
-    void requestConfirmation({
+    requestConfirmation({
       title: t("profile.signOutOffline.title"),
       message: t("profile.signOutOffline.message"),
       confirmLabel: t("profile.signOut"),
-    }).then((isConfirmed) => isConfirmed && signOut());
+      onConfirm: () => signOut(),
+    });
   }
 
   return isOffline ? confirmSignOut : signOut;

@@ -53,11 +53,12 @@ export function useCalendarEntry(event: EventWithVenue): CalendarEntryControls {
     // The second tap of a double tap can arrive before `isPending` has rendered.
     if (queryClient.isMutating({ mutationKey }) > 0) return;
     if (status !== "added") return mutate();
-    void requestConfirmation({
+    requestConfirmation({
       title: t("event.calendar.duplicate.title"),
       message: t("event.calendar.duplicate.message"),
       confirmLabel: t("event.calendar.duplicate.confirm"),
-    }).then((isConfirmed) => isConfirmed && mutate());
+      onConfirm: () => mutate(),
+    });
   }
 
   return { status, isPending, addEntry };

@@ -4,6 +4,7 @@ import { randomUUID } from "expo-crypto";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useAppRuntime } from "@/hooks/use-app-runtime";
+import type { FormSubmission } from "@/lib/form/edited-fields";
 import { showToast } from "@/stores/toast-store";
 import { updateCachedVenue } from "./use-operator-venue";
 
@@ -19,17 +20,17 @@ function cacheEvent(queryClient: QueryClient, savedEvent: VenueEvent): void {
 export function useSaveEventMutation(
   venueId: string,
   eventId: string | undefined,
-): UseMutationResult<VenueEvent, Error, CreateEventInput> {
+): UseMutationResult<VenueEvent, Error, FormSubmission<CreateEventInput>> {
   const { t } = useTranslation();
   const { backendClient, queryClient } = useAppRuntime();
   const [newEventId] = useState(randomUUID);
 
   return useMutation({
     meta: { hasInlineError: true },
-    mutationFn: (fields) =>
+    mutationFn: ({ fields, editedFields }) =>
       eventId === undefined
         ? backendClient.operator.createEvent(venueId, { ...fields, id: newEventId })
-        : backendClient.operator.updateEvent(eventId, fields),
+        : backendClient.operator.updateEvent(eventId, editedFields),
     onSuccess(event) {
       cacheEvent(queryClient, event);
       showToast(t(eventId === undefined ? "operator.eventForm.published" : "common.saved"));

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { runMemberAction } from "@/lib/member-action";
 import { useIsOffline } from "@/stores/connectivity-store";
-import { getActiveSession, useCurrentUser } from "@/stores/session-store";
+import { getActiveSession, useIsVenueOperator } from "@/stores/session-store";
 import { showToast } from "@/stores/toast-store";
 
 type RatingAccess = {
@@ -10,10 +10,6 @@ type RatingAccess = {
   /** Signs a guest in, then calls `openForm` unless they operate the venue. */
   startRating: (openForm: () => void) => void;
 };
-
-export function useIsVenueOperator(venueId: string): boolean {
-  return useCurrentUser()?.operatedVenueIds.includes(venueId) ?? false;
-}
 
 /** Applies to the venue and to each of its wines. */
 export function useRatingAccess(venueId: string): RatingAccess {

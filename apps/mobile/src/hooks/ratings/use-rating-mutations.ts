@@ -94,14 +94,15 @@ export function useRatingDeletion(rating: RatingDetail): RatingDeletion {
   });
 
   function requestDeletion(): void {
-    void requestConfirmation({
+    requestConfirmation({
       title: t("rating.deletion.title"),
       message: t("rating.deletion.message", {
         name: rating.type === "wine" ? rating.wineName : rating.venueName,
       }),
       confirmLabel: t("common.delete"),
       isDestructive: true,
-    }).then((isConfirmed) => isConfirmed && mutate(rating));
+      onConfirm: () => mutate(rating),
+    });
   }
 
   return { requestDeletion, isPending: isPending && variables.id === rating.id };

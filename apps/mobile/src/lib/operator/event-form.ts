@@ -16,7 +16,7 @@ import { hasEventEnded } from "@/lib/venue-time";
 import { createFormIssue } from "./form-issues";
 
 const LATEST_OVERNIGHT_END_TIME = "06:00";
-const TIME_FIELD_NAMES = ["startsAt", "endsAt"] as const;
+export const TIME_FIELD_NAMES = ["startsAt", "endsAt"] as const;
 type TimeFieldName = (typeof TIME_FIELD_NAMES)[number];
 
 /** Wall-clock readings in the venue's time zone. */

@@ -21,12 +21,13 @@ export function ListingReportCard({ report }: ListingReportCardProps): ReactElem
   }
 
   function requestVenueHiding(): void {
-    void requestConfirmation({
+    requestConfirmation({
       title: t("admin.reports.hideVenue.title"),
       message: t("admin.reports.hideVenue.message", { name: venueName }),
       confirmLabel: t("admin.venues.hide"),
       isDestructive: true,
-    }).then((isConfirmed) => isConfirmed && resolveReport({ report, hidesVenue: true }));
+      onConfirm: () => resolveReport({ report, hidesVenue: true }),
+    });
   }
 
   return (

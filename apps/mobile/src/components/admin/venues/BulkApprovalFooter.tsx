@@ -16,19 +16,19 @@ export function BulkApprovalFooter({ searchText }: BulkApprovalFooterProps): Rea
   const labelKey = venueCount < LIMITS.venuesPerStatusChange ? "approveAll" : "approveFirst";
   if (venueCount <= 1) return null;
 
-  async function requestApproval(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
+  function requestApproval(): void {
+    requestConfirmation({
       title: t("admin.venues.bulk.title"),
       message: t("admin.venues.bulk.consequence", { venueCount }),
       confirmLabel: t("admin.confirmApproval"),
-    });
-    if (!isConfirmed) return;
-    changeStatus({
-      venueIds,
-      status: "approved",
-      previousStatus: "pending",
-      getSuccessMessage: (approvedCount) =>
-        t("admin.venues.bulk.done", { venueCount: approvedCount }),
+      onConfirm: () =>
+        changeStatus({
+          venueIds,
+          status: "approved",
+          previousStatus: "pending",
+          getSuccessMessage: (approvedCount) =>
+            t("admin.venues.bulk.done", { venueCount: approvedCount }),
+        }),
     });
   }
 
@@ -37,7 +37,7 @@ export function BulkApprovalFooter({ searchText }: BulkApprovalFooterProps): Rea
       <WriteButton
         icon="check-all"
         label={t(`admin.venues.bulk.${labelKey}`, { venueCount })}
-        onPress={() => void requestApproval()}
+        onPress={requestApproval}
       />
     </ScreenFooter>
   );

@@ -12,13 +12,14 @@ export function CancelEventButton({ event }: CancelEventButtonProps): ReactEleme
   const { mutate, isPending } = useCancelEventMutation();
 
   function requestCancellation(): void {
-    void requestConfirmation({
+    requestConfirmation({
       title: t("operator.cancellation.title"),
       message: t("operator.cancellation.message", { title: event.title }),
       confirmLabel: t("operator.cancellation.confirm"),
       cancelLabel: t("operator.cancellation.keep"),
       isDestructive: true,
-    }).then((isConfirmed) => isConfirmed && mutate(event.id));
+      onConfirm: () => mutate(event.id),
+    });
   }
 
   return (

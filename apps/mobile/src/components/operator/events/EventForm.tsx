@@ -8,12 +8,14 @@ import { useAppForm } from "@/components/form/use-app-form";
 import { Notice } from "@/components/Notice";
 import { useSaveEventMutation } from "@/hooks/operator/use-event-mutations";
 import { useCurrentMinute } from "@/hooks/use-current-minute";
+import { hasEditedField, pickEditedFields } from "@/lib/form/edited-fields";
 import {
   changePeriodEnd,
   createEventFormSchema,
   createEventFormValues,
   isRescheduled,
   movePeriod,
+  TIME_FIELD_NAMES,
   toEventFormValues,
   type EditedPeriod,
 } from "@/lib/operator/event-form";
@@ -42,11 +44,20 @@ export function EventForm({ venue, event, template }: EventFormProps): ReactElem
       : createEventFormValues(timeZone, now, template),
     validationLogic: revalidateLogic(),
     validators: { onDynamic: schema },
-    onSubmit: ({ value }) => mutation.mutate(schema.parse(value)),
+    onSubmit({ value, formApi }) {
+      const fields = schema.parse(value);
+      const editedFields = pickEditedFields(formApi.state, fields, {
+        startsAt: TIME_FIELD_NAMES,
+        endsAt: TIME_FIELD_NAMES,
+      });
+      mutation.mutate({ fields, editedFields });
+    },
   });
-  const change = useStore(form.store, ({ values }) => {
+  const change = useStore(form.store, (state) => {
     if (!event) return "published";
-    return isRescheduled(values, event, timeZone) ? "rescheduled" : "edited";
+    return hasEditedField(state, TIME_FIELD_NAMES) && isRescheduled(state.values, event, timeZone)
+      ? "rescheduled"
+      : "edited";
   });
   // The start passes through other times while it is typed, so the duration is taken from here.
   const [referencePeriod, setReferencePeriod] = useState<EditedPeriod>(form.state.values);

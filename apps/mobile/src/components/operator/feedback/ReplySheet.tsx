@@ -21,14 +21,14 @@ export function ReplySheet({ review, onDismiss }: ReplySheetProps): ReactElement
     onSubmit: ({ value }) => saveMutation.mutate(value.reply, { onSuccess: onDismiss }),
   });
 
-  async function requestDeletion(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
+  function requestDeletion(): void {
+    requestConfirmation({
       title: t("operator.reply.deletion.title"),
       message: t("operator.reply.deletion.message"),
       confirmLabel: t("common.delete"),
       isDestructive: true,
+      onConfirm: () => deleteMutation.mutate(undefined, { onSuccess: onDismiss }),
     });
-    if (isConfirmed) deleteMutation.mutate(undefined, { onSuccess: onDismiss });
   }
 
   return (
@@ -56,7 +56,7 @@ export function ReplySheet({ review, onDismiss }: ReplySheetProps): ReactElement
             label={t("operator.reply.deletion.action")}
             isDestructive
             isPending={deleteMutation.isPending}
-            onPress={() => void requestDeletion()}
+            onPress={requestDeletion}
           />
         )}
       </form.FormSheet>

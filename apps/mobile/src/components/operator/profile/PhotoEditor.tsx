@@ -26,12 +26,13 @@ export function PhotoEditor({ venue }: PhotoEditorProps): ReactElement {
   const isPending = uploadMutation.isPending || deleteMutation.isPending;
 
   function requestDeletion(): void {
-    void requestConfirmation({
+    requestConfirmation({
       title: t("operator.photo.deletion.title"),
       message: t("operator.photo.deletion.message"),
       confirmLabel: t("common.delete"),
       isDestructive: true,
-    }).then((isConfirmed) => isConfirmed && deleteMutation.mutate());
+      onConfirm: () => deleteMutation.mutate(),
+    });
   }
 
   return (

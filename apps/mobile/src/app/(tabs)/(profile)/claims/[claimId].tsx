@@ -1,12 +1,11 @@
 import { useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { AccessGuard } from "@/components/AccessGuard";
 import { ExistingVenueClaimForm } from "@/components/claim/ExistingVenueClaimForm";
 import { NewVenueClaimForm } from "@/components/claim/NewVenueClaimForm";
 import { NotFoundMessage } from "@/components/NotFoundMessage";
+import { ProtectedScreen } from "@/components/ProtectedScreen";
 import { QueryBoundary } from "@/components/QueryBoundary";
-import { Screen } from "@/components/Screen";
 import { useOwnClaimsQuery } from "@/hooks/claims/use-claims";
 
 export default function ClaimResubmissionScreen(): ReactElement {
@@ -22,10 +21,8 @@ export default function ClaimResubmissionScreen(): ReactElement {
   }
 
   return (
-    <AccessGuard minimumRole="member">
-      <Screen title={claim?.venueName ?? t("profile.claims")}>
-        <QueryBoundary query={claimsQuery}>{renderForm}</QueryBoundary>
-      </Screen>
-    </AccessGuard>
+    <ProtectedScreen title={claim?.venueName ?? t("profile.claims")}>
+      <QueryBoundary query={claimsQuery}>{renderForm}</QueryBoundary>
+    </ProtectedScreen>
   );
 }

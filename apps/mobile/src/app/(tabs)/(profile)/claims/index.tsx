@@ -1,17 +1,14 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { AccessGuard } from "@/components/AccessGuard";
 import { OwnClaimList } from "@/components/claim/OwnClaimList";
-import { Screen } from "@/components/Screen";
+import { ProtectedScreen } from "@/components/ProtectedScreen";
 
 export default function OwnClaimsScreen(): ReactElement {
   const { t } = useTranslation();
 
   return (
-    <AccessGuard minimumRole="member">
-      <Screen title={t("profile.claims")}>
-        <OwnClaimList />
-      </Screen>
-    </AccessGuard>
+    <ProtectedScreen title={t("profile.claims")}>
+      <OwnClaimList />
+    </ProtectedScreen>
   );
 }

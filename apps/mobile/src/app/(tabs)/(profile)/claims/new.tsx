@@ -1,17 +1,14 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { AccessGuard } from "@/components/AccessGuard";
 import { NewVenueClaimForm } from "@/components/claim/NewVenueClaimForm";
-import { Screen } from "@/components/Screen";
+import { ProtectedScreen } from "@/components/ProtectedScreen";
 
 export default function NewVenueClaimScreen(): ReactElement {
   const { t } = useTranslation();
 
   return (
-    <AccessGuard minimumRole="member">
-      <Screen title={t("profile.listVenue")}>
-        <NewVenueClaimForm />
-      </Screen>
-    </AccessGuard>
+    <ProtectedScreen title={t("profile.listVenue")}>
+      <NewVenueClaimForm />
+    </ProtectedScreen>
   );
 }

@@ -6,9 +6,8 @@ import { VenueRatingForm } from "@/components/rating/VenueRatingForm";
 import { Screen } from "@/components/Screen";
 import { StatusMessage } from "@/components/StatusMessage";
 import { useOwnRatingQuery } from "@/hooks/ratings/use-own-rating-query";
-import { useIsVenueOperator } from "@/hooks/ratings/use-rating-access";
 import { useCachedVenueSummary } from "@/hooks/venues/use-cached-venue-summary";
-import { useCurrentUser } from "@/stores/session-store";
+import { useCurrentUser, useIsVenueOperator } from "@/stores/session-store";
 
 export default function VenueRatingScreen(): ReactElement {
   const { t } = useTranslation();
