@@ -51,7 +51,8 @@ export const useSearchStore = create<SearchState>()(
       ...createPersistOptions<SearchState, StoredSearch>("search", storedSearchSchema),
       // The rounded centre is the only stored trace of the user's position.
       partialize: ({ center, radiusKm, viewMode, recentPlaces, recentVenueIds }) => ({
-        center: center && { ...center, ...roundCoordinates(center) },
+        center:
+          center?.kind === "place" ? center : center && { ...center, ...roundCoordinates(center) },
         radiusKm,
         viewMode,
         recentPlaces,

@@ -8,6 +8,7 @@ export const common = {
   back: "Zpět",
   cancel: "Zrušit",
   close: "Zavřít",
+  dismissToast: "Skrýt zprávu",
   dismissSheet: "Skrýt panel",
   save: "Uložit",
   saved: "Uloženo",

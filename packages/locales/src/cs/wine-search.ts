@@ -8,6 +8,7 @@ export const wineSearch = {
     rating: "Mnoho dobrých hodnocení má větší váhu než jediné",
     price: "Podle ceny za 100\u00a0ml, bez ohledu na objem skleničky",
   },
+  plannedTime: "Otevírací doba pro termín {{dateTime}}",
   pricePer100Ml: "{{price}} / 100\u00a0ml",
   mixedCurrencies: "Ceny v různých měnách řadíme zvlášť.",
   showAll: "Zobrazit všechna vína",

@@ -8,6 +8,7 @@ export const common = {
   back: "Back",
   cancel: "Cancel",
   close: "Close",
+  dismissToast: "Hide message",
   dismissSheet: "Dismiss panel",
   save: "Save",
   saved: "Saved",

@@ -8,6 +8,7 @@ export const wineSearch = {
     rating: "Many good ratings count for more than one",
     price: "Compared per 100\u00a0ml, whatever the glass",
   },
+  plannedTime: "Open or closed on {{dateTime}}",
   pricePer100Ml: "{{price}} / 100\u00a0ml",
   mixedCurrencies: "Prices in different currencies are sorted separately.",
   showAll: "Show all wines",

@@ -8,6 +8,7 @@ export const common = {
   back: "Wstecz",
   cancel: "Anuluj",
   close: "Zamknij",
+  dismissToast: "Ukryj komunikat",
   dismissSheet: "Ukryj panel",
   save: "Zapisz",
   saved: "Zapisano",

@@ -8,6 +8,7 @@ export const wineSearch = {
     rating: "Wiele dobrych ocen znaczy więcej niż jedna",
     price: "Według ceny za 100\u00a0ml, niezależnie od pojemności kieliszka",
   },
+  plannedTime: "Godziny otwarcia dla terminu {{dateTime}}",
   pricePer100Ml: "{{price}} / 100\u00a0ml",
   mixedCurrencies: "Ceny w różnych walutach sortujemy osobno.",
   showAll: "Pokaż wszystkie wina",

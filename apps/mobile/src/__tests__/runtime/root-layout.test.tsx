@@ -98,6 +98,16 @@ it("shows a toast above an open keyboard, and announces it on iOS", async () => 
   );
 });
 
+it("dismisses a toast with its close button", async () => {
+  renderRootLayout(() => <Text>Home</Text>);
+  await screen.findByText("Home");
+  await act(async () => showToast("Saved"));
+
+  fireEvent.press(screen.getByLabelText(i18n.t("common.dismissToast")));
+
+  expect(screen.queryByText("Saved")).toBeNull();
+});
+
 it("replaces a screen that fails to render, reports the error and recovers on retry", async () => {
   // React logs each error that a boundary catches.
   jest.spyOn(console, "error").mockImplementation(() => {});

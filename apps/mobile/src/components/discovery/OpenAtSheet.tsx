@@ -1,4 +1,4 @@
-import type { LocalDateTime } from "@decivino/common";
+import { addDays, type LocalDateTime } from "@decivino/common";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ActionButton } from "@/components/ActionButton";
@@ -10,14 +10,18 @@ import { setOpenFilter } from "@/stores/search-store";
 import { DayPicker } from "./DayPicker";
 import { TimeStepper } from "./TimeStepper";
 
-const DEFAULT_TIME = "19:00";
+const DEFAULT_HOUR = 19;
 
 type OpenAtSheetProps = { plannedTime: LocalDateTime | null; onDismiss: () => void };
 
 export function OpenAtSheet({ plannedTime, onDismiss }: OpenAtSheetProps): ReactElement {
   const { t } = useTranslation();
-  const today = getDeviceDate(useCurrentMinute());
-  const [draft, setDraft] = useState(plannedTime ?? { date: today, time: DEFAULT_TIME });
+  const now = useCurrentMinute();
+  const today = getDeviceDate(now);
+  const defaultDate = now.getHours() < DEFAULT_HOUR ? today : addDays(today, 1);
+  const [draft, setDraft] = useState(
+    plannedTime ?? { date: defaultDate, time: `${DEFAULT_HOUR}:00` },
+  );
 
   function applyFilter(openFilter: LocalDateTime | null): void {
     setOpenFilter(openFilter);

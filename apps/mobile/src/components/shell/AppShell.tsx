@@ -4,10 +4,17 @@ import { StyleSheet, View } from "react-native";
 import { Portal, useTheme } from "react-native-paper";
 import { SignInOverlay } from "@/components/auth/SignInOverlay";
 import { useIsSignInPromptOpen } from "@/stores/sign-in-prompt-store";
+import { expireToast } from "@/stores/toast-store";
 import { AccessibilityLayer } from "./AccessibilityLayer";
 import { BackgroundTasks } from "./BackgroundTasks";
 import { ConfirmationHost } from "./ConfirmationHost";
 import { ToastHost } from "./ToastHost";
+
+/** A touch outside the toast means that the user has continued. The touch keeps its target. */
+function handleTouchStart(): boolean {
+  expireToast();
+  return false;
+}
 
 /** The navigator and the layers above it. */
 export function AppShell(): ReactElement {
@@ -20,7 +27,12 @@ export function AppShell(): ReactElement {
       value={{ ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } }}
     >
       {/* The screens have their own portal host, so that `aria-hidden` covers their sheets too. */}
-      <View aria-hidden={isSignInPromptOpen} collapsable={false} style={styles.screens}>
+      <View
+        aria-hidden={isSignInPromptOpen}
+        collapsable={false}
+        onStartShouldSetResponderCapture={handleTouchStart}
+        style={styles.screens}
+      >
         <Portal.Host>
           <AccessibilityLayer>
             <Stack screenOptions={{ headerShown: false }} />

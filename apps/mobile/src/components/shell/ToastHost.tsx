@@ -1,9 +1,11 @@
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { Portal, Snackbar } from "react-native-paper";
 import { useAnnouncement } from "@/hooks/use-announcement";
 import { useKeyboardHeight } from "@/hooks/use-keyboard-height";
 import { RADIUS } from "@/lib/theme";
+import { useIsOffline } from "@/stores/connectivity-store";
 import { dismissToast, useToastStore } from "@/stores/toast-store";
 
 const DURATION_MS = 4000;
@@ -11,8 +13,12 @@ const DURATION_WITH_ACTION_MS = 8000;
 
 /** Clears the tab bar and a screen's footer button. */
 const BOTTOM_OFFSET = 136;
+/** Also clears the offline banner and the reason why the button is disabled. */
+const OFFLINE_BOTTOM_OFFSET = 192;
 
 export function ToastHost(): ReactElement | null {
+  const { t } = useTranslation();
+  const bottomOffset = useIsOffline() ? OFFLINE_BOTTOM_OFFSET : BOTTOM_OFFSET;
   const { toast, toastId } = useToastStore();
   const keyboardHeight = useKeyboardHeight();
   useAnnouncement(toast?.message);
@@ -27,7 +33,10 @@ export function ToastHost(): ReactElement | null {
         action={toast.action}
         duration={toast.action ? DURATION_WITH_ACTION_MS : DURATION_MS}
         onDismiss={() => dismissToast(toastId)}
-        wrapperStyle={{ bottom: BOTTOM_OFFSET + keyboardHeight }}
+        icon="close"
+        iconAccessibilityLabel={t("common.dismissToast")}
+        onIconPress={() => dismissToast(toastId)}
+        wrapperStyle={{ bottom: bottomOffset + keyboardHeight }}
         style={styles.toast}
       >
         {toast.message}

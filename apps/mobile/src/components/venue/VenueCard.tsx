@@ -45,6 +45,9 @@ export function VenueCard({
             <Text variant="titleMedium" numberOfLines={2}>
               {venue.name}
             </Text>
+            {distanceKm === undefined && (
+              <SecondaryText variant="bodySmall">{venue.address}</SecondaryText>
+            )}
             <SecondaryText variant="bodySmall">
               {distanceKm === undefined
                 ? wineCountText

@@ -9,14 +9,17 @@ import { OpenStatusTag } from "@/components/venue/OpenStatusTag";
 import { VenuePhoto } from "@/components/venue/VenuePhoto";
 import { WineRow } from "@/components/wine/WineRow";
 import type { NearbyWine } from "@/lib/discovery/nearby-wines";
+import { getPlannedInstant } from "@/lib/discovery/open-filter";
 import { SPACING } from "@/lib/theme";
 import { useLanguage } from "@/stores/preferences-store";
+import { useOpenFilter } from "@/stores/search-store";
 
 type WineResultCardProps = { wine: NearbyWine };
 
 export function WineResultCard({ wine }: WineResultCardProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
+  const statusInstant = getPlannedInstant(useOpenFilter(), wine.venue.timeZone);
   const price = formatMoney(calculatePricePer100Ml(wine), wine.currency, language);
 
   return (
@@ -33,7 +36,7 @@ export function WineResultCard({ wine }: WineResultCardProps): ReactElement {
               </SecondaryText>
             </Text>
             <View style={styles.status}>
-              <OpenStatusTag schedule={wine.venue} />
+              <OpenStatusTag schedule={wine.venue} instant={statusInstant} />
               <SecondaryText variant="bodySmall">
                 {t("wineSearch.pricePer100Ml", { price })}
               </SecondaryText>

@@ -8,6 +8,7 @@ import { SelectChip } from "@/components/discovery/SelectChip";
 import { SearchField } from "@/components/SearchField";
 import { useDebouncedValue } from "@/hooks/use-debounced-value";
 import { SPACING } from "@/lib/theme";
+import { PlannedTimeNote } from "./PlannedTimeNote";
 import { WineResults } from "./WineResults";
 import { WineStyleChips, type WineStyleFilter } from "./WineStyleChips";
 
@@ -45,6 +46,7 @@ export function WineSearch({ center }: WineSearchProps): ReactElement {
           onSelect={setSort}
         />
       </ChipRow>
+      <PlannedTimeNote />
       <WineResults center={center} criteria={{ q, sort, ...filter }} onClear={clearCriteria} />
     </>
   );

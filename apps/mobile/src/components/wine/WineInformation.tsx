@@ -1,9 +1,11 @@
 import { formatWineStyle, formatWineTitle } from "@decivino/common";
 import type { WineWithVenue } from "@decivino/validators";
+import { router } from "expo-router";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
+import { MenuRow } from "@/components/MenuRow";
 import { AverageRating } from "@/components/rating/AverageRating";
 import { RatingSummary } from "@/components/rating/RatingSummary";
 import { RowGroup } from "@/components/RowGroup";
@@ -38,6 +40,11 @@ export function WineInformation({ wine, cover }: WineInformationProps): ReactEle
       {wine.description !== "" && <Text variant="bodyLarge">{wine.description}</Text>}
       <RowGroup>
         <VenueLinkRow venue={wine.venue} />
+        <MenuRow
+          icon="glass-wine"
+          title={t("vocabulary.wineCount", { count: wine.venue.activeWineCount })}
+          onPress={() => router.push(`/venue/${wine.venue.id}/wines`)}
+        />
         <ReportRow targetType="wine" targetId={wine.id} />
       </RowGroup>
       <Section title={t("rating.title")} description={t("rating.verificationNote")}>
