@@ -32,3 +32,11 @@ export async function signInWithEmptyQueues(backend: TestBackend) {
   for (const { id } of (await admin.listReports()).items) await admin.resolveReport(id);
   return account;
 }
+
+/** Two venues wait without a claim, as they do after an import. */
+export async function signInWithUnclaimedVenues(backend: TestBackend) {
+  const account = await backend.signIn("admin");
+  for (const name of ["Na Úponku", "Vývrtka a knihy"])
+    await account.admin.setVenueStatus((await backend.getVenueByName(name)).id, "pending");
+  return account;
+}

@@ -43,13 +43,13 @@ export function fillField(label: Label, text: string, role: Role = "textbox"): S
   return async (context) => (await findControl(context, label, role)).fill(text);
 }
 
-export function waitForText(label: Label): Step {
+export function waitForText(label: Label, state: "visible" | "hidden" = "visible"): Step {
   return (context) =>
     context.page
       .getByText(createPattern(label, context))
       .filter({ visible: true })
       .first()
-      .waitFor();
+      .waitFor({ state });
 }
 
 export function setNetworkMode(mode: Parameters<AppDriver["setNetworkMode"]>[0]): Step {

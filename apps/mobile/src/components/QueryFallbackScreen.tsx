@@ -16,7 +16,11 @@ export function QueryFallbackScreen({
 }: QueryFallbackScreenProps): ReactElement {
   return (
     <Screen title={title}>
-      {error ? <QueryFailure error={error} onRetry={() => void refetch()} /> : <Skeleton />}
+      {error ? (
+        <QueryFailure error={error} onRetry={() => void refetch()} />
+      ) : (
+        <Skeleton hasCover rowCount={2} />
+      )}
     </Screen>
   );
 }

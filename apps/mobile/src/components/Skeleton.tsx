@@ -17,11 +17,13 @@ const PULSE_ANIMATION = {
 
 type SkeletonProps = {
   rowCount?: number;
+  /** Starts with the shapes of a picture and a title. */
+  hasCover?: boolean;
   /** False inside a container that already has the screen's edge padding. */
   isPadded?: boolean;
 };
 
-export function Skeleton({ rowCount = 4, isPadded = true }: SkeletonProps): ReactElement {
+export function Skeleton({ rowCount = 4, hasCover, isPadded = true }: SkeletonProps): ReactElement {
   const { t } = useTranslation();
   const fill = { backgroundColor: useColors().surfaceVariant };
   const isMotionReduced = useReducedMotion();
@@ -33,6 +35,12 @@ export function Skeleton({ rowCount = 4, isPadded = true }: SkeletonProps): Reac
       aria-label={t("common.loading")}
       style={[styles.list, isPadded && styles.padded, !isMotionReduced && PULSE_ANIMATION]}
     >
+      {hasCover && (
+        <>
+          <View style={[styles.cover, fill]} />
+          <View style={[styles.title, fill]} />
+        </>
+      )}
       {Array.from({ length: rowCount }, (_, index) => (
         <SurfaceCard key={index} style={styles.row}>
           <View style={[styles.thumbnail, fill]} />
@@ -50,6 +58,13 @@ export function Skeleton({ rowCount = 4, isPadded = true }: SkeletonProps): Reac
 const styles = StyleSheet.create({
   list: { flexShrink: 1, gap: SPACING.md, overflow: "hidden" },
   padded: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
+  cover: { aspectRatio: 2, borderRadius: RADIUS.card },
+  title: {
+    width: "60%",
+    height: SPACING.xl,
+    marginVertical: SPACING.sm,
+    borderRadius: RADIUS.pill,
+  },
   row: { flexDirection: "row", alignItems: "center" },
   thumbnail: { width: 64, height: 64, borderRadius: RADIUS.control },
   lines: { flex: 1, gap: SPACING.sm },

@@ -1,4 +1,4 @@
-import { signInWithEmptyQueues } from "../accounts";
+import { signInWithEmptyQueues, signInWithUnclaimedVenues } from "../accounts";
 import type { Flow } from "../flow";
 import { closeSheet, fillField, pressControl, waitForText } from "../steps";
 
@@ -7,7 +7,7 @@ const openQueue = (name: string) => pressControl(`admin.${name}.title`, "tab");
 export const ADMIN_FLOWS: Flow[] = [
   {
     path: "/admin",
-    login: "admin",
+    login: signInWithUnclaimedVenues,
     scenes: {
       "admin-claims": [],
       "claim-actions-sheet": [pressControl("admin.moreActions")],
@@ -18,7 +18,7 @@ export const ADMIN_FLOWS: Flow[] = [
       "admin-rating-sheet": [pressControl("admin.moreActions")],
       "rating-hiding-sheet": [pressControl("admin.ratings.hide")],
       "admin-venues": [closeSheet, openQueue("venues")],
-      "bulk-approval-sheet": [pressControl("admin.venues.bulk.action")],
+      "bulk-approval-sheet": [pressControl("admin.venues.bulk.approveAll")],
     },
   },
   {

@@ -23,7 +23,11 @@ export const OPERATOR_FLOWS: Flow[] = [
     },
   },
   { path: "/venue/:venue/claim", login: "member", scenes: { "claim-form": [] } },
-  { path: "/claims", login: createNewOperator, scenes: { claims: [] } },
+  {
+    path: "/claims",
+    login: createNewOperator,
+    scenes: { claims: [], "claim-resubmission": [pressControl("claim.resubmit")] },
+  },
   {
     path: "/operator/:venue",
     login: "operator",

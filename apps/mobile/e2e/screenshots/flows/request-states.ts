@@ -27,13 +27,21 @@ const SCREENS_BY_NAME: Record<string, Omit<Flow, "scenes">> = {
   admin: { path: "/admin", login: "admin" },
 };
 
+const waitForBanner = (state: "visible" | "hidden") => waitForText("common.offlineBanner", state);
+
 export const REQUEST_STATE_FLOWS = Object.entries(SCREENS_BY_NAME).map(([name, screen]): Flow => ({
   ...screen,
   networkMode: "hang",
   scenes: {
     [`${name}-loading`]: [],
-    [`${name}-error`]: [setNetworkMode("server-error"), restartApp, waitForText("common.retry")],
+    [`${name}-error`]: [setNetworkMode("server-error"), restartApp, waitForBanner("visible")],
     // Reconnecting fetches the data that the screen then shows offline.
-    [`${name}-offline`]: [goOffline, setNetworkMode("online"), goOffline],
+    [`${name}-offline`]: [
+      goOffline,
+      setNetworkMode("online"),
+      waitForBanner("hidden"),
+      goOffline,
+      waitForBanner("visible"),
+    ],
   },
 }));

@@ -3,7 +3,7 @@ import { useRef, useState, type ReactElement } from "react";
 import { Pressable, StyleSheet, TextInput } from "react-native";
 import { useTheme } from "react-native-paper";
 import { SecondaryText } from "@/components/SecondaryText";
-import { RADIUS, SPACING } from "@/lib/theme";
+import { LIMITED_FONT_SCALE, RADIUS, SPACING } from "@/lib/theme";
 
 type TimeInputProps = {
   label: string;
@@ -26,18 +26,21 @@ export function TimeInput({ label, time, hasError, onChange }: TimeInputProps): 
       accessible={false}
       tabIndex={-1}
       onPress={() => inputRef.current?.focus()}
-      style={[
-        styles.outline,
-        { backgroundColor: colors.surface, borderColor: hasError ? colors.error : outlineColor },
-      ]}
+      style={[styles.outline, { borderColor: hasError ? colors.error : outlineColor }]}
     >
-      <SecondaryText aria-hidden variant="labelSmall" style={hasError && { color: colors.error }}>
+      <SecondaryText
+        aria-hidden
+        variant="labelSmall"
+        maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+        style={hasError && { color: colors.error }}
+      >
         {label}
       </SecondaryText>
       <TextInput
         ref={inputRef}
         aria-label={label}
         inputMode="decimal"
+        maxFontSizeMultiplier={LIMITED_FONT_SCALE}
         selectTextOnFocus
         value={typedText ?? time}
         onFocus={() => setTypedText(time)}

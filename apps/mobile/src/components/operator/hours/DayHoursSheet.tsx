@@ -2,11 +2,10 @@ import { capitalizeFirstLetter, formatWeekday, getWeekdayIntervals } from "@deci
 import { LIMITS, type OpeningInterval } from "@decivino/validators";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Switch } from "react-native-paper";
 import { ActionButton } from "@/components/ActionButton";
 import { BottomSheet } from "@/components/BottomSheet";
-import { MenuRow } from "@/components/MenuRow";
 import { SurfaceCard } from "@/components/SurfaceCard";
+import { SwitchRow } from "@/components/SwitchRow";
 import {
   addSuggestedRange,
   isValidRange,
@@ -69,15 +68,10 @@ export function DayHoursSheet({
       footer={<ActionButton label={t("operator.hours.apply")} onPress={applyDraft} />}
     >
       <SurfaceCard isPadded={false}>
-        <MenuRow
+        <SwitchRow
           title={t("operator.hours.isOpen")}
-          trailing={
-            <Switch
-              aria-label={t("operator.hours.isOpen")}
-              value={isOpen}
-              onValueChange={() => (isOpen ? setRanges([]) : addRange())}
-            />
-          }
+          isChecked={isOpen}
+          onChange={() => (isOpen ? setRanges([]) : addRange())}
         />
       </SurfaceCard>
       {intervals.map((interval, index) => (

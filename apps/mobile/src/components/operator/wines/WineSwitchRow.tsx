@@ -2,11 +2,12 @@ import { formatWineTitle } from "@decivino/common";
 import type { Wine } from "@decivino/validators";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { Pressable, StyleSheet, View } from "react-native";
+import { SwitchIndicator } from "@/components/SwitchIndicator";
 import { useWineAvailability } from "@/hooks/operator/use-wine-mutations";
 import { useColors } from "@/hooks/use-colors";
+import { SPACING } from "@/lib/theme";
 import { useIsOffline } from "@/stores/connectivity-store";
-import { AvailabilitySwitch } from "./AvailabilitySwitch";
 import { EditableWineRow } from "./EditableWineRow";
 
 type WineSwitchRowProps = { wine: Wine };
@@ -22,14 +23,23 @@ export function WineSwitchRow({ wine }: WineSwitchRowProps): ReactElement {
       <View style={styles.wine}>
         <EditableWineRow wine={wine} isDimmed={!isActive} />
       </View>
-      <AvailabilitySwitch
-        label={t("operator.wines.availability", { name: formatWineTitle(wine, t) })}
-        isActive={isActive}
+      <Pressable
+        role="switch"
+        aria-label={t("operator.wines.availability", { name: formatWineTitle(wine, t) })}
+        aria-checked={isActive}
         disabled={isOffline}
-        onChange={setActive}
-      />
+        onPress={() => setActive(!isActive)}
+        style={({ pressed }) => [styles.switchTarget, (pressed || isOffline) && styles.dimmed]}
+      >
+        <SwitchIndicator isChecked={isActive} />
+      </Pressable>
     </View>
   );
 }
 
-const styles = StyleSheet.create({ row: { flexDirection: "row" }, wine: { flex: 1 } });
+const styles = StyleSheet.create({
+  row: { flexDirection: "row" },
+  wine: { flex: 1 },
+  switchTarget: { justifyContent: "center", paddingHorizontal: SPACING.lg },
+  dimmed: { opacity: 0.5 },
+});
