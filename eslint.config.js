@@ -24,6 +24,20 @@ const PHONE_ONLY_MODULES = [
   "react-native-maps",
 ];
 
+/** Each takes an untyped icon name, or draws from the icon font, which the app does not bundle. */
+const PAPER_ICON_COMPONENTS = [
+  "Appbar",
+  "Checkbox",
+  "Chip",
+  "DataTable",
+  "FAB",
+  "Icon",
+  "IconButton",
+  "List",
+  "RadioButton",
+  "Searchbar",
+];
+
 const BUILT_INS_ABSENT_FROM_HERMES = [
   ...["RelativeTimeFormat", "DisplayNames", "Segmenter", "ListFormat"].map((property) => ({
     object: "Intl",
@@ -125,6 +139,11 @@ export default defineConfig(
               name: "react-native",
               importNames: ["Alert", "Linking", "Share"],
               message: "Use DeviceServices or a Paper dialog.",
+            },
+            {
+              name: "react-native-paper",
+              importNames: PAPER_ICON_COMPONENTS,
+              message: "Use the app's Icon, or a component that is built on it.",
             },
           ],
         },

@@ -5,6 +5,15 @@ import { buildWineSearchText, parseWineQuery } from "./wine-query";
 
 type WineWithDistance = Wine & { distanceKm: number };
 
+/** Building the text costs far more than matching it, and each keystroke filters the same wines. */
+const searchTextByWine = new WeakMap<Wine, string>();
+
+function getSearchText(wine: Wine): string {
+  const searchText = searchTextByWine.get(wine) ?? buildWineSearchText(wine);
+  searchTextByWine.set(wine, searchText);
+  return searchText;
+}
+
 export function filterWines<Item extends Wine>(
   wines: readonly Item[],
   { q = "", colour, sparkling }: Pick<WineSearchQuery, "q" | "colour" | "sparkling">,
@@ -12,7 +21,7 @@ export function filterWines<Item extends Wine>(
   const groups = parseWineQuery(q);
 
   function matchesText(wine: Wine): boolean {
-    const searchText = buildWineSearchText(wine);
+    const searchText = getSearchText(wine);
     return groups.every((group) => group.some((alternative) => searchText.includes(alternative)));
   }
 
