@@ -37,7 +37,8 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       "updatedAt" timestamptz(3) not null
     ) with (toast_tuple_target = 8160);
     create index on venues using gist ("unitVector") include (id) where status = 'approved';
-    create index on venues using gin ("searchName" gin_trgm_ops);
+    -- The distinct collation stops the planner from choosing this index for equality, which is slow.
+    create index on venues using gin ("searchName" collate "POSIX" gin_trgm_ops);
     create index on venues ("searchName", id);
     create index on venues (status, "searchName", id) where status <> 'approved';
 

@@ -59,6 +59,7 @@ const MUTABLE_COLUMNS = [
 export const VENUE_COLUMNS = ["id", ...MUTABLE_COLUMNS] as const;
 
 const TRIGRAM_LENGTH = 3;
+const TRIGRAM_INDEX_KEY = sql`"searchName" collate "POSIX"`;
 
 export const venueNameKeySchema = z.tuple([newVenueSchema.shape.name, idSchema]);
 
@@ -73,8 +74,8 @@ function matchNameWords(text: string): RawBuilder<boolean> {
     .map((word) => {
       const pattern = escapeLikePattern(word);
       return word.length >= TRIGRAM_LENGTH
-        ? sql`"searchName" like ${`%${pattern}%`}`
-        : sql`("searchName" like ${`${pattern}%`} or "searchName" like ${`% ${pattern}%`})`;
+        ? sql`${TRIGRAM_INDEX_KEY} like ${`%${pattern}%`}`
+        : sql`(${TRIGRAM_INDEX_KEY} like ${`${pattern}%`} or ${TRIGRAM_INDEX_KEY} like ${`% ${pattern}%`})`;
     });
   return sql`${sql.join(conditions, sql` and `)}`;
 }
