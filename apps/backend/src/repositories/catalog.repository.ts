@@ -20,6 +20,7 @@ import {
   createWineSearchStatement,
   NEARBY_VENUES_STATEMENT,
   VENUE_DETAIL_STATEMENT,
+  type Statement,
 } from "./catalog.statements";
 import { escapeLikePattern } from "./conditions";
 import { createPage, decodeCursor } from "./pagination";
@@ -55,9 +56,18 @@ export function createWineSearchPatterns(query: string): string[][] {
 }
 
 export function createCatalogRepository(pool: ConnectionPool): CatalogRepository {
+  // Under load V8 allocates pg's row array in the old generation. Unless it is emptied, it keeps
+  // every row alive until a major collection, which then takes a fifth of the CPU time.
+  async function selectRows<Row extends object>(
+    statement: Statement,
+    values: unknown[],
+  ): Promise<Row[]> {
+    return (await pool.query<Row>(statement, values)).rows.splice(0);
+  }
+
   return {
     async listNearbyVenues({ lat, lng, radiusKm }) {
-      const { rows } = await pool.query<{ summaryJson: string }>(NEARBY_VENUES_STATEMENT, [
+      const rows = await selectRows<{ summaryJson: string }>(NEARBY_VENUES_STATEMENT, [
         lat,
         lng,
         radiusKm,
@@ -69,11 +79,10 @@ export function createCatalogRepository(pool: ConnectionPool): CatalogRepository
     },
 
     async findVenueDetail(venueId, now) {
-      const { rows } = await pool.query<VenueRecord & { winesJson: string; eventsJson: string }>(
+      const [row] = await selectRows<VenueRecord & { winesJson: string; eventsJson: string }>(
         VENUE_DETAIL_STATEMENT,
         [venueId, now.toISOString()],
       );
-      const [row] = rows;
       if (!row) return undefined;
       const profileProperties = JSON.stringify(toVenueProfile(row)).slice(1, -1);
       return new SerializedJson(
@@ -84,7 +93,7 @@ export function createCatalogRepository(pool: ConnectionPool): CatalogRepository
     async searchWines({ lat, lng, radiusKm, q = "", colour, sparkling, sort, cursor }) {
       const patterns = createWineSearchPatterns(q);
       const sortKey = cursor ? decodeCursor(cursor, wineSortKeySchema) : FIRST_PAGE_SORT_KEY;
-      const { rows } = await pool.query<{ wineJson: string; sortKeyJson: string }>(
+      const rows = await selectRows<{ wineJson: string; sortKeyJson: string }>(
         createWineSearchStatement(sort, patterns.length),
         [lat, lng, radiusKm, colour, sparkling, ...sortKey, ...patterns],
       );

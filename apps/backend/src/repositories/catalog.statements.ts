@@ -7,7 +7,7 @@ import { PUBLIC_WINE_COLUMNS } from "./wines.repository";
 // Kysely cannot name a statement, so the prepared ones are plain SQL. Only constants are
 // interpolated; request values are parameters.
 
-type Statement = { name?: string; text: string };
+export type Statement = { name?: string; text: string };
 
 function formatColumns(tableName: string, columns: readonly string[]): string {
   return columns.map((column) => `${tableName}."${column}"`).join(", ");
