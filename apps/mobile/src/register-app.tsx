@@ -2,7 +2,7 @@ import { registerRootComponent } from "expo";
 import { ExpoRoot } from "expo-router";
 import { preventAutoHideAsync } from "expo-splash-screen";
 import type { ReactElement } from "react";
-import { AppProviders } from "@/components/shell/AppProviders";
+import { RootProviders } from "@/components/shell/RootProviders";
 import type { DeviceServices } from "@/device/device-services";
 
 const routeContext = require.context("./app", true, /\.tsx$/);
@@ -12,9 +12,9 @@ export function registerApp(services: DeviceServices): void {
   void preventAutoHideAsync();
   registerRootComponent(function App(): ReactElement {
     return (
-      <AppProviders services={services}>
+      <RootProviders services={services}>
         <ExpoRoot context={routeContext} />
-      </AppProviders>
+      </RootProviders>
     );
   });
 }

@@ -1,6 +1,6 @@
 import { fireEvent, renderRouter, screen } from "expo-router/testing-library";
 import path from "node:path";
-import { AppProviders } from "@/components/shell/AppProviders";
+import { RootProviders } from "@/components/shell/RootProviders";
 import { completeOnboarding } from "@/stores/preferences-store";
 import { createFakeDevice } from "../../../../dev/preview/src/device/fake-device";
 import { createTestServices, VENUE } from "./runtime/test-runtime";
@@ -29,7 +29,7 @@ it("takes a guest from the list to a venue, its wine list, a wine and the dialer
   );
   completeOnboarding();
   renderRouter(path.resolve(__dirname, "../app"), {
-    wrapper: ({ children }) => <AppProviders services={services}>{children}</AppProviders>,
+    wrapper: ({ children }) => <RootProviders services={services}>{children}</RootProviders>,
   });
 
   await pressButton(VENUE.name);

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
-import { NotFoundMessage } from "@/components/NotFoundMessage";
-import { Screen } from "@/components/Screen";
+import { Screen } from "@/components/layout/Screen";
+import { NotFoundMessage } from "@/components/status/NotFoundMessage";
 
 export default function NotFoundScreen(): ReactElement {
   return (

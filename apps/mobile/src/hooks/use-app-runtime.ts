@@ -1,11 +1,11 @@
 import { createContext, use } from "react";
-import type { AppRuntime } from "@/lib/app-runtime";
+import type { AppRuntime } from "@/lib/runtime/app-runtime";
 
 export const AppRuntimeContext = createContext<AppRuntime | null>(null);
 
 /** Returns the backend client and the device services. */
 export function useAppRuntime(): AppRuntime {
   const runtime = use(AppRuntimeContext);
-  if (!runtime) throw new Error("useAppRuntime requires an AppProviders ancestor");
+  if (!runtime) throw new Error("useAppRuntime requires a RootProviders ancestor");
   return runtime;
 }

@@ -1,8 +1,8 @@
 import { useStore } from "@tanstack/react-form";
 import { useTranslation } from "react-i18next";
 import type { z } from "zod";
-import { useFieldContext } from "@/lib/form-contexts";
-import { translateIssue } from "@/lib/validation-messages";
+import { useFieldContext } from "@/lib/form/form-contexts";
+import { translateIssue } from "@/lib/form/validation-messages";
 
 type BoundField<Value> = {
   value: Value;

@@ -1,6 +1,6 @@
 import { useTheme } from "react-native-paper";
-import type { AppTheme } from "@/lib/theme";
+import type { PaperTheme } from "@/lib/theme";
 
-export function useColors(): AppTheme["colors"] {
-  return useTheme<AppTheme>().colors;
+export function useColors(): PaperTheme["colors"] {
+  return useTheme<PaperTheme>().colors;
 }

@@ -1,7 +1,7 @@
 import { useIsFocused, useNavigation } from "expo-router";
 import { usePreventRemove } from "expo-router/react-navigation";
 import { useEffect } from "react";
-import { confirmDiscard } from "@/lib/discard-confirmation";
+import { confirmDiscard } from "@/lib/form/discard-confirmation";
 import { navigateBack } from "@/lib/navigation";
 
 /** Asks before a screen with unsaved input is left, and leaves it once the input is saved. */

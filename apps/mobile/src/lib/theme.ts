@@ -11,7 +11,7 @@ export const FLOATING_SHADOW = "0 2px 10px rgba(24, 18, 20, 0.2)";
 
 type ColorScheme = keyof typeof PALETTE;
 type TypeStyle = MD3Theme["fonts"]["bodyMedium"];
-export type AppTheme = MD3Theme & { colors: (typeof PALETTE)[ColorScheme] };
+export type PaperTheme = MD3Theme & { colors: (typeof PALETTE)[ColorScheme] };
 
 function createTypeStyle(
   family: keyof typeof FONT_FAMILIES,
@@ -44,7 +44,7 @@ const fonts = {
   labelSmall: createTypeStyle("medium", 12, 16),
 };
 
-export function createAppTheme(colorScheme: ColorScheme, isMotionReduced: boolean): AppTheme {
+export function createAppTheme(colorScheme: ColorScheme, isMotionReduced: boolean): PaperTheme {
   const isDark = colorScheme === "dark";
   const palette = PALETTE[colorScheme];
   const inversePalette = isDark ? PALETTE.light : PALETTE.dark;

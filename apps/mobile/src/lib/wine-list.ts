@@ -1,7 +1,7 @@
 import { filterWines, type WineListSection } from "@decivino/common";
 import { WINE_COLOURS, type Language, type Wine, type WineColour } from "@decivino/validators";
 import type { TFunction } from "i18next";
-import { formatTimestampDate } from "./device-time";
+import { formatTimestampDate } from "@/lib/time/device-time";
 
 export type WineFilter = { colour?: WineColour; sparkling?: boolean; q: string };
 export const EMPTY_WINE_FILTER: WineFilter = { q: "" };

@@ -2,7 +2,7 @@ import { venueEventSchema, type VenueEvent } from "@decivino/validators";
 import { z } from "zod";
 import { create } from "zustand";
 import { persist } from "zustand/middleware";
-import { hasEventEnded } from "@/lib/venue-time";
+import { hasEventEnded } from "@/lib/time/venue-time";
 import { createPersistOptions } from "./persisted-store";
 
 // Write-only calendar access cannot read entries, so the app records the events that it has added.

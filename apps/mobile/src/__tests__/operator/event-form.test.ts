@@ -5,7 +5,7 @@ import {
   createEventFormValues,
   isRescheduled,
   movePeriod,
-  toEventFormValues,
+  convertToEventFormValues,
 } from "@/lib/operator/event-form";
 
 const TIME_ZONE = "Europe/Prague";
@@ -61,7 +61,7 @@ describe("createEventFormSchema", () => {
   });
 
   it("keeps the stored instants when only the text changes", () => {
-    const values = { ...toEventFormValues(EVENT, TIME_ZONE), title: "Renamed" };
+    const values = { ...convertToEventFormValues(EVENT, TIME_ZONE), title: "Renamed" };
 
     expect(isRescheduled(values, EVENT, TIME_ZONE)).toBe(false);
     expect(createEventFormSchema(TIME_ZONE, NOW, EVENT).parse(values)).toMatchObject({

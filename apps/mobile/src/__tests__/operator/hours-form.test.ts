@@ -1,4 +1,8 @@
-import { addSuggestedRange, replaceDayHours, toHoursFormValues } from "@/lib/operator/hours-form";
+import {
+  addSuggestedRange,
+  replaceDayHours,
+  convertToHoursFormValues,
+} from "@/lib/operator/hours-form";
 
 const LUNCH = { opens: "11:00", closes: "14:00" };
 const EVENING = { opens: "16:00", closes: "23:00" };
@@ -37,14 +41,14 @@ describe("addSuggestedRange", () => {
   });
 });
 
-describe("toHoursFormValues", () => {
+describe("convertToHoursFormValues", () => {
   it("drops closures that ended before yesterday", () => {
     const closedDateRanges = ["2030-01-08", "2030-01-09", "2030-02-01"].map((endDate) => ({
       startDate: "2030-01-01",
       endDate,
     }));
 
-    expect(toHoursFormValues({ hours: HOURS, closedDateRanges }, "2030-01-10")).toEqual({
+    expect(convertToHoursFormValues({ hours: HOURS, closedDateRanges }, "2030-01-10")).toEqual({
       hours: HOURS,
       closedDateRanges: closedDateRanges.slice(1),
     });

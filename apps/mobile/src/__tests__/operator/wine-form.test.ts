@@ -1,5 +1,9 @@
 import type { Wine } from "@decivino/validators";
-import { createWineFormValues, toWineFormValues, wineFormSchema } from "@/lib/operator/wine-form";
+import {
+  createWineFormValues,
+  convertToWineFormValues,
+  wineFormSchema,
+} from "@/lib/operator/wine-form";
 
 const FIELDS = {
   name: "Ryzlink rýnský",
@@ -23,14 +27,14 @@ const WINE: Wine = {
 };
 
 function parseForm(changes: object) {
-  return wineFormSchema.safeParse({ ...toWineFormValues(WINE, "en"), ...changes });
+  return wineFormSchema.safeParse({ ...convertToWineFormValues(WINE, "en"), ...changes });
 }
 
 describe("wineFormSchema", () => {
   it.each(["cs", "pl", "en"] as const)(
     "returns an untouched wine's fields without active in %s",
     (language) => {
-      expect(wineFormSchema.parse(toWineFormValues(WINE, language))).toEqual(FIELDS);
+      expect(wineFormSchema.parse(convertToWineFormValues(WINE, language))).toEqual(FIELDS);
     },
   );
 

@@ -125,6 +125,23 @@ describe("the offline state", () => {
     expect(isOffline()).toBe(false);
   });
 
+  it("continues when a response from before a disconnection arrives after it", async () => {
+    let resolveResponse;
+    const device = createFakeDevice();
+    const runtime = await startTestRuntime(
+      () => new Promise((resolve) => (resolveResponse = resolve)),
+      device,
+    );
+    const healthCheck = runtime.backendClient.service.checkHealth();
+
+    device.setState({ networkMode: "offline" });
+    resolveResponse(Response.json({ status: "ok" }));
+    await healthCheck;
+
+    await flushPromises();
+    expect(isOffline()).toBe(true);
+  });
+
   it("does not start when only the mail server is unavailable", async () => {
     const { backendClient } = await startTestRuntime(async () =>
       createErrorResponse(503, "mail_unavailable"),

@@ -2,8 +2,8 @@ import { act, fireEvent, renderRouter, screen } from "expo-router/testing-librar
 import { AccessibilityInfo, BackHandler, Keyboard, Platform, Text } from "react-native";
 import { Snackbar } from "react-native-paper";
 import * as rootLayout from "@/app/_layout";
-import { BottomSheet } from "@/components/BottomSheet";
-import { AppProviders } from "@/components/shell/AppProviders";
+import { BottomSheet } from "@/components/layout/BottomSheet";
+import { RootProviders } from "@/components/shell/RootProviders";
 import { i18n } from "@/lib/i18n";
 import { completeOnboarding } from "@/stores/preferences-store";
 import { closeSignInPrompt, promptSignIn } from "@/stores/sign-in-prompt-store";
@@ -18,7 +18,7 @@ function renderRootLayout(HomeScreen) {
   completeOnboarding();
   renderRouter(
     { _layout: rootLayout, index: () => <HomeScreen /> },
-    { wrapper: ({ children }) => <AppProviders services={services}>{children}</AppProviders> },
+    { wrapper: ({ children }) => <RootProviders services={services}>{children}</RootProviders> },
   );
 }
 

@@ -1,6 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { onlineManager } from "@tanstack/react-query";
-import { startAppRuntime } from "@/lib/app-runtime";
+import { startAppRuntime } from "@/lib/runtime/app-runtime";
 import { useConnectivityStore } from "@/stores/connectivity-store";
 import { usePreferencesStore } from "@/stores/preferences-store";
 import { usePushStore } from "@/stores/push-store";

@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactElement } from "react";
 import { View } from "react-native";
-import { PagedList } from "@/components/PagedList";
-import { Skeleton } from "@/components/Skeleton";
+import { PagedList } from "@/components/layout/PagedList";
+import { LoadingSkeleton } from "@/components/status/LoadingSkeleton";
 import { useQueueRefresh } from "@/hooks/admin/use-admin-queries";
 import { usePullToRefresh } from "@/hooks/use-pull-to-refresh";
 
@@ -26,7 +26,7 @@ export function QueueList<Item extends { id: string }>({
       {...pullToRefreshProps}
       query={query}
       renderItem={({ item }) => <View role="article">{renderCard(item)}</View>}
-      emptyMessage={isIncomplete ? <Skeleton rowCount={3} isPadded={false} /> : emptyMessage}
+      emptyMessage={isIncomplete ? <LoadingSkeleton rowCount={3} isPadded={false} /> : emptyMessage}
     />
   );
 }

@@ -2,9 +2,9 @@ import { LIMITS, rejectClaimSchema as reasonFormSchema } from "@decivino/validat
 import { revalidateLogic, useStore } from "@tanstack/react-form";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { RadioList } from "@/components/controls/RadioList";
 import type { SubmitControlsProps } from "@/components/form/SubmitControls";
 import { useAppForm } from "@/components/form/use-app-form";
-import { RadioList } from "@/components/RadioList";
 
 type ReasonSheetProps = Pick<SubmitControlsProps, "mutation"> & {
   /** The sheet's title and the label of its button. */

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Icon } from "@/components/Icon";
 import { SecondaryText } from "@/components/SecondaryText";
-import { Tag } from "@/components/Tag";
+import { Tag } from "@/components/status/Tag";
 import type { UserRelation } from "@/hooks/admin/use-suspension-action";
 import { useColors } from "@/hooks/use-colors";
 import { SPACING } from "@/lib/theme";

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, TextInput, View } from "react-native";
 import { Text } from "react-native-paper";
-import { FieldError } from "@/components/form/FieldError";
+import { FieldErrorText } from "@/components/form/FieldErrorText";
 import { useColors } from "@/hooks/use-colors";
 import { extractSignInCode } from "@/lib/sign-in-code";
 import { RADIUS, SPACING } from "@/lib/theme";
@@ -52,7 +52,7 @@ export function CodeInput({ code, errorText, onChange }: CodeInputProps): ReactE
           style={styles.input}
         />
       </View>
-      <FieldError text={errorText} />
+      <FieldErrorText text={errorText} />
     </View>
   );
 }

@@ -2,8 +2,8 @@ import type { LegalDocumentName } from "@decivino/common";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { ActionButton } from "@/components/ActionButton";
-import { BottomSheet } from "@/components/BottomSheet";
+import { ActionButton } from "@/components/controls/ActionButton";
+import { BottomSheet } from "@/components/layout/BottomSheet";
 import { LegalDocument } from "@/components/legal/LegalDocument";
 import { SecondaryText } from "@/components/SecondaryText";
 

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { KeyboardAvoidingView, StyleSheet, View } from "react-native";
 import { Modal, Portal } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { IconAction } from "@/components/IconAction";
+import { IconAction } from "@/components/controls/IconAction";
 import { Logo } from "@/components/Logo";
 import { useColors } from "@/hooks/use-colors";
 import { SPACING, TOUCH_TARGET_SIZE } from "@/lib/theme";

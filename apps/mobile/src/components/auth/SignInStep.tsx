@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
-import { ScreenFooter } from "@/components/ScreenFooter";
-import { ScrollContent } from "@/components/ScrollContent";
+import { ScreenFooter } from "@/components/layout/ScreenFooter";
+import { ScrollContent } from "@/components/layout/ScrollContent";
 import { SecondaryText } from "@/components/SecondaryText";
 import { SPACING } from "@/lib/theme";
 

@@ -2,7 +2,7 @@ import { LIMITS } from "@decivino/validators";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { TextField } from "@/components/form/TextField";
-import { Section } from "@/components/Section";
+import { Section } from "@/components/layout/Section";
 
 export function ClaimMessageField(): ReactElement {
   const { t } = useTranslation();

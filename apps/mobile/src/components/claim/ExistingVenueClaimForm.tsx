@@ -4,9 +4,9 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
 import { useAppForm } from "@/components/form/use-app-form";
-import { Notice } from "@/components/Notice";
-import { ScrollContent } from "@/components/ScrollContent";
-import { StatusMessage } from "@/components/StatusMessage";
+import { ScrollContent } from "@/components/layout/ScrollContent";
+import { Notice } from "@/components/status/Notice";
+import { StatusMessage } from "@/components/status/StatusMessage";
 import { useCreateClaimMutation, useOwnClaimsQuery } from "@/hooks/claims/use-claims";
 import { useIsVenueOperator } from "@/stores/session-store";
 import { ClaimMessageField } from "./ClaimMessageField";
@@ -17,7 +17,7 @@ const formSchema = z.object({ message: claimMessageSchema });
 
 type ExistingVenueClaimFormProps = { venueId: string; initialMessage?: string };
 
-/** Gives way to the user's pending claim or to the console, because the backend would refuse a second claim. */
+/** Renders the user's pending claim or a link to the console instead, because the backend would refuse a second claim. */
 export function ExistingVenueClaimForm({
   venueId,
   initialMessage = "",

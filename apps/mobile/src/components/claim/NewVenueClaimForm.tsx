@@ -4,7 +4,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
 import { useAppForm } from "@/components/form/use-app-form";
-import { Notice } from "@/components/Notice";
+import { Notice } from "@/components/status/Notice";
 import { VenueContactFields } from "@/components/venue-form/VenueContactFields";
 import { useCreateClaimMutation } from "@/hooks/claims/use-claims";
 import { createVenueContactValues, venueContactSchema } from "@/lib/venue-form/venue-contact";

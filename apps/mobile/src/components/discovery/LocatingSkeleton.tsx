@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Skeleton } from "@/components/Skeleton";
+import { LoadingSkeleton } from "@/components/status/LoadingSkeleton";
 import { GroupHeading } from "./GroupHeading";
 
 /** Shown on the first launch, until the search has a centre. */
@@ -9,7 +9,7 @@ export function LocatingSkeleton(): ReactElement {
   return (
     <>
       <GroupHeading title={t("discovery.locating")} />
-      <Skeleton />
+      <LoadingSkeleton />
     </>
   );
 }

@@ -1,11 +1,11 @@
 import { addDays, type LocalDateTime } from "@decivino/common";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { ActionButton } from "@/components/ActionButton";
-import { BottomSheet } from "@/components/BottomSheet";
+import { ActionButton } from "@/components/controls/ActionButton";
+import { BottomSheet } from "@/components/layout/BottomSheet";
 import { SecondaryText } from "@/components/SecondaryText";
 import { useCurrentMinute } from "@/hooks/use-current-minute";
-import { getDeviceDate } from "@/lib/device-time";
+import { getDeviceDate } from "@/lib/time/device-time";
 import { setOpenFilter } from "@/stores/search-store";
 import { DayPicker } from "./DayPicker";
 import { TimeStepper } from "./TimeStepper";

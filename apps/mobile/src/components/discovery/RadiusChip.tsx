@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { SelectChip } from "@/components/controls/SelectChip";
 import { RADIUS_OPTIONS_KM } from "@/lib/discovery/search-area";
 import { setSearchRadius, useSearchRadius } from "@/stores/search-store";
-import { SelectChip } from "./SelectChip";
 
 export function RadiusChip(): ReactElement {
   const { t } = useTranslation();

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { ActionButton } from "@/components/ActionButton";
+import { ActionButton } from "@/components/controls/ActionButton";
 import { SecondaryText } from "@/components/SecondaryText";
 import { useMyLocation } from "@/hooks/discovery/use-my-location";
 import { useVenueCatalog } from "@/hooks/venues/use-venue-catalog";

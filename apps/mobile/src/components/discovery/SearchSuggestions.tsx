@@ -2,9 +2,9 @@ import { isUnavailableError, normalizeSearchText } from "@decivino/common";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { Notice } from "@/components/Notice";
-import { Skeleton } from "@/components/Skeleton";
-import { StatusMessage } from "@/components/StatusMessage";
+import { LoadingSkeleton } from "@/components/status/LoadingSkeleton";
+import { Notice } from "@/components/status/Notice";
+import { StatusMessage } from "@/components/status/StatusMessage";
 import { useVenueSuggestions } from "@/hooks/discovery/use-venue-suggestions";
 import { usePlaceSearchQuery } from "@/hooks/places/use-place-search-query";
 import { translateError } from "@/lib/error-messages";
@@ -30,7 +30,7 @@ export function SearchSuggestions({ text, onSelect }: SearchSuggestionsProps): R
 
   if (!error && places.length + venues.length === 0)
     return isFetching || isFetchingVenues ? (
-      <Skeleton rowCount={2} />
+      <LoadingSkeleton rowCount={2} />
     ) : (
       <View role="alert">
         <StatusMessage

@@ -3,9 +3,9 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
-import { IconAction } from "@/components/IconAction";
-import { RadioChips } from "@/components/operator/RadioChips";
-import { SurfaceCard } from "@/components/SurfaceCard";
+import { IconAction } from "@/components/controls/IconAction";
+import { RadioChips } from "@/components/controls/RadioChips";
+import { SurfaceCard } from "@/components/layout/SurfaceCard";
 import { addMinutes } from "@/lib/discovery/open-filter";
 import { SPACING } from "@/lib/theme";
 

@@ -2,10 +2,10 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
-import { CardList } from "@/components/CardList";
+import { CardList } from "@/components/layout/CardList";
+import { SurfaceCard } from "@/components/layout/SurfaceCard";
 import { SecondaryText } from "@/components/SecondaryText";
-import { Skeleton } from "@/components/Skeleton";
-import { SurfaceCard } from "@/components/SurfaceCard";
+import { LoadingSkeleton } from "@/components/status/LoadingSkeleton";
 import type { NearbyVenueResults } from "@/hooks/discovery/use-nearby-venues";
 import { usePullToRefresh } from "@/hooks/use-pull-to-refresh";
 import type { SearchCenter } from "@/lib/discovery/search-area";
@@ -47,14 +47,14 @@ export function VenueList({ center, results, canShowMap }: VenueListProps): Reac
         }
         ListEmptyComponent={
           isLoading ? (
-            <Skeleton isPadded={false} />
+            <LoadingSkeleton isPadded={false} />
           ) : (
             <SurfaceCard isPadded={false}>
               <EmptyResults center={center} results={results} />
             </SurfaceCard>
           )
         }
-        ListFooterComponent={<View style={styles.controlsClearance} />}
+        ListFooterComponent={<View style={styles.controlsSpacer} />}
         {...pullToRefreshProps}
       />
       <View style={styles.controls}>
@@ -86,7 +86,7 @@ const styles = StyleSheet.create({
     paddingBottom: SPACING.md,
   },
   title: { flexShrink: 1 },
-  controlsClearance: { height: TOUCH_TARGET_SIZE + SPACING.lg },
+  controlsSpacer: { height: TOUCH_TARGET_SIZE + SPACING.lg },
   controls: {
     position: "absolute",
     left: 0,

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { ActivityIndicator } from "react-native-paper";
-import { IconAction } from "@/components/IconAction";
+import { IconAction } from "@/components/controls/IconAction";
 import { useMyLocation } from "@/hooks/discovery/use-my-location";
 import { useColors } from "@/hooks/use-colors";
 import { SPACING, TOUCH_TARGET_SIZE } from "@/lib/theme";

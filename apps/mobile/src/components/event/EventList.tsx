@@ -1,11 +1,11 @@
 import type { VenueDetail } from "@decivino/validators";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { CardList } from "@/components/CardList";
-import { ScreenFooter } from "@/components/ScreenFooter";
-import { StatusMessage } from "@/components/StatusMessage";
-import { SurfaceCard } from "@/components/SurfaceCard";
-import { WriteButton } from "@/components/WriteButton";
+import { WriteButton } from "@/components/controls/WriteButton";
+import { CardList } from "@/components/layout/CardList";
+import { ScreenFooter } from "@/components/layout/ScreenFooter";
+import { SurfaceCard } from "@/components/layout/SurfaceCard";
+import { StatusMessage } from "@/components/status/StatusMessage";
 import { useUpcomingEvents } from "@/hooks/events/use-upcoming-events";
 import { useVenueSubscription } from "@/hooks/subscriptions/use-venue-subscription";
 import { EventRow } from "./EventRow";

@@ -6,7 +6,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Text, TouchableRipple } from "react-native-paper";
 import { SecondaryText } from "@/components/SecondaryText";
-import { Tag } from "@/components/Tag";
+import { Tag } from "@/components/status/Tag";
 import { SPACING } from "@/lib/theme";
 import { useLanguage } from "@/stores/preferences-store";
 import { DateBlock } from "./DateBlock";

@@ -1,7 +1,7 @@
 import type { VenueSummary } from "@decivino/validators";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { IconAction } from "@/components/IconAction";
+import { IconAction } from "@/components/controls/IconAction";
 import { useIsVenueSaved, useSavedVenueMutation } from "@/hooks/account/use-saved-venues";
 import { useAppRuntime } from "@/hooks/use-app-runtime";
 import { useColors } from "@/hooks/use-colors";

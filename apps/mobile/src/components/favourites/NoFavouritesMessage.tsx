@@ -1,9 +1,9 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { ActionButton } from "@/components/ActionButton";
-import { ScrollContent } from "@/components/ScrollContent";
-import { StatusMessage } from "@/components/StatusMessage";
+import { ActionButton } from "@/components/controls/ActionButton";
+import { ScrollContent } from "@/components/layout/ScrollContent";
+import { StatusMessage } from "@/components/status/StatusMessage";
 import { useCurrentUser } from "@/stores/session-store";
 import { promptSignIn } from "@/stores/sign-in-prompt-store";
 

@@ -21,7 +21,7 @@ export function SwipeToRemove({ onRemove, children }: SwipeToRemoveProps): React
   const swipeableRef = useRef<SwipeableMethods>(null);
   const [isSwiping, setIsSwiping] = useState(false);
 
-  function handleOpen(): void {
+  function handleSwipeEnd(): void {
     onRemove();
     // A row that stays mounted, because the removal was refused, slides back.
     swipeableRef.current?.close();
@@ -33,7 +33,7 @@ export function SwipeToRemove({ onRemove, children }: SwipeToRemoveProps): React
       rightThreshold={REMOVAL_THRESHOLD}
       onSwipeableOpenStartDrag={() => setIsSwiping(true)}
       onSwipeableClose={() => setIsSwiping(false)}
-      onSwipeableOpen={handleOpen}
+      onSwipeableOpen={handleSwipeEnd}
       renderRightActions={() => (
         <View aria-hidden style={[styles.action, { backgroundColor }]}>
           <Icon source="trash-can-outline" size={22} color={color} />

@@ -1,10 +1,10 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { Text } from "react-native-paper";
-import { RadioChips } from "@/components/operator/RadioChips";
-import type { Choice } from "@/components/RadioList";
+import { RadioChips } from "@/components/controls/RadioChips";
+import type { Choice } from "@/components/controls/RadioList";
 import { useBoundField } from "@/hooks/use-bound-field";
-import { FieldError } from "./FieldError";
+import { FieldErrorText } from "./FieldErrorText";
 
 type ChoiceFieldProps = { label: string; choices: readonly Choice<string>[] };
 
@@ -21,7 +21,7 @@ export function ChoiceField({ label, choices }: ChoiceFieldProps): ReactElement 
         selectedValue={value}
         onSelect={setValue}
       />
-      <FieldError text={errorText} />
+      <FieldErrorText text={errorText} />
     </View>
   );
 }

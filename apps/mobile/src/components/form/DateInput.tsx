@@ -2,9 +2,9 @@ import { capitalizeFirstLetter, formatLocalDate } from "@decivino/common";
 import { useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { Calendar } from "react-native-paper-dates";
-import { BottomSheet } from "@/components/BottomSheet";
-import { getDeviceDate } from "@/lib/device-time";
-import "@/lib/picker-translations";
+import { BottomSheet } from "@/components/layout/BottomSheet";
+import { getDeviceDate } from "@/lib/time/device-time";
+import "@/lib/form/picker-translations";
 import { SPACING } from "@/lib/theme";
 import { useLanguage } from "@/stores/preferences-store";
 import { PickerButton, type PickerAppearanceProps } from "./PickerButton";
@@ -12,7 +12,7 @@ import { PickerButton, type PickerAppearanceProps } from "./PickerButton";
 const SELECTABLE_YEAR_COUNT = 10;
 
 /** The calendar works in the device's time zone, where noon exists on every date. */
-function toCalendarDate(date: string): Date {
+function convertToCalendarDate(date: string): Date {
   return new Date(`${date}T12:00:00`);
 }
 
@@ -32,8 +32,8 @@ export function DateInput({
   const language = useLanguage();
   const [isOpen, setIsOpen] = useState(false);
   const dateStyle = date.slice(0, 4) === minDate.slice(0, 4) ? "weekdayDayMonth" : "dayMonthYear";
-  const selectedDate = toCalendarDate(date);
-  const startDate = toCalendarDate(minDate);
+  const selectedDate = convertToCalendarDate(date);
+  const startDate = convertToCalendarDate(minDate);
 
   return (
     <>

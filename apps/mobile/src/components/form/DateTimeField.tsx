@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { useBoundField } from "@/hooks/use-bound-field";
 import { SPACING } from "@/lib/theme";
 import { DateInput } from "./DateInput";
-import { FieldError } from "./FieldError";
+import { FieldErrorText } from "./FieldErrorText";
 import { InputRow } from "./InputRow";
 import { TimeInput } from "./TimeInput";
 
@@ -43,7 +43,7 @@ export function DateTimeField({
           onChange={(time) => onChange({ ...value, time })}
         />
       </InputRow>
-      <FieldError text={errorText} />
+      <FieldErrorText text={errorText} />
     </View>
   );
 }

@@ -1,11 +1,11 @@
 import { useStore } from "@tanstack/react-form";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { ScreenFooter } from "@/components/ScreenFooter";
-import { ScrollContent } from "@/components/ScrollContent";
+import { ScreenFooter } from "@/components/layout/ScreenFooter";
+import { ScrollContent } from "@/components/layout/ScrollContent";
 import { useFormExit } from "@/hooks/use-form-exit";
-import { useFormContext } from "@/lib/form-contexts";
-import { FieldError } from "./FieldError";
+import { useFormContext } from "@/lib/form/form-contexts";
+import { FieldErrorText } from "./FieldErrorText";
 import { SubmitControls, type SubmitControlsProps } from "./SubmitControls";
 
 type FormBodyProps = SubmitControlsProps & { children: ReactNode };
@@ -22,7 +22,7 @@ export function FormBody({ children, ...submitProps }: FormBodyProps): ReactElem
     <>
       <ScrollContent>{children}</ScrollContent>
       <ScreenFooter>
-        {!isValid && <FieldError text={t("validation.checkFields")} />}
+        {!isValid && <FieldErrorText text={t("validation.checkFields")} />}
         <SubmitControls {...submitProps} />
       </ScreenFooter>
     </>

@@ -1,7 +1,7 @@
 import { useStore } from "@tanstack/react-form";
 import { use, type ReactElement, type ReactNode } from "react";
-import { BottomSheet } from "@/components/BottomSheet";
-import { formContext as FormContext, useFormContext } from "@/lib/form-contexts";
+import { BottomSheet } from "@/components/layout/BottomSheet";
+import { formContext as FormContext, useFormContext } from "@/lib/form/form-contexts";
 import { SubmitControls, type SubmitControlsProps } from "./SubmitControls";
 
 type FormSheetProps = SubmitControlsProps & {

@@ -9,7 +9,7 @@ import { useBoundField } from "@/hooks/use-bound-field";
 import { useColors } from "@/hooks/use-colors";
 import { STAR_VALUES } from "@/lib/stars";
 import { RADIUS, SPACING } from "@/lib/theme";
-import { FieldError } from "./FieldError";
+import { FieldErrorText } from "./FieldErrorText";
 
 type StarFieldProps = { label: string };
 
@@ -53,7 +53,7 @@ export function StarField({ label }: StarFieldProps): ReactElement {
           </TouchableRipple>
         ))}
       </View>
-      <FieldError text={errorText && t("validation.starsRequired")} />
+      <FieldErrorText text={errorText && t("validation.starsRequired")} />
     </View>
   );
 }

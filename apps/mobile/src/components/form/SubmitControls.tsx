@@ -1,10 +1,10 @@
 import { useStore } from "@tanstack/react-form";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Notice } from "@/components/Notice";
-import { WriteButton } from "@/components/WriteButton";
+import { WriteButton } from "@/components/controls/WriteButton";
+import { Notice } from "@/components/status/Notice";
 import { translateError } from "@/lib/error-messages";
-import { useFormContext } from "@/lib/form-contexts";
+import { useFormContext } from "@/lib/form/form-contexts";
 
 export type SubmitControlsProps = {
   /** The mutation that the form's `onSubmit` starts. Give it `meta.hasInlineError`. */

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
-import { SurfaceCard } from "@/components/SurfaceCard";
-import { SwitchRow } from "@/components/SwitchRow";
+import { SwitchRow } from "@/components/controls/SwitchRow";
+import { SurfaceCard } from "@/components/layout/SurfaceCard";
 import { useBoundField } from "@/hooks/use-bound-field";
 
 type SwitchFieldProps = { label: string; description?: string };

@@ -6,7 +6,7 @@ import { SecondaryText } from "@/components/SecondaryText";
 import { useBoundField } from "@/hooks/use-bound-field";
 import { useColors } from "@/hooks/use-colors";
 import { RADIUS, SPACING } from "@/lib/theme";
-import { FieldError } from "./FieldError";
+import { FieldErrorText } from "./FieldErrorText";
 
 type TextFieldProps = Omit<TextInputProps, "label" | "value" | "onChangeText" | "style"> & {
   label: string;
@@ -47,7 +47,7 @@ export function TextField({
       {(errorText ?? hint ?? characterLimit) !== undefined && (
         <View style={styles.supportingRow}>
           <View style={styles.message}>
-            <FieldError text={errorText} />
+            <FieldErrorText text={errorText} />
             {errorText === undefined && hint !== undefined && (
               <SecondaryText variant="bodySmall">{hint}</SecondaryText>
             )}

@@ -1,5 +1,5 @@
 import { createFormHook } from "@tanstack/react-form";
-import { fieldContext, formContext } from "@/lib/form-contexts";
+import { fieldContext, formContext } from "@/lib/form/form-contexts";
 import { ChoiceField } from "./ChoiceField";
 import { FormBody } from "./FormBody";
 import { FormSheet } from "./FormSheet";

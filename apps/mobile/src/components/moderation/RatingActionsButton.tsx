@@ -1,11 +1,11 @@
 import type { Report, VenueRating, WineRating } from "@decivino/validators";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { ActionMenu } from "@/components/controls/ActionMenu";
 import { useBlockMutation } from "@/hooks/moderation/use-blocks";
 import { runMemberAction } from "@/lib/member-action";
 import type { MenuAction } from "@/lib/menu-action";
 import { useCurrentUser } from "@/stores/session-store";
-import { ActionMenu } from "./ActionMenu";
 import { ReportSheet } from "./ReportSheet";
 
 type RatingActionsButtonProps = { rating: WineRating | VenueRating };

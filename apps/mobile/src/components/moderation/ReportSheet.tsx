@@ -5,11 +5,11 @@ import {
 } from "@decivino/validators";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { BottomSheet } from "@/components/BottomSheet";
-import { Notice } from "@/components/Notice";
-import { RadioList } from "@/components/RadioList";
+import { RadioList } from "@/components/controls/RadioList";
+import { WriteButton } from "@/components/controls/WriteButton";
+import { BottomSheet } from "@/components/layout/BottomSheet";
 import { SecondaryText } from "@/components/SecondaryText";
-import { WriteButton } from "@/components/WriteButton";
+import { Notice } from "@/components/status/Notice";
 import { useReportMutation } from "@/hooks/moderation/use-report-mutation";
 import { translateError } from "@/lib/error-messages";
 

@@ -1,8 +1,8 @@
 import type { OperatorVenue } from "@decivino/validators";
 import { useLocalSearchParams } from "expo-router";
 import type { ReactElement, ReactNode } from "react";
-import { QueryBoundary } from "@/components/QueryBoundary";
-import { Screen } from "@/components/Screen";
+import { Screen } from "@/components/layout/Screen";
+import { QueryBoundary } from "@/components/status/QueryBoundary";
 import { useOperatorVenueQuery } from "@/hooks/operator/use-operator-venue";
 
 type OperatorScreenProps = {

@@ -2,9 +2,9 @@ import { LEGAL_DOCUMENTS, type LegalDocumentName } from "@decivino/common";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { MenuRow } from "@/components/MenuRow";
-import { RowGroup } from "@/components/RowGroup";
-import { Section } from "@/components/Section";
+import { MenuRow } from "@/components/controls/MenuRow";
+import { RowGroup } from "@/components/layout/RowGroup";
+import { Section } from "@/components/layout/Section";
 import type { IconName } from "@/lib/icons";
 
 const ICON_BY_DOCUMENT: Record<LegalDocumentName, IconName> = {

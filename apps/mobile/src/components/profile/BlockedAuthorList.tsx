@@ -1,10 +1,10 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { QueryBoundary } from "@/components/QueryBoundary";
-import { RowGroup } from "@/components/RowGroup";
-import { ScrollContent } from "@/components/ScrollContent";
+import { RowGroup } from "@/components/layout/RowGroup";
+import { ScrollContent } from "@/components/layout/ScrollContent";
 import { SecondaryText } from "@/components/SecondaryText";
-import { StatusMessage } from "@/components/StatusMessage";
+import { QueryBoundary } from "@/components/status/QueryBoundary";
+import { StatusMessage } from "@/components/status/StatusMessage";
 import { useBlockedUsersQuery } from "@/hooks/moderation/use-blocks";
 import { useIsOffline } from "@/stores/connectivity-store";
 import { BlockedAuthorRow } from "./BlockedAuthorRow";

@@ -1,10 +1,10 @@
 import type { BlockedUser } from "@decivino/validators";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { ActionButton } from "@/components/ActionButton";
-import { MenuRow } from "@/components/MenuRow";
+import { ActionButton } from "@/components/controls/ActionButton";
+import { MenuRow } from "@/components/controls/MenuRow";
 import { useUnblockMutation } from "@/hooks/moderation/use-blocks";
-import { formatTimestampDate } from "@/lib/device-time";
+import { formatTimestampDate } from "@/lib/time/device-time";
 import { useIsOffline } from "@/stores/connectivity-store";
 import { useLanguage } from "@/stores/preferences-store";
 

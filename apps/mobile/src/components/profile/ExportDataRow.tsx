@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator } from "react-native-paper";
-import { MenuRow } from "@/components/MenuRow";
+import { MenuRow } from "@/components/controls/MenuRow";
 import { useExportDataMutation } from "@/hooks/account/use-account-data";
 import { useIsOffline } from "@/stores/connectivity-store";
 

@@ -2,10 +2,10 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
+import { WriteButton } from "@/components/controls/WriteButton";
+import { SurfaceCard } from "@/components/layout/SurfaceCard";
 import { Logo } from "@/components/Logo";
 import { SecondaryText } from "@/components/SecondaryText";
-import { SurfaceCard } from "@/components/SurfaceCard";
-import { WriteButton } from "@/components/WriteButton";
 import { SPACING } from "@/lib/theme";
 import { promptSignIn } from "@/stores/sign-in-prompt-store";
 

@@ -1,9 +1,9 @@
 import type { RatingDetail } from "@decivino/validators";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { IconAction } from "@/components/IconAction";
+import { IconAction } from "@/components/controls/IconAction";
 import { RatingActionsButton } from "@/components/moderation/RatingActionsButton";
-import { Tag } from "@/components/Tag";
+import { Tag } from "@/components/status/Tag";
 import { useRatingDeletion } from "@/hooks/ratings/use-rating-mutations";
 import { runMemberAction } from "@/lib/member-action";
 import { RatingCard } from "./RatingCard";

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { ActionButton, type ActionButtonProps } from "@/components/ActionButton";
+import { ActionButton, type ActionButtonProps } from "@/components/controls/ActionButton";
 import { SecondaryText } from "@/components/SecondaryText";
 import { useRatingAccess } from "@/hooks/ratings/use-rating-access";
 import { SPACING } from "@/lib/theme";

@@ -4,11 +4,11 @@ import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
+import { SurfaceCard } from "@/components/layout/SurfaceCard";
+import { QuoteBlock } from "@/components/QuoteBlock";
 import { SecondaryText } from "@/components/SecondaryText";
-import { SurfaceCard } from "@/components/SurfaceCard";
-import { useColors } from "@/hooks/use-colors";
-import { formatTimestampDate } from "@/lib/device-time";
-import { RADIUS, SPACING } from "@/lib/theme";
+import { SPACING } from "@/lib/theme";
+import { formatTimestampDate } from "@/lib/time/device-time";
 import { useLanguage } from "@/stores/preferences-store";
 import { Stars } from "./Stars";
 
@@ -30,7 +30,6 @@ export function RatingCard({
   children,
 }: RatingCardProps): ReactElement {
   const { t } = useTranslation();
-  const colors = useColors();
   const language = useLanguage();
   const { stars, text, reply } =
     "stars" in rating
@@ -59,12 +58,7 @@ export function RatingCard({
         <View style={styles.action}>{action}</View>
       </View>
       {text !== null && <Text variant="bodyMedium">{text}</Text>}
-      {reply !== null && (
-        <View style={[styles.reply, { backgroundColor: colors.surfaceVariant }]}>
-          <SecondaryText variant="labelSmall">{t("vocabulary.operatorReply")}</SecondaryText>
-          <Text variant="bodyMedium">{reply}</Text>
-        </View>
-      )}
+      {reply !== null && <QuoteBlock caption={t("vocabulary.operatorReply")} text={reply} />}
       {children}
     </SurfaceCard>
   );
@@ -80,5 +74,4 @@ const styles = StyleSheet.create({
     marginTop: -SPACING.sm,
     marginRight: -SPACING.md,
   },
-  reply: { gap: SPACING.xs, padding: SPACING.md, borderRadius: RADIUS.control },
 });

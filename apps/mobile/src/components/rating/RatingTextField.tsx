@@ -1,7 +1,7 @@
 import { useEffect, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { TextField } from "@/components/form/TextField";
-import { useFieldContext } from "@/lib/form-contexts";
+import { useFieldContext } from "@/lib/form/form-contexts";
 
 type RatingTextFieldProps = {
   label: string;

@@ -1,11 +1,11 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { MenuRow } from "@/components/MenuRow";
-import { RowGroup } from "@/components/RowGroup";
-import { ScrollContent } from "@/components/ScrollContent";
+import { MenuRow } from "@/components/controls/MenuRow";
+import { SwitchRow } from "@/components/controls/SwitchRow";
+import { RowGroup } from "@/components/layout/RowGroup";
+import { ScrollContent } from "@/components/layout/ScrollContent";
 import { SecondaryText } from "@/components/SecondaryText";
-import { SwitchRow } from "@/components/SwitchRow";
 import { useUpdateUserMutation } from "@/hooks/account/use-account";
 import { useIsOffline } from "@/stores/connectivity-store";
 import { useCurrentUser } from "@/stores/session-store";

@@ -1,10 +1,10 @@
 import type { Place } from "@decivino/validators";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { BottomSheet } from "@/components/BottomSheet";
-import { FieldError } from "@/components/form/FieldError";
-import { MenuRow } from "@/components/MenuRow";
-import { SurfaceCard } from "@/components/SurfaceCard";
+import { MenuRow } from "@/components/controls/MenuRow";
+import { FieldErrorText } from "@/components/form/FieldErrorText";
+import { BottomSheet } from "@/components/layout/BottomSheet";
+import { SurfaceCard } from "@/components/layout/SurfaceCard";
 import { useBoundField } from "@/hooks/use-bound-field";
 import { formatPlaceRegion } from "@/lib/discovery/search-labels";
 import type { SelectedPlace } from "@/lib/venue-form/venue-contact";
@@ -28,7 +28,7 @@ export function PlaceField(): ReactElement {
           onPress={() => setIsSheetOpen(true)}
         />
       </SurfaceCard>
-      <FieldError text={errorText} />
+      <FieldErrorText text={errorText} />
       {isSheetOpen && (
         <BottomSheet title={t("claim.location.sheetTitle")} onDismiss={() => setIsSheetOpen(false)}>
           <PlacePicker

@@ -2,12 +2,12 @@ import type { Place } from "@decivino/validators";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { MenuRow } from "@/components/MenuRow";
-import { Notice } from "@/components/Notice";
-import { QueryBoundary } from "@/components/QueryBoundary";
-import { RowGroup } from "@/components/RowGroup";
-import { SearchField } from "@/components/SearchField";
-import { Skeleton } from "@/components/Skeleton";
+import { MenuRow } from "@/components/controls/MenuRow";
+import { SearchField } from "@/components/controls/SearchField";
+import { RowGroup } from "@/components/layout/RowGroup";
+import { LoadingSkeleton } from "@/components/status/LoadingSkeleton";
+import { Notice } from "@/components/status/Notice";
+import { QueryBoundary } from "@/components/status/QueryBoundary";
 import { usePlaceSearchQuery } from "@/hooks/places/use-place-search-query";
 import { useDebouncedValue } from "@/hooks/use-debounced-value";
 import { formatPlaceRegion } from "@/lib/discovery/search-labels";
@@ -50,7 +50,10 @@ export function PlacePicker({ onSelect }: PlacePickerProps): ReactElement {
         onChangeText={setText}
       />
       {text.trim() !== "" && (
-        <QueryBoundary query={placesQuery} skeleton={<Skeleton rowCount={2} isPadded={false} />}>
+        <QueryBoundary
+          query={placesQuery}
+          skeleton={<LoadingSkeleton rowCount={2} isPadded={false} />}
+        >
           {renderPlaces}
         </QueryBoundary>
       )}

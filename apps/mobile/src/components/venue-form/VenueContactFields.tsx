@@ -3,7 +3,7 @@ import { useStore } from "@tanstack/react-form";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { withFieldGroup } from "@/components/form/use-app-form";
-import { Section } from "@/components/Section";
+import { Section } from "@/components/layout/Section";
 import { formatCoordinates } from "@/lib/venue-form/coordinates-text";
 import { createVenueContactValues } from "@/lib/venue-form/venue-contact";
 import { PinField } from "./PinField";

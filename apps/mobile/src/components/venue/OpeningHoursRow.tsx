@@ -12,14 +12,14 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Text, TouchableRipple } from "react-native-paper";
+import { MenuRow } from "@/components/controls/MenuRow";
 import { Icon } from "@/components/Icon";
-import { MenuRow } from "@/components/MenuRow";
-import { Tag } from "@/components/Tag";
+import { Tag } from "@/components/status/Tag";
 import { useColors } from "@/hooks/use-colors";
 import { useCurrentMinute } from "@/hooks/use-current-minute";
 import { FONT_FAMILIES } from "@/lib/fonts";
 import { SPACING } from "@/lib/theme";
-import { differsFromDeviceTime } from "@/lib/venue-time";
+import { differsFromDeviceTime } from "@/lib/time/venue-time";
 import { useLanguage } from "@/stores/preferences-store";
 
 /** A closure that starts within this many days is shown without expanding the week. */

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { MenuRow } from "@/components/MenuRow";
+import { MenuRow } from "@/components/controls/MenuRow";
 import { ReportSheet } from "@/components/moderation/ReportSheet";
 import { runMemberAction } from "@/lib/member-action";
 

@@ -7,7 +7,7 @@ import { Pressable, StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
 import { RatingSummary } from "@/components/rating/RatingSummary";
 import { SecondaryText } from "@/components/SecondaryText";
-import { Tag } from "@/components/Tag";
+import { Tag } from "@/components/status/Tag";
 import { SPACING, TOUCH_TARGET_SIZE } from "@/lib/theme";
 import { useLanguage } from "@/stores/preferences-store";
 import { useUserPosition } from "@/stores/search-store";

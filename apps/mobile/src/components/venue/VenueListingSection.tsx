@@ -1,9 +1,9 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { MenuRow } from "@/components/MenuRow";
-import { RowGroup } from "@/components/RowGroup";
-import { Section } from "@/components/Section";
+import { MenuRow } from "@/components/controls/MenuRow";
+import { RowGroup } from "@/components/layout/RowGroup";
+import { Section } from "@/components/layout/Section";
 import { runMemberAction } from "@/lib/member-action";
 import { useIsVenueOperator } from "@/stores/session-store";
 import { ReportRow } from "./ReportRow";

@@ -4,12 +4,12 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { RefreshControl } from "react-native";
 import { Text } from "react-native-paper";
-import { CoverScreen } from "@/components/CoverScreen";
+import { IconAction } from "@/components/controls/IconAction";
 import { FavouriteButton } from "@/components/favourites/FavouriteButton";
-import { IconAction } from "@/components/IconAction";
-import { QueryBoundary } from "@/components/QueryBoundary";
-import { ScrollContent } from "@/components/ScrollContent";
-import { Skeleton } from "@/components/Skeleton";
+import { CoverScreen } from "@/components/layout/CoverScreen";
+import { ScrollContent } from "@/components/layout/ScrollContent";
+import { LoadingSkeleton } from "@/components/status/LoadingSkeleton";
+import { QueryBoundary } from "@/components/status/QueryBoundary";
 import { useRecordRefresh } from "@/hooks/use-record-refresh";
 import { useShareActions } from "@/hooks/use-share-actions";
 import { VenueActions } from "./VenueActions";
@@ -57,7 +57,10 @@ export function VenueOverview({ venue, detailQuery }: VenueOverviewProps): React
             phone={detailQuery.isLoadingError ? null : detailQuery.data?.phone}
           />
           <VenueInformation venue={venue} />
-          <QueryBoundary query={detailQuery} skeleton={<Skeleton rowCount={3} isPadded={false} />}>
+          <QueryBoundary
+            query={detailQuery}
+            skeleton={<LoadingSkeleton rowCount={3} isPadded={false} />}
+          >
             {(detail) => (
               <>
                 {detail.description !== "" && <Text variant="bodyLarge">{detail.description}</Text>}

@@ -2,13 +2,13 @@ import type { VenueSummary } from "@decivino/validators";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { ActionButton } from "@/components/ActionButton";
+import { ActionButton } from "@/components/controls/ActionButton";
+import { Section } from "@/components/layout/Section";
 import { RatingActionsButton } from "@/components/moderation/RatingActionsButton";
 import { OwnRatingCard } from "@/components/rating/OwnRatingCard";
 import { RateVenueButton } from "@/components/rating/RateVenueButton";
 import { RatingCard } from "@/components/rating/RatingCard";
 import { VenueAveragesCard } from "@/components/rating/VenueAveragesCard";
-import { Section } from "@/components/Section";
 import { useRatings } from "@/hooks/ratings/use-ratings";
 
 const RECENT_COMMENT_COUNT = 3;

@@ -1,8 +1,8 @@
 import type { VenueDetail } from "@decivino/validators";
 import { useLocalSearchParams } from "expo-router";
 import type { ReactElement, ReactNode } from "react";
-import { QueryBoundary } from "@/components/QueryBoundary";
-import { Screen } from "@/components/Screen";
+import { Screen } from "@/components/layout/Screen";
+import { QueryBoundary } from "@/components/status/QueryBoundary";
 import { useVenueQuery } from "@/hooks/venues/use-venue-query";
 
 type VenueSubscreenProps = { title: string; children: (venue: VenueDetail) => ReactNode };

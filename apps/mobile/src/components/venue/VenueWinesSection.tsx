@@ -1,10 +1,10 @@
 import type { VenueDetail } from "@decivino/validators";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { MenuRow } from "@/components/MenuRow";
-import { RowGroup } from "@/components/RowGroup";
-import { Section } from "@/components/Section";
-import { WineRow } from "@/components/wine/WineRow";
+import { MenuRow } from "@/components/controls/MenuRow";
+import { RowGroup } from "@/components/layout/RowGroup";
+import { Section } from "@/components/layout/Section";
+import { WineSummaryRow } from "@/components/wine/WineSummaryRow";
 import { formatConfirmationDate, selectFeaturedWines } from "@/lib/wine-list";
 import { useLanguage } from "@/stores/preferences-store";
 import { ShowAllRow } from "./ShowAllRow";
@@ -27,7 +27,7 @@ export function VenueWinesSection({
     >
       <RowGroup>
         {selectFeaturedWines(wines, FEATURED_WINE_COUNT).map((wine) => (
-          <WineRow key={wine.id} wine={wine} />
+          <WineSummaryRow key={wine.id} wine={wine} />
         ))}
         {hasWines ? (
           <ShowAllRow

@@ -2,13 +2,13 @@ import type { WineImportResult } from "@decivino/validators";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { CardList } from "@/components/CardList";
-import { Notice } from "@/components/Notice";
-import { ScreenFooter } from "@/components/ScreenFooter";
+import { WriteButton } from "@/components/controls/WriteButton";
+import { CardList } from "@/components/layout/CardList";
+import { ScreenFooter } from "@/components/layout/ScreenFooter";
 import { SecondaryText } from "@/components/SecondaryText";
-import { WriteButton } from "@/components/WriteButton";
-import { formatCellLocation, translateRowError } from "@/lib/wine-import-labels";
+import { Notice } from "@/components/status/Notice";
 import { SPACING } from "@/lib/theme";
+import { formatCellLocation, translateRowError } from "@/lib/wine-import-labels";
 import { RowMessageCard } from "./RowMessageCard";
 
 type ImportErrorListProps = { result: WineImportResult; retryLabel: string; onRetry: () => void };

@@ -3,10 +3,10 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
-import { Notice } from "@/components/Notice";
-import { RowGroup } from "@/components/RowGroup";
+import { SwitchRow } from "@/components/controls/SwitchRow";
+import { RowGroup } from "@/components/layout/RowGroup";
 import { SecondaryText } from "@/components/SecondaryText";
-import { SwitchRow } from "@/components/SwitchRow";
+import { Notice } from "@/components/status/Notice";
 import { useColors } from "@/hooks/use-colors";
 import { SPACING } from "@/lib/theme";
 

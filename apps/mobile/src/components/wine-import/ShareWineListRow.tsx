@@ -1,7 +1,10 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { MenuRow } from "@/components/MenuRow";
-import { useShareWineList, type WineListFile } from "@/hooks/wine-import/use-share-wine-list";
+import { MenuRow } from "@/components/controls/MenuRow";
+import {
+  useShareWineListMutation,
+  type WineListFile,
+} from "@/hooks/wine-import/use-share-wine-list";
 import type { IconName } from "@/lib/icons";
 import { useIsOffline } from "@/stores/connectivity-store";
 
@@ -10,7 +13,7 @@ type ShareWineListRowProps = { venueId: string; file: WineListFile; icon: IconNa
 export function ShareWineListRow({ venueId, file, icon }: ShareWineListRowProps): ReactElement {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
-  const shareMutation = useShareWineList(venueId, file);
+  const shareMutation = useShareWineListMutation(venueId, file);
 
   return (
     <MenuRow

@@ -3,11 +3,11 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Divider, Text } from "react-native-paper";
+import { SurfaceCard } from "@/components/layout/SurfaceCard";
 import { SecondaryText } from "@/components/SecondaryText";
-import { SurfaceCard } from "@/components/SurfaceCard";
 import { OpenStatusTag } from "@/components/venue/OpenStatusTag";
 import { VenuePhoto } from "@/components/venue/VenuePhoto";
-import { WineRow } from "@/components/wine/WineRow";
+import { WineSummaryRow } from "@/components/wine/WineSummaryRow";
 import type { NearbyWine } from "@/lib/discovery/nearby-wines";
 import { getPlannedInstant } from "@/lib/discovery/open-filter";
 import { SPACING } from "@/lib/theme";
@@ -24,7 +24,7 @@ export function WineResultCard({ wine }: WineResultCardProps): ReactElement {
 
   return (
     <SurfaceCard isPadded={false}>
-      <WineRow wine={wine}>
+      <WineSummaryRow wine={wine}>
         <Divider />
         <View style={styles.venue}>
           <VenuePhoto venue={wine.venue} style={styles.thumbnail} />
@@ -43,7 +43,7 @@ export function WineResultCard({ wine }: WineResultCardProps): ReactElement {
             </View>
           </View>
         </View>
-      </WineRow>
+      </WineSummaryRow>
     </SurfaceCard>
   );
 }

@@ -2,15 +2,15 @@ import { WINE_SORT_ORDERS, type Coordinates, type WineSortOrder } from "@decivin
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { ChipRow } from "@/components/ChipRow";
+import { ChipRow } from "@/components/controls/ChipRow";
+import { SearchField } from "@/components/controls/SearchField";
+import { SelectChip } from "@/components/controls/SelectChip";
 import { RadiusChip } from "@/components/discovery/RadiusChip";
-import { SelectChip } from "@/components/discovery/SelectChip";
-import { SearchField } from "@/components/SearchField";
+import { WineStyleChips, type WineStyleFilter } from "@/components/wine/WineStyleChips";
 import { useDebouncedValue } from "@/hooks/use-debounced-value";
 import { SPACING } from "@/lib/theme";
 import { PlannedTimeNote } from "./PlannedTimeNote";
 import { WineResults } from "./WineResults";
-import { WineStyleChips, type WineStyleFilter } from "./WineStyleChips";
 
 type WineSearchProps = { center: Coordinates };
 

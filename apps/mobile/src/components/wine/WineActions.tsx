@@ -3,10 +3,10 @@ import type { WineWithVenue } from "@decivino/validators";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { ActionButton } from "@/components/ActionButton";
+import { ActionButton } from "@/components/controls/ActionButton";
+import { ScreenFooter } from "@/components/layout/ScreenFooter";
 import { RateButton } from "@/components/rating/RateButton";
 import { WineRatingSheet } from "@/components/rating/WineRatingSheet";
-import { ScreenFooter } from "@/components/ScreenFooter";
 import { useOwnRatingQuery } from "@/hooks/ratings/use-own-rating-query";
 import { useShareActions } from "@/hooks/use-share-actions";
 

@@ -4,9 +4,9 @@ import { FlashList, type FlashListRef, type ListRenderItemInfo } from "@shopify/
 import { useMemo, useRef, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { ActionButton } from "@/components/ActionButton";
+import { ActionButton } from "@/components/controls/ActionButton";
 import { SecondaryText } from "@/components/SecondaryText";
-import { StatusMessage } from "@/components/StatusMessage";
+import { StatusMessage } from "@/components/status/StatusMessage";
 import { SPACING } from "@/lib/theme";
 import {
   createWineListEntries,
@@ -17,14 +17,14 @@ import {
 } from "@/lib/wine-list";
 import { useLanguage } from "@/stores/preferences-store";
 import { WineListFilters } from "./WineListFilters";
-import { WineRow } from "./WineRow";
 import { WineSectionHeading } from "./WineSectionHeading";
+import { WineSummaryRow } from "./WineSummaryRow";
 
 function renderItem({ item }: ListRenderItemInfo<WineListEntry>): ReactElement {
   return "wineCount" in item ? (
     <WineSectionHeading colour={item.id} wineCount={item.wineCount} />
   ) : (
-    <WineRow wine={item} />
+    <WineSummaryRow wine={item} />
   );
 }
 

@@ -2,10 +2,10 @@ import { WINE_COLOURS, type Wine } from "@decivino/validators";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { SearchField } from "@/components/SearchField";
-import { WineStyleChips } from "@/components/wine-search/WineStyleChips";
+import { SearchField } from "@/components/controls/SearchField";
 import { SPACING } from "@/lib/theme";
 import type { WineFilter } from "@/lib/wine-list";
+import { WineStyleChips } from "./WineStyleChips";
 
 /** A shorter list is quicker to scroll than to search. */
 const MIN_SEARCHABLE_WINE_COUNT = 25;

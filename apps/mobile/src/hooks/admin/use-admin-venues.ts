@@ -1,5 +1,4 @@
 import type {
-  AdminUser,
   AdminVenue,
   AdminVenueQuery,
   VenueIdList,
@@ -17,7 +16,6 @@ import { useTranslation } from "react-i18next";
 import { useAppRuntime } from "@/hooks/use-app-runtime";
 import { createPagedQueryOptions, type PagedQuery } from "@/lib/query-cache/paged-query";
 import { updatePagedItems } from "@/lib/query-cache/update-paged-items";
-import { requestConfirmation } from "@/stores/confirmation-store";
 import { showToast } from "@/stores/toast-store";
 import { ADMIN_KEY_PREFIX, getQueueKeyPrefix } from "./use-admin-queries";
 
@@ -110,36 +108,4 @@ export function useVenueStatusChange(): (change: UndoableStatusChange) => void {
         onPress: () => undoChange({ venueIds, status: previousStatus, previousStatus: status }),
       }),
   ).mutate;
-}
-
-type OperatorLink = { venue: AdminVenue; operator: AdminUser };
-
-/** Returns a function that removes an operator from a venue after confirmation. */
-export function useOperatorRemoval(): (link: OperatorLink) => void {
-  const { t } = useTranslation();
-  const { backendClient, queryClient } = useAppRuntime();
-  const { mutate } = useMutation({
-    mutationFn: ({ venue, operator }: OperatorLink) =>
-      backendClient.admin.removeOperator(venue.id, operator.id),
-    onSuccess(_result, link) {
-      updatePagedItems<AdminVenue>(queryClient, VENUES_KEY_PREFIX, (venue) =>
-        venue.id === link.venue.id
-          ? { ...venue, operators: venue.operators.filter(({ id }) => id !== link.operator.id) }
-          : venue,
-      );
-      showToast(t("admin.operatorRemoval.done"));
-    },
-  });
-
-  return (link) =>
-    requestConfirmation({
-      title: t("admin.operatorRemoval.title"),
-      message: t("admin.operatorRemoval.message", {
-        email: link.operator.email,
-        name: link.venue.name,
-      }),
-      confirmLabel: t("admin.remove"),
-      isDestructive: true,
-      onConfirm: () => mutate(link),
-    });
 }

@@ -6,9 +6,9 @@ import { updatePagedItems } from "@/lib/query-cache/update-paged-items";
 import { showToast } from "@/stores/toast-store";
 import { getQueueKeyPrefix } from "./use-admin-queries";
 
-type Resolution = { report: AdminReport; hidesVenue?: boolean };
+type ReportResolution = { report: AdminReport; hidesVenue?: boolean };
 
-export function useResolveReportMutation(): UseMutationResult<void, Error, Resolution> {
+export function useResolveReportMutation(): UseMutationResult<void, Error, ReportResolution> {
   const { t } = useTranslation();
   const { backendClient, queryClient } = useAppRuntime();
 

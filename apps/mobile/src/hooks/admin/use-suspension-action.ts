@@ -10,7 +10,7 @@ import { showToast } from "@/stores/toast-store";
 
 export type UserRelation = "author" | "replyAuthor" | "operator" | "claimant";
 
-export function useSuspensionToggle(): UseMutationResult<AdminUser, Error, AdminUser> {
+export function useToggleSuspensionMutation(): UseMutationResult<AdminUser, Error, AdminUser> {
   const { t } = useTranslation();
   const { admin } = useAppRuntime().backendClient;
   return useMutation({
@@ -25,7 +25,7 @@ export function useSuspensionAction(): (user: AdminUser, relation: UserRelation)
   const { t } = useTranslation();
   const administratorId = useCurrentUser()?.id;
   const isOffline = useIsOffline();
-  const { mutate: toggleSuspension } = useSuspensionToggle();
+  const { mutate: toggleSuspension } = useToggleSuspensionMutation();
 
   function requestSuspension(user: AdminUser): void {
     requestConfirmation({

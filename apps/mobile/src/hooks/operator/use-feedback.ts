@@ -15,7 +15,7 @@ import { showToast } from "@/stores/toast-store";
 import { OPERATOR_KEY_PREFIX } from "./use-operator-venue";
 
 const FEEDBACK_KEY_PREFIX = [...OPERATOR_KEY_PREFIX, "feedback"];
-const REVIEWS_KEY_PREFIX = [...OPERATOR_KEY_PREFIX, "reviews"];
+const OPERATOR_RATINGS_KEY_PREFIX = [...OPERATOR_KEY_PREFIX, "ratings"];
 
 export function useFeedbackQuery(venueId: string): UseQueryResult<VenueFeedback> {
   const { backendClient } = useAppRuntime();
@@ -25,24 +25,24 @@ export function useFeedbackQuery(venueId: string): UseQueryResult<VenueFeedback>
   });
 }
 
-export function useReviewsQuery(venueId: string): PagedQuery<VenueRating> {
+export function useOperatorRatingsQuery(venueId: string): PagedQuery<VenueRating> {
   const { backendClient } = useAppRuntime();
   return useInfiniteQuery(
-    createPagedQueryOptions([...REVIEWS_KEY_PREFIX, venueId], (cursor) =>
+    createPagedQueryOptions([...OPERATOR_RATINGS_KEY_PREFIX, venueId], (cursor) =>
       backendClient.operator.listRatings(venueId, cursor),
     ),
   );
 }
 
-function cacheReview(queryClient: QueryClient, review: VenueRating): void {
-  const replaceReview = (rating: VenueRating): VenueRating =>
-    rating.id === review.id ? review : rating;
+function cacheRating(queryClient: QueryClient, rating: VenueRating): void {
+  const replaceRating = (cachedRating: VenueRating): VenueRating =>
+    cachedRating.id === rating.id ? rating : cachedRating;
 
   queryClient.setQueryData<VenueFeedback>(
-    [...FEEDBACK_KEY_PREFIX, review.venueId],
-    (data) => data && { ...data, recentVenueRatings: data.recentVenueRatings.map(replaceReview) },
+    [...FEEDBACK_KEY_PREFIX, rating.venueId],
+    (data) => data && { ...data, recentVenueRatings: data.recentVenueRatings.map(replaceRating) },
   );
-  updatePagedItems(queryClient, [...REVIEWS_KEY_PREFIX, review.venueId], replaceReview);
+  updatePagedItems(queryClient, [...OPERATOR_RATINGS_KEY_PREFIX, rating.venueId], replaceRating);
 }
 
 /** The variable is the reply's text. */
@@ -55,18 +55,18 @@ export function useSaveReplyMutation(
   return useMutation({
     meta: { hasInlineError: true },
     mutationFn: (reply) => backendClient.operator.upsertReply(ratingId, { reply }),
-    onSuccess(review) {
-      cacheReview(queryClient, review);
+    onSuccess(rating) {
+      cacheRating(queryClient, rating);
       showToast(t("operator.reply.saved"));
     },
   });
 }
 
-export function useDeleteReplyMutation(review: VenueRating): UseMutationResult<void, Error, void> {
+export function useDeleteReplyMutation(rating: VenueRating): UseMutationResult<void, Error, void> {
   const { backendClient, queryClient } = useAppRuntime();
 
   return useMutation({
-    mutationFn: () => backendClient.operator.deleteReply(review.id),
-    onSuccess: () => cacheReview(queryClient, { ...review, operatorReply: null }),
+    mutationFn: () => backendClient.operator.deleteReply(rating.id),
+    onSuccess: () => cacheRating(queryClient, { ...rating, operatorReply: null }),
   });
 }

@@ -6,7 +6,7 @@ import { useLanguage } from "@/stores/preferences-store";
 export type WineListFile = "export" | "template";
 
 /** Downloads the file as CSV in the app's language and opens the share sheet. */
-export function useShareWineList(
+export function useShareWineListMutation(
   venueId: string,
   file: WineListFile,
 ): UseMutationResult<void, Error, void> {

@@ -11,15 +11,15 @@ import {
   type VenueEvent,
 } from "@decivino/validators";
 import { z } from "zod";
-import { isValidTime } from "@/lib/time-of-day";
-import { hasEventEnded } from "@/lib/venue-time";
-import { createFormIssue } from "./form-issues";
+import { createFormIssue } from "@/lib/form/form-issues";
+import { isValidTime } from "@/lib/time/time-of-day";
+import { hasEventEnded } from "@/lib/time/venue-time";
 
 const LATEST_OVERNIGHT_END_TIME = "06:00";
 export const TIME_FIELD_NAMES = ["startsAt", "endsAt"] as const;
 type TimeFieldName = (typeof TIME_FIELD_NAMES)[number];
 
-/** Wall-clock readings in the venue's time zone. */
+/** Wall-clock times in the venue's time zone. */
 type EventPeriod = Record<TimeFieldName, LocalDateTime>;
 /** `isEndDateChosen` is undefined until the end is first edited. */
 export type EditedPeriod = EventPeriod & { isEndDateChosen?: boolean };
@@ -29,13 +29,13 @@ export function isEventUpcoming(event: VenueEvent, now: Date): boolean {
   return event.status === "scheduled" && !hasEventEnded(event, now);
 }
 
-function isReadingOf(reading: LocalDateTime, timestamp: string, timeZone: string): boolean {
+function matchesTimestamp(dateTime: LocalDateTime, timestamp: string, timeZone: string): boolean {
   const { date, time } = getLocalDateTime(new Date(timestamp), timeZone);
-  return date === reading.date && time === reading.time;
+  return date === dateTime.date && time === dateTime.time;
 }
 
 export function isRescheduled(period: EventPeriod, event: VenueEvent, timeZone: string): boolean {
-  return TIME_FIELD_NAMES.some((name) => !isReadingOf(period[name], event[name], timeZone));
+  return TIME_FIELD_NAMES.some((name) => !matchesTimestamp(period[name], event[name], timeZone));
 }
 
 function listInvalidTimeFields(period: EventPeriod): TimeFieldName[] {
@@ -59,15 +59,15 @@ export function changePeriodEnd(period: EditedPeriod, endsAt: LocalDateTime): Ed
 /** Moves the period to `startsAt`, keeping its wall-clock duration. */
 export function movePeriod(period: EventPeriod, startsAt: LocalDateTime): EventPeriod {
   if (listInvalidTimeFields(period).length > 0) return { startsAt, endsAt: period.endsAt };
-  const getTime = (reading: LocalDateTime): number =>
-    resolveLocalDateTime(reading, "UTC").getTime();
+  const getTime = (dateTime: LocalDateTime): number =>
+    resolveLocalDateTime(dateTime, "UTC").getTime();
   const durationMs = getTime(period.endsAt) - getTime(period.startsAt);
   // When the end was chosen first, the new start is what makes the period valid.
   if (durationMs <= 0) return { startsAt, endsAt: period.endsAt };
   return { startsAt, endsAt: getLocalDateTime(new Date(getTime(startsAt) + durationMs), "UTC") };
 }
 
-export function toEventFormValues(event: VenueEvent, timeZone: string): EventFormValues {
+export function convertToEventFormValues(event: VenueEvent, timeZone: string): EventFormValues {
   return {
     title: event.title,
     description: event.description,
@@ -91,7 +91,7 @@ export function createEventFormValues(
       endsAt: { date, time: "21:00" },
     };
   }
-  const values = toEventFormValues(template, timeZone);
+  const values = convertToEventFormValues(template, timeZone);
   return { ...values, ...movePeriod(values, { date, time: values.startsAt.time }) };
 }
 
@@ -102,7 +102,7 @@ export function createEventFormSchema(
 ): z.ZodType<CreateEventInput, EventFormValues> {
   // An untouched time keeps its exact instant, because any difference notifies subscribers.
   const resolveTimestamp = (period: EventPeriod, name: TimeFieldName): string =>
-    storedEvent && isReadingOf(period[name], storedEvent[name], timeZone)
+    storedEvent && matchesTimestamp(period[name], storedEvent[name], timeZone)
       ? storedEvent[name]
       : resolveLocalDateTime(period[name], timeZone).toISOString();
 
@@ -122,7 +122,7 @@ export function createEventFormSchema(
         endsAt: resolveTimestamp(values, "endsAt"),
       };
       for (const name of TIME_FIELD_NAMES) {
-        if (isReadingOf(values[name], event[name], timeZone)) continue;
+        if (matchesTimestamp(values[name], event[name], timeZone)) continue;
         const message = `${name} is skipped by a UTC offset transition in ${timeZone}`;
         context.addIssue({ ...createFormIssue("skipped_time", message), path: [name] });
       }

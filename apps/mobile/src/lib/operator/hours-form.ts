@@ -7,7 +7,7 @@ import {
   type OpeningSchedule,
 } from "@decivino/validators";
 import { z } from "zod";
-import { formatTimeOfDay, isValidTime } from "@/lib/time-of-day";
+import { formatTimeOfDay, isValidTime } from "@/lib/time/time-of-day";
 
 export type TimeRange = Pick<OpeningInterval, "opens" | "closes">;
 type HoursFormValues = Omit<OpeningSchedule, "timeZone">;
@@ -21,7 +21,7 @@ export const hoursFormSchema = z.object({
 });
 
 /** Drops closures that are over. Yesterday's stays, because it cancels hours that end today. */
-export function toHoursFormValues(
+export function convertToHoursFormValues(
   { hours, closedDateRanges }: HoursFormValues,
   today: string,
 ): z.input<typeof hoursFormSchema> {

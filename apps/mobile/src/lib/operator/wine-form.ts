@@ -9,7 +9,7 @@ import {
   type Wine,
 } from "@decivino/validators";
 import { z } from "zod";
-import { createFormIssue } from "./form-issues";
+import { createFormIssue } from "@/lib/form/form-issues";
 
 const DEFAULT_GLASS_ML = 100;
 
@@ -92,7 +92,7 @@ export function createWineFormValues({
   };
 }
 
-export function toWineFormValues(wine: Wine, language: Language): WineFormValues {
+export function convertToWineFormValues(wine: Wine, language: Language): WineFormValues {
   const formatPour = ({ glassMl, priceMinor }: Pour): PourFormValues => ({
     glassMl: String(glassMl),
     priceMinor: formatAmount(priceMinor, language),

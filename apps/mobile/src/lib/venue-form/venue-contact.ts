@@ -1,7 +1,7 @@
 import { calculateDistanceKm } from "@decivino/common";
 import { newVenueSchema, type NewVenue, type SubmittedVenue } from "@decivino/validators";
 import { z } from "zod";
-import { createFormIssue } from "@/lib/operator/form-issues";
+import { createFormIssue } from "@/lib/form/form-issues";
 import { formatCoordinates, parseCoordinates } from "./coordinates-text";
 
 /** A pin farther from the selected place may be in another country, or have its axes swapped. */

@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { ActionButton } from "@/components/ActionButton";
+import { ActionButton } from "@/components/controls/ActionButton";
 import { FavouriteList } from "@/components/favourites/FavouriteList";
 import { NoFavouritesMessage } from "@/components/favourites/NoFavouritesMessage";
-import { QueryBoundary } from "@/components/QueryBoundary";
-import { Screen } from "@/components/Screen";
+import { Screen } from "@/components/layout/Screen";
+import { QueryBoundary } from "@/components/status/QueryBoundary";
 import { useSavedVenuesQuery } from "@/hooks/account/use-saved-venues";
 import { useCurrentUser } from "@/stores/session-store";
 

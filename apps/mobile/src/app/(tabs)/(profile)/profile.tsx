@@ -1,17 +1,17 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { Screen } from "@/components/layout/Screen";
+import { ScrollContent } from "@/components/layout/ScrollContent";
 import { AboutSection } from "@/components/profile/AboutSection";
 import { AccountCard } from "@/components/profile/AccountCard";
 import { AccountSection } from "@/components/profile/AccountSection";
 import { PersonalRows } from "@/components/profile/PersonalRows";
 import { SignInInvitation } from "@/components/profile/SignInInvitation";
 import { VenueManagementSection } from "@/components/profile/VenueManagementSection";
-import { Screen } from "@/components/Screen";
-import { ScrollContent } from "@/components/ScrollContent";
 import { useRefreshUserOnFocus } from "@/hooks/account/use-account";
 import { useCurrentUser } from "@/stores/session-store";
 
-export default function ProfileScreen(): ReactElement {
+export default function UserProfileScreen(): ReactElement {
   const { t } = useTranslation();
   const user = useCurrentUser();
   useRefreshUserOnFocus();

@@ -2,26 +2,23 @@ import type { AdminClaim } from "@decivino/validators";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { Text } from "react-native-paper";
-import { CardHeader } from "@/components/admin/CardHeader";
-import { DecisionButtons } from "@/components/DecisionButtons";
+import { QueueCardHeader } from "@/components/admin/QueueCardHeader";
 import { UserSummary } from "@/components/admin/UserSummary";
-import { SecondaryText } from "@/components/SecondaryText";
-import { SurfaceCard } from "@/components/SurfaceCard";
-import { Tag } from "@/components/Tag";
+import { DecisionButtons } from "@/components/controls/DecisionButtons";
+import { SurfaceCard } from "@/components/layout/SurfaceCard";
+import { QuoteBlock } from "@/components/QuoteBlock";
+import { Tag } from "@/components/status/Tag";
 import { useClaimApproval } from "@/hooks/admin/use-claim-decisions";
 import { useSuspensionAction } from "@/hooks/admin/use-suspension-action";
 import { useVenueActions } from "@/hooks/admin/use-venue-actions";
-import { useColors } from "@/hooks/use-colors";
-import { formatTimestampDate } from "@/lib/device-time";
-import { RADIUS, SPACING } from "@/lib/theme";
+import { SPACING } from "@/lib/theme";
+import { formatTimestampDate } from "@/lib/time/device-time";
 import { useLanguage } from "@/stores/preferences-store";
 
 type ClaimCardProps = { claim: AdminClaim; onReject: () => void };
 
 export function ClaimCard({ claim, onReject }: ClaimCardProps): ReactElement {
   const { t } = useTranslation();
-  const colors = useColors();
   const { venue, claimant, message, createdAt } = claim;
   const date = formatTimestampDate(createdAt, useLanguage());
   const venueActions = useVenueActions(venue);
@@ -30,7 +27,7 @@ export function ClaimCard({ claim, onReject }: ClaimCardProps): ReactElement {
 
   return (
     <SurfaceCard>
-      <CardHeader
+      <QueueCardHeader
         title={venue.name}
         details={[venue.address, venue.formattedPhone, venue.website]}
         actions={[...venueActions, createSuspensionAction(claimant, "claimant")]}
@@ -39,12 +36,10 @@ export function ClaimCard({ claim, onReject }: ClaimCardProps): ReactElement {
         tone={venue.status === "pending" ? "accent" : "neutral"}
         label={t(`admin.claims.venueStatus.${venue.status}`)}
       />
-      <View style={[styles.message, { backgroundColor: colors.surfaceVariant }]}>
-        <SecondaryText variant="labelSmall">{`${claimant.displayName ?? t("vocabulary.anonymousAuthor")} · ${date}`}</SecondaryText>
-        <Text selectable variant="bodyMedium">
-          {message}
-        </Text>
-      </View>
+      <QuoteBlock
+        caption={`${claimant.displayName ?? t("vocabulary.anonymousAuthor")} · ${date}`}
+        text={message}
+      />
       <View style={styles.users}>
         <UserSummary user={claimant} relation="claimant" />
         {venue.operators.map((operator) => (
@@ -65,6 +60,5 @@ export function ClaimCard({ claim, onReject }: ClaimCardProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  message: { gap: SPACING.xs, padding: SPACING.md, borderRadius: RADIUS.control },
   users: { gap: SPACING.xs },
 });

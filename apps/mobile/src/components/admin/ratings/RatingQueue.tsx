@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { RadioChips } from "@/components/operator/RadioChips";
-import { StatusMessage } from "@/components/StatusMessage";
+import { RadioChips } from "@/components/controls/RadioChips";
+import { StatusMessage } from "@/components/status/StatusMessage";
 import { ModeratedRatingList } from "./ModeratedRatingList";
 import { SuspendedUserList } from "./SuspendedUserList";
 

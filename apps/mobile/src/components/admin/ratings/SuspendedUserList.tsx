@@ -3,18 +3,18 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Text } from "react-native-paper";
 import { QueueList } from "@/components/admin/QueueList";
+import { WriteButton } from "@/components/controls/WriteButton";
+import { SurfaceCard } from "@/components/layout/SurfaceCard";
 import { SecondaryText } from "@/components/SecondaryText";
-import { SurfaceCard } from "@/components/SurfaceCard";
-import { WriteButton } from "@/components/WriteButton";
 import { useSuspendedUsersQuery } from "@/hooks/admin/use-admin-queries";
-import { useSuspensionToggle } from "@/hooks/admin/use-suspension-action";
+import { useToggleSuspensionMutation } from "@/hooks/admin/use-suspension-action";
 
 type SuspendedUserListProps = { emptyMessage: ReactElement };
 
 export function SuspendedUserList({ emptyMessage }: SuspendedUserListProps): ReactElement {
   const { t } = useTranslation();
   const usersQuery = useSuspendedUsersQuery();
-  const { mutate, isPending, variables } = useSuspensionToggle();
+  const { mutate, isPending, variables } = useToggleSuspensionMutation();
 
   return (
     <QueueList

@@ -2,8 +2,8 @@ import type { AdminReport } from "@decivino/validators";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { CardHeader } from "@/components/admin/CardHeader";
-import { SurfaceCard } from "@/components/SurfaceCard";
+import { QueueCardHeader } from "@/components/admin/QueueCardHeader";
+import { SurfaceCard } from "@/components/layout/SurfaceCard";
 import { useResolveReportMutation } from "@/hooks/admin/use-resolve-report-mutation";
 import { requestConfirmation } from "@/stores/confirmation-store";
 import { ReportDecision } from "./ReportDecision";
@@ -32,7 +32,7 @@ export function ListingReportCard({ report }: ListingReportCardProps): ReactElem
 
   return (
     <SurfaceCard>
-      <CardHeader
+      <QueueCardHeader
         title={wineName ?? venueName}
         details={wineName === null ? [] : [venueName]}
         actions={[

@@ -1,11 +1,11 @@
 import { isStandardReportReason, type AdminReport } from "@decivino/validators";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import type { ActionButtonProps } from "@/components/ActionButton";
-import { DecisionButtons } from "@/components/DecisionButtons";
-import { Notice } from "@/components/Notice";
+import type { ActionButtonProps } from "@/components/controls/ActionButton";
+import { DecisionButtons } from "@/components/controls/DecisionButtons";
+import { Notice } from "@/components/status/Notice";
 import { useResolveReportMutation } from "@/hooks/admin/use-resolve-report-mutation";
-import { formatTimestampDate } from "@/lib/device-time";
+import { formatTimestampDate } from "@/lib/time/device-time";
 import { useLanguage } from "@/stores/preferences-store";
 
 type ReportDecisionProps = {

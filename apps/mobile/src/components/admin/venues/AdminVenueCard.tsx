@@ -2,12 +2,13 @@ import type { AdminVenue, VenueStatus } from "@decivino/validators";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { ActionButton } from "@/components/ActionButton";
-import { CardHeader } from "@/components/admin/CardHeader";
+import { QueueCardHeader } from "@/components/admin/QueueCardHeader";
 import { UserSummary } from "@/components/admin/UserSummary";
-import { SurfaceCard } from "@/components/SurfaceCard";
-import { Tag } from "@/components/Tag";
-import { useOperatorRemoval, useVenueStatusChange } from "@/hooks/admin/use-admin-venues";
+import { ActionButton } from "@/components/controls/ActionButton";
+import { SurfaceCard } from "@/components/layout/SurfaceCard";
+import { Tag } from "@/components/status/Tag";
+import { useVenueStatusChange } from "@/hooks/admin/use-admin-venues";
+import { useOperatorRemoval } from "@/hooks/admin/use-operator-removal";
 import { useSuspensionAction } from "@/hooks/admin/use-suspension-action";
 import { useVenueActions } from "@/hooks/admin/use-venue-actions";
 import type { Tone } from "@/hooks/use-tone-colors";
@@ -57,7 +58,7 @@ export function AdminVenueCard({ venue, onShowClaims }: AdminVenueCardProps): Re
 
   return (
     <SurfaceCard style={styles.card}>
-      <CardHeader
+      <QueueCardHeader
         title={name}
         details={[
           address,

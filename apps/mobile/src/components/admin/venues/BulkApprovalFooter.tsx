@@ -1,8 +1,8 @@
 import { LIMITS } from "@decivino/validators";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { ScreenFooter } from "@/components/ScreenFooter";
-import { WriteButton } from "@/components/WriteButton";
+import { WriteButton } from "@/components/controls/WriteButton";
+import { ScreenFooter } from "@/components/layout/ScreenFooter";
 import { useUnclaimedVenueIds, useVenueStatusChange } from "@/hooks/admin/use-admin-venues";
 import { requestConfirmation } from "@/stores/confirmation-store";
 

@@ -1,8 +1,8 @@
 import type { OperatorVenue } from "@decivino/validators";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Notice } from "@/components/Notice";
-import { WriteButton } from "@/components/WriteButton";
+import { WriteButton } from "@/components/controls/WriteButton";
+import { Notice } from "@/components/status/Notice";
 import { useConfirmWineListMutation } from "@/hooks/operator/use-venue-mutations";
 import { useCurrentMinute } from "@/hooks/use-current-minute";
 import { isConfirmationDue } from "@/lib/operator/listing-status";

@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { RefreshControl } from "react-native";
-import { RadioChips } from "@/components/operator/RadioChips";
-import { QueryBoundary } from "@/components/QueryBoundary";
-import { Screen } from "@/components/Screen";
-import { ScrollContent } from "@/components/ScrollContent";
-import { Skeleton } from "@/components/Skeleton";
+import { RadioChips } from "@/components/controls/RadioChips";
+import { Screen } from "@/components/layout/Screen";
+import { ScrollContent } from "@/components/layout/ScrollContent";
+import { LoadingSkeleton } from "@/components/status/LoadingSkeleton";
+import { QueryBoundary } from "@/components/status/QueryBoundary";
 import {
   OPERATOR_KEY_PREFIX,
   useOperatedVenuesQuery,
@@ -50,7 +50,7 @@ export function OperatorConsole({ initialVenueId }: OperatorConsoleProps): React
       )}
       <ScrollContent key={venueId} refreshControl={<RefreshControl {...pullToRefreshProps} />}>
         {summary && <VenueHeader venue={summary} />}
-        <QueryBoundary query={venueQuery} skeleton={<Skeleton isPadded={false} />}>
+        <QueryBoundary query={venueQuery} skeleton={<LoadingSkeleton isPadded={false} />}>
           {(venue) => (
             <>
               <ConfirmationReminder venue={venue} />

@@ -5,7 +5,7 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { DateTimeField } from "@/components/form/DateTimeField";
 import { useAppForm } from "@/components/form/use-app-form";
-import { Notice } from "@/components/Notice";
+import { Notice } from "@/components/status/Notice";
 import { useSaveEventMutation } from "@/hooks/operator/use-event-mutations";
 import { useCurrentMinute } from "@/hooks/use-current-minute";
 import { hasEditedField, pickEditedFields } from "@/lib/form/edited-fields";
@@ -16,11 +16,11 @@ import {
   isRescheduled,
   movePeriod,
   TIME_FIELD_NAMES,
-  toEventFormValues,
+  convertToEventFormValues,
   type EditedPeriod,
 } from "@/lib/operator/event-form";
-import { isValidTime } from "@/lib/time-of-day";
-import { differsFromDeviceTime } from "@/lib/venue-time";
+import { isValidTime } from "@/lib/time/time-of-day";
+import { differsFromDeviceTime } from "@/lib/time/venue-time";
 import { CancelEventButton } from "./CancelEventButton";
 
 type EventFormProps = {
@@ -40,7 +40,7 @@ export function EventForm({ venue, event, template }: EventFormProps): ReactElem
   const mutation = useSaveEventMutation(venue.id, event?.id);
   const form = useAppForm({
     defaultValues: event
-      ? toEventFormValues(event, timeZone)
+      ? convertToEventFormValues(event, timeZone)
       : createEventFormValues(timeZone, now, template),
     validationLogic: revalidateLogic(),
     validators: { onDynamic: schema },

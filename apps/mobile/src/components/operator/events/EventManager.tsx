@@ -1,13 +1,13 @@
 import type { OperatorVenue } from "@decivino/validators";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { CardList } from "@/components/CardList";
+import { RadioChips } from "@/components/controls/RadioChips";
 import { EventRow } from "@/components/event/EventRow";
-import { RadioChips } from "@/components/operator/RadioChips";
-import { StatusMessage } from "@/components/StatusMessage";
-import { SurfaceCard } from "@/components/SurfaceCard";
+import { CardList } from "@/components/layout/CardList";
+import { SurfaceCard } from "@/components/layout/SurfaceCard";
+import { StatusMessage } from "@/components/status/StatusMessage";
 import { useCurrentMinute } from "@/hooks/use-current-minute";
-import { hasEventEnded } from "@/lib/venue-time";
+import { hasEventEnded } from "@/lib/time/venue-time";
 import { NewEventFooter } from "./NewEventFooter";
 
 const PERIODS = ["upcoming", "past"] as const;

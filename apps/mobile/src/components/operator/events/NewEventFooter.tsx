@@ -2,9 +2,9 @@ import type { OperatorVenue } from "@decivino/validators";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Notice } from "@/components/Notice";
-import { ScreenFooter } from "@/components/ScreenFooter";
-import { WriteButton } from "@/components/WriteButton";
+import { WriteButton } from "@/components/controls/WriteButton";
+import { ScreenFooter } from "@/components/layout/ScreenFooter";
+import { Notice } from "@/components/status/Notice";
 
 type NewEventFooterProps = {
   venue: OperatorVenue;

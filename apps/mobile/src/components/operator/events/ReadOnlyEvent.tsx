@@ -3,10 +3,10 @@ import type { OperatorVenue, VenueEvent } from "@decivino/validators";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Text } from "react-native-paper";
-import { ScrollContent } from "@/components/ScrollContent";
+import { ScrollContent } from "@/components/layout/ScrollContent";
+import { SurfaceCard } from "@/components/layout/SurfaceCard";
 import { SecondaryText } from "@/components/SecondaryText";
-import { SurfaceCard } from "@/components/SurfaceCard";
-import { Tag } from "@/components/Tag";
+import { Tag } from "@/components/status/Tag";
 import { useLanguage } from "@/stores/preferences-store";
 import { NewEventFooter } from "./NewEventFooter";
 

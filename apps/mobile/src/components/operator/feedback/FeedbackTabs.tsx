@@ -1,14 +1,14 @@
 import type { VenueRating } from "@decivino/validators";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { RadioChips } from "@/components/operator/RadioChips";
-import { PagedList } from "@/components/PagedList";
-import { QueryBoundary } from "@/components/QueryBoundary";
-import { ScrollContent } from "@/components/ScrollContent";
-import { useFeedbackQuery, useReviewsQuery } from "@/hooks/operator/use-feedback";
+import { RadioChips } from "@/components/controls/RadioChips";
+import { PagedList } from "@/components/layout/PagedList";
+import { ScrollContent } from "@/components/layout/ScrollContent";
+import { QueryBoundary } from "@/components/status/QueryBoundary";
+import { useFeedbackQuery, useOperatorRatingsQuery } from "@/hooks/operator/use-feedback";
+import { FeedbackRatingCard } from "./FeedbackRatingCard";
 import { NoFeedbackMessage } from "./NoFeedbackMessage";
 import { ReplySheet } from "./ReplySheet";
-import { ReviewCard } from "./ReviewCard";
 import { VenueFeedbackSummary } from "./VenueFeedbackSummary";
 import { WineFeedbackSummary } from "./WineFeedbackSummary";
 
@@ -19,9 +19,9 @@ type FeedbackTabsProps = { venueId: string };
 export function FeedbackTabs({ venueId }: FeedbackTabsProps): ReactElement {
   const { t } = useTranslation();
   const feedbackQuery = useFeedbackQuery(venueId);
-  const reviewsQuery = useReviewsQuery(venueId);
+  const ratingsQuery = useOperatorRatingsQuery(venueId);
   const [tabName, setTabName] = useState<(typeof TAB_NAMES)[number]>("overview");
-  const [selectedReview, setSelectedReview] = useState<VenueRating | null>(null);
+  const [selectedRating, setSelectedRating] = useState<VenueRating | null>(null);
 
   return (
     <>
@@ -33,8 +33,10 @@ export function FeedbackTabs({ venueId }: FeedbackTabsProps): ReactElement {
       />
       {tabName === "reviews" ? (
         <PagedList
-          query={reviewsQuery}
-          renderItem={({ item }) => <ReviewCard review={item} onReply={setSelectedReview} />}
+          query={ratingsQuery}
+          renderItem={({ item }) => (
+            <FeedbackRatingCard rating={item} onReply={setSelectedRating} />
+          )}
           emptyMessage={<NoFeedbackMessage />}
         />
       ) : (
@@ -44,7 +46,7 @@ export function FeedbackTabs({ venueId }: FeedbackTabsProps): ReactElement {
               {tabName === "overview" ? (
                 <VenueFeedbackSummary
                   feedback={feedback}
-                  onReply={setSelectedReview}
+                  onReply={setSelectedRating}
                   onShowAll={() => setTabName("reviews")}
                 />
               ) : (
@@ -54,8 +56,8 @@ export function FeedbackTabs({ venueId }: FeedbackTabsProps): ReactElement {
           )}
         </QueryBoundary>
       )}
-      {selectedReview && (
-        <ReplySheet review={selectedReview} onDismiss={() => setSelectedReview(null)} />
+      {selectedRating && (
+        <ReplySheet rating={selectedRating} onDismiss={() => setSelectedRating(null)} />
       )}
     </>
   );

@@ -2,20 +2,20 @@ import { LIMITS, operatorReplySchema, type VenueRating } from "@decivino/validat
 import { revalidateLogic } from "@tanstack/react-form";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { WriteButton } from "@/components/controls/WriteButton";
 import { useAppForm } from "@/components/form/use-app-form";
 import { RatingCard } from "@/components/rating/RatingCard";
-import { WriteButton } from "@/components/WriteButton";
 import { useDeleteReplyMutation, useSaveReplyMutation } from "@/hooks/operator/use-feedback";
 import { requestConfirmation } from "@/stores/confirmation-store";
 
-type ReplySheetProps = { review: VenueRating; onDismiss: () => void };
+type ReplySheetProps = { rating: VenueRating; onDismiss: () => void };
 
-export function ReplySheet({ review, onDismiss }: ReplySheetProps): ReactElement {
+export function ReplySheet({ rating, onDismiss }: ReplySheetProps): ReactElement {
   const { t } = useTranslation();
-  const saveMutation = useSaveReplyMutation(review.id);
-  const deleteMutation = useDeleteReplyMutation(review);
+  const saveMutation = useSaveReplyMutation(rating.id);
+  const deleteMutation = useDeleteReplyMutation(rating);
   const form = useAppForm({
-    defaultValues: { reply: review.operatorReply ?? "" },
+    defaultValues: { reply: rating.operatorReply ?? "" },
     validationLogic: revalidateLogic(),
     validators: { onDynamic: operatorReplySchema },
     onSubmit: ({ value }) => saveMutation.mutate(value.reply, { onSuccess: onDismiss }),
@@ -39,7 +39,7 @@ export function ReplySheet({ review, onDismiss }: ReplySheetProps): ReactElement
         mutation={saveMutation}
         onDismiss={onDismiss}
       >
-        <RatingCard rating={{ ...review, operatorReply: null }} />
+        <RatingCard rating={{ ...rating, operatorReply: null }} />
         <form.AppField name="reply">
           {(field) => (
             <field.TextField
@@ -50,7 +50,7 @@ export function ReplySheet({ review, onDismiss }: ReplySheetProps): ReactElement
             />
           )}
         </form.AppField>
-        {review.operatorReply !== null && (
+        {rating.operatorReply !== null && (
           <WriteButton
             mode="text"
             label={t("operator.reply.deletion.action")}

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { IconAction } from "@/components/IconAction";
+import { IconAction } from "@/components/controls/IconAction";
 import { ReportSheet } from "@/components/moderation/ReportSheet";
 import { runMemberAction } from "@/lib/member-action";
 

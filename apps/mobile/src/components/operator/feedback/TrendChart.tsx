@@ -36,7 +36,7 @@ export function TrendChart({ months }: TrendChartProps): ReactElement {
   return (
     <>
       {selectedMonth && (
-        <View style={styles.readout}>
+        <View style={styles.monthSummary}>
           <Text variant="titleSmall">{formatMonth(selectedMonth)}</Text>
           <RatingSummary
             average={selectedMonth.ratingAvg}
@@ -65,7 +65,7 @@ export function TrendChart({ months }: TrendChartProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  readout: { flexDirection: "row", flexWrap: "wrap", justifyContent: "space-between" },
+  monthSummary: { flexDirection: "row", flexWrap: "wrap", justifyContent: "space-between" },
   plot: { height: PLOT_HEIGHT },
   columns: {
     position: "absolute",

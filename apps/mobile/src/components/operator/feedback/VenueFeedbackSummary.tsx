@@ -1,13 +1,13 @@
 import { MIN_VENUE_RATING_COUNT, type VenueFeedback, type VenueRating } from "@decivino/validators";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { ActionButton } from "@/components/ActionButton";
-import { Notice } from "@/components/Notice";
+import { ActionButton } from "@/components/controls/ActionButton";
+import { Section } from "@/components/layout/Section";
+import { SurfaceCard } from "@/components/layout/SurfaceCard";
 import { VenueAveragesCard } from "@/components/rating/VenueAveragesCard";
-import { Section } from "@/components/Section";
-import { SurfaceCard } from "@/components/SurfaceCard";
+import { Notice } from "@/components/status/Notice";
+import { FeedbackRatingCard } from "./FeedbackRatingCard";
 import { NoFeedbackMessage } from "./NoFeedbackMessage";
-import { ReviewCard } from "./ReviewCard";
 import { StarDistribution } from "./StarDistribution";
 import { TrendChart } from "./TrendChart";
 
@@ -15,7 +15,7 @@ const RECENT_COMMENT_COUNT = 3;
 
 type VenueFeedbackSummaryProps = {
   feedback: VenueFeedback;
-  onReply: (review: VenueRating) => void;
+  onReply: (rating: VenueRating) => void;
   onShowAll: () => void;
 };
 
@@ -26,7 +26,7 @@ export function VenueFeedbackSummary({
 }: VenueFeedbackSummaryProps): ReactElement {
   const { t } = useTranslation();
   if (!ratingAvg) return <NoFeedbackMessage />;
-  const commentedReviews = recentVenueRatings.filter(({ comment }) => comment !== null);
+  const commentedRatings = recentVenueRatings.filter(({ comment }) => comment !== null);
 
   return (
     <>
@@ -44,10 +44,10 @@ export function VenueFeedbackSummary({
           <TrendChart months={monthlyTrend} />
         </SurfaceCard>
       </Section>
-      {commentedReviews.length > 0 && (
+      {commentedRatings.length > 0 && (
         <Section title={t("operator.feedback.recentComments")}>
-          {commentedReviews.slice(0, RECENT_COMMENT_COUNT).map((review) => (
-            <ReviewCard key={review.id} review={review} onReply={onReply} />
+          {commentedRatings.slice(0, RECENT_COMMENT_COUNT).map((rating) => (
+            <FeedbackRatingCard key={rating.id} rating={rating} onReply={onReply} />
           ))}
         </Section>
       )}

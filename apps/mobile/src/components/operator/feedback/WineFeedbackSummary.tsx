@@ -1,11 +1,11 @@
 import type { VenueFeedback } from "@decivino/validators";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { RowGroup } from "@/components/layout/RowGroup";
+import { Section } from "@/components/layout/Section";
 import { EditableWineRow } from "@/components/operator/wines/EditableWineRow";
 import { RatingCard } from "@/components/rating/RatingCard";
 import { RatingSummary } from "@/components/rating/RatingSummary";
-import { RowGroup } from "@/components/RowGroup";
-import { Section } from "@/components/Section";
 import { NoFeedbackMessage } from "./NoFeedbackMessage";
 import { ReportRatingButton } from "./ReportRatingButton";
 

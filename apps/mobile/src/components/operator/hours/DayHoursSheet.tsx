@@ -2,10 +2,10 @@ import { capitalizeFirstLetter, formatWeekday, getWeekdayIntervals } from "@deci
 import { LIMITS, type OpeningInterval } from "@decivino/validators";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { ActionButton } from "@/components/ActionButton";
-import { BottomSheet } from "@/components/BottomSheet";
-import { SurfaceCard } from "@/components/SurfaceCard";
-import { SwitchRow } from "@/components/SwitchRow";
+import { ActionButton } from "@/components/controls/ActionButton";
+import { SwitchRow } from "@/components/controls/SwitchRow";
+import { BottomSheet } from "@/components/layout/BottomSheet";
+import { SurfaceCard } from "@/components/layout/SurfaceCard";
 import {
   addSuggestedRange,
   isValidRange,

@@ -6,7 +6,7 @@ import { useAppForm } from "@/components/form/use-app-form";
 import { useUpdateVenueMutation } from "@/hooks/operator/use-venue-mutations";
 import { useCurrentMinute } from "@/hooks/use-current-minute";
 import { pickEditedFields } from "@/lib/form/edited-fields";
-import { hoursFormSchema, toHoursFormValues } from "@/lib/operator/hours-form";
+import { hoursFormSchema, convertToHoursFormValues } from "@/lib/operator/hours-form";
 import { ClosuresField } from "./ClosuresField";
 import { WeeklyHoursField } from "./WeeklyHoursField";
 
@@ -16,7 +16,7 @@ export function HoursForm({ venue }: HoursFormProps): ReactElement {
   const today = getLocalDateTime(useCurrentMinute(), venue.timeZone).date;
   const mutation = useUpdateVenueMutation(venue.id);
   const form = useAppForm({
-    defaultValues: toHoursFormValues(venue, today),
+    defaultValues: convertToHoursFormValues(venue, today),
     validationLogic: revalidateLogic(),
     validators: { onDynamic: hoursFormSchema },
     onSubmit: ({ value, formApi }) => mutation.mutate(pickEditedFields(formApi.state, value)),

@@ -2,13 +2,13 @@ import { findContainingInterval, type OpeningInterval } from "@decivino/validato
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { FieldError } from "@/components/form/FieldError";
+import { FieldErrorText } from "@/components/form/FieldErrorText";
 import { InputRow } from "@/components/form/InputRow";
 import { TimeInput } from "@/components/form/TimeInput";
 import { SecondaryText } from "@/components/SecondaryText";
 import { isValidRange, type TimeRange } from "@/lib/operator/hours-form";
 import { SPACING } from "@/lib/theme";
-import { isValidTime } from "@/lib/time-of-day";
+import { isValidTime } from "@/lib/time/time-of-day";
 import { OverlapError } from "./OverlapError";
 
 type IntervalEditorProps = {
@@ -57,7 +57,7 @@ export function IntervalEditor({
         <SecondaryText variant="bodySmall">{t("operator.hours.overnight")}</SecondaryText>
       )}
       {hasOverlap && <OverlapError hours={hours} interval={interval} />}
-      {showsTimeErrors && !isValid && <FieldError text={t("validation.reason.invalid_time")} />}
+      {showsTimeErrors && !isValid && <FieldErrorText text={t("validation.reason.invalid_time")} />}
     </View>
   );
 }

@@ -2,7 +2,7 @@ import { formatWeekday } from "@decivino/common";
 import { findContainingInterval, type OpeningInterval } from "@decivino/validators";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { FieldError } from "@/components/form/FieldError";
+import { FieldErrorText } from "@/components/form/FieldErrorText";
 import { useLanguage } from "@/stores/preferences-store";
 
 type OverlapErrorProps = { hours: OpeningInterval[]; interval: OpeningInterval };
@@ -11,16 +11,16 @@ type OverlapErrorProps = { hours: OpeningInterval[]; interval: OpeningInterval }
 export function OverlapError({ hours, interval }: OverlapErrorProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
-  const container = findContainingInterval(hours, interval);
+  const containingInterval = findContainingInterval(hours, interval);
 
   return (
-    <FieldError
+    <FieldErrorText
       text={
-        container &&
+        containingInterval &&
         t("operator.hours.overlap", {
-          day: formatWeekday(container.weekday, "weekdayLong", language),
-          opens: container.opens,
-          closes: container.closes,
+          day: formatWeekday(containingInterval.weekday, "weekdayLong", language),
+          opens: containingInterval.opens,
+          closes: containingInterval.closes,
         })
       }
     />

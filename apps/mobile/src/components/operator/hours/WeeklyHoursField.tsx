@@ -2,7 +2,7 @@ import { WEEKDAYS_FROM_MONDAY } from "@decivino/common";
 import type { OpeningInterval } from "@decivino/validators";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { RowGroup } from "@/components/RowGroup";
+import { RowGroup } from "@/components/layout/RowGroup";
 import { SecondaryText } from "@/components/SecondaryText";
 import { useBoundField } from "@/hooks/use-bound-field";
 import { DayHoursSheet } from "./DayHoursSheet";

@@ -2,10 +2,10 @@ import type { OperatorVenue } from "@decivino/validators";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { IconAction } from "@/components/IconAction";
+import { IconAction } from "@/components/controls/IconAction";
+import { WriteButton } from "@/components/controls/WriteButton";
 import { SecondaryText } from "@/components/SecondaryText";
 import { VenuePhoto } from "@/components/venue/VenuePhoto";
-import { WriteButton } from "@/components/WriteButton";
 import {
   useDeletePhotoMutation,
   useUploadPhotoMutation,

@@ -4,13 +4,13 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Text } from "react-native-paper";
-import { DecisionButtons } from "@/components/DecisionButtons";
-import { Notice } from "@/components/Notice";
+import { DecisionButtons } from "@/components/controls/DecisionButtons";
+import { SurfaceCard } from "@/components/layout/SurfaceCard";
 import { SecondaryText } from "@/components/SecondaryText";
-import { SurfaceCard } from "@/components/SurfaceCard";
-import { Tag } from "@/components/Tag";
+import { Notice } from "@/components/status/Notice";
+import { Tag } from "@/components/status/Tag";
 import { useResolveVenueReportMutation } from "@/hooks/operator/use-reports";
-import { formatTimestampDate } from "@/lib/device-time";
+import { formatTimestampDate } from "@/lib/time/device-time";
 import { useLanguage } from "@/stores/preferences-store";
 
 /** A reason in the reporter's own words has no topic, and so no suggested fix. */

@@ -2,7 +2,7 @@ import type { OperatorVenue } from "@decivino/validators";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { ActionButton } from "@/components/ActionButton";
+import { ActionButton } from "@/components/controls/ActionButton";
 import { SecondaryText } from "@/components/SecondaryText";
 import { useConfirmWineListMutation } from "@/hooks/operator/use-venue-mutations";
 import { LIMITED_FONT_SCALE, SPACING } from "@/lib/theme";

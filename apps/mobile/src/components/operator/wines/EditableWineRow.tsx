@@ -18,7 +18,7 @@ export function EditableWineRow({ wine, isDimmed, trailing }: EditableWineRowPro
   const { t } = useTranslation();
   const colors = useColors();
   const language = useLanguage();
-  const facts = [
+  const attributes = [
     t(`vocabulary.colour.${wine.colour}`),
     formatVolume(wine.glassMl),
     formatMoney(wine.priceMinor, wine.currency, language),
@@ -38,7 +38,7 @@ export function EditableWineRow({ wine, isDimmed, trailing }: EditableWineRowPro
           {wine.producer !== "" && (
             <SecondaryText variant="bodySmall">{wine.producer}</SecondaryText>
           )}
-          <SecondaryText variant="bodySmall">{facts.join(" · ")}</SecondaryText>
+          <SecondaryText variant="bodySmall">{attributes.join(" · ")}</SecondaryText>
         </View>
         {trailing !== undefined && <View style={styles.trailing}>{trailing}</View>}
       </View>

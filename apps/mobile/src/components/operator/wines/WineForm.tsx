@@ -7,7 +7,11 @@ import { InputRow } from "@/components/form/InputRow";
 import { useAppForm } from "@/components/form/use-app-form";
 import { useSaveWineMutation } from "@/hooks/operator/use-wine-mutations";
 import { pickEditedFields } from "@/lib/form/edited-fields";
-import { createWineFormValues, toWineFormValues, wineFormSchema } from "@/lib/operator/wine-form";
+import {
+  createWineFormValues,
+  convertToWineFormValues,
+  wineFormSchema,
+} from "@/lib/operator/wine-form";
 import { useLanguage } from "@/stores/preferences-store";
 import { PourFields } from "./PourFields";
 
@@ -22,7 +26,7 @@ export function WineForm({ venue, wine }: WineFormProps): ReactElement {
   const language = useLanguage();
   const mutation = useSaveWineMutation(venue.id, wine?.id);
   const form = useAppForm({
-    defaultValues: wine ? toWineFormValues(wine, language) : createWineFormValues(venue),
+    defaultValues: wine ? convertToWineFormValues(wine, language) : createWineFormValues(venue),
     validationLogic: revalidateLogic(),
     validators: { onDynamic: wineFormSchema },
     onSubmit({ value, formApi }) {

@@ -3,12 +3,12 @@ import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { ActionButton } from "@/components/ActionButton";
-import { Notice } from "@/components/Notice";
-import { ScreenFooter } from "@/components/ScreenFooter";
-import { ScrollContent } from "@/components/ScrollContent";
-import { StatusMessage } from "@/components/StatusMessage";
-import { WriteButton } from "@/components/WriteButton";
+import { ActionButton } from "@/components/controls/ActionButton";
+import { WriteButton } from "@/components/controls/WriteButton";
+import { ScreenFooter } from "@/components/layout/ScreenFooter";
+import { ScrollContent } from "@/components/layout/ScrollContent";
+import { Notice } from "@/components/status/Notice";
+import { StatusMessage } from "@/components/status/StatusMessage";
 import { SPACING } from "@/lib/theme";
 import { WineSwitchList } from "./WineSwitchList";
 

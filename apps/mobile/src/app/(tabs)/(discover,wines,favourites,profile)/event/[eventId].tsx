@@ -1,14 +1,14 @@
 import { router, useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { ActionButton } from "@/components/ActionButton";
+import { ActionButton } from "@/components/controls/ActionButton";
 import { EventOverview } from "@/components/event/EventOverview";
-import { QueryFallbackScreen } from "@/components/QueryFallbackScreen";
-import { Screen } from "@/components/Screen";
-import { StatusMessage } from "@/components/StatusMessage";
+import { Screen } from "@/components/layout/Screen";
+import { QueryFallbackScreen } from "@/components/status/QueryFallbackScreen";
+import { StatusMessage } from "@/components/status/StatusMessage";
 import { useEventQuery } from "@/hooks/events/use-event-query";
 import { useCurrentMinute } from "@/hooks/use-current-minute";
-import { hasEventEnded } from "@/lib/venue-time";
+import { hasEventEnded } from "@/lib/time/venue-time";
 
 export default function EventDetailScreen(): ReactElement {
   const { t } = useTranslation();

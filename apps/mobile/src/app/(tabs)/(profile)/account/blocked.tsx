@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { ProtectedScreen } from "@/components/layout/ProtectedScreen";
 import { BlockedAuthorList } from "@/components/profile/BlockedAuthorList";
-import { ProtectedScreen } from "@/components/ProtectedScreen";
 
 export default function BlockedAuthorsScreen(): ReactElement {
   const { t } = useTranslation();

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { ProtectedScreen } from "@/components/layout/ProtectedScreen";
 import { AccountDeletion } from "@/components/profile/AccountDeletion";
-import { ProtectedScreen } from "@/components/ProtectedScreen";
 
 export default function AccountDeletionScreen(): ReactElement {
   const { t } = useTranslation();

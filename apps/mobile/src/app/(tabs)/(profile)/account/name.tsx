@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { FormBody } from "@/components/form/FormBody";
+import { ProtectedScreen } from "@/components/layout/ProtectedScreen";
 import { DisplayNameForm } from "@/components/profile/DisplayNameForm";
-import { ProtectedScreen } from "@/components/ProtectedScreen";
 import { SecondaryText } from "@/components/SecondaryText";
 
 export default function DisplayNameScreen(): ReactElement {

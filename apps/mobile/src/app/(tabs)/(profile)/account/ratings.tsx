@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { ProtectedScreen } from "@/components/layout/ProtectedScreen";
 import { OwnRatingList } from "@/components/profile/OwnRatingList";
-import { ProtectedScreen } from "@/components/ProtectedScreen";
 
 export default function OwnRatingsScreen(): ReactElement {
   const { t } = useTranslation();

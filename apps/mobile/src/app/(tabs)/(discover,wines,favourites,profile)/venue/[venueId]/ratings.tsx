@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { ScreenFooter } from "@/components/layout/ScreenFooter";
 import { RateVenueButton } from "@/components/rating/RateVenueButton";
 import { RatingList } from "@/components/rating/RatingList";
 import { VenueAveragesCard } from "@/components/rating/VenueAveragesCard";
-import { ScreenFooter } from "@/components/ScreenFooter";
 import { SecondaryText } from "@/components/SecondaryText";
 import { VenueSubscreen } from "@/components/venue/VenueSubscreen";
 

@@ -1,13 +1,13 @@
 import { useLocalSearchParams } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { NotFoundMessage } from "@/components/NotFoundMessage";
 import { EventForm } from "@/components/operator/events/EventForm";
 import { ReadOnlyEvent } from "@/components/operator/events/ReadOnlyEvent";
 import { OperatorScreen } from "@/components/operator/OperatorScreen";
+import { NotFoundMessage } from "@/components/status/NotFoundMessage";
 import { isEventUpcoming } from "@/lib/operator/event-form";
 
-export default function EditEventScreen(): ReactElement {
+export default function EventEditorScreen(): ReactElement {
   const { t } = useTranslation();
   const { eventId } = useLocalSearchParams<{ eventId: string }>();
   // Not the current time: an event that ends while it is edited keeps its form.

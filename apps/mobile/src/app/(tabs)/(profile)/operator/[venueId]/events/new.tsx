@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { EventForm } from "@/components/operator/events/EventForm";
 import { OperatorScreen } from "@/components/operator/OperatorScreen";
 
-export default function NewEventScreen(): ReactElement {
+export default function EventCreationScreen(): ReactElement {
   const { t } = useTranslation();
   const { templateId } = useLocalSearchParams<{ templateId?: string }>();
 

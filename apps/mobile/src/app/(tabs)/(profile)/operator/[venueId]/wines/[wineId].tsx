@@ -1,11 +1,11 @@
 import { useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { NotFoundMessage } from "@/components/NotFoundMessage";
 import { OperatorScreen } from "@/components/operator/OperatorScreen";
 import { WineForm } from "@/components/operator/wines/WineForm";
+import { NotFoundMessage } from "@/components/status/NotFoundMessage";
 
-export default function EditWineScreen(): ReactElement {
+export default function WineEditorScreen(): ReactElement {
   const { t } = useTranslation();
   const { wineId } = useLocalSearchParams<{ wineId: string }>();
 

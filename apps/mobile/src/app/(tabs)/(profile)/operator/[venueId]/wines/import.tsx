@@ -1,11 +1,11 @@
 import { useLocalSearchParams } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Screen } from "@/components/Screen";
+import { Screen } from "@/components/layout/Screen";
 import { ImportErrorList } from "@/components/wine-import/ImportErrorList";
-import { ImportPreview } from "@/components/wine-import/ImportPreview";
 import { ImportSourcePicker } from "@/components/wine-import/ImportSourcePicker";
 import { PasteCellsSheet } from "@/components/wine-import/PasteCellsSheet";
+import { WineImportPreview } from "@/components/wine-import/WineImportPreview";
 import { useOperatorVenueQuery } from "@/hooks/operator/use-operator-venue";
 import { useBackAction } from "@/hooks/use-back-action";
 import { useFormExit } from "@/hooks/use-form-exit";
@@ -37,7 +37,7 @@ export default function WineImportScreen(): ReactElement {
         />
       )}
       {preview?.result.errorCount === 0 && (
-        <ImportPreview
+        <WineImportPreview
           result={preview.result}
           confirmation={confirmation}
           onConfirm={(deactivateMissing) =>

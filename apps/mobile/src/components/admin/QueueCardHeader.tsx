@@ -1,0 +1,46 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { Text } from "react-native-paper";
+import { ActionMenu } from "@/components/controls/ActionMenu";
+import { SecondaryText } from "@/components/SecondaryText";
+import type { MenuAction } from "@/lib/menu-action";
+import { SPACING } from "@/lib/theme";
+
+type QueueCardHeaderProps = {
+  title: string;
+  details: (string | null)[];
+  actions: (MenuAction | false)[];
+};
+
+export function QueueCardHeader({ title, details, actions }: QueueCardHeaderProps): ReactElement {
+  const { t } = useTranslation();
+
+  return (
+    <View style={styles.header}>
+      <View style={styles.texts}>
+        <Text role="heading" variant="titleMedium">
+          {title}
+        </Text>
+        {details.filter(Boolean).map((detail, index) => (
+          <SecondaryText key={index} variant="bodySmall">
+            {detail}
+          </SecondaryText>
+        ))}
+      </View>
+      <View style={styles.menu}>
+        <ActionMenu
+          label={t("admin.moreActions", { name: title })}
+          title={title}
+          actions={actions}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: "row" },
+  texts: { flex: 1, gap: 2 },
+  menu: { marginVertical: -SPACING.md, marginRight: -SPACING.md },
+});

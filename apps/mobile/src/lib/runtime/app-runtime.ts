@@ -1,0 +1,73 @@
+import { createBackendClient, type BackendClient } from "@decivino/common";
+import type { QueryClient } from "@tanstack/react-query";
+import type {
+  DeviceServices,
+  LocationService,
+  PushGateway,
+  Unsubscribe,
+} from "@/device/device-services";
+import { centerOnUser } from "@/lib/discovery/user-location";
+import { createQueryClient, syncQueriesWithSession } from "@/lib/query-cache/query-client";
+import { startQueryPersistence } from "@/lib/query-cache/query-persistence";
+import { startVenueCatalogSync } from "@/lib/query-cache/venue-catalog";
+import { useOperatorStore } from "@/stores/operator-store";
+import { usePreferencesStore } from "@/stores/preferences-store";
+import { usePushStore } from "@/stores/push-store";
+import { useSearchStore } from "@/stores/search-store";
+import { useSessionStore } from "@/stores/session-store";
+import { createAppTransport } from "./app-transport";
+import { startConnectivityMonitor } from "./connectivity-monitor";
+
+const PERSISTED_STORES = [
+  useOperatorStore,
+  usePreferencesStore,
+  usePushStore,
+  useSearchStore,
+  useSessionStore,
+];
+
+export type AppRuntime = DeviceServices & {
+  backendClient: BackendClient;
+  queryClient: QueryClient;
+  pushGateway: PushGateway;
+  stop: () => void;
+};
+
+/** A guest's searches stay when that guest signs in. */
+function resetStoresOnSignOut(location: LocationService): Unsubscribe {
+  return useSessionStore.subscribe(({ session }, { session: previousSession }) => {
+    if (!previousSession || session?.user.id === previousSession.user.id) return;
+    useOperatorStore.setState(useOperatorStore.getInitialState());
+    useSearchStore.setState(useSearchStore.getInitialState());
+    void centerOnUser(location);
+  });
+}
+
+/** Restores stored state and starts the background work that lasts as long as the app. */
+export async function startAppRuntime(services: DeviceServices): Promise<AppRuntime> {
+  await Promise.all(PERSISTED_STORES.map(async (store) => store.persist.rehydrate()));
+
+  const backendClient = createBackendClient(createAppTransport(services));
+  const queryClient = createQueryClient(services.crashReporter);
+  const persistence = startQueryPersistence(queryClient);
+  const stopSessionSync = syncQueriesWithSession(queryClient);
+  const stopStoreReset = resetStoresOnSignOut(services.location);
+  const stopVenueCatalogSync = startVenueCatalogSync(queryClient);
+  const stopConnectivityMonitor = startConnectivityMonitor(services.network, backendClient);
+  await persistence.restored;
+
+  return {
+    ...services,
+    backendClient,
+    queryClient,
+    pushGateway: services.createPushGateway(backendClient.account.registerPushToken),
+    stop() {
+      stopConnectivityMonitor();
+      stopVenueCatalogSync();
+      stopStoreReset();
+      stopSessionSync();
+      persistence.stop();
+      queryClient.clear();
+    },
+  };
+}
