@@ -21,7 +21,7 @@ export class RequestError extends Error {
   }
 }
 
-export class FieldError extends RequestError {
+export class InvalidFieldError extends RequestError {
   constructor(field: string, message: string) {
     super("validation_failed", `${field}: ${message}`, { fields: { [field]: message } });
   }

@@ -1,6 +1,6 @@
 import type { BlockedUser, List } from "@decivino/validators";
 import type { StoreDependencies } from "../dependencies";
-import { FieldError, NotFoundError } from "../errors";
+import { InvalidFieldError, NotFoundError } from "../errors";
 import { indexById } from "../models/index-by-id";
 import { runUserTransaction } from "./user-transaction";
 
@@ -26,7 +26,8 @@ export function blockUser(
   userId: string,
   blockedUserId: string,
 ): Promise<void> {
-  if (blockedUserId === userId) throw new FieldError("userId", "must not be the caller's own ID");
+  if (blockedUserId === userId)
+    throw new InvalidFieldError("userId", "must not be the caller's own ID");
   return runUserTransaction(dataStore, userId, async (transaction) => {
     const block = { userId, blockedUserId, createdAt: clock.now().toISOString() };
     if (!(await transaction.blocks.addBlock(block))) throw new NotFoundError("user", blockedUserId);

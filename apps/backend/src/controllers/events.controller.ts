@@ -1,7 +1,7 @@
 import type { CreateEventInput, EventWithVenue, UpdateEventInput } from "@decivino/validators";
 import type { Repositories } from "../database/data-store";
 import type { BackendConfig, BackendDependencies, StoreDependencies } from "../dependencies";
-import { FieldError, NotFoundError, RequestError } from "../errors";
+import { InvalidFieldError, NotFoundError, RequestError } from "../errors";
 import type { EventRecord, VenueRecord } from "../models/records";
 import { toVenueSummary } from "../models/venue.model";
 import type { EventChange } from "../repositories/jobs.repository";
@@ -101,7 +101,7 @@ export function updateEvent(
     }
     const updatedEvent = { ...event, ...changes, revision: event.revision + 1 };
     if (updatedEvent.endsAt <= updatedEvent.startsAt) {
-      throw new FieldError("endsAt", `must be later than startsAt ${updatedEvent.startsAt}`);
+      throw new InvalidFieldError("endsAt", `must be later than startsAt ${updatedEvent.startsAt}`);
     }
     if (updatedEvent.startsAt !== event.startsAt || updatedEvent.endsAt !== event.endsAt) {
       await authorizeAnnouncement(transaction, config, venue);

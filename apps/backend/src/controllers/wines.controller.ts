@@ -8,7 +8,7 @@ import {
 } from "@decivino/validators";
 import type { Repositories } from "../database/data-store";
 import type { StoreDependencies } from "../dependencies";
-import { FieldError, NotFoundError, RequestError } from "../errors";
+import { InvalidFieldError, NotFoundError, RequestError } from "../errors";
 import type { VenueRecord, WineRecord } from "../models/records";
 import { toVenueSummary } from "../models/venue.model";
 import { createWineRecord } from "../models/wine.model";
@@ -93,7 +93,7 @@ export function updateWine(
     // Read again: another edit may have committed while this one waited for the lock.
     const wine = { ...(await getWine(transaction, wineId)), ...changes };
     if (!hasDistinctPourVolumes(wine)) {
-      throw new FieldError("extraPours", "glassMl must differ between all pours of a wine");
+      throw new InvalidFieldError("extraPours", "glassMl must differ between all pours of a wine");
     }
     await saveWineListChanges(transaction, venue, [wine], clock.now());
     return wine;

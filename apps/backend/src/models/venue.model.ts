@@ -12,14 +12,14 @@ import {
   parsePhoneNumberFromString,
   type CountryCode,
 } from "libphonenumber-js";
-import { FieldError } from "../errors";
+import { InvalidFieldError } from "../errors";
 import { calculateVenueAverages, EMPTY_VENUE_RATING_TOTALS } from "./rating-totals.model";
 import type { PhotoSize, VenueRecord } from "./records";
 import { findTimeZone } from "./time-zone";
 
 function parseCountry(country: string): CountryCode {
   if (isSupportedCountry(country)) return country;
-  throw new FieldError("country", `must be an ISO 3166 alpha-2 code, received ${country}`);
+  throw new InvalidFieldError("country", `must be an ISO 3166 alpha-2 code, received ${country}`);
 }
 
 function parsePhone(
@@ -29,12 +29,15 @@ function parsePhone(
   if (text === null) return { phone: null, formattedPhone: null };
   const phoneNumber = parsePhoneNumberFromString(text, country);
   if (!phoneNumber?.isValid()) {
-    throw new FieldError("phone", `must be a valid number in country ${country} or start with +`);
+    throw new InvalidFieldError(
+      "phone",
+      `must be a valid number in country ${country} or start with +`,
+    );
   }
   return { phone: phoneNumber.number, formattedPhone: phoneNumber.formatInternational() };
 }
 
-/** Derives the time zone and the E.164 phone number. Throws a `FieldError` on `phone` or `country`. */
+/** Derives the time zone and the E.164 phone number. Throws a `InvalidFieldError` on `phone` or `country`. */
 export function applyVenueChanges(
   venue: Omit<VenueRecord, "timeZone" | "formattedPhone" | "updatedAt">,
   changes: UpdateVenueInput,

@@ -2,7 +2,7 @@
 import type { ErrorCode } from "@decivino/validators";
 import type { JSX } from "hono/jsx/jsx-runtime";
 import { DeletionLayout } from "./components/DeletionLayout";
-import { FormField } from "./components/FormField";
+import { LabelledInput } from "./components/LabelledInput";
 import { usePageRequest } from "./page-context";
 
 type DeletionCodePageProps = { email: string; errorCode?: ErrorCode };
@@ -17,7 +17,7 @@ export function DeletionCodePage({ email, errorCode }: DeletionCodePageProps): J
     <DeletionLayout introduction={t("auth.code.message", { email })}>
       <form method="post">
         <input type="hidden" name="email" value={email} />
-        <FormField
+        <LabelledInput
           name="code"
           inputmode="numeric"
           autocomplete="one-time-code"

@@ -2,7 +2,7 @@
 import type { ErrorCode } from "@decivino/validators";
 import type { JSX } from "hono/jsx/jsx-runtime";
 import { DeletionLayout } from "./components/DeletionLayout";
-import { FormField } from "./components/FormField";
+import { LabelledInput } from "./components/LabelledInput";
 import { usePageRequest } from "./page-context";
 
 type DeletionEmailPageProps = { email?: string; errorCode?: ErrorCode };
@@ -16,7 +16,7 @@ export function DeletionEmailPage({ email, errorCode }: DeletionEmailPageProps):
   return (
     <DeletionLayout introduction={t("pages.deletion.introduction")}>
       <form method="post">
-        <FormField
+        <LabelledInput
           name="email"
           type="email"
           autocomplete="email"

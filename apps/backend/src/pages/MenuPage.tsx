@@ -7,7 +7,7 @@ import { AppInvitation } from "./components/AppInvitation";
 import { GlassIcon } from "./components/GlassIcon";
 import { PageLayout } from "./components/PageLayout";
 import { WineListStatus } from "./components/WineListStatus";
-import { WineRow } from "./components/WineRow";
+import { WineEntry } from "./components/WineEntry";
 import { usePageRequest } from "./page-context";
 import { describeMenu } from "./structured-data";
 
@@ -52,7 +52,7 @@ export function MenuPage({ venue, config: { publicUrl, phoneApp } }: MenuPagePro
           </h2>
           <ul class="rows">
             {wines.map((wine) => (
-              <WineRow wine={wine} />
+              <WineEntry wine={wine} />
             ))}
           </ul>
         </section>

@@ -2,7 +2,7 @@ import type { SortKey } from "@decivino/common";
 import { idSchema, timestampInputSchema, type Page } from "@decivino/validators";
 import { sql, type SelectQueryBuilder } from "kysely";
 import { z } from "zod";
-import { FieldError } from "../errors";
+import { InvalidFieldError } from "../errors";
 
 export const PAGE_SIZE = 30;
 
@@ -13,7 +13,7 @@ export function decodeCursor<Key extends SortKey>(cursor: string, keySchema: z.Z
   try {
     return keySchema.parse(JSON.parse(Buffer.from(cursor, "base64url").toString()));
   } catch {
-    throw new FieldError("cursor", "must be a nextCursor value returned by this route");
+    throw new InvalidFieldError("cursor", "must be a nextCursor value returned by this route");
   }
 }
 

@@ -4,7 +4,7 @@ import type { VenueDetail } from "@decivino/validators";
 import type { JSX } from "hono/jsx/jsx-runtime";
 import { usePageRequest } from "../page-context";
 import { WineListStatus } from "./WineListStatus";
-import { WineRow } from "./WineRow";
+import { WineEntry } from "./WineEntry";
 
 const PREVIEW_WINE_COUNT = 4;
 
@@ -26,7 +26,7 @@ export function WineListPreview({ venue }: WineListPreviewProps): JSX.Element {
         <>
           <ul class="rows">
             {previewWines.map((wine) => (
-              <WineRow wine={wine} showsColour />
+              <WineEntry wine={wine} showsColour />
             ))}
           </ul>
           <a class="button tonal" href={getHref(`/venue/${venue.id}/menu`)}>

@@ -49,7 +49,7 @@ function roundBinaryNoise(decimalText: string): string {
 }
 
 /** Parses an amount with an optional currency and an optional volume, as in `95 Kč / 0,15 l`. */
-export function parsePrice(text: string): Price {
+export function parsePriceText(text: string): Price {
   // `45 Kč/dcl` is the price of one decilitre.
   const normalizedText = normalizeSearchText(text).replace(/\/ ?(?=dc?l\b)/, "/1 ");
   const currencyText = findCurrencyText(normalizedText);

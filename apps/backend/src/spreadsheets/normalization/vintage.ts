@@ -22,7 +22,7 @@ function parseYear(normalizedText: string): number {
 }
 
 /** Returns `null` for a non-vintage wine. */
-export function parseVintage(text: string): number | null {
+export function parseVintageText(text: string): number | null {
   if (isEmptyMarker(text) || NON_VINTAGE_KEYWORDS.has(splitWords(text).join(""))) return null;
   const year = parseYear(normalizeSearchText(text));
   if (year >= MIN_VINTAGE && year <= MAX_VINTAGE) return year;

@@ -1,5 +1,5 @@
 import { openingHoursInputSchema, type OpeningInterval } from "@decivino/validators";
-import { FieldError } from "../../errors";
+import { InvalidFieldError } from "../../errors";
 import type { VenueRecord } from "../../models/records";
 import { applyVenueChanges, createVenueRecord } from "../../models/venue.model";
 import { WEEKDAY_FIELDS } from "./layout";
@@ -20,12 +20,15 @@ function mergeHours(
   const issue = openingHoursInputSchema.safeParse(hours).error?.issues[0];
   if (!issue) return hours;
   const interval = hours[Number(issue.path[0])];
-  throw new FieldError((interval && WEEKDAY_FIELDS[interval.weekday]) ?? "hours", issue.message);
+  throw new InvalidFieldError(
+    (interval && WEEKDAY_FIELDS[interval.weekday]) ?? "hours",
+    issue.message,
+  );
 }
 
 /**
  * Returns a new pending venue, or `stored` with the row's non-empty values.
- * Throws a `FieldError` that names the column's field.
+ * Throws a `InvalidFieldError` that names the column's field.
  */
 export function buildVenueRecord(
   fields: VenueFields,

@@ -1,5 +1,5 @@
 import { isDeepStrictEqual } from "node:util";
-import { FieldError } from "../../errors";
+import { InvalidFieldError } from "../../errors";
 import type { VenueRecord } from "../../models/records";
 import { getCell } from "../import-report";
 import { buildVenueRecord } from "./build-venue-record";
@@ -23,7 +23,7 @@ function buildRecordOrReport(
   try {
     return buildVenueRecord(fields, stored, now);
   } catch (error) {
-    if (!(error instanceof FieldError)) throw error;
+    if (!(error instanceof InvalidFieldError)) throw error;
     const column = Object.entries(layout).find(([field]) => field in error.fields)?.[1];
     report.addError(row, {
       code: "invalid_value",

@@ -1,11 +1,11 @@
 import { LIMITS, type Pour } from "@decivino/validators";
 import { groupItems } from "../group-items";
 import type { ImportReport } from "../import-report";
-import type { WineRow } from "./parse-wine-sheet";
+import type { ParsedWineRow } from "./parse-wine-sheet";
 import type { ListedPour } from "./row-pours";
 import { createIdentityKey } from "./wine-identity";
 
-export type ListedWine = Omit<WineRow, "pours">;
+export type ListedWine = Omit<ParsedWineRow, "pours">;
 
 function validatePours(pours: ListedPour[], report: ImportReport): void {
   const [currency] = pours.flatMap((pour) => pour.currencies);
@@ -50,7 +50,7 @@ function validatePours(pours: ListedPour[], report: ImportReport): void {
 
 /** Rows that disagree may be different wines that differ only in a column that is not imported. */
 function mergeDescriptions(
-  [first, ...rest]: [WineRow, ...WineRow[]],
+  [first, ...rest]: [ParsedWineRow, ...ParsedWineRow[]],
   report: ImportReport,
 ): string | undefined {
   let { description } = first.fields;
@@ -75,7 +75,7 @@ function convertToPour({ glassMl, priceMinor }: ListedPour): Pour | [] {
 }
 
 /** Combines the rows of each wine. Its first priced pour is the standard glass. */
-export function mergeWineRows(wineRows: WineRow[], report: ImportReport): ListedWine[] {
+export function mergeWineRows(wineRows: ParsedWineRow[], report: ImportReport): ListedWine[] {
   const groups = [...groupItems(wineRows, ({ fields }) => createIdentityKey(fields)).values()];
   // A file with one price per wine says nothing about the other pours.
   const suppliesExtraPours =

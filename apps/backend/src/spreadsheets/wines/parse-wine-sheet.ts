@@ -8,7 +8,7 @@ import { applyPriceDefaults, findPriceDefaults } from "./price-notes";
 import { parseRowFields, type ListedFields } from "./row-fields";
 import { isNotSoldByGlass, parseRowPours, type ListedPour } from "./row-pours";
 
-export type WineRow = {
+export type ParsedWineRow = {
   row: SheetRow;
   layout: WineLayout;
   fields: ListedFields;
@@ -16,10 +16,14 @@ export type WineRow = {
 };
 
 /** Returns the rows that have no error and are sold by the glass. */
-export function parseWineSheet(sheet: Sheet, header: WineHeader, report: ImportReport): WineRow[] {
+export function parseWineSheet(
+  sheet: Sheet,
+  header: WineHeader,
+  report: ImportReport,
+): ParsedWineRow[] {
   const rows = resolveDittoMarks(sheet.rows);
   const priceDefaults = findPriceDefaults(rows, report);
-  const wineRows: WineRow[] = [];
+  const wineRows: ParsedWineRow[] = [];
   const unpricedRows: DataRow[] = [];
 
   for (const dataRow of listDataRows({ ...sheet, rows }, header, report)) {

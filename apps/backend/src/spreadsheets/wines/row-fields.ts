@@ -3,7 +3,7 @@ import type { SheetRow } from "../extraction/sheet";
 import { getCell, type ImportReport } from "../import-report";
 import { parseBoolean } from "../normalization/boolean";
 import { isEmptyMarker, parseText } from "../normalization/text";
-import { parseVintage } from "../normalization/vintage";
+import { parseVintageText } from "../normalization/vintage";
 import {
   findWineStyle,
   parseSparkling,
@@ -75,7 +75,7 @@ export function parseRowFields(
   return {
     name: parseTextField("name"),
     producer: parseOptionalTextField("producer") ?? sectionProducer,
-    vintage: layout.vintage && (report.parseCell(row, layout.vintage, parseVintage) ?? null),
+    vintage: layout.vintage && (report.parseCell(row, layout.vintage, parseVintageText) ?? null),
     ...parseRowStyle(row, layout, sectionStyle, report),
     glassMl: parseGlassVolume(row, layout.unpricedVolume, report),
     description: descriptionRow

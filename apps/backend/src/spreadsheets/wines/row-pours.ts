@@ -8,7 +8,7 @@ import {
   isNotPouredRemark,
   isPriceAbsent,
   parseCurrency,
-  parsePrice,
+  parsePriceText,
   type Price,
 } from "../normalization/price";
 import { convertToMl, isBottleVolume, parseVolume } from "../normalization/volume";
@@ -94,7 +94,7 @@ function parseCombinedPrices(text: string, sizes: ColumnMeaning[]): Price[] {
     // One currency can follow all the prices: `5 / 24 €`.
     const currencyText = findCurrencyText(normalizeSearchText(`${part} ${text}`));
     const currency = currencyText ? parseCurrency(currencyText) : undefined;
-    return { priceMinor: parsePrice(part).priceMinor, currency, volumeMl };
+    return { priceMinor: parsePriceText(part).priceMinor, currency, volumeMl };
   });
 }
 
@@ -111,7 +111,7 @@ export function parseRowPours(
     const columnMl =
       (sizes?.[0] ?? columns.price).volumeMl ?? parseGlassVolume(row, columns.volume, report);
     const pours = report.parseCell(row, columns.price, (text) => {
-      const prices = sizes ? parseCombinedPrices(text, sizes) : [parsePrice(text)];
+      const prices = sizes ? parseCombinedPrices(text, sizes) : [parsePriceText(text)];
       return prices.map(({ priceMinor, currency, volumeMl }) => ({
         row,
         columns,

@@ -2,8 +2,8 @@ import { describe, expect, it } from "vitest";
 import { parseCoordinate } from "../../spreadsheets/normalization/coordinate";
 import { findCountry } from "../../spreadsheets/normalization/country";
 import { parseDayHours } from "../../spreadsheets/normalization/day-hours";
-import { parsePrice } from "../../spreadsheets/normalization/price";
-import { parseVintage } from "../../spreadsheets/normalization/vintage";
+import { parsePriceText } from "../../spreadsheets/normalization/price";
+import { parseVintageText } from "../../spreadsheets/normalization/vintage";
 import { convertToMl } from "../../spreadsheets/normalization/volume";
 import { findHeadingStyle, parseSparkling } from "../../spreadsheets/normalization/wine-style";
 
@@ -16,7 +16,7 @@ describe("prices", () => {
     ["4.3499999999999996", { priceMinor: 435 }],
     ["45 Kč / 0,125 l", { priceMinor: 4500, currency: "CZK", volumeMl: 125 }],
   ])("reads %s", (text, expected) => {
-    expect(parsePrice(text)).toEqual(expected);
+    expect(parsePriceText(text)).toEqual(expected);
   });
 
   it.each([
@@ -27,7 +27,7 @@ describe("prices", () => {
     ["12.V", "invalid_price"],
     ["£7", "invalid_currency"],
   ])("rejects %s as %s", (text, code) => {
-    expect(() => parsePrice(text)).toThrow(expect.objectContaining({ code }));
+    expect(() => parsePriceText(text)).toThrow(expect.objectContaining({ code }));
   });
 });
 
@@ -48,7 +48,7 @@ it.each([
 
 it("reads vintages and non-vintage markers", () => {
   expect(
-    ["2022", "2 022", "2022,00", "2022 r.", "N.V.", "–", "bez ročníku"].map(parseVintage),
+    ["2022", "2 022", "2022,00", "2022 r.", "N.V.", "–", "bez ročníku"].map(parseVintageText),
   ).toEqual([2022, 2022, 2022, 2022, null, null, null]);
 });
 

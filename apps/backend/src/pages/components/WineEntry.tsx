@@ -6,9 +6,9 @@ import { usePageRequest } from "../page-context";
 import { GlassIcon } from "./GlassIcon";
 import { RatingSummary } from "./RatingSummary";
 
-type WineRowProps = { wine: Wine; showsColour?: boolean };
+type WineEntryProps = { wine: Wine; showsColour?: boolean };
 
-export function WineRow({ wine, showsColour }: WineRowProps): JSX.Element {
+export function WineEntry({ wine, showsColour }: WineEntryProps): JSX.Element {
   const { t, language, getHref } = usePageRequest();
   const details = [
     wine.producer,

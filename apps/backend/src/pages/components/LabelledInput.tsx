@@ -1,13 +1,17 @@
 /** @jsxImportSource hono/jsx */
 import type { JSX } from "hono/jsx/jsx-runtime";
 
-type FormFieldProps = JSX.IntrinsicElements["input"] & {
+type LabelledInputProps = JSX.IntrinsicElements["input"] & {
   name: string;
   label: string;
   errorMessage: string | undefined;
 };
 
-export function FormField({ label, errorMessage, ...inputProps }: FormFieldProps): JSX.Element {
+export function LabelledInput({
+  label,
+  errorMessage,
+  ...inputProps
+}: LabelledInputProps): JSX.Element {
   const { name } = inputProps;
   const errorId = errorMessage && `${name}-error`;
 
