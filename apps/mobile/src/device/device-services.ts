@@ -77,7 +77,7 @@ export type PushGateway = {
   subscribeToTaps: (listener: (eventId: string) => void) => Unsubscribe;
 };
 
-export type PushGatewayFactory = (saveToken: (token: PushToken) => Promise<void>) => PushGateway;
+type PushGatewayFactory = (saveToken: (token: PushToken) => Promise<void>) => PushGateway;
 
 export type NetworkMonitor = {
   /** Reports whether the device has a network connection: the current value, then each change. */

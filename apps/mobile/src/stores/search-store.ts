@@ -32,6 +32,7 @@ type SearchState = StoredSearch & {
   /** The widest radius used earlier around `center`; its results cover every narrower one. */
   widestRadiusKm: number;
   openFilter: OpenFilter | null;
+  wineSearchText: string;
 };
 
 export const useSearchStore = create<SearchState>()(
@@ -46,6 +47,7 @@ export const useSearchStore = create<SearchState>()(
       isPositionOutdated: false,
       widestRadiusKm: 0,
       openFilter: null,
+      wineSearchText: "",
     }),
     {
       ...createPersistOptions<SearchState, StoredSearch>("search", storedSearchSchema),
@@ -119,6 +121,10 @@ export function addRecentVenue(venueId: string): void {
   useSearchStore.setState(({ recentVenueIds }) => ({
     recentVenueIds: [...new Set([venueId, ...recentVenueIds])].slice(0, MAX_RECENT_COUNT),
   }));
+}
+
+export function setWineSearchText(wineSearchText: string): void {
+  useSearchStore.setState({ wineSearchText });
 }
 
 export function clearRecentSearches(): void {

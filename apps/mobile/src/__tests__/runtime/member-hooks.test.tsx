@@ -10,8 +10,8 @@ import { AppRuntimeContext } from "@/hooks/use-app-runtime";
 import { useWineQuery } from "@/hooks/wines/use-wine-query";
 import { i18n } from "@/lib/i18n";
 import { settleConfirmation } from "@/stores/confirmation-store";
-import { addRecentVenue, useSearchStore } from "@/stores/search-store";
-import { endSession, startSession } from "@/stores/session-store";
+import { addRecentVenue, setWineSearchText, useSearchStore } from "@/stores/search-store";
+import { endSession, expireSession, startSession } from "@/stores/session-store";
 import { useToastStore } from "@/stores/toast-store";
 import { createFakeDevice } from "../../../../../dev/preview/src/device/fake-device";
 import {
@@ -158,6 +158,22 @@ it("erases the searches on sign-out, but keeps a guest's on sign-in", async () =
   addRecentVenue(VENUE.id);
   await flushUpdates(() => startSession(OTHER_SESSION));
   expect(useSearchStore.getState().recentVenueIds).toEqual([VENUE.id]);
+});
+
+it("clears recent searches when the session expires, and the wine search when it ends", async () => {
+  await startTestRuntime(jest.fn());
+  startSession(SESSION);
+  addRecentVenue(VENUE.id);
+  setWineSearchText("Riesling");
+
+  await flushUpdates(expireSession);
+  expect(useSearchStore.getState()).toMatchObject({
+    recentVenueIds: [],
+    wineSearchText: "Riesling",
+  });
+
+  await flushUpdates(endSession);
+  expect(useSearchStore.getState().wineSearchText).toBe("");
 });
 
 it("deletes the confirmed rating when its row is recycled during the confirmation", async () => {

@@ -9,6 +9,7 @@ import { RadiusChip } from "@/components/discovery/RadiusChip";
 import { WineStyleChips, type WineStyleFilter } from "@/components/wine/WineStyleChips";
 import { useDebouncedValue } from "@/hooks/use-debounced-value";
 import { SPACING } from "@/lib/theme";
+import { setWineSearchText, useSearchStore } from "@/stores/search-store";
 import { PlannedTimeNote } from "./PlannedTimeNote";
 import { WineResults } from "./WineResults";
 
@@ -16,20 +17,20 @@ type WineSearchProps = { center: Coordinates };
 
 export function WineSearch({ center }: WineSearchProps): ReactElement {
   const { t } = useTranslation();
-  const [text, setText] = useState("");
+  const text = useSearchStore((state) => state.wineSearchText);
   const [filter, setFilter] = useState<WineStyleFilter>({});
   const [sort, setSort] = useState<WineSortOrder>("distance");
   const q = useDebouncedValue(text.trim()) || undefined;
 
   function clearCriteria(): void {
-    setText("");
+    setWineSearchText("");
     setFilter({});
   }
 
   return (
     <>
       <View style={styles.field}>
-        <SearchField label={t("wineSearch.label")} value={text} onChangeText={setText} />
+        <SearchField label={t("wineSearch.label")} value={text} onChangeText={setWineSearchText} />
       </View>
       <WineStyleChips filter={filter} onChange={setFilter} />
       <ChipRow>

@@ -6,16 +6,12 @@ import { PERSISTED_QUERIES } from "@/lib/query-cache/persisted-queries";
 
 type VenueQueryOptions = { queryKey: QueryKey; queryFn: () => Promise<VenueDetail> };
 
-export function getVenueQueryKey(venueId: string): QueryKey {
-  return [...PERSISTED_QUERIES.venue.keyPrefix, venueId];
-}
-
 export function createVenueQueryOptions(
   backendClient: BackendClient,
   venueId: string,
 ): VenueQueryOptions {
   return {
-    queryKey: getVenueQueryKey(venueId),
+    queryKey: [...PERSISTED_QUERIES.venue.keyPrefix, venueId],
     queryFn: () => backendClient.venues.getVenue(venueId),
   };
 }

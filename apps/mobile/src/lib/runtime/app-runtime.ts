@@ -13,7 +13,7 @@ import { startVenueCatalogSync } from "@/lib/query-cache/venue-catalog";
 import { useOperatorStore } from "@/stores/operator-store";
 import { usePreferencesStore } from "@/stores/preferences-store";
 import { usePushStore } from "@/stores/push-store";
-import { useSearchStore } from "@/stores/search-store";
+import { clearRecentSearches, useSearchStore } from "@/stores/search-store";
 import { useSessionStore } from "@/stores/session-store";
 import { createAppTransport } from "./app-transport";
 import { startConnectivityMonitor } from "./connectivity-monitor";
@@ -35,7 +35,9 @@ export type AppRuntime = DeviceServices & {
 
 /** A guest's searches stay when that guest signs in. */
 function resetStoresOnSignOut(location: LocationService): Unsubscribe {
-  return useSessionStore.subscribe(({ session }, { session: previousSession }) => {
+  return useSessionStore.subscribe(({ session, isExpired }, { session: previousSession }) => {
+    // If the app is closed during the sign-in prompt, it restarts as a guest's.
+    if (isExpired) clearRecentSearches();
     if (!previousSession || session?.user.id === previousSession.user.id) return;
     useOperatorStore.setState(useOperatorStore.getInitialState());
     useSearchStore.setState(useSearchStore.getInitialState());
