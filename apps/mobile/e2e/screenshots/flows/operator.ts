@@ -38,7 +38,7 @@ export const OPERATOR_FLOWS: Flow[] = [
       "operator-reports": [closeSheet, goBack, pressControl("operator.reports.title")],
       feedback: [goBack, pressControl("operator.feedback.title")],
       "feedback-wines": [pressControl("operator.feedback.tabs.wines", "radio")],
-      "feedback-reviews": [pressControl("operator.feedback.tabs.reviews", "radio")],
+      "feedback-ratings": [pressControl("operator.feedback.tabs.reviews", "radio")],
       "reply-sheet": [pressControl("operator.reply.edit")],
       "reply-deletion-sheet": [pressControl("operator.reply.deletion.action")],
     },

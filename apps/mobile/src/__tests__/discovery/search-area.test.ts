@@ -30,7 +30,7 @@ it("covers the exact circle with the rounded query anywhere on Earth", () => {
 it.each([
   [1, 2, 5],
   [1, 8, 10],
-  [5, 80, 25],
+  [5, 80, undefined],
   [5, undefined, 25],
   [25, 30, undefined],
 ])("widens %s km with the nearest venue at %s km to %s km", (radiusKm, distanceKm, expected) => {

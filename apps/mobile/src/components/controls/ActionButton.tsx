@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
-import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
-import { ActivityIndicator, Text, TouchableRipple } from "react-native-paper";
+import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
+import { Text, TouchableRipple } from "react-native-paper";
 import { Icon } from "@/components/Icon";
 import { useColors } from "@/hooks/use-colors";
 import type { IconName } from "@/lib/icons";
@@ -62,7 +62,7 @@ export function ActionButton({
     >
       <View style={styles.content}>
         {isPending ? (
-          <ActivityIndicator aria-hidden size={18} color={color} />
+          <ActivityIndicator aria-hidden color={color} />
         ) : (
           icon && <Icon source={icon} size={20} color={color} />
         )}

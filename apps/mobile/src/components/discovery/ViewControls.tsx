@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { ActivityIndicator } from "react-native-paper";
+import { useReducedMotion } from "react-native-reanimated";
 import { IconAction } from "@/components/controls/IconAction";
 import { useMyLocation } from "@/hooks/discovery/use-my-location";
 import { useColors } from "@/hooks/use-colors";
@@ -14,6 +15,7 @@ type ViewControlsProps = { viewToggle: ReactElement | null };
 export function ViewControls({ viewToggle }: ViewControlsProps): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
+  const isMotionReduced = useReducedMotion();
   const isCenteredOnUser = useSearchCenter()?.kind === "position";
   const { isLocating, requestLocation } = useMyLocation();
 
@@ -32,6 +34,8 @@ export function ViewControls({ viewToggle }: ViewControlsProps): ReactElement {
         />
         {isLocating && (
           <ActivityIndicator
+            animating={!isMotionReduced}
+            hidesWhenStopped={false}
             size={TOUCH_TARGET_SIZE}
             aria-label={t("discovery.locating")}
             style={StyleSheet.absoluteFill}

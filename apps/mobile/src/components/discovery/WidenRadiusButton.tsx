@@ -6,7 +6,7 @@ import { setSearchRadius, useSearchRadius } from "@/stores/search-store";
 
 type WidenRadiusButtonProps = { nearestDistanceKm?: number };
 
-/** Renders nothing at the widest radius. */
+/** Renders nothing when no wider radius would reach a venue. */
 export function WidenRadiusButton({
   nearestDistanceKm,
 }: WidenRadiusButtonProps): ReactElement | null {

@@ -1,11 +1,11 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { IconAction } from "@/components/controls/IconAction";
-import { SPACING } from "@/lib/theme";
+import { SPACING, TOUCH_TARGET_SIZE } from "@/lib/theme";
 
 type InputRowProps = {
-  /** Adds a button that removes the row from its list. */
-  removal?: { label: string; onPress: () => void };
+  /** Adds a button that removes the row from its list. `null` leaves its space empty. */
+  removal?: { label: string; onPress: () => void } | null;
   children: ReactNode;
 };
 
@@ -14,9 +14,9 @@ export function InputRow({ removal, children }: InputRowProps): ReactElement {
   return (
     <View style={styles.row}>
       {children}
-      {removal && (
+      {removal !== undefined && (
         <View style={styles.removal}>
-          <IconAction icon="trash-can-outline" {...removal} />
+          {removal && <IconAction icon="trash-can-outline" {...removal} />}
         </View>
       )}
     </View>
@@ -25,5 +25,5 @@ export function InputRow({ removal, children }: InputRowProps): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", gap: SPACING.sm },
-  removal: { marginTop: SPACING.xs, marginHorizontal: -SPACING.xs },
+  removal: { width: TOUCH_TARGET_SIZE, marginTop: SPACING.xs, marginHorizontal: -SPACING.xs },
 });

@@ -11,8 +11,8 @@ const AVENUES_PATH = "M-260-150 0 0 150 280M-260 40 0 0 20-280";
 const PINS = [
   { x: -62, y: -38, scale: 1.15, tint: redWine },
   { x: 52, y: -64, scale: 0.95, tint: WINE_TINTS.white },
-  { x: 112, y: 92, scale: 0.9, tint: WINE_TINTS.rosé },
-  { x: -132, y: 66, scale: 0.8, tint: WINE_TINTS.orange },
+  { x: 92, y: 124, scale: 0.9, tint: WINE_TINTS.rosé },
+  { x: -108, y: 66, scale: 0.8, tint: WINE_TINTS.orange },
 ];
 
 /** A street map with pins in the shape of the logo around the user's position. */

@@ -9,6 +9,7 @@ import { RatingCard } from "@/components/rating/RatingCard";
 import { Notice } from "@/components/status/Notice";
 import { getRatingTargetId } from "@/hooks/ratings/use-own-rating-query";
 import { useRatingDeletion } from "@/hooks/ratings/use-rating-mutations";
+import { useColors } from "@/hooks/use-colors";
 import { SPACING } from "@/lib/theme";
 import { useIsOffline } from "@/stores/connectivity-store";
 
@@ -16,6 +17,7 @@ type OwnRatingListItemProps = { rating: RatingDetail; onEdit: (rating: RatingDet
 
 export function OwnRatingListItem({ rating, onEdit }: OwnRatingListItemProps): ReactElement {
   const { t } = useTranslation();
+  const colors = useColors();
   const isOffline = useIsOffline();
   const { requestDeletion, isPending } = useRatingDeletion(rating);
   const [name, subtitle] =
@@ -29,6 +31,7 @@ export function OwnRatingListItem({ rating, onEdit }: OwnRatingListItemProps): R
   const openButton = (
     <IconAction
       icon="chevron-right"
+      color={colors.outline}
       label={t("profile.ratings.openTarget", { name })}
       onPress={() => router.push(`/${rating.type}/${getRatingTargetId(rating)}`)}
     />

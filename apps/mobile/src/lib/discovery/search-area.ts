@@ -32,11 +32,12 @@ export function createRadiusQuery(center: Coordinates, radiusKm: number): Radius
   return { ...roundCoordinates(center), radiusKm: radiusKm + ROUNDING_MARGIN_KM };
 }
 
-/** Returns the smallest wider option that reaches `nearestDistanceKm`, or else the widest. */
+/** Returns the smallest wider option that reaches `nearestDistanceKm`, or the widest when that is unknown. */
 export function findWiderRadius(
   radiusKm: RadiusKm,
-  nearestDistanceKm = Infinity,
+  nearestDistanceKm?: number,
 ): RadiusKm | undefined {
   const widerOptions = RADIUS_OPTIONS_KM.filter((option) => option > radiusKm);
-  return widerOptions.find((option) => option >= nearestDistanceKm) ?? widerOptions.at(-1);
+  if (nearestDistanceKm === undefined) return widerOptions.at(-1);
+  return widerOptions.find((option) => option >= nearestDistanceKm);
 }

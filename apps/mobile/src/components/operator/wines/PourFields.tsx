@@ -42,10 +42,12 @@ export const PourFields = withForm({
 
     return (
       <Section title={t("operator.wineForm.pours")} description={t("operator.wineForm.poursHint")}>
-        <InputRow>{renderPourInputs("")}</InputRow>
         <form.Field name="extraPours" mode="array">
           {(field) => (
             <>
+              <InputRow removal={field.state.value.length > 0 ? null : undefined}>
+                {renderPourInputs("")}
+              </InputRow>
               {field.state.value.map((_, index) => (
                 <InputRow
                   key={index}
