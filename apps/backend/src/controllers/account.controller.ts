@@ -1,4 +1,5 @@
 import {
+  pushTokenSchema,
   ratingDetailSchema,
   reportSchema,
   type AccountExport,
@@ -114,6 +115,6 @@ export async function exportAccount(
     reports: reportSchema.array().parse(await dataStore.reports.listByUser(user.id)),
     blocks: (await listBlockedUsers(dependencies, user.id)).items,
     sessions: sessions.map(({ createdAt, lastUsedAt }) => ({ createdAt, lastUsedAt })),
-    pushTokens: await dataStore.pushTokens.listByUsers([user.id]),
+    pushTokens: pushTokenSchema.array().parse(await dataStore.pushTokens.listByUsers([user.id])),
   };
 }

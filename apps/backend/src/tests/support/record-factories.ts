@@ -4,7 +4,7 @@ import { createWineSchema, type VenueEvent } from "@decivino/validators";
 import { lockVenue } from "../../controllers/venues.controller";
 import { saveWineListChanges } from "../../controllers/wines.controller";
 import type { StoreDependencies } from "../../dependencies";
-import type { EventRecord, VenueRecord, WineRecord } from "../../models/records";
+import type { VenueRecord, WineRecord } from "../../models/records";
 import { createVenueRecord } from "../../models/venue.model";
 import { createWineRecord } from "../../models/wine.model";
 
@@ -73,15 +73,14 @@ export function createRecordFactories({ dataStore, clock }: StoreDependencies) {
       return venue;
     },
     async createEvent(venueId: string, overrides: Partial<VenueEvent> = {}) {
-      const event: EventRecord = {
+      const event: VenueEvent = {
         id: randomUUID(),
         venueId,
         status: "scheduled",
-        revision: 0,
         ...buildEventFields(),
         ...overrides,
       };
-      await dataStore.events.saveEvent(event);
+      await dataStore.events.saveEvent({ ...event, revision: 0 });
       return event;
     },
   };
