@@ -33,12 +33,15 @@ const dataStore = options.memory
   ? createMemoryDataStore()
   : await openDevDataStore(getDatabaseUrl()).catch(exitIfDatabaseUnreachable);
 await seedSampleData({ dataStore, clock: systemClock });
+const port = await getPort({ port: DEFAULT_BACKEND_PORT });
+const metroPort = await getPort({ port: port + 1 });
+const metroUrl = `http://${host ?? "localhost"}:${metroPort}`;
 const server = await startDevServer(dataStore, {
   host,
-  port: await getPort({ port: DEFAULT_BACKEND_PORT }),
+  port,
+  previewUrl: options.phone ? undefined : metroUrl,
 });
 
-const metroPort = await getPort({ port: Number(new URL(server.url).port) + 1 });
 const metro = spawnExpo(
   options.phone ? MOBILE_DIRECTORY : PREVIEW_DIRECTORY,
   ["start", "--port", String(metroPort), options.phone ? "--dev-client" : "--localhost"],
@@ -47,7 +50,7 @@ const metro = spawnExpo(
 void waitForShutdownSignal().then(metro.stop);
 
 console.log(`
-  ${options.phone ? "Metro:  " : "Preview:"}      http://${host ?? "localhost"}:${metroPort}
+  ${options.phone ? "Metro:  " : "Preview:"}      ${metroUrl}
   Backend:      ${server.url} (${options.memory ? "in memory" : "PostgreSQL"})
   Test logins:  ${Object.values(TEST_LOGINS).join(", ")}
 

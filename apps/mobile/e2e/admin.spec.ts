@@ -29,7 +29,7 @@ test("approving a claim confirms the preservation system, and a claim decided el
   await expectAccessiblePage(page);
 
   await page.getByRole("tab", { name: /^Venues, \d+ waiting/ }).click();
-  await expect(getCard(page, "U Sedmé kašny")).toContainText("Open claim");
+  await expect(getCard(page, "U Sedmé kašny")).toContainText("Claim waiting");
   await getCard(page, "U Sedmé kašny").getByRole("button", { name: "Go to claims" }).click();
   await getCard(page, "U Sedmé kašny").getByRole("button", { name: "Approve" }).click();
   await expect(page.getByText("Does it have a preservation system?")).toBeVisible();

@@ -42,9 +42,10 @@ test("a venue goes from an empty database to a guest's search", async ({
   await test.step("the operator adds hours, a wine and an event", async () => {
     await page.goto("/profile");
     await getButton(page, "Operator Console").click();
+    await expect(getButton(page, /^Wine list/)).toContainText("No wine list yet");
+    await expect(getButton(page, /^Guest reports/)).toContainText("Nothing to fix");
     await getButton(page, "Add opening hours").click();
     await getButton(page, "Monday").click();
-    await page.getByRole("switch", { name: "Open on this day" }).click();
     await page.getByRole("checkbox", { name: "Every day" }).click();
     await getButton(page, "Apply").click();
     await getButton(page, "Save").click();

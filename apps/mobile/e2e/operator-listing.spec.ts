@@ -69,6 +69,26 @@ test("an operator is refused the console of a venue that they do not run", async
   await expect(page.getByText("You don’t have permission to do that.")).toBeVisible();
 });
 
+test("offline, the console disables its writes and loads what is missing on reconnection", async ({
+  app,
+  backend,
+  page,
+}) => {
+  const { id } = await backend.getVenueByName("Třetí deci");
+  await app.openPath(`/operator/${id}`, { login: "operator" });
+  await getButton(page, /^Wine list/).click();
+
+  await app.setNetworkMode("offline");
+  await expect(getButton(page, "Import")).toBeDisabled();
+  await expect(page.getByRole("switch").first()).toBeDisabled();
+  await getButton(page, /^Back$/).click();
+  await getButton(page, /^Feedback/).click();
+  await expect(getButton(page, "Try again")).toBeVisible();
+
+  await app.setNetworkMode("online");
+  await expect(getButton(page, "All ratings (42)")).toBeVisible();
+});
+
 test("hours take a break, a copy and a closure, and an overnight overlap is explained", async ({
   app,
   backend,
@@ -137,6 +157,7 @@ test("feedback charts read out their figures, a reply is published and deleted, 
   await getButton(page, /^Reply$/)
     .first()
     .click();
+  await expect(page.getByLabel("Your reply")).toBeFocused();
   await page.getByLabel("Your reply").fill("Sorry, we were short of staff.");
   await getButton(page, "Publish reply").click();
   await expect(page.getByRole("dialog")).toBeHidden();
@@ -148,7 +169,7 @@ test("feedback charts read out their figures, a reply is published and deleted, 
   await getButton(page, /^Delete$/).click();
   await expect.poll(getReply).toBeNull();
 
-  await getButton(page, "Report rating").first().click();
+  await getButton(page, "Report this rating").first().click();
   await page.getByRole("radio", { name: "Spam or advertising" }).click();
   await getButton(page, "Send report").click();
   await expect(page.getByRole("dialog")).toBeHidden();

@@ -3,7 +3,6 @@
 
 // Requested only by react-native-paper-dates.
 export { default as "chevron-left" } from "@iconify-icons/mdi/chevron-left";
-export { default as "keyboard-outline" } from "@iconify-icons/mdi/keyboard-outline";
 export { default as "menu-down" } from "@iconify-icons/mdi/menu-down";
 export { default as "menu-up" } from "@iconify-icons/mdi/menu-up";
 

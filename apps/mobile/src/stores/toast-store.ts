@@ -17,8 +17,8 @@ export function showToast(message: string, action?: ToastAction): void {
   }));
 }
 
-/** Leaves a newer toast visible, such as one shown by this toast's action. */
-export function dismissToast(toastId: number): void {
+/** With `toastId`, leaves a newer toast visible, such as one shown by this toast's action. */
+export function dismissToast(toastId = useToastStore.getState().toastId): void {
   if (useToastStore.getState().toastId === toastId) useToastStore.setState({ toast: null });
 }
 

@@ -2,14 +2,13 @@ import { createBackendClient, createHttpTransport } from "@decivino/common";
 import { beforeAll, expect, it, onTestFinished } from "vitest";
 import { loadCachedGazetteer } from "../cached-gazetteer";
 import { createDevClient } from "../dev-client";
-import { startDevServer } from "../dev-server";
-import type { ListenOptions } from "../http-server";
+import { startDevServer, type DevServerOptions } from "../dev-server";
 import { createMemoryDataStore } from "../memory-store/memory-data-store";
 
 const EMAIL = "visitor@decivino.test";
 
-async function startServer(listenOptions?: ListenOptions) {
-  const server = await startDevServer(createMemoryDataStore(), listenOptions);
+async function startServer(options?: DevServerOptions) {
+  const server = await startDevServer(createMemoryDataStore(), options);
   onTestFinished(server.close);
   return { url: server.url, devClient: createDevClient(server.url) };
 }
@@ -31,6 +30,15 @@ it("has no development routes when a host is given", async () => {
 
   await expect(devClient.createSession(EMAIL)).rejects.toMatchObject({ status: 404 });
   await expect(devClient.getMessages()).rejects.toMatchObject({ status: 404 });
+});
+
+it("points the app link of a public page at the browser preview", async () => {
+  const { url } = await startServer({ previewUrl: "http://localhost:8081" });
+  const html = await (await fetch(url, { headers: { Accept: "text/html" } })).text();
+
+  expect(html).toContain('href="http://localhost:8081/"');
+  expect(html).not.toContain('href="decivino:');
+  expect(html).toMatch(/<\/html>$/);
 });
 
 it.each([

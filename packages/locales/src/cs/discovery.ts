@@ -38,6 +38,7 @@ export const discovery = {
     openNow: "Teď otevřeno",
     openAt: "Otevřeno v…",
     openOn: "Otevřeno: {{dateTime}}",
+    hiddenCount_zero: "nic není skryto",
     hiddenCount_one: "{{count}} skrytý podnik",
     hiddenCount_few: "{{count}} skryté podniky",
     hiddenCount_many: "{{count}} skrytého podniku",

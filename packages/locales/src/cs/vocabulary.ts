@@ -25,6 +25,7 @@ export const vocabulary = {
   ratingCount_many: "{{count}} hodnocení",
   ratingCount_other: "{{count}} hodnocení",
   ratingOutOfFive: "Hodnocení {{rating}} z 5",
+  wineCount_zero: "Zatím bez vinného lístku",
   wineCount_one: "{{count}} víno po skleničce",
   wineCount_few: "{{count}} vína po skleničce",
   wineCount_many: "{{count}} vína po skleničce",

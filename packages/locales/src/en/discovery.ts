@@ -34,6 +34,7 @@ export const discovery = {
     openNow: "Open now",
     openAt: "Open at…",
     openOn: "Open {{dateTime}}",
+    hiddenCount_zero: "none hidden",
     hiddenCount_one: "{{count}} venue hidden",
     hiddenCount_other: "{{count}} venues hidden",
     title: "When are you going?",

@@ -19,6 +19,7 @@ export const vocabulary = {
   ratingCount_one: "{{count}} rating",
   ratingCount_other: "{{count}} ratings",
   ratingOutOfFive: "Rated {{rating}} out of 5",
+  wineCount_zero: "No wine list yet",
   wineCount_one: "{{count}} wine by the glass",
   wineCount_other: "{{count}} wines by the glass",
   operatorReply: "Reply from the venue",

@@ -38,6 +38,7 @@ export const discovery = {
     openNow: "Otwarte teraz",
     openAt: "Otwarte o…",
     openOn: "Otwarte: {{dateTime}}",
+    hiddenCount_zero: "nic nie ukryto",
     hiddenCount_one: "ukryto {{count}} lokal",
     hiddenCount_few: "ukryto {{count}} lokale",
     hiddenCount_many: "ukryto {{count}} lokali",

@@ -26,6 +26,7 @@ export const vocabulary = {
   ratingCount_many: "{{count}} ocen",
   ratingCount_other: "{{count}} oceny",
   ratingOutOfFive: "Ocena {{rating}} na 5",
+  wineCount_zero: "Jeszcze bez karty win",
   wineCount_one: "{{count}} wino na kieliszki",
   wineCount_few: "{{count}} wina na kieliszki",
   wineCount_many: "{{count}} win na kieliszki",

@@ -4,6 +4,7 @@ import { Snackbar } from "react-native-paper";
 import * as rootLayout from "@/app/_layout";
 import { BottomSheet } from "@/components/layout/BottomSheet";
 import { RootProviders } from "@/components/shell/RootProviders";
+import { confirmDiscard } from "@/lib/form/discard-confirmation";
 import { i18n } from "@/lib/i18n";
 import { completeOnboarding } from "@/stores/preferences-store";
 import { closeSignInPrompt, promptSignIn } from "@/stores/sign-in-prompt-store";
@@ -98,14 +99,25 @@ it("shows a toast above an open keyboard, and announces it on iOS", async () => 
   );
 });
 
-it("dismisses a toast with its close button", async () => {
+it.each([
+  ["its close button", () => fireEvent.press(screen.getByLabelText(i18n.t("common.dismissToast")))],
+  [
+    "a touch outside it",
+    () => fireEvent(screen.getByText("Home"), "startShouldSetResponderCapture"),
+  ],
+  ["a sheet that opens", () => act(() => confirmDiscard(jest.fn()))],
+])("dismisses a toast early after %s", async (_description, triggerDismissal) => {
   renderRootLayout(() => <Text>Home</Text>);
   await screen.findByText("Home");
   await act(async () => showToast("Saved"));
 
-  fireEvent.press(screen.getByLabelText(i18n.t("common.dismissToast")));
+  await triggerDismissal();
+  await act(async () => jest.advanceTimersByTime(1500));
 
-  expect(screen.queryByText("Saved")).toBeNull();
+  expect(screen.queryByText("Saved", { includeHiddenElements: true })).toBeNull();
+  screen
+    .queryAllByText(i18n.t("common.discard.cancel"))
+    .forEach((button) => fireEvent.press(button));
 });
 
 it("replaces a screen that fails to render, reports the error and recovers on retry", async () => {

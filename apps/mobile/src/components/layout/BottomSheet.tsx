@@ -9,6 +9,7 @@ import { useColors } from "@/hooks/use-colors";
 import { confirmDiscard } from "@/lib/form/discard-confirmation";
 import { LIMITED_FONT_SCALE, RADIUS, SPACING } from "@/lib/theme";
 import { pushSheet } from "@/stores/sheet-store";
+import { dismissToast } from "@/stores/toast-store";
 import { AccessibilityLayer } from "./AccessibilityLayer";
 import { ScrollContent } from "./ScrollContent";
 
@@ -49,6 +50,7 @@ export function BottomSheet({
   useLayoutEffect(() => {
     // `KeyboardAvoidingView` ignores a keyboard that opened before it mounted.
     Keyboard.dismiss();
+    dismissToast();
     return pushSheet(sheetId);
   }, [sheetId]);
 

@@ -1,4 +1,4 @@
-import { addDays } from "@decivino/common";
+import { addDays, getWeekdayIntervals } from "@decivino/common";
 import {
   closedDateRangesInputSchema,
   openingHoursInputSchema,
@@ -30,6 +30,11 @@ export function convertToHoursFormValues(
     hours,
     closedDateRanges: closedDateRanges.filter(({ endDate }) => endDate >= yesterday),
   };
+}
+
+/** While the hours are unknown, a day starts with the likeliest range instead of closed. */
+export function getInitialRanges(hours: readonly OpeningInterval[], weekday: number): TimeRange[] {
+  return hours.length > 0 ? getWeekdayIntervals(hours, weekday) : [EVENING_RANGE];
 }
 
 export function isValidRange({ opens, closes }: TimeRange): boolean {

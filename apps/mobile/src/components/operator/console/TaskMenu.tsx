@@ -18,7 +18,7 @@ export function TaskMenu({ venue }: TaskMenuProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const now = useCurrentMinute();
-  const reportCount = useVenueReportsQuery(venue.id).data?.length ?? 0;
+  const reportCount = useVenueReportsQuery(venue.id).data?.length;
   const nextEvent = venue.events.find((event) => isEventUpcoming(event, now));
   const { messageKey, day, time } = getOpenStatusLabel(venue, now, language);
   const ratingCountText = t("vocabulary.ratingCount", { count: venue.ratingCount });
@@ -44,9 +44,9 @@ export function TaskMenu({ venue }: TaskMenuProps): ReactElement {
       <MenuRow
         icon="flag-outline"
         title={t("operator.reports.title")}
-        description={t("operator.reports.summary")}
+        description={t(`operator.reports.${reportCount === 0 ? "empty.title" : "summary"}`)}
         trailing={
-          reportCount > 0 ? (
+          reportCount ? (
             <Tag tone="warning" label={t("operator.reports.openCount", { reportCount })} />
           ) : undefined
         }

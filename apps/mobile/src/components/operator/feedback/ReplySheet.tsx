@@ -46,6 +46,7 @@ export function ReplySheet({ rating, onDismiss }: ReplySheetProps): ReactElement
               label={t("operator.reply.text")}
               hint={t("operator.reply.hint")}
               characterLimit={LIMITS.commentLength}
+              autoFocus={rating.operatorReply === null}
               multiline
             />
           )}

@@ -1,4 +1,4 @@
-import { capitalizeFirstLetter, formatWeekday, getWeekdayIntervals } from "@decivino/common";
+import { capitalizeFirstLetter, formatWeekday } from "@decivino/common";
 import { LIMITS, type OpeningInterval } from "@decivino/validators";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -8,6 +8,7 @@ import { BottomSheet } from "@/components/layout/BottomSheet";
 import { SurfaceCard } from "@/components/layout/SurfaceCard";
 import {
   addSuggestedRange,
+  getInitialRanges,
   isValidRange,
   replaceDayHours,
   type TimeRange,
@@ -36,7 +37,7 @@ export function DayHoursSheet({
   const [editedRanges, setRanges] = useState<TimeRange[] | null>(null);
   const [targetWeekdays, setTargetWeekdays] = useState<number[]>([]);
   const [showsTimeErrors, setShowsTimeErrors] = useState(false);
-  const ranges = editedRanges ?? getWeekdayIntervals(hours, weekday);
+  const ranges = editedRanges ?? getInitialRanges(hours, weekday);
   const draftHours = replaceDayHours(hours, [weekday, ...targetWeekdays], ranges);
   // In the order of `ranges`, so that a row does not move while it is edited.
   const intervals = draftHours.filter(

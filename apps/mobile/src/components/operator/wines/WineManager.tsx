@@ -10,12 +10,14 @@ import { ScrollContent } from "@/components/layout/ScrollContent";
 import { Notice } from "@/components/status/Notice";
 import { StatusMessage } from "@/components/status/StatusMessage";
 import { SPACING } from "@/lib/theme";
+import { useIsOffline } from "@/stores/connectivity-store";
 import { WineSwitchList } from "./WineSwitchList";
 
 type WineManagerProps = { venue: OperatorVenue };
 
 export function WineManager({ venue }: WineManagerProps): ReactElement {
   const { t } = useTranslation();
+  const isOffline = useIsOffline();
   const isFull = venue.wines.length >= LIMITS.winesPerVenue;
 
   return (
@@ -38,6 +40,7 @@ export function WineManager({ venue }: WineManagerProps): ReactElement {
             mode="outlined"
             icon="file-table-outline"
             label={t("operator.wines.import")}
+            disabled={isOffline}
             onPress={() => router.push(`/operator/${venue.id}/wines/import`)}
           />
           <WriteButton
