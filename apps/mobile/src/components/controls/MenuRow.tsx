@@ -66,6 +66,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
   },
-  texts: { flex: 1, minWidth: "55%" },
+  texts: { flex: 1 },
   disabled: { opacity: 0.5 },
 });

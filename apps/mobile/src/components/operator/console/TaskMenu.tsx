@@ -8,6 +8,7 @@ import { RowGroup } from "@/components/layout/RowGroup";
 import { Tag } from "@/components/status/Tag";
 import { useVenueReportsQuery } from "@/hooks/operator/use-reports";
 import { useCurrentMinute } from "@/hooks/use-current-minute";
+import { useHasLargeText } from "@/hooks/use-has-large-text";
 import { isEventUpcoming } from "@/lib/operator/event-form";
 import { useLanguage } from "@/stores/preferences-store";
 
@@ -17,6 +18,7 @@ type TaskMenuProps = { venue: OperatorVenue };
 export function TaskMenu({ venue }: TaskMenuProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
+  const hasLargeText = useHasLargeText();
   const now = useCurrentMinute();
   const reportCount = useVenueReportsQuery(venue.id).data?.length;
   const nextEvent = venue.events.find((event) => isEventUpcoming(event, now));
@@ -47,7 +49,14 @@ export function TaskMenu({ venue }: TaskMenuProps): ReactElement {
         description={t(`operator.reports.${reportCount === 0 ? "empty.title" : "summary"}`)}
         trailing={
           reportCount ? (
-            <Tag tone="warning" label={t("operator.reports.openCount", { reportCount })} />
+            <Tag
+              tone="warning"
+              label={
+                hasLargeText
+                  ? String(reportCount)
+                  : t("operator.reports.openCount", { reportCount })
+              }
+            />
           ) : undefined
         }
         onPress={() => router.push(`/operator/${venue.id}/reports`)}
