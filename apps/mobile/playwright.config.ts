@@ -1,11 +1,15 @@
+import { availableParallelism } from "node:os";
 import { defineConfig } from "@playwright/test";
 import { findChromium } from "./e2e/support/find-chromium";
+
+/** One process serves the backends of all workers. */
+const MAX_WORKER_COUNT = 3;
 
 export default defineConfig({
   testDir: "e2e",
   testMatch: "*.spec.ts",
   fullyParallel: true,
-  workers: 2,
+  workers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
   retries: 0,
   timeout: 90_000,
   // Longer than the app's request timeout, so that an assertion can await its effect.
