@@ -65,6 +65,7 @@ export default defineConfig(
   expoConfig,
   {
     settings: {
+      "import/cache": { lifetime: 600 },
       "import/resolver": {
         typescript: {
           project: ["tsconfig.json", "apps/mobile/tsconfig.json", "dev/preview/tsconfig.json"],
@@ -76,7 +77,8 @@ export default defineConfig(
       eqeqeq: "error",
       "no-nested-ternary": "error",
       "prefer-const": "error",
-      "import/no-cycle": ["error", { ignoreExternal: true }],
+      // The component graph is rebuilt for each file, which is slower than the search that it prunes.
+      "import/no-cycle": ["error", { ignoreExternal: true, disableScc: true }],
       // The compiler and the test runners report these without parsing every dependency again.
       "import/default": "off",
       "import/namespace": "off",
