@@ -93,7 +93,7 @@ test("a reported wine is taken off the list from its report", async ({ app, back
   await getButton(page, "Take off the list").click();
   await getButton(page, "Mark resolved").click();
 
-  await expect(page.getByText("Nothing to fix")).toBeVisible();
+  await expect(page.getByRole("heading", { name: "Nothing to fix" })).toBeVisible();
   await expect(backend.guest.wines.getWine(wineId)).rejects.toMatchObject({ code: "not_found" });
   expect((await account.operator.listReports(id)).items).toEqual([]);
 });
