@@ -1,13 +1,13 @@
 /**
- * A trie of ASCII keys in typed arrays. Nodes are numbered in pre-order, so the first child of a
- * node follows it, and the sorted keys below a node form one range.
+ * A trie of ASCII keys in typed arrays. Nodes are numbered breadth first, so the children of a node
+ * share a cache line. The sorted keys below a node form one range.
  */
 export type KeyTrie = {
   characterCodes: Uint8Array;
-  /** For each node, the first node after its subtree. */
-  subtreeEnds: Uint32Array;
-  /** For each node, the index of the first key in its subtree; then the key count. */
-  firstKeyIndexes: Uint32Array;
+  /** For each node, its first child; then the node count. */
+  firstChildNodes: Uint32Array;
+  keyStarts: Uint32Array;
+  keyEnds: Uint32Array;
 };
 
 /** Keys in [start, exactEnd) equal the path of a node; those in [exactEnd, end) extend it. */
@@ -17,35 +17,35 @@ const ROOT_NODE = 0;
 const MISSING_NODE = -1;
 
 export function buildKeyTrie(sortedKeys: readonly string[]): KeyTrie {
-  const characterCodes = [0];
-  const subtreeEnds = [0];
-  const firstKeyIndexes = [0];
-  const openNodes = [ROOT_NODE];
-
-  sortedKeys.forEach((key, keyIndex) => {
-    const previousKey = sortedKeys[keyIndex - 1] ?? "";
-    let depth = 0;
-    while (depth < key.length && key[depth] === previousKey[depth]) depth++;
-    for (const node of openNodes.splice(depth + 1)) subtreeEnds[node] = characterCodes.length;
-    for (; depth < key.length; depth++) {
-      openNodes.push(characterCodes.length);
-      characterCodes.push(key.charCodeAt(depth));
-      subtreeEnds.push(0);
-      firstKeyIndexes.push(keyIndex);
+  const nodes = [{ characterCode: 0, depth: 0, start: 0, end: sortedKeys.length }];
+  const firstChildNodes: number[] = [];
+  // The loop also visits the nodes that it appends.
+  for (const { depth, start, end } of nodes) {
+    firstChildNodes.push(nodes.length);
+    let child: (typeof nodes)[number] | undefined;
+    for (let keyIndex = start; keyIndex < end; keyIndex++) {
+      const characterCode = sortedKeys[keyIndex]?.charCodeAt(depth);
+      if (!characterCode) continue;
+      if (child?.characterCode !== characterCode) {
+        child = { characterCode, depth: depth + 1, start: keyIndex, end: keyIndex };
+        nodes.push(child);
+      }
+      child.end++;
     }
-  });
-  for (const node of openNodes) subtreeEnds[node] = characterCodes.length;
-  firstKeyIndexes.push(sortedKeys.length);
+  }
+  firstChildNodes.push(nodes.length);
 
   return {
-    characterCodes: Uint8Array.from(characterCodes),
-    subtreeEnds: Uint32Array.from(subtreeEnds),
-    firstKeyIndexes: Uint32Array.from(firstKeyIndexes),
+    characterCodes: Uint8Array.from(nodes, (node) => node.characterCode),
+    firstChildNodes: Uint32Array.from(firstChildNodes),
+    keyStarts: Uint32Array.from(nodes, (node) => node.start),
+    keyEnds: Uint32Array.from(nodes, (node) => node.end),
   };
 }
 
-function getSubtreeEnd(trie: KeyTrie, node: number): number {
-  return trie.subtreeEnds[node] ?? 0;
+/** The children of `node` end at the first child of `node + 1`. */
+function getFirstChild(trie: KeyTrie, node: number): number {
+  return trie.firstChildNodes[node] ?? 0;
 }
 
 /** Follows `text` from `offset` to its end, starting at `startNode`. */
@@ -53,12 +53,10 @@ function findDescendant(trie: KeyTrie, startNode: number, text: string, offset: 
   let node = startNode;
   for (let index = offset; index < text.length; index++) {
     const characterCode = text.charCodeAt(index);
-    const end = getSubtreeEnd(trie, node);
-    node++;
-    while (node < end && trie.characterCodes[node] !== characterCode) {
-      node = getSubtreeEnd(trie, node);
-    }
-    if (node >= end) return MISSING_NODE;
+    const end = getFirstChild(trie, node + 1);
+    node = getFirstChild(trie, node);
+    while (node < end && trie.characterCodes[node] !== characterCode) node++;
+    if (node === end) return MISSING_NODE;
   }
   return node;
 }
@@ -66,11 +64,13 @@ function findDescendant(trie: KeyTrie, startNode: number, text: string, offset: 
 function getKeyRanges(trie: KeyTrie, nodes: number[]): KeyRange[] {
   return nodes
     .filter((node, index) => node !== MISSING_NODE && nodes.indexOf(node) === index)
-    .map((node) => ({
-      start: trie.firstKeyIndexes[node] ?? 0,
-      exactEnd: trie.firstKeyIndexes[node + 1] ?? 0,
-      end: trie.firstKeyIndexes[getSubtreeEnd(trie, node)] ?? 0,
-    }));
+    .map((node) => {
+      const end = trie.keyEnds[node] ?? 0;
+      const firstChild = getFirstChild(trie, node);
+      const isLeaf = firstChild === getFirstChild(trie, node + 1);
+      const exactEnd = isLeaf ? end : (trie.keyStarts[firstChild] ?? 0);
+      return { start: trie.keyStarts[node] ?? 0, exactEnd, end };
+    });
 }
 
 /** Returns the range of the keys that start with `text`, if there are any. */
@@ -88,8 +88,8 @@ export function findSingleEditRanges(trie: KeyTrie, text: string): KeyRange[] {
       findDescendant(trie, node, text, offset + 1),
       findDescendant(trie, node, transposedText, 0),
     );
-    const end = getSubtreeEnd(trie, node);
-    for (let child = node + 1; child < end; child = getSubtreeEnd(trie, child)) {
+    const end = getFirstChild(trie, node + 1);
+    for (let child = getFirstChild(trie, node); child < end; child++) {
       matchedNodes.push(
         findDescendant(trie, child, text, offset),
         findDescendant(trie, child, text, offset + 1),
