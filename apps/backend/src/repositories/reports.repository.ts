@@ -57,9 +57,13 @@ export function createReportRepository(database: Database): ReportRepository {
     listGroupPage: (cursor) => selectChronologicalPage(selectGroups(), "asc", cursor),
 
     async countGroups() {
-      const { count } = await reports
+      const groups = reports
+        .select(["targetId", "reason", "targetType"])
+        .distinct()
+        .where(sql<boolean>`not resolved`);
+      const { count } = await database
+        .selectFrom(groups.as("groups"))
         .select(database.fn.countAll<number>().as("count"))
-        .where(IS_OLDEST_OF_OPEN_GROUP)
         .executeTakeFirstOrThrow();
       return count;
     },
