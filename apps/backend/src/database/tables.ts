@@ -41,8 +41,15 @@ export type Tables = {
   signInCodes: SignInCodeRecord;
   subscriptions: VenueLinkTable;
   users: UserRecord;
-  venues: VenueRecord & { searchName: string; summaryJson: string };
-  wines: WineRecord & { searchText: string; ratingScore: number };
+  venueNames: Pick<Tables["venues"], "id" | "status" | "searchName">;
+  venues: VenueRecord & { searchName: string; profileProperties: string };
+  venueSummaries: { id: string; summaryJson: string };
+  wines: WineRecord & {
+    searchText: string;
+    grapeMask: string;
+    listingProperties: string;
+    ratingScore: number;
+  };
 };
 
 /** The connection pool or one transaction. */

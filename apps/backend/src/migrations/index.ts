@@ -5,6 +5,8 @@ import * as createVenueLinks from "./003_create_venue_links";
 import * as createRatings from "./004_create_ratings";
 import * as createModeration from "./005_create_moderation";
 import * as addSubmittedVenue from "./006_add_submitted_venue";
+import * as indexVenueNames from "./007_index_venue_names";
+import * as addCatalogColumns from "./008_add_catalog_columns";
 
 /** Imported statically so that the bundled build contains them. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -14,4 +16,6 @@ export const MIGRATIONS: Record<string, Migration> = {
   "004_create_ratings": createRatings,
   "005_create_moderation": createModeration,
   "006_add_submitted_venue": addSubmittedVenue,
+  "007_index_venue_names": indexVenueNames,
+  "008_add_catalog_columns": addCatalogColumns,
 };

@@ -13,9 +13,8 @@ import {
 } from "@decivino/validators";
 import { z } from "zod";
 import type { ConnectionPool } from "../database/connection-pool";
-import type { VenueRecord } from "../models/records";
-import { SerializedJson } from "../models/serialized-json";
-import { toVenueProfile } from "../models/venue.model";
+import { encodeGrapeMask } from "../models/grape-mask";
+import { escapeNonAscii, SerializedJson } from "../models/serialized-json";
 import {
   createWineSearchStatement,
   NEARBY_VENUES_STATEMENT,
@@ -48,11 +47,12 @@ export const wineSortKeySchema = z.tuple([
 
 const FIRST_PAGE_SORT_KEY = [null, null, null, null, null, null];
 
-/** Returns the alternative `like` patterns of each word. */
-export function createWineSearchPatterns(query: string): string[][] {
-  return parseWineQuery(query).map((alternatives) =>
-    alternatives.map((text) => `%${escapeLikePattern(text)}%`),
-  );
+/** Returns the grape mask and the `like` pattern of each word. */
+export function createWineTermParameters(query: string): [string, string][] {
+  return parseWineQuery(query).map(({ text, varietyIndexes }) => [
+    encodeGrapeMask(varietyIndexes),
+    `%${escapeLikePattern(text)}%`,
+  ]);
 }
 
 export function createCatalogRepository(pool: ConnectionPool): CatalogRepository {
@@ -79,23 +79,20 @@ export function createCatalogRepository(pool: ConnectionPool): CatalogRepository
     },
 
     async findVenueDetail(venueId, now) {
-      const [row] = await selectRows<VenueRecord & { winesJson: string; eventsJson: string }>(
+      const [row] = await selectRows<{ properties: string; eventsJson: string }>(
         VENUE_DETAIL_STATEMENT,
         [venueId, now.toISOString()],
       );
       if (!row) return undefined;
-      const profileProperties = JSON.stringify(toVenueProfile(row)).slice(1, -1);
-      return new SerializedJson(
-        `{${profileProperties},"wines":${row.winesJson},"events":${row.eventsJson}}`,
-      );
+      return new SerializedJson(`{${row.properties},"events":${escapeNonAscii(row.eventsJson)}}`);
     },
 
     async searchWines({ lat, lng, radiusKm, q = "", colour, sparkling, sort, cursor }) {
-      const patterns = createWineSearchPatterns(q);
+      const termParameters = createWineTermParameters(q);
       const sortKey = cursor ? decodeCursor(cursor, wineSortKeySchema) : FIRST_PAGE_SORT_KEY;
       const rows = await selectRows<{ wineJson: string; sortKeyJson: string }>(
-        createWineSearchStatement(sort, patterns.length),
-        [lat, lng, radiusKm, colour, sparkling, ...sortKey, ...patterns],
+        createWineSearchStatement(sort, termParameters.length),
+        [lat, lng, radiusKm, colour, sparkling, ...sortKey, ...termParameters.flat()],
       );
       const page = createPage(rows, (row) => JSON.parse(row.sortKeyJson) as SortKey);
       const items = page.items.map((row) => row.wineJson);

@@ -1,17 +1,11 @@
 import { EARTH_RADIUS_KM } from "@decivino/common";
-import { LIMITS, type WineSortOrder } from "@decivino/validators";
+import { CURRENCIES, LIMITS, type WineSortOrder } from "@decivino/validators";
 import { PAGE_SIZE } from "./pagination";
-import { VENUE_COLUMNS } from "./venues.repository";
-import { PUBLIC_WINE_COLUMNS } from "./wines.repository";
 
 // Kysely cannot name a statement, so the prepared ones are plain SQL. Only constants are
 // interpolated; request values are parameters.
 
 export type Statement = { name?: string; text: string };
-
-function formatColumns(tableName: string, columns: readonly string[]): string {
-  return columns.map((column) => `${tableName}."${column}"`).join(", ");
-}
 
 function formatTimestampColumn(column: string): string {
   return `to_char("${column}" at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') as "${column}"`;
@@ -33,25 +27,26 @@ const SELECT_NEARBY_VENUE_IDS = `
 export const NEARBY_VENUES_STATEMENT: Statement = {
   name: "nearby_venues",
   text: `
-    select (select "summaryJson" from venues where id = nearby.id)
+    select (select "summaryJson" from "venueSummaries" where id = nearby.id)
     from (${SELECT_NEARBY_VENUE_IDS} fetch first ${LIMITS.nearbyVenueCount + 1} rows with ties) nearby
     order by distance, id
     limit ${LIMITS.nearbyVenueCount + 1}`,
 };
+
+/** The JSON properties of a `Wine`, from a row of `wines`. */
+const WINE_PROPERTIES = `concat("listingProperties",
+  ',"ratingAvg":', coalesce(wines."ratingAvg"::text, 'null'), ',"ratingCount":', "ratingCount")`;
 
 /** $1 is the venue ID and $2 is the current time. */
 export const VENUE_DETAIL_STATEMENT: Statement = {
   name: "venue_detail",
   text: `
     select
-      ${formatColumns("venues", VENUE_COLUMNS)},
-      (
-        select coalesce(json_agg(wine), '[]')::text from (
-          select ${formatColumns("wines", PUBLIC_WINE_COLUMNS)} from wines
-          where "venueId" = $1 and active
-          order by name, id
-        ) wine
-      ) as "winesJson",
+      "profileProperties" || ',"wines":[' || array_to_string(array(
+        select '{' || ${WINE_PROPERTIES} || '}' from wines
+        where "venueId" = $1 and active
+        order by name, id
+      ), ',') || ']' as properties,
       (
         select coalesce(json_agg(event), '[]')::text from (
           select id, "venueId", title, description, status,
@@ -71,11 +66,17 @@ const FIRST_ROWS_CLAUSE = `order by ${SORT_KEY_COLUMNS} limit ${PAGE_SIZE + 1}`;
 /** The matches are already in this order, so the search stops once the page is full. */
 const NEAREST_ROWS_CLAUSE = `order by distance fetch first ${PAGE_SIZE + 1} rows with ties`;
 
+/** A running minimum follows the matches' order; a partition by currency would sort them all. */
+const CURRENCY_DISTANCE = `case currency ${CURRENCIES.map(
+  (currency) => `when '${currency}' then min(distance) filter (where currency = '${currency}')
+    over (order by distance rows unbounded preceding)`,
+).join(" ")} end`;
+
 /** The expressions of the first three `SORT_KEY_COLUMNS`. */
 const LEADING_SORT_KEYS: Record<WineSortOrder, string> = {
   distance: `0::float8, '', 0::float8`,
   rating: `0::float8, '', -"ratingScore"`,
-  price: `min(distance) over (partition by currency), currency, "priceMinor"::float8 / "glassMl"`,
+  price: `${CURRENCY_DISTANCE}, currency, "priceMinor"::float8 / "glassMl"`,
 };
 
 /** Each connection keeps the plan of every prepared statement, so long queries are not prepared. */
@@ -83,13 +84,18 @@ const MAX_PREPARED_WORD_COUNT = 4;
 
 /**
  * $4 is colour, $5 is sparkling, and $6 to $11 are the cursor's sort key; each filters nothing when
- * null. An array of `like` patterns follows for each word. `matches` reads only indexed columns.
+ * null. A grape mask and a `like` pattern follow for each word.
+ * `matches` reads only indexed columns.
  */
 export function createWineSearchStatement(sort: WineSortOrder, wordCount: number): Statement {
   const conditions = [
     "colour = $4",
     "sparkling = $5",
-    ...Array.from({ length: wordCount }, (_, index) => `"searchText" like any($${12 + index})`),
+    ...Array.from(
+      { length: wordCount },
+      (_, index) =>
+        `("grapeMask" & $${12 + 2 * index} <> 0 or "searchText" like $${13 + 2 * index})`,
+    ),
   ];
   return {
     name: wordCount <= MAX_PREPARED_WORD_COUNT ? `wine_search_${sort}_${wordCount}` : undefined,
@@ -107,11 +113,9 @@ export function createWineSearchStatement(sort: WineSortOrder, wordCount: number
       select
         json_build_array(${SORT_KEY_COLUMNS})::text as "sortKeyJson",
         (
-          select left(row_to_json(wine)::text, -1) || ',"venue":' || venues."summaryJson" || '}'
-          from (
-            select ${formatColumns("wines", PUBLIC_WINE_COLUMNS)} from wines where id = page.id
-          ) wine
-          join venues on venues.id = wine."venueId"
+          select '{' || ${WINE_PROPERTIES} || ',"venue":' || "summaryJson" || '}'
+          from wines join "venueSummaries" summaries on summaries.id = "venueId"
+          where wines.id = page.id
         ) as "wineJson"
       from page
       ${FIRST_ROWS_CLAUSE}`,

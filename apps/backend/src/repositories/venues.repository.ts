@@ -1,4 +1,3 @@
-import { normalizeSearchText } from "@decivino/common";
 import {
   idSchema,
   newVenueSchema,
@@ -8,14 +7,14 @@ import {
 } from "@decivino/validators";
 import { sql, type RawBuilder, type SelectQueryBuilder } from "kysely";
 import { z } from "zod";
-import { truncateIndexedText } from "../database/indexed-text";
 import type { Database, Tables } from "../database/tables";
-import { upsertRows } from "../database/upsert-rows";
+import { createUpsertStatement } from "../database/upsert-rows";
 import type { VenueRecord } from "../models/records";
-import { serializeAsciiJson } from "../models/serialized-json";
-import { toVenueSummary } from "../models/venue.model";
+import { serializeAsciiJson, serializeProperties } from "../models/serialized-json";
+import { toVenueProfile, toVenueSummary } from "../models/venue.model";
 import { escapeLikePattern, matchAnyValue } from "./conditions";
 import { createPage, decodeCursor, PAGE_SIZE } from "./pagination";
+import { selectNameMatches, toSearchName } from "./venue-names";
 
 export type VenueRepository = {
   findVenue: (venueId: string) => Promise<VenueRecord | undefined>;
@@ -56,28 +55,38 @@ const MUTABLE_COLUMNS = [
   "wineListConfirmedAt",
   "updatedAt",
 ] as const;
-export const VENUE_COLUMNS = ["id", ...MUTABLE_COLUMNS] as const;
+const VENUE_COLUMNS = ["id", ...MUTABLE_COLUMNS] as const;
 
-const TRIGRAM_LENGTH = 3;
-const TRIGRAM_INDEX_KEY = sql`"searchName" collate "POSIX"`;
+const NAME_ORDER = sql`"searchName", id`;
 
 export const venueNameKeySchema = z.tuple([newVenueSchema.shape.name, idSchema]);
 
-function toSearchName(name: string): string {
-  return truncateIndexedText(normalizeSearchText(name));
-}
-
-/** A word too short for the trigram index matches only at the start of a word, which is indexed. */
-function matchNameWords(text: string): RawBuilder<boolean> {
-  const conditions = toSearchName(text)
-    .split(" ")
-    .map((word) => {
-      const pattern = escapeLikePattern(word);
-      return word.length >= TRIGRAM_LENGTH
-        ? sql`${TRIGRAM_INDEX_KEY} like ${`%${pattern}%`}`
-        : sql`(${TRIGRAM_INDEX_KEY} like ${`${pattern}%`} or ${TRIGRAM_INDEX_KEY} like ${`% ${pattern}%`})`;
-    });
-  return sql`${sql.join(conditions, sql` and `)}`;
+/** One statement writes the venues and both derived tables, so no reader sees them differ. */
+function createSaveStatement(venues: VenueRecord[]): RawBuilder<unknown> {
+  const rows = venues.map((venue) => ({
+    ...venue,
+    searchName: toSearchName(venue.name),
+    profileProperties: serializeProperties(toVenueProfile(venue)),
+  }));
+  const venueUpsert = createUpsertStatement("venues", {
+    rows,
+    insertOnlyColumns: ["id"],
+    updatedColumns: [...MUTABLE_COLUMNS, "searchName", "profileProperties"],
+  });
+  const nameUpsert = createUpsertStatement("venueNames", {
+    rows: rows.map(({ id, status, searchName }) => ({ id, status, searchName })),
+    insertOnlyColumns: ["id"],
+    updatedColumns: ["status", "searchName"],
+  });
+  const summaryUpsert = createUpsertStatement("venueSummaries", {
+    rows: venues.map((venue) => ({
+      id: venue.id,
+      summaryJson: serializeAsciiJson(toVenueSummary(venue)),
+    })),
+    insertOnlyColumns: ["id"],
+    updatedColumns: ["summaryJson"],
+  });
+  return sql`with names as (${nameUpsert}), summaries as (${summaryUpsert}) ${venueUpsert}`;
 }
 
 export function createVenueRepository(database: Database): VenueRepository {
@@ -113,32 +122,38 @@ export function createVenueRepository(database: Database): VenueRepository {
         .execute();
       if (prefixMatches.length === limit) return prefixMatches;
       // Materializing hides the limit from the planner, which would scan the table for common words.
-      const wordMatches = await database
+      const matchingIds = database
         .with(
           (cte) => cte("matches").materialized(),
           () =>
-            selectApproved()
-              .where("searchName", "not like", prefixPattern)
-              .where(matchNameWords(text)),
+            selectNameMatches(database, text)
+              .where("status", "=", "approved")
+              .where("searchName", "not like", prefixPattern),
         )
         .selectFrom("matches")
-        .selectAll()
-        .limit(limit - prefixMatches.length)
-        .execute();
+        .select("id")
+        .limit(limit - prefixMatches.length);
+      const wordMatches = await selectVenues().where("id", "in", matchingIds).execute();
       // Sorted after the limit: sorting before it would read every match of a common word.
       wordMatches.sort((left, right) => left.name.localeCompare(right.name));
       return [...prefixMatches, ...wordMatches];
     },
 
     async listPage({ status, q, cursor }) {
-      let query = selectVenues().orderBy("searchName").orderBy("id");
-      if (status) query = query.where("status", "=", status);
-      if (q) query = query.where(matchNameWords(q));
+      // Without text, an index of `venues` returns the rows in order.
+      let pageIds = q
+        ? selectNameMatches(database, q)
+        : database.selectFrom("venues as venueNames").select("id");
+      if (status) pageIds = pageIds.where("status", "=", status);
       if (cursor !== undefined) {
         const [name, id] = decodeCursor(cursor, venueNameKeySchema);
-        query = query.where(sql<boolean>`("searchName", id) > (${toSearchName(name)}, ${id})`);
+        pageIds = pageIds.where(sql<boolean>`("searchName", id) > (${toSearchName(name)}, ${id})`);
       }
-      return createPage(await query.limit(PAGE_SIZE + 1).execute(), ({ name, id }) => [name, id]);
+      const rows = await selectVenues()
+        .where("id", "in", pageIds.orderBy(NAME_ORDER).limit(PAGE_SIZE + 1))
+        .orderBy(NAME_ORDER)
+        .execute();
+      return createPage(rows, ({ name, id }) => [name, id]);
     },
 
     async listUnclaimedPendingIds(text, limit) {
@@ -151,8 +166,8 @@ export function createVenueRepository(database: Database): VenueRepository {
         .select("id")
         .where("status", "=", "pending")
         .where("id", "not in", claimedVenueIds);
-      if (text) query = query.where(matchNameWords(text));
-      const rows = await query.orderBy("searchName").orderBy("id").limit(limit).execute();
+      if (text) query = query.where("id", "in", selectNameMatches(database, text));
+      const rows = await query.orderBy(NAME_ORDER).limit(limit).execute();
       return rows.map(({ id }) => id);
     },
 
@@ -165,15 +180,8 @@ export function createVenueRepository(database: Database): VenueRepository {
       return count;
     },
 
-    saveVenues: (venues) =>
-      upsertRows(database, "venues", {
-        rows: venues.map((venue) => ({
-          ...venue,
-          searchName: toSearchName(venue.name),
-          summaryJson: serializeAsciiJson(toVenueSummary(venue)),
-        })),
-        insertOnlyColumns: ["id"],
-        updatedColumns: [...MUTABLE_COLUMNS, "searchName", "summaryJson"],
-      }),
+    async saveVenues(venues) {
+      if (venues.length > 0) await createSaveStatement(venues).execute(database);
+    },
   };
 }

@@ -1,10 +1,12 @@
-import { buildWineSearchText, calculateRatingScore } from "@decivino/common";
+import { buildWineSearchText, calculateRatingScore, listVarietyIndexes } from "@decivino/common";
 import { wineFieldsSchema, wineSchema } from "@decivino/validators";
 import type { SelectQueryBuilder } from "kysely";
 import { truncateIndexedText } from "../database/indexed-text";
 import type { Database, Tables } from "../database/tables";
 import { upsertRows } from "../database/upsert-rows";
+import { encodeGrapeMask } from "../models/grape-mask";
 import type { WineRecord } from "../models/records";
+import { serializeProperties } from "../models/serialized-json";
 import { matchAnyValue } from "./conditions";
 
 export type WineRepository = {
@@ -21,14 +23,26 @@ export type WineRepository = {
   saveRatingTotals: (wines: WineRecord[]) => Promise<void>;
 };
 
-export const PUBLIC_WINE_COLUMNS = wineSchema.keyof().options;
-const EDITABLE_COLUMNS = [...wineFieldsSchema.keyof().options, "searchText"] as const;
+const PUBLIC_WINE_COLUMNS = wineSchema.keyof().options;
+const FIELD_COLUMNS = wineFieldsSchema.keyof().options;
+const EDITABLE_COLUMNS = [
+  ...FIELD_COLUMNS,
+  "searchText",
+  "grapeMask",
+  "listingProperties",
+] as const;
 const RATING_COLUMNS = ["ratingSum", "ratingCount", "ratingAvg", "ratingScore"] as const;
+/** Excludes the rating columns, which change under a different lock. */
+const LISTING_COLUMNS = ["id", "venueId", ...FIELD_COLUMNS] as const;
 
 function toWineRow(wine: WineRecord): Tables["wines"] {
+  const searchText = truncateIndexedText(buildWineSearchText(wine));
+  const listing = Object.fromEntries(LISTING_COLUMNS.map((column) => [column, wine[column]]));
   return {
     ...wine,
-    searchText: truncateIndexedText(buildWineSearchText(wine)),
+    searchText,
+    grapeMask: encodeGrapeMask(listVarietyIndexes(searchText)),
+    listingProperties: serializeProperties(listing),
     ratingScore: calculateRatingScore(wine),
   };
 }

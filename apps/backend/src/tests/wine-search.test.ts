@@ -90,6 +90,44 @@ describe.each(STORES)("wine search on $storeName", ({ it }) => {
     expect(listNames(nearCzechVenue)).toEqual(["CZK 25", "PLN 20", "PLN 30"]);
   });
 
+  it("pages by price through three currencies, in the order of their nearest matches", async ({
+    backend,
+  }) => {
+    const expectedIds = [];
+    const distantVenue = await backend.createVenue(offsetFromPrague(4));
+    for (const [distanceKm, currency] of (["PLN", "CZK", "EUR"] as const).entries()) {
+      const venue = await backend.createVenue(offsetFromPrague(distanceKm));
+      await backend.createWine(venue.id, { currency: "EUR", colour: "red" });
+      const cheapestWine = await backend.createWine(distantVenue.id, { currency, priceMinor: 1 });
+      const wines = await backend.createWines(
+        venue.id,
+        Array.from({ length: 22 }, (_, index) => ({ currency, priceMinor: 100 + index })),
+      );
+      expectedIds.push(cheapestWine.id, ...listIds(wines));
+    }
+
+    expect(listIds(await searchWines(backend, { sort: "price", colour: "white" }))).toEqual(
+      expectedIds,
+    );
+  });
+
+  it("returns a wine as edited and rated, under its new grape variety", async ({ backend }) => {
+    const venue = await backend.createVenue();
+    const { id } = await backend.createWine(venue.id, { name: "Ryzlink rýnský" });
+    const { operator } = await backend.createOperator(venue.id);
+    const [firstMember, secondMember] = await backend.createMembers(2);
+
+    await firstMember.wines.upsertRating(id, { stars: 4 });
+    await operator.updateWine(id, { name: "Trolínské", description: '„Třešně“ 🍒 \\ "}' });
+    await secondMember.wines.upsertRating(id, { stars: 5 });
+
+    const { venue: summary, ...wine } = await backend.guest.wines.getWine(id);
+    expect(wine).toMatchObject({ name: "Trolínské", ratingAvg: 4.5, ratingCount: 2 });
+    expect((await backend.guest.venues.getVenue(venue.id)).wines).toEqual([wine]);
+    expect(await searchWines(backend, { q: "schiava" })).toEqual([{ ...wine, venue: summary }]);
+    expect(await searchWines(backend, { q: "riesling" })).toEqual([]);
+  });
+
   it.for(WINE_SORT_ORDERS)(
     "pages through wines that tie on %s, nearest first and each once",
     async (sort, { backend }) => {

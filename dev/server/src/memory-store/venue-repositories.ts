@@ -1,6 +1,7 @@
 import type { VenueRecord } from "@decivino/backend/models/records";
 import type { EventRepository } from "@decivino/backend/repositories/events.repository";
 import type { PhotoRepository } from "@decivino/backend/repositories/photos.repository";
+import { listNameTerms } from "@decivino/backend/repositories/venue-names";
 import {
   venueNameKeySchema,
   type VenueRepository,
@@ -12,9 +13,9 @@ import { paginateRows, sortRows } from "./memory-pagination";
 import type { OpenTable } from "./memory-tables";
 
 function filterByNameWords(venues: VenueRecord[], text: string): VenueRecord[] {
-  const words = normalizeSearchText(text).split(" ");
+  const terms = listNameTerms(text);
   return venues.filter(({ name }) =>
-    words.every((word) => normalizeSearchText(name).includes(word)),
+    terms.every((term) => ` ${normalizeSearchText(name)}`.includes(term)),
   );
 }
 

@@ -1,3 +1,4 @@
+import { createHash } from "node:crypto";
 import fc from "fast-check";
 import { describe, expect, it } from "vitest";
 import { GRAPE_VARIETIES } from "../wine-search/grape-varieties";
@@ -27,6 +28,14 @@ const WINE_NAMES = [
 ];
 
 describe("wine query", () => {
+  it("has the varieties from which the stored 63-bit grape masks were calculated", () => {
+    expect(GRAPE_VARIETIES.length).toBeLessThanOrEqual(63);
+    expect(
+      createHash("md5").update(JSON.stringify(GRAPE_VARIETIES)).digest("hex"),
+      "GRAPE_VARIETIES changed; add a migration that calls updateGrapeMasks, then update this hash",
+    ).toBe("2923c536a9181c93bdd18be7a7007876");
+  });
+
   it("matches the vintage", () => {
     expect(matchesWine("2021 riesling", "Ryzlink rýnský")).toBe(true);
     expect(matchesWine("riesling 2019", "Ryzlink rýnský")).toBe(false);
@@ -64,7 +73,7 @@ describe("wine query", () => {
     expect(matchesWine("noir lodz pinot", "Rulandské modré", "Winnica Toruń")).toBe(false);
   });
 
-  it("has no groups for a blank query", () => {
+  it("has no terms for a blank query", () => {
     expect(parseWineQuery("  ")).toEqual([]);
   });
 

@@ -1,4 +1,7 @@
-/** The names of one grape variety per element, separated by commas. Model-labelled. */
+/**
+ * The names of one grape variety per element, separated by commas. Model-labelled. The database
+ * stores each wine's varieties by index, so a change requires a data migration.
+ */
 export const GRAPE_VARIETIES = [
   "Riesling, Ryzlink rýnský, Rýnský ryzlink, Ryzling rýnský, Rizling rýnsky, Riesling reński, Riesling renano, Rheinriesling, Rajnai rizling, Renski rizling, Ryňák",
   "Welschriesling, Ryzlink vlašský, Vlašský ryzlink, Ryzling vlašský, Rizling vlašský, Olaszrizling, Laški rizling, Graševina, Italico, Vlašák",

@@ -3,12 +3,10 @@ import { memoizeFunction } from "../memoize";
 import { normalizeSearchText } from "../search-text";
 import { GENERIC_NAME_WORDS, GRAPE_VARIETIES } from "./grape-varieties";
 
-type GrapeName = {
-  words: string[];
-  distinctiveWords: string[];
-  /** Every name of the same variety, in the stored form. */
-  synonyms: string[];
-};
+type GrapeName = { words: string[]; distinctiveWords: string[]; varietyIndex: number };
+
+/** One word of a query. `text` includes its outer spaces; the indexes are of `GRAPE_VARIETIES`. */
+export type WineQueryTerm = { text: string; varietyIndexes: number[] };
 
 /** A shorter word matches only the start of a word and suggests no variety. */
 const MIN_SIGNIFICANT_WORD_LENGTH = 3;
@@ -39,36 +37,41 @@ function joinWords(words: string[]): string {
 /** Built on first use, to keep it out of the app's start-up. */
 const getGrapeNames = memoizeFunction(() => {
   const genericWords = new Set(splitWords(GENERIC_NAME_WORDS));
-  return GRAPE_VARIETIES.flatMap((variety): GrapeName[] => {
-    const names = variety.split(",").map(splitWords);
-    const synonyms = names.map(joinWords);
-    return names.map((words) => ({
-      words,
-      distinctiveWords: words.filter((word) => !genericWords.has(word)),
-      synonyms,
-    }));
-  });
+  return GRAPE_VARIETIES.flatMap((variety, varietyIndex) =>
+    variety.split(",").map((name): GrapeName => {
+      const words = splitWords(name);
+      const distinctiveWords = words.filter((word) => !genericWords.has(word));
+      return { words, distinctiveWords, varietyIndex };
+    }),
+  );
 });
+
+const getStoredVarietyNames = memoizeFunction((varietyIndex: number) =>
+  getGrapeNames()
+    .filter((name) => name.varietyIndex === varietyIndex)
+    .map(({ words }) => joinWords(words)),
+);
+
+function containsVariety(searchText: string, varietyIndex: number): boolean {
+  return getStoredVarietyNames(varietyIndex).some((name) => searchText.includes(name));
+}
 
 function hasWordWithPrefix(words: string[], prefix: string): boolean {
   return words.some((word) => word.startsWith(prefix));
 }
 
 /** Of the names that contain `queryWord`, selects those that cover the most of `queryWords`. */
-function listSynonyms(candidates: GrapeName[], queryWord: string, queryWords: string[]): string[] {
+function selectVarietyIndexes(
+  candidates: GrapeName[],
+  queryWord: string,
+  queryWords: string[],
+): number[] {
   const names = candidates.filter(({ words }) => hasWordWithPrefix(words, queryWord));
   const countCoveredWords = ({ words }: GrapeName): number =>
     queryWords.filter((word) => hasWordWithPrefix(words, word)).length;
   const maxCoveredCount = Math.max(...names.map(countCoveredWords));
-  return names
-    .filter((name) => countCoveredWords(name) === maxCoveredCount)
-    .flatMap(({ synonyms }) => synonyms);
-}
-
-function removeRedundantAlternatives(alternatives: string[]): string[] {
-  return [...new Set(alternatives)].filter(
-    (candidate) => !alternatives.some((other) => other !== candidate && candidate.includes(other)),
-  );
+  const bestNames = names.filter((name) => countCoveredWords(name) === maxCoveredCount);
+  return [...new Set(bestNames.map(({ varietyIndex }) => varietyIndex))];
 }
 
 /** Returns the text to store with a wine. A change to its format requires a data migration. */
@@ -80,11 +83,20 @@ export function buildWineSearchText({
   return joinWords(splitWords(name)) + joinWords(splitWords(`${producer} ${vintage ?? ""}`));
 }
 
-/**
- * Returns one group of alternatives per word of `query`. A wine matches when its stored text
- * contains one alternative of every group, including the alternative's outer spaces.
- */
-export function parseWineQuery(query: string): string[][] {
+/** Returns the indexes of the grape varieties that a result of `buildWineSearchText` names. */
+export function listVarietyIndexes(searchText: string): number[] {
+  return [...GRAPE_VARIETIES.keys()].filter((index) => containsVariety(searchText, index));
+}
+
+export function matchesWineQueryTerm(searchText: string, term: WineQueryTerm): boolean {
+  return (
+    searchText.includes(term.text) ||
+    term.varietyIndexes.some((index) => containsVariety(searchText, index))
+  );
+}
+
+/** Returns one term per word of `query`. A wine must match every term. */
+export function parseWineQuery(query: string): WineQueryTerm[] {
   const queryWords = [...new Set(splitWords(query))];
   const significantWords = queryWords.filter((word) => word.length >= MIN_SIGNIFICANT_WORD_LENGTH);
   const candidates = getGrapeNames().filter(({ distinctiveWords }) =>
@@ -92,12 +104,10 @@ export function parseWineQuery(query: string): string[][] {
   );
 
   return queryWords.map((word) => {
-    const synonyms = listSynonyms(candidates, word, queryWords);
+    const varietyIndexes = selectVarietyIndexes(candidates, word, queryWords);
     const wordPrefix = joinWords([word]).trimEnd();
     // "sekt" finds Winzersekt, but "riesling" must not find Welschriesling.
-    const matchesInsideWords = synonyms.length === 0 && significantWords.includes(word);
-    return matchesInsideWords
-      ? [wordPrefix.trimStart()]
-      : removeRedundantAlternatives([wordPrefix, ...synonyms]);
+    const matchesInsideWords = varietyIndexes.length === 0 && significantWords.includes(word);
+    return { text: matchesInsideWords ? wordPrefix.trimStart() : wordPrefix, varietyIndexes };
   });
 }

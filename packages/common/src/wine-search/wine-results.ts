@@ -1,7 +1,7 @@
 import type { Currency, Wine, WineSearchQuery, WineSortOrder } from "@decivino/validators";
 import { calculateRatingScore } from "../ratings";
 import type { SortKey } from "../sort-key";
-import { buildWineSearchText, parseWineQuery } from "./wine-query";
+import { buildWineSearchText, matchesWineQueryTerm, parseWineQuery } from "./wine-query";
 
 type WineWithDistance = Wine & { distanceKm: number };
 
@@ -18,18 +18,18 @@ export function filterWines<Item extends Wine>(
   wines: readonly Item[],
   { q = "", colour, sparkling }: Pick<WineSearchQuery, "q" | "colour" | "sparkling">,
 ): Item[] {
-  const groups = parseWineQuery(q);
+  const terms = parseWineQuery(q);
 
   function matchesText(wine: Wine): boolean {
     const searchText = getSearchText(wine);
-    return groups.every((group) => group.some((alternative) => searchText.includes(alternative)));
+    return terms.every((term) => matchesWineQueryTerm(searchText, term));
   }
 
   return wines.filter(
     (wine) =>
       (colour === undefined || wine.colour === colour) &&
       (sparkling === undefined || wine.sparkling === sparkling) &&
-      (groups.length === 0 || matchesText(wine)),
+      (terms.length === 0 || matchesText(wine)),
   );
 }
 

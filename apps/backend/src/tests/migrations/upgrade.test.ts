@@ -1,9 +1,11 @@
 import { readFileSync } from "node:fs";
 import { createTemporaryDatabase } from "@decivino/dev-server/temporary-database";
+import { Kysely, PostgresDialect } from "kysely";
 import pg from "pg";
 import { expect } from "vitest";
 import { openPostgresDataStore } from "../../database/postgres-data-store";
 import { createLogger } from "../../logger";
+import { updateGrapeMasks } from "../../migrations/update-grape-masks";
 import { it as baseTest } from "../support/fixtures";
 import { PRAGUE } from "../support/record-factories";
 import { deliverPushTitles } from "../support/subscribed-venue";
@@ -29,6 +31,13 @@ const SCHEMA_DEFINITIONS_SQL = `
   from pg_proc where pronamespace = 'public'::regnamespace and prokind = 'f'
   union all select pg_get_triggerdef(oid) from pg_trigger where not tgisinternal
   order by 1`;
+
+const DERIVED_COLUMNS_SQL = `
+  select "venueId", "grapeMask", "summaryJson"::jsonb, to_jsonb("venueNames") as "venueName",
+    ('{' || "profileProperties" || '}')::jsonb as profile,
+    ('{' || "listingProperties" || '}')::jsonb as listing
+  from venues join "venueNames" using (id) join "venueSummaries" using (id)
+  join wines on "venueId" = venues.id`;
 
 async function upgradeFixtureDatabase() {
   const { databaseUrl, drop } = await createTemporaryDatabase();
@@ -110,6 +119,36 @@ it("serves the stored records to the stored sessions", async ({ upgraded: { back
     blocks: [{ displayName: "Spammer" }],
     pushTokens: [{ token: "pixel" }],
   });
+});
+
+it("derives the same columns as the repositories", async ({
+  upgraded: { backend, executeSql },
+}) => {
+  const { venues, wines } = backend.dataStore;
+  const migratedRows = await executeSql(DERIVED_COLUMNS_SQL);
+  const [{ venueId }] = migratedRows;
+
+  await venues.saveVenues(await venues.listVenues([venueId]));
+  await wines.saveWines(await wines.listByVenue(venueId));
+
+  expect(migratedRows).toEqual(await executeSql(DERIVED_COLUMNS_SQL));
+});
+
+it("recalculates the grape mask of every wine, in batches", async ({ backend, database }) => {
+  const venue = await backend.createVenue();
+  const names = ["Chardonnay", "Cuvée", "Riesling", "Riesling & Graševina", "Trollinger"];
+  await backend.createWines(
+    venue.id,
+    names.map((name) => ({ name })),
+  );
+  await database.executeSql('update wines set "grapeMask" = 7');
+  const pool = new pg.Pool({ connectionString: database.databaseUrl });
+
+  await updateGrapeMasks(new Kysely({ dialect: new PostgresDialect({ pool }) }), 2);
+  await pool.end();
+
+  const rows = await database.executeSql('select "grapeMask" from wines order by name');
+  expect(rows.map(({ grapeMask }) => Number(grapeMask))).toEqual([2 ** 8, 0, 1, 3, 2 ** 44]);
 });
 
 it("runs the job that was queued before the upgrade", async ({ upgraded: { backend } }) => {
