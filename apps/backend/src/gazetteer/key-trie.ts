@@ -48,54 +48,65 @@ function getFirstChild(trie: KeyTrie, node: number): number {
   return trie.firstChildNodes[node] ?? 0;
 }
 
-/** Follows `text` from `offset` to its end, starting at `startNode`. */
-function findDescendant(trie: KeyTrie, startNode: number, text: string, offset: number): number {
+function findChild(trie: KeyTrie, node: number, characterCode: number): number {
+  const end = getFirstChild(trie, node + 1);
+  for (let child = getFirstChild(trie, node); child < end; child++) {
+    const childCode = trie.characterCodes[child] ?? 0;
+    if (childCode >= characterCode) return childCode === characterCode ? child : MISSING_NODE;
+  }
+  return MISSING_NODE;
+}
+
+/** Follows `codes` from `offset` to the end, starting at `startNode`. */
+function findDescendant(trie: KeyTrie, startNode: number, codes: number[], offset: number): number {
   let node = startNode;
-  for (let index = offset; index < text.length; index++) {
-    const characterCode = text.charCodeAt(index);
-    const end = getFirstChild(trie, node + 1);
-    node = getFirstChild(trie, node);
-    while (node < end && trie.characterCodes[node] !== characterCode) node++;
-    if (node === end) return MISSING_NODE;
+  for (let index = offset; index < codes.length && node !== MISSING_NODE; index++) {
+    node = findChild(trie, node, codes[index] ?? 0);
   }
   return node;
 }
 
-function getKeyRanges(trie: KeyTrie, nodes: number[]): KeyRange[] {
-  return nodes
-    .filter((node, index) => node !== MISSING_NODE && nodes.indexOf(node) === index)
-    .map((node) => {
-      const end = trie.keyEnds[node] ?? 0;
-      const firstChild = getFirstChild(trie, node);
-      const isLeaf = firstChild === getFirstChild(trie, node + 1);
-      const exactEnd = isLeaf ? end : (trie.keyStarts[firstChild] ?? 0);
-      return { start: trie.keyStarts[node] ?? 0, exactEnd, end };
-    });
+/** V8 has several string representations, which makes `charCodeAt` slow in the inner loop. */
+function listCharacterCodes(text: string): number[] {
+  return text.split("").map((character) => character.charCodeAt(0));
+}
+
+function getKeyRange(trie: KeyTrie, node: number): KeyRange {
+  const end = trie.keyEnds[node] ?? 0;
+  const firstChild = getFirstChild(trie, node);
+  const isLeaf = firstChild === getFirstChild(trie, node + 1);
+  const exactEnd = isLeaf ? end : (trie.keyStarts[firstChild] ?? 0);
+  return { start: trie.keyStarts[node] ?? 0, exactEnd, end };
 }
 
 /** Returns the range of the keys that start with `text`, if there are any. */
 export function findLiteralRanges(trie: KeyTrie, text: string): KeyRange[] {
-  return getKeyRanges(trie, [findDescendant(trie, ROOT_NODE, text, 0)]);
+  const node = findDescendant(trie, ROOT_NODE, listCharacterCodes(text), 0);
+  return node === MISSING_NODE ? [] : [getKeyRange(trie, node)];
 }
 
 /** Returns a range for each deletion, transposition, insertion or substitution in `text`. */
 export function findSingleEditRanges(trie: KeyTrie, text: string): KeyRange[] {
+  const codes = listCharacterCodes(text);
   const matchedNodes: number[] = [];
+  function matchRemainder(startNode: number, offset: number): void {
+    const node = findDescendant(trie, startNode, codes, offset);
+    if (node !== MISSING_NODE && !matchedNodes.includes(node)) matchedNodes.push(node);
+  }
+
   let node = ROOT_NODE;
-  for (let offset = 0; offset <= text.length && node !== MISSING_NODE; offset++) {
-    const transposedText = text.charAt(offset + 1) + text.charAt(offset) + text.slice(offset + 2);
-    matchedNodes.push(
-      findDescendant(trie, node, text, offset + 1),
-      findDescendant(trie, node, transposedText, 0),
-    );
+  for (let offset = 0; node !== MISSING_NODE; offset++) {
+    // No key contains code 0, which stands for the end of `text`.
+    const code = codes[offset] ?? 0;
+    const nextCode = codes[offset + 1] ?? 0;
+    matchRemainder(node, offset + 1);
+    matchRemainder(findDescendant(trie, node, [nextCode, code], 0), offset + 2);
     const end = getFirstChild(trie, node + 1);
     for (let child = getFirstChild(trie, node); child < end; child++) {
-      matchedNodes.push(
-        findDescendant(trie, child, text, offset),
-        findDescendant(trie, child, text, offset + 1),
-      );
+      matchRemainder(child, offset);
+      matchRemainder(child, offset + 1);
     }
-    node = findDescendant(trie, node, text.charAt(offset), 0);
+    node = findChild(trie, node, code);
   }
-  return getKeyRanges(trie, matchedNodes);
+  return matchedNodes.map((matchedNode) => getKeyRange(trie, matchedNode));
 }

@@ -34,31 +34,35 @@ function selectCompletions(weights: Float32Array, { exactEnd, end }: KeyRange): 
   return keyIndexes;
 }
 
+function selectKeyIndexes(weights: Float32Array, range: KeyRange): number[] {
+  const keyIndexes = selectCompletions(weights, range);
+  for (let keyIndex = range.start; keyIndex < range.exactEnd; keyIndex++) keyIndexes.push(keyIndex);
+  return keyIndexes;
+}
+
 function excludeCompletions({ start, exactEnd }: KeyRange): KeyRange {
   return { start, exactEnd, end: exactEnd };
 }
 
 function collectMatches(
   index: GazetteerIndex,
-  ranges: KeyRange[],
-  { qualifiers, isWholeQuery }: QueryInterpretation,
+  interpretations: QueryInterpretation[],
+  findRanges: (name: string) => KeyRange[],
 ): PlaceMatch[] {
   const { placeIndexes, weights, partialFlags } = index.keys;
   const matches: PlaceMatch[] = [];
-  for (const range of ranges) {
-    const keyIndexes = selectCompletions(weights, range);
-    for (let keyIndex = range.start; keyIndex < range.exactEnd; keyIndex++) {
-      keyIndexes.push(keyIndex);
-    }
-    for (const keyIndex of keyIndexes) {
-      const placeIndex = placeIndexes[keyIndex] ?? 0;
-      const isInArea = qualifiers.every((qualifier) =>
-        getPlaceArea(index, placeIndex).qualifierText.includes(qualifier),
-      );
-      if (!isInArea) continue;
-      const isIncomplete = keyIndex >= range.exactEnd || partialFlags[keyIndex] === 1;
-      const tier = Number(isIncomplete) + Number(!isWholeQuery);
-      matches.push({ placeIndex, tier, weight: weights[keyIndex] ?? 0 });
+  for (const { name, qualifiers, isWholeQuery } of interpretations) {
+    for (const range of findRanges(name)) {
+      for (const keyIndex of selectKeyIndexes(weights, range)) {
+        const placeIndex = placeIndexes[keyIndex] ?? 0;
+        const isInArea = qualifiers.every((qualifier) =>
+          getPlaceArea(index, placeIndex).qualifierText.includes(qualifier),
+        );
+        if (!isInArea) continue;
+        const isIncomplete = keyIndex >= range.exactEnd || partialFlags[keyIndex] === 1;
+        const tier = Number(isIncomplete) + Number(!isWholeQuery);
+        matches.push({ placeIndex, tier, weight: weights[keyIndex] ?? 0 });
+      }
     }
   }
   return matches;
@@ -68,9 +72,7 @@ export function findLiteralMatches(
   index: GazetteerIndex,
   interpretations: QueryInterpretation[],
 ): PlaceMatch[] {
-  return interpretations.flatMap((interpretation) =>
-    collectMatches(index, findLiteralRanges(index.trie, interpretation.name), interpretation),
-  );
+  return collectMatches(index, interpretations, (name) => findLiteralRanges(index.trie, name));
 }
 
 /** Allows one typo in the name. Short text is one edit away from too many names to be corrected. */
@@ -78,26 +80,24 @@ export function findTypoMatches(
   index: GazetteerIndex,
   interpretations: QueryInterpretation[],
 ): PlaceMatch[] {
-  return interpretations.flatMap((interpretation) => {
-    const { name } = interpretation;
+  return collectMatches(index, interpretations, (name) => {
     if (name.length < MIN_FUZZY_NAME_LENGTH) return [];
-    const ranges = findSingleEditRanges(index.trie, name).map((range) =>
-      name.length < MIN_FUZZY_PREFIX_LENGTH ? excludeCompletions(range) : range,
-    );
-    return collectMatches(index, ranges, interpretation);
+    const ranges = findSingleEditRanges(index.trie, name);
+    return name.length < MIN_FUZZY_PREFIX_LENGTH ? ranges.map(excludeCompletions) : ranges;
   });
 }
 
 /** Finds well-known places named anywhere in `words`, such as the city of a street address. */
 export function findEmbeddedMatches(index: GazetteerIndex, words: string[]): PlaceMatch[] {
-  const matches: PlaceMatch[] = [];
+  const interpretations: QueryInterpretation[] = [];
   for (let start = 0; start < words.length; start++) {
     for (let end = start + 1; end <= words.length; end++) {
       const name = words.slice(start, end).join(" ");
       if (name.length < MIN_FUZZY_NAME_LENGTH) continue;
-      const ranges = findLiteralRanges(index.trie, name).map(excludeCompletions);
-      matches.push(...collectMatches(index, ranges, { name, qualifiers: [], isWholeQuery: false }));
+      interpretations.push({ name, qualifiers: [], isWholeQuery: false });
     }
   }
-  return matches.filter(({ weight }) => weight >= MIN_EMBEDDED_NAME_WEIGHT);
+  return collectMatches(index, interpretations, (name) =>
+    findLiteralRanges(index.trie, name).map(excludeCompletions),
+  ).filter(({ weight }) => weight >= MIN_EMBEDDED_NAME_WEIGHT);
 }

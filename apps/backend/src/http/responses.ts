@@ -26,7 +26,8 @@ export function createResponse(
   body: string | Uint8Array<ArrayBuffer> | null,
   { status = 200, headers }: ResponseOptions = {},
 ): Response {
-  const responseHeaders = { ...DEFAULT_HEADERS, ...headers };
+  // Spreading a second object takes a slow path in V8.
+  const responseHeaders = Object.assign({}, DEFAULT_HEADERS, headers);
   const shouldCompress =
     typeof body === "string" &&
     body.length >= MIN_COMPRESSED_LENGTH &&
