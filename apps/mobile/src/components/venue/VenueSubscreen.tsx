@@ -1,20 +1,24 @@
-import type { VenueDetail } from "@decivino/validators";
-import { useLocalSearchParams } from "expo-router";
+import type { VenueSummary } from "@decivino/validators";
 import type { ReactElement, ReactNode } from "react";
 import { Screen } from "@/components/layout/Screen";
 import { QueryBoundary } from "@/components/status/QueryBoundary";
-import { useVenueQuery } from "@/hooks/venues/use-venue-query";
+import type { QueryResult } from "@/lib/query-cache/query-result";
 
-type VenueSubscreenProps = { title: string; children: (venue: VenueDetail) => ReactNode };
+type VenueSubscreenProps<Venue> = {
+  title: string;
+  query: QueryResult<Venue>;
+  children: (venue: Venue) => ReactNode;
+};
 
 /** A screen below `/venue/[venueId]`, with the venue's name as its subtitle. */
-export function VenueSubscreen({ title, children }: VenueSubscreenProps): ReactElement {
-  const { venueId } = useLocalSearchParams<{ venueId: string }>();
-  const venueQuery = useVenueQuery(venueId);
-
+export function VenueSubscreen<Venue extends VenueSummary>({
+  title,
+  query,
+  children,
+}: VenueSubscreenProps<Venue>): ReactElement {
   return (
-    <Screen title={title} subtitle={venueQuery.data?.name}>
-      <QueryBoundary query={venueQuery}>{children}</QueryBoundary>
+    <Screen title={title} subtitle={query.data?.name}>
+      <QueryBoundary query={query}>{children}</QueryBoundary>
     </Screen>
   );
 }

@@ -3,15 +3,13 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { QueryFallbackScreen } from "@/components/status/QueryFallbackScreen";
 import { VenueOverview } from "@/components/venue/VenueOverview";
-import { useCachedVenueSummary } from "@/hooks/venues/use-cached-venue-summary";
-import { useVenueQuery } from "@/hooks/venues/use-venue-query";
+import { useVenueQuery, useVenueSummaryQuery } from "@/hooks/venues/use-venue-query";
 
 export default function VenueDetailScreen(): ReactElement {
   const { t } = useTranslation();
   const { venueId } = useLocalSearchParams<{ venueId: string }>();
   const venueQuery = useVenueQuery(venueId);
-  const cachedSummary = useCachedVenueSummary(venueId);
-  const venue = venueQuery.data ?? cachedSummary;
+  const { data: venue } = useVenueSummaryQuery(venueId);
 
   if (!venue) return <QueryFallbackScreen title={t("venue.title")} query={venueQuery} />;
   return <VenueOverview venue={venue} detailQuery={venueQuery} />;

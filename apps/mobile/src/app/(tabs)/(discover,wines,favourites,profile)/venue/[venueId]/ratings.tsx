@@ -1,3 +1,4 @@
+import { useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ScreenFooter } from "@/components/layout/ScreenFooter";
@@ -6,12 +7,15 @@ import { RatingList } from "@/components/rating/RatingList";
 import { VenueAveragesCard } from "@/components/rating/VenueAveragesCard";
 import { SecondaryText } from "@/components/SecondaryText";
 import { VenueSubscreen } from "@/components/venue/VenueSubscreen";
+import { useVenueSummaryQuery } from "@/hooks/venues/use-venue-query";
 
 export default function VenueRatingListScreen(): ReactElement {
   const { t } = useTranslation();
+  const { venueId } = useLocalSearchParams<{ venueId: string }>();
+  const venueQuery = useVenueSummaryQuery(venueId);
 
   return (
-    <VenueSubscreen title={t("rating.title")}>
+    <VenueSubscreen title={t("rating.title")} query={venueQuery}>
       {(venue) => (
         <>
           <RatingList type="venue" targetId={venue.id}>
