@@ -15,7 +15,7 @@ type CalendarState = z.output<typeof calendarStateSchema>;
 /** `outdated` means that the event was rescheduled after it was added. */
 export type CalendarEntryStatus = "absent" | "added" | "outdated";
 
-const useCalendarStore = create<CalendarState>()(
+export const useCalendarStore = create<CalendarState>()(
   persist(
     (): CalendarState => ({ addedEvents: [] }),
     createPersistOptions("calendar", calendarStateSchema),

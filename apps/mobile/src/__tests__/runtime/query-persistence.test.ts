@@ -1,7 +1,10 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { noop } from "@tanstack/react-query";
+import { AppState } from "react-native";
+import { WRITE_DELAY_MS } from "@/lib/query-cache/write-queue";
+import { recordCalendarEntry, useCalendarStore } from "@/stores/calendar-store";
 import { usePreferencesStore } from "@/stores/preferences-store";
-import { useSearchStore } from "@/stores/search-store";
+import { setViewMode, setWineSearchText, useSearchStore } from "@/stores/search-store";
 import {
   endSession,
   expireSession,
@@ -35,6 +38,7 @@ function cacheVenue(queryClient, index, descriptionByteCount = 0) {
   // Two bytes per character, so that counting characters would exceed the limit.
   const description = "ž".repeat(descriptionByteCount / 2);
   queryClient.setQueryData(["venue", id], { ...VENUE, id, description }, { updatedAt: index });
+  jest.advanceTimersByTime(WRITE_DELAY_MS);
 }
 
 beforeEach(() => jest.useFakeTimers());
@@ -72,6 +76,23 @@ describe("start-up", () => {
     expect(await listStoredQueryKeys()).toEqual(STORED_KEYS.filter((key) => key !== VENUE_KEY));
   });
 
+  it("restores the events that were added to the calendar", async () => {
+    const event = {
+      id: createId(1),
+      startsAt: "2099-01-01T18:00:00Z",
+      endsAt: "2099-01-01T20:00:00Z",
+    };
+    await startTestRuntime();
+    recordCalendarEntry(event);
+    const storedValue = await AsyncStorage.getItem("decivino:calendar");
+    await resetAppState();
+    await AsyncStorage.setItem("decivino:calendar", storedValue);
+
+    await startTestRuntime();
+
+    expect(useCalendarStore.getState().addedEvents).toEqual([event]);
+  });
+
   it("uses the defaults for a corrupt store and deletes the rows of the lost session", async () => {
     await loadStorageFixture({
       "decivino:session": "{",
@@ -100,6 +121,7 @@ describe("start-up", () => {
         const { queryClient } = await startTestRuntime();
         startSession(SESSION);
         queryClient.setQueryData(VENUE_KEY, VENUE);
+        jest.advanceTimersByTime(WRITE_DELAY_MS);
 
         expect(getActiveSession()).toEqual(SESSION);
         expect(queryClient.getQueryData(VENUE_KEY)).toEqual(VENUE);
@@ -132,7 +154,61 @@ describe("start-up", () => {
   });
 });
 
+describe("writes", () => {
+  it("stores only the last of several updates, after the delay", async () => {
+    const { queryClient } = await startTestRuntime();
+    AsyncStorage.setItem.mockClear();
+
+    for (const name of ["First", "Last"]) queryClient.setQueryData(VENUE_KEY, { ...VENUE, name });
+    expect(AsyncStorage.setItem).not.toHaveBeenCalled();
+    jest.advanceTimersByTime(WRITE_DELAY_MS);
+
+    expect(AsyncStorage.setItem.mock.calls).toEqual([
+      [VENUE_ROW_KEY, expect.stringContaining('"name":"Last"')],
+    ]);
+  });
+
+  it("stores queued data at once when the app leaves the foreground", async () => {
+    AppState.addEventListener.mockClear();
+    const { queryClient } = await startTestRuntime();
+    queryClient.setQueryData(VENUE_KEY, VENUE);
+
+    for (const [, listener] of AppState.addEventListener.mock.calls) listener("background");
+
+    expect(await listStoredQueryKeys()).toEqual([VENUE_KEY]);
+  });
+
+  it("writes a store only when its stored part changes", async () => {
+    await startTestRuntime();
+    AsyncStorage.setItem.mockClear();
+
+    setViewMode("list");
+    for (const text of ["r", "ri", "rie"]) setWineSearchText(text);
+
+    expect(AsyncStorage.setItem.mock.calls).toEqual([
+      ["decivino:search", expect.stringContaining('"viewMode":"list"')],
+    ]);
+  });
+});
+
 describe("eviction", () => {
+  it("evicts the catalog's oldest venues other than favourites to fit one row", async () => {
+    const { queryClient } = await startTestRuntime();
+    startSession(SESSION);
+    // The addresses alone take 200 kB each.
+    const items = Array.from({ length: 10 }, (_, index) => ({
+      ...VENUE,
+      id: createId(index),
+      address: "ž".repeat(100_000),
+    }));
+    queryClient.setQueryData(FAVOURITES_KEY, { items: [items[9]] });
+    queryClient.setQueryData(["venueCatalog"], { items });
+
+    const restoredCatalog = (await startTestRuntime()).queryClient.getQueryData(["venueCatalog"]);
+
+    expect(restoredCatalog.items.map(({ id }) => id)).toEqual([0, 1, 2, 3, 4, 5, 9].map(createId));
+  });
+
   it("stays under 4 MB by evicting the oldest rows, but not favourites or the catalog", async () => {
     const { queryClient } = await startTestRuntime();
     startSession(SESSION);
@@ -199,9 +275,11 @@ describe("account isolation", () => {
       queryKey: ["account", "pending"],
       queryFn: () => response,
     });
+    queryClient.setQueryData(FAVOURITES_KEY, { items: [VENUE] });
 
     changeSession();
     await request.catch(noop);
+    jest.advanceTimersByTime(WRITE_DELAY_MS);
 
     const accountData = queryClient.getQueriesData({ queryKey: ["account"] });
     expect(accountData.map(([, data]) => data)).toEqual(Array(5).fill(undefined));

@@ -1,6 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { onlineManager } from "@tanstack/react-query";
 import { startAppRuntime } from "@/lib/runtime/app-runtime";
+import { useCalendarStore } from "@/stores/calendar-store";
 import { useConnectivityStore } from "@/stores/connectivity-store";
 import { usePreferencesStore } from "@/stores/preferences-store";
 import { usePushStore } from "@/stores/push-store";
@@ -13,6 +14,7 @@ import { createFakeServices } from "../../../../../dev/preview/src/device/fake-s
 import storedValues from "./storage-format-1.json";
 
 const STORES = [
+  useCalendarStore,
   useConnectivityStore,
   usePreferencesStore,
   usePushStore,

@@ -20,11 +20,14 @@ export type RowHeader = z.output<typeof rowHeaderSchema>;
 /** Stored as two lines of JSON, so that the header can be read without parsing the data. */
 export type CacheRow = { header: RowHeader; dataJson: string };
 
+/** An oversized row is not stored, and its previous version is deleted. */
+type WriteResult = { isOversized: boolean; evictedKeys: QueryKey[] };
+
 /** One row per query. Storage failures are ignored, because every row can be fetched again. */
 export type CacheStorage = {
   readRows: () => Promise<CacheRow[]>;
-  /** Evicts the oldest rows, those in `priorityKeys` last, to stay within the size limit. Returns their keys. */
-  writeRow: (row: CacheRow, priorityKeys: QueryKey[]) => QueryKey[];
+  /** Evicts the oldest rows, those in `priorityKeys` last, to stay within the size limit. */
+  writeRow: (row: CacheRow, priorityKeys: QueryKey[]) => WriteResult;
   hasRow: (queryKey: QueryKey) => boolean;
   deleteRow: (queryKey: QueryKey) => void;
   deleteRows: (predicate: (header: RowHeader) => boolean) => void;
@@ -108,12 +111,12 @@ export function createCacheStorage(): CacheStorage {
       const byteCount = countRowBytes(rowKey, value);
       if (byteCount > MAX_ROW_BYTES) {
         removeEntry(rowKey);
-        return [];
+        return { isOversized: true, evictedKeys: [] };
       }
       entriesByRowKey.set(rowKey, { header, byteCount });
       const evictedKeys = evictRows(priorityKeys);
       if (entriesByRowKey.has(rowKey)) AsyncStorage.setItem(rowKey, value).catch(noop);
-      return evictedKeys;
+      return { isOversized: false, evictedKeys };
     },
 
     hasRow: (queryKey) => entriesByRowKey.has(getRowKey(queryKey)),

@@ -2,6 +2,7 @@ import type { List, VenueSummary } from "@decivino/validators";
 import {
   hashKey,
   partialMatchKey,
+  type Query,
   type QueryCacheNotifyEvent,
   type QueryClient,
   type QueryKey,
@@ -10,6 +11,8 @@ import type { Unsubscribe } from "@/device/device-services";
 import { getActiveSession, useSessionStore } from "@/stores/session-store";
 import { createCacheStorage, type CacheRow, type RowHeader } from "./cache-storage";
 import { ACCOUNT_KEY_PREFIX, findPersistedSchema, PERSISTED_QUERIES } from "./persisted-queries";
+import { evictCatalogVenues } from "./venue-catalog";
+import { startWriteQueue } from "./write-queue";
 
 const RESTORE_BATCH_SIZE = 16;
 
@@ -23,8 +26,12 @@ function belongsToOtherUser({ userId }: RowHeader): boolean {
   return userId !== null && userId !== getActiveSession()?.user.id;
 }
 
+function isCatalogKey(queryKey: QueryKey): boolean {
+  return partialMatchKey(queryKey, PERSISTED_QUERIES.venueCatalog.keyPrefix);
+}
+
 function isNeededAtStart({ userId, queryKey }: RowHeader): boolean {
-  return userId !== null || partialMatchKey(queryKey, PERSISTED_QUERIES.venueCatalog.keyPrefix);
+  return userId !== null || isCatalogKey(queryKey);
 }
 
 function compareRestoreOrder({ header: left }: CacheRow, { header: right }: CacheRow): number {
@@ -50,6 +57,7 @@ function listPriorityKeys(queryClient: QueryClient): QueryKey[] {
 export function startQueryPersistence(queryClient: QueryClient): QueryPersistence {
   const storage = createCacheStorage();
   const queryCache = queryClient.getQueryCache();
+  const writeQueue = startWriteQueue(saveQuery);
   let isRestoring = false;
   let restoreTimer: ReturnType<typeof setTimeout> | undefined;
 
@@ -75,13 +83,16 @@ export function startQueryPersistence(queryClient: QueryClient): QueryPersistenc
     if (rows.length > 0) restoreTimer = setTimeout(() => restoreBatches(rows));
   }
 
-  function saveQuery(queryKey: QueryKey, data: unknown, updatedAt: number): void {
+  function saveQuery({ queryKey, state: { data, dataUpdatedAt: updatedAt } }: Query): void {
     const userId = partialMatchKey(queryKey, ACCOUNT_KEY_PREFIX)
       ? getActiveSession()?.user.id
       : null;
-    if (userId === undefined) return;
+    // The data can be cleared while its write is queued.
+    if (userId === undefined || data === undefined) return;
     const row = { header: { queryKey, updatedAt, userId }, dataJson: JSON.stringify(data) };
-    for (const evictedKey of storage.writeRow(row, listPriorityKeys(queryClient))) {
+    const { isOversized, evictedKeys } = storage.writeRow(row, listPriorityKeys(queryClient));
+    if (isOversized && isCatalogKey(queryKey)) evictCatalogVenues(queryClient);
+    for (const evictedKey of evictedKeys) {
       const evictedQuery = queryCache.get(hashKey(evictedKey));
       if (evictedQuery?.getObserversCount() === 0) queryCache.remove(evictedQuery);
     }
@@ -91,7 +102,7 @@ export function startQueryPersistence(queryClient: QueryClient): QueryPersistenc
     const queryKey = event.query.queryKey as QueryKey;
     if (isRestoring || event.type !== "updated" || !findPersistedSchema(queryKey)) return;
     const { action, query } = event;
-    if (action.type === "success") saveQuery(queryKey, query.state.data, query.state.dataUpdatedAt);
+    if (action.type === "success") writeQueue.enqueueItem(query as Query);
     // A 404, a 403 and a reset each clear the data.
     if (action.type === "setState" && query.state.data === undefined) storage.deleteRow(queryKey);
   }
@@ -108,6 +119,7 @@ export function startQueryPersistence(queryClient: QueryClient): QueryPersistenc
     }),
     stop() {
       clearTimeout(restoreTimer);
+      writeQueue.stop();
       unsubscribeFromCache();
       unsubscribeFromSession();
     },

@@ -18,8 +18,8 @@ import { PERSISTED_QUERIES } from "./persisted-queries";
 // The catalog holds the latest summary of each public venue that the backend has returned, newest
 // first. It is persisted instead of the searches, whose keys would form a location history.
 
-/** About 1,500 typical venues, within the size limit of one storage row. */
-const MAX_CATALOG_BYTES = 1_500_000;
+/** About 1,500 typical venues, which leaves room in one storage row for the next searches. */
+const RETAINED_CATALOG_BYTES = 1_500_000;
 
 const { venueCatalog, venue, wine, event, favourites, subscriptions } = PERSISTED_QUERIES;
 
@@ -31,11 +31,10 @@ function countJsonBytes(value: unknown): number {
   return new TextEncoder().encode(JSON.stringify(value)).length;
 }
 
-/** Keeps the favourites, then the newest other venues, up to the size limit. */
-function evictVenues(venues: VenueSummary[], favouriteVenues: VenueSummary[]): VenueSummary[] {
-  if (countJsonBytes(venues) <= MAX_CATALOG_BYTES) return venues;
-
-  const favouriteIds = new Set(favouriteVenues.map(({ id }) => id));
+/** Keeps the favourites, then the newest other venues, up to `RETAINED_CATALOG_BYTES`. */
+export function evictCatalogVenues(queryClient: QueryClient): void {
+  const venues = getVenues(queryClient, venueCatalog.keyPrefix);
+  const favouriteIds = new Set(getVenues(queryClient, favourites.keyPrefix).map(({ id }) => id));
   const venuesByPriority = [...venues].sort(
     (left, right) => Number(favouriteIds.has(right.id)) - Number(favouriteIds.has(left.id)),
   );
@@ -43,10 +42,12 @@ function evictVenues(venues: VenueSummary[], favouriteVenues: VenueSummary[]): V
   let byteCount = 0;
   for (const item of venuesByPriority) {
     byteCount += countJsonBytes(item);
-    if (byteCount > MAX_CATALOG_BYTES) break;
+    if (byteCount > RETAINED_CATALOG_BYTES) break;
     retainedVenues.add(item);
   }
-  return venues.filter((item) => retainedVenues.has(item));
+  queryClient.setQueryData(venueCatalog.keyPrefix, {
+    items: venues.filter((item) => retainedVenues.has(item)),
+  });
 }
 
 function updateCatalog(
@@ -64,9 +65,7 @@ function updateCatalog(
 
   // Every write serializes the whole catalog.
   if (replaceEqualDeep(cachedVenues, items) === cachedVenues) return;
-  queryClient.setQueryData(venueCatalog.keyPrefix, {
-    items: evictVenues(items, getVenues(queryClient, favourites.keyPrefix)),
-  });
+  queryClient.setQueryData(venueCatalog.keyPrefix, { items });
 }
 
 export function upsertCatalogVenues(queryClient: QueryClient, venues: VenueSummary[]): void {
@@ -99,6 +98,11 @@ export function replaceCatalogArea(
   return coveredRadiusKm;
 }
 
+/** The URLs of one photo's sizes differ only in their last segment. */
+function removePhotoSize(photoUrl: string | null): string | undefined {
+  return photoUrl?.slice(0, photoUrl.lastIndexOf("/"));
+}
+
 function extractVenues(
   queryClient: QueryClient,
   queryKey: QueryKey,
@@ -110,12 +114,14 @@ function extractVenues(
   if ([wine, event].some(matchesKey)) return [(data as { venue: VenueSummary }).venue];
   if (!matchesKey(venue)) return [];
 
-  // The detail names the large photo, so a known thumbnail is kept.
+  // The detail names the large photo, so a known thumbnail of that photo is kept.
   const detail = data as VenueSummary;
   const cachedVenue = getVenues(queryClient, venueCatalog.keyPrefix).find(
     ({ id }) => id === detail.id,
   );
-  return [{ ...detail, photoUrl: cachedVenue?.photoUrl ?? detail.photoUrl }];
+  const hasSamePhoto =
+    cachedVenue && removePhotoSize(cachedVenue.photoUrl) === removePhotoSize(detail.photoUrl);
+  return [hasSamePhoto ? { ...detail, photoUrl: cachedVenue.photoUrl } : detail];
 }
 
 /** Applies the venues, and the 404s, that other persisted queries receive from the backend. */

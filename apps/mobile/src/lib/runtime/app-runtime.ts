@@ -10,6 +10,7 @@ import { centerOnUser } from "@/lib/discovery/user-location";
 import { createQueryClient, syncQueriesWithSession } from "@/lib/query-cache/query-client";
 import { startQueryPersistence } from "@/lib/query-cache/query-persistence";
 import { startVenueCatalogSync } from "@/lib/query-cache/venue-catalog";
+import { useCalendarStore } from "@/stores/calendar-store";
 import { useOperatorStore } from "@/stores/operator-store";
 import { usePreferencesStore } from "@/stores/preferences-store";
 import { usePushStore } from "@/stores/push-store";
@@ -19,6 +20,7 @@ import { createAppTransport } from "./app-transport";
 import { startConnectivityMonitor } from "./connectivity-monitor";
 
 const PERSISTED_STORES = [
+  useCalendarStore,
   useOperatorStore,
   usePreferencesStore,
   usePushStore,
