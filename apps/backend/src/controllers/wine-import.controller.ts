@@ -10,10 +10,10 @@ import type { StoreDependencies } from "../dependencies";
 import { RequestError } from "../errors";
 import type { VenueRecord } from "../models/records";
 import { createWineRecord } from "../models/wine.model";
+import { exportWineList } from "../spreadsheets/wines/export-wine-list";
 import { planWineImport } from "../spreadsheets/wines/plan-wine-import";
 import { readWineList, type WineList } from "../spreadsheets/wines/read-wine-list";
 import { writeWineListTemplate } from "../spreadsheets/wines/template";
-import { writeWineList } from "../spreadsheets/wines/write-wine-list";
 import { getVenue, lockVenue } from "./venues.controller";
 import { saveWineListChanges } from "./wines.controller";
 
@@ -70,9 +70,9 @@ export async function exportWines(
   venueId: string,
   language: Language,
 ): Promise<string> {
-  const activeWines = (await dataStore.wines.listByVenue(venueId)).filter(({ active }) => active);
-  return writeWineList(
-    groupWinesByColour(activeWines, language).flatMap(({ wines }) => wines),
+  const storedWines = await dataStore.wines.listByVenue(venueId);
+  return exportWineList(
+    groupWinesByColour(storedWines, language).flatMap(({ wines }) => wines),
     language,
   );
 }

@@ -133,6 +133,25 @@ it("exports the active wines in the user's language, and the template in a reque
   );
 });
 
+it("applies each edited row of an export to its own duplicate", async ({ backend }) => {
+  const { venueId, operator } = await createOperatedVenue(backend);
+  const [dryWine, sweetWine] = await backend.createWines(venueId, [
+    { name: "Pálava", priceMinor: 9500, description: "Dry" },
+    { name: "Pálava", priceMinor: 12000, description: "Sweet" },
+    { name: "Pálava", active: false },
+  ]);
+  const csv = Buffer.from(await operator.wineImport.exportWines(venueId)).toString();
+  const editedFile = Buffer.from(csv.replace(";120;", ";130;").replace(";95;", ";120;"));
+
+  const { created, updated } = await operator.wineImport.importWines(venueId, editedFile);
+
+  expect(created).toEqual([]);
+  expect(Object.fromEntries(updated.map(({ id, priceMinor }) => [id, priceMinor]))).toEqual({
+    [dryWine!.id]: 12000,
+    [sweetWine!.id]: 13000,
+  });
+});
+
 it("answers arbitrary bytes with a result or a 4xx", async ({ backend }) => {
   const { postFile } = await createOperatedVenue(backend);
   const validFiles = [

@@ -9,6 +9,7 @@ export const spreadsheet = {
     price: "Cena",
     currency: "Měna",
     description: "Popis",
+    id: "ID Decivino",
   },
   yes: "ano",
   no: "ne",

@@ -122,6 +122,6 @@ export const wineImport = {
     duplicate_pour: "Cena tohoto vína a objemu už je na řádku {{value}}.",
     too_many_pours: "Víno může mít nejvýše čtyři objemy skleničky.",
     multiple_matches:
-      "Názvu „{{value}}“ odpovídá více vašich vín. Doplňte vinařství, ročník či barvu, nebo duplicitní víno stáhněte z nabídky.",
+      "Názvu „{{value}}“ odpovídá více vašich vín. Doplňte vinařství, ročník či barvu, nebo mějte z duplicitních vín v nabídce právě jedno.",
   },
 } as const;

@@ -10,6 +10,7 @@ export const spreadsheet = {
     price: "Price",
     currency: "Currency",
     description: "Description",
+    id: "Decivino ID",
   },
   yes: "yes",
   no: "no",

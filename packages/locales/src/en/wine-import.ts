@@ -113,6 +113,6 @@ export const wineImport = {
     duplicate_pour: "Row {{value}} already has a price for this wine and glass size.",
     too_many_pours: "A wine can have at most four glass sizes.",
     multiple_matches:
-      "“{{value}}” matches several of your wines. Add the producer, vintage or colour, or take a duplicate off the list.",
+      "“{{value}}” matches several of your wines. Add the producer, vintage or colour, or have exactly one of the duplicates on the list.",
   },
 } as const;

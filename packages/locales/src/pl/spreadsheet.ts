@@ -9,6 +9,7 @@ export const spreadsheet = {
     price: "Cena",
     currency: "Waluta",
     description: "Opis",
+    id: "ID Decivino",
   },
   yes: "tak",
   no: "nie",

@@ -123,6 +123,6 @@ export const wineImport = {
     duplicate_pour: "Cena tego wina w tej pojemności jest już w wierszu {{value}}.",
     too_many_pours: "Wino może mieć najwyżej cztery pojemności kieliszka.",
     multiple_matches:
-      "Do nazwy „{{value}}” pasuje kilka Twoich win. Dodaj producenta, rocznik lub kolor albo zdejmij duplikat z karty.",
+      "Do nazwy „{{value}}” pasuje kilka Twoich win. Dodaj producenta, rocznik lub kolor albo miej w karcie dokładnie jeden z duplikatów.",
   },
 } as const;

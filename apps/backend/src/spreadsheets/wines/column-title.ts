@@ -34,6 +34,7 @@ const TITLES_BY_ROLE = {
   description: `description, tasting notes, tasting note, popis, popis vina, popisek,
     charakteristika, degustacni poznamky, opis, opis wina, charakterystyka, nuty smakowe`,
   active: "active, available, aktivni, v nabidce, dostupne, aktywne, aktywny, dostepne, w ofercie",
+  id: "decivino id, id decivino",
 };
 const ROLE_BY_TITLE = createKeywordMap(TITLES_BY_ROLE);
 

@@ -21,6 +21,7 @@ export type WineLayout = {
   currency?: WineColumn;
   description?: WineColumn;
   active?: WineColumn;
+  id?: WineColumn;
   pours: PourColumns[];
   /** The volume column of a file without prices. */
   unpricedVolume?: WineColumn;
@@ -94,6 +95,7 @@ export function createWineLayout(header: WineHeader, report: ImportReport): Wine
     currency: getColumn("currency"),
     description: getColumn("description"),
     active: getColumn("active"),
+    id: getColumn("id"),
     pours,
     unpricedVolume,
     bottles: listColumns("bottle"),

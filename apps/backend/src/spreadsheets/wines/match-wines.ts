@@ -1,11 +1,12 @@
 import type { WineFields } from "@decivino/validators";
 import { groupItems } from "../group-items";
 import type { ListedWine } from "./merge-wine-rows";
-import { createIdentityKey, listSuppliedIdentityFields } from "./wine-identity";
+import type { ListedFields } from "./row-fields";
+import { createIdentityKey, createUniqueKey, listSuppliedIdentityFields } from "./wine-identity";
 
 export type StoredWine = WineFields & { id: string };
 
-/** Omits each inactive wine that has an active duplicate: no file could tell the two apart. */
+/** Omits each inactive wine that has an active duplicate: only an ID could tell the two apart. */
 function omitInactiveDuplicates(storedWines: readonly StoredWine[]): StoredWine[] {
   const activeKeys = new Set(
     storedWines.filter((wine) => wine.active).map((wine) => createIdentityKey(wine)),
@@ -18,20 +19,52 @@ function calculateSpecificity({ fields }: ListedWine): number {
   return listSuppliedIdentityFields(fields).length + Number(fields.sparkling !== undefined);
 }
 
-/** Returns, for each listed wine, the stored wines that agree with every identity field that it supplies. */
+function createValueKey(wine: ListedFields): string {
+  const pours = [wine, ...(wine.extraPours ?? [])].map((pour) => [pour.glassMl, pour.priceMinor]);
+  return JSON.stringify([
+    createIdentityKey(wine),
+    pours,
+    wine.currency,
+    wine.description,
+    wine.active,
+  ]);
+}
+
+/** Matches the wines that have an ID: on that ID or, in another venue's export, on all their values. */
+function matchDuplicates(
+  listedWines: ListedWine[],
+  storedWines: readonly StoredWine[],
+): Map<ListedWine, StoredWine[]> {
+  const matchesByWine = new Map<ListedWine, StoredWine[]>();
+  const unmatchedWines = new Set(storedWines);
+  for (const createKey of [createUniqueKey, createValueKey]) {
+    const wines = listedWines.filter((wine) => wine.fields.id && !matchesByWine.has(wine));
+    if (wines.length === 0) break;
+    const index = groupItems([...unmatchedWines], createKey);
+    for (const wine of wines) {
+      const match = index.get(createKey(wine.fields))?.shift();
+      if (!match) continue;
+      unmatchedWines.delete(match);
+      matchesByWine.set(wine, [match]);
+    }
+  }
+  return matchesByWine;
+}
+
+/** Returns, for each listed wine, up to two stored wines that agree with every identity field that it supplies. */
 export function matchWines(
   listedWines: ListedWine[],
   storedWines: readonly StoredWine[],
 ): Map<ListedWine, StoredWine[]> {
   const candidates = omitInactiveDuplicates(storedWines);
   const indexesByFieldSet = new Map<string, Map<string, StoredWine[]>>();
-  const matchedWines = new Set<StoredWine>();
-  const matchesByWine = new Map<ListedWine, StoredWine[]>();
+  const matchesByWine = matchDuplicates(listedWines, storedWines);
+  const matchedWines = new Set([...matchesByWine.values()].flat());
 
   // A Riesling under `Sparkling` takes its match first, which leaves the still one for `White`.
-  const orderedWines = [...listedWines].sort(
-    (left, right) => calculateSpecificity(right) - calculateSpecificity(left),
-  );
+  const orderedWines = listedWines
+    .filter((wine) => !matchesByWine.has(wine))
+    .sort((left, right) => calculateSpecificity(right) - calculateSpecificity(left));
   for (const wine of orderedWines) {
     const fields = listSuppliedIdentityFields(wine.fields);
     const index =
@@ -43,7 +76,7 @@ export function matchWines(
       (match) => !matchedWines.has(match),
     );
     if (matches[0] && matches.length === 1) matchedWines.add(matches[0]);
-    matchesByWine.set(wine, matches);
+    matchesByWine.set(wine, matches.slice(0, 2));
   }
   return matchesByWine;
 }

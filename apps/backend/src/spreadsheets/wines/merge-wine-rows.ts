@@ -3,7 +3,7 @@ import { groupItems } from "../group-items";
 import type { ImportReport } from "../import-report";
 import type { ParsedWineRow } from "./parse-wine-sheet";
 import type { ListedPour } from "./row-pours";
-import { createIdentityKey } from "./wine-identity";
+import { createUniqueKey } from "./wine-identity";
 
 export type ListedWine = Omit<ParsedWineRow, "pours">;
 
@@ -76,7 +76,7 @@ function convertToPour({ glassMl, priceMinor }: ListedPour): Pour | [] {
 
 /** Combines the rows of each wine. Its first priced pour is the standard glass. */
 export function mergeWineRows(wineRows: ParsedWineRow[], report: ImportReport): ListedWine[] {
-  const groups = [...groupItems(wineRows, ({ fields }) => createIdentityKey(fields)).values()];
+  const groups = [...groupItems(wineRows, ({ fields }) => createUniqueKey(fields)).values()];
   // A file with one price per wine says nothing about the other pours.
   const suppliesExtraPours =
     groups.length < wineRows.length ||

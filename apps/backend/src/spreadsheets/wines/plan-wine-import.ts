@@ -106,14 +106,13 @@ export function planWineImport(
   const matchesByWine = matchWines(wines, storedWines);
 
   for (const wine of wines) {
-    const matches = matchesByWine.get(wine) ?? [];
-    const [match] = matches;
-    if (matches.length > 1) {
+    const [match, otherMatch] = matchesByWine.get(wine) ?? [];
+    if (match && otherMatch) {
       report.addError(wine.row, {
         code: "multiple_matches",
         column: wine.layout.name,
         value: wine.fields.name,
-        message: `row matches ${matches.length} stored wines`,
+        message: `row matches the stored wines ${match.id} and ${otherMatch.id}`,
       });
     } else if (match) {
       const { id, ...previous } = match;

@@ -15,7 +15,7 @@ import type { WineLayout } from "./layout";
 import { parseGlassVolume } from "./row-pours";
 
 /** A field is `undefined` when the file does not supply it. */
-export type ListedFields = Pick<WineFields, "name"> & Partial<WineFields>;
+export type ListedFields = Pick<WineFields, "name"> & Partial<WineFields & { id: string }>;
 
 function parseRowStyle(
   row: SheetRow,
@@ -82,5 +82,6 @@ export function parseRowFields(
       ? parseDescriptionRow(descriptionRow, layout, report)
       : parseOptionalTextField("description"),
     active: report.parseCell(row, layout.active, parseBoolean) ?? true,
+    id: getCell(row, layout.id) || undefined,
   };
 }

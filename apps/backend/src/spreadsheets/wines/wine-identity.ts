@@ -17,3 +17,8 @@ export function createIdentityKey(
     .map((field) => normalizeSearchText(String(wine[field])).replaceAll(" ", ""))
     .join(" ");
 }
+
+/** Also distinguishes duplicates, which are wines that agree in every identity field. */
+export function createUniqueKey(wine: ListedFields): string {
+  return `${createIdentityKey(wine)} ${wine.id ?? ""}`;
+}

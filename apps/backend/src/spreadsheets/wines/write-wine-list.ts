@@ -7,12 +7,16 @@ import { ESCAPED_TEXT_PATTERN } from "../normalization/text";
 /** Without it, Excel reads UTF-8 as the Windows code page. */
 const BYTE_ORDER_MARK = "\ufeff";
 
+/** `id` is set only for a wine that the other columns do not identify. */
+type ExportedWine = WineFields & { id?: string };
+
 /** Returns CSV with the titles, list separator and decimal separator of Excel in `language`. */
-export function writeWineList(wines: readonly WineFields[], language: Language): string {
+export function writeWineList(wines: readonly ExportedWine[], language: Language): string {
   const { spreadsheet, vocabulary } = SERVER_RESOURCES[language].translation;
   const { column } = spreadsheet;
   const pourCount = 1 + Math.max(0, ...wines.map(({ extraPours }) => extraPours.length));
   const pourIndexes = Array.from({ length: pourCount }, (_, index) => index);
+  const hasIdColumn = wines.some(({ id }) => id);
 
   const titles = [
     column.name,
@@ -26,6 +30,7 @@ export function writeWineList(wines: readonly WineFields[], language: Language):
     }),
     column.currency,
     column.description,
+    ...(hasIdColumn ? [column.id] : []),
   ];
   const rows = wines.map((wine) => [
     wine.name,
@@ -39,6 +44,7 @@ export function writeWineList(wines: readonly WineFields[], language: Language):
     }),
     wine.currency,
     wine.description,
+    ...(hasIdColumn ? [wine.id ?? ""] : []),
   ]);
 
   const csv = Papa.unparse([titles, ...rows], {

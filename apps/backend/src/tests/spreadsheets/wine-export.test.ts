@@ -10,8 +10,8 @@ import {
 } from "@decivino/validators";
 import fc from "fast-check";
 import { expect, it } from "vitest";
+import { exportWineList } from "../../spreadsheets/wines/export-wine-list";
 import { writeWineListTemplate } from "../../spreadsheets/wines/template";
-import { createIdentityKey } from "../../spreadsheets/wines/wine-identity";
 import { writeWineList } from "../../spreadsheets/wines/write-wine-list";
 import { planImport } from "./plan-import";
 
@@ -72,24 +72,55 @@ const wineArbitrary = fc
     active: true,
   }));
 
-it("imports an export as the same wines, and as no change to the exporting venue", async () => {
-  const winesArbitrary = fc.uniqueArray(wineArbitrary, {
-    minLength: 1,
-    selector: (wine) => createIdentityKey(wine),
-  });
-
-  await fc.assert(
-    fc.asyncProperty(winesArbitrary, fc.constantFrom(...LANGUAGES), async (wines, language) => {
-      const bytes = Buffer.from(writeWineList(wines, language));
-      const storedWines = wines.map((wine, index) => ({ ...wine, id: String(index) }));
-
-      expect(await planImport(bytes)).toMatchObject({
-        errors: [],
-        created: wines,
-        ignoredColumns: [],
-      });
-      expect((await planImport(bytes, storedWines)).unchanged).toEqual(storedWines);
+/** Each wine has up to two duplicates, with the same or other values, and any wine can be inactive. */
+const storedWinesArbitrary = fc
+  .array(
+    fc.tuple(wineArbitrary, fc.array(fc.option(wineArbitrary, { freq: 3 }), { maxLength: 2 })),
+    {
+      minLength: 1,
+      maxLength: 6,
+    },
+  )
+  .map((groups) =>
+    groups.flatMap(([wine, otherWines]) => {
+      const { name, producer, vintage, colour, sparkling } = wine;
+      const identity = { name, producer, vintage, colour, sparkling };
+      return [wine, ...otherWines.map((otherWine) => ({ ...(otherWine ?? wine), ...identity }))];
     }),
+  )
+  .chain((wines) =>
+    fc.subarray(wines, { minLength: 1 }).map((activeWines) =>
+      wines.map((wine, index) => ({
+        ...wine,
+        id: `wine-${index}`,
+        active: activeWines.includes(wine),
+      })),
+    ),
+  );
+
+it("imports an export as the same wines, and as no change to the exporting venue", async () => {
+  await fc.assert(
+    fc.asyncProperty(
+      storedWinesArbitrary,
+      fc.constantFrom(...LANGUAGES),
+      async (storedWines, language) => {
+        const bytes = Buffer.from(exportWineList(storedWines, language));
+        const activeWines = storedWines.filter(({ active }) => active);
+        const deactivatedWines = storedWines.map((wine) => ({ ...wine, active: false }));
+        const copiedWines = activeWines.map((wine) => ({ ...wine, id: `copy-${wine.id}` }));
+
+        expect(await planImport(bytes)).toMatchObject({
+          errors: [],
+          created: activeWines.map(({ id, ...fields }) => fields),
+          ignoredColumns: [],
+        });
+        expect((await planImport(bytes, [...storedWines].reverse())).unchanged).toEqual(
+          activeWines,
+        );
+        expect((await planImport(bytes, deactivatedWines)).updated).toMatchObject(activeWines);
+        expect((await planImport(bytes, copiedWines)).unchanged).toEqual(copiedWines);
+      },
+    ),
     { seed: 6, numRuns: 150 },
   );
 });
