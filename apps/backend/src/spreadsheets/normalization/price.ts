@@ -3,7 +3,7 @@ import { CURRENCIES, LIMITS, type Currency } from "@decivino/validators";
 import { CellError } from "./cell-error";
 import { createKeywordMap, createKeywordSet, normalizePhrase } from "./keywords";
 import { isEmptyMarker } from "./text";
-import { findVolumeText, parseVolume } from "./volume";
+import { findVolumeText, normalizeVolumeText, parseVolume } from "./volume";
 
 const CURRENCY_BY_KEYWORD = createKeywordMap<Currency>({
   CZK: "czk, kc, korun, korunach",
@@ -51,7 +51,7 @@ function roundBinaryNoise(decimalText: string): string {
 /** Parses an amount with an optional currency and an optional volume, as in `95 Kč / 0,15 l`. */
 export function parsePriceText(text: string): Price {
   // `45 Kč/dcl` is the price of one decilitre.
-  const normalizedText = normalizeSearchText(text).replace(/\/ ?(?=dc?l\b)/, "/1 ");
+  const normalizedText = normalizeVolumeText(text).replace(/\/ ?(?=dc?l\b)/, "/1 ");
   const currencyText = findCurrencyText(normalizedText);
   const volumeText = findVolumeText(normalizedText);
   let amountText = normalizedText.replace(/(?<=[a-z])\.$/, "").replace(currencyText ?? "", "");

@@ -26,6 +26,32 @@ const EMBEDDED_VOLUME_PATTERN = new RegExp(
   `(?<![\\d.,])(?:${QUANTITY_SOURCE}) ?(?:${UNIT_SOURCE})\\b`,
 );
 
+/** Decilitres such as `1½ dl`, which Unicode normalization would turn into `11⁄2 dl`. */
+const VULGAR_FRACTION_PATTERN = /(?:(\d) ?)?([¼½¾])(?=\s?d(?:c?l|c|eci)\b)/gi;
+const FRACTION_PATTERN = new RegExp(
+  `(?<![\\d.,])([13])[/⁄](2|4|5|8|10|16)(?![.,]?\\d)(?: ?(${UNIT_SOURCE})\\b)?`,
+  "g",
+);
+/** Without a unit, `1/2` can also be half a bottle, or 1 dl and 2 dl. */
+const LITRE_DENOMINATORS = ["4", "8", "16"];
+
+/** Normalizes `text` and writes its fractional volumes as decimals. `1/2 dl` remains two sizes. */
+export function normalizeVolumeText(text: string, defaultUnit?: VolumeUnit): string {
+  const decimalText = text.replace(VULGAR_FRACTION_PATTERN, (_, whole = "0", fraction: string) => {
+    const [numerator, denominator] = fraction.normalize("NFKD").split("⁄");
+    return String(Number(whole) + Number(numerator) / Number(denominator));
+  });
+  return normalizeSearchText(decimalText).replace(
+    FRACTION_PATTERN,
+    (match, numerator: string, denominator: string, keyword: string) => {
+      const impliedUnit = LITRE_DENOMINATORS.includes(denominator) ? "l" : undefined;
+      const columnUnit = defaultUnit === "ml" ? undefined : defaultUnit;
+      const unit = VOLUME_UNIT_BY_KEYWORD.get(keyword) ?? columnUnit ?? impliedUnit;
+      return unit === "l" ? `${Number(numerator) / Number(denominator)} l` : match;
+    },
+  );
+}
+
 export function isBottleVolume(volumeMl: number): boolean {
   return volumeMl >= MIN_BOTTLE_ML;
 }
@@ -44,8 +70,9 @@ export function convertToMl(
   text: string,
   defaultUnit?: VolumeUnit,
 ): number | "invalid" | "ambiguous" {
-  const [, quantityText, keyword = ""] = VOLUME_PATTERN.exec(normalizeSearchText(text)) ?? [];
-  if (!quantityText) return "invalid";
+  const normalizedText = normalizeVolumeText(text, defaultUnit);
+  const [, quantityText, keyword = ""] = VOLUME_PATTERN.exec(normalizedText) ?? [];
+  if (!quantityText) return /^\d+[/⁄]\d+$/.test(normalizedText) ? "ambiguous" : "invalid";
   const quantity = Number(quantityText.replace(",", "."));
   const unit = VOLUME_UNIT_BY_KEYWORD.get(keyword) ?? defaultUnit ?? inferUnit(quantity);
   if (!unit) return "ambiguous";

@@ -1,4 +1,3 @@
-import { normalizeSearchText } from "@decivino/common";
 import {
   createKeywordMap,
   MAX_LABEL_LENGTH,
@@ -10,6 +9,7 @@ import {
   convertToMl,
   findVolumeText,
   isBottleVolume,
+  normalizeVolumeText,
   VOLUME_UNIT_BY_KEYWORD,
   type VolumeUnit,
 } from "../normalization/volume";
@@ -116,7 +116,8 @@ export function classifyCombinedSizes(
   defaultUnit?: VolumeUnit,
 ): ColumnMeaning[] | undefined {
   if (!text.includes("/") || text.length > MAX_LABEL_LENGTH) return undefined;
-  const normalizedText = normalizeSearchText(text);
+  const normalizedText = normalizeVolumeText(text, defaultUnit);
+  if (!normalizedText.includes("/")) return undefined;
   const unit = findVolumeText(normalizedText)?.replace(/^[\d., ]+/, "") ?? defaultUnit ?? "";
   const parts = normalizedText.split(/ ?\/ ?/).map((part) => part.replace(/\d$/, `$& ${unit}`));
   const sizes = parts.flatMap((part) => classifyPourTitle(part) ?? []);
@@ -132,7 +133,7 @@ export function classifyCombinedSizes(
 
 export function classifyWineColumnTitle(title: string): ColumnMeaning | undefined {
   if (title === "" || title.length > MAX_LABEL_LENGTH) return undefined;
-  const normalizedTitle = normalizeSearchText(title.replace(/(?<=\p{Ll}{2})(?=\p{Lu})|_/gu, " "));
+  const normalizedTitle = normalizeVolumeText(title.replace(/(?<=\p{Ll}{2})(?=\p{Lu})|_/gu, " "));
   const role = ROLE_BY_TITLE.get(normalizeColumnTitle(normalizedTitle));
   if (role === "quantity") return { role, unit: findVolumeUnit(splitWords(normalizedTitle)) };
   if (role) return { role };

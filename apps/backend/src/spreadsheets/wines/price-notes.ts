@@ -1,9 +1,13 @@
-import { normalizeSearchText } from "@decivino/common";
 import type { Currency } from "@decivino/validators";
 import { getSingleValue, type SheetRow } from "../extraction/sheet";
 import type { ImportReport } from "../import-report";
 import { findCurrencyText, parseCurrency } from "../normalization/price";
-import { findVolumeText, isBottleVolume, parseVolume } from "../normalization/volume";
+import {
+  findVolumeText,
+  isBottleVolume,
+  normalizeVolumeText,
+  parseVolume,
+} from "../normalization/volume";
 import type { ListedPour } from "./row-pours";
 
 const MAX_NOTE_LENGTH = 200;
@@ -22,7 +26,7 @@ function listNoteValues<Value>(
     const title = getSingleValue(row.cells);
     if (!title || title.length > MAX_NOTE_LENGTH) return [];
     const column = { index: row.cells.indexOf(title), title };
-    return report.parseCell(row, column, (text) => parseNote(normalizeSearchText(text))) ?? [];
+    return report.parseCell(row, column, (text) => parseNote(normalizeVolumeText(text))) ?? [];
   });
   return [...new Set(values)];
 }
