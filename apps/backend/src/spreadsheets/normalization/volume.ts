@@ -20,7 +20,7 @@ const MIN_BOTTLE_ML = 700;
 const MAX_AMBIGUOUS_QUANTITY = 25;
 
 const QUANTITY_SOURCE = String.raw`\d{1,4}(?:[.,]\d{1,4})?|[.,]\d{1,3}`;
-const UNIT_SOURCE = [...VOLUME_UNIT_BY_KEYWORD.keys()].join("|");
+export const UNIT_SOURCE = [...VOLUME_UNIT_BY_KEYWORD.keys()].join("|");
 const VOLUME_PATTERN = new RegExp(`^(${QUANTITY_SOURCE}) ?(?:(${UNIT_SOURCE})\\.?)?$`);
 const EMBEDDED_VOLUME_PATTERN = new RegExp(
   `(?<![\\d.,])(?:${QUANTITY_SOURCE}) ?(?:${UNIT_SOURCE})\\b`,

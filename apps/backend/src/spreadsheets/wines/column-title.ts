@@ -2,6 +2,7 @@ import {
   createKeywordMap,
   MAX_LABEL_LENGTH,
   normalizeColumnTitle,
+  normalizePhrase,
   splitWords,
 } from "../normalization/keywords";
 import { findCurrencyText } from "../normalization/price";
@@ -71,6 +72,11 @@ export type ColumnMeaning = {
   /** The sizes of a column that has several prices in each cell: `0,1 l / 0,75 l`. */
   sizes?: ColumnMeaning[];
 };
+
+export function isContainerWord(word: string): boolean {
+  const meaning = MEANING_BY_POUR_WORD.get(normalizePhrase(word));
+  return meaning === "glass" || meaning === "carafe" || meaning === "bottle";
+}
 
 function findVolumeUnit(words: string[]): VolumeUnit | undefined {
   return words.flatMap((word) => VOLUME_UNIT_BY_KEYWORD.get(word) ?? [])[0];

@@ -19,6 +19,8 @@ export type DataRow = {
   layout: WineLayout;
   sectionStyle: WineStyle;
   sectionProducer: string | undefined;
+  /** The original name cell, when `row` has its volume in another cell. */
+  nameWithVolume?: string;
   /** The row under the wine that holds its description. */
   descriptionRow?: SheetRow;
   /** The following rows that only add a pour, as under a vertically merged name cell. */

@@ -72,7 +72,11 @@ export function matchWines(
       groupItems(candidates, (candidate) => createIdentityKey(candidate, fields));
     indexesByFieldSet.set(fields.join(), index);
 
-    const matches = (index.get(createIdentityKey(wine.fields, fields)) ?? []).filter(
+    const findByName = (name: string): StoredWine[] | undefined =>
+      index.get(createIdentityKey({ ...wine.fields, name }, fields));
+    // A stored name can contain the volume too.
+    const exactMatches = wine.nameWithVolume ? findByName(wine.nameWithVolume) : undefined;
+    const matches = (exactMatches ?? findByName(wine.fields.name) ?? []).filter(
       (match) => !matchedWines.has(match),
     );
     if (matches[0] && matches.length === 1) matchedWines.add(matches[0]);

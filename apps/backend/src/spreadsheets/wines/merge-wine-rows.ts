@@ -89,11 +89,12 @@ export function mergeWineRows(wineRows: ParsedWineRow[], report: ImportReport): 
     const description = mergeDescriptions(group, report);
     if (report.errors.length > previousErrorCount) return [];
 
-    const [{ row, layout, fields }] = group;
+    const [{ row, layout, nameWithVolume, fields }] = group;
     const [standardPour, ...extraPours] = pours;
     return {
       row,
       layout,
+      nameWithVolume,
       fields: {
         ...fields,
         description,

@@ -1,16 +1,14 @@
-import type { Sheet, SheetRow } from "../extraction/sheet";
+import type { Sheet } from "../extraction/sheet";
 import { getCell, type ImportReport } from "../import-report";
 import { listDataRows, type DataRow } from "./data-rows";
 import { resolveDittoMarks } from "./ditto-marks";
 import type { WineHeader } from "./header";
-import type { WineLayout } from "./layout";
+import { extractNameVolumes } from "./name-volumes";
 import { applyPriceDefaults, findPriceDefaults } from "./price-notes";
 import { parseRowFields, type ListedFields } from "./row-fields";
 import { isNotSoldByGlass, parseRowPours, type ListedPour } from "./row-pours";
 
-export type ParsedWineRow = {
-  row: SheetRow;
-  layout: WineLayout;
+export type ParsedWineRow = Pick<DataRow, "row" | "layout" | "nameWithVolume"> & {
   fields: ListedFields;
   pours: ListedPour[];
 };
@@ -25,9 +23,10 @@ export function parseWineSheet(
   const priceDefaults = findPriceDefaults(rows, report);
   const wineRows: ParsedWineRow[] = [];
   const unpricedRows: DataRow[] = [];
+  const dataRows = listDataRows({ ...sheet, rows }, header, report);
 
-  for (const dataRow of listDataRows({ ...sheet, rows }, header, report)) {
-    const { row, layout, continuationRows } = dataRow;
+  for (const dataRow of extractNameVolumes(dataRows, priceDefaults.glassMl !== undefined)) {
+    const { row, layout, nameWithVolume, continuationRows } = dataRow;
     const previousErrorCount = report.errors.length;
     const pourRows = [row, ...continuationRows];
     const pours = pourRows
@@ -47,7 +46,9 @@ export function parseWineSheet(
       });
     }
     const fields = parseRowFields(dataRow, report);
-    if (report.errors.length === previousErrorCount) wineRows.push({ row, layout, fields, pours });
+    if (report.errors.length === previousErrorCount) {
+      wineRows.push({ row, layout, nameWithVolume, fields, pours });
+    }
   }
 
   // With one row per pour, the bottle's row of an imported wine is not an omission.

@@ -26,3 +26,70 @@ describe("fractions", () => {
     ]);
   });
 });
+
+describe("a volume in the name", () => {
+  const header = "Víno;Barva;Cena";
+
+  it.each([
+    ["Ryzlink rýnský 0,1 l", "Ryzlink rýnský", 100],
+    ["Ryzlink rýnský (1,5dcl)", "Ryzlink rýnský", 150],
+    ["0,1L – Pálava", "Pálava", 100],
+    ["Pálava 2022 / 0,1 l", "Pálava 2022", 100],
+    ["Pálava 0,1 l, suché", "Pálava, suché", 100],
+    ["Pálava (suché, 10 cl)", "Pálava (suché)", 100],
+    ["Solaris - kieliszek 150 ml", "Solaris", 150],
+    ["Cuvée 3 ⅛ l", "Cuvée 3", 125],
+    ["Cuvée 1 L'Ancien 1/8 l", "Cuvée 1 L'Ancien", 125],
+  ])("reads %s", async (cell, name, glassMl) => {
+    expect((await planImport([header, `${cell};bílé;55`])).created).toMatchObject([
+      { name, glassMl, priceMinor: 5500 },
+    ]);
+  });
+
+  it("combines the pours of one wine and omits bottles", async () => {
+    const result = await planImport([
+      header,
+      "Pálava 0,1 l;bílé;55",
+      "Pálava karafa 0,5 l;bílé;260",
+      "Pálava 0,75 l;bílé;390",
+      "Sekt 0,75 l;bílé;450",
+    ]);
+
+    expect(result).toMatchObject({
+      created: [
+        { name: "Pálava", glassMl: 100, extraPours: [{ glassMl: 500, priceMinor: 26000 }] },
+      ],
+      skippedRows: [{ row: 5, value: "Sekt" }],
+    });
+  });
+
+  it.each([
+    [["Víno;Barva;0,1 l", "Tokaji 0,5 l;bílé;150"]],
+    [["Víno;Barva;Objem;Cena", "Tokaji 0,5 l;bílé;0,1;150"]],
+    [[header, "Tokaji 0,5 l;bílé;150 Kč/dcl", "Porto 5 cl;červené;90"]],
+    [["Ceny za 1 dcl", header, "Tokaji 0,5 l;bílé;150", "Porto 5 cl;červené;90"]],
+  ])("keeps the size of the packaging in %j", async (lines) => {
+    expect((await planImport(lines)).created[0]).toMatchObject({
+      name: "Tokaji 0,5 l",
+      glassMl: 100,
+    });
+  });
+
+  it.each(["Pálava šarže 1/16", "Tokaji 0,5 l", "Pálava 0,1 l nebo 0,2 l"])(
+    "reports no volume for %s",
+    async (cell) => {
+      expect((await planImport([header, `${cell};bílé;55`])).errors).toMatchObject([
+        { code: "missing_volume", row: 2 },
+      ]);
+    },
+  );
+
+  it.each(["Pálava", "Pálava 0,1 l"])("updates the stored wine named %s", async (name) => {
+    const { created } = await planImport(["Víno;Barva;0,1 l", `${name};bílé;55`]);
+    const storedWines = created.map((wine) => ({ ...wine, id: "stored" }));
+
+    expect((await planImport([header, "Pálava 0,1 l;bílé;60"], storedWines)).updated).toMatchObject(
+      [{ id: "stored", name, priceMinor: 6000 }],
+    );
+  });
+});
