@@ -39,6 +39,7 @@ const IMPORT_ERROR_CODES = [
   "invalid_price",
   "ambiguous_price",
   "price_count_mismatch",
+  "ambiguous_merged_price",
   "invalid_currency",
   "conflicting_currency",
   "conflicting_rows",

@@ -115,6 +115,8 @@ export const wineImport = {
       "V buňce „{{value}}“ uveďte cenu pro každý objem a oddělte je lomítky. U objemu, který neprodáváte, napište pomlčku.",
     ambiguous_price:
       "Cenu „{{value}}“ lze číst dvěma způsoby. Napište ji bez oddělovače tisíců a s nejvýše dvěma desetinnými místy.",
+    ambiguous_merged_price:
+      "Je „{{value}}“ další víno za cenu ve sloučené buňce? Pokud ano, uveďte u něj vlastní cenu. Pokud ne, přesuňte text do sloupce Popis o řádek výš.",
     invalid_currency: "Měnu v hodnotě „{{value}}“ nepodporujeme. Použijte CZK, EUR nebo PLN.",
     conflicting_currency: "Víno má ceny ve dvou měnách ({{value}}). Použijte jen jednu.",
     conflicting_rows:

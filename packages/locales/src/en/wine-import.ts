@@ -106,6 +106,8 @@ export const wineImport = {
       "“{{value}}” needs one price for each size, separated by slashes. Put a dash for a size you don’t sell.",
     ambiguous_price:
       "“{{value}}” can be read two ways. Write it with no thousands separator and at most two decimals.",
+    ambiguous_merged_price:
+      "Is “{{value}}” another wine at the merged price? If so, give it its own price. If not, move the text to the Description column of the row above.",
     invalid_currency: "The currency in “{{value}}” isn’t supported. Use CZK, EUR or PLN.",
     conflicting_currency: "This wine has prices in two currencies ({{value}}). Use one.",
     conflicting_rows:

@@ -116,6 +116,8 @@ export const wineImport = {
       "W komórce „{{value}}” podaj cenę każdej pojemności i rozdziel je ukośnikami. Przy pojemności, której nie sprzedajesz, wpisz myślnik.",
     ambiguous_price:
       "Cenę „{{value}}” można odczytać na dwa sposoby. Wpisz ją bez separatora tysięcy i z najwyżej dwoma miejscami po przecinku.",
+    ambiguous_merged_price:
+      "Czy „{{value}}” to kolejne wino w cenie ze scalonej komórki? Jeśli tak, wpisz mu osobną cenę. Jeśli nie, przenieś tekst do kolumny Opis wiersz wyżej.",
     invalid_currency: "Nie obsługujemy waluty w wartości „{{value}}”. Użyj CZK, EUR lub PLN.",
     conflicting_currency: "To wino ma ceny w dwóch walutach ({{value}}). Użyj jednej.",
     conflicting_rows:

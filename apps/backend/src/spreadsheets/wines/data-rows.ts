@@ -12,6 +12,7 @@ import { classifyWineColumnTitle } from "./column-title";
 import { findDescriptionRows } from "./description-rows";
 import { parseWineHeader, type WineHeader } from "./header";
 import { createWineLayout, hasNumericPrice, type WineLayout } from "./layout";
+import { findWinesWithMergedPrice } from "./merged-prices";
 import { SectionTracker } from "./section-tracker";
 
 export type DataRow = {
@@ -119,7 +120,9 @@ export function listDataRows(
 
   let nextIndex = headerIndex + firstHeader.rowCount;
   const descriptionRows = findDescriptionRows(rows.slice(nextIndex), layout);
-  for (const [index, row] of rows.entries()) {
+  const mergedPriceRows = findWinesWithMergedPrice(rows.slice(nextIndex), layout);
+  for (const [index, sheetRow] of rows.entries()) {
+    const row = mergedPriceRows.has(sheetRow) ? fillMergedCells(sheetRow) : sheetRow;
     if (index < nextIndex || !report.validateRowShape(row, layout.headerRow)) continue;
     const label = findLabel(row, layout);
     const isNameUnderWine = previous?.row.row === row.row - 1 && getCell(row, layout.name) !== "";

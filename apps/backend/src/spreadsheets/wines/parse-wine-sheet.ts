@@ -3,6 +3,7 @@ import { getCell, type ImportReport } from "../import-report";
 import { listDataRows, type DataRow } from "./data-rows";
 import { resolveDittoMarks } from "./ditto-marks";
 import type { WineHeader } from "./header";
+import { hasMergedPrice } from "./merged-prices";
 import { extractNameVolumes } from "./name-volumes";
 import { applyPriceDefaults, findPriceDefaults } from "./price-notes";
 import { parseRowFields, type ListedFields } from "./row-fields";
@@ -12,6 +13,20 @@ export type ParsedWineRow = Pick<DataRow, "row" | "layout" | "nameWithVolume"> &
   fields: ListedFields;
   pours: ListedPour[];
 };
+
+function reportMissingPrice({ row, layout }: DataRow, report: ImportReport): void {
+  const column = layout.pours[0]?.price;
+  if (!hasMergedPrice(row, layout)) {
+    report.addError(row, { code: "missing_price", column, message: "a glass price is required" });
+    return;
+  }
+  report.addError(row, {
+    code: "ambiguous_merged_price",
+    column,
+    value: getCell(row, layout.name),
+    message: "row under a merged price can be a wine or text about the wine above",
+  });
+}
 
 /** Returns the rows that have no error and are sold by the glass. */
 export function parseWineSheet(
@@ -32,18 +47,17 @@ export function parseWineSheet(
     const pours = pourRows
       .flatMap((pourRow) => parseRowPours(pourRow, layout, report))
       .map((pour) => applyPriceDefaults(pour, priceDefaults));
-    const priceColumn = layout.pours[0]?.price;
 
-    if (priceColumn && pours.length === 0 && report.errors.length === previousErrorCount) {
+    if (
+      layout.pours.length > 0 &&
+      pours.length === 0 &&
+      report.errors.length === previousErrorCount
+    ) {
       if (pourRows.some((pourRow) => isNotSoldByGlass(pourRow, layout))) {
         unpricedRows.push(dataRow);
         continue;
       }
-      report.addError(row, {
-        code: "missing_price",
-        column: priceColumn,
-        message: "a glass price is required",
-      });
+      reportMissingPrice(dataRow, report);
     }
     const fields = parseRowFields(dataRow, report);
     if (report.errors.length === previousErrorCount) {

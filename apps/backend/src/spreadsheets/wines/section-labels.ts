@@ -41,6 +41,10 @@ export function isNote(text: string): boolean {
   return /^[*(]|[.!]$|^[^\p{L}\d]+$/u.test(text) || hasAnyWord(text, NOTE_WORDS);
 }
 
+export function hasTasteWord(text: string): boolean {
+  return hasAnyWord(text, TASTE_WORDS);
+}
+
 export function hasHeadingWord(text: string): boolean {
   return hasAnyWord(text, HEADING_WORDS);
 }
