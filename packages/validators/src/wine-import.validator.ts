@@ -22,6 +22,8 @@ const IMPORT_ERROR_CODES = [
   "duplicate_column",
   "missing_column",
   "no_data_rows",
+  "filtered_rows",
+  "hidden_column",
   "malformed_quotes",
   "unexpected_cell",
   "ambiguous_section",

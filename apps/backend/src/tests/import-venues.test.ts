@@ -4,6 +4,15 @@ import { join } from "node:path";
 import { afterAll, expect } from "vitest";
 import { importVenuesCommand } from "../commands/import-venues";
 import { createWorkbook } from "./spreadsheets/create-workbook";
+import {
+  ACTIVE_FILTER_XML,
+  appendSheetXml,
+  editWorkbook,
+  hideColumns,
+  hideRow,
+  hideSheet,
+  type WorkbookEdit,
+} from "./spreadsheets/edit-workbook";
 import { it } from "./support/fixtures";
 import type { TestBackend } from "./support/test-backend";
 
@@ -148,6 +157,31 @@ it("skips and reports hidden and operated venues", async ({ backend }) => {
     ],
     venues: [hiddenVenue, operatedVenue],
   });
+});
+
+it("publishes nothing that a workbook hides", async ({ backend }) => {
+  const rows = [
+    HEADER.split(","),
+    ["U Lisu", "Kozí 3", 50, 14, "CZ", 602123456],
+    ["U Sudu", "Kozí 5", 50, 15, "CZ"],
+  ];
+  const workbook = editWorkbook(createWorkbook({ New: rows, Old: rows }), [
+    hideSheet("Old"),
+    hideRow(3),
+  ]);
+  const listOutputLines = async (...edits: WorkbookEdit[]) =>
+    (await runImport(backend, editWorkbook(workbook, edits))).lines;
+
+  expect(await listOutputLines(hideColumns(6))).toContain(
+    'sheet "New", line 1, column "phone": column is hidden; unhide it to publish its values, or delete it',
+  );
+  expect(await listOutputLines(appendSheetXml(ACTIVE_FILTER_XML))).toContain(
+    'sheet "New", line 3: row is hidden in a sheet with an active filter; clear the filter',
+  );
+  expect(await listOutputLines(hideColumns(3, 4))).toEqual([
+    'line 3: skipped "U Sudu", which is hidden in the file',
+    "1 created, 0 updated, 0 unchanged, 1 skipped",
+  ]);
 });
 
 it("writes nothing on a dry run", async ({ backend }) => {

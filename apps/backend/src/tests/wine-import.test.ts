@@ -2,6 +2,12 @@ import { LIMITS } from "@decivino/validators";
 import fc from "fast-check";
 import { expect } from "vitest";
 import { createWorkbook } from "./spreadsheets/create-workbook";
+import {
+  ACTIVE_FILTER_XML,
+  appendSheetXml,
+  editWorkbook,
+  hideRow,
+} from "./spreadsheets/edit-workbook";
 import { it } from "./support/fixtures";
 import type { TestBackend } from "./support/test-backend";
 
@@ -66,6 +72,29 @@ it("keeps missing wines active by default", async ({ backend }) => {
 
   expect(result).toMatchObject({ missing: [{ name: "Kerner" }], deactivated: [] });
   expect(await backend.guest.venues.getVenue(venueId)).toMatchObject({ activeWineCount: 2 });
+});
+
+it("deactivates the wine of a hidden row, but not of a filtered one", async ({ backend }) => {
+  const { venueId, postFile } = await createOperatedVenue(backend);
+  await backend.createWines(venueId, [{ name: "Kerner" }, { name: "Pálava" }]);
+  const workbook = createWorkbook({
+    Wines: [
+      ["Name", "Price"],
+      ["Kerner", 95],
+      ["Pálava", 95],
+    ],
+  });
+  const hiddenRowFile = editWorkbook(workbook, [hideRow(2)]);
+  const filteredFile = editWorkbook(hiddenRowFile, [appendSheetXml(ACTIVE_FILTER_XML)]);
+
+  const response = await postFile(filteredFile, "?deactivateMissing");
+  expect(await response.json()).toMatchObject({ errors: [{ code: "filtered_rows", row: 2 }] });
+  expect(await backend.guest.venues.getVenue(venueId)).toMatchObject({ activeWineCount: 2 });
+
+  await postFile(hiddenRowFile, "?deactivateMissing");
+  expect(await backend.guest.venues.getVenue(venueId)).toMatchObject({
+    wines: [{ name: "Pálava" }],
+  });
 });
 
 it("writes nothing on a dry run or when any row has an error", async ({ backend }) => {

@@ -41,8 +41,9 @@ export const wineImport = {
     skippedRowCount_few: "Vynechali jsme {{count}} řádky.",
     skippedRowCount_many: "Vynechali jsme {{count}} řádku.",
     skippedRowCount_other: "Vynechali jsme {{count}} řádků.",
-    skippedRowsHint: "Poznámky, součty a vína bez ceny za skleničku se neimportují.",
-    ignoredColumns: "Vynechané sloupce: {{columns}}",
+    skippedRowsHint:
+      "Skryté řádky a listy, poznámky, součty a vína bez ceny za skleničku se neimportují.",
+    ignoredColumns: "Vynechané skryté nebo neznámé sloupce: {{columns}}",
     apply_one: "Uložit {{count}} změnu",
     apply_few: "Uložit {{count}} změny",
     apply_many: "Uložit {{count}} změny",
@@ -90,7 +91,11 @@ export const wineImport = {
     duplicate_column:
       "Tento sloupec znamená totéž co „{{value}}“. Jeden z nich přejmenujte nebo odstraňte.",
     missing_column: "Chybí povinný sloupec.",
-    no_data_rows: "Pod názvy sloupců není žádné víno s cenou za skleničku.",
+    no_data_rows:
+      "Pod názvy sloupců není žádné víno s cenou za skleničku. Skryté řádky a listy se neimportují.",
+    filtered_rows:
+      "Filtr skrývá některé řádky, takže nepoznáme, zda tato vína nabízíte. Zrušte filtr a soubor uložte, nebo vložte jen buňky, které chcete importovat.",
+    hidden_column: "Tento sloupec je skrytý. Pokud ho hosté smějí vidět, zobrazte ho.",
     malformed_quotes:
       "Uvozovky nejsou uzavřené nebo jsou na špatném místě. Odstraňte je, nebo použijte sešit Excelu.",
     unexpected_cell:

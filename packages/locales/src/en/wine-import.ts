@@ -37,8 +37,9 @@ export const wineImport = {
     missingDeactivated: "Not in the spreadsheet. Guests will no longer see them.",
     skippedRowCount_one: "{{count}} row was skipped.",
     skippedRowCount_other: "{{count}} rows were skipped.",
-    skippedRowsHint: "Notes, totals and wines without a glass price aren’t imported.",
-    ignoredColumns: "Columns not imported: {{columns}}",
+    skippedRowsHint:
+      "Hidden rows and sheets, notes, totals and wines without a glass price aren’t imported.",
+    ignoredColumns: "Hidden or unknown columns, not imported: {{columns}}",
     apply_one: "Save {{count}} change",
     apply_other: "Save {{count}} changes",
     confirmUnchanged: "Confirm the list is current",
@@ -81,7 +82,11 @@ export const wineImport = {
       "Several sheets hold a wine list ({{value}}). Keep only the current one, or paste its cells.",
     duplicate_column: "This column means the same as “{{value}}”. Rename or remove one of them.",
     missing_column: "A required column is missing.",
-    no_data_rows: "There is no wine with a glass price under the column titles.",
+    no_data_rows:
+      "There is no wine with a glass price under the column titles. Hidden rows and sheets aren’t imported.",
+    filtered_rows:
+      "A filter hides some rows, so we can’t tell whether you offer those wines. Clear the filter and save the file, or paste only the cells you want.",
+    hidden_column: "This column is hidden. Unhide it if guests may see it.",
     malformed_quotes:
       "A quotation mark is unclosed or out of place. Remove it, or use an Excel workbook.",
     unexpected_cell:

@@ -41,8 +41,9 @@ export const wineImport = {
     skippedRowCount_few: "Pominięto {{count}} wiersze.",
     skippedRowCount_many: "Pominięto {{count}} wierszy.",
     skippedRowCount_other: "Pominięto {{count}} wiersza.",
-    skippedRowsHint: "Uwagi, sumy i wina bez ceny za kieliszek nie są importowane.",
-    ignoredColumns: "Pominięte kolumny: {{columns}}",
+    skippedRowsHint:
+      "Ukryte wiersze i arkusze, uwagi, sumy i wina bez ceny za kieliszek nie są importowane.",
+    ignoredColumns: "Pominięte ukryte lub nieznane kolumny: {{columns}}",
     apply_one: "Zapisz {{count}} zmianę",
     apply_few: "Zapisz {{count}} zmiany",
     apply_many: "Zapisz {{count}} zmian",
@@ -90,7 +91,11 @@ export const wineImport = {
     duplicate_column:
       "Ta kolumna oznacza to samo co „{{value}}”. Zmień nazwę jednej z nich lub ją usuń.",
     missing_column: "Brakuje wymaganej kolumny.",
-    no_data_rows: "Pod nagłówkami nie ma żadnego wina z ceną za kieliszek.",
+    no_data_rows:
+      "Pod nagłówkami nie ma żadnego wina z ceną za kieliszek. Ukryte wiersze i arkusze nie są importowane.",
+    filtered_rows:
+      "Filtr ukrywa część wierszy, więc nie wiemy, czy podajesz te wina. Wyczyść filtr i zapisz plik albo wklej tylko wybrane komórki.",
+    hidden_column: "Ta kolumna jest ukryta. Odkryj ją, jeśli goście mogą ją zobaczyć.",
     malformed_quotes:
       "Cudzysłów jest niezamknięty lub stoi w złym miejscu. Usuń go albo użyj skoroszytu Excela.",
     unexpected_cell:

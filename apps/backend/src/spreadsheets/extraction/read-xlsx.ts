@@ -4,12 +4,14 @@ import readXlsxFile, { type Sheet as ParsedSheet } from "read-excel-file/univers
 import { RequestError } from "../../errors";
 import { MAX_CELL_COUNT, MAX_ROW_NUMBER, type Sheet, type SheetRow } from "./sheet";
 import { unpackWithinLimits } from "./xlsx-limits";
-import { listMergedRanges, type MergedRange } from "./xlsx-merges";
+import { generateMergedRanges, type MergedRange } from "./xlsx-merges";
+import { listSheetParts, type SheetPart } from "./xlsx-parts";
+import { markHiddenCells } from "./xlsx-visibility";
 
 /** Excel's own precision; further digits are binary rounding noise. */
 const SIGNIFICANT_DIGIT_COUNT = 15;
 
-type Worksheet = ParsedSheet & { mergedRanges: Iterable<MergedRange> };
+type Worksheet = ParsedSheet & { part: SheetPart | undefined };
 
 function formatCell(value: unknown): string {
   if (typeof value === "number") return String(Number(value.toPrecision(SIGNIFICANT_DIGIT_COUNT)));
@@ -23,13 +25,9 @@ async function readWorksheets(bytes: Uint8Array): Promise<Worksheet[]> {
     // Packed again, so that a false ZIP directory cannot give the parser unchecked data.
     const archive = zipSync(Object.fromEntries(entries), { level: 0 });
     const sheets = await readXlsxFile(archive, { trim: false });
-    const rangesBySheet = listMergedRanges(entries);
+    const parts = listSheetParts(entries);
     // Despite its type, `data` is undefined for a sheet that holds only a chart.
-    return sheets.map(({ sheet, data = [] }, index) => ({
-      sheet,
-      data,
-      mergedRanges: rangesBySheet[index] ?? [],
-    }));
+    return sheets.map(({ sheet, data = [] }, index) => ({ sheet, data, part: parts[index] }));
   } catch (error) {
     if (error instanceof RequestError) throw error;
     throw new RequestError(
@@ -76,7 +74,7 @@ export async function readXlsx(bytes: Uint8Array): Promise<Sheet[]> {
     }
   }
 
-  return worksheets.map(({ sheet: name, data, mergedRanges }) => {
+  return worksheets.map(({ sheet: name, data, part }) => {
     if (data.length > MAX_ROW_NUMBER) throw createSizeError();
     const rows = data.map((values, index) => {
       const cells = values.map(formatCell);
@@ -87,7 +85,10 @@ export async function readXlsx(bytes: Uint8Array): Promise<Sheet[]> {
         cells: cells.map((cell) => cell.trim()),
       };
     });
-    for (const range of mergedRanges) applyMergedRange(rows, range);
+    if (part) {
+      for (const range of generateMergedRanges(part)) applyMergedRange(rows, range);
+      markHiddenCells(rows, part);
+    }
     return { name, rows };
   });
 }

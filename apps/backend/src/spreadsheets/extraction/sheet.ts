@@ -4,6 +4,9 @@ export type SheetRow = RowLocation & {
   cells: string[];
   /** By column index, the values of the merged cells that start in an earlier row. */
   mergedCells?: Map<number, string>;
+  /** `row` and `sheet` mean that the user hid this row, or its whole sheet. */
+  hiddenBy?: "row" | "sheet" | "filter";
+  hiddenColumnIndexes?: ReadonlySet<number>;
   /** The row has an unbalanced quote, so it can contain the text of later rows. */
   hasMalformedQuotes?: boolean;
 };

@@ -1,5 +1,6 @@
 import type { SheetRow } from "../extraction/sheet";
 import { groupItems } from "../group-items";
+import { isColumnHidden } from "../hidden-cells";
 import type { Column, ImportReport } from "../import-report";
 import { createKeywordMap, normalizeColumnTitle } from "../normalization/keywords";
 
@@ -55,6 +56,11 @@ export function createVenueLayout(header: SheetRow, report: ImportReport): Venue
   }
   for (const field of REQUIRED_VENUE_FIELDS.filter((field) => !layout[field])) {
     report.addError(header, { code: "missing_column", message: `column ${field} is required` });
+  }
+  for (const column of columns.filter((column) => isColumnHidden(header, column))) {
+    if (!column.field || REQUIRED_VENUE_FIELDS.some((field) => field === column.field)) continue;
+    const message = "column is hidden; unhide it to publish its values, or delete it";
+    report.addError(header, { code: "hidden_column", column, message });
   }
   return layout;
 }

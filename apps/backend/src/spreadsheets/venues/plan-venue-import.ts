@@ -10,7 +10,11 @@ export type VenueImportPlan = {
   created: VenueRecord[];
   updated: VenueRecord[];
   unchangedCount: number;
-  skipped: { row: number; name: string; reason: "is hidden" | "has an operator" }[];
+  skipped: {
+    row: number;
+    name: string;
+    reason: "is hidden" | "is hidden in the file" | "has an operator";
+  }[];
 };
 
 type PlanOptions = { operatedVenueIds: ReadonlySet<string>; approve: boolean; now: Date };
@@ -42,6 +46,10 @@ export function planVenueImport(
   { operatedVenueIds, approve, now }: PlanOptions,
 ): VenueImportPlan {
   const plan: VenueImportPlan = { created: [], updated: [], unchangedCount: 0, skipped: [] };
+  for (const row of list.hiddenRows) {
+    const name = getCell(row, list.layout.name);
+    plan.skipped.push({ row: row.row, name, reason: "is hidden in the file" });
+  }
 
   for (const venue of matchVenues(list, storedVenues)) {
     const { row, stored } = venue;

@@ -2,6 +2,7 @@ import { isUtf8 } from "node:buffer";
 import { getCodePage } from "../extraction/code-page";
 import { isZipArchive, readSpreadsheet } from "../extraction/read-spreadsheet";
 import { fillMergedCells, HEADER_SEARCH_ROW_COUNT, type SheetRow } from "../extraction/sheet";
+import { preferVisibleItems, rejectFilteredRows } from "../hidden-cells";
 import { getCell, ImportReport } from "../import-report";
 import { findCountry } from "../normalization/country";
 import { createVenueLayout, findVenueField, type VenueLayout } from "./layout";
@@ -12,7 +13,12 @@ const MIN_HEADER_TITLE_COUNT = 3;
 const TITLE_CODE_PAGE = "windows-1250";
 
 export type ListedVenue = { row: SheetRow; fields: VenueFields };
-export type VenueList = { venues: ListedVenue[]; layout: VenueLayout; report: ImportReport };
+export type VenueList = {
+  venues: ListedVenue[];
+  hiddenRows: SheetRow[];
+  layout: VenueLayout;
+  report: ImportReport;
+};
 
 type VenueTable = { header: SheetRow; rows: SheetRow[] };
 
@@ -22,7 +28,7 @@ function isColumnTitle(text: string): boolean {
 
 async function readVenueTables(bytes: Uint8Array, codePage: string): Promise<VenueTable[]> {
   const sheets = await readSpreadsheet(bytes, { codePage, isColumnTitle });
-  return sheets.flatMap(({ rows }) => {
+  const tables = sheets.flatMap(({ rows }) => {
     const titleCounts = rows
       .slice(0, HEADER_SEARCH_ROW_COUNT)
       .map(({ cells }) => cells.filter(isColumnTitle).length);
@@ -30,6 +36,7 @@ async function readVenueTables(bytes: Uint8Array, codePage: string): Promise<Ven
     const header = rows[headerIndex];
     return header ? { header, rows: rows.slice(headerIndex + 1) } : [];
   });
+  return preferVisibleItems(tables, ({ header }) => header.hiddenBy === "sheet");
 }
 
 function selectVenueTable(
@@ -86,14 +93,15 @@ export async function readVenueList(bytes: Uint8Array): Promise<VenueList> {
   if (table && !isUtf8(bytes) && !isZipArchive(bytes)) {
     table = await decodeByCountry(bytes, table, layout, report);
   }
-  if (!table || report.errors.length > 0) return { venues: [], layout, report };
+  if (!table || report.errors.length > 0) return { venues: [], hiddenRows: [], layout, report };
 
   const { header, rows } = table;
+  rejectFilteredRows(rows, report);
   const venues = rows.flatMap((row) => {
     const isRepeatedHeader = row.cells.every((cell, index) => cell === header.cells[index]);
-    if (isRepeatedHeader || !report.validateRowShape(row, header)) return [];
+    if (row.hiddenBy || isRepeatedHeader || !report.validateRowShape(row, header)) return [];
     const fields = parseVenueRow(fillMergedCells(row), layout, report);
     return fields ? { row, fields } : [];
   });
-  return { venues, layout, report };
+  return { venues, hiddenRows: rows.filter(({ hiddenBy }) => hiddenBy), layout, report };
 }

@@ -24,8 +24,8 @@ export type DataRow = {
   nameWithVolume?: string;
   /** The row under the wine that holds its description. */
   descriptionRow?: SheetRow;
-  /** The following rows that only add a pour, as under a vertically merged name cell. */
-  continuationRows: SheetRow[];
+  /** `row`, and the following rows that only add a pour, as under a vertically merged name cell. */
+  pourRows: SheetRow[];
 };
 
 const TOTAL_LABELS = createKeywordSet("total, totals, sum, celkem, soucet, razem, suma, lacznie");
@@ -83,12 +83,13 @@ function isContinuation(row: SheetRow, { row: firstRow, layout }: DataRow): bool
 function createDataRow(row: SheetRow, layout: WineLayout, sections: SectionTracker): DataRow {
   // A merged price can also span a wine and a line of text, which must not become a second wine.
   const priceIndexes = layout.pours.map(({ price }) => price.index);
+  const filledRow = fillMergedCells(row, priceIndexes);
   return {
-    row: fillMergedCells(row, priceIndexes),
+    row: filledRow,
     layout,
     sectionStyle: sections.style,
     sectionProducer: sections.producer,
-    continuationRows: [],
+    pourRows: [filledRow],
   };
 }
 
@@ -141,7 +142,7 @@ export function listDataRows(
       recordHeading(row, label);
       previous = undefined;
     } else if (previous && isContinuation(row, previous)) {
-      previous.continuationRows.push(row);
+      previous.pourRows.push(row);
     } else {
       previous = createDataRow(row, layout, sections);
       dataRows.push(previous);

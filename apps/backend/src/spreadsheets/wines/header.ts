@@ -17,7 +17,7 @@ export type WineHeader = {
 /** The roles that can hold the wine's name, in order of preference. */
 export const NAME_ROLES: ColumnRole[] = ["name", "wine", "product", "grape"];
 
-function isNameColumn({ role }: WineColumn): boolean {
+export function isNameColumn({ role }: WineColumn): boolean {
   return role !== undefined && NAME_ROLES.includes(role);
 }
 

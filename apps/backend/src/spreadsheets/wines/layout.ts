@@ -4,6 +4,7 @@ import { getCell, type ImportReport } from "../import-report";
 import { parseCurrency } from "../normalization/price";
 import type { ColumnRole } from "./column-title";
 import { NAME_ROLES, type WineColumn, type WineHeader } from "./header";
+import { omitHiddenColumns } from "./hidden-columns";
 
 export type PourColumns = { price: WineColumn; volume?: WineColumn; currency?: Currency };
 
@@ -63,7 +64,7 @@ function pairPourColumns(
 }
 
 export function createWineLayout(header: WineHeader, report: ImportReport): WineLayout {
-  const columns = resolveGlassColumns(header.columns);
+  const columns = omitHiddenColumns(header.row, resolveGlassColumns(header.columns), report);
   const listColumns = (role: ColumnRole): WineColumn[] =>
     columns.filter((column) => column.role === role);
   const getColumn = (role: ColumnRole): WineColumn | undefined =>

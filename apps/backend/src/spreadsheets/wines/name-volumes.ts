@@ -53,9 +53,11 @@ function moveVolume(dataRow: DataRow, { name, volumeText }: NameParts): DataRow 
   const cells = [...row.cells];
   cells[layout.name.index] = name;
   cells[volume.index] = volumeText;
+  const splitRow = { ...row, cells };
   return {
     ...dataRow,
-    row: { ...row, cells },
+    row: splitRow,
+    pourRows: dataRow.pourRows.map((pourRow) => (pourRow === row ? splitRow : pourRow)),
     layout: { ...layout, pours: layout.pours.map((pour) => ({ ...pour, volume })) },
     nameWithVolume: getCell(row, layout.name),
   };

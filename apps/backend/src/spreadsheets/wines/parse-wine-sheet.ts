@@ -1,8 +1,10 @@
 import type { Sheet } from "../extraction/sheet";
+import { rejectFilteredRows } from "../hidden-cells";
 import { getCell, type ImportReport } from "../import-report";
 import { listDataRows, type DataRow } from "./data-rows";
 import { resolveDittoMarks } from "./ditto-marks";
 import type { WineHeader } from "./header";
+import { omitHiddenRows } from "./hidden-rows";
 import { hasMergedPrice } from "./merged-prices";
 import { extractNameVolumes } from "./name-volumes";
 import { applyPriceDefaults, findPriceDefaults } from "./price-notes";
@@ -38,12 +40,13 @@ export function parseWineSheet(
   const priceDefaults = findPriceDefaults(rows, report);
   const wineRows: ParsedWineRow[] = [];
   const unpricedRows: DataRow[] = [];
-  const dataRows = listDataRows({ ...sheet, rows }, header, report);
+  // Hidden rows are omitted last, because their headings and merged cells apply to visible ones.
+  const dataRows = omitHiddenRows(listDataRows({ ...sheet, rows }, header, report), report);
+  rejectFilteredRows(rows, report);
 
   for (const dataRow of extractNameVolumes(dataRows, priceDefaults.glassMl !== undefined)) {
-    const { row, layout, nameWithVolume, continuationRows } = dataRow;
+    const { row, layout, nameWithVolume, pourRows } = dataRow;
     const previousErrorCount = report.errors.length;
-    const pourRows = [row, ...continuationRows];
     const pours = pourRows
       .flatMap((pourRow) => parseRowPours(pourRow, layout, report))
       .map((pour) => applyPriceDefaults(pour, priceDefaults));

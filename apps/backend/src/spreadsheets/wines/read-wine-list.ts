@@ -1,6 +1,7 @@
 import { getCodePage } from "../extraction/code-page";
 import { readSpreadsheet } from "../extraction/read-spreadsheet";
-import type { Sheet } from "../extraction/sheet";
+import { listFilledCells, type Sheet } from "../extraction/sheet";
+import { preferVisibleItems } from "../hidden-cells";
 import { ImportReport } from "../import-report";
 import { findHeadingStyle } from "../normalization/wine-style";
 import { classifyWineColumnTitle } from "./column-title";
@@ -12,6 +13,15 @@ export type WineList = { wines: ListedWine[]; report: ImportReport };
 
 type WineTable = { sheet: Sheet; header: WineHeader };
 
+function omitHiddenTables(tables: WineTable[], report: ImportReport): WineTable[] {
+  const visibleTables = preferVisibleItems(tables, ({ header }) => header.row.hiddenBy === "sheet");
+  if (visibleTables.length === tables.length) return tables;
+  for (const row of tables.flatMap(({ sheet }) => sheet.rows)) {
+    if (row.hiddenBy === "sheet") report.addSkippedRow(row, listFilledCells(row).join(" "));
+  }
+  return visibleTables;
+}
+
 /** Several sheets form one list only when each is named after a style; others may be old versions. */
 function selectWineTables(sheets: Sheet[], report: ImportReport): WineTable[] {
   const allTables = sheets.flatMap((sheet) => {
@@ -19,7 +29,7 @@ function selectWineTables(sheets: Sheet[], report: ImportReport): WineTable[] {
     return header ? { sheet, header } : [];
   });
   const pricedTables = allTables.filter(({ header }) => hasPriceColumn(header));
-  const tables = pricedTables.length > 0 ? pricedTables : allTables;
+  const tables = omitHiddenTables(pricedTables.length > 0 ? pricedTables : allTables, report);
 
   const [first, second] = tables;
   if (!first) {
@@ -56,7 +66,7 @@ export async function readWineList(bytes: Uint8Array, country: string): Promise<
   if (firstTable && wineRows.length === 0 && report.errors.length === 0) {
     report.addError(firstTable.header.row, {
       code: "no_data_rows",
-      message: "no wine with a glass price follows the header",
+      message: "no visible wine with a glass price follows the header",
     });
   }
   return { wines: mergeWineRows(wineRows, report), report };
