@@ -38,6 +38,7 @@ const IMPORT_ERROR_CODES = [
   "invalid_boolean",
   "invalid_volume",
   "ambiguous_volume",
+  "volume_is_date",
   "invalid_price",
   "ambiguous_price",
   "price_count_mismatch",
@@ -88,7 +89,7 @@ export const wineImportResultSchema = z.object({
   missing: z.array(storedWineSchema),
   /** The missing wines when `deactivateMissing` is set. */
   deactivated: z.array(storedWineSchema),
-  /** Rows without a glass price that are not errors: notes and wines sold only by the bottle. */
+  /** Omitted rows that are not errors: hidden rows, notes and wines sold only by the bottle. */
   skippedRows: z.array(skippedRowSchema),
   ignoredColumns: z.array(z.string()),
   /** The first errors of `errorCount`. */

@@ -115,6 +115,8 @@ export const wineImport = {
     invalid_boolean: "Místo „{{value}}“ zadejte ano nebo ne.",
     invalid_volume: "„{{value}}“ není objem skleničky. Zadejte například 150 ml nebo 0,15 l.",
     ambiguous_volume: "K hodnotě „{{value}}“ doplňte jednotku: ml, cl, dl nebo l.",
+    volume_is_date:
+      "Excel zřejmě převedl zlomek na datum {{value}}. Napište ho s jednotkou, například 1/8 l.",
     invalid_price: "„{{value}}“ není cena. Zadejte jednu částku s nejvýše dvěma desetinnými místy.",
     price_count_mismatch:
       "V buňce „{{value}}“ uveďte cenu pro každý objem a oddělte je lomítky. U objemu, který neprodáváte, napište pomlčku.",

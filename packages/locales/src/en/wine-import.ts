@@ -106,6 +106,8 @@ export const wineImport = {
     invalid_boolean: "Use yes or no instead of “{{value}}”.",
     invalid_volume: "“{{value}}” isn’t a glass size. Write it like 150 ml or 0.15 l.",
     ambiguous_volume: "Add a unit to “{{value}}”: ml, cl, dl or l.",
+    volume_is_date:
+      "Excel seems to have turned a fraction into the date {{value}}. Type it with a unit, such as 1/8 l.",
     invalid_price: "“{{value}}” isn’t a price. Use one amount with at most two decimals.",
     price_count_mismatch:
       "“{{value}}” needs one price for each size, separated by slashes. Put a dash for a size you don’t sell.",

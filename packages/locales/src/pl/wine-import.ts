@@ -115,6 +115,8 @@ export const wineImport = {
     invalid_boolean: "Zamiast „{{value}}” wpisz tak lub nie.",
     invalid_volume: "„{{value}}” to nie pojemność kieliszka. Wpisz np. 150 ml lub 0,15 l.",
     ambiguous_volume: "Do wartości „{{value}}” dopisz jednostkę: ml, cl, dl lub l.",
+    volume_is_date:
+      "Excel prawdopodobnie zamienił ułamek na datę {{value}}. Wpisz go z jednostką, np. 1/8 l.",
     invalid_price:
       "„{{value}}” to nie cena. Wpisz jedną kwotę z najwyżej dwoma miejscami po przecinku.",
     price_count_mismatch:

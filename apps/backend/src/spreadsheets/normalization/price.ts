@@ -1,6 +1,7 @@
 import { normalizeSearchText, parseAmount } from "@decivino/common";
 import { CURRENCIES, LIMITS, type Currency } from "@decivino/validators";
 import { CellError } from "./cell-error";
+import { expandExponent } from "./exponent";
 import { createKeywordMap, createKeywordSet, normalizePhrase } from "./keywords";
 import { isEmptyMarker } from "./text";
 import { findVolumeText, normalizeVolumeText, parseVolume } from "./volume";
@@ -17,6 +18,7 @@ const CURRENCY_PATTERN = new RegExp(
   "u",
 );
 
+const PRICE_DECIMAL_COUNT = 2;
 const NO_PRICE_PATTERN = /^(?:[x×]|brak|není)$/i;
 const NOT_POURED_KEYWORDS = createKeywordSet(`
   sold out, out of stock, bottle only, vyprodano, doslo, neni skladem, jen lahev, pouze lahev,
@@ -57,7 +59,8 @@ export function parsePriceText(text: string): Price {
   let amountText = normalizedText.replace(/(?<=[a-z])\.$/, "").replace(currencyText ?? "", "");
   if (volumeText) amountText = amountText.replace(volumeText, "").replace(/[/():]|za|per/g, " ");
 
-  const amount = parseAmount(amountText.replace(/\d{1,9}[.,]\d{4,}/, roundBinaryNoise));
+  const decimalText = expandExponent(amountText, PRICE_DECIMAL_COUNT);
+  const amount = parseAmount(decimalText.replace(/\d{1,9}[.,]\d{4,}/, roundBinaryNoise));
   if (!amount.success && amount.reason === "ambiguous") {
     throw new CellError("ambiguous_price", "separator can be a decimal or a thousands separator");
   }

@@ -29,7 +29,7 @@ const EMBEDDED_VOLUME_PATTERN = new RegExp(
 /** Decilitres such as `1½ dl`, which Unicode normalization would turn into `11⁄2 dl`. */
 const VULGAR_FRACTION_PATTERN = /(?:(\d) ?)?([¼½¾])(?=\s?d(?:c?l|c|eci)\b)/gi;
 const FRACTION_PATTERN = new RegExp(
-  `(?<![\\d.,])([13])[/⁄](2|4|5|8|10|16)(?![.,]?\\d)(?: ?(${UNIT_SOURCE})\\b)?`,
+  `(?<![\\d.,])([13]) ?[/⁄] ?([2458]|10|16|20)(?![.,]?\\d)(?: ?(${UNIT_SOURCE})\\b)?`,
   "g",
 );
 /** Without a unit, `1/2` can also be half a bottle, or 1 dl and 2 dl. */
@@ -80,8 +80,15 @@ export function convertToMl(
   return volumeMl >= MIN_GLASS_ML && volumeMl <= MAX_VOLUME_ML ? volumeMl : "invalid";
 }
 
+/** Excel stores a typed `1/4`, `1/8` or `1/16` as a date, in the order of its locale. */
+export function assertNotFractionDate(text: string): void {
+  if (!/^(?:\d{4}-(?:01-(?:04|08|16)|0[48]-01)|2016-01-01)$/.test(text)) return;
+  throw new CellError("volume_is_date", "volume must be a quantity, received a date");
+}
+
 /** Returns millilitres. `defaultUnit` is the unit in the column title. */
 export function parseVolume(text: string, defaultUnit?: VolumeUnit): number {
+  assertNotFractionDate(text);
   const volumeMl = convertToMl(text, defaultUnit);
   if (volumeMl === "ambiguous") {
     throw new CellError("ambiguous_volume", "volume needs a unit: ml, cl, dl or l");

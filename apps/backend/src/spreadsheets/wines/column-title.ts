@@ -82,13 +82,20 @@ function findVolumeUnit(words: string[]): VolumeUnit | undefined {
   return words.flatMap((word) => VOLUME_UNIT_BY_KEYWORD.get(word) ?? [])[0];
 }
 
+/** `1/8 l (125 ml)` names one size twice. */
+function omitRepeatedVolume(text: string, volumeMl: number | undefined): string {
+  const volumeText = findVolumeText(text);
+  return volumeText && convertToMl(volumeText) === volumeMl ? text.replace(volumeText, " ") : text;
+}
+
 function classifyPourTitle(title: string): ColumnMeaning | undefined {
   const currencyText = findCurrencyText(title);
   const volumeText = findVolumeText(title) ?? /\b0[.,]\d+|\b\d{2,3}\b/.exec(title)?.[0];
   const volumeMl = volumeText ? convertToMl(volumeText) : undefined;
   if (typeof volumeMl === "string") return undefined;
 
-  const words = splitWords(title.replace(volumeText ?? "", " ").replace(currencyText ?? "", " "));
+  const label = title.replace(volumeText ?? "", " ").replace(currencyText ?? "", " ");
+  const words = splitWords(omitRepeatedVolume(label, volumeMl));
   // `95 Kč` is a price, not the title of a 95 ml pour.
   if (currencyText && volumeText && !findVolumeText(title) && words.length === 0) return undefined;
   const unit = findVolumeUnit(words);

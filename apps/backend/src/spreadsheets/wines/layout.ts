@@ -2,6 +2,7 @@ import type { Currency } from "@decivino/validators";
 import type { SheetRow } from "../extraction/sheet";
 import { getCell, type ImportReport } from "../import-report";
 import { parseCurrency } from "../normalization/price";
+import { assertNotFractionDate } from "../normalization/volume";
 import type { ColumnRole } from "./column-title";
 import { NAME_ROLES, type WineColumn, type WineHeader } from "./header";
 import { omitHiddenColumns } from "./hidden-columns";
@@ -74,6 +75,9 @@ export function createWineLayout(header: WineHeader, report: ImportReport): Wine
   const volumes = listColumns(listColumns("volume").length > 0 ? "volume" : "quantity");
   const pours = pairPourColumns(header.row, listColumns("price"), volumes, report);
   const unpricedVolume = pours.length === 0 ? listColumns("volume")[0] : undefined;
+  if (pours.length === 0) {
+    for (const column of columns) report.parseCell(header.row, column, assertNotFractionDate);
+  }
 
   function isImported(column: WineColumn): boolean {
     const { role } = column;

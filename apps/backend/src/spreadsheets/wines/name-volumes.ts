@@ -8,7 +8,7 @@ const MAX_NAME_CELL_LENGTH = 200;
 /** From half a bottle up, a volume in a name can be the packaging and not the pour. */
 const MIN_PACKAGING_ML = 375;
 
-const QUANTITY_SOURCE = String.raw`\p{N}{1,4}(?:[.,]\d{1,4})?\s?`;
+const QUANTITY_SOURCE = String.raw`\p{N}{1,4}(?:[.,]\d{1,4}| ½(?=\s?d))?\s?`;
 const UNIT_PATTERN = new RegExp(String.raw`(?<!\p{L})(?:${UNIT_SOURCE})(?![\p{L}'’])\.?`, "iu");
 /** One size or several, as in `0,1 / 0,2 l`, but not the year before them. A bare `1/16` can be a lot number. */
 const SIZES_PATTERN = new RegExp(

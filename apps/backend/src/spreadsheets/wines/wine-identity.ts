@@ -8,13 +8,13 @@ export function listSuppliedIdentityFields(wine: ListedFields): IdentityField[] 
   return IDENTITY_FIELDS.filter((field) => wine[field] !== undefined);
 }
 
-/** Equal for wines whose `fields` differ only in case, diacritics and spacing. */
+/** Equal for wines whose `fields` differ only in case, diacritics, spacing and a final period. */
 export function createIdentityKey(
   wine: ListedFields,
   fields: readonly IdentityField[] = IDENTITY_FIELDS,
 ): string {
   return fields
-    .map((field) => normalizeSearchText(String(wine[field])).replaceAll(" ", ""))
+    .map((field) => normalizeSearchText(String(wine[field])).replace(/ |\.$/g, ""))
     .join(" ");
 }
 

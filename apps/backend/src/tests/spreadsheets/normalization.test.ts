@@ -13,6 +13,7 @@ describe("prices", () => {
     ["1\u00a0250 Kč", { priceMinor: 125000, currency: "CZK" }],
     ["24,90 zł.", { priceMinor: 2490, currency: "PLN" }],
     ["€6.80", { priceMinor: 680, currency: "EUR" }],
+    ["1.25000E+03", { priceMinor: 125000 }],
     ["4.3499999999999996", { priceMinor: 435 }],
     ["45 Kč / 0,125 l", { priceMinor: 4500, currency: "CZK", volumeMl: 125 }],
   ])("reads %s", (text, expected) => {
@@ -24,6 +25,7 @@ describe("prices", () => {
     ["45/90", "invalid_price"],
     ["-5", "invalid_price"],
     ["23.3333", "invalid_price"],
+    ["1.25E+03", "invalid_price"],
     ["12.V", "invalid_price"],
     ["£7", "invalid_currency"],
   ])("rejects %s as %s", (text, code) => {
@@ -110,6 +112,11 @@ it("reads coordinates and rejects those of the other axis", () => {
     ["14,42", "14.42E", "−9.14", "9.14° W"].map((text) => parseCoordinate(text, "lng")),
   ).toEqual([14.42, 14.42, -9.14, -9.14]);
   expect(() => parseCoordinate("14.42E", "lat")).toThrow("lat must be in decimal degrees");
+});
+
+it("reads a coordinate with an exponent unless it has lost precision", () => {
+  expect(parseCoordinate("5,00614E+01", "lat")).toBe(50.0614);
+  expect(() => parseCoordinate("5.01E+01", "lat")).toThrow("lat must be in decimal degrees");
 });
 
 it("finds countries by code or name", () => {

@@ -185,6 +185,8 @@ describe("errors", () => {
     ["missing_price", 2, "Price", [header, "Pálava;white;150;"]],
     ["missing_price", 3, "Price", [header, "André;red;150;90", "Pálava;;;"]],
     ["ambiguous_volume", 2, "Quantity", ["Name;Colour;Quantity;Price", "Pálava;white;48;95"]],
+    ["volume_is_date", 2, "Volume", [header, "Pálava;white;2027-08-01;95"]],
+    ["volume_is_date", 1, "2016-01-01", ["Name;Colour;2016-01-01"]],
     ["missing_volume", 2, "Volume", [header, "Pálava;white;;95"]],
     ["missing_volume", 2, null, ["Name;Colour;Price", "Pálava;white;95"]],
     ["missing_volume", 2, "Price", ["Name;Colour;Price;100 ml", "Pálava;white;480;95"]],

@@ -17,9 +17,9 @@ const RIESLING: StoredWine = {
   active: true,
 };
 
-it("matches despite case, diacritics and spacing, and keeps the stored spelling", async () => {
+it("matches despite case, diacritics, spacing and a final period, and keeps the stored spelling", async () => {
   const result = await planImport(
-    ["Name;Producer;Price", "RYZLINK  rynsky;sklep ureky;4"],
+    ["Name;Producer;Price", "RYZLINK  rynsky;sklep ureky.;4"],
     [RIESLING],
   );
 

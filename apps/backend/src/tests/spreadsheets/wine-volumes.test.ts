@@ -5,6 +5,10 @@ describe("fractions", () => {
   it.each([
     ["titles", ["Víno;Barva;1/8 l;Cena ¼ l;3/4 l", "Veltlín;bílé;60;110;320"]],
     ["titles without a unit", ["Víno;Barva;⅛;1/4", "Veltlín;bílé;60;110"]],
+    [
+      "titles with millilitres",
+      ["Víno;Barva;125 ml (1/8);1 / 4 l (250 ml)", "Veltlín;bílé;60;110"],
+    ],
     ["subtitles", ["Víno;Barva;Cena;", ";;1/8;1/4", "Veltlín;bílé;60;110"]],
     ["one title", ["Víno;Barva;1/8 / 1/4 / 0,75 l", "Veltlín;bílé;60 / 110 / 320"]],
     ["cells", ["Víno;Barva;Objem;Cena", "Veltlín;bílé;1/8 l;60", ";;sklenka ¼ l;110", ";;3/4;320"]],
@@ -38,6 +42,7 @@ describe("a volume in the name", () => {
     ["Pálava 0,1 l, suché", "Pálava, suché", 100],
     ["Pálava (suché, 10 cl)", "Pálava (suché)", 100],
     ["Solaris - kieliszek 150 ml", "Solaris", 150],
+    ["Pálava 1 ½ dl", "Pálava", 150],
     ["Cuvée 3 ⅛ l", "Cuvée 3", 125],
     ["Cuvée 1 L'Ancien 1/8 l", "Cuvée 1 L'Ancien", 125],
   ])("reads %s", async (cell, name, glassMl) => {
