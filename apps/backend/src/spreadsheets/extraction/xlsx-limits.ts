@@ -10,9 +10,12 @@ const MAX_ENTRY_COUNT = 500;
 export const MAX_XML_BYTES = 20 * 1024 * 1024;
 const MAX_ADDRESSED_CELL_COUNT = 4_000_000;
 
-/** A row's opening tag, or an `r` attribute: its value, then the end of a cell that has no value. */
+/**
+ * A row's opening tag, or an `r` attribute: its value, then the end of a cell that has no value.
+ * The parser drops every attribute prefix except that of a namespace declaration, `xmlns:r`.
+ */
 const ADDRESS_PATTERN =
-  /[<:]row(?=[\s/>])|[\s:"']r\s*=\s*["']?([^"'\s>]*)(?=("(?: s="\d+")?(?: t="\w+")? ?\/>)?)/g;
+  /[<:]row(?=[\s/>])|[\s:"']r(?<![ \t\r\n]xmlns:r)\s*=\s*["']?([^"'\s>]*)(?=("(?: s="\d+")?(?: t="\w+")? ?\/>)?)/g;
 
 function unpackEntries(archive: Uint8Array): Map<string, Buffer> {
   const entries = new Map<string, Buffer>();

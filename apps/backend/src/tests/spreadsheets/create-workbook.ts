@@ -37,7 +37,7 @@ export function createWorkbook(
   const worksheets = Object.entries(sheetsByName).map(([name, rows], index) => [
     `xl/worksheets/sheet${index}.xml`,
     strToU8(
-      `<worksheet><sheetData>${typeof rows === "string" ? rows : (rows ?? []).map(formatRowXml).join("")}</sheetData>${formatMergesXml(mergedRangesByName[name])}</worksheet>`,
+      `<worksheet xmlns:r="${relationshipType}"><sheetData>${typeof rows === "string" ? rows : (rows ?? []).map(formatRowXml).join("")}</sheetData>${formatMergesXml(mergedRangesByName[name])}</worksheet>`,
     ),
   ]);
   return Buffer.from(

@@ -53,9 +53,16 @@ it.each([
   ["a value past the last row", '<row r="10002"><c r="A10002"><v>1</v></c></row>'],
   ["a value in a far column", '<row r="9000"><c r="XFD9000"><v>1</v></c></row>'],
   ["a cell that understates its row", '<row r="9000"><c r="XFD1"><v>1</v></c></row>'],
+  ["a prefixed row number", '<row x:r="9000000"/>'],
   ["a row number in exponent notation", '<row r="1e9"/>'],
 ])("refuses a small workbook with %s", async (_, sheetXml) => {
   await expect(countRows(createWorkbook({ Wines: sheetXml }))).rejects.toMatchObject(TOO_LARGE);
+});
+
+it("does not take the namespace declaration xmlns:r for an address", async () => {
+  const sheetXml = '<row xmlns:r="urn:relationships" r="1"><c r="A1"><v>1</v></c></row>';
+
+  expect(await countRows(createWorkbook({ Wines: sheetXml }))).toBe(1);
 });
 
 it("accepts formatting that extends to the end of the sheet", async () => {
