@@ -42,6 +42,8 @@ export const createClaimSchema = z
     id: createOptionalSchema(idSchema),
     venueId: createOptionalSchema(idSchema),
     venue: createOptionalSchema(newVenueSchema),
+    /** The caller's rejected claim for a new venue, which `venue` corrects. */
+    rejectedClaimId: createOptionalSchema(idSchema),
     message: claimMessageSchema,
   })
   .refine(({ venueId, venue }) => (venueId === undefined) !== (venue === undefined), {

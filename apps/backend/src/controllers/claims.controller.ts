@@ -1,6 +1,5 @@
 import {
   LIMITS,
-  submittedVenueSchema,
   type AdminClaim,
   type Claim,
   type CreateClaimInput,
@@ -11,11 +10,12 @@ import {
 import type { Repositories } from "../database/data-store";
 import type { StoreDependencies } from "../dependencies";
 import { NotFoundError, RequestError } from "../errors";
+import { toOwnClaim } from "../models/claim.model";
 import { indexById } from "../models/index-by-id";
-import type { ClaimRecord, VenueRecord } from "../models/records";
-import { createVenueRecord } from "../models/venue.model";
+import type { ClaimRecord } from "../models/records";
 import { loadAdminVenues } from "./admin-venues.controller";
 import { createRecordOnce } from "./idempotency";
+import { saveProposedVenue } from "./proposed-venues";
 import { runUserTransaction } from "./user-transaction";
 import { getPublicVenue, getVenue, lockVenue } from "./venues.controller";
 
@@ -42,15 +42,14 @@ async function assertClaimAllowed(
   }
 }
 
-async function findOrCreateClaimedVenue(
+async function resolveClaimedVenue(
   transaction: Repositories,
-  { venue: newVenue, venueId = "" }: CreateClaimInput,
+  userId: string,
+  { venue: newVenue, venueId = "", rejectedClaimId }: CreateClaimInput,
   now: Date,
-): Promise<VenueRecord> {
-  if (!newVenue) return getPublicVenue(transaction, venueId);
-  const venue = createVenueRecord(newVenue, "pending", now);
-  await transaction.venues.saveVenues([venue]);
-  return venue;
+): Promise<Pick<ClaimRecord, "venueId" | "submittedVenue">> {
+  if (newVenue) return saveProposedVenue(transaction, { userId, newVenue, rejectedClaimId }, now);
+  return { venueId: (await getPublicVenue(transaction, venueId)).id, submittedVenue: null };
 }
 
 export function createClaim(
@@ -65,13 +64,12 @@ export function createClaim(
       scope: `claim:${input.venueId ?? "new"}`,
       findRecord: transaction.claims.findClaim,
       async createRecord(id) {
-        const venue = await findOrCreateClaimedVenue(transaction, input, clock.now());
-        await assertClaimAllowed(transaction, user, venue.id);
+        const claimedVenue = await resolveClaimedVenue(transaction, user.id, input, clock.now());
+        await assertClaimAllowed(transaction, user, claimedVenue.venueId);
         const newClaim: ClaimRecord = {
           id,
           userId: user.id,
-          venueId: venue.id,
-          submittedVenue: input.venue ? submittedVenueSchema.parse(venue) : null,
+          ...claimedVenue,
           message: input.message,
           status: "pending",
           reason: null,
@@ -81,7 +79,7 @@ export function createClaim(
         return newClaim;
       },
     });
-    return { ...claim, venueName: (await getVenue(transaction, claim.venueId)).name };
+    return toOwnClaim(claim, await getVenue(transaction, claim.venueId));
   });
 }
 
@@ -95,7 +93,7 @@ export async function listOwnClaims(
   );
   const items = claims.flatMap((claim) => {
     const venue = venuesById.get(claim.venueId);
-    return venue ? { ...claim, venueName: venue.name } : [];
+    return venue ? toOwnClaim(claim, venue) : [];
   });
   return { items };
 }

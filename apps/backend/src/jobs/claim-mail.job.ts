@@ -1,6 +1,7 @@
 import { getVenue } from "../controllers/venues.controller";
 import type { BackendDependencies } from "../dependencies";
 import { renderClaimDecisionMail } from "../mail/messages";
+import { toOwnClaim } from "../models/claim.model";
 
 /** Sends nothing if the claimant has deleted their account since the decision. */
 export async function sendClaimDecisionMail(
@@ -11,6 +12,6 @@ export async function sendClaimDecisionMail(
   if (!claim) return;
   const [claimant] = await dataStore.users.listUsers([claim.userId]);
   if (!claimant) return;
-  const { name: venueName } = await getVenue(dataStore, claim.venueId);
-  await mailSender.send(await renderClaimDecisionMail(claimant, { ...claim, venueName }, config));
+  const venue = await getVenue(dataStore, claim.venueId);
+  await mailSender.send(await renderClaimDecisionMail(claimant, toOwnClaim(claim, venue), config));
 }

@@ -13,7 +13,7 @@ import { ClaimMessageField } from "./ClaimMessageField";
 const formSchema = z.object({ venue: venueContactSchema, message: claimMessageSchema });
 
 type NewVenueClaimFormProps = {
-  /** Prefills the form. */
+  /** The claim to correct; it prefills the form. */
   rejectedClaim?: Claim;
 };
 
@@ -27,7 +27,8 @@ export function NewVenueClaimForm({ rejectedClaim }: NewVenueClaimFormProps): Re
     },
     validationLogic: revalidateLogic(),
     validators: { onDynamic: formSchema },
-    onSubmit: ({ value }) => mutation.mutate(formSchema.parse(value)),
+    onSubmit: ({ value }) =>
+      mutation.mutate({ ...formSchema.parse(value), rejectedClaimId: rejectedClaim?.id }),
   });
 
   return (

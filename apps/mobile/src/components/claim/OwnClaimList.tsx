@@ -11,11 +11,17 @@ import { useOwnClaimsQuery } from "@/hooks/claims/use-claims";
 import { usePullToRefresh } from "@/hooks/use-pull-to-refresh";
 import { OwnClaimCard } from "./OwnClaimCard";
 
-/** A new venue gets another ID when it is submitted again, so a later claim is matched by name. */
-function canResubmitClaim({ status, venueName, createdAt }: Claim, claims: Claim[]): boolean {
+/** A later claim with the same `venueId` or `venueName` supersedes a rejected one. */
+function canResubmitClaim(
+  { status, venueId, venueName, createdAt }: Claim,
+  claims: Claim[],
+): boolean {
   return (
     status === "rejected" &&
-    !claims.some((claim) => claim.venueName === venueName && claim.createdAt > createdAt)
+    !claims.some(
+      (claim) =>
+        (claim.venueId === venueId || claim.venueName === venueName) && claim.createdAt > createdAt,
+    )
   );
 }
 

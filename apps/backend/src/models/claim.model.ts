@@ -1,0 +1,8 @@
+import type { Claim } from "@decivino/validators";
+import type { ClaimRecord, VenueRecord } from "./records";
+
+/** The claimant's view. Until approval, a new venue has the name that this claim submitted. */
+export function toOwnClaim(claim: ClaimRecord, venue: VenueRecord): Claim {
+  const { name } = claim.status === "approved" ? venue : (claim.submittedVenue ?? venue);
+  return { ...claim, venueName: name };
+}
