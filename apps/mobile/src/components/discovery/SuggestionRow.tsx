@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { Text, TouchableRipple } from "react-native-paper";
+import { Text } from "react-native-paper";
+import { PressableRow } from "@/components/controls/PressableRow";
 import { Icon } from "@/components/Icon";
 import { SecondaryText } from "@/components/SecondaryText";
 import { useColors } from "@/hooks/use-colors";
@@ -30,8 +31,8 @@ export function SuggestionRow({
   const colors = useColors();
 
   return (
-    <TouchableRipple role="button" onPress={() => onPress()}>
-      <View style={styles.row}>
+    <PressableRow
+      leading={
         <View style={[styles.thumbnail, { backgroundColor: colors.primaryContainer }]}>
           {typeof thumbnail === "string" ? (
             <Icon source={thumbnail} size={22} color={colors.primary} />
@@ -39,30 +40,25 @@ export function SuggestionRow({
             thumbnail
           )}
         </View>
-        <View style={styles.texts}>
-          <Text variant={titleVariant} numberOfLines={2}>
-            {title}
-          </Text>
-          {description !== undefined && (
-            <SecondaryText variant="bodySmall" numberOfLines={2}>
-              {description}
-            </SecondaryText>
-          )}
-        </View>
-        {trailingText !== undefined && <Text variant="labelMedium">{trailingText}</Text>}
-      </View>
-    </TouchableRipple>
+      }
+      trailing={trailingText !== undefined && <Text variant="labelMedium">{trailingText}</Text>}
+      style={styles.row}
+      onPress={onPress}
+    >
+      <Text variant={titleVariant} numberOfLines={2}>
+        {title}
+      </Text>
+      {description !== undefined && (
+        <SecondaryText variant="bodySmall" numberOfLines={2}>
+          {description}
+        </SecondaryText>
+      )}
+    </PressableRow>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: SPACING.md,
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.sm,
-  },
+  row: { paddingVertical: SPACING.sm },
   thumbnail: {
     width: THUMBNAIL_SIZE,
     height: THUMBNAIL_SIZE,
@@ -71,5 +67,4 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.control,
     overflow: "hidden",
   },
-  texts: { flex: 1 },
 });

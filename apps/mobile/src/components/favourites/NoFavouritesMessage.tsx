@@ -1,9 +1,8 @@
-import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ActionButton } from "@/components/controls/ActionButton";
 import { ScrollContent } from "@/components/layout/ScrollContent";
-import { StatusMessage } from "@/components/status/StatusMessage";
+import { EmptyCollectionMessage } from "@/components/status/EmptyCollectionMessage";
 import { useCurrentUser } from "@/stores/session-store";
 import { promptSignIn } from "@/stores/sign-in-prompt-store";
 
@@ -13,15 +12,12 @@ export function NoFavouritesMessage(): ReactElement {
 
   return (
     <ScrollContent>
-      <StatusMessage
+      <EmptyCollectionMessage
         icon="heart-outline"
         title={t("favourites.empty")}
         message={t("favourites.emptyHint")}
+        searchTarget="venues"
       >
-        <ActionButton
-          label={t("favourites.findVenues")}
-          onPress={() => router.navigate("/(tabs)/(discover)")}
-        />
         {!user && (
           <ActionButton
             mode="text"
@@ -29,7 +25,7 @@ export function NoFavouritesMessage(): ReactElement {
             onPress={() => void promptSignIn()}
           />
         )}
-      </StatusMessage>
+      </EmptyCollectionMessage>
     </ScrollContent>
   );
 }

@@ -3,11 +3,10 @@ import { router } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { ActionButton } from "@/components/controls/ActionButton";
 import { PagedList } from "@/components/layout/PagedList";
 import { WineRatingSheet } from "@/components/rating/WineRatingSheet";
+import { EmptyCollectionMessage } from "@/components/status/EmptyCollectionMessage";
 import { Notice } from "@/components/status/Notice";
-import { StatusMessage } from "@/components/status/StatusMessage";
 import { useOwnRatingsQuery } from "@/hooks/account/use-own-ratings-query";
 import { SPACING } from "@/lib/theme";
 import { useIsOffline } from "@/stores/connectivity-store";
@@ -35,16 +34,12 @@ export function OwnRatingList(): ReactElement {
         query={query}
         renderItem={({ item }) => <OwnRatingListItem rating={item} onEdit={editRating} />}
         emptyMessage={
-          <StatusMessage
+          <EmptyCollectionMessage
             icon="star-outline"
             title={t("profile.ratings.empty")}
             message={t("profile.ratings.emptyHint")}
-          >
-            <ActionButton
-              label={t("profile.ratings.findWines")}
-              onPress={() => router.navigate("/wines")}
-            />
-          </StatusMessage>
+            searchTarget="wines"
+          />
         }
       />
       {editedRating && (

@@ -1,12 +1,10 @@
-import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { ActionButton } from "@/components/controls/ActionButton";
 import { CardList } from "@/components/layout/CardList";
+import { EmptyCollectionMessage } from "@/components/status/EmptyCollectionMessage";
 import { Notice } from "@/components/status/Notice";
 import { QueryBoundary } from "@/components/status/QueryBoundary";
-import { StatusMessage } from "@/components/status/StatusMessage";
 import { useSavedVenuesQuery } from "@/hooks/account/use-saved-venues";
 import { useVenueRemoval } from "@/hooks/account/use-venue-removal";
 import { usePullToRefresh } from "@/hooks/use-pull-to-refresh";
@@ -28,16 +26,12 @@ export function SubscriptionList(): ReactElement {
     <Notice icon="bell-off-outline" message={t("notifications.disabled")} />
   );
   const emptyMessage = (
-    <StatusMessage
+    <EmptyCollectionMessage
       icon="calendar-heart"
       title={t("subscriptions.empty")}
       message={t("subscriptions.emptyHint")}
-    >
-      <ActionButton
-        label={t("favourites.findVenues")}
-        onPress={() => router.navigate("/(tabs)/(discover)")}
-      />
-    </StatusMessage>
+      searchTarget="venues"
+    />
   );
 
   return (

@@ -3,7 +3,8 @@ import type { OpeningInterval } from "@decivino/validators";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { Text, TouchableRipple } from "react-native-paper";
+import { Text } from "react-native-paper";
+import { PressableRow } from "@/components/controls/PressableRow";
 import { Icon } from "@/components/Icon";
 import { SecondaryText } from "@/components/SecondaryText";
 import { useColors } from "@/hooks/use-colors";
@@ -22,41 +23,35 @@ export function DayRow({ hours, weekday, onPress }: DayRowProps): ReactElement {
   const intervals = getWeekdayIntervals(hours, weekday);
 
   return (
-    <TouchableRipple role="button" onPress={onPress}>
-      <View style={styles.row}>
-        <View style={[styles.texts, !hasLargeText && styles.columns]}>
-          <Text variant="bodyLarge" style={!hasLargeText && styles.day}>
-            {capitalizeFirstLetter(formatWeekday(weekday, "weekdayLong", language))}
-          </Text>
-          <View style={!hasLargeText && styles.intervals}>
-            {intervals.map((interval, index) => (
-              <View key={index}>
-                <Text variant="bodyLarge">{`${interval.opens}–${interval.closes}`}</Text>
-                <OverlapError hours={hours} interval={interval} />
-              </View>
-            ))}
-            {intervals.length === 0 && (
-              <SecondaryText variant="bodyLarge">
-                {t(hours.length === 0 ? "operator.hours.notSet" : "vocabulary.openStatus.closed")}
-              </SecondaryText>
-            )}
-          </View>
+    <PressableRow
+      trailing={<Icon source="pencil-outline" size={20} color={colors.outline} />}
+      style={styles.row}
+      onPress={onPress}
+    >
+      <View style={!hasLargeText && styles.columns}>
+        <Text variant="bodyLarge" style={!hasLargeText && styles.day}>
+          {capitalizeFirstLetter(formatWeekday(weekday, "weekdayLong", language))}
+        </Text>
+        <View style={!hasLargeText && styles.intervals}>
+          {intervals.map((interval, index) => (
+            <View key={index}>
+              <Text variant="bodyLarge">{`${interval.opens}–${interval.closes}`}</Text>
+              <OverlapError hours={hours} interval={interval} />
+            </View>
+          ))}
+          {intervals.length === 0 && (
+            <SecondaryText variant="bodyLarge">
+              {t(hours.length === 0 ? "operator.hours.notSet" : "vocabulary.openStatus.closed")}
+            </SecondaryText>
+          )}
         </View>
-        <Icon source="pencil-outline" size={20} color={colors.outline} />
       </View>
-    </TouchableRipple>
+    </PressableRow>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: SPACING.sm,
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.md,
-  },
-  texts: { flex: 1 },
+  row: { gap: SPACING.sm },
   columns: { flexDirection: "row", alignItems: "center", gap: SPACING.sm },
   day: { flex: 1 },
   intervals: { flex: 1.15 },

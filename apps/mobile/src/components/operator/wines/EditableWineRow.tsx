@@ -4,7 +4,8 @@ import { router } from "expo-router";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { Text, TouchableRipple } from "react-native-paper";
+import { Text } from "react-native-paper";
+import { PressableRow } from "@/components/controls/PressableRow";
 import { SecondaryText } from "@/components/SecondaryText";
 import { WineGlassIcon } from "@/components/wine/WineGlassIcon";
 import { useColors } from "@/hooks/use-colors";
@@ -25,35 +26,22 @@ export function EditableWineRow({ wine, isDimmed, trailing }: EditableWineRowPro
   ];
 
   return (
-    <TouchableRipple
-      role="button"
+    <PressableRow
+      leading={<WineGlassIcon wine={wine} />}
+      trailing={trailing !== undefined && <View style={styles.trailing}>{trailing}</View>}
+      style={styles.row}
       onPress={() => router.push(`/operator/${wine.venueId}/wines/${wine.id}`)}
     >
-      <View style={styles.row}>
-        <WineGlassIcon wine={wine} />
-        <View style={styles.details}>
-          <Text variant="titleMedium" style={isDimmed && { color: colors.onSurfaceVariant }}>
-            {formatWineTitle(wine, t)}
-          </Text>
-          {wine.producer !== "" && (
-            <SecondaryText variant="bodySmall">{wine.producer}</SecondaryText>
-          )}
-          <SecondaryText variant="bodySmall">{attributes.join(" · ")}</SecondaryText>
-        </View>
-        {trailing !== undefined && <View style={styles.trailing}>{trailing}</View>}
-      </View>
-    </TouchableRipple>
+      <Text variant="titleMedium" style={isDimmed && { color: colors.onSurfaceVariant }}>
+        {formatWineTitle(wine, t)}
+      </Text>
+      {wine.producer !== "" && <SecondaryText variant="bodySmall">{wine.producer}</SecondaryText>}
+      <SecondaryText variant="bodySmall">{attributes.join(" · ")}</SecondaryText>
+    </PressableRow>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: SPACING.md,
-    paddingLeft: SPACING.lg,
-    paddingVertical: SPACING.md,
-  },
-  details: { flex: 1 },
+  row: { paddingRight: 0 },
   trailing: { paddingRight: SPACING.lg },
 });
