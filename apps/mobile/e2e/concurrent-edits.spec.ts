@@ -1,6 +1,7 @@
 import type { Page } from "@playwright/test";
 import { expect, test } from "./support/fixtures";
 import { getButton } from "./support/locators";
+import { typeTime } from "./support/pickers";
 
 async function saveForm(page: Page) {
   const response = page.waitForResponse((response) => response.request().method() === "PATCH");
@@ -47,4 +48,64 @@ test("each console form keeps what another operator changed in its other fields"
   await getButton(page, "Add a closure").click();
   await otherOperator.updateVenue(id, { hours });
   expect(await saveForm(page)).toMatchObject({ hours, closedDateRanges: [expect.anything()] });
+});
+
+test("the hours form keeps another operator's weekday and closure", async ({
+  app,
+  backend,
+  page,
+}) => {
+  const { id } = await backend.getVenueByName("Třetí deci");
+  const { operator: otherOperator } = await backend.signIn("admin");
+  const monday = { weekday: 1, opens: "16:00", closes: "23:00", closed: false };
+  const tuesday = { ...monday, weekday: 2 };
+  const closure = { startDate: "2090-01-01", endDate: "2090-01-02" };
+  await otherOperator.updateVenue(id, { hours: [monday], closedDateRanges: [] });
+
+  await app.openPath(`/operator/${id}/hours`, { login: "operator" });
+  await getButton(page, /^Monday/).click();
+  await typeTime(page.getByLabel("Opens"), "1730");
+  await getButton(page, "Apply").click();
+  await getButton(page, "Add a closure").click();
+  await otherOperator.updateVenue(id, { hours: [monday, tuesday], closedDateRanges: [closure] });
+
+  expect(await saveForm(page)).toMatchObject({
+    hours: [{ ...monday, opens: "17:30" }, tuesday],
+    closedDateRanges: [expect.anything(), closure],
+  });
+});
+
+test("the wine form refuses a conflicting pour, also after a refetch, and merges a different one", async ({
+  app,
+  backend,
+  page,
+}) => {
+  const { id, wines } = await backend.getVenueByName("Třetí deci");
+  const { operator: otherOperator } = await backend.signIn("admin");
+  const wineId = wines.find(({ name }) => name === "Champagne Brut Tradition")!.id;
+  const wineRow = getButton(page, /^Champagne Brut Tradition/);
+  const bottle = { glassMl: 750, priceMinor: 90_000 };
+  const repricedBottle = { ...bottle, priceMinor: 92_000 };
+  const carafe = { glassMl: 500, priceMinor: 60_000 };
+  await otherOperator.updateWine(wineId, { extraPours: [bottle] });
+  const priceInput = page.getByLabel("Price").nth(1);
+
+  await app.openPath(`/operator/${id}/wines`, { login: "operator" });
+  await wineRow.click();
+  await priceInput.fill("950");
+  await otherOperator.updateWine(wineId, { extraPours: [repricedBottle] });
+  await otherOperator.updateVenue(id, { name: "Čtvrté deci" });
+  await saveForm(page);
+  await expect(page.getByText("Someone else has made a change")).toBeVisible();
+  await expect(page.getByText("Čtvrté deci").last()).toBeVisible();
+  await expect(priceInput).toHaveValue("950");
+  expect(await saveForm(page)).toMatchObject({ error: { code: "edit_conflict" } });
+
+  await getButton(page, "Back").click();
+  await getButton(page, /^Discard/).click();
+  await wineRow.click();
+  await expect(priceInput).toHaveValue("920");
+  await priceInput.fill("950");
+  await otherOperator.updateWine(wineId, { extraPours: [repricedBottle, carafe] });
+  expect((await saveForm(page)).extraPours).toEqual([{ ...bottle, priceMinor: 95_000 }, carafe]);
 });

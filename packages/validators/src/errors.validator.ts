@@ -11,6 +11,7 @@ export const ERROR_STATUS_BY_CODE = {
   own_venue_rating: 403,
   not_found: 404,
   id_conflict: 409,
+  edit_conflict: 409,
   already_operator: 409,
   claim_exists: 409,
   claim_limit_reached: 409,

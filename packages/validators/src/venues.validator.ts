@@ -83,12 +83,21 @@ export const newVenueSchema = z.object({
 });
 export type NewVenue = z.output<typeof newVenueSchema>;
 
-export const updateVenueSchema = newVenueSchema
+const venueChangesSchema = newVenueSchema
   .extend({
     description: createMultilineTextSchema(LIMITS.descriptionLength),
     hours: openingHoursInputSchema,
     closedDateRanges: closedDateRangesInputSchema,
   })
   .partial();
+export type VenueChanges = z.output<typeof venueChangesSchema>;
+
+const { hours, closedDateRanges } = openingScheduleSchema.shape;
+
+/** A list sent with the `previous` value that it was edited from is merged, not replaced. */
+export const updateVenueSchema = venueChangesSchema.extend({
+  previousHours: hours.max(LIMITS.openingIntervalCount).optional(),
+  previousClosedDateRanges: closedDateRanges.max(LIMITS.closedDateRangeCount).optional(),
+});
 export type UpdateVenueRequest = z.input<typeof updateVenueSchema>;
 export type UpdateVenueInput = z.output<typeof updateVenueSchema>;

@@ -104,5 +104,8 @@ export const createWineSchema = wineFieldsSchema
 export type CreateWineRequest = z.input<typeof createWineSchema>;
 export type CreateWineInput = z.output<typeof createWineSchema>;
 
-export const updateWineSchema = wineFieldsSchema.partial();
+/** With `previousExtraPours`, the value that it was edited from, `extraPours` is merged, not replaced. */
+export const updateWineSchema = wineFieldsSchema
+  .extend({ previousExtraPours: shape.extraPours })
+  .partial();
 export type UpdateWineInput = z.output<typeof updateWineSchema>;

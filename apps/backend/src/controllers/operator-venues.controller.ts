@@ -1,12 +1,15 @@
-import type {
-  List,
-  OperatorVenue,
-  OperatorVenueSummary,
-  UpdateVenueInput,
-  User,
+import {
+  closedDateRangesInputSchema,
+  openingHoursInputSchema,
+  type List,
+  type OperatorVenue,
+  type OperatorVenueSummary,
+  type UpdateVenueInput,
+  type User,
 } from "@decivino/validators";
 import type { Repositories } from "../database/data-store";
 import type { StoreDependencies } from "../dependencies";
+import { mergeListEdit } from "../models/list-merge";
 import { applyVenueChanges, toVenueProfile, toVenueSummary } from "../models/venue.model";
 import { getVenue, lockVenue } from "./venues.controller";
 import { saveWineListChanges } from "./wines.controller";
@@ -36,11 +39,29 @@ export async function getOperatorVenue(
 export function updateVenue(
   { dataStore, clock }: StoreDependencies,
   venueId: string,
-  changes: UpdateVenueInput,
+  { previousHours, previousClosedDateRanges, ...changes }: UpdateVenueInput,
 ): Promise<OperatorVenue> {
   return dataStore.runTransaction(async (transaction) => {
     const venue = await lockVenue(transaction, venueId);
-    await transaction.venues.saveVenues([applyVenueChanges(venue, changes, clock.now())]);
+    const hours = mergeListEdit({
+      fieldName: "hours",
+      schema: openingHoursInputSchema,
+      getKey: ({ weekday }) => `weekday ${weekday}`,
+      storedItems: venue.hours,
+      submittedItems: changes.hours,
+      previousItems: previousHours,
+    });
+    const closedDateRanges = mergeListEdit({
+      fieldName: "closedDateRanges",
+      schema: closedDateRangesInputSchema,
+      getKey: ({ startDate, endDate }) => `${startDate}/${endDate}`,
+      storedItems: venue.closedDateRanges,
+      submittedItems: changes.closedDateRanges,
+      previousItems: previousClosedDateRanges,
+    });
+    await transaction.venues.saveVenues([
+      applyVenueChanges(venue, { ...changes, hours, closedDateRanges }, clock.now()),
+    ]);
     return getOperatorVenue(transaction, venueId);
   });
 }

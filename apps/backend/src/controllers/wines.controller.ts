@@ -1,6 +1,7 @@
 import {
   hasDistinctPourVolumes,
   LIMITS,
+  wineFieldsSchema,
   type CreateWineInput,
   type UpdateWineInput,
   type Wine,
@@ -9,6 +10,7 @@ import {
 import type { Repositories } from "../database/data-store";
 import type { StoreDependencies } from "../dependencies";
 import { InvalidFieldError, NotFoundError, RequestError } from "../errors";
+import { mergeListEdit } from "../models/list-merge";
 import type { VenueRecord, WineRecord } from "../models/records";
 import { toVenueSummary } from "../models/venue.model";
 import { createWineRecord } from "../models/wine.model";
@@ -85,13 +87,22 @@ export function createWine(
 export function updateWine(
   { dataStore, clock }: StoreDependencies,
   wineId: string,
-  changes: UpdateWineInput,
+  { previousExtraPours, ...changes }: UpdateWineInput,
 ): Promise<Wine> {
   return dataStore.runTransaction(async (transaction) => {
     const { venueId } = await getWine(transaction, wineId);
     const venue = await lockVenue(transaction, venueId);
     // Read again: another edit may have committed while this one waited for the lock.
-    const wine = { ...(await getWine(transaction, wineId)), ...changes };
+    const storedWine = await getWine(transaction, wineId);
+    const extraPours = mergeListEdit({
+      fieldName: "extraPours",
+      schema: wineFieldsSchema.shape.extraPours,
+      getKey: ({ glassMl }) => `glassMl ${glassMl}`,
+      storedItems: storedWine.extraPours,
+      submittedItems: changes.extraPours,
+      previousItems: previousExtraPours,
+    });
+    const wine = { ...storedWine, ...changes, extraPours };
     if (!hasDistinctPourVolumes(wine)) {
       throw new InvalidFieldError("extraPours", "glassMl must differ between all pours of a wine");
     }

@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 import {
   MIN_VENUE_RATING_COUNT,
   type NewVenue,
-  type UpdateVenueInput,
+  type VenueChanges,
   type VenueDetail,
   type VenueStatus,
   type VenueSummary,
@@ -40,7 +40,7 @@ function parsePhone(
 /** Derives the time zone and the E.164 phone number. Throws a `InvalidFieldError` on `phone` or `country`. */
 export function applyVenueChanges(
   venue: Omit<VenueRecord, "timeZone" | "formattedPhone" | "updatedAt">,
-  changes: UpdateVenueInput,
+  changes: VenueChanges,
   now: Date,
 ): VenueRecord {
   const merged = { ...venue, ...changes };
@@ -53,7 +53,7 @@ export function applyVenueChanges(
 }
 
 export function createVenueRecord(
-  fields: NewVenue & UpdateVenueInput,
+  fields: NewVenue & VenueChanges,
   status: VenueStatus,
   now: Date,
 ): VenueRecord {

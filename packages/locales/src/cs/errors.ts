@@ -8,6 +8,8 @@ export const errors = {
   own_venue_rating: "Vlastní podnik ani jeho vína hodnotit nemůžete.",
   not_found: "Tato položka už není k dispozici.",
   id_conflict: "Uložení se nezdařilo. Otevřete formulář znovu a zkuste to ještě jednou.",
+  edit_conflict:
+    "Někdo jiný mezitím uložil změnu, která je v rozporu s tou vaší. Otevřete formulář znovu a své úpravy zopakujte.",
   already_operator: "Tento podnik už spravujete.",
   claim_exists: "Vaši žádost o správu tohoto podniku už posuzujeme.",
   claim_limit_reached: "Máte příliš mnoho nevyřízených žádostí. Počkejte, než je posoudíme.",

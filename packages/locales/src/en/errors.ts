@@ -8,6 +8,8 @@ export const errors = {
   own_venue_rating: "You can’t rate your own venue or its wines.",
   not_found: "That is no longer available.",
   id_conflict: "That couldn’t be saved. Reopen the form and try again.",
+  edit_conflict:
+    "Someone else has made a change that clashes with yours. Reopen the form to see it, then make your changes again.",
   already_operator: "You already run this venue.",
   claim_exists: "Your request for this venue is already being reviewed.",
   claim_limit_reached: "You have too many open requests. Wait until we’ve reviewed them.",

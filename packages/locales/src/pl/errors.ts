@@ -8,6 +8,8 @@ export const errors = {
   own_venue_rating: "Nie możesz oceniać własnego lokalu ani jego win.",
   not_found: "Ta pozycja nie jest już dostępna.",
   id_conflict: "Nie udało się zapisać. Otwórz formularz jeszcze raz i spróbuj ponownie.",
+  edit_conflict:
+    "W międzyczasie zapisano inną zmianę, która koliduje z Twoją. Otwórz formularz ponownie i wprowadź swoje zmiany jeszcze raz.",
   already_operator: "Już zarządzasz tym lokalem.",
   claim_exists: "Twój wniosek dotyczący tego lokalu jest już rozpatrywany.",
   claim_limit_reached: "Masz zbyt wiele oczekujących wniosków. Poczekaj, aż je rozpatrzymy.",

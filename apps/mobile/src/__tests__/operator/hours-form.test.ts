@@ -51,6 +51,8 @@ describe("convertToHoursFormValues", () => {
     expect(convertToHoursFormValues({ hours: HOURS, closedDateRanges }, "2030-01-10")).toEqual({
       hours: HOURS,
       closedDateRanges: closedDateRanges.slice(1),
+      previousHours: HOURS,
+      previousClosedDateRanges: closedDateRanges,
     });
   });
 });

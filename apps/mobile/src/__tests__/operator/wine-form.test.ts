@@ -34,7 +34,10 @@ describe("wineFormSchema", () => {
   it.each(["cs", "pl", "en"] as const)(
     "returns an untouched wine's fields without active in %s",
     (language) => {
-      expect(wineFormSchema.parse(convertToWineFormValues(WINE, language))).toEqual(FIELDS);
+      expect(wineFormSchema.parse(convertToWineFormValues(WINE, language))).toEqual({
+        ...FIELDS,
+        previousExtraPours: FIELDS.extraPours,
+      });
     },
   );
 

@@ -3,7 +3,7 @@ import { useMutation, type UseMutationResult } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 import { useAppRuntime } from "@/hooks/use-app-runtime";
 import { showToast } from "@/stores/toast-store";
-import { updateCachedVenue } from "./use-operator-venue";
+import { refetchVenueOnConflict, updateCachedVenue } from "./use-operator-venue";
 
 export function useUpdateVenueMutation(
   venueId: string,
@@ -18,6 +18,7 @@ export function useUpdateVenueMutation(
       updateCachedVenue(queryClient, venue.id, () => venue);
       showToast(t("common.saved"));
     },
+    onError: (error) => refetchVenueOnConflict(queryClient, venueId, error),
   });
 }
 

@@ -16,6 +16,7 @@ import { showToast } from "@/stores/toast-store";
 import {
   getOperatorVenueQueryKey,
   OPERATOR_KEY_PREFIX,
+  refetchVenueOnConflict,
   updateCachedVenue,
 } from "./use-operator-venue";
 
@@ -54,6 +55,7 @@ export function useSaveWineMutation(
       cacheWine(queryClient, wine);
       showToast(t("operator.wineForm.saved", { name: wine.name }));
     },
+    onError: (error) => refetchVenueOnConflict(queryClient, venueId, error),
   });
 }
 

@@ -1,12 +1,11 @@
 import { addDays, getWeekdayIntervals } from "@decivino/common";
 import {
-  closedDateRangesInputSchema,
-  openingHoursInputSchema,
   parseTimeOfDay,
+  updateVenueSchema,
   type OpeningInterval,
   type OpeningSchedule,
 } from "@decivino/validators";
-import { z } from "zod";
+import type { z } from "zod";
 import { formatTimeOfDay, isValidTime } from "@/lib/time/time-of-day";
 
 export type TimeRange = Pick<OpeningInterval, "opens" | "closes">;
@@ -15,10 +14,15 @@ type HoursFormValues = Omit<OpeningSchedule, "timeZone">;
 const EVENING_RANGE: TimeRange = { opens: "16:00", closes: "23:00" };
 const LUNCH_RANGE: TimeRange = { opens: "11:00", closes: "14:00" };
 
-export const hoursFormSchema = z.object({
-  hours: openingHoursInputSchema,
-  closedDateRanges: closedDateRangesInputSchema,
-});
+/** The `previous` lists are form values, so that a refetch cannot change them once editing starts. */
+export const hoursFormSchema = updateVenueSchema
+  .pick({
+    hours: true,
+    closedDateRanges: true,
+    previousHours: true,
+    previousClosedDateRanges: true,
+  })
+  .required();
 
 /** Drops closures that are over. Yesterday's stays, because it cancels hours that end today. */
 export function convertToHoursFormValues(
@@ -29,6 +33,8 @@ export function convertToHoursFormValues(
   return {
     hours,
     closedDateRanges: closedDateRanges.filter(({ endDate }) => endDate >= yesterday),
+    previousHours: hours,
+    previousClosedDateRanges: closedDateRanges,
   };
 }
 

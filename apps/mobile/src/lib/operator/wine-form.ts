@@ -52,6 +52,8 @@ export const wineFormSchema = wineFieldsSchema
     ...pourFormSchema.shape,
     vintage: vintageTextSchema,
     extraPours: z.array(pourFormSchema),
+    /** A form value, so that a refetch cannot change it once editing starts. */
+    previousExtraPours: wineFieldsSchema.shape.extraPours,
   })
   .refine(hasDistinctPourVolumes, {
     path: ["glassMl"],
@@ -71,6 +73,7 @@ export const EMPTY_WINE: WineFormValues = {
   sparkling: false,
   currency: "EUR",
   extraPours: [],
+  previousExtraPours: [],
   description: "",
 };
 
@@ -102,5 +105,6 @@ export function convertToWineFormValues(wine: Wine, language: Language): WineFor
     ...formatPour(wine),
     vintage: String(wine.vintage ?? ""),
     extraPours: wine.extraPours.map(formatPour),
+    previousExtraPours: wine.extraPours,
   };
 }

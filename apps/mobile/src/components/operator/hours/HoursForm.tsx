@@ -19,7 +19,13 @@ export function HoursForm({ venue }: HoursFormProps): ReactElement {
     defaultValues: convertToHoursFormValues(venue, today),
     validationLogic: revalidateLogic(),
     validators: { onDynamic: hoursFormSchema },
-    onSubmit: ({ value, formApi }) => mutation.mutate(pickEditedFields(formApi.state, value)),
+    onSubmit: ({ value, formApi }) =>
+      mutation.mutate(
+        pickEditedFields(formApi.state, value, {
+          previousHours: ["hours"],
+          previousClosedDateRanges: ["closedDateRanges"],
+        }),
+      ),
   });
 
   return (

@@ -31,7 +31,10 @@ export function WineForm({ venue, wine }: WineFormProps): ReactElement {
     validators: { onDynamic: wineFormSchema },
     onSubmit({ value, formApi }) {
       const fields = wineFormSchema.parse(value);
-      mutation.mutate({ fields, editedFields: pickEditedFields(formApi.state, fields) });
+      const editedFields = pickEditedFields(formApi.state, fields, {
+        previousExtraPours: ["extraPours"],
+      });
+      mutation.mutate({ fields, editedFields });
     },
   });
   const colourChoices = WINE_COLOURS.map((value) => ({
