@@ -46,15 +46,13 @@ const getGrapeNames = memoizeFunction(() => {
   );
 });
 
-const getStoredVarietyNames = memoizeFunction((varietyIndex: number) =>
-  getGrapeNames()
-    .filter((name) => name.varietyIndex === varietyIndex)
-    .map(({ words }) => joinWords(words)),
+/** Each matches the stored form of one variety's names, which contain no special character. */
+const getVarietyPatterns = memoizeFunction(() =>
+  GRAPE_VARIETIES.map((_, index) => {
+    const names = getGrapeNames().filter(({ varietyIndex }) => varietyIndex === index);
+    return new RegExp(names.map(({ words }) => joinWords(words)).join("|"));
+  }),
 );
-
-function containsVariety(searchText: string, varietyIndex: number): boolean {
-  return getStoredVarietyNames(varietyIndex).some((name) => searchText.includes(name));
-}
 
 function hasWordWithPrefix(words: string[], prefix: string): boolean {
   return words.some((word) => word.startsWith(prefix));
@@ -85,13 +83,14 @@ export function buildWineSearchText({
 
 /** Returns the indexes of the grape varieties that a result of `buildWineSearchText` names. */
 export function listVarietyIndexes(searchText: string): number[] {
-  return [...GRAPE_VARIETIES.keys()].filter((index) => containsVariety(searchText, index));
+  const patterns = getVarietyPatterns();
+  return [...patterns.keys()].filter((index) => patterns[index]?.test(searchText));
 }
 
 export function matchesWineQueryTerm(searchText: string, term: WineQueryTerm): boolean {
   return (
     searchText.includes(term.text) ||
-    term.varietyIndexes.some((index) => containsVariety(searchText, index))
+    term.varietyIndexes.some((index) => getVarietyPatterns()[index]?.test(searchText))
   );
 }
 
