@@ -6,6 +6,12 @@ import { RequestError } from "../errors";
 /** With the query timeout, this stays below the app's 10 s request timeout. */
 const DEFAULT_CONNECTION_TIMEOUT_MS = 5000;
 
+/**
+ * A new connection has to plan its statements again. The timeout stays below the four minutes after
+ * which some gateways drop an idle connection silently.
+ */
+const IDLE_CONNECTION_TIMEOUT_MS = 180_000;
+
 /** SQLSTATE prefixes: connection, idle transaction, rollback, resources, operator intervention. */
 const TRANSIENT_ERROR_PATTERN = /^(08|25P03|40|53|57)/;
 
@@ -58,6 +64,7 @@ export function createConnectionPool({
     connectionString: databaseUrl,
     max: poolSize,
     connectionTimeoutMillis: connectionTimeoutMs,
+    idleTimeoutMillis: IDLE_CONNECTION_TIMEOUT_MS,
     query_timeout: queryTimeoutMs,
     // The server-side timeouts release the locks of a client that has timed out or vanished.
     statement_timeout: queryTimeoutMs,
