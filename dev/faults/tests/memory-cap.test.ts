@@ -17,15 +17,10 @@ import * as uploads from "./support/uploads";
 const MEMORY_CAP_KIB = 512 * 1024;
 
 /**
- * The allocator setting of docs/deployment.md, and RLIMIT_DATA, past which the kernel refuses
- * writable memory. It does not count mapped files, so the peak resident size is checked as well.
+ * Sets RLIMIT_DATA, past which the kernel refuses writable memory. It does not count mapped files,
+ * so the peak resident size is checked as well.
  */
-const COMMAND_PREFIX = [
-  "env",
-  "MALLOC_MMAP_THRESHOLD_=131072",
-  "prlimit",
-  `--data=${MEMORY_CAP_KIB * 1024}`,
-];
+const COMMAND_PREFIX = ["prlimit", `--data=${MEMORY_CAP_KIB * 1024}`];
 
 const it = baseTest.extend<{ backend: BackendProcess }>({
   backend: async ({ deployment }, provide) =>
