@@ -1,11 +1,12 @@
 import { errorResponseSchema, LIMITS } from "@decivino/validators";
 import type { RouteConfig } from "@hono/zod-openapi";
 import type { Context, MiddlewareHandler } from "hono";
-import type { z } from "zod";
+import { z } from "zod";
 import type { ActiveSession } from "../controllers/sessions.controller";
 import type { BackendDependencies } from "../dependencies";
 import type { App, AppContext, AppEnvironment } from "../http/app-context";
 import { createJsonResponse, createResponse } from "../http/responses";
+import { createParameterParser } from "../http/url-parameters";
 import {
   createAccessMiddleware,
   type AccessLevel,
@@ -111,7 +112,7 @@ function createMiddleware(
 
 function serializeResult(
   context: AppContext,
-  { response, status }: RouteDeclaration,
+  { response, status }: Pick<RouteDeclaration, "response" | "status">,
   result: unknown,
 ): Response {
   if (result instanceof SerializedJson) return createJsonResponse(context, result.text, { status });
@@ -133,7 +134,11 @@ export function defineRoute<
     request: RouteRequest<Access, Params, Query, Body>,
   ) => RouteResult<Result> | Promise<RouteResult<Result>>,
 ): Route {
-  const { method, path, summary, access, params, query } = route;
+  const { method, path, summary, access, params, query, response, status } = route;
+  const parseQuery = createParameterParser("query", query);
+  const parseParams = createParameterParser("path", params);
+  const resultFormat = { response: response && z.compile(response), status };
+  const bodyDescription = describeRequestBody(route);
   return (app, dependencies) => {
     const config: RouteConfig = {
       method,
@@ -141,20 +146,27 @@ export function defineRoute<
       summary,
       "x-access": access,
       security: describeSecurity(access),
-      request: { params, query, ...describeRequestBody(route) },
       responses: describeResponses(route),
-      middleware: createMiddleware(dependencies, route),
     };
-    app.openapi(config, async (context: ValidatedContext) => {
-      // The middleware and the validators registered with `config` establish these types.
+    app.openAPIRegistry.registerPath({ ...config, request: { params, query, ...bodyDescription } });
+
+    const middleware = createMiddleware(dependencies, route);
+    const handlerConfig: RouteConfig = {
+      ...config,
+      request: bodyDescription,
+      middleware,
+      hide: true,
+    };
+    app.openapi(handlerConfig, async (context: ValidatedContext) => {
+      // The middleware, the parsers and the body validator establish these types.
       const request = {
         context,
         session: context.get("session"),
-        params: context.req.valid("param"),
-        query: context.req.valid("query"),
+        query: parseQuery(context.req),
+        params: parseParams(context.req),
         body: context.req.valid("json") ?? context.req.valid("form"),
       } as RouteRequest<Access, Params, Query, Body>;
-      return serializeResult(context, route, await handleRequest(dependencies, request));
+      return serializeResult(context, resultFormat, await handleRequest(dependencies, request));
     });
   };
 }

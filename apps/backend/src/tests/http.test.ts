@@ -17,6 +17,7 @@ const POSITION_QUERY = `lat=${PRAGUE.lat}&lng=${PRAGUE.lng}`;
 it.for([
   ["/venues?lat=&lng=14", "lat"],
   [`/venues?${POSITION_QUERY}&radiusKm=500`, "radiusKm"],
+  [`/venues?${POSITION_QUERY}&lat=51`, "lat"],
   ["/venues/search?q=%00", "q"],
   ["/venues/42", "id"],
   [`/wines?${POSITION_QUERY}&cursor=WyJhIl0`, "cursor"],
