@@ -3,6 +3,7 @@ import { mkdirSync, readFileSync, renameSync, writeFileSync } from "node:fs";
 import { dirname } from "node:path";
 import { Deserializer, Serializer } from "node:v8";
 import type { Coordinates, Language, Place } from "@decivino/validators";
+import type { CompletionsByNode } from "./key-completions";
 import type { KeyTrie } from "./key-trie";
 
 export const GAZETTEER_FILE_NAME = "gazetteer.bin";
@@ -37,6 +38,7 @@ export type GazetteerIndex = {
   /** One element per key, in the order of `trie`. */
   keys: { placeIndexes: Uint32Array; weights: Float32Array; partialFlags: Uint8Array };
   trie: KeyTrie;
+  completionsByNode: CompletionsByNode;
 };
 
 /** `population` is 0 where it is unknown. */

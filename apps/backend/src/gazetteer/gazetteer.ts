@@ -1,11 +1,7 @@
 import { calculateDistanceKm } from "@decivino/common";
 import type { GeocodeQuery, Place } from "@decivino/validators";
-import {
-  getPlaceCoordinates,
-  getPlaceRecord,
-  readGazetteerIndex,
-  type GazetteerIndex,
-} from "./gazetteer-index";
+import type { SerializedJson } from "../models/serialized-json";
+import { getPlaceCoordinates, readGazetteerIndex, type GazetteerIndex } from "./gazetteer-index";
 import {
   findEmbeddedMatches,
   findLiteralMatches,
@@ -13,10 +9,11 @@ import {
   type PlaceMatch,
 } from "./place-matches";
 import { listInterpretations, splitQueryWords } from "./place-query";
+import { createPlaceSerializer } from "./place-serializer";
 
 export type Gazetteer = {
   /** Returns at most 10 places, best first. Names are in English unless `language` is given. */
-  searchPlaces(query: GeocodeQuery): Place[];
+  searchPlaces(query: GeocodeQuery): SerializedJson<Place[]>;
 };
 
 const MAX_RESULT_COUNT = 10;
@@ -45,27 +42,21 @@ function selectBestPlaceIndexes(matches: PlaceMatch[]): number[] {
   return [...new Set(rankedPlaceIndexes)].slice(0, MAX_RESULT_COUNT);
 }
 
-function searchIndex(index: GazetteerIndex, query: GeocodeQuery): Place[] {
-  const words = splitQueryWords(query.q);
-  const interpretations = listInterpretations(words);
-  const literalMatches = findLiteralMatches(index, interpretations);
-  const isFuzzyMatch = literalMatches.length === 0;
-  const matches = isFuzzyMatch
-    ? [...findTypoMatches(index, interpretations), ...findEmbeddedMatches(index, words)]
-    : literalMatches;
-
-  const language = query.language ?? "en";
-  return selectBestPlaceIndexes(addProximityBonus(index, matches, query)).map((placeIndex) => {
-    const { name, lat, lng, region, country, countryName } = getPlaceRecord(
-      index,
-      placeIndex,
-      language,
-    );
-    return { name, lat, lng, region, country, countryName, isFuzzyMatch };
-  });
-}
-
 export function loadGazetteer(indexPath: string): Gazetteer {
   const index = readGazetteerIndex(indexPath);
-  return { searchPlaces: (query) => searchIndex(index, query) };
+  const serializePlaces = createPlaceSerializer(index);
+  return {
+    searchPlaces(query) {
+      const words = splitQueryWords(query.q);
+      const interpretations = listInterpretations(words);
+      const literalMatches = findLiteralMatches(index, interpretations);
+      const isFuzzyMatch = literalMatches.length === 0;
+      const matches = isFuzzyMatch
+        ? [...findTypoMatches(index, interpretations), ...findEmbeddedMatches(index, words)]
+        : literalMatches;
+
+      const placeIndexes = selectBestPlaceIndexes(addProximityBonus(index, matches, query));
+      return serializePlaces(placeIndexes, query.language ?? "en", isFuzzyMatch);
+    },
+  };
 }

@@ -1,4 +1,5 @@
 import { getPlaceArea, type GazetteerIndex } from "./gazetteer-index";
+import { listCandidateKeys } from "./key-completions";
 import { findLiteralRanges, findSingleEditRanges, type KeyRange } from "./key-trie";
 import type { QueryInterpretation } from "./place-query";
 
@@ -9,39 +10,13 @@ export type PlaceMatch = {
   weight: number;
 };
 
-/** Exceeds the result limit because one place may have several keys in a range. */
-const MAX_COMPLETION_COUNT = 24;
 const MIN_FUZZY_NAME_LENGTH = 4;
 const MIN_FUZZY_PREFIX_LENGTH = 7;
 /** Excludes the small places whose names are common words. */
 const MIN_EMBEDDED_NAME_WEIGHT = 4.3;
 
-/** Returns the indexes of the highest-weighted keys that extend the matched text. */
-function selectCompletions(weights: Float32Array, { exactEnd, end }: KeyRange): number[] {
-  const keyIndexes: number[] = [];
-  const getWeightAt = (rank: number): number => weights[keyIndexes[rank] ?? 0] ?? 0;
-  let minWeight = -Infinity;
-  for (let keyIndex = exactEnd; keyIndex < end; keyIndex++) {
-    const weight = weights[keyIndex] ?? 0;
-    if (weight <= minWeight) continue;
-    let rank = Math.min(keyIndexes.length, MAX_COMPLETION_COUNT - 1);
-    for (; rank > 0 && getWeightAt(rank - 1) < weight; rank--) {
-      keyIndexes[rank] = keyIndexes[rank - 1] ?? 0;
-    }
-    keyIndexes[rank] = keyIndex;
-    if (keyIndexes.length === MAX_COMPLETION_COUNT) minWeight = getWeightAt(keyIndexes.length - 1);
-  }
-  return keyIndexes;
-}
-
-function selectKeyIndexes(weights: Float32Array, range: KeyRange): number[] {
-  const keyIndexes = selectCompletions(weights, range);
-  for (let keyIndex = range.start; keyIndex < range.exactEnd; keyIndex++) keyIndexes.push(keyIndex);
-  return keyIndexes;
-}
-
-function excludeCompletions({ start, exactEnd }: KeyRange): KeyRange {
-  return { start, exactEnd, end: exactEnd };
+function excludeCompletions({ node, start, exactEnd }: KeyRange): KeyRange {
+  return { node, start, exactEnd, end: exactEnd };
 }
 
 function collectMatches(
@@ -53,7 +28,7 @@ function collectMatches(
   const matches: PlaceMatch[] = [];
   for (const { name, qualifiers, isWholeQuery } of interpretations) {
     for (const range of findRanges(name)) {
-      for (const keyIndex of selectKeyIndexes(weights, range)) {
+      for (const keyIndex of listCandidateKeys(index.completionsByNode, range)) {
         const placeIndex = placeIndexes[keyIndex] ?? 0;
         const isInArea = qualifiers.every((qualifier) =>
           getPlaceArea(index, placeIndex).qualifierText.includes(qualifier),

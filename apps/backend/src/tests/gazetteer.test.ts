@@ -1,11 +1,29 @@
 import { loadCachedGazetteer } from "@decivino/dev-server/cached-gazetteer";
-import { placeListSchema } from "@decivino/validators";
+import { placeListSchema, type GeocodeQuery } from "@decivino/validators";
 import fc from "fast-check";
 import { describe, expect, it } from "vitest";
 
 const gazetteer = loadCachedGazetteer();
 
+function searchPlaces(query: GeocodeQuery) {
+  return gazetteer.searchPlaces(query).parseValue();
+}
+
 describe("place search", () => {
+  it("returns a cached place in each query's language and with its fuzzy flag", () => {
+    const queries: GeocodeQuery[] = [
+      { q: "Warszawa", language: "cs" },
+      { q: "Warszxwa", language: "cs" },
+      { q: "Warszawa", language: "pl" },
+    ];
+
+    expect(queries.map((query) => searchPlaces(query)[0])).toMatchObject([
+      { name: "Varšava", isFuzzyMatch: false },
+      { name: "Varšava", isFuzzyMatch: true },
+      { name: "Warszawa", isFuzzyMatch: false },
+    ]);
+  });
+
   it.each([
     ["TORUN", "Toruń", "Kuyavian-Pomeranian Voivodeship"],
     ["wloclawek", "Włocławek", "Kuyavian-Pomeranian Voivodeship"],
@@ -29,7 +47,7 @@ describe("place search", () => {
     ["Rožnov p. R.", "Rožnov pod Radhoštěm", "Zlín Region"],
     ["Gorzów Wlkp.", "Gorzów Wielkopolski", "Lubusz Voivodeship"],
   ])("resolves %j to %s, %s", (q, name, region) => {
-    expect(gazetteer.searchPlaces({ q })[0]).toMatchObject({ name, region, isFuzzyMatch: false });
+    expect(searchPlaces({ q })[0]).toMatchObject({ name, region, isFuzzyMatch: false });
   });
 
   it.each([
@@ -41,15 +59,15 @@ describe("place search", () => {
     ["Krakow Polnad", "Kraków"],
     ["Dlouhá 12, Praha, Česko", "Prague"],
   ])("marks the match of %j with %s as fuzzy", (q, name) => {
-    expect(gazetteer.searchPlaces({ q })[0]).toMatchObject({ name, isFuzzyMatch: true });
+    expect(searchPlaces({ q })[0]).toMatchObject({ name, isFuzzyMatch: true });
   });
 
   it.each(["", " , ", "%", "12345", "xyzzy", "no such place"])("finds nothing for %j", (q) => {
-    expect(gazetteer.searchPlaces({ q })).toEqual([]);
+    expect(searchPlaces({ q })).toEqual([]);
   });
 
   it("ranks an exact name above a more populous place with a longer name", () => {
-    const names = gazetteer.searchPlaces({ q: "Buk" }).map(({ name }) => name);
+    const names = searchPlaces({ q: "Buk" }).map(({ name }) => name);
 
     expect(names[0]).toBe("Buk");
     expect(names).toContain("Bucharest");
@@ -58,8 +76,8 @@ describe("place search", () => {
   it("ranks the namesake near the given position first", () => {
     const q = "Stare Miasto";
 
-    expect(gazetteer.searchPlaces({ q })[0].region).toBe("Warsaw");
-    expect(gazetteer.searchPlaces({ q, lat: 51.1, lng: 17 })[0].region).toBe("Wrocław");
+    expect(searchPlaces({ q })[0].region).toBe("Warsaw");
+    expect(searchPlaces({ q, lat: 51.1, lng: 17 })[0].region).toBe("Wrocław");
   });
 
   it.each([
@@ -69,7 +87,7 @@ describe("place search", () => {
   ] as const)(
     "names the place with its region and country in %s",
     (language, name, region, countryName) => {
-      expect(gazetteer.searchPlaces({ q: "Cracow", language })[0]).toEqual({
+      expect(searchPlaces({ q: "Cracow", language })[0]).toEqual({
         name,
         region,
         country: "PL",
@@ -82,7 +100,7 @@ describe("place search", () => {
   );
 
   it("adds the county to namesakes within one region", () => {
-    const places = gazetteer.searchPlaces({ q: "Moravany", language: "cs" });
+    const places = searchPlaces({ q: "Moravany", language: "cs" });
 
     expect(places.map(({ region }) => region)).toContain("Okres Hodonín, Jihomoravský kraj");
   });
@@ -90,7 +108,7 @@ describe("place search", () => {
   it("returns at most 10 valid places for any text", () => {
     fc.assert(
       fc.property(fc.oneof(fc.string(), fc.string({ unit: "grapheme" })), (q) => {
-        expect(placeListSchema.parse(gazetteer.searchPlaces({ q })).length).toBeLessThanOrEqual(10);
+        expect(placeListSchema.parse(searchPlaces({ q })).length).toBeLessThanOrEqual(10);
       }),
       { seed: 1, numRuns: 500 },
     );

@@ -1,11 +1,22 @@
 import fc from "fast-check";
 import { describe, expect, it } from "vitest";
+import {
+  listCandidateKeys,
+  MAX_COMPLETION_COUNT,
+  selectBestCompletions,
+} from "../gazetteer/key-completions";
 import { buildKeyTrie, findLiteralRanges, findSingleEditRanges } from "../gazetteer/key-trie";
 
-const ALPHABET = ["a", "b", "c"];
-const textArbitrary = fc.string({ unit: fc.constantFrom(...ALPHABET), minLength: 1, maxLength: 5 });
+const ALPHABET = [" ", "1", "a", "b", "z"];
+
+function createTextArbitrary(characters: string[]) {
+  return fc.string({ unit: fc.constantFrom(...characters), minLength: 1, maxLength: 4 });
+}
+
+// The codes of "š" and "a" are equal modulo 32, the width of a letter mask.
+const textArbitrary = createTextArbitrary([...ALPHABET, "š"]);
 const sortedKeysArbitrary = fc
-  .array(textArbitrary, { maxLength: 60, size: "max" })
+  .array(createTextArbitrary(ALPHABET), { maxLength: 300, size: "max" })
   .map((keys) => keys.sort());
 
 function listSingleEdits(text: string) {
@@ -31,6 +42,29 @@ describe("key trie", () => {
         expect(ranges.flatMap(({ start, end }) => keys.slice(start, end))).toEqual(
           keys.filter((key) => key.startsWith(text)),
         );
+      }),
+      { seed: 1, numRuns: 300 },
+    );
+  });
+
+  it("selects every equal key and the highest-weighted longer ones", () => {
+    fc.assert(
+      fc.property(sortedKeysArbitrary, textArbitrary, (keys, text) => {
+        const trie = buildKeyTrie(keys);
+        const weights = Float32Array.from(keys, (_key, index) => (index * 101) % 307);
+        const completionsByNode = selectBestCompletions(trie, weights);
+        const matchingIndexes = [...keys.keys()].filter((index) => keys[index].startsWith(text));
+        const expectedIndexes = matchingIndexes
+          .filter((index) => keys[index] !== text)
+          .sort((left, right) => weights[right] - weights[left])
+          .slice(0, MAX_COMPLETION_COUNT)
+          .concat(matchingIndexes.filter((index) => keys[index] === text));
+
+        const candidateIndexes = findLiteralRanges(trie, text).flatMap((range) =>
+          listCandidateKeys(completionsByNode, range),
+        );
+
+        expect(candidateIndexes.toSorted()).toEqual(expectedIndexes.toSorted());
       }),
       { seed: 1, numRuns: 300 },
     );

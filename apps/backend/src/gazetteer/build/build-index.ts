@@ -1,4 +1,5 @@
 import { COORDINATE_SCALE, type GazetteerIndex } from "../gazetteer-index";
+import { selectBestCompletions } from "../key-completions";
 import { buildKeyTrie } from "../key-trie";
 import { buildAreas } from "./areas";
 import { readGeoNamesPlaces } from "./geonames";
@@ -16,6 +17,8 @@ export function buildGazetteerIndex(): GazetteerIndex {
   const keys = places
     .flatMap((place, placeIndex) => listSearchKeys(place).map((key) => ({ placeIndex, ...key })))
     .sort((left, right) => (left.text < right.text ? -1 : Number(left.text > right.text)));
+  const weights = Float32Array.from(keys, ({ weight }) => weight);
+  const trie = buildKeyTrie(keys.map(({ text }) => text));
 
   return {
     areas,
@@ -28,9 +31,10 @@ export function buildGazetteerIndex(): GazetteerIndex {
     },
     keys: {
       placeIndexes: Uint32Array.from(keys, ({ placeIndex }) => placeIndex),
-      weights: Float32Array.from(keys, ({ weight }) => weight),
+      weights,
       partialFlags: Uint8Array.from(keys, ({ isPartial }) => Number(isPartial)),
     },
-    trie: buildKeyTrie(keys.map(({ text }) => text)),
+    trie,
+    completionsByNode: selectBestCompletions(trie, weights),
   };
 }
