@@ -85,6 +85,29 @@ test("Venue Detail shows its header before the backend answers", async ({ app, p
   await expect(page.getByRole("progressbar", { name: "Loading" })).toBeVisible();
 });
 
+test("a venue's averages and claim form show before the backend answers", async ({
+  app,
+  backend,
+  page,
+}) => {
+  const login = await backend.createMember();
+  await app.openPath("/", { login, position: POSITION_PRESETS.Olomouc });
+  await page.getByRole("button", { name: "List · 1" }).click();
+  await app.setNetworkMode("hang");
+  const serviceAverage = page.getByRole("img", { name: /^Service: / });
+
+  await page.getByTestId("venue-card").click();
+  await expect(serviceAverage).toBeVisible();
+
+  await page.getByRole("button", { name: "All ratings (8)" }).click();
+  await expect(page).toHaveURL(/\/ratings$/);
+  await expect(serviceAverage).toBeVisible();
+
+  await page.goBack();
+  await page.getByRole("button", { name: "I run this venue" }).click();
+  await expect(page.getByLabel("Equipment and your role")).toBeEditable();
+});
+
 test("the wine list filters, and opens and shares a wine while offline", async ({
   app,
   backend,

@@ -66,11 +66,11 @@ export function VenueOverview({ venue, detailQuery }: VenueOverviewProps): React
                 {detail.description !== "" && <Text variant="bodyLarge">{detail.description}</Text>}
                 <VenueWinesSection venue={detail} />
                 <VenueEventsSection venue={detail} />
-                <VenueRatingsSection venue={detail} />
-                <VenueListingSection venueId={detail.id} />
               </>
             )}
           </QueryBoundary>
+          <VenueRatingsSection venue={venue} />
+          <VenueListingSection venueId={venue.id} />
         </ScrollContent>
       )}
     </CoverScreen>
