@@ -72,9 +72,12 @@ export function createCatalogRepository(pool: ConnectionPool): CatalogRepository
         lng,
         radiusKm,
       ]);
-      const items = rows.slice(0, LIMITS.nearbyVenueCount).map((row) => row.summaryJson);
+      const items = rows
+        .slice(0, LIMITS.nearbyVenueCount)
+        .map(({ summaryJson }, index) => (index === 0 ? summaryJson : `,${summaryJson}`));
+      // Concatenating the result of `join` would copy the whole response a second time.
       return new SerializedJson(
-        `{"items":[${items.join(",")}],"truncated":${rows.length > items.length}}`,
+        ['{"items":[', ...items, `],"truncated":${rows.length > items.length}}`].join(""),
       );
     },
 
