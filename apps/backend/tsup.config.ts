@@ -4,8 +4,12 @@ export default defineConfig({
   entry: ["src/index.ts", "src/cli.ts"],
   format: "esm",
   target: "node20",
-  // The workspace packages export TypeScript source, which Node cannot load.
-  noExternal: [/^@decivino\//],
+  noExternal: [
+    // The workspace packages export TypeScript source, which Node cannot load.
+    /^@decivino\//,
+    // Loaded as separate modules, with their comments, these take 12 MB more memory.
+    /^(@hono|hono|kysely|libphonenumber-js|zod)(\/|$)/,
+  ],
   sourcemap: true,
   clean: true,
 });
