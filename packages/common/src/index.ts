@@ -6,6 +6,7 @@ export * from "./distance";
 export * from "./glass-icon";
 export * from "./legal-documents";
 export * from "./locale";
+export * from "./memoize";
 export * from "./money";
 export * from "./number-format";
 export * from "./open-status-label";

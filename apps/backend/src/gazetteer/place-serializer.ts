@@ -1,5 +1,5 @@
-import { LANGUAGES, type Language, type Place } from "@decivino/validators";
-import { BoundedCache } from "../models/bounded-cache";
+import { memoizeFunction } from "@decivino/common";
+import type { Language, Place } from "@decivino/validators";
 import { SerializedJson, serializeProperties } from "../models/serialized-json";
 import { getPlaceRecord, type GazetteerIndex } from "./gazetteer-index";
 
@@ -13,21 +13,13 @@ type PlaceSerializer = (
 const MAX_CACHED_PLACE_COUNT = 10_000;
 
 export function createPlaceSerializer(index: GazetteerIndex): PlaceSerializer {
-  const cache = new BoundedCache<number, string>(MAX_CACHED_PLACE_COUNT);
-
-  function getProperties(placeIndex: number, language: Language): string {
-    const cacheKey = placeIndex * LANGUAGES.length + LANGUAGES.indexOf(language);
-    const cachedProperties = cache.get(cacheKey);
-    if (cachedProperties) return cachedProperties;
-
+  const getProperties = memoizeFunction((placeIndex: number, language: Language): string => {
     const record = getPlaceRecord(index, placeIndex, language);
     const { name, lat, lng, region, country, countryName } = record;
     const json = serializeProperties({ name, lat, lng, region, country, countryName });
     // The copy has one byte per character, whereas V8 keeps two for the escaped original.
-    const properties = Buffer.from(json, "latin1").toString("latin1");
-    cache.set(cacheKey, properties);
-    return properties;
-  }
+    return Buffer.from(json, "latin1").toString("latin1");
+  }, MAX_CACHED_PLACE_COUNT);
 
   return (placeIndexes, language, isFuzzyMatch) => {
     const places = placeIndexes.map(
