@@ -56,11 +56,7 @@ type RouteRequest<Access, Params, Query, Body> = {
 
 type RouteResult<Result> = z.output<Result> | SerializedJson<z.output<Result>> | Response;
 
-type ValidatedContext = Context<
-  AppEnvironment,
-  string,
-  { out: Record<"param" | "query" | "json" | "form", unknown> }
->;
+type ValidatedContext = Context<AppEnvironment, string, { out: Record<"json" | "form", unknown> }>;
 
 /** Registers one route on the app. */
 export type Route = (app: App, dependencies: BackendDependencies) => void;
