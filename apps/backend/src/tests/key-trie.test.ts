@@ -10,7 +10,7 @@ import { buildKeyTrie, findLiteralRanges, findSingleEditRanges } from "../gazett
 const ALPHABET = [" ", "1", "a", "b", "z"];
 
 function createTextArbitrary(characters: string[]) {
-  return fc.string({ unit: fc.constantFrom(...characters), minLength: 1, maxLength: 4 });
+  return fc.string({ unit: fc.constantFrom(...characters), minLength: 1, maxLength: 5 });
 }
 
 // The codes of "š" and "a" are equal modulo 32, the width of a letter mask.
