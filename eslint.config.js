@@ -47,8 +47,21 @@ const BUILT_INS_ABSENT_FROM_HERMES = [
   ...["toSorted", "formatRange", "throwIfAborted"].map((property) => ({ property })),
 ];
 
-/** Returns zones that stop each directory from importing one listed before it. */
-function createLayerZones(baseDirectory, layers) {
+/** Under each base directory, no layer imports one that is listed before it. */
+const LAYERS = [
+  [".", ["dev", "apps", "packages"]],
+  [
+    "apps/backend/src",
+    ["routes", "middleware", "http", "controllers", "data-store", "repositories", "database"],
+  ],
+  ["apps/mobile/src", ["app", "components", "hooks", "runtime", "stores", "lib"]],
+  [
+    "apps/mobile/src/components/kit",
+    ["form", "sheets", "layout", "status", "controls", "primitives"],
+  ],
+];
+
+function createLayerZones([baseDirectory, layers]) {
   const paths = layers.map((layer) => `${baseDirectory}/${layer}`);
   return paths.slice(1).map((target, index) => ({ target, from: paths.slice(0, index + 1) }));
 }
@@ -77,8 +90,6 @@ export default defineConfig(
       eqeqeq: "error",
       "no-nested-ternary": "error",
       "prefer-const": "error",
-      // The component graph is rebuilt for each file, which is slower than the search that it prunes.
-      "import/no-cycle": ["error", { ignoreExternal: true, disableScc: true }],
       // The compiler and the test runners report these without parsing every dependency again.
       "import/default": "off",
       "import/namespace": "off",
@@ -104,9 +115,12 @@ export default defineConfig(
         {
           basePath: import.meta.dirname,
           zones: [
-            ...createLayerZones(".", ["dev", "apps", "packages"]),
-            ...createLayerZones("apps/backend/src", ["routes", "controllers", "repositories"]),
-            ...createLayerZones("apps/mobile/src", ["app", "components", "hooks", "stores"]),
+            ...LAYERS.flatMap(createLayerZones),
+            {
+              target: "apps/mobile/src/components/kit",
+              from: "apps/mobile/src/components",
+              except: ["kit"],
+            },
             { target: "apps/mobile", from: "apps/backend" },
             { target: "apps/backend", from: "apps/mobile" },
           ],

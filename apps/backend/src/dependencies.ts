@@ -1,5 +1,5 @@
 import type { Logger } from "pino";
-import type { DataStore } from "./database/data-store";
+import type { DataStore } from "./data-store/data-store";
 import type { Gazetteer } from "./gazetteer/gazetteer";
 
 export type Clock = { now: () => Date };

@@ -5,7 +5,7 @@ import { getRequestListener } from "@hono/node-server";
 import { createRelayPushSender } from "./adapters/relay-push-sender";
 import { createSmtpMailSender } from "./adapters/smtp-mail-sender";
 import { createApp } from "./app";
-import { openPostgresDataStore } from "./database/postgres-data-store";
+import { openPostgresDataStore } from "./data-store/postgres-data-store";
 import { systemClock, type BackendDependencies } from "./dependencies";
 import { parseEnvironment, serverEnvironmentSchema } from "./environment";
 import { formatErrorChain } from "./errors";

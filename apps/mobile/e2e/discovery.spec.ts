@@ -180,7 +180,7 @@ test("starts from the cache and searches it offline, without a venue hidden sinc
 
   const { admin } = await backend.signIn("admin");
   const { id } = await backend.getVenueByName("Hanácká sklenka");
-  await admin.setVenueStatus(id, "hidden");
+  await admin.setVenueStatus(id, { status: "hidden" });
   await page.reload();
   await expect(page.getByText("No venues within 5 km")).toBeVisible();
 

@@ -140,7 +140,7 @@ test("an operator pages through their venue's ratings but cannot add one", async
 }) => {
   const venue = await backend.getVenueByName("Třetí deci");
   const { nextCursor } = await backend.guest.venues.listRatings(venue.id);
-  const secondPage = await backend.guest.venues.listRatings(venue.id, nextCursor!);
+  const secondPage = await backend.guest.venues.listRatings(venue.id, { cursor: nextCursor! });
   const author = page.getByText(secondPage.items[0]!.authorName!, { exact: true });
   await app.openPath(`/venue/${venue.id}/ratings`, { login: "operator" });
 

@@ -1,5 +1,5 @@
-import type { DataStore } from "@decivino/backend/database/data-store";
-import { openPostgresDataStore } from "@decivino/backend/database/postgres-data-store";
+import type { DataStore } from "@decivino/backend/data-store/data-store";
+import { openPostgresDataStore } from "@decivino/backend/data-store/postgres-data-store";
 import { createLogger } from "@decivino/backend/logger";
 import { DatabaseUnreachableError, ensureDatabaseExists } from "./temporary-database";
 

@@ -1,4 +1,4 @@
-import type { DataStore } from "@decivino/backend/database/data-store";
+import type { DataStore } from "@decivino/backend/data-store/data-store";
 import { systemClock, type BackendDependencies } from "@decivino/backend/dependencies";
 import { loadCachedGazetteer } from "./cached-gazetteer";
 import { logger } from "./dev-data-store";

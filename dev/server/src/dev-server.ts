@@ -1,5 +1,5 @@
 import { createApp } from "@decivino/backend/app";
-import type { DataStore } from "@decivino/backend/database/data-store";
+import type { DataStore } from "@decivino/backend/data-store/data-store";
 import { startJobWorker } from "@decivino/backend/jobs/job-worker";
 import { Hono } from "hono";
 import { cors } from "hono/cors";

@@ -1,54 +1,71 @@
-import { createAccountResource, type AccountResource } from "./resources/account";
-import { createAdminResource, type AdminResource } from "./resources/admin";
-import { createAuthResource, type AuthResource } from "./resources/auth";
-import { createBlocksResource, type BlocksResource } from "./resources/blocks";
-import { createClaimsResource, type ClaimsResource } from "./resources/claims";
-import { createEventsResource, type EventsResource } from "./resources/events";
-import { createFavouritesResource, type FavouritesResource } from "./resources/favourites";
-import { createOperatorResource, type OperatorResource } from "./resources/operator";
-import { createPlacesResource, type PlacesResource } from "./resources/places";
-import { createReportsResource, type ReportsResource } from "./resources/reports";
-import { createServiceResource, type ServiceResource } from "./resources/service";
-import { createSubscriptionsResource, type SubscriptionsResource } from "./resources/subscriptions";
-import { createVenuesResource, type VenuesResource } from "./resources/venues";
-import { createWineImportResource, type WineImportResource } from "./resources/wine-import";
-import { createWinesResource, type WinesResource } from "./resources/wines";
-import type { Transport } from "./transport";
+import type { z } from "zod";
+import {
+  PATH_PARAMETER_PATTERN,
+  type Endpoint,
+  type EndpointResult,
+  type PathParameterNames,
+  type Resource,
+} from "./endpoint";
+import { API } from "./resources";
+import { noContentSchema, type BackendRequest, type Transport } from "./transport";
 
-export type BackendClient = {
-  account: AccountResource;
-  admin: AdminResource;
-  auth: AuthResource;
-  blocks: BlocksResource;
-  claims: ClaimsResource;
-  events: EventsResource;
-  favourites: FavouritesResource;
-  operator: OperatorResource;
-  places: PlacesResource;
-  reports: ReportsResource;
-  service: ServiceResource;
-  subscriptions: SubscriptionsResource;
-  venues: VenuesResource;
-  wineImport: WineImportResource;
-  wines: WinesResource;
+type PathArguments<Names extends unknown[]> = { [Index in keyof Names]: string };
+
+type BodyArguments<Declaration> = Declaration extends { body: infer Schema }
+  ? [body: z.input<Schema>]
+  : Declaration extends { maxUploadBytes: number }
+    ? [bytes: Uint8Array<ArrayBuffer>]
+    : [];
+
+/** Values have their parsed types, and a parameter that has a default is optional. */
+type QueryValues<Input, Output> = { [Name in keyof Input]: Output[Name & keyof Output] };
+
+type QueryArguments<Declaration> = Declaration extends { query: infer Schema }
+  ? object extends z.input<Schema>
+    ? [query?: QueryValues<z.input<Schema>, z.output<Schema>>]
+    : [query: QueryValues<z.input<Schema>, z.output<Schema>>]
+  : [];
+
+/** A method takes the path parameters, then the body, then the query. */
+type ResourceClient<Endpoints extends Resource> = {
+  [Name in keyof Endpoints]: (
+    ...values: [
+      ...PathArguments<PathParameterNames<Endpoints[Name]["path"]>>,
+      ...BodyArguments<Endpoints[Name]>,
+      ...QueryArguments<Endpoints[Name]>,
+    ]
+  ) => Promise<EndpointResult<Endpoints[Name]>>;
 };
 
-export function createBackendClient(transport: Transport): BackendClient {
+export type BackendClient = { [Name in keyof typeof API]: ResourceClient<(typeof API)[Name]> };
+
+function createRequest(endpoint: Endpoint, values: unknown[]): BackendRequest<unknown> {
+  // The properties consume `values` in the order of a method's parameters.
   return {
-    account: createAccountResource(transport),
-    admin: createAdminResource(transport),
-    auth: createAuthResource(transport),
-    blocks: createBlocksResource(transport),
-    claims: createClaimsResource(transport),
-    events: createEventsResource(transport),
-    favourites: createFavouritesResource(transport),
-    operator: createOperatorResource(transport),
-    places: createPlacesResource(transport),
-    reports: createReportsResource(transport),
-    service: createServiceResource(transport),
-    subscriptions: createSubscriptionsResource(transport),
-    venues: createVenuesResource(transport),
-    wineImport: createWineImportResource(transport),
-    wines: createWinesResource(transport),
-  };
+    method: endpoint.method.toUpperCase(),
+    path: endpoint.path.replace(PATH_PARAMETER_PATTERN, () => String(values.shift())),
+    json: endpoint.body && values.shift(),
+    bytes: endpoint.maxUploadBytes && values.shift(),
+    query: endpoint.query && values.shift(),
+    schema: endpoint.response ?? noContentSchema,
+    resultStatus: endpoint.alternateResponse?.status,
+  } as BackendRequest<unknown>;
+}
+
+function mapValues<Value>(
+  record: Record<string, Value>,
+  mapValue: (value: Value) => unknown,
+): unknown {
+  return Object.fromEntries(Object.entries(record).map(([key, value]) => [key, mapValue(value)]));
+}
+
+export function createBackendClient(sendRequest: Transport): BackendClient {
+  return mapValues<Resource>(API, (resource) =>
+    mapValues(
+      resource,
+      (endpoint) =>
+        (...values: unknown[]) =>
+          sendRequest(createRequest(endpoint, values)),
+    ),
+  ) as BackendClient;
 }

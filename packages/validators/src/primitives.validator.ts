@@ -122,3 +122,6 @@ export const timestampInputSchema = timestampSchema
 
 export const pageQuerySchema = z.object({ cursor: z.string().min(1).max(1000).optional() });
 export type PageQuery = z.output<typeof pageQuerySchema>;
+
+/** A response that is UTF-8 CSV with a byte order mark, not JSON. */
+export const csvFileSchema = z.instanceof(Uint8Array);

@@ -47,8 +47,6 @@ export const pushTokenSchema = z.object({
 });
 export type PushToken = z.output<typeof pushTokenSchema>;
 
-export const userIdParamsSchema = z.object({ userId: idSchema });
-
 const blockedUserSchema = z.object({
   userId: idSchema,
   displayName: z.string().nullable(),

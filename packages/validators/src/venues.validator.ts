@@ -44,7 +44,6 @@ export const nearbyVenuesSchema = venueListSchema.extend({ truncated: z.boolean(
 export type NearbyVenues = z.output<typeof nearbyVenuesSchema>;
 
 export const venueSearchQuerySchema = z.object({ q: searchQuerySchema });
-export const venueIdParamsSchema = z.object({ venueId: idSchema });
 
 /** The server converts the text to E.164 with the venue's country; a failure is a field error on `phone`. */
 const phoneInputSchema = createTextSchema(LIMITS.phoneLength)

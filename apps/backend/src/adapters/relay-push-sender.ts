@@ -10,7 +10,7 @@ const DEFAULT_TIMEOUT_MS = 15_000;
 const MAX_TOKENS_PER_NOTIFICATION = 500;
 
 /** What APNs and FCM answer for an uninstalled app. Other errors can be a relay's misconfiguration. */
-const DEAD_TOKEN_PATTERN = /Unregistered|NotRegistered|Requested entity was not found/i;
+const UNREGISTERED_TOKEN_PATTERN = /Unregistered|NotRegistered|Requested entity was not found/i;
 /** A malformed token, or one of another app or environment: a retry cannot succeed. */
 const INVALID_TOKEN_PATTERN =
   /BadDeviceToken|DeviceTokenNotForTopic|not a valid FCM registration token|SenderId mismatch/i;
@@ -74,7 +74,7 @@ function listUndeliveredUserIds(pushTokens: UserPushToken[], results: DeliveryRe
   return [...collectUserIds("retryableTokens")].filter((userId) => !deliveredUserIds.has(userId));
 }
 
-/** Sends through a gorush relay, and deletes the tokens that it reports as dead. */
+/** Sends through a gorush relay, and deletes the tokens that it reports as unregistered. */
 export function createRelayPushSender({
   url,
   bearerToken,
@@ -98,13 +98,13 @@ export function createRelayPushSender({
 
     const { counts: acceptedCount, logs } = relayResponseSchema.parse(JSON.parse(responseText));
     const failures = logs?.filter(({ type }) => type === "failed-push") ?? [];
-    const deadTokens = failures
-      .filter(({ error }) => DEAD_TOKEN_PATTERN.test(error))
+    const unregisteredTokens = failures
+      .filter(({ error }) => UNREGISTERED_TOKEN_PATTERN.test(error))
       .map(({ token }) => token);
-    if (deadTokens.length > 0) await pushTokens.deleteTokens(deadTokens);
+    if (unregisteredTokens.length > 0) await pushTokens.deleteTokens(unregisteredTokens);
 
     const droppedCount = notification.tokens.length - acceptedCount;
-    if (droppedCount > 0 || failures.length > deadTokens.length) {
+    if (droppedCount > 0 || failures.length > unregisteredTokens.length) {
       const providerErrors = [...new Set(failures.map(({ error }) => error))];
       logger.warn(
         { droppedCount, providerErrors },
@@ -118,7 +118,7 @@ export function createRelayPushSender({
       // gorush reports the failure of a whole FCM request under an empty token.
       const error = errorsByToken.get(token) ?? errorsByToken.get("");
       if (error === undefined) result.deliveredTokens.push(token);
-      else if (!DEAD_TOKEN_PATTERN.test(error) && !INVALID_TOKEN_PATTERN.test(error)) {
+      else if (!UNREGISTERED_TOKEN_PATTERN.test(error) && !INVALID_TOKEN_PATTERN.test(error)) {
         result.retryableTokens.push(token);
         result.cause = error;
       }

@@ -1,4 +1,4 @@
-import type { DataStore } from "../database/data-store";
+import type { DataStore } from "../data-store/data-store";
 
 type CommandContext = {
   /** Connects and migrates, so call it after validating the arguments. The caller closes the store. */

@@ -1,5 +1,5 @@
-import type { DataStore } from "../database/data-store";
-import { openPostgresDataStore } from "../database/postgres-data-store";
+import type { DataStore } from "../data-store/data-store";
+import { openPostgresDataStore } from "../data-store/postgres-data-store";
 import { cliEnvironmentSchema, parseEnvironment } from "../environment";
 import { formatErrorChain } from "../errors";
 import { createLogger } from "../logger";

@@ -7,7 +7,7 @@ import {
   type User,
   type VerifyCodeInput,
 } from "@decivino/validators";
-import type { Repositories } from "../database/data-store";
+import type { Repositories } from "../data-store/data-store";
 import type { BackendDependencies, StoreDependencies } from "../dependencies";
 import type { VenueLinkRecord } from "../models/records";
 import { toUser } from "../models/user.model";

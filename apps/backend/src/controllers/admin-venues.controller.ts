@@ -6,9 +6,9 @@ import type {
   VenueStatus,
   VenueStatusChange,
 } from "@decivino/validators";
-import type { Repositories } from "../database/data-store";
+import type { Repositories } from "../data-store/data-store";
 import type { StoreDependencies } from "../dependencies";
-import { indexById } from "../models/index-by-id";
+import { indexById } from "./index-by-id";
 import type { UserRecord, VenueRecord } from "../models/records";
 import { lockVenue } from "./venues.controller";
 

@@ -1,8 +1,7 @@
+import type { OperatedResource } from "@decivino/common";
 import type { Report, User } from "@decivino/validators";
-import type { Repositories } from "../database/data-store";
+import type { Repositories } from "../data-store/data-store";
 import { NotFoundError, RequestError } from "../errors";
-
-export type OperatedResource = "venue" | "wine" | "event" | "rating" | "report";
 
 /** Operators handle reports of wrong information; reports of abuse go only to administrators. */
 export function isOperatorReport({ targetType }: Report): boolean {

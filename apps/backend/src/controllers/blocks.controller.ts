@@ -1,7 +1,7 @@
 import type { BlockedUser, List } from "@decivino/validators";
 import type { StoreDependencies } from "../dependencies";
 import { InvalidFieldError, NotFoundError } from "../errors";
-import { indexById } from "../models/index-by-id";
+import { indexById } from "./index-by-id";
 import { runUserTransaction } from "./user-transaction";
 
 export async function listBlockedUsers(

@@ -7,11 +7,11 @@ import {
   type Page,
   type User,
 } from "@decivino/validators";
-import type { Repositories } from "../database/data-store";
+import type { Repositories } from "../data-store/data-store";
 import type { StoreDependencies } from "../dependencies";
 import { NotFoundError, RequestError } from "../errors";
 import { toOwnClaim } from "../models/claim.model";
-import { indexById } from "../models/index-by-id";
+import { indexById } from "./index-by-id";
 import type { ClaimRecord } from "../models/records";
 import { loadAdminVenues } from "./admin-venues.controller";
 import { createRecordOnce } from "./idempotency";

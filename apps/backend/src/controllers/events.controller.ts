@@ -1,5 +1,5 @@
 import type { CreateEventInput, EventWithVenue, UpdateEventInput } from "@decivino/validators";
-import type { Repositories } from "../database/data-store";
+import type { Repositories } from "../data-store/data-store";
 import type { BackendConfig, BackendDependencies, StoreDependencies } from "../dependencies";
 import { InvalidFieldError, NotFoundError, RequestError } from "../errors";
 import type { EventRecord, VenueRecord } from "../models/records";

@@ -1,7 +1,7 @@
 import { calculateRatingScore } from "@decivino/common";
 import type { VenueFeedback } from "@decivino/validators";
 import type { StoreDependencies } from "../dependencies";
-import { indexById } from "../models/index-by-id";
+import { indexById } from "./index-by-id";
 import { calculateVenueAverages, formatMonthKey } from "../models/rating-totals.model";
 import type { VenueRatingTotals, WineRecord } from "../models/records";
 import { listVenueRatings, listWineRatings } from "./rating-lists.controller";

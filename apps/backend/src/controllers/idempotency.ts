@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import type { Repositories } from "../database/data-store";
+import type { Repositories } from "../data-store/data-store";
 import { RequestError } from "../errors";
 
 type IdempotentCreation<Entity> = {

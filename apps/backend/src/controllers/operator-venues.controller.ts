@@ -7,7 +7,7 @@ import {
   type UpdateVenueInput,
   type User,
 } from "@decivino/validators";
-import type { Repositories } from "../database/data-store";
+import type { Repositories } from "../data-store/data-store";
 import type { StoreDependencies } from "../dependencies";
 import { mergeListEdit } from "../models/list-merge";
 import { applyVenueChanges, toVenueProfile, toVenueSummary } from "../models/venue.model";

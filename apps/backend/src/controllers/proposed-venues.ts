@@ -1,6 +1,6 @@
 import { normalizeSearchText } from "@decivino/common";
 import { submittedVenueSchema, type NewVenue } from "@decivino/validators";
-import type { Repositories } from "../database/data-store";
+import type { Repositories } from "../data-store/data-store";
 import { NotFoundError } from "../errors";
 import type { ClaimRecord, VenueRecord } from "../models/records";
 import { applyVenueChanges, createVenueRecord } from "../models/venue.model";

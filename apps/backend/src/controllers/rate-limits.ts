@@ -1,5 +1,5 @@
 import { RateLimiterRes } from "rate-limiter-flexible";
-import type { Repositories } from "../database/data-store";
+import type { Repositories } from "../data-store/data-store";
 import type { BackendConfig } from "../dependencies";
 import { RequestError } from "../errors";
 import type { RateLimitRepository } from "../repositories/rate-limits.repository";

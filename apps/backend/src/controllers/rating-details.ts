@@ -1,6 +1,6 @@
 import type { AdminRating } from "@decivino/validators";
-import type { Repositories } from "../database/data-store";
-import { indexById } from "../models/index-by-id";
+import type { Repositories } from "../data-store/data-store";
+import { indexById } from "./index-by-id";
 import type { RatingRecord } from "../models/records";
 import { isPublicVenue } from "./venues.controller";
 

@@ -1,6 +1,6 @@
 import type { AdminRating, Page, VenueRating, WineRating } from "@decivino/validators";
-import type { Repositories } from "../database/data-store";
-import { indexById } from "../models/index-by-id";
+import type { Repositories } from "../data-store/data-store";
+import { indexById } from "./index-by-id";
 import type { RatingRecord } from "../models/records";
 import type { RatingFilter } from "../repositories/ratings.repository";
 import { loadRatingDetails } from "./rating-details";

@@ -1,6 +1,6 @@
-import type { Repositories } from "../database/data-store";
+import type { Repositories } from "../data-store/data-store";
 import { NotFoundError } from "../errors";
-import { indexById } from "../models/index-by-id";
+import { indexById } from "./index-by-id";
 import {
   applyVenueRating,
   applyWineRating,

@@ -8,7 +8,7 @@ import type {
   VenueRatingDetail,
   WineRatingDetail,
 } from "@decivino/validators";
-import type { Repositories } from "../database/data-store";
+import type { Repositories } from "../data-store/data-store";
 import type { StoreDependencies } from "../dependencies";
 import { RequestError } from "../errors";
 import type { RatingContent, RatingKey, RatingMetadata, RatingRecord } from "../models/records";

@@ -1,5 +1,5 @@
 import type { VenueRating } from "@decivino/validators";
-import type { Repositories } from "../database/data-store";
+import type { Repositories } from "../data-store/data-store";
 import type { StoreDependencies } from "../dependencies";
 import { NotFoundError } from "../errors";
 import type { VenueRatingRecord } from "../models/records";

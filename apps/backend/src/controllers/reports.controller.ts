@@ -6,10 +6,10 @@ import type {
   Page,
   Report,
 } from "@decivino/validators";
-import type { Repositories } from "../database/data-store";
+import type { Repositories } from "../data-store/data-store";
 import type { StoreDependencies } from "../dependencies";
 import { NotFoundError } from "../errors";
-import { indexById } from "../models/index-by-id";
+import { indexById } from "./index-by-id";
 import type { ReportGroup } from "../repositories/reports.repository";
 import { isOperatorReport } from "./authorization";
 import { createRecordOnce } from "./idempotency";

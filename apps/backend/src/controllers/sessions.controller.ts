@@ -1,7 +1,7 @@
 import { createHash, randomBytes } from "node:crypto";
 import { MILLISECONDS_PER_DAY, MILLISECONDS_PER_MINUTE } from "@decivino/common";
 import type { Language, PushToken, Session, User } from "@decivino/validators";
-import type { Repositories } from "../database/data-store";
+import type { Repositories } from "../data-store/data-store";
 import type { StoreDependencies } from "../dependencies";
 import { RequestError } from "../errors";
 import { createUserRecord, toUser } from "../models/user.model";

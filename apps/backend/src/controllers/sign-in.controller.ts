@@ -7,7 +7,7 @@ import {
   type Session,
   type VerifyCodeInput,
 } from "@decivino/validators";
-import type { Repositories } from "../database/data-store";
+import type { Repositories } from "../data-store/data-store";
 import type { BackendConfig, BackendDependencies } from "../dependencies";
 import { RequestError } from "../errors";
 import { renderSignInMail } from "../mail/messages";

@@ -1,4 +1,4 @@
-import type { DataStore, Repositories } from "../database/data-store";
+import type { DataStore, Repositories } from "../data-store/data-store";
 import { RequestError } from "../errors";
 import type { UserRecord } from "../models/records";
 

@@ -1,7 +1,7 @@
 import type { List, SubscribedVenue, VenueSummary } from "@decivino/validators";
-import type { Repositories } from "../database/data-store";
+import type { Repositories } from "../data-store/data-store";
 import type { StoreDependencies } from "../dependencies";
-import { indexById } from "../models/index-by-id";
+import { indexById } from "./index-by-id";
 import type { VenueLinkRecord, VenueRecord } from "../models/records";
 import { toVenueSummary } from "../models/venue.model";
 import { runUserTransaction } from "./user-transaction";

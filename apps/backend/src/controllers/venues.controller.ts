@@ -1,10 +1,10 @@
 import { normalizeSearchText } from "@decivino/common";
 import type { Coordinates, List, VenueDetail, VenueSummary } from "@decivino/validators";
-import type { Repositories } from "../database/data-store";
+import type { Repositories } from "../data-store/data-store";
 import type { StoreDependencies } from "../dependencies";
+import type { SerializedJson } from "../derived-data/serialized-json";
 import { NotFoundError } from "../errors";
 import type { VenueRecord } from "../models/records";
-import type { SerializedJson } from "../models/serialized-json";
 import { toVenueSummary } from "../models/venue.model";
 
 const NEAREST_VENUE_COUNT = 3;

@@ -5,7 +5,7 @@ import {
   type WineImportQuery,
   type WineImportResult,
 } from "@decivino/validators";
-import type { Repositories } from "../database/data-store";
+import type { Repositories } from "../data-store/data-store";
 import type { StoreDependencies } from "../dependencies";
 import { RequestError } from "../errors";
 import type { VenueRecord } from "../models/records";

@@ -7,7 +7,7 @@ import {
   type Wine,
   type WineWithVenue,
 } from "@decivino/validators";
-import type { Repositories } from "../database/data-store";
+import type { Repositories } from "../data-store/data-store";
 import type { StoreDependencies } from "../dependencies";
 import { InvalidFieldError, NotFoundError, RequestError } from "../errors";
 import { mergeListEdit } from "../models/list-merge";

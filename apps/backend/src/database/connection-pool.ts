@@ -66,7 +66,7 @@ export function createConnectionPool({
     connectionTimeoutMillis: connectionTimeoutMs,
     idleTimeoutMillis: IDLE_CONNECTION_TIMEOUT_MS,
     query_timeout: queryTimeoutMs,
-    // The server-side timeouts release the locks of a client that has timed out or vanished.
+    // The server-side timeouts release the locks of a client that has timed out or disconnected.
     statement_timeout: queryTimeoutMs,
     idle_in_transaction_session_timeout: 2 * queryTimeoutMs,
     types: createTypeParsers(),

@@ -1,6 +1,6 @@
 import { calculateDistanceKm } from "@decivino/common";
 import type { GeocodeQuery, Place } from "@decivino/validators";
-import type { SerializedJson } from "../models/serialized-json";
+import type { SerializedJson } from "../derived-data/serialized-json";
 import { getPlaceCoordinates, readGazetteerIndex, type GazetteerIndex } from "./gazetteer-index";
 import {
   findEmbeddedMatches,

@@ -1,6 +1,6 @@
 import { memoizeFunction } from "@decivino/common";
 import type { Language, Place } from "@decivino/validators";
-import { SerializedJson, serializeProperties } from "../models/serialized-json";
+import { SerializedJson, serializeProperties } from "../derived-data/serialized-json";
 import { getPlaceRecord, type GazetteerIndex } from "./gazetteer-index";
 
 type PlaceSerializer = (

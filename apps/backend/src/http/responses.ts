@@ -26,8 +26,7 @@ export function createResponse(
   body: string | Uint8Array<ArrayBuffer> | null,
   { status = 200, headers }: ResponseOptions = {},
 ): Response {
-  // Spreading a second object takes a slow path in V8.
-  const responseHeaders = Object.assign({}, DEFAULT_HEADERS, headers);
+  const responseHeaders = { ...DEFAULT_HEADERS, ...headers };
   const shouldCompress =
     typeof body === "string" &&
     body.length >= MIN_COMPRESSED_LENGTH &&

@@ -1,37 +1,13 @@
+import type { AccessLevel, GuestAccessLevel } from "@decivino/common";
 import { idParamsSchema, type User } from "@decivino/validators";
 import type { MiddlewareHandler } from "hono";
-import {
-  assertNotSuspended,
-  assertOperatorAccess,
-  type OperatedResource,
-} from "../controllers/authorization";
+import { assertNotSuspended, assertOperatorAccess } from "../controllers/authorization";
 import { consumeRateLimits } from "../controllers/rate-limits";
 import { authenticateToken } from "../controllers/sessions.controller";
 import type { BackendDependencies } from "../dependencies";
 import { RequestError } from "../errors";
 import type { AppContext, AppEnvironment } from "../http/app-context";
 import { createValidationError } from "./errors.middleware";
-
-/**
- * - `public`: anyone; a token is not read.
- * - `personalized`: anyone; a valid token tailors the result.
- * - `member`: any signed-in user.
- * - `contributor`: a signed-in user who is not suspended.
- * - `operator`: an operator of any venue, or an administrator.
- * - `{ operatorOf }`: an operator of the venue that owns the resource in the `id` path parameter,
- *   or an administrator.
- * - `admin`: an administrator.
- *
- * Suspended operators and administrators can read but not write.
- */
-export type AccessLevel =
-  | GuestAccessLevel
-  | "member"
-  | "contributor"
-  | "operator"
-  | { operatorOf: OperatedResource }
-  | "admin";
-export type GuestAccessLevel = "public" | "personalized";
 
 const BEARER_TOKEN_PATTERN = /^Bearer +(\S+)$/i;
 

@@ -1,6 +1,6 @@
 import { listVarietyIndexes } from "@decivino/common";
 import { sql, type Kysely } from "kysely";
-import { encodeGrapeMask } from "../models/grape-mask";
+import { encodeGrapeMask } from "../derived-data/grape-mask";
 
 const BATCH_SIZE = 5000;
 

@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import sharp, { type ResizeOptions } from "sharp";
 import { RequestError } from "../errors";
-import { assertWithinPixelLimits, disablePngTextChunks } from "./image-limits";
+import { assertWithinPixelLimits, disablePngTextChunks } from "../images/image-limits";
 import type { PhotoRecord, PhotoSize } from "./records";
 
 const PNG_SIGNATURE = "89504e47";

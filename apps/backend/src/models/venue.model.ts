@@ -15,7 +15,7 @@ import {
 import { InvalidFieldError } from "../errors";
 import { calculateVenueAverages, EMPTY_VENUE_RATING_TOTALS } from "./rating-totals.model";
 import type { PhotoSize, VenueRecord } from "./records";
-import { findTimeZone } from "./time-zone";
+import { findTimeZone } from "../time-zones/find-time-zone";
 
 function parseCountry(country: string): CountryCode {
   if (isSupportedCountry(country)) return country;

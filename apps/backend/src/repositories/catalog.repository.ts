@@ -13,8 +13,8 @@ import {
 } from "@decivino/validators";
 import { z } from "zod";
 import type { ConnectionPool } from "../database/connection-pool";
-import { encodeGrapeMask } from "../models/grape-mask";
-import { escapeNonAscii, SerializedJson } from "../models/serialized-json";
+import { encodeGrapeMask } from "../derived-data/grape-mask";
+import { escapeNonAscii, SerializedJson } from "../derived-data/serialized-json";
 import {
   createWineSearchStatement,
   NEARBY_VENUES_STATEMENT,

@@ -4,9 +4,9 @@ import type { SelectQueryBuilder } from "kysely";
 import { truncateIndexedText } from "../database/indexed-text";
 import type { Database, Tables } from "../database/tables";
 import { upsertRows } from "../database/upsert-rows";
-import { encodeGrapeMask } from "../models/grape-mask";
+import { encodeGrapeMask } from "../derived-data/grape-mask";
+import { serializeProperties } from "../derived-data/serialized-json";
 import type { WineRecord } from "../models/records";
-import { serializeProperties } from "../models/serialized-json";
 import { matchAnyValue } from "./conditions";
 
 export type WineRepository = {

@@ -1,8 +1,9 @@
 import { z } from "zod";
 import type { BackendDependencies } from "../dependencies";
+import { SerializedJson } from "../derived-data/serialized-json";
 import type { App } from "../http/app-context";
-import { SerializedJson } from "../models/serialized-json";
-import { BEARER_SCHEME_NAME, defineRoute } from "./define-route";
+import { defineRoute } from "./define-route";
+import { BEARER_SCHEME_NAME } from "./route-documentation";
 
 export function registerOpenApiRoute(app: App, dependencies: BackendDependencies): void {
   app.openAPIRegistry.registerComponent("securitySchemes", BEARER_SCHEME_NAME, {

@@ -1,5 +1,4 @@
 /** @jsxImportSource hono/jsx */
-import { idParamsSchema } from "@decivino/validators";
 import type { RouteConfig } from "@hono/zod-openapi";
 import { renderToString } from "hono/jsx/dom/server";
 import { z } from "zod";
@@ -9,7 +8,8 @@ import { Logo } from "../pages/components/Logo";
 import { serializeEventCalendar } from "../pages/event-calendar";
 import { readFontFile } from "../pages/fonts";
 import { renderPreviewImage } from "../pages/preview-image";
-import { BINARY_SCHEMA, defineRoute } from "./define-route";
+import { defineRoute } from "./define-route";
+import { BINARY_SCHEMA } from "./route-documentation";
 
 const ASSET_CACHE_HEADERS = { "Cache-Control": "public, max-age=2592000" };
 
@@ -24,7 +24,6 @@ export const pageFileRoutes = [
       path: "/event/{id}/calendar.ics",
       summary: "Get an event as an iCalendar file",
       access: "public",
-      params: idParamsSchema,
       customResponses: describeFileResponse("text/calendar"),
     },
     async ({ dataStore, clock, config }, { context, params }) => {

@@ -1,6 +1,5 @@
 /** @jsxImportSource hono/jsx */
 import { LEGAL_DOCUMENTS } from "@decivino/common";
-import { idParamsSchema } from "@decivino/validators";
 import QRCode from "qrcode";
 import { z } from "zod";
 import { getPublicEvent } from "../controllers/events.controller";
@@ -28,14 +27,14 @@ export const pageRoutes = [
     ({ config }, { document }) => <LegalPage document={document} config={config} />,
   ),
   definePageRoute(
-    { path: "/venue/{id}", summary: "Get a venue's page", params: idParamsSchema },
+    { path: "/venue/{id}", summary: "Get a venue's page" },
     async ({ dataStore, clock, config }, { id }) => {
       const venueDetail = await getVenueDetail({ dataStore, clock }, id);
       return <VenuePage venue={venueDetail.parseValue()} config={config} now={clock.now()} />;
     },
   ),
   definePageRoute(
-    { path: "/venue/{id}/menu", summary: "Get a venue's printable menu", params: idParamsSchema },
+    { path: "/venue/{id}/menu", summary: "Get a venue's printable menu" },
     async (dependencies, { id }) => {
       const venueDetail = await getVenueDetail(dependencies, id);
       return <MenuPage venue={venueDetail.parseValue()} config={dependencies.config} />;
@@ -45,7 +44,6 @@ export const pageRoutes = [
     {
       path: "/venue/{id}/table-card",
       summary: "Get printable cards with the QR code of a venue's menu",
-      params: idParamsSchema,
     },
     async ({ dataStore, config }, { id }) => {
       const { name } = await getPublicVenue(dataStore, id);
@@ -56,7 +54,7 @@ export const pageRoutes = [
     },
   ),
   definePageRoute(
-    { path: "/wine/{id}", summary: "Get a wine's page", params: idParamsSchema },
+    { path: "/wine/{id}", summary: "Get a wine's page" },
     async ({ dataStore, clock, config }, { id }) => {
       const wine = await getPublicWine(dataStore, id);
       const { phone } = await getPublicVenue(dataStore, wine.venueId);
@@ -64,7 +62,7 @@ export const pageRoutes = [
     },
   ),
   definePageRoute(
-    { path: "/event/{id}", summary: "Get an event's page", params: idParamsSchema },
+    { path: "/event/{id}", summary: "Get an event's page" },
     async (dependencies, { id }) => (
       <EventPage event={await getPublicEvent(dependencies, id)} config={dependencies.config} />
     ),

@@ -1,10 +1,12 @@
-import { idParamsSchema, LIMITS, operatorVenueSchema } from "@decivino/validators";
+import { API } from "@decivino/common";
+import { idParamsSchema } from "@decivino/validators";
 import { z } from "zod";
 import { getOperatorVenue } from "../controllers/operator-venues.controller";
 import { getPublicPhoto, replaceVenuePhoto } from "../controllers/photos.controller";
 import { createResponse } from "../http/responses";
 import { PHOTO_SIZES } from "../models/records";
-import { BINARY_SCHEMA, defineRoute } from "./define-route";
+import { defineRoute } from "./define-route";
+import { BINARY_SCHEMA } from "./route-documentation";
 
 const PHOTO_HEADERS = {
   "Content-Type": "image/jpeg",
@@ -28,30 +30,12 @@ export const photoRoutes = [
       return createResponse(context, bytes, { headers: PHOTO_HEADERS });
     },
   ),
-  defineRoute(
-    {
-      method: "put",
-      path: "/operator/venues/{id}/photo",
-      summary: "Replace a venue's photo with a JPEG, PNG or WebP image",
-      access: { operatorOf: "venue" },
-      params: idParamsSchema,
-      maxUploadBytes: LIMITS.photoBytes,
-      response: operatorVenueSchema,
-    },
-    async (dependencies, { context, params }) => {
-      const image = new Uint8Array(await context.req.arrayBuffer());
-      await replaceVenuePhoto(dependencies, params.id, image);
-      return getOperatorVenue(dependencies.dataStore, params.id);
-    },
-  ),
-  defineRoute(
-    {
-      method: "delete",
-      path: "/operator/venues/{id}/photo",
-      summary: "Remove a venue's photo",
-      access: { operatorOf: "venue" },
-      params: idParamsSchema,
-    },
-    (dependencies, { params }) => replaceVenuePhoto(dependencies, params.id, null),
+  defineRoute(API.operator.uploadPhoto, async (dependencies, { context, params }) => {
+    const image = new Uint8Array(await context.req.arrayBuffer());
+    await replaceVenuePhoto(dependencies, params.id, image);
+    return getOperatorVenue(dependencies.dataStore, params.id);
+  }),
+  defineRoute(API.operator.deletePhoto, (dependencies, { params }) =>
+    replaceVenuePhoto(dependencies, params.id, null),
   ),
 ];

@@ -1,20 +1,11 @@
-import { healthSchema, serviceInfoSchema } from "@decivino/validators";
+import { API } from "@decivino/common";
 import { defineRoute } from "./define-route";
 
 export const serviceRoutes = [
-  defineRoute(
-    {
-      method: "get",
-      path: "/health",
-      summary: "Check that the database answers",
-      access: "public",
-      response: healthSchema,
-    },
-    async ({ dataStore }) => {
-      await dataStore.checkConnection();
-      return { status: "ok" as const };
-    },
-  ),
+  defineRoute(API.service.checkHealth, async ({ dataStore }) => {
+    await dataStore.checkConnection();
+    return { status: "ok" as const };
+  }),
   defineRoute(
     {
       method: "get",
@@ -24,14 +15,5 @@ export const serviceRoutes = [
     },
     () => undefined,
   ),
-  defineRoute(
-    {
-      method: "get",
-      path: "/service-info",
-      summary: "Get the service's contact address",
-      access: "public",
-      response: serviceInfoSchema,
-    },
-    ({ config }) => ({ contactEmail: config.contactEmail }),
-  ),
+  defineRoute(API.service.getInfo, ({ config }) => ({ contactEmail: config.contactEmail })),
 ];

@@ -89,7 +89,7 @@ describe.each(STORES)("resubmitting a rejected venue on $storeName", ({ it }) =>
     backend,
   }) => {
     const { claims, admin, venueId, resubmission } = await createRejectedClaim(backend);
-    await admin.setVenueStatus(venueId, "approved");
+    await admin.setVenueStatus(venueId, { status: "approved" });
 
     expect(await claims.createClaim(resubmission)).toMatchObject({ venueId, status: "pending" });
     expect((await admin.listVenues({})).items).toMatchObject([
@@ -100,9 +100,9 @@ describe.each(STORES)("resubmitting a rejected venue on $storeName", ({ it }) =>
   for (const [venueUse, setUpVenue] of Object.entries(SETUPS_BY_VENUE_USE)) {
     it(`neither reveals nor changes a hidden venue that has ${venueUse}`, async ({ backend }) => {
       const { claims, admin, operator, venueId, resubmission } = await createRejectedClaim(backend);
-      await admin.setVenueStatus(venueId, "approved");
+      await admin.setVenueStatus(venueId, { status: "approved" });
       await setUpVenue(backend, venueId);
-      await admin.setVenueStatus(venueId, "hidden");
+      await admin.setVenueStatus(venueId, { status: "hidden" });
       await operator.updateVenue(venueId, { name: "Private name" });
 
       expect(await claims.createClaim(resubmission)).toMatchObject({

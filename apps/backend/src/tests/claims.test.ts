@@ -82,7 +82,7 @@ describe.each(STORES)("claims and listing on $storeName", ({ it }) => {
     await admin.rejectClaim(first.id, { reason: "Not the owner" });
     expect((await admin.listVenues({})).items).toMatchObject([{ status: "approved" }]);
 
-    await admin.setVenueStatus(venueId, "hidden");
+    await admin.setVenueStatus(venueId, { status: "hidden" });
     await admin.approveClaim(second.id);
     expect((await admin.listVenues({})).items).toMatchObject([{ status: "hidden" }]);
   });
@@ -153,9 +153,11 @@ describe.each(STORES)("claims and listing on $storeName", ({ it }) => {
 
     const { venueIds } = await admin.listUnclaimedVenueIds();
     expect(venueIds).toEqual(listIds(importedVenues));
-    expect(await admin.listUnclaimedVenueIds("senk 101")).toEqual({ venueIds: [venueIds[1]] });
+    expect(await admin.listUnclaimedVenueIds({ q: "senk 101" })).toEqual({
+      venueIds: [venueIds[1]],
+    });
 
-    await admin.setVenueStatus(venueIds[0], "hidden");
+    await admin.setVenueStatus(venueIds[0], { status: "hidden" });
     const approval = { venueIds, status: "approved", previousStatus: "pending" } as const;
     const { venueIds: approvedIds } = await admin.changeVenueStatuses(approval);
 

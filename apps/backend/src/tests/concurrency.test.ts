@@ -26,7 +26,9 @@ it("keeps a wine's average exact under 200 concurrent writes with double submiss
 
   expect(otherOutcomes).toEqual({});
   expect(ok + (unauthenticated ?? 0)).toBe(220);
-  const ratings = await collectPages((cursor) => backend.guest.wines.listRatings(wine.id, cursor));
+  const ratings = await collectPages((cursor) =>
+    backend.guest.wines.listRatings(wine.id, { cursor }),
+  );
   expect(ratings).toHaveLength(80);
   expect(await backend.guest.wines.getWine(wine.id)).toMatchObject({
     ratingCount: 80,
@@ -40,18 +42,18 @@ it("loses no update when ratings, deletions and an operator's edits overlap on o
   const { id } = await backend.createVenue();
   const wines = await backend.createWines(id, [{}, {}, {}]);
   const { operator } = await backend.createOperator(id);
-  const leavingMembers = await backend.createMembers(6);
+  const deletedMembers = await backend.createMembers(6);
   const newMembers = await backend.createMembers(6);
   const rateEverything = (members: typeof newMembers, stars: number) =>
     members.flatMap((member) => [
       member.venues.upsertRating(id, buildVenueScores(stars)),
       ...wines.map((wine) => member.wines.upsertRating(wine.id, { stars })),
     ]);
-  await Promise.all(rateEverything(leavingMembers, 1));
+  await Promise.all(rateEverything(deletedMembers, 1));
 
   await Promise.all([
     ...rateEverything(newMembers, 4),
-    ...leavingMembers.map(({ account }) => account.deleteAccount()),
+    ...deletedMembers.map(({ account }) => account.deleteAccount()),
     ...wines.map((wine) => operator.updateWine(wine.id, { priceMinor: 12_000 })),
     ...wines.map((wine) => operator.updateWine(wine.id, { vintage: 2021 })),
     operator.updateVenue(id, { name: "Renamed" }),

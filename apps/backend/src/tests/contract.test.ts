@@ -1,7 +1,19 @@
+import { API } from "@decivino/common";
 import { expect } from "vitest";
+import { listOperations } from "./bad-input/openapi-document";
 import { it } from "./support/fixtures";
 import { buildVenueScores, VENUE_FIELDS, WINE_FIELDS } from "./support/record-factories";
 import type { TestBackend } from "./support/test-backend";
+
+it("serves every endpoint that the client declares", async () => {
+  const declaredRoutes = Object.values(API)
+    .flatMap((resource) => Object.values(resource))
+    .map(({ method, path }) => `${method.toUpperCase()} ${path}`);
+
+  expect((await listOperations()).map(({ method, path }) => `${method} ${path}`)).toEqual(
+    expect.arrayContaining(declaredRoutes),
+  );
+});
 
 // These requests are valid, but the app's own client never sends them or ignores their status.
 

@@ -95,7 +95,7 @@ describe.each(STORES)("events on $storeName", ({ it }) => {
   }) => {
     const { venueId, operator } = await createSubscribedVenue(backend);
     const { id } = await operator.createEvent(venueId, buildEventFields());
-    await (await backend.createAdmin()).admin.setVenueStatus(venueId, "hidden");
+    await (await backend.createAdmin()).admin.setVenueStatus(venueId, { status: "hidden" });
 
     expect(await getOutcome(operator.createEvent(venueId, buildEventFields()))).toBe(
       "venue_not_approved",

@@ -6,7 +6,7 @@ import {
   wineSearchPageSchema,
 } from "@decivino/validators";
 import { expect, onTestFinished } from "vitest";
-import { openPostgresDataStore } from "../database/postgres-data-store";
+import { openPostgresDataStore } from "../data-store/postgres-data-store";
 import { it } from "./support/fixtures";
 import { buildVenueScores, PRAGUE } from "./support/record-factories";
 import { getOutcome } from "./support/results";

@@ -157,7 +157,7 @@ describe.each(STORES)("moderation on $storeName", ({ it }) => {
     await reader.venues.upsertRating(venueId, buildVenueScores(5));
 
     await moderator.admin.moderateRating(ratingId, { hidden: true, reason: "Spam" });
-    await moderator.admin.setUserSuspended(author.userId, true);
+    await moderator.admin.setUserSuspended(author.userId, { suspended: true });
 
     expect(listIds((await moderator.admin.listRatings({ hidden: true })).items)).toEqual([
       ratingId,
@@ -189,13 +189,13 @@ describe.each(STORES)("moderation on $storeName", ({ it }) => {
         ].map(getOutcome),
       );
 
-    await moderator.admin.setUserSuspended(author.userId, true);
+    await moderator.admin.setUserSuspended(author.userId, { suspended: true });
     expect(await attemptWrites()).toEqual(["account_suspended", "account_suspended", "ok"]);
 
-    await moderator.admin.setUserSuspended(author.userId, false);
+    await moderator.admin.setUserSuspended(author.userId, { suspended: false });
     expect(await attemptWrites()).toEqual(["ok", "ok", "ok"]);
-    expect(await getOutcome(moderator.admin.setUserSuspended(moderator.userId, true))).toBe(
-      "forbidden",
-    );
+    expect(
+      await getOutcome(moderator.admin.setUserSuspended(moderator.userId, { suspended: true })),
+    ).toBe("forbidden");
   });
 });

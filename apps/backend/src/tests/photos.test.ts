@@ -61,10 +61,10 @@ describe.each(STORES)("photos on $storeName", ({ it }) => {
     );
     expect([await getStatus(firstUrl), await getStatus(secondUrl)]).toEqual([404, 200]);
 
-    await admin.setVenueStatus(id, "hidden");
+    await admin.setVenueStatus(id, { status: "hidden" });
     expect(await getStatus(secondUrl)).toBe(404);
 
-    await admin.setVenueStatus(id, "approved");
+    await admin.setVenueStatus(id, { status: "approved" });
     await operator.deletePhoto(id);
     expect(await getStatus(secondUrl)).toBe(404);
     expect((await operator.getVenue(id)).photoUrl).toBeNull();

@@ -90,7 +90,7 @@ describe.each(STORES)("ratings on $storeName", ({ it }) => {
     const newestRating = await lastMember.wines.upsertRating(wine.id, { stars: 3 });
 
     const listedRatings = await collectPages((cursor) =>
-      backend.guest.wines.listRatings(wine.id, cursor),
+      backend.guest.wines.listRatings(wine.id, { cursor }),
     );
 
     expect(listIds(listedRatings)).toEqual([newestRating.id, ...listIds(ratings).sort().reverse()]);

@@ -116,7 +116,7 @@ it.for([
   );
 });
 
-it("deletes dead tokens, and keeps and logs a token that failed for another reason", async () => {
+it("deletes unregistered tokens, and keeps and logs a token that failed for another reason", async () => {
   const sandboxToken = { ...IOS_TOKEN, token: "sandbox" };
   const relay = await startRelay(
     [IOS_TOKEN, ANDROID_TOKEN, sandboxToken],

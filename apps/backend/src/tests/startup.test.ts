@@ -1,7 +1,7 @@
 import { createTemporaryDatabase } from "@decivino/dev-server/temporary-database";
 import { describe, expect, onTestFinished, vi } from "vitest";
 import { runCli } from "../commands/run-cli";
-import { openPostgresDataStore } from "../database/postgres-data-store";
+import { openPostgresDataStore } from "../data-store/postgres-data-store";
 import { parseEnvironment, serverEnvironmentSchema } from "../environment";
 import { createLogger } from "../logger";
 import { it } from "./support/fixtures";

@@ -1,7 +1,7 @@
 import { setImmediate } from "node:timers/promises";
 import { expect, it, onTestFinished, vi } from "vitest";
-import { BoundedCache } from "../models/bounded-cache";
-import { findTimeZone } from "../models/time-zone";
+import { BoundedCache } from "../time-zones/bounded-cache";
+import { findTimeZone } from "../time-zones/find-time-zone";
 
 const CESKY_TESIN = { lat: 49.7461, lng: 18.6161 };
 const CIESZYN = { lat: 49.7486, lng: 18.6333 };

@@ -36,7 +36,7 @@ describe.each(STORES)("venue name search on $storeName", ({ it }) => {
       fc.asyncProperty(createTextArbitrary(6, 2), async (q) => {
         const expectedNames = names.filter((name) => matchesName(name, q));
         const listedVenues = await collectPages((cursor) => admin.listVenues({ q, cursor }));
-        const suggestedNames = listNames((await backend.guest.venues.searchByName(q)).items);
+        const suggestedNames = listNames((await backend.guest.venues.searchByName({ q })).items);
 
         expect(listNames(listedVenues).sort()).toEqual(expectedNames.sort());
         expect(suggestedNames).toHaveLength(Math.min(20, expectedNames.length));
@@ -50,13 +50,13 @@ describe.each(STORES)("venue name search on $storeName", ({ it }) => {
     const venue = await backend.createVenue({ name: "Old Cellar" });
     const { admin, operator } = await backend.createAdmin();
     const searchNames = async (q: string) =>
-      listNames((await backend.guest.venues.searchByName(q)).items);
+      listNames((await backend.guest.venues.searchByName({ q })).items);
 
     await operator.updateVenue(venue.id, { name: "New Terrace" });
     expect(await searchNames("cellar")).toEqual([]);
     expect(await searchNames("terrace")).toEqual(["New Terrace"]);
 
-    await admin.setVenueStatus(venue.id, "hidden");
+    await admin.setVenueStatus(venue.id, { status: "hidden" });
     expect(await searchNames("terrace")).toEqual([]);
     expect(listNames((await admin.listVenues({ q: "terrace", status: "hidden" })).items)).toEqual([
       "New Terrace",

@@ -3,7 +3,7 @@ import { STORES } from "./support/fixtures";
 import {
   buildEventFields,
   buildVenueRecord,
-  offsetFromPrague,
+  getPointNorthOfPrague,
   PRAGUE,
 } from "./support/record-factories";
 import { listIds, listNames } from "./support/results";
@@ -13,7 +13,7 @@ describe.each(STORES)("venues on $storeName", ({ it }) => {
     backend,
   }) => {
     for (const distanceKm of [8, 2, 4.99, 5.01]) {
-      await backend.createVenue({ name: `${distanceKm} km`, ...offsetFromPrague(distanceKm) });
+      await backend.createVenue({ name: `${distanceKm} km`, ...getPointNorthOfPrague(distanceKm) });
     }
 
     const defaultResponse = await backend.guest.sendRequest(
@@ -29,7 +29,7 @@ describe.each(STORES)("venues on $storeName", ({ it }) => {
     backend,
   }) => {
     const venues = Array.from({ length: 501 }, (_, index) =>
-      buildVenueRecord(offsetFromPrague(index / 100)),
+      buildVenueRecord(getPointNorthOfPrague(index / 100)),
     );
     await backend.dataStore.venues.saveVenues(venues);
 
@@ -43,7 +43,7 @@ describe.each(STORES)("venues on $storeName", ({ it }) => {
 
   it("lists the three nearest venues at any distance", async ({ backend }) => {
     for (const distanceKm of [3000, 70, 900, 400]) {
-      await backend.createVenue({ name: `${distanceKm} km`, ...offsetFromPrague(distanceKm) });
+      await backend.createVenue({ name: `${distanceKm} km`, ...getPointNorthOfPrague(distanceKm) });
     }
 
     const { items } = await backend.guest.venues.listNearest(PRAGUE);
@@ -63,7 +63,7 @@ describe.each(STORES)("venues on $storeName", ({ it }) => {
     const names = ["Malá vinárna", "Vinárna U Žáby", "Łódź Winebar 21", "100% víno", "1000 vín"];
     await backend.dataStore.venues.saveVenues(names.map((name) => buildVenueRecord({ name })));
 
-    expect(listNames((await backend.guest.venues.searchByName(query)).items)).toEqual(
+    expect(listNames((await backend.guest.venues.searchByName({ q: query })).items)).toEqual(
       expectedNames,
     );
   });

@@ -65,7 +65,7 @@ describe.each(STORES)("visibility on $storeName", ({ it }) => {
     "answers for a %s venue exactly as for unknown IDs",
     async (status, { backend }) => {
       const { admin, ...recordIds } = await createRatedVenue(backend);
-      await admin.setVenueStatus(recordIds.venueId, status);
+      await admin.setVenueStatus(recordIds.venueId, { status });
       const member = await backend.createMember();
       const id = randomUUID();
 
@@ -86,8 +86,8 @@ describe.each(STORES)("visibility on $storeName", ({ it }) => {
         const lists = await Promise.all([
           author.venues.listNearby({ ...PRAGUE, radiusKm: 5 }),
           author.venues.listNearest(PRAGUE),
-          author.venues.searchByName("u sudu"),
-          author.venues.searchByName("sudu"),
+          author.venues.searchByName({ q: "u sudu" }),
+          author.venues.searchByName({ q: "sudu" }),
           author.wines.searchWines({ ...PRAGUE, radiusKm: 5, sort: "distance" }),
           author.favourites.listVenues(),
           author.subscriptions.listVenues(),
@@ -95,17 +95,17 @@ describe.each(STORES)("visibility on $storeName", ({ it }) => {
         return lists.map(({ items }) => items.length);
       };
 
-      await admin.setVenueStatus(venueId, status);
+      await admin.setVenueStatus(venueId, { status });
       expect(await countListItems()).toEqual([0, 0, 0, 0, 0, 0, 0]);
 
-      await admin.setVenueStatus(venueId, "approved");
+      await admin.setVenueStatus(venueId, { status: "approved" });
       expect(await countListItems()).toEqual([1, 1, 1, 1, 1, 1, 1]);
     },
   );
 
   it("lets an author see and delete their ratings of a hidden venue", async ({ backend }) => {
     const { venueId, wineId, author, admin } = await createRatedVenue(backend);
-    await admin.setVenueStatus(venueId, "hidden");
+    await admin.setVenueStatus(venueId, { status: "hidden" });
 
     expect((await author.account.listRatings()).items).toMatchObject([
       { type: "venue", isTargetPublic: false },

@@ -157,9 +157,9 @@ it("exports the active wines in the user's language, and the template in a reque
   expect(Buffer.from(await operator.wineImport.exportWines(venueId)).toString()).toBe(
     "\ufeffNázev;Vinařství;Ročník;Barva;Šumivé;Sklenička (ml);Cena;Měna;Popis\r\nPálava;;NV;Bílé;ne;100;95;CZK;\r\n",
   );
-  expect(Buffer.from(await operator.wineImport.getTemplate(venueId, "en")).toString()).toContain(
-    "Riesling,Example Winery,2024,White,no,150,95,50,35,CZK",
-  );
+  expect(
+    Buffer.from(await operator.wineImport.getTemplate(venueId, { language: "en" })).toString(),
+  ).toContain("Riesling,Example Winery,2024,White,no,150,95,50,35,CZK");
 });
 
 it("applies each edited row of an export to its own duplicate", async ({ backend }) => {

@@ -1,7 +1,7 @@
 import { WINE_SORT_ORDERS, type WineSearchQuery } from "@decivino/validators";
 import { describe, expect } from "vitest";
 import { STORES } from "./support/fixtures";
-import { offsetFromPrague, PRAGUE } from "./support/record-factories";
+import { getPointNorthOfPrague, PRAGUE } from "./support/record-factories";
 import { collectPages, listIds, listNames } from "./support/results";
 import type { TestBackend } from "./support/test-backend";
 
@@ -27,7 +27,7 @@ describe.each(STORES)("wine search on $storeName", ({ it }) => {
     "filters the active wines within the radius by %j",
     async ([query, expectedNames], { backend }) => {
       const venue = await backend.createVenue();
-      const distantVenue = await backend.createVenue(offsetFromPrague(8));
+      const distantVenue = await backend.createVenue(getPointNorthOfPrague(8));
       await backend.createWine(distantVenue.id, { name: "Riesling out of range" });
       await backend.createWines(venue.id, [
         { name: "Ryzlink rýnský", producer: "Vinařství Volařík" },
@@ -76,7 +76,7 @@ describe.each(STORES)("wine search on $storeName", ({ it }) => {
     backend,
   }) => {
     const polishVenue = await backend.createVenue({ country: "PL" });
-    const czechVenue = await backend.createVenue(offsetFromPrague(2));
+    const czechVenue = await backend.createVenue(getPointNorthOfPrague(2));
     await backend.createWines(polishVenue.id, [
       { name: "PLN 30", priceMinor: 1500, glassMl: 50 },
       { name: "PLN 20", priceMinor: 4000, glassMl: 200 },
@@ -84,7 +84,10 @@ describe.each(STORES)("wine search on $storeName", ({ it }) => {
     await backend.createWine(czechVenue.id, { name: "CZK 25", priceMinor: 2500 });
 
     const nearPolishVenue = await searchWines(backend, { sort: "price" });
-    const nearCzechVenue = await searchWines(backend, { sort: "price", ...offsetFromPrague(3) });
+    const nearCzechVenue = await searchWines(backend, {
+      sort: "price",
+      ...getPointNorthOfPrague(3),
+    });
 
     expect(listNames(nearPolishVenue)).toEqual(["PLN 20", "PLN 30", "CZK 25"]);
     expect(listNames(nearCzechVenue)).toEqual(["CZK 25", "PLN 20", "PLN 30"]);
@@ -94,9 +97,9 @@ describe.each(STORES)("wine search on $storeName", ({ it }) => {
     backend,
   }) => {
     const expectedIds = [];
-    const distantVenue = await backend.createVenue(offsetFromPrague(4));
+    const distantVenue = await backend.createVenue(getPointNorthOfPrague(4));
     for (const [distanceKm, currency] of (["PLN", "CZK", "EUR"] as const).entries()) {
-      const venue = await backend.createVenue(offsetFromPrague(distanceKm));
+      const venue = await backend.createVenue(getPointNorthOfPrague(distanceKm));
       await backend.createWine(venue.id, { currency: "EUR", colour: "red" });
       const cheapestWine = await backend.createWine(distantVenue.id, { currency, priceMinor: 1 });
       const wines = await backend.createWines(
@@ -133,7 +136,7 @@ describe.each(STORES)("wine search on $storeName", ({ it }) => {
     async (sort, { backend }) => {
       const expectedIds = [];
       for (const distanceKm of [0.7, 1.3]) {
-        const venue = await backend.createVenue(offsetFromPrague(distanceKm));
+        const venue = await backend.createVenue(getPointNorthOfPrague(distanceKm));
         const wines = await backend.createWines(
           venue.id,
           Array(35).fill({ glassMl: 150, ratingSum: 13, ratingCount: 4 }),

@@ -37,6 +37,8 @@ export async function signInWithEmptyQueues(backend: TestBackend) {
 export async function signInWithUnclaimedVenues(backend: TestBackend) {
   const account = await backend.signIn("admin");
   for (const name of ["Na Úponku", "Vývrtka a knihy"])
-    await account.admin.setVenueStatus((await backend.getVenueByName(name)).id, "pending");
+    await account.admin.setVenueStatus((await backend.getVenueByName(name)).id, {
+      status: "pending",
+    });
   return account;
 }

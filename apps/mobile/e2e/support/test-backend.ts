@@ -50,7 +50,7 @@ export function connectTestBackend({ url, databaseUrl }: { url: string; database
     },
 
     async getVenueByName(name: string) {
-      const { items } = await guest.venues.searchByName(name);
+      const { items } = await guest.venues.searchByName({ q: name });
       const venue = items.find((item) => item.name === name);
       if (!venue) throw new Error(`name ${JSON.stringify(name)} matches no approved venue`);
       return guest.venues.getVenue(venue.id);

@@ -1,10 +1,10 @@
 import { fireEvent, render, screen } from "@testing-library/react-native";
 import { I18nextProvider } from "react-i18next";
-import { DateInput } from "@/components/form/DateInput";
-import { Icon } from "@/components/Icon";
+import { DateInput } from "@/components/kit/form/DateInput";
+import { Icon } from "@/components/kit/primitives/Icon";
 import { AppThemeProvider } from "@/components/shell/AppThemeProvider";
-import { i18n } from "@/lib/i18n";
 import { createIconSvg } from "@/lib/icons";
+import { i18n } from "@/runtime/i18n";
 
 jest.useFakeTimers();
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
-import { Screen } from "@/components/layout/Screen";
-import { NotFoundMessage } from "@/components/status/NotFoundMessage";
+import { Screen } from "@/components/kit/layout/Screen";
+import { NotFoundMessage } from "@/components/kit/status/NotFoundMessage";
 
 export default function NotFoundScreen(): ReactElement {
   return (

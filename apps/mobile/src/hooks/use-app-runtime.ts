@@ -1,5 +1,5 @@
 import { createContext, use } from "react";
-import type { AppRuntime } from "@/lib/runtime/app-runtime";
+import type { AppRuntime } from "@/runtime/app-runtime";
 
 export const AppRuntimeContext = createContext<AppRuntime | null>(null);
 

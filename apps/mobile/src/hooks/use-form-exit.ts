@@ -1,8 +1,8 @@
 import { useIsFocused, useNavigation } from "expo-router";
 import { usePreventRemove } from "expo-router/react-navigation";
 import { useEffect } from "react";
-import { confirmDiscard } from "@/lib/form/discard-confirmation";
 import { navigateBack } from "@/lib/navigation";
+import { confirmDiscard } from "@/runtime/discard-confirmation";
 
 /** Asks before a screen with unsaved input is left, and leaves it once the input is saved. */
 export function useFormExit(isDirty: boolean, isSaved: boolean): void {

@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { createSession } from "@decivino/backend/controllers/sessions.controller";
-import { openPostgresDataStore } from "@decivino/backend/database/postgres-data-store";
+import { openPostgresDataStore } from "@decivino/backend/data-store/postgres-data-store";
 import { systemClock } from "@decivino/backend/dependencies";
 import { createLogger } from "@decivino/backend/logger";
 import { createRecordFactories } from "@decivino/backend/tests/support/record-factories";

@@ -1,5 +1,5 @@
 import type { VenueRecord } from "@decivino/backend/models/records";
-import { SerializedJson } from "@decivino/backend/models/serialized-json";
+import { SerializedJson } from "@decivino/backend/derived-data/serialized-json";
 import { toVenueProfile, toVenueSummary } from "@decivino/backend/models/venue.model";
 import {
   wineSortKeySchema,

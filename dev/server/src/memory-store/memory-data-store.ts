@@ -1,4 +1,4 @@
-import type { DataStore, Repositories } from "@decivino/backend/database/data-store";
+import type { DataStore, Repositories } from "@decivino/backend/data-store/data-store";
 import { createCatalogRepository } from "./catalog-repository";
 import {
   createIdempotencyKeyRepository,

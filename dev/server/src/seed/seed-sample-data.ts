@@ -1,4 +1,4 @@
-import type { Repositories } from "@decivino/backend/database/data-store";
+import type { Repositories } from "@decivino/backend/data-store/data-store";
 import type { StoreDependencies } from "@decivino/backend/dependencies";
 import { buildClaims, buildReports } from "./builders/moderation";
 import { attachPhotos, type SampleVenueWithPhotos } from "./builders/photos";

@@ -1,4 +1,4 @@
-import { openPostgresDataStore } from "@decivino/backend/database/postgres-data-store";
+import { openPostgresDataStore } from "@decivino/backend/data-store/postgres-data-store";
 import { createLogger } from "@decivino/backend/logger";
 import { calculateDistanceKm } from "@decivino/common";
 import { updateVenueSchema, WINE_COLOURS } from "@decivino/validators";

@@ -1,46 +1,55 @@
 import {
   accountExportSchema,
+  pageQuerySchema,
+  pushTokenSchema,
   ratingDetailPageSchema,
+  updateUserSchema,
   userSchema,
-  type AccountExport,
-  type Page,
-  type PushToken,
-  type RatingDetail,
-  type UpdateUserInput,
-  type User,
 } from "@decivino/validators";
-import { noContentSchema, type Transport } from "../transport";
+import type { Resource } from "../endpoint";
 
-export type AccountResource = {
-  getUser: () => Promise<User>;
-  updateUser: (changes: UpdateUserInput) => Promise<User>;
-  deleteAccount: () => Promise<void>;
-  exportData: () => Promise<AccountExport>;
-  listRatings: (cursor?: string) => Promise<Page<RatingDetail>>;
-  registerPushToken: (pushToken: PushToken) => Promise<void>;
-};
-
-export function createAccountResource(sendRequest: Transport): AccountResource {
-  return {
-    getUser: () => sendRequest({ method: "GET", path: "/me", schema: userSchema }),
-    updateUser: (changes) =>
-      sendRequest({ method: "PATCH", path: "/me", json: changes, schema: userSchema }),
-    deleteAccount: () => sendRequest({ method: "DELETE", path: "/me", schema: noContentSchema }),
-    exportData: () =>
-      sendRequest({ method: "GET", path: "/me/export", schema: accountExportSchema }),
-    listRatings: (cursor) =>
-      sendRequest({
-        method: "GET",
-        path: "/me/ratings",
-        query: { cursor },
-        schema: ratingDetailPageSchema,
-      }),
-    registerPushToken: (pushToken) =>
-      sendRequest({
-        method: "PUT",
-        path: "/me/push-token",
-        json: pushToken,
-        schema: noContentSchema,
-      }),
-  };
-}
+export const accountResource = {
+  getUser: {
+    method: "get",
+    path: "/me",
+    summary: "Get the account",
+    access: "member",
+    response: userSchema,
+  },
+  updateUser: {
+    method: "patch",
+    path: "/me",
+    summary: "Change the display name, language or notification setting",
+    access: "member",
+    body: updateUserSchema,
+    response: userSchema,
+  },
+  deleteAccount: {
+    method: "delete",
+    path: "/me",
+    summary: "Delete the account and its data",
+    access: "member",
+  },
+  exportData: {
+    method: "get",
+    path: "/me/export",
+    summary: "Export the account's data",
+    access: "member",
+    response: accountExportSchema,
+  },
+  listRatings: {
+    method: "get",
+    path: "/me/ratings",
+    summary: "List the caller's ratings, newest first",
+    access: "member",
+    query: pageQuerySchema,
+    response: ratingDetailPageSchema,
+  },
+  registerPushToken: {
+    method: "put",
+    path: "/me/push-token",
+    summary: "Register the push token of the session's device",
+    access: "member",
+    body: pushTokenSchema,
+  },
+} as const satisfies Resource;

@@ -2,144 +2,138 @@ import {
   adminClaimPageSchema,
   adminCountsSchema,
   adminRatingPageSchema,
+  adminRatingQuerySchema,
   adminRatingSchema,
   adminReportPageSchema,
   adminUserPageSchema,
   adminUserSchema,
   adminVenuePageSchema,
+  adminVenueQuerySchema,
   adminVenueSchema,
   claimSchema,
+  moderateRatingSchema,
+  pageQuerySchema,
+  rejectClaimSchema,
+  updateSuspensionSchema,
+  updateVenueStatusSchema,
   venueIdListSchema,
-  type AdminClaim,
-  type AdminCounts,
-  type AdminRating,
-  type AdminRatingQuery,
-  type AdminReport,
-  type AdminUser,
-  type AdminVenue,
-  type AdminVenueQuery,
-  type Claim,
-  type ModerateRatingRequest,
-  type Page,
-  type RejectClaimInput,
-  type VenueIdList,
-  type VenueStatus,
-  type VenueStatusChange,
+  venueStatusChangeSchema,
 } from "@decivino/validators";
-import { noContentSchema, type Transport } from "../transport";
+import type { Resource } from "../endpoint";
 
-export type AdminResource = {
-  getCounts: () => Promise<AdminCounts>;
-  listClaims: (cursor?: string) => Promise<Page<AdminClaim>>;
-  approveClaim: (claimId: string) => Promise<Claim>;
-  rejectClaim: (claimId: string, input: RejectClaimInput) => Promise<Claim>;
-  listVenues: (query: AdminVenueQuery) => Promise<Page<AdminVenue>>;
-  setVenueStatus: (venueId: string, status: VenueStatus) => Promise<AdminVenue>;
-  listUnclaimedVenueIds: (q?: string) => Promise<VenueIdList>;
-  /** Returns the venues that changed. */
-  changeVenueStatuses: (change: VenueStatusChange) => Promise<VenueIdList>;
-  removeOperator: (venueId: string, userId: string) => Promise<void>;
-  listReports: (cursor?: string) => Promise<Page<AdminReport>>;
-  resolveReport: (reportId: string) => Promise<void>;
-  listRatings: (query?: AdminRatingQuery) => Promise<Page<AdminRating>>;
-  moderateRating: (ratingId: string, input: ModerateRatingRequest) => Promise<AdminRating>;
-  listSuspendedUsers: (cursor?: string) => Promise<Page<AdminUser>>;
-  setUserSuspended: (userId: string, suspended: boolean) => Promise<AdminUser>;
-};
-
-export function createAdminResource(sendRequest: Transport): AdminResource {
-  return {
-    getCounts: () =>
-      sendRequest({ method: "GET", path: "/admin/counts", schema: adminCountsSchema }),
-    listClaims: (cursor) =>
-      sendRequest({
-        method: "GET",
-        path: "/admin/claims",
-        query: { cursor },
-        schema: adminClaimPageSchema,
-      }),
-    approveClaim: (claimId) =>
-      sendRequest({
-        method: "POST",
-        path: `/admin/claims/${claimId}/approve`,
-        schema: claimSchema,
-      }),
-    rejectClaim: (claimId, input) =>
-      sendRequest({
-        method: "POST",
-        path: `/admin/claims/${claimId}/reject`,
-        json: input,
-        schema: claimSchema,
-      }),
-    listVenues: (query) =>
-      sendRequest({ method: "GET", path: "/admin/venues", query, schema: adminVenuePageSchema }),
-    setVenueStatus: (venueId, status) =>
-      sendRequest({
-        method: "PATCH",
-        path: `/admin/venues/${venueId}`,
-        json: { status },
-        schema: adminVenueSchema,
-      }),
-    listUnclaimedVenueIds: (q) =>
-      sendRequest({
-        method: "GET",
-        path: "/admin/venues/unclaimed",
-        query: { q },
-        schema: venueIdListSchema,
-      }),
-    changeVenueStatuses: (change) =>
-      sendRequest({
-        method: "PATCH",
-        path: "/admin/venues",
-        json: change,
-        schema: venueIdListSchema,
-      }),
-    removeOperator: (venueId, userId) =>
-      sendRequest({
-        method: "DELETE",
-        path: `/admin/venues/${venueId}/operators/${userId}`,
-        schema: noContentSchema,
-      }),
-    listReports: (cursor) =>
-      sendRequest({
-        method: "GET",
-        path: "/admin/reports",
-        query: { cursor },
-        schema: adminReportPageSchema,
-      }),
-    resolveReport: (reportId) =>
-      sendRequest({
-        method: "POST",
-        path: `/admin/reports/${reportId}/resolve`,
-        schema: noContentSchema,
-      }),
-    listRatings: (query) =>
-      sendRequest({
-        method: "GET",
-        path: "/admin/ratings",
-        query,
-        schema: adminRatingPageSchema,
-      }),
-    moderateRating: (ratingId, input) =>
-      sendRequest({
-        method: "PATCH",
-        path: `/admin/ratings/${ratingId}`,
-        json: input,
-        schema: adminRatingSchema,
-      }),
-    listSuspendedUsers: (cursor) =>
-      sendRequest({
-        method: "GET",
-        path: "/admin/users/suspended",
-        query: { cursor },
-        schema: adminUserPageSchema,
-      }),
-    setUserSuspended: (userId, suspended) =>
-      sendRequest({
-        method: "PATCH",
-        path: `/admin/users/${userId}`,
-        json: { suspended },
-        schema: adminUserSchema,
-      }),
-  };
-}
+export const adminResource = {
+  getCounts: {
+    method: "get",
+    path: "/admin/counts",
+    summary: "Count the claims, reports and venues that await a decision, and recent ratings",
+    access: "admin",
+    response: adminCountsSchema,
+  },
+  listClaims: {
+    method: "get",
+    path: "/admin/claims",
+    summary: "List pending claims, oldest first",
+    access: "admin",
+    query: pageQuerySchema,
+    response: adminClaimPageSchema,
+  },
+  approveClaim: {
+    method: "post",
+    path: "/admin/claims/{id}/approve",
+    summary: "Make the claimant an operator, and approve a pending venue",
+    access: "admin",
+    response: claimSchema,
+  },
+  rejectClaim: {
+    method: "post",
+    path: "/admin/claims/{id}/reject",
+    summary: "Reject a claim, and hide a pending venue",
+    access: "admin",
+    body: rejectClaimSchema,
+    response: claimSchema,
+  },
+  listVenues: {
+    method: "get",
+    path: "/admin/venues",
+    summary: "List venues of any status by name",
+    access: "admin",
+    query: adminVenueQuerySchema,
+    response: adminVenuePageSchema,
+  },
+  setVenueStatus: {
+    method: "patch",
+    path: "/admin/venues/{id}",
+    summary: "Approve, hide or restore a venue",
+    access: "admin",
+    body: updateVenueStatusSchema,
+    response: adminVenueSchema,
+  },
+  listUnclaimedVenueIds: {
+    method: "get",
+    path: "/admin/venues/unclaimed",
+    summary: "List the IDs of the first pending venues, by name, that have no pending claim",
+    access: "admin",
+    query: adminVenueQuerySchema.pick({ q: true }),
+    response: venueIdListSchema,
+  },
+  changeVenueStatuses: {
+    method: "patch",
+    path: "/admin/venues",
+    summary: "Change the status of the venues that still have previousStatus, and list their IDs",
+    access: "admin",
+    body: venueStatusChangeSchema,
+    response: venueIdListSchema,
+  },
+  removeOperator: {
+    method: "delete",
+    path: "/admin/venues/{id}/operators/{userId}",
+    summary: "Remove an operator from a venue",
+    access: "admin",
+  },
+  listReports: {
+    method: "get",
+    path: "/admin/reports",
+    summary: "List all open reports, oldest first",
+    access: "admin",
+    query: pageQuerySchema,
+    response: adminReportPageSchema,
+  },
+  resolveReport: {
+    method: "post",
+    path: "/admin/reports/{id}/resolve",
+    summary: "Resolve a report of any kind and its duplicates",
+    access: "admin",
+  },
+  listRatings: {
+    method: "get",
+    path: "/admin/ratings",
+    summary: "List ratings, hidden or not, newest first",
+    access: "admin",
+    query: adminRatingQuerySchema,
+    response: adminRatingPageSchema,
+  },
+  moderateRating: {
+    method: "patch",
+    path: "/admin/ratings/{id}",
+    summary: "Hide or restore a rating",
+    access: "admin",
+    body: moderateRatingSchema,
+    response: adminRatingSchema,
+  },
+  listSuspendedUsers: {
+    method: "get",
+    path: "/admin/users/suspended",
+    summary: "List suspended users, newest account first",
+    access: "admin",
+    query: pageQuerySchema,
+    response: adminUserPageSchema,
+  },
+  setUserSuspended: {
+    method: "patch",
+    path: "/admin/users/{id}",
+    summary: "Suspend or reinstate a user",
+    access: "admin",
+    body: updateSuspensionSchema,
+    response: adminUserSchema,
+  },
+} as const satisfies Resource;

@@ -1,23 +1,26 @@
-import {
-  sessionSchema,
-  type RequestCodeInput,
-  type Session,
-  type VerifyCodeInput,
-} from "@decivino/validators";
-import { noContentSchema, type Transport } from "../transport";
+import { requestCodeSchema, sessionSchema, verifyCodeSchema } from "@decivino/validators";
+import type { Resource } from "../endpoint";
 
-export type AuthResource = {
-  requestCode: (input: RequestCodeInput) => Promise<void>;
-  verifyCode: (input: VerifyCodeInput) => Promise<Session>;
-  signOut: () => Promise<void>;
-};
-
-export function createAuthResource(sendRequest: Transport): AuthResource {
-  return {
-    requestCode: (input) =>
-      sendRequest({ method: "POST", path: "/auth/request", json: input, schema: noContentSchema }),
-    verifyCode: (input) =>
-      sendRequest({ method: "POST", path: "/auth/verify", json: input, schema: sessionSchema }),
-    signOut: () => sendRequest({ method: "POST", path: "/auth/sign-out", schema: noContentSchema }),
-  };
-}
+export const authResource = {
+  requestCode: {
+    method: "post",
+    path: "/auth/request",
+    summary: "Send a sign-in code by e-mail",
+    access: "public",
+    body: requestCodeSchema,
+  },
+  verifyCode: {
+    method: "post",
+    path: "/auth/verify",
+    summary: "Exchange a sign-in code for a session",
+    access: "public",
+    body: verifyCodeSchema,
+    response: sessionSchema,
+  },
+  signOut: {
+    method: "post",
+    path: "/auth/sign-out",
+    summary: "Revoke the session",
+    access: "member",
+  },
+} as const satisfies Resource;

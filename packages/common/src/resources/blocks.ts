@@ -1,18 +1,24 @@
-import { blockListSchema, type BlockedUser, type List } from "@decivino/validators";
-import { noContentSchema, type Transport } from "../transport";
+import { blockListSchema } from "@decivino/validators";
+import type { Resource } from "../endpoint";
 
-export type BlocksResource = {
-  listUsers: () => Promise<List<BlockedUser>>;
-  blockUser: (userId: string) => Promise<void>;
-  unblockUser: (userId: string) => Promise<void>;
-};
-
-export function createBlocksResource(sendRequest: Transport): BlocksResource {
-  return {
-    listUsers: () => sendRequest({ method: "GET", path: "/blocks", schema: blockListSchema }),
-    blockUser: (userId) =>
-      sendRequest({ method: "PUT", path: `/blocks/${userId}`, schema: noContentSchema }),
-    unblockUser: (userId) =>
-      sendRequest({ method: "DELETE", path: `/blocks/${userId}`, schema: noContentSchema }),
-  };
-}
+export const blocksResource = {
+  listUsers: {
+    method: "get",
+    path: "/blocks",
+    summary: "List the users that the caller has blocked",
+    access: "member",
+    response: blockListSchema,
+  },
+  blockUser: {
+    method: "put",
+    path: "/blocks/{userId}",
+    summary: "Hide a user's ratings from the caller",
+    access: "member",
+  },
+  unblockUser: {
+    method: "delete",
+    path: "/blocks/{userId}",
+    summary: "Unblock a user",
+    access: "member",
+  },
+} as const satisfies Resource;

@@ -1,21 +1,21 @@
-import {
-  claimListSchema,
-  claimSchema,
-  type Claim,
-  type CreateClaimInput,
-  type List,
-} from "@decivino/validators";
-import type { Transport } from "../transport";
+import { claimListSchema, claimSchema, createClaimSchema } from "@decivino/validators";
+import type { Resource } from "../endpoint";
 
-export type ClaimsResource = {
-  listClaims: () => Promise<List<Claim>>;
-  createClaim: (claim: CreateClaimInput) => Promise<Claim>;
-};
-
-export function createClaimsResource(sendRequest: Transport): ClaimsResource {
-  return {
-    listClaims: () => sendRequest({ method: "GET", path: "/me/claims", schema: claimListSchema }),
-    createClaim: (claim) =>
-      sendRequest({ method: "POST", path: "/claims", json: claim, schema: claimSchema }),
-  };
-}
+export const claimsResource = {
+  listClaims: {
+    method: "get",
+    path: "/me/claims",
+    summary: "List the caller's claims, newest first",
+    access: "member",
+    response: claimListSchema,
+  },
+  createClaim: {
+    method: "post",
+    path: "/claims",
+    summary: "Ask to operate a new or an existing venue",
+    access: "contributor",
+    body: createClaimSchema,
+    response: claimSchema,
+    status: 201,
+  },
+} as const satisfies Resource;

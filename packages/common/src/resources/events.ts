@@ -1,13 +1,12 @@
-import { eventWithVenueSchema, type EventWithVenue } from "@decivino/validators";
-import type { Transport } from "../transport";
+import { eventWithVenueSchema } from "@decivino/validators";
+import type { Resource } from "../endpoint";
 
-export type EventsResource = {
-  getEvent: (eventId: string) => Promise<EventWithVenue>;
-};
-
-export function createEventsResource(sendRequest: Transport): EventsResource {
-  return {
-    getEvent: (eventId) =>
-      sendRequest({ method: "GET", path: `/events/${eventId}`, schema: eventWithVenueSchema }),
-  };
-}
+export const eventsResource = {
+  getEvent: {
+    method: "get",
+    path: "/events/{id}",
+    summary: "Get an event that has not ended, with its venue",
+    access: "public",
+    response: eventWithVenueSchema,
+  },
+} as const satisfies Resource;

@@ -1,18 +1,24 @@
-import { venueListSchema, type List, type VenueSummary } from "@decivino/validators";
-import { noContentSchema, type Transport } from "../transport";
+import { venueListSchema } from "@decivino/validators";
+import type { Resource } from "../endpoint";
 
-export type FavouritesResource = {
-  listVenues: () => Promise<List<VenueSummary>>;
-  addVenue: (venueId: string) => Promise<void>;
-  removeVenue: (venueId: string) => Promise<void>;
-};
-
-export function createFavouritesResource(sendRequest: Transport): FavouritesResource {
-  return {
-    listVenues: () => sendRequest({ method: "GET", path: "/favourites", schema: venueListSchema }),
-    addVenue: (venueId) =>
-      sendRequest({ method: "PUT", path: `/favourites/${venueId}`, schema: noContentSchema }),
-    removeVenue: (venueId) =>
-      sendRequest({ method: "DELETE", path: `/favourites/${venueId}`, schema: noContentSchema }),
-  };
-}
+export const favouritesResource = {
+  listVenues: {
+    method: "get",
+    path: "/favourites",
+    summary: "List the caller's favourite venues, newest first",
+    access: "member",
+    response: venueListSchema,
+  },
+  addVenue: {
+    method: "put",
+    path: "/favourites/{venueId}",
+    summary: "Add a venue to the caller's favourites",
+    access: "member",
+  },
+  removeVenue: {
+    method: "delete",
+    path: "/favourites/{venueId}",
+    summary: "Remove a venue from the caller's favourites",
+    access: "member",
+  },
+} as const satisfies Resource;

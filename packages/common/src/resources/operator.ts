@@ -1,157 +1,148 @@
 import {
+  createEventSchema,
+  createWineSchema,
+  LIMITS,
   openReportListSchema,
+  operatorReplySchema,
   operatorVenueListSchema,
   operatorVenueSchema,
+  pageQuerySchema,
+  updateEventSchema,
+  updateVenueSchema,
+  updateWineSchema,
   venueEventSchema,
   venueFeedbackSchema,
   venueRatingPageSchema,
   venueRatingSchema,
   wineSchema,
-  type CreateEventRequest,
-  type CreateWineRequest,
-  type List,
-  type OpenReport,
-  type OperatorReplyInput,
-  type OperatorVenue,
-  type OperatorVenueSummary,
-  type Page,
-  type UpdateEventInput,
-  type UpdateVenueRequest,
-  type UpdateWineInput,
-  type VenueEvent,
-  type VenueFeedback,
-  type VenueRating,
-  type Wine,
 } from "@decivino/validators";
-import { noContentSchema, type Transport } from "../transport";
+import type { Resource } from "../endpoint";
 
-export type OperatorResource = {
-  listVenues: () => Promise<List<OperatorVenueSummary>>;
-  getVenue: (venueId: string) => Promise<OperatorVenue>;
-  updateVenue: (venueId: string, changes: UpdateVenueRequest) => Promise<OperatorVenue>;
-  uploadPhoto: (venueId: string, bytes: Uint8Array<ArrayBuffer>) => Promise<OperatorVenue>;
-  deletePhoto: (venueId: string) => Promise<void>;
-  createWine: (venueId: string, wine: CreateWineRequest) => Promise<Wine>;
-  updateWine: (wineId: string, changes: UpdateWineInput) => Promise<Wine>;
-  confirmWineList: (venueId: string) => Promise<OperatorVenue>;
-  createEvent: (venueId: string, event: CreateEventRequest) => Promise<VenueEvent>;
-  updateEvent: (eventId: string, changes: UpdateEventInput) => Promise<VenueEvent>;
-  cancelEvent: (eventId: string) => Promise<VenueEvent>;
-  getFeedback: (venueId: string) => Promise<VenueFeedback>;
-  listRatings: (venueId: string, cursor?: string) => Promise<Page<VenueRating>>;
-  upsertReply: (ratingId: string, input: OperatorReplyInput) => Promise<VenueRating>;
-  deleteReply: (ratingId: string) => Promise<void>;
-  listReports: (venueId: string) => Promise<List<OpenReport>>;
-  resolveReport: (reportId: string) => Promise<void>;
-};
-
-export function createOperatorResource(sendRequest: Transport): OperatorResource {
-  return {
-    listVenues: () =>
-      sendRequest({ method: "GET", path: "/operator/venues", schema: operatorVenueListSchema }),
-    getVenue: (venueId) =>
-      sendRequest({
-        method: "GET",
-        path: `/operator/venues/${venueId}`,
-        schema: operatorVenueSchema,
-      }),
-    updateVenue: (venueId, changes) =>
-      sendRequest({
-        method: "PATCH",
-        path: `/operator/venues/${venueId}`,
-        json: changes,
-        schema: operatorVenueSchema,
-      }),
-    uploadPhoto: (venueId, bytes) =>
-      sendRequest({
-        method: "PUT",
-        path: `/operator/venues/${venueId}/photo`,
-        bytes,
-        schema: operatorVenueSchema,
-      }),
-    deletePhoto: (venueId) =>
-      sendRequest({
-        method: "DELETE",
-        path: `/operator/venues/${venueId}/photo`,
-        schema: noContentSchema,
-      }),
-    createWine: (venueId, wine) =>
-      sendRequest({
-        method: "POST",
-        path: `/operator/venues/${venueId}/wines`,
-        json: wine,
-        schema: wineSchema,
-      }),
-    updateWine: (wineId, changes) =>
-      sendRequest({
-        method: "PATCH",
-        path: `/operator/wines/${wineId}`,
-        json: changes,
-        schema: wineSchema,
-      }),
-    confirmWineList: (venueId) =>
-      sendRequest({
-        method: "POST",
-        path: `/operator/venues/${venueId}/wines/confirm`,
-        schema: operatorVenueSchema,
-      }),
-    createEvent: (venueId, event) =>
-      sendRequest({
-        method: "POST",
-        path: `/operator/venues/${venueId}/events`,
-        json: event,
-        schema: venueEventSchema,
-      }),
-    updateEvent: (eventId, changes) =>
-      sendRequest({
-        method: "PATCH",
-        path: `/operator/events/${eventId}`,
-        json: changes,
-        schema: venueEventSchema,
-      }),
-    cancelEvent: (eventId) =>
-      sendRequest({
-        method: "POST",
-        path: `/operator/events/${eventId}/cancel`,
-        schema: venueEventSchema,
-      }),
-    getFeedback: (venueId) =>
-      sendRequest({
-        method: "GET",
-        path: `/operator/venues/${venueId}/feedback`,
-        schema: venueFeedbackSchema,
-      }),
-    listRatings: (venueId, cursor) =>
-      sendRequest({
-        method: "GET",
-        path: `/operator/venues/${venueId}/ratings`,
-        query: { cursor },
-        schema: venueRatingPageSchema,
-      }),
-    upsertReply: (ratingId, input) =>
-      sendRequest({
-        method: "PUT",
-        path: `/operator/ratings/${ratingId}/reply`,
-        json: input,
-        schema: venueRatingSchema,
-      }),
-    deleteReply: (ratingId) =>
-      sendRequest({
-        method: "DELETE",
-        path: `/operator/ratings/${ratingId}/reply`,
-        schema: noContentSchema,
-      }),
-    listReports: (venueId) =>
-      sendRequest({
-        method: "GET",
-        path: `/operator/venues/${venueId}/reports`,
-        schema: openReportListSchema,
-      }),
-    resolveReport: (reportId) =>
-      sendRequest({
-        method: "POST",
-        path: `/operator/reports/${reportId}/resolve`,
-        schema: noContentSchema,
-      }),
-  };
-}
+export const operatorResource = {
+  listVenues: {
+    method: "get",
+    path: "/operator/venues",
+    summary: "List the venues that the caller operates",
+    access: "operator",
+    response: operatorVenueListSchema,
+  },
+  getVenue: {
+    method: "get",
+    path: "/operator/venues/{id}",
+    summary: "Get a venue with its inactive wines and past events",
+    access: { operatorOf: "venue" },
+    response: operatorVenueSchema,
+  },
+  updateVenue: {
+    method: "patch",
+    path: "/operator/venues/{id}",
+    summary: "Change a venue's profile or opening hours",
+    access: { operatorOf: "venue" },
+    body: updateVenueSchema,
+    response: operatorVenueSchema,
+  },
+  uploadPhoto: {
+    method: "put",
+    path: "/operator/venues/{id}/photo",
+    summary: "Replace a venue's photo with a JPEG, PNG or WebP image",
+    access: { operatorOf: "venue" },
+    maxUploadBytes: LIMITS.photoBytes,
+    response: operatorVenueSchema,
+  },
+  deletePhoto: {
+    method: "delete",
+    path: "/operator/venues/{id}/photo",
+    summary: "Remove a venue's photo",
+    access: { operatorOf: "venue" },
+  },
+  createWine: {
+    method: "post",
+    path: "/operator/venues/{id}/wines",
+    summary: "Add a wine",
+    access: { operatorOf: "venue" },
+    body: createWineSchema,
+    response: wineSchema,
+    status: 201,
+  },
+  updateWine: {
+    method: "patch",
+    path: "/operator/wines/{id}",
+    summary: "Change, deactivate or restore a wine",
+    access: { operatorOf: "wine" },
+    body: updateWineSchema,
+    response: wineSchema,
+  },
+  confirmWineList: {
+    method: "post",
+    path: "/operator/venues/{id}/wines/confirm",
+    summary: "Confirm that the wine list is current",
+    access: { operatorOf: "venue" },
+    response: operatorVenueSchema,
+  },
+  createEvent: {
+    method: "post",
+    path: "/operator/venues/{id}/events",
+    summary: "Publish an event and notify subscribers",
+    access: { operatorOf: "venue" },
+    body: createEventSchema,
+    response: venueEventSchema,
+    status: 201,
+  },
+  updateEvent: {
+    method: "patch",
+    path: "/operator/events/{id}",
+    summary: "Change an event, and notify subscribers of a new time",
+    access: { operatorOf: "event" },
+    body: updateEventSchema,
+    response: venueEventSchema,
+  },
+  cancelEvent: {
+    method: "post",
+    path: "/operator/events/{id}/cancel",
+    summary: "Cancel an event and notify subscribers",
+    access: { operatorOf: "event" },
+    response: venueEventSchema,
+  },
+  getFeedback: {
+    method: "get",
+    path: "/operator/venues/{id}/feedback",
+    summary: "Summarize the ratings of a venue and its wines",
+    access: { operatorOf: "venue" },
+    response: venueFeedbackSchema,
+  },
+  listRatings: {
+    method: "get",
+    path: "/operator/venues/{id}/ratings",
+    summary: "List the ratings of a venue of any status, newest first",
+    access: { operatorOf: "venue" },
+    query: pageQuerySchema,
+    response: venueRatingPageSchema,
+  },
+  upsertReply: {
+    method: "put",
+    path: "/operator/ratings/{id}/reply",
+    summary: "Create or replace the public reply to a venue rating",
+    access: { operatorOf: "rating" },
+    body: operatorReplySchema,
+    response: venueRatingSchema,
+  },
+  deleteReply: {
+    method: "delete",
+    path: "/operator/ratings/{id}/reply",
+    summary: "Remove the reply to a venue rating and resolve its reports",
+    access: { operatorOf: "rating" },
+  },
+  listReports: {
+    method: "get",
+    path: "/operator/venues/{id}/reports",
+    summary: "List a venue's open reports of wrong information, oldest first",
+    access: { operatorOf: "venue" },
+    response: openReportListSchema,
+  },
+  resolveReport: {
+    method: "post",
+    path: "/operator/reports/{id}/resolve",
+    summary: "Resolve a report of wrong information and its duplicates",
+    access: { operatorOf: "report" },
+  },
+} as const satisfies Resource;

@@ -1,13 +1,13 @@
-import { placeListSchema, type GeocodeQuery, type Place } from "@decivino/validators";
-import type { Transport } from "../transport";
+import { geocodeQuerySchema, placeListSchema } from "@decivino/validators";
+import type { Resource } from "../endpoint";
 
-export type PlacesResource = {
-  searchPlaces: (query: GeocodeQuery) => Promise<Place[]>;
-};
-
-export function createPlacesResource(sendRequest: Transport): PlacesResource {
-  return {
-    searchPlaces: (query) =>
-      sendRequest({ method: "GET", path: "/geocode", query, schema: placeListSchema }),
-  };
-}
+export const placesResource = {
+  searchPlaces: {
+    method: "get",
+    path: "/geocode",
+    summary: "Find places by name, best match first",
+    access: "public",
+    query: geocodeQuerySchema,
+    response: placeListSchema,
+  },
+} as const satisfies Resource;

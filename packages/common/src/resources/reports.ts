@@ -1,13 +1,14 @@
-import { reportSchema, type CreateReportInput, type Report } from "@decivino/validators";
-import type { Transport } from "../transport";
+import { createReportSchema, reportSchema } from "@decivino/validators";
+import type { Resource } from "../endpoint";
 
-export type ReportsResource = {
-  createReport: (report: CreateReportInput) => Promise<Report>;
-};
-
-export function createReportsResource(sendRequest: Transport): ReportsResource {
-  return {
-    createReport: (report) =>
-      sendRequest({ method: "POST", path: "/reports", json: report, schema: reportSchema }),
-  };
-}
+export const reportsResource = {
+  createReport: {
+    method: "post",
+    path: "/reports",
+    summary: "Report an abusive rating or reply, or wrong venue or wine information",
+    access: "contributor",
+    body: createReportSchema,
+    response: reportSchema,
+    status: 201,
+  },
+} as const satisfies Resource;

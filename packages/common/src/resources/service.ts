@@ -1,19 +1,19 @@
-import {
-  healthSchema,
-  serviceInfoSchema,
-  type Health,
-  type ServiceInfo,
-} from "@decivino/validators";
-import type { Transport } from "../transport";
+import { healthSchema, serviceInfoSchema } from "@decivino/validators";
+import type { Resource } from "../endpoint";
 
-export type ServiceResource = {
-  getInfo: () => Promise<ServiceInfo>;
-  checkHealth: () => Promise<Health>;
-};
-
-export function createServiceResource(sendRequest: Transport): ServiceResource {
-  return {
-    getInfo: () => sendRequest({ method: "GET", path: "/service-info", schema: serviceInfoSchema }),
-    checkHealth: () => sendRequest({ method: "GET", path: "/health", schema: healthSchema }),
-  };
-}
+export const serviceResource = {
+  getInfo: {
+    method: "get",
+    path: "/service-info",
+    summary: "Get the service's contact address",
+    access: "public",
+    response: serviceInfoSchema,
+  },
+  checkHealth: {
+    method: "get",
+    path: "/health",
+    summary: "Check that the database answers",
+    access: "public",
+    response: healthSchema,
+  },
+} as const satisfies Resource;

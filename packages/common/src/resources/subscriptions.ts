@@ -1,19 +1,24 @@
-import { subscriptionListSchema, type List, type SubscribedVenue } from "@decivino/validators";
-import { noContentSchema, type Transport } from "../transport";
+import { subscriptionListSchema } from "@decivino/validators";
+import type { Resource } from "../endpoint";
 
-export type SubscriptionsResource = {
-  listVenues: () => Promise<List<SubscribedVenue>>;
-  addVenue: (venueId: string) => Promise<void>;
-  removeVenue: (venueId: string) => Promise<void>;
-};
-
-export function createSubscriptionsResource(sendRequest: Transport): SubscriptionsResource {
-  return {
-    listVenues: () =>
-      sendRequest({ method: "GET", path: "/subscriptions", schema: subscriptionListSchema }),
-    addVenue: (venueId) =>
-      sendRequest({ method: "PUT", path: `/subscriptions/${venueId}`, schema: noContentSchema }),
-    removeVenue: (venueId) =>
-      sendRequest({ method: "DELETE", path: `/subscriptions/${venueId}`, schema: noContentSchema }),
-  };
-}
+export const subscriptionsResource = {
+  listVenues: {
+    method: "get",
+    path: "/subscriptions",
+    summary: "List the caller's subscribed venues with their current events",
+    access: "member",
+    response: subscriptionListSchema,
+  },
+  addVenue: {
+    method: "put",
+    path: "/subscriptions/{venueId}",
+    summary: "Add a venue to the caller's subscriptions",
+    access: "member",
+  },
+  removeVenue: {
+    method: "delete",
+    path: "/subscriptions/{venueId}",
+    summary: "Remove a venue from the caller's subscriptions",
+    access: "member",
+  },
+} as const satisfies Resource;

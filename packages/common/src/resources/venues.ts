@@ -1,76 +1,78 @@
 import {
+  coordinatesQuerySchema,
   nearbyVenuesSchema,
   ownVenueRatingSchema,
+  pageQuerySchema,
+  radiusQuerySchema,
+  upsertVenueRatingSchema,
   venueDetailSchema,
   venueListSchema,
   venueRatingDetailSchema,
   venueRatingPageSchema,
-  type Coordinates,
-  type List,
-  type NearbyVenues,
-  type OwnVenueRating,
-  type Page,
-  type RadiusQuery,
-  type UpsertVenueRatingRequest,
-  type VenueDetail,
-  type VenueRating,
-  type VenueRatingDetail,
-  type VenueSummary,
+  venueSearchQuerySchema,
 } from "@decivino/validators";
-import { noContentSchema, type Transport } from "../transport";
+import type { Resource } from "../endpoint";
 
-export type VenuesResource = {
-  listNearby: (query: RadiusQuery) => Promise<NearbyVenues>;
-  listNearest: (coordinates: Coordinates) => Promise<List<VenueSummary>>;
-  searchByName: (text: string) => Promise<List<VenueSummary>>;
-  getVenue: (venueId: string) => Promise<VenueDetail>;
-  listRatings: (venueId: string, cursor?: string) => Promise<Page<VenueRating>>;
-  getOwnRating: (venueId: string) => Promise<OwnVenueRating>;
-  upsertRating: (venueId: string, rating: UpsertVenueRatingRequest) => Promise<VenueRatingDetail>;
-  deleteRating: (venueId: string) => Promise<void>;
-};
-
-export function createVenuesResource(sendRequest: Transport): VenuesResource {
-  return {
-    listNearby: (query) =>
-      sendRequest({ method: "GET", path: "/venues", query, schema: nearbyVenuesSchema }),
-    listNearest: (coordinates) =>
-      sendRequest({
-        method: "GET",
-        path: "/venues/nearest",
-        query: coordinates,
-        schema: venueListSchema,
-      }),
-    searchByName: (text) =>
-      sendRequest({
-        method: "GET",
-        path: "/venues/search",
-        query: { q: text },
-        schema: venueListSchema,
-      }),
-    getVenue: (venueId) =>
-      sendRequest({ method: "GET", path: `/venues/${venueId}`, schema: venueDetailSchema }),
-    listRatings: (venueId, cursor) =>
-      sendRequest({
-        method: "GET",
-        path: `/venues/${venueId}/ratings`,
-        query: { cursor },
-        schema: venueRatingPageSchema,
-      }),
-    getOwnRating: (venueId) =>
-      sendRequest({
-        method: "GET",
-        path: `/venues/${venueId}/rating`,
-        schema: ownVenueRatingSchema,
-      }),
-    upsertRating: (venueId, rating) =>
-      sendRequest({
-        method: "PUT",
-        path: `/venues/${venueId}/rating`,
-        json: rating,
-        schema: venueRatingDetailSchema,
-      }),
-    deleteRating: (venueId) =>
-      sendRequest({ method: "DELETE", path: `/venues/${venueId}/rating`, schema: noContentSchema }),
-  };
-}
+export const venuesResource = {
+  listNearby: {
+    method: "get",
+    path: "/venues",
+    summary: "List the venues within a radius, nearest first",
+    access: "public",
+    query: radiusQuerySchema,
+    response: nearbyVenuesSchema,
+  },
+  listNearest: {
+    method: "get",
+    path: "/venues/nearest",
+    summary: "List the three nearest venues at any distance",
+    access: "public",
+    query: coordinatesQuerySchema,
+    response: venueListSchema,
+  },
+  searchByName: {
+    method: "get",
+    path: "/venues/search",
+    summary: "Find venues by name",
+    access: "public",
+    query: venueSearchQuerySchema,
+    response: venueListSchema,
+  },
+  getVenue: {
+    method: "get",
+    path: "/venues/{id}",
+    summary: "Get a venue with its active wines and current events",
+    access: "public",
+    response: venueDetailSchema,
+  },
+  listRatings: {
+    method: "get",
+    path: "/venues/{id}/ratings",
+    summary: "List a venue's ratings, newest first",
+    access: "personalized",
+    query: pageQuerySchema,
+    response: venueRatingPageSchema,
+  },
+  getOwnRating: {
+    method: "get",
+    path: "/venues/{id}/rating",
+    summary: "Get the caller's rating of a venue",
+    access: "member",
+    response: ownVenueRatingSchema,
+  },
+  upsertRating: {
+    method: "put",
+    path: "/venues/{id}/rating",
+    summary: "Create or replace the caller's rating of a venue",
+    access: "contributor",
+    body: upsertVenueRatingSchema,
+    response: venueRatingDetailSchema,
+    alternateResponse: { status: 201, description: "Created" },
+  },
+  deleteRating: {
+    method: "delete",
+    path: "/venues/{id}/rating",
+    summary: "Delete the caller's rating of a venue",
+    access: "member",
+  },
+} as const satisfies Resource;

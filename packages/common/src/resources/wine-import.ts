@@ -1,51 +1,40 @@
 import {
+  csvFileSchema,
+  LIMITS,
+  wineExportQuerySchema,
+  wineImportQuerySchema,
   wineImportResultSchema,
-  type Language,
-  type WineImportQuery,
-  type WineImportResult,
 } from "@decivino/validators";
-import { z } from "zod";
-import type { Transport } from "../transport";
+import type { Resource } from "../endpoint";
 
-type FileBytes = Uint8Array<ArrayBuffer>;
-
-export type WineImportResource = {
-  /** Resolves with the row errors in the result; it rejects only when the file cannot be read. */
-  importWines: (
-    venueId: string,
-    bytes: FileBytes,
-    query?: Partial<WineImportQuery>,
-  ) => Promise<WineImportResult>;
-  exportWines: (venueId: string, language?: Language) => Promise<FileBytes>;
-  getTemplate: (venueId: string, language?: Language) => Promise<FileBytes>;
-};
-
-const csvSchema = z.instanceof(Uint8Array);
-
-export function createWineImportResource(sendRequest: Transport): WineImportResource {
-  return {
-    importWines: (venueId, bytes, query) =>
-      sendRequest({
-        method: "POST",
-        path: `/operator/venues/${venueId}/wines/import`,
-        query,
-        bytes,
-        schema: wineImportResultSchema,
-        resultStatus: 400,
-      }),
-    exportWines: (venueId, language) =>
-      sendRequest({
-        method: "GET",
-        path: `/operator/venues/${venueId}/wines/export`,
-        query: { language },
-        schema: csvSchema,
-      }),
-    getTemplate: (venueId, language) =>
-      sendRequest({
-        method: "GET",
-        path: `/operator/venues/${venueId}/wines/template`,
-        query: { language },
-        schema: csvSchema,
-      }),
-  };
-}
+export const wineImportResource = {
+  importWines: {
+    method: "post",
+    path: "/operator/venues/{id}/wines/import",
+    summary: "Import a wine list from CSV, TSV or XLSX",
+    access: { operatorOf: "venue" },
+    query: wineImportQuerySchema,
+    maxUploadBytes: LIMITS.spreadsheetBytes,
+    response: wineImportResultSchema,
+    alternateResponse: {
+      status: 400,
+      description: "Row errors, unless dryRun is set, or an invalid parameter",
+    },
+  },
+  exportWines: {
+    method: "get",
+    path: "/operator/venues/{id}/wines/export",
+    summary: "Export the active wines",
+    access: { operatorOf: "venue" },
+    query: wineExportQuerySchema,
+    response: csvFileSchema,
+  },
+  getTemplate: {
+    method: "get",
+    path: "/operator/venues/{id}/wines/template",
+    summary: "Get an example list in the venue's currency",
+    access: { operatorOf: "venue" },
+    query: wineExportQuerySchema,
+    response: csvFileSchema,
+  },
+} as const satisfies Resource;

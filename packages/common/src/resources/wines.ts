@@ -1,51 +1,59 @@
 import {
   ownWineRatingSchema,
+  pageQuerySchema,
+  upsertWineRatingSchema,
   wineRatingDetailSchema,
   wineRatingPageSchema,
   wineSearchPageSchema,
+  wineSearchQuerySchema,
   wineWithVenueSchema,
-  type OwnWineRating,
-  type Page,
-  type UpsertWineRatingRequest,
-  type WineRating,
-  type WineRatingDetail,
-  type WineSearchQuery,
-  type WineWithVenue,
 } from "@decivino/validators";
-import { noContentSchema, type Transport } from "../transport";
+import type { Resource } from "../endpoint";
 
-export type WinesResource = {
-  searchWines: (query: WineSearchQuery) => Promise<Page<WineWithVenue>>;
-  getWine: (wineId: string) => Promise<WineWithVenue>;
-  listRatings: (wineId: string, cursor?: string) => Promise<Page<WineRating>>;
-  getOwnRating: (wineId: string) => Promise<OwnWineRating>;
-  upsertRating: (wineId: string, rating: UpsertWineRatingRequest) => Promise<WineRatingDetail>;
-  deleteRating: (wineId: string) => Promise<void>;
-};
-
-export function createWinesResource(sendRequest: Transport): WinesResource {
-  return {
-    searchWines: (query) =>
-      sendRequest({ method: "GET", path: "/wines", query, schema: wineSearchPageSchema }),
-    getWine: (wineId) =>
-      sendRequest({ method: "GET", path: `/wines/${wineId}`, schema: wineWithVenueSchema }),
-    listRatings: (wineId, cursor) =>
-      sendRequest({
-        method: "GET",
-        path: `/wines/${wineId}/ratings`,
-        query: { cursor },
-        schema: wineRatingPageSchema,
-      }),
-    getOwnRating: (wineId) =>
-      sendRequest({ method: "GET", path: `/wines/${wineId}/rating`, schema: ownWineRatingSchema }),
-    upsertRating: (wineId, rating) =>
-      sendRequest({
-        method: "PUT",
-        path: `/wines/${wineId}/rating`,
-        json: rating,
-        schema: wineRatingDetailSchema,
-      }),
-    deleteRating: (wineId) =>
-      sendRequest({ method: "DELETE", path: `/wines/${wineId}/rating`, schema: noContentSchema }),
-  };
-}
+export const winesResource = {
+  searchWines: {
+    method: "get",
+    path: "/wines",
+    summary: "Search the active wines of the venues within a radius",
+    access: "public",
+    query: wineSearchQuerySchema,
+    response: wineSearchPageSchema,
+  },
+  getWine: {
+    method: "get",
+    path: "/wines/{id}",
+    summary: "Get an active wine with its venue",
+    access: "public",
+    response: wineWithVenueSchema,
+  },
+  listRatings: {
+    method: "get",
+    path: "/wines/{id}/ratings",
+    summary: "List a wine's ratings, newest first",
+    access: "personalized",
+    query: pageQuerySchema,
+    response: wineRatingPageSchema,
+  },
+  getOwnRating: {
+    method: "get",
+    path: "/wines/{id}/rating",
+    summary: "Get the caller's rating of a wine",
+    access: "member",
+    response: ownWineRatingSchema,
+  },
+  upsertRating: {
+    method: "put",
+    path: "/wines/{id}/rating",
+    summary: "Create or replace the caller's rating of a wine",
+    access: "contributor",
+    body: upsertWineRatingSchema,
+    response: wineRatingDetailSchema,
+    alternateResponse: { status: 201, description: "Created" },
+  },
+  deleteRating: {
+    method: "delete",
+    path: "/wines/{id}/rating",
+    summary: "Delete the caller's rating of a wine",
+    access: "member",
+  },
+} as const satisfies Resource;

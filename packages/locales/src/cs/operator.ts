@@ -1,4 +1,11 @@
+import { operatorEvents } from "./operator-events";
+import { operatorFeedback } from "./operator-feedback";
+import { operatorWines } from "./operator-wines";
+
 export const operator = {
+  ...operatorEvents,
+  ...operatorFeedback,
+  ...operatorWines,
   venues: "Vaše podniky",
   description: "Popis (nepovinné)",
   status: {
@@ -82,146 +89,5 @@ export const operator = {
     endDate: "Poslední den",
     add: "Přidat termín",
     remove: "Odebrat {{number}}. termín",
-  },
-  wines: {
-    title: "Vinný lístek",
-    search: "Název, vinařství nebo ročník",
-    filter: "Zobrazená vína",
-    all: "Všechna ({{wineCount}})",
-    inactive: "Mimo nabídku ({{wineCount}})",
-    availability: "{{name}} v nabídce",
-    add: "Přidat víno",
-    import: "Import",
-    noMatch: "Žádné víno neodpovídá",
-    showAll: "Zobrazit všechna vína",
-    empty: {
-      title: "Zatím žádná vína",
-      message:
-        "Přidejte vína, která naléváte po skleničce, nebo importujte tabulku, kterou už máte.",
-    },
-  },
-  wineForm: {
-    newTitle: "Nové víno",
-    editTitle: "Upravit víno",
-    name: "Název vína",
-    producer: "Vinařství",
-    vintage: "Ročník",
-    colour: "Barva",
-    pours: "Míry a ceny",
-    poursHint: "První je základní sklenička a zobrazuje se v seznamech.",
-    volume: "Objem (ml)",
-    price: "Cena ({{currency}})",
-    currency: "Měna",
-    addPour: "Přidat míru",
-    removePour: "Odebrat {{number}}. míru",
-    saved: "Uloženo: {{name}}",
-  },
-  events: {
-    title: "Akce",
-    next: "Nejbližší: {{title}}",
-    upcoming: "Nadcházející ({{eventCount}})",
-    past: "Minulé ({{eventCount}})",
-    ended: "Proběhlo",
-    add: "Nová akce",
-    repeat: "Naplánovat znovu",
-    empty: {
-      title: "Žádné naplánované akce",
-      message:
-        "Chystáte degustaci nebo večer s vinařem? Zveřejněte akci a odběratelé dostanou oznámení.",
-    },
-  },
-  eventForm: {
-    title: "Akce",
-    name: "Název akce",
-    startDate: "Datum začátku",
-    startTime: "Čas začátku",
-    endDate: "Datum konce",
-    endTime: "Čas konce",
-    timeZone: "Platí místní čas podniku ({{timeZone}}). Teď je tam {{time}}.",
-    descriptionHint: "Vína, cena a způsob rezervace.",
-    notification: {
-      published: "Odběratelé dostanou oznámení hned po zveřejnění.",
-      rescheduled: "Po uložení dostanou odběratelé oznámení o novém termínu.",
-      edited: "Odběratelé dostanou oznámení jen při změně data nebo času.",
-    },
-    submit: {
-      published: "Zveřejnit a oznámit",
-      rescheduled: "Uložit a oznámit",
-      edited: "Uložit",
-    },
-    published: "Akce je zveřejněná.",
-  },
-  cancellation: {
-    action: "Zrušit akci",
-    title: "Zrušit tuto akci?",
-    message: "Odběratelé dostanou oznámení, že se akce „{{title}}“ ruší. Zrušení nelze vzít zpět.",
-    confirm: "Zrušit a oznámit",
-    keep: "Ponechat",
-    done: "Akce je zrušená.",
-  },
-  feedback: {
-    title: "Zpětná vazba",
-    tabs: {
-      overview: "Přehled",
-      reviews: "Hodnocení",
-      wines: "Vína",
-    },
-    emptyHint:
-      "Dejte na stoly kartičku s QR kódem. Hosty dovede přímo k vínu, které právě ochutnávají.",
-    threshold: "Hosté vaše průměry uvidí od {{minimum}} hodnocení.",
-    distribution: "Hodnocení podle hvězdiček",
-    trend: "Měsíc po měsíci",
-    trendHint: "Průměrné hodnocení za poslední rok. Klepnutím na měsíc zobrazíte čísla.",
-    reportHint:
-      "Hodnocení posoudí administrátor, do té doby zůstane veřejné. Autor se nedozví, kdo ho nahlásil.",
-    recentComments: "Nejnovější komentáře",
-    allReviews: "Všechna hodnocení ({{ratingCount}})",
-    bestWines: "Nejlépe hodnocená",
-    worstWines: "Nejhůře hodnocená",
-    recentWineRatings: "Nejnovější hodnocení",
-  },
-  reply: {
-    add: "Odpovědět",
-    edit: "Upravit odpověď",
-    title: "Veřejná odpověď",
-    text: "Vaše odpověď",
-    hint: "Pod hodnocením ji uvidí všichni.",
-    publish: "Zveřejnit odpověď",
-    saved: "Odpověď je zveřejněná.",
-    deletion: {
-      action: "Smazat odpověď",
-      title: "Smazat odpověď?",
-      message: "Hodnocení zůstane a později můžete odpovědět znovu.",
-    },
-  },
-  reports: {
-    title: "Hlášení hostů",
-    summary: "Chybějící vína, chybná otevírací doba",
-    openCount: "K řešení: {{reportCount}}",
-    count_one: "Nahlášeno jednou, {{date}}",
-    count_few: "Nahlášeno {{count}}× od {{date}}",
-    count_many: "Nahlášeno {{count}}× od {{date}}",
-    count_other: "Nahlášeno {{count}}× od {{date}}",
-    wine: {
-      reason: "Víno není k dispozici",
-      fix: "Stáhnout z nabídky",
-      dismiss: "Máme ho",
-    },
-    hours: {
-      reason: "Chybná otevírací doba",
-      fix: "Upravit otevírací dobu",
-    },
-    closure: {
-      reason: "Trvale zavřeno",
-      fix: "Zadat termín",
-      hint: "Máte zavřeno jen dočasně? Zadejte termín. Pokud jste zavřeli natrvalo, nechte hlášení otevřené, vidí ho i administrátoři.",
-    },
-    resolve: "Vyřešeno",
-    resolved: "Hlášení je vyřešené.",
-    wineDeactivated: "Víno je stažené z nabídky. Vrátit ho můžete v části Vinný lístek.",
-    empty: {
-      title: "Není co opravovat",
-      message: "Když host nahlásí chybějící víno nebo chybnou otevírací dobu, uvidíte to tady.",
-    },
   },
 } as const;

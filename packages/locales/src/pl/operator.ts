@@ -1,4 +1,11 @@
+import { operatorEvents } from "./operator-events";
+import { operatorFeedback } from "./operator-feedback";
+import { operatorWines } from "./operator-wines";
+
 export const operator = {
+  ...operatorEvents,
+  ...operatorFeedback,
+  ...operatorWines,
   venues: "Twoje lokale",
   description: "Opis (opcjonalnie)",
   status: {
@@ -82,146 +89,5 @@ export const operator = {
     endDate: "Ostatni dzień",
     add: "Dodaj termin",
     remove: "Usuń termin {{number}}",
-  },
-  wines: {
-    title: "Karta win",
-    search: "Nazwa, producent lub rocznik",
-    filter: "Wyświetlane wina",
-    all: "Wszystkie ({{wineCount}})",
-    inactive: "Poza kartą ({{wineCount}})",
-    availability: "{{name}} w karcie",
-    add: "Dodaj wino",
-    import: "Import",
-    noMatch: "Brak pasujących win",
-    showAll: "Pokaż wszystkie wina",
-    empty: {
-      title: "Nie ma jeszcze win",
-      message: "Dodaj wina podawane na kieliszki albo zaimportuj arkusz, który już masz.",
-    },
-  },
-  wineForm: {
-    newTitle: "Nowe wino",
-    editTitle: "Edytuj wino",
-    name: "Nazwa wina",
-    producer: "Producent",
-    vintage: "Rocznik",
-    colour: "Kolor",
-    pours: "Porcje i ceny",
-    poursHint: "Pierwsza to standardowy kieliszek, widoczny na listach.",
-    volume: "Porcja (ml)",
-    price: "Cena ({{currency}})",
-    currency: "Waluta",
-    addPour: "Dodaj porcję",
-    removePour: "Usuń porcję {{number}}",
-    saved: "Zapisano: {{name}}",
-  },
-  events: {
-    title: "Wydarzenia",
-    next: "Najbliższe: {{title}}",
-    upcoming: "Nadchodzące ({{eventCount}})",
-    past: "Minione ({{eventCount}})",
-    ended: "Zakończone",
-    add: "Nowe wydarzenie",
-    repeat: "Zaplanuj ponownie",
-    empty: {
-      title: "Brak zaplanowanych wydarzeń",
-      message:
-        "Planujesz degustację albo spotkanie z winiarzem? Opublikuj wydarzenie, a subskrybenci dostaną powiadomienie.",
-    },
-  },
-  eventForm: {
-    title: "Wydarzenie",
-    name: "Nazwa wydarzenia",
-    startDate: "Od dnia",
-    startTime: "Od godziny",
-    endDate: "Do dnia",
-    endTime: "Do godziny",
-    timeZone: "Obowiązuje czas miejscowy lokalu ({{timeZone}}). Teraz jest tam {{time}}.",
-    descriptionHint: "Wina, cena i sposób rezerwacji.",
-    notification: {
-      published: "Subskrybenci dostaną powiadomienie zaraz po publikacji.",
-      rescheduled: "Po zapisaniu subskrybenci dostaną powiadomienie o nowym terminie.",
-      edited: "Subskrybenci dostaną powiadomienie tylko po zmianie daty lub godziny.",
-    },
-    submit: {
-      published: "Opublikuj i powiadom",
-      rescheduled: "Zapisz i powiadom",
-      edited: "Zapisz",
-    },
-    published: "Wydarzenie opublikowane.",
-  },
-  cancellation: {
-    action: "Odwołaj wydarzenie",
-    title: "Odwołać to wydarzenie?",
-    message:
-      "Subskrybenci dostaną powiadomienie o odwołaniu wydarzenia „{{title}}”. Nie da się tego cofnąć.",
-    confirm: "Odwołaj i powiadom",
-    keep: "Nie odwołuj",
-    done: "Wydarzenie odwołane.",
-  },
-  feedback: {
-    title: "Opinie gości",
-    tabs: {
-      overview: "Przegląd",
-      reviews: "Oceny",
-      wines: "Wina",
-    },
-    emptyHint:
-      "Postaw na stolikach tabliczki z kodem QR. Zaprowadzą gości prosto do wina, którego właśnie próbują.",
-    threshold: "Goście zobaczą średnie po zebraniu {{minimum}} ocen.",
-    distribution: "Oceny według gwiazdek",
-    trend: "Miesiąc po miesiącu",
-    trendHint: "Średnia ocena z ostatniego roku. Dotknij miesiąca, aby zobaczyć liczby.",
-    reportHint:
-      "Ocena pozostanie publiczna, dopóki nie sprawdzi jej administrator. Autor nie dowie się, kto ją zgłosił.",
-    recentComments: "Najnowsze komentarze",
-    allReviews: "Wszystkie oceny ({{ratingCount}})",
-    bestWines: "Najwyżej oceniane",
-    worstWines: "Najniżej oceniane",
-    recentWineRatings: "Najnowsze oceny",
-  },
-  reply: {
-    add: "Odpowiedz",
-    edit: "Edytuj odpowiedź",
-    title: "Publiczna odpowiedź",
-    text: "Twoja odpowiedź",
-    hint: "Każdy zobaczy ją pod oceną.",
-    publish: "Opublikuj odpowiedź",
-    saved: "Odpowiedź opublikowana.",
-    deletion: {
-      action: "Usuń odpowiedź",
-      title: "Usunąć odpowiedź?",
-      message: "Ocena pozostanie, a Ty możesz później odpowiedzieć ponownie.",
-    },
-  },
-  reports: {
-    title: "Zgłoszenia gości",
-    summary: "Brakujące wina, błędne godziny",
-    openCount: "Otwarte: {{reportCount}}",
-    count_one: "Jedno zgłoszenie z {{date}}",
-    count_few: "{{count}} zgłoszenia od {{date}}",
-    count_many: "{{count}} zgłoszeń od {{date}}",
-    count_other: "{{count}} zgłoszenia od {{date}}",
-    wine: {
-      reason: "Wino niedostępne",
-      fix: "Zdejmij z karty",
-      dismiss: "Mamy je",
-    },
-    hours: {
-      reason: "Błędne godziny otwarcia",
-      fix: "Popraw godziny",
-    },
-    closure: {
-      reason: "Zamknięte na stałe",
-      fix: "Dodaj termin",
-      hint: "To tylko przerwa? Podaj jej termin. Jeśli lokal jest zamknięty na stałe, zostaw zgłoszenie otwarte – widzą je też administratorzy.",
-    },
-    resolve: "Rozwiązane",
-    resolved: "Zgłoszenie rozwiązane.",
-    wineDeactivated: "Wino zdjęte z karty. Przywrócisz je w sekcji Karta win.",
-    empty: {
-      title: "Nie ma nic do poprawy",
-      message: "Gdy gość zgłosi brak wina lub błędne godziny, zobaczysz to tutaj.",
-    },
   },
 } as const;

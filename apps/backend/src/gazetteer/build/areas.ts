@@ -36,7 +36,7 @@ function prependCounty(countyName: string, regionName: LocalizedName): Localized
   return createLocalizedName((language) => `${countyName}, ${localizeName(regionName, language)}`);
 }
 
-function getNamesakeKey({ regionCode, name }: SourcePlace): string {
+function getRegionNameKey({ regionCode, name }: SourcePlace): string {
   return `${regionCode}|${localizeName(name, "en")}`;
 }
 
@@ -49,7 +49,7 @@ export function buildAreas(places: readonly SourcePlace[]): {
   const regionNamesByCode = readRegionNames();
   const countries = new Set(places.map(({ country }) => country));
   const namesByCountry = new Map([...countries].map((code) => [code, getCountryNames(code)]));
-  const namesakesByKey = groupPlaces(places, (place) => [getNamesakeKey(place)]);
+  const namesakesByKey = groupPlaces(places, (place) => [getRegionNameKey(place)]);
 
   function createArea(place: SourcePlace, showsCounty: boolean): Area {
     const { country, regionCode, countyCode, parentCity } = place;
@@ -79,8 +79,8 @@ export function buildAreas(places: readonly SourcePlace[]): {
   const areas: Area[] = [];
   const areaIndexByKey = new Map<string, number>();
   const areaIndexes = Uint32Array.from(places, (place) => {
-    const showsCounty = (namesakesByKey.get(getNamesakeKey(place))?.length ?? 0) > 1;
-    const cityKey = place.parentCity && getNamesakeKey(place.parentCity);
+    const showsCounty = (namesakesByKey.get(getRegionNameKey(place))?.length ?? 0) > 1;
+    const cityKey = place.parentCity && getRegionNameKey(place.parentCity);
     const areaKey = [place.countyCode, cityKey, showsCounty].join("|");
     const areaIndex = areaIndexByKey.get(areaKey) ?? areas.push(createArea(place, showsCounty)) - 1;
     areaIndexByKey.set(areaKey, areaIndex);

@@ -27,12 +27,12 @@ const NOT_POURED_KEYWORDS = createKeywordSet(`
 export type Price = { priceMinor: number; currency?: Currency; volumeMl?: number };
 
 /** True for a remark instead of a price, such as `sold out` or `bottle only`. */
-export function isNotPouredRemark(text: string): boolean {
+export function isBottleOnlyMarker(text: string): boolean {
   return !/\d/.test(text) && NOT_POURED_KEYWORDS.has(normalizePhrase(text));
 }
 
 export function isPriceAbsent(text: string): boolean {
-  return isEmptyMarker(text) || NO_PRICE_PATTERN.test(text) || isNotPouredRemark(text);
+  return isEmptyMarker(text) || NO_PRICE_PATTERN.test(text) || isBottleOnlyMarker(text);
 }
 
 export function findCurrencyText(normalizedText: string): string | undefined {

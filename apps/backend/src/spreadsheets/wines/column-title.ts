@@ -61,7 +61,7 @@ export type ColumnRole =
   | "glass"
   | "bottle";
 
-export type ColumnMeaning = {
+export type ColumnMapping = {
   role: ColumnRole;
   /** The title names a glass, so a large volume in this column is not a bottle. */
   isGlass?: boolean;
@@ -70,7 +70,7 @@ export type ColumnMeaning = {
   unit?: VolumeUnit;
   currencyText?: string;
   /** The sizes of a column that has several prices in each cell: `0,1 l / 0,75 l`. */
-  sizes?: ColumnMeaning[];
+  sizes?: ColumnMapping[];
 };
 
 export function isContainerWord(word: string): boolean {
@@ -88,7 +88,7 @@ function omitRepeatedVolume(text: string, volumeMl: number | undefined): string 
   return volumeText && convertToMl(volumeText) === volumeMl ? text.replace(volumeText, " ") : text;
 }
 
-function classifyPourTitle(title: string): ColumnMeaning | undefined {
+function classifyPourTitle(title: string): ColumnMapping | undefined {
   const currencyText = findCurrencyText(title);
   const volumeText = findVolumeText(title) ?? /\b0[.,]\d+|\b\d{2,3}\b/.exec(title)?.[0];
   const volumeMl = volumeText ? convertToMl(volumeText) : undefined;
@@ -127,7 +127,7 @@ function classifyPourTitle(title: string): ColumnMeaning | undefined {
 export function classifyCombinedSizes(
   text: string,
   defaultUnit?: VolumeUnit,
-): ColumnMeaning[] | undefined {
+): ColumnMapping[] | undefined {
   if (!text.includes("/") || text.length > MAX_LABEL_LENGTH) return undefined;
   const normalizedText = normalizeVolumeText(text, defaultUnit);
   if (!normalizedText.includes("/")) return undefined;
@@ -144,7 +144,7 @@ export function classifyCombinedSizes(
   return volumes.size < pours.length ? sizes.slice(0, 1) : sizes;
 }
 
-export function classifyWineColumnTitle(title: string): ColumnMeaning | undefined {
+export function classifyWineColumnTitle(title: string): ColumnMapping | undefined {
   if (title === "" || title.length > MAX_LABEL_LENGTH) return undefined;
   const normalizedTitle = normalizeVolumeText(title.replace(/(?<=\p{Ll}{2})(?=\p{Lu})|_/gu, " "));
   const role = ROLE_BY_TITLE.get(normalizeColumnTitle(normalizedTitle));

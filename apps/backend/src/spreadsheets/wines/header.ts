@@ -1,9 +1,9 @@
 import { HEADER_SEARCH_ROW_COUNT, listFilledCells, type SheetRow } from "../extraction/sheet";
 import type { Column } from "../import-report";
 import { findHeadingStyle } from "../normalization/wine-style";
-import { classifyWineColumnTitle, type ColumnMeaning, type ColumnRole } from "./column-title";
+import { classifyWineColumnTitle, type ColumnMapping, type ColumnRole } from "./column-title";
 
-export type WineColumn = Column & Partial<ColumnMeaning>;
+export type WineColumn = Column & Partial<ColumnMapping>;
 
 export type WineHeader = {
   row: SheetRow;

@@ -5,14 +5,14 @@ import { getCell, type ImportReport } from "../import-report";
 import { CellError } from "../normalization/cell-error";
 import {
   findCurrencyText,
-  isNotPouredRemark,
+  isBottleOnlyMarker,
   isPriceAbsent,
   parseCurrency,
   parsePriceText,
   type Price,
 } from "../normalization/price";
 import { convertToMl, isBottleVolume, parseVolume } from "../normalization/volume";
-import { classifyCombinedSizes, classifyWineColumnTitle, type ColumnMeaning } from "./column-title";
+import { classifyCombinedSizes, classifyWineColumnTitle, type ColumnMapping } from "./column-title";
 import type { WineColumn } from "./header";
 import type { PourColumns, WineLayout } from "./layout";
 
@@ -33,7 +33,7 @@ function hasPrice(row: SheetRow, column: WineColumn): boolean {
 function findCombinedSizes(
   row: SheetRow,
   { price, volume }: PourColumns,
-): ColumnMeaning[] | undefined {
+): ColumnMapping[] | undefined {
   return price.sizes ?? classifyCombinedSizes(getCell(row, volume), volume?.unit);
 }
 
@@ -53,7 +53,7 @@ export function isNotSoldByGlass(row: SheetRow, layout: WineLayout): boolean {
     layout.pours.some(
       (columns) =>
         isBottlePrice(row, columns) ||
-        isNotPouredRemark(getCell(row, columns.price)) ||
+        isBottleOnlyMarker(getCell(row, columns.price)) ||
         (hasPrice(row, columns.price) && findCombinedSizes(row, columns) !== undefined),
     )
   );
@@ -80,7 +80,7 @@ export function parseGlassVolume(
 }
 
 /** Returns the glass prices of a cell such as `55 / 110 / 390`. */
-function parseCombinedPrices(text: string, sizes: ColumnMeaning[]): Price[] {
+function parseCombinedPrices(text: string, sizes: ColumnMapping[]): Price[] {
   const parts = text.split("/");
   if (parts.length !== sizes.length) {
     throw new CellError(

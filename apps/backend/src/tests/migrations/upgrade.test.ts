@@ -3,7 +3,7 @@ import { createTemporaryDatabase } from "@decivino/dev-server/temporary-database
 import { Kysely, PostgresDialect } from "kysely";
 import pg from "pg";
 import { expect } from "vitest";
-import { openPostgresDataStore } from "../../database/postgres-data-store";
+import { openPostgresDataStore } from "../../data-store/postgres-data-store";
 import { createLogger } from "../../logger";
 import { updateGrapeMasks } from "../../migrations/update-grape-masks";
 import { it as baseTest } from "../support/fixtures";

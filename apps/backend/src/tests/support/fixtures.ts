@@ -2,7 +2,7 @@ import { createMemoryDataStore } from "@decivino/dev-server/memory-store/memory-
 import { createTemporaryDatabase } from "@decivino/dev-server/temporary-database";
 import pg from "pg";
 import { test } from "vitest";
-import { openPostgresDataStore } from "../../database/postgres-data-store";
+import { openPostgresDataStore } from "../../data-store/postgres-data-store";
 import { createLogger } from "../../logger";
 import { createTestBackend, type TestBackend } from "./test-backend";
 

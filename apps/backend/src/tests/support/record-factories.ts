@@ -23,7 +23,7 @@ export const WINE_FIELDS = {
 } as const;
 
 /** Returns the point `distanceKm` north of `PRAGUE`. */
-export function offsetFromPrague(distanceKm: number) {
+export function getPointNorthOfPrague(distanceKm: number) {
   return { ...PRAGUE, lat: PRAGUE.lat + (distanceKm / EARTH_RADIUS_KM) * (180 / Math.PI) };
 }
 

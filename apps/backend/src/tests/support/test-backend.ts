@@ -5,7 +5,7 @@ import { createRecordingMailSender } from "@decivino/dev-server/fakes/recording-
 import { createRecordingPushSender } from "@decivino/dev-server/fakes/recording-push-sender";
 import { createApp } from "../../app";
 import { createSession } from "../../controllers/sessions.controller";
-import type { DataStore } from "../../database/data-store";
+import type { DataStore } from "../../data-store/data-store";
 import type { BackendDependencies } from "../../dependencies";
 import { processDueJobs } from "../../jobs/job-worker";
 import { createLogger } from "../../logger";

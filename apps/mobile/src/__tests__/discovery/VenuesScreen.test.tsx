@@ -6,8 +6,8 @@ import { PaperProvider } from "react-native-paper";
 import VenuesScreen from "@/app/(tabs)/(discover)/index";
 import { VenueCard } from "@/components/venue/VenueCard";
 import { AppRuntimeContext } from "@/hooks/use-app-runtime";
-import { i18n } from "@/lib/i18n";
 import { createAppTheme } from "@/lib/theme";
+import { i18n } from "@/runtime/i18n";
 import { setSearchCenter } from "@/stores/search-store";
 import { createVenue, moveNorth, OLOMOUC } from "./venue-fixtures";
 

@@ -1,7 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { getLocales } from "expo-localization";
 import { getCapitalName } from "@/lib/discovery/capitals";
-import { centerOnUser, refreshUserPosition } from "@/lib/discovery/user-location";
+import { centerOnUser, refreshUserPosition } from "@/runtime/user-location";
 import { setLanguage } from "@/stores/preferences-store";
 import { selectPlace, useSearchStore } from "@/stores/search-store";
 import { moveNorth } from "./venue-fixtures";

@@ -1,7 +1,7 @@
 import { BackendError } from "@decivino/common";
 import { QueryClient } from "@tanstack/react-query";
-import { PERSISTED_QUERIES } from "@/lib/query-cache/persisted-queries";
-import { replaceCatalogArea, startVenueCatalogSync } from "@/lib/query-cache/venue-catalog";
+import { PERSISTED_QUERIES } from "@/runtime/query-cache/persisted-queries";
+import { replaceCatalogArea, startVenueCatalogSync } from "@/runtime/query-cache/venue-catalog";
 import { createVenue, moveNorth, OLOMOUC } from "./venue-fixtures";
 
 const CATALOG_KEY = PERSISTED_QUERIES.venueCatalog.keyPrefix;

@@ -1,6 +1,6 @@
 import type { WineFields } from "@decivino/validators";
-import { i18n } from "@/lib/i18n";
 import { listFieldChanges, translateRowError } from "@/lib/wine-import-labels";
+import { i18n } from "@/runtime/i18n";
 
 const t = i18n.getFixedT("en");
 

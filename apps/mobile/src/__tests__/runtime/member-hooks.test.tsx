@@ -8,7 +8,7 @@ import { usePushRegistration } from "@/hooks/push/use-push-registration";
 import { useRatingDeletion } from "@/hooks/ratings/use-rating-mutations";
 import { AppRuntimeContext } from "@/hooks/use-app-runtime";
 import { useWineQuery } from "@/hooks/wines/use-wine-query";
-import { i18n } from "@/lib/i18n";
+import { i18n } from "@/runtime/i18n";
 import { settleConfirmation } from "@/stores/confirmation-store";
 import { addRecentVenue, setWineSearchText, useSearchStore } from "@/stores/search-store";
 import { endSession, expireSession, startSession } from "@/stores/session-store";

@@ -1,7 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { noop } from "@tanstack/react-query";
 import { AppState } from "react-native";
-import { WRITE_DELAY_MS } from "@/lib/query-cache/write-queue";
+import { WRITE_DELAY_MS } from "@/runtime/query-cache/write-queue";
 import { recordCalendarEntry, useCalendarStore } from "@/stores/calendar-store";
 import { usePreferencesStore } from "@/stores/preferences-store";
 import { setViewMode, setWineSearchText, useSearchStore } from "@/stores/search-store";

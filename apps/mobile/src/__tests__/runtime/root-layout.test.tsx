@@ -2,10 +2,10 @@ import { act, fireEvent, renderRouter, screen } from "expo-router/testing-librar
 import { AccessibilityInfo, BackHandler, Keyboard, Platform, Text } from "react-native";
 import { Snackbar } from "react-native-paper";
 import * as rootLayout from "@/app/_layout";
-import { BottomSheet } from "@/components/layout/BottomSheet";
+import { BottomSheet } from "@/components/kit/sheets/BottomSheet";
 import { RootProviders } from "@/components/shell/RootProviders";
-import { confirmDiscard } from "@/lib/form/discard-confirmation";
-import { i18n } from "@/lib/i18n";
+import { confirmDiscard } from "@/runtime/discard-confirmation";
+import { i18n } from "@/runtime/i18n";
 import { completeOnboarding } from "@/stores/preferences-store";
 import { closeSignInPrompt, promptSignIn } from "@/stores/sign-in-prompt-store";
 import { showToast } from "@/stores/toast-store";

@@ -1,6 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { onlineManager } from "@tanstack/react-query";
-import { startAppRuntime } from "@/lib/runtime/app-runtime";
+import { startAppRuntime } from "@/runtime/app-runtime";
 import { useCalendarStore } from "@/stores/calendar-store";
 import { useConnectivityStore } from "@/stores/connectivity-store";
 import { usePreferencesStore } from "@/stores/preferences-store";

@@ -4,8 +4,8 @@ import { I18nextProvider } from "react-i18next";
 import { PaperProvider } from "react-native-paper";
 import { NewVenueClaimForm } from "@/components/claim/NewVenueClaimForm";
 import { AppRuntimeContext } from "@/hooks/use-app-runtime";
-import { i18n } from "@/lib/i18n";
 import { createAppTheme } from "@/lib/theme";
+import { i18n } from "@/runtime/i18n";
 
 jest.mock("@/hooks/use-form-exit", () => ({ useFormExit: jest.fn() }));
 jest.useFakeTimers();

@@ -1,7 +1,7 @@
 import { Tabs } from "expo-router/js-tabs";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Icon } from "@/components/Icon";
+import { Icon } from "@/components/kit/primitives/Icon";
 import { TabBar } from "@/components/shell/TabBar";
 import { useLocationUpdates } from "@/hooks/discovery/use-location-updates";
 

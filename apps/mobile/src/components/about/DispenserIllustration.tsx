@@ -1,8 +1,8 @@
 import { WINE_TINTS } from "@decivino/common";
 import type { ReactElement } from "react";
 import { G, Path, Rect } from "react-native-svg";
-import { BottleShape } from "@/components/illustration/BottleShape";
-import { Scene } from "@/components/illustration/Scene";
+import { BottleShape } from "@/components/kit/illustration/BottleShape";
+import { Scene } from "@/components/kit/illustration/Scene";
 import { GAS_COLOR, OUTLINE_PROPS, SCENE_COLORS } from "@/lib/illustration-style";
 
 /** Four open bottles in a dispenser cabinet, on one gas line. */

@@ -1,7 +1,7 @@
 import { WINE_TINTS } from "@decivino/common";
 import type { ReactElement } from "react";
 import { G, Path, Rect } from "react-native-svg";
-import { Scene } from "@/components/illustration/Scene";
+import { Scene } from "@/components/kit/illustration/Scene";
 import { LINE_COLOR, OUTLINE_PROPS, SCENE_COLORS } from "@/lib/illustration-style";
 
 const FACADE_PATH = "M-36 108v55h72v-55M8 163v-43h19v43M-27 120h26v26h-26Z";

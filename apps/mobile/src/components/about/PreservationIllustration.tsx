@@ -1,9 +1,9 @@
 import { WINE_TINTS } from "@decivino/common";
 import type { ReactElement } from "react";
 import { Circle, Path, Rect } from "react-native-svg";
-import { BottleShape } from "@/components/illustration/BottleShape";
-import { GlassShape } from "@/components/illustration/GlassShape";
-import { Scene } from "@/components/illustration/Scene";
+import { BottleShape } from "@/components/kit/illustration/BottleShape";
+import { GlassShape } from "@/components/kit/illustration/GlassShape";
+import { Scene } from "@/components/kit/illustration/Scene";
 import { GAS_COLOR, LINE_COLOR, OUTLINE_PROPS, SCENE_COLORS } from "@/lib/illustration-style";
 import { GasSymbol } from "./GasSymbol";
 

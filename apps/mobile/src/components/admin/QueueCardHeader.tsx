@@ -2,8 +2,8 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
-import { ActionMenu } from "@/components/controls/ActionMenu";
-import { SecondaryText } from "@/components/SecondaryText";
+import { SecondaryText } from "@/components/kit/primitives/SecondaryText";
+import { ActionMenu } from "@/components/kit/sheets/ActionMenu";
 import type { MenuAction } from "@/lib/menu-action";
 import { SPACING } from "@/lib/theme";
 

@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactElement } from "react";
 import { View } from "react-native";
-import { PagedList } from "@/components/layout/PagedList";
-import { LoadingSkeleton } from "@/components/status/LoadingSkeleton";
+import { PagedList } from "@/components/kit/layout/PagedList";
+import { LoadingSkeleton } from "@/components/kit/status/LoadingSkeleton";
 import { useQueueRefresh } from "@/hooks/admin/use-admin-queries";
 import { usePullToRefresh } from "@/hooks/use-pull-to-refresh";
 

@@ -2,9 +2,9 @@ import { LIMITS, rejectClaimSchema as reasonFormSchema } from "@decivino/validat
 import { revalidateLogic, useStore } from "@tanstack/react-form";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { RadioList } from "@/components/controls/RadioList";
-import type { SubmitControlsProps } from "@/components/form/SubmitControls";
-import { useAppForm } from "@/components/form/use-app-form";
+import { RadioList } from "@/components/kit/controls/RadioList";
+import type { SubmitControlsProps } from "@/components/kit/form/SubmitControls";
+import { useAppForm } from "@/components/kit/form/use-app-form";
 
 type ReasonSheetProps = Pick<SubmitControlsProps, "mutation"> & {
   /** The sheet's title and the label of its button. */

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, TextInput, View } from "react-native";
 import { Text } from "react-native-paper";
-import { FieldErrorText } from "@/components/form/FieldErrorText";
+import { FieldErrorText } from "@/components/kit/form/FieldErrorText";
 import { useColors } from "@/hooks/use-colors";
 import { extractSignInCode } from "@/lib/sign-in-code";
 import { RADIUS, SPACING } from "@/lib/theme";

@@ -2,7 +2,7 @@ import { requestCodeSchema } from "@decivino/validators";
 import { revalidateLogic } from "@tanstack/react-form";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { useAppForm } from "@/components/form/use-app-form";
+import { useAppForm } from "@/components/kit/form/use-app-form";
 import { useRequestCodeMutation } from "@/hooks/auth/use-sign-in-mutations";
 import { LegalConsent } from "./LegalConsent";
 import { SignInStep } from "./SignInStep";

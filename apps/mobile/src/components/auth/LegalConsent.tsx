@@ -2,10 +2,10 @@ import type { LegalDocumentName } from "@decivino/common";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { ActionButton } from "@/components/controls/ActionButton";
-import { BottomSheet } from "@/components/layout/BottomSheet";
+import { ActionButton } from "@/components/kit/controls/ActionButton";
+import { SecondaryText } from "@/components/kit/primitives/SecondaryText";
+import { BottomSheet } from "@/components/kit/sheets/BottomSheet";
 import { LegalDocument } from "@/components/legal/LegalDocument";
-import { SecondaryText } from "@/components/SecondaryText";
 
 const CONSENT_DOCUMENTS = ["terms", "privacy"] as const;
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { SubmitControls } from "@/components/form/SubmitControls";
+import { SubmitControls } from "@/components/kit/form/SubmitControls";
 import { DisplayNameForm } from "@/components/profile/DisplayNameForm";
 import { SignInStep } from "./SignInStep";
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { ActionButton } from "@/components/controls/ActionButton";
-import { Notice } from "@/components/status/Notice";
+import { ActionButton } from "@/components/kit/controls/ActionButton";
+import { Notice } from "@/components/kit/status/Notice";
 import { useCountdown } from "@/hooks/auth/use-countdown";
 import { useRequestCodeMutation } from "@/hooks/auth/use-sign-in-mutations";
 import { translateError } from "@/lib/error-messages";

@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
-import { ScreenFooter } from "@/components/layout/ScreenFooter";
-import { ScrollContent } from "@/components/layout/ScrollContent";
-import { SecondaryText } from "@/components/SecondaryText";
+import { ScreenFooter } from "@/components/kit/layout/ScreenFooter";
+import { ScrollContent } from "@/components/kit/layout/ScrollContent";
+import { SecondaryText } from "@/components/kit/primitives/SecondaryText";
 import { SPACING } from "@/lib/theme";
 
 type SignInStepProps = { title: string; message: string; footer: ReactNode; children: ReactNode };

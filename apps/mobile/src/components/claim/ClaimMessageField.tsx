@@ -1,8 +1,8 @@
 import { LIMITS } from "@decivino/validators";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { TextField } from "@/components/form/TextField";
-import { Section } from "@/components/layout/Section";
+import { TextField } from "@/components/kit/form/TextField";
+import { Section } from "@/components/kit/layout/Section";
 
 export function ClaimMessageField(): ReactElement {
   const { t } = useTranslation();

@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { ActionButton } from "@/components/controls/ActionButton";
+import { ActionButton } from "@/components/kit/controls/ActionButton";
 
 type OpenConsoleButtonProps = { venueId: string };
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
-import { ActionButton, type ActionButtonProps } from "@/components/controls/ActionButton";
+import { ActionButton, type ActionButtonProps } from "@/components/kit/controls/ActionButton";
 import { useColors } from "@/hooks/use-colors";
 import { FLOATING_SHADOW } from "@/lib/theme";
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
-import { SecondaryText } from "@/components/SecondaryText";
+import { SecondaryText } from "@/components/kit/primitives/SecondaryText";
 import { SPACING } from "@/lib/theme";
 
 type GroupHeadingProps = { title: string };

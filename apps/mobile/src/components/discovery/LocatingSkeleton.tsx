@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { LoadingSkeleton } from "@/components/status/LoadingSkeleton";
+import { LoadingSkeleton } from "@/components/kit/status/LoadingSkeleton";
 import { GroupHeading } from "./GroupHeading";
 
 /** Shown on the first launch, until the search has a centre. */

@@ -1,9 +1,9 @@
 import { addDays, type LocalDateTime } from "@decivino/common";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { ActionButton } from "@/components/controls/ActionButton";
-import { BottomSheet } from "@/components/layout/BottomSheet";
-import { SecondaryText } from "@/components/SecondaryText";
+import { ActionButton } from "@/components/kit/controls/ActionButton";
+import { SecondaryText } from "@/components/kit/primitives/SecondaryText";
+import { BottomSheet } from "@/components/kit/sheets/BottomSheet";
 import { useCurrentMinute } from "@/hooks/use-current-minute";
 import { getDeviceDate } from "@/lib/time/device-time";
 import { setOpenFilter } from "@/stores/search-store";

@@ -1,7 +1,7 @@
 import { capitalizeFirstLetter, formatLocalDate } from "@decivino/common";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { ToggleChip } from "@/components/controls/ToggleChip";
+import { ToggleChip } from "@/components/kit/controls/ToggleChip";
 import { useLanguage } from "@/stores/preferences-store";
 import { setOpenFilter, useOpenFilter } from "@/stores/search-store";
 import { OpenAtSheet } from "./OpenAtSheet";

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { SelectChip } from "@/components/controls/SelectChip";
+import { SelectChip } from "@/components/kit/sheets/SelectChip";
 import { RADIUS_OPTIONS_KM } from "@/lib/discovery/search-area";
 import { setSearchRadius, useSearchRadius } from "@/stores/search-store";
 

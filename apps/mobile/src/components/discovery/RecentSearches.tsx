@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { ActionButton } from "@/components/controls/ActionButton";
-import { SecondaryText } from "@/components/SecondaryText";
+import { ActionButton } from "@/components/kit/controls/ActionButton";
+import { SecondaryText } from "@/components/kit/primitives/SecondaryText";
 import { useMyLocation } from "@/hooks/discovery/use-my-location";
 import { useVenueCatalog } from "@/hooks/venues/use-venue-catalog";
 import { SPACING } from "@/lib/theme";

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { Tag } from "@/components/status/Tag";
+import { Tag } from "@/components/kit/status/Tag";
 import type { NearbyVenueResults } from "@/hooks/discovery/use-nearby-venues";
 import type { SearchCenter } from "@/lib/discovery/search-area";
 import { formatPlannedTime } from "@/lib/discovery/search-labels";

@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
-import { PressableRow } from "@/components/controls/PressableRow";
-import { Icon } from "@/components/Icon";
-import { SecondaryText } from "@/components/SecondaryText";
+import { PressableRow } from "@/components/kit/controls/PressableRow";
+import { Icon } from "@/components/kit/primitives/Icon";
+import { SecondaryText } from "@/components/kit/primitives/SecondaryText";
 import { useColors } from "@/hooks/use-colors";
 import type { IconName } from "@/lib/icons";
 import { RADIUS, SPACING } from "@/lib/theme";

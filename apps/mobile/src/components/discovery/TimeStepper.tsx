@@ -3,9 +3,9 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
-import { IconAction } from "@/components/controls/IconAction";
-import { RadioChips } from "@/components/controls/RadioChips";
-import { SurfaceCard } from "@/components/layout/SurfaceCard";
+import { IconAction } from "@/components/kit/controls/IconAction";
+import { RadioChips } from "@/components/kit/controls/RadioChips";
+import { SurfaceCard } from "@/components/kit/primitives/SurfaceCard";
 import { addMinutes } from "@/lib/discovery/open-filter";
 import { SPACING } from "@/lib/theme";
 

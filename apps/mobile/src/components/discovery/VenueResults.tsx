@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { ChipRow } from "@/components/controls/ChipRow";
+import { ChipRow } from "@/components/kit/controls/ChipRow";
 import { useNearbyVenues } from "@/hooks/discovery/use-nearby-venues";
 import { useAppRuntime } from "@/hooks/use-app-runtime";
 import type { SearchCenter } from "@/lib/discovery/search-area";

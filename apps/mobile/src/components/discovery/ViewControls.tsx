@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { ActivityIndicator } from "react-native-paper";
 import { useReducedMotion } from "react-native-reanimated";
-import { IconAction } from "@/components/controls/IconAction";
+import { IconAction } from "@/components/kit/controls/IconAction";
 import { useMyLocation } from "@/hooks/discovery/use-my-location";
 import { useColors } from "@/hooks/use-colors";
 import { SPACING, TOUCH_TARGET_SIZE } from "@/lib/theme";

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { ActionButton } from "@/components/controls/ActionButton";
+import { ActionButton } from "@/components/kit/controls/ActionButton";
 import { findWiderRadius } from "@/lib/discovery/search-area";
 import { setSearchRadius, useSearchRadius } from "@/stores/search-store";
 

@@ -1,9 +1,9 @@
 import type { EventWithVenue } from "@decivino/validators";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { ActionButton } from "@/components/controls/ActionButton";
-import { ScreenFooter } from "@/components/layout/ScreenFooter";
-import { Notice } from "@/components/status/Notice";
+import { ActionButton } from "@/components/kit/controls/ActionButton";
+import { ScreenFooter } from "@/components/kit/layout/ScreenFooter";
+import { Notice } from "@/components/kit/status/Notice";
 import { useCalendarEntry } from "@/hooks/events/use-calendar-entry";
 
 type CalendarFooterProps = { event: EventWithVenue };

@@ -1,11 +1,11 @@
 import type { VenueDetail } from "@decivino/validators";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { WriteButton } from "@/components/controls/WriteButton";
-import { CardList } from "@/components/layout/CardList";
-import { ScreenFooter } from "@/components/layout/ScreenFooter";
-import { SurfaceCard } from "@/components/layout/SurfaceCard";
-import { StatusMessage } from "@/components/status/StatusMessage";
+import { WriteButton } from "@/components/kit/controls/WriteButton";
+import { CardList } from "@/components/kit/layout/CardList";
+import { ScreenFooter } from "@/components/kit/layout/ScreenFooter";
+import { SurfaceCard } from "@/components/kit/primitives/SurfaceCard";
+import { StatusMessage } from "@/components/kit/status/StatusMessage";
 import { useUpcomingEvents } from "@/hooks/events/use-upcoming-events";
 import { useVenueSubscription } from "@/hooks/subscriptions/use-venue-subscription";
 import { EventRow } from "./EventRow";

@@ -1,11 +1,11 @@
 import type { VenueSummary } from "@decivino/validators";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { IconAction } from "@/components/controls/IconAction";
+import { IconAction } from "@/components/kit/controls/IconAction";
 import { useIsVenueSaved, useSavedVenueMutation } from "@/hooks/account/use-saved-venues";
 import { useAppRuntime } from "@/hooks/use-app-runtime";
 import { useColors } from "@/hooks/use-colors";
-import { runMemberAction } from "@/lib/member-action";
+import { runMemberAction } from "@/runtime/member-action";
 
 type FavouriteButtonProps = { venue: VenueSummary; isFloating?: boolean };
 

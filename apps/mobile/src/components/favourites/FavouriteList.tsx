@@ -1,6 +1,6 @@
 import type { VenueSummary } from "@decivino/validators";
 import type { ReactElement } from "react";
-import { CardList } from "@/components/layout/CardList";
+import { CardList } from "@/components/kit/layout/CardList";
 import { useVenueRemoval } from "@/hooks/account/use-venue-removal";
 import { usePullToRefresh } from "@/hooks/use-pull-to-refresh";
 import { FavouriteRow } from "./FavouriteRow";

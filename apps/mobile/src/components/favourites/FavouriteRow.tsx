@@ -3,7 +3,7 @@ import type { VenueSummary } from "@decivino/validators";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { IconAction } from "@/components/controls/IconAction";
+import { IconAction } from "@/components/kit/controls/IconAction";
 import { VenueCard } from "@/components/venue/VenueCard";
 import { useColors } from "@/hooks/use-colors";
 import { useUserPosition } from "@/stores/search-store";

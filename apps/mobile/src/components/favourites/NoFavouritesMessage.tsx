@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { ActionButton } from "@/components/controls/ActionButton";
-import { ScrollContent } from "@/components/layout/ScrollContent";
-import { EmptyCollectionMessage } from "@/components/status/EmptyCollectionMessage";
+import { ActionButton } from "@/components/kit/controls/ActionButton";
+import { ScrollContent } from "@/components/kit/layout/ScrollContent";
+import { EmptyCollectionMessage } from "@/components/kit/status/EmptyCollectionMessage";
 import { useCurrentUser } from "@/stores/session-store";
 import { promptSignIn } from "@/stores/sign-in-prompt-store";
 

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import Swipeable, { type SwipeableMethods } from "react-native-gesture-handler/ReanimatedSwipeable";
 import { Text } from "react-native-paper";
-import { Icon } from "@/components/Icon";
+import { Icon } from "@/components/kit/primitives/Icon";
 import { useToneColors } from "@/hooks/use-tone-colors";
 import { RADIUS, SPACING } from "@/lib/theme";
 

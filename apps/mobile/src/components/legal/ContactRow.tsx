@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { MenuRow } from "@/components/controls/MenuRow";
+import { MenuRow } from "@/components/kit/controls/MenuRow";
 import { useServiceInfoQuery } from "@/hooks/legal/use-service-info-query";
 import { useLinkActions } from "@/hooks/use-link-actions";
 

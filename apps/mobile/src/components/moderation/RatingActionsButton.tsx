@@ -1,10 +1,10 @@
 import type { Report, VenueRating, WineRating } from "@decivino/validators";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { ActionMenu } from "@/components/controls/ActionMenu";
+import { ActionMenu } from "@/components/kit/sheets/ActionMenu";
 import { useBlockMutation } from "@/hooks/moderation/use-blocks";
-import { runMemberAction } from "@/lib/member-action";
 import type { MenuAction } from "@/lib/menu-action";
+import { runMemberAction } from "@/runtime/member-action";
 import { useCurrentUser } from "@/stores/session-store";
 import { ReportSheet } from "./ReportSheet";
 

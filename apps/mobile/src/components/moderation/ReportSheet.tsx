@@ -5,11 +5,11 @@ import {
 } from "@decivino/validators";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { RadioList } from "@/components/controls/RadioList";
-import { WriteButton } from "@/components/controls/WriteButton";
-import { BottomSheet } from "@/components/layout/BottomSheet";
-import { SecondaryText } from "@/components/SecondaryText";
-import { Notice } from "@/components/status/Notice";
+import { RadioList } from "@/components/kit/controls/RadioList";
+import { WriteButton } from "@/components/kit/controls/WriteButton";
+import { SecondaryText } from "@/components/kit/primitives/SecondaryText";
+import { BottomSheet } from "@/components/kit/sheets/BottomSheet";
+import { Notice } from "@/components/kit/status/Notice";
 import { useReportMutation } from "@/hooks/moderation/use-report-mutation";
 import { translateError } from "@/lib/error-messages";
 

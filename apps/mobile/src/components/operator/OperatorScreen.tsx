@@ -1,8 +1,8 @@
 import type { OperatorVenue } from "@decivino/validators";
 import { useLocalSearchParams } from "expo-router";
 import type { ReactElement, ReactNode } from "react";
-import { Screen } from "@/components/layout/Screen";
-import { QueryBoundary } from "@/components/status/QueryBoundary";
+import { Screen } from "@/components/kit/layout/Screen";
+import { QueryBoundary } from "@/components/kit/status/QueryBoundary";
 import { useOperatorVenueQuery } from "@/hooks/operator/use-operator-venue";
 
 type OperatorScreenProps = {

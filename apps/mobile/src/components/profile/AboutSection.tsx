@@ -2,9 +2,9 @@ import { LEGAL_DOCUMENTS, type LegalDocumentName } from "@decivino/common";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { MenuRow } from "@/components/controls/MenuRow";
-import { RowGroup } from "@/components/layout/RowGroup";
-import { Section } from "@/components/layout/Section";
+import { MenuRow } from "@/components/kit/controls/MenuRow";
+import { Section } from "@/components/kit/layout/Section";
+import { RowGroup } from "@/components/kit/primitives/RowGroup";
 import type { IconName } from "@/lib/icons";
 
 const ICON_BY_DOCUMENT: Record<LegalDocumentName, IconName> = {

@@ -1,9 +1,9 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { MenuRow } from "@/components/controls/MenuRow";
-import { RowGroup } from "@/components/layout/RowGroup";
-import { Section } from "@/components/layout/Section";
+import { MenuRow } from "@/components/kit/controls/MenuRow";
+import { Section } from "@/components/kit/layout/Section";
+import { RowGroup } from "@/components/kit/primitives/RowGroup";
 import { useSignOut } from "@/hooks/auth/use-sign-out";
 import { ExportDataRow } from "./ExportDataRow";
 

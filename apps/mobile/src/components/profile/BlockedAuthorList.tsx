@@ -1,10 +1,10 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { RowGroup } from "@/components/layout/RowGroup";
-import { ScrollContent } from "@/components/layout/ScrollContent";
-import { SecondaryText } from "@/components/SecondaryText";
-import { QueryBoundary } from "@/components/status/QueryBoundary";
-import { StatusMessage } from "@/components/status/StatusMessage";
+import { ScrollContent } from "@/components/kit/layout/ScrollContent";
+import { RowGroup } from "@/components/kit/primitives/RowGroup";
+import { SecondaryText } from "@/components/kit/primitives/SecondaryText";
+import { QueryBoundary } from "@/components/kit/status/QueryBoundary";
+import { StatusMessage } from "@/components/kit/status/StatusMessage";
 import { useBlockedUsersQuery } from "@/hooks/moderation/use-blocks";
 import { useIsOffline } from "@/stores/connectivity-store";
 import { BlockedAuthorRow } from "./BlockedAuthorRow";

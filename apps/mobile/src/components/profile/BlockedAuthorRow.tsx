@@ -1,8 +1,8 @@
 import type { BlockedUser } from "@decivino/validators";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { ActionButton } from "@/components/controls/ActionButton";
-import { MenuRow } from "@/components/controls/MenuRow";
+import { ActionButton } from "@/components/kit/controls/ActionButton";
+import { MenuRow } from "@/components/kit/controls/MenuRow";
 import { useUnblockMutation } from "@/hooks/moderation/use-blocks";
 import { formatTimestampDate } from "@/lib/time/device-time";
 import { useIsOffline } from "@/stores/connectivity-store";

@@ -2,8 +2,8 @@ import { LIMITS, updateUserSchema } from "@decivino/validators";
 import { revalidateLogic } from "@tanstack/react-form";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import type { SubmitControlsProps } from "@/components/form/SubmitControls";
-import { useAppForm } from "@/components/form/use-app-form";
+import type { SubmitControlsProps } from "@/components/kit/form/SubmitControls";
+import { useAppForm } from "@/components/kit/form/use-app-form";
 import { useUpdateUserMutation } from "@/hooks/account/use-account";
 import { useCurrentUser } from "@/stores/session-store";
 

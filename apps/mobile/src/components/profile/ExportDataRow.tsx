@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator } from "react-native";
-import { MenuRow } from "@/components/controls/MenuRow";
+import { MenuRow } from "@/components/kit/controls/MenuRow";
 import { useExportDataMutation } from "@/hooks/account/use-account-data";
 import { useColors } from "@/hooks/use-colors";
 import { useIsOffline } from "@/stores/connectivity-store";

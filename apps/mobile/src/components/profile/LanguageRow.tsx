@@ -2,10 +2,10 @@ import { NATIVE_NAME_BY_LANGUAGE } from "@decivino/common";
 import type { Language } from "@decivino/validators";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { MenuRow } from "@/components/controls/MenuRow";
-import { RadioList } from "@/components/controls/RadioList";
-import { BottomSheet } from "@/components/layout/BottomSheet";
-import { SecondaryText } from "@/components/SecondaryText";
+import { MenuRow } from "@/components/kit/controls/MenuRow";
+import { RadioList } from "@/components/kit/controls/RadioList";
+import { SecondaryText } from "@/components/kit/primitives/SecondaryText";
+import { BottomSheet } from "@/components/kit/sheets/BottomSheet";
 import { LANGUAGE_CHOICES } from "@/lib/languages";
 import { setLanguage, useLanguage } from "@/stores/preferences-store";
 

@@ -1,8 +1,8 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { MenuRow } from "@/components/controls/MenuRow";
-import { RowGroup } from "@/components/layout/RowGroup";
+import { MenuRow } from "@/components/kit/controls/MenuRow";
+import { RowGroup } from "@/components/kit/primitives/RowGroup";
 import { LanguageRow } from "./LanguageRow";
 
 const MEMBER_LINKS = [

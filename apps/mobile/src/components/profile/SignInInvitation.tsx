@@ -2,10 +2,10 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
-import { WriteButton } from "@/components/controls/WriteButton";
-import { SurfaceCard } from "@/components/layout/SurfaceCard";
-import { Logo } from "@/components/Logo";
-import { SecondaryText } from "@/components/SecondaryText";
+import { WriteButton } from "@/components/kit/controls/WriteButton";
+import { Logo } from "@/components/kit/primitives/Logo";
+import { SecondaryText } from "@/components/kit/primitives/SecondaryText";
+import { SurfaceCard } from "@/components/kit/primitives/SurfaceCard";
 import { SPACING } from "@/lib/theme";
 import { promptSignIn } from "@/stores/sign-in-prompt-store";
 

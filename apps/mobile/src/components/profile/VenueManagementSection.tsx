@@ -2,10 +2,10 @@ import type { User } from "@decivino/validators";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { MenuRow } from "@/components/controls/MenuRow";
-import { RowGroup } from "@/components/layout/RowGroup";
-import { Section } from "@/components/layout/Section";
-import { runMemberAction } from "@/lib/member-action";
+import { MenuRow } from "@/components/kit/controls/MenuRow";
+import { Section } from "@/components/kit/layout/Section";
+import { RowGroup } from "@/components/kit/primitives/RowGroup";
+import { runMemberAction } from "@/runtime/member-action";
 
 type VenueManagementSectionProps = { user: User | null };
 

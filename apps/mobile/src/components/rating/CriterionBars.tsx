@@ -4,7 +4,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
-import { SecondaryText } from "@/components/SecondaryText";
+import { SecondaryText } from "@/components/kit/primitives/SecondaryText";
 import { useColors } from "@/hooks/use-colors";
 import { STAR_VALUES } from "@/lib/stars";
 import { RADIUS, SPACING } from "@/lib/theme";

@@ -1,11 +1,11 @@
 import type { RatingDetail } from "@decivino/validators";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { IconAction } from "@/components/controls/IconAction";
+import { IconAction } from "@/components/kit/controls/IconAction";
+import { Tag } from "@/components/kit/status/Tag";
 import { RatingActionsButton } from "@/components/moderation/RatingActionsButton";
-import { Tag } from "@/components/status/Tag";
 import { useRatingDeletion } from "@/hooks/ratings/use-rating-mutations";
-import { runMemberAction } from "@/lib/member-action";
+import { runMemberAction } from "@/runtime/member-action";
 import { RatingCard } from "./RatingCard";
 
 type OwnRatingCardProps = { rating: RatingDetail };

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { ActionButton, type ActionButtonProps } from "@/components/controls/ActionButton";
-import { SecondaryText } from "@/components/SecondaryText";
+import { ActionButton, type ActionButtonProps } from "@/components/kit/controls/ActionButton";
+import { SecondaryText } from "@/components/kit/primitives/SecondaryText";
 import { useRatingAccess } from "@/hooks/ratings/use-rating-access";
 import { SPACING } from "@/lib/theme";
 

@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import type { ActionButtonProps } from "@/components/controls/ActionButton";
+import type { ActionButtonProps } from "@/components/kit/controls/ActionButton";
 import { useOwnRatingQuery } from "@/hooks/ratings/use-own-rating-query";
 import { RateButton } from "./RateButton";
 

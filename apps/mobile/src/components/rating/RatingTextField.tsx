@@ -1,6 +1,6 @@
 import { useEffect, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { TextField } from "@/components/form/TextField";
+import { TextField } from "@/components/kit/form/TextField";
 import { useFieldContext } from "@/lib/form/form-contexts";
 
 type RatingTextFieldProps = {

@@ -2,7 +2,7 @@ import { formatRating } from "@decivino/common";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { Icon } from "@/components/Icon";
+import { Icon } from "@/components/kit/primitives/Icon";
 import { useColors } from "@/hooks/use-colors";
 import type { IconName } from "@/lib/icons";
 import { STAR_VALUES } from "@/lib/stars";

@@ -2,8 +2,8 @@ import { calculateOverallRating } from "@decivino/common";
 import { MIN_VENUE_RATING_COUNT, type VenueSummary } from "@decivino/validators";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { MenuRow } from "@/components/controls/MenuRow";
-import { SurfaceCard } from "@/components/layout/SurfaceCard";
+import { MenuRow } from "@/components/kit/controls/MenuRow";
+import { SurfaceCard } from "@/components/kit/primitives/SurfaceCard";
 import { AverageRating } from "./AverageRating";
 import { CriterionBars } from "./CriterionBars";
 

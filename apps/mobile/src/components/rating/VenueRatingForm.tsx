@@ -8,8 +8,8 @@ import {
 import { revalidateLogic } from "@tanstack/react-form";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { useAppForm } from "@/components/form/use-app-form";
-import { SurfaceCard } from "@/components/layout/SurfaceCard";
+import { useAppForm } from "@/components/kit/form/use-app-form";
+import { SurfaceCard } from "@/components/kit/primitives/SurfaceCard";
 import { useVenueRatingMutation } from "@/hooks/ratings/use-rating-mutations";
 import { RatingTextField } from "./RatingTextField";
 

@@ -2,7 +2,7 @@ import { LIMITS, upsertWineRatingSchema, type UpsertWineRatingRequest } from "@d
 import { revalidateLogic } from "@tanstack/react-form";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { useAppForm } from "@/components/form/use-app-form";
+import { useAppForm } from "@/components/kit/form/use-app-form";
 import { useOwnRatingQuery } from "@/hooks/ratings/use-own-rating-query";
 import { useWineRatingMutation } from "@/hooks/ratings/use-rating-mutations";
 import { RatingTextField } from "./RatingTextField";

@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { Portal, useTheme } from "react-native-paper";
 import { SignInOverlay } from "@/components/auth/SignInOverlay";
-import { AccessibilityLayer } from "@/components/layout/AccessibilityLayer";
+import { AccessibilityLayer } from "@/components/kit/layout/AccessibilityLayer";
 import { useIsSignInPromptOpen } from "@/stores/sign-in-prompt-store";
 import { expireToast } from "@/stores/toast-store";
 import { BackgroundTasks } from "./BackgroundTasks";

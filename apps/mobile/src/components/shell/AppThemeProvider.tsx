@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from "react";
 import { useColorScheme } from "react-native";
 import { PaperProvider, type ProviderProps } from "react-native-paper";
 import { useReducedMotion } from "react-native-reanimated";
-import { Icon } from "@/components/Icon";
+import { Icon } from "@/components/kit/primitives/Icon";
 import type { IconName } from "@/lib/icons";
 import { createAppTheme } from "@/lib/theme";
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Text } from "react-native-paper";
-import { ActionButton } from "@/components/controls/ActionButton";
-import { BottomSheet } from "@/components/layout/BottomSheet";
+import { ActionButton } from "@/components/kit/controls/ActionButton";
+import { BottomSheet } from "@/components/kit/sheets/BottomSheet";
 import { settleConfirmation, useConfirmationStore } from "@/stores/confirmation-store";
 
 export function ConfirmationHost(): ReactElement | null {

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
-import { Icon } from "@/components/Icon";
+import { Icon } from "@/components/kit/primitives/Icon";
 import { useAnnouncement } from "@/hooks/use-announcement";
 import { useColors } from "@/hooks/use-colors";
 import { SPACING } from "@/lib/theme";

@@ -2,8 +2,8 @@ import type { ErrorBoundaryProps } from "expo-router";
 import { useEffect, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { ActionButton } from "@/components/controls/ActionButton";
-import { StatusMessage } from "@/components/status/StatusMessage";
+import { ActionButton } from "@/components/kit/controls/ActionButton";
+import { StatusMessage } from "@/components/kit/status/StatusMessage";
 import { useAppRuntime } from "@/hooks/use-app-runtime";
 import { useColors } from "@/hooks/use-colors";
 

@@ -7,8 +7,8 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import type { DeviceServices } from "@/device/device-services";
 import { AppRuntimeContext } from "@/hooks/use-app-runtime";
 import { FONT_ASSETS } from "@/lib/fonts";
-import { i18n } from "@/lib/i18n";
-import { startAppRuntime, type AppRuntime } from "@/lib/runtime/app-runtime";
+import { startAppRuntime, type AppRuntime } from "@/runtime/app-runtime";
+import { i18n } from "@/runtime/i18n";
 import { AppThemeProvider } from "./AppThemeProvider";
 
 type RootProvidersProps = { services: DeviceServices; children: ReactNode };

@@ -1,11 +1,11 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { MenuRow } from "@/components/controls/MenuRow";
-import { SwitchRow } from "@/components/controls/SwitchRow";
-import { RowGroup } from "@/components/layout/RowGroup";
-import { ScrollContent } from "@/components/layout/ScrollContent";
-import { SecondaryText } from "@/components/SecondaryText";
+import { MenuRow } from "@/components/kit/controls/MenuRow";
+import { SwitchRow } from "@/components/kit/controls/SwitchRow";
+import { ScrollContent } from "@/components/kit/layout/ScrollContent";
+import { RowGroup } from "@/components/kit/primitives/RowGroup";
+import { SecondaryText } from "@/components/kit/primitives/SecondaryText";
 import { useUpdateUserMutation } from "@/hooks/account/use-account";
 import { useIsOffline } from "@/stores/connectivity-store";
 import { useCurrentUser } from "@/stores/session-store";

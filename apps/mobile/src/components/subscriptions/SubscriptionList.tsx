@@ -1,10 +1,10 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { CardList } from "@/components/layout/CardList";
-import { EmptyCollectionMessage } from "@/components/status/EmptyCollectionMessage";
-import { Notice } from "@/components/status/Notice";
-import { QueryBoundary } from "@/components/status/QueryBoundary";
+import { CardList } from "@/components/kit/layout/CardList";
+import { EmptyCollectionMessage } from "@/components/kit/status/EmptyCollectionMessage";
+import { Notice } from "@/components/kit/status/Notice";
+import { QueryBoundary } from "@/components/kit/status/QueryBoundary";
 import { useSavedVenuesQuery } from "@/hooks/account/use-saved-venues";
 import { useVenueRemoval } from "@/hooks/account/use-venue-removal";
 import { usePullToRefresh } from "@/hooks/use-pull-to-refresh";

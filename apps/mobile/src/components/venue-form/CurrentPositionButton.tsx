@@ -2,7 +2,7 @@ import type { Coordinates } from "@decivino/validators";
 import { useMutation } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { ActionButton } from "@/components/controls/ActionButton";
+import { ActionButton } from "@/components/kit/controls/ActionButton";
 import type { LocationService } from "@/device/device-services";
 import { useAppRuntime } from "@/hooks/use-app-runtime";
 import { applyTimeout } from "@/lib/promise-timeout";

@@ -1,7 +1,7 @@
 import type { Coordinates } from "@decivino/validators";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { TextField } from "@/components/form/TextField";
+import { TextField } from "@/components/kit/form/TextField";
 import { useBoundField } from "@/hooks/use-bound-field";
 import { createMapRegion } from "@/lib/map-region";
 import { formatCoordinates, parseCoordinates } from "@/lib/venue-form/coordinates-text";

@@ -1,10 +1,10 @@
 import type { Place } from "@decivino/validators";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { MenuRow } from "@/components/controls/MenuRow";
-import { FieldErrorText } from "@/components/form/FieldErrorText";
-import { BottomSheet } from "@/components/layout/BottomSheet";
-import { SurfaceCard } from "@/components/layout/SurfaceCard";
+import { MenuRow } from "@/components/kit/controls/MenuRow";
+import { FieldErrorText } from "@/components/kit/form/FieldErrorText";
+import { SurfaceCard } from "@/components/kit/primitives/SurfaceCard";
+import { BottomSheet } from "@/components/kit/sheets/BottomSheet";
 import { useBoundField } from "@/hooks/use-bound-field";
 import { formatPlaceRegion } from "@/lib/discovery/search-labels";
 import type { SelectedPlace } from "@/lib/venue-form/venue-contact";

@@ -1,8 +1,8 @@
 import { WINE_TINTS } from "@decivino/common";
 import type { ReactElement } from "react";
 import { Circle, Path } from "react-native-svg";
-import { GlassShape } from "@/components/illustration/GlassShape";
-import { Scene } from "@/components/illustration/Scene";
+import { GlassShape } from "@/components/kit/illustration/GlassShape";
+import { Scene } from "@/components/kit/illustration/Scene";
 import { SCENE_COLORS } from "@/lib/illustration-style";
 
 const COLOR_SCHEMES = Object.values(SCENE_COLORS);

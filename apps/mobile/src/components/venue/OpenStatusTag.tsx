@@ -2,7 +2,7 @@ import { getOpenStatusLabel } from "@decivino/common";
 import type { OpeningSchedule } from "@decivino/validators";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Tag } from "@/components/status/Tag";
+import { Tag } from "@/components/kit/status/Tag";
 import { useCurrentMinute } from "@/hooks/use-current-minute";
 import { useLanguage } from "@/stores/preferences-store";
 

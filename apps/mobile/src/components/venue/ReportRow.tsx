@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { MenuRow } from "@/components/controls/MenuRow";
+import { MenuRow } from "@/components/kit/controls/MenuRow";
 import { ReportSheet } from "@/components/moderation/ReportSheet";
-import { runMemberAction } from "@/lib/member-action";
+import { runMemberAction } from "@/runtime/member-action";
 
 type ReportRowProps = { targetType: "venue" | "wine"; targetId: string };
 

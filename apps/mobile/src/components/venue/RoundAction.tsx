@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { Pressable, StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
-import { Icon } from "@/components/Icon";
+import { Icon } from "@/components/kit/primitives/Icon";
 import { useColors } from "@/hooks/use-colors";
 import { useHasLargeText } from "@/hooks/use-has-large-text";
 import type { IconName } from "@/lib/icons";

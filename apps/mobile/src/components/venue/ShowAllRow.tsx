@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
-import { ActionButton } from "@/components/controls/ActionButton";
+import { ActionButton } from "@/components/kit/controls/ActionButton";
 
 type ShowAllRowProps = { label: string; href: string };
 

@@ -3,7 +3,7 @@ import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { SecondaryText } from "@/components/SecondaryText";
+import { SecondaryText } from "@/components/kit/primitives/SecondaryText";
 import { useRatingAccess } from "@/hooks/ratings/use-rating-access";
 import { useVenueSubscription } from "@/hooks/subscriptions/use-venue-subscription";
 import { useLinkActions } from "@/hooks/use-link-actions";

@@ -1,10 +1,10 @@
 import type { VenueDetail } from "@decivino/validators";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { MenuRow } from "@/components/controls/MenuRow";
 import { EventRow } from "@/components/event/EventRow";
-import { RowGroup } from "@/components/layout/RowGroup";
-import { Section } from "@/components/layout/Section";
+import { MenuRow } from "@/components/kit/controls/MenuRow";
+import { Section } from "@/components/kit/layout/Section";
+import { RowGroup } from "@/components/kit/primitives/RowGroup";
 import { useUpcomingEvents } from "@/hooks/events/use-upcoming-events";
 import { ShowAllRow } from "./ShowAllRow";
 

@@ -2,8 +2,8 @@ import type { VenueDetail, VenueSummary } from "@decivino/validators";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { MenuRow } from "@/components/controls/MenuRow";
-import { RowGroup } from "@/components/layout/RowGroup";
+import { MenuRow } from "@/components/kit/controls/MenuRow";
+import { RowGroup } from "@/components/kit/primitives/RowGroup";
 import { useLinkActions } from "@/hooks/use-link-actions";
 import { OpeningHoursRow } from "./OpeningHoursRow";
 

@@ -1,7 +1,7 @@
 import type { VenueSummary } from "@decivino/validators";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
-import { MenuRow } from "@/components/controls/MenuRow";
+import { MenuRow } from "@/components/kit/controls/MenuRow";
 
 type VenueLinkRowProps = { venue: VenueSummary };
 

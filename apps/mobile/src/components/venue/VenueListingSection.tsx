@@ -1,10 +1,10 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { MenuRow } from "@/components/controls/MenuRow";
-import { RowGroup } from "@/components/layout/RowGroup";
-import { Section } from "@/components/layout/Section";
-import { runMemberAction } from "@/lib/member-action";
+import { MenuRow } from "@/components/kit/controls/MenuRow";
+import { Section } from "@/components/kit/layout/Section";
+import { RowGroup } from "@/components/kit/primitives/RowGroup";
+import { runMemberAction } from "@/runtime/member-action";
 import { useIsVenueOperator } from "@/stores/session-store";
 import { ReportRow } from "./ReportRow";
 

@@ -1,8 +1,8 @@
 import type { VenueSummary } from "@decivino/validators";
 import type { ReactElement, ReactNode } from "react";
-import { Screen } from "@/components/layout/Screen";
-import { QueryBoundary } from "@/components/status/QueryBoundary";
-import type { QueryResult } from "@/lib/query-cache/query-result";
+import { Screen } from "@/components/kit/layout/Screen";
+import { QueryBoundary } from "@/components/kit/status/QueryBoundary";
+import type { QueryResult } from "@/runtime/query-cache/query-result";
 
 type VenueSubscreenProps<Venue> = {
   title: string;

@@ -1,9 +1,9 @@
 import type { VenueDetail } from "@decivino/validators";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { MenuRow } from "@/components/controls/MenuRow";
-import { RowGroup } from "@/components/layout/RowGroup";
-import { Section } from "@/components/layout/Section";
+import { MenuRow } from "@/components/kit/controls/MenuRow";
+import { Section } from "@/components/kit/layout/Section";
+import { RowGroup } from "@/components/kit/primitives/RowGroup";
 import { WineSummaryRow } from "@/components/wine/WineSummaryRow";
 import { formatConfirmationDate, selectFeaturedWines } from "@/lib/wine-list";
 import { useLanguage } from "@/stores/preferences-store";

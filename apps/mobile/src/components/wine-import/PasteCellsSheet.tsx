@@ -4,7 +4,7 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { z } from "zod";
-import { useAppForm } from "@/components/form/use-app-form";
+import { useAppForm } from "@/components/kit/form/use-app-form";
 
 // Not trimmed: a leading tab is an empty first cell.
 const pastedCellsSchema = z.object({ text: z.string().min(1) });

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Section } from "@/components/layout/Section";
+import { Section } from "@/components/kit/layout/Section";
 import { formatCellLocation, listFieldChanges } from "@/lib/wine-import-labels";
 import { useLanguage } from "@/stores/preferences-store";
 import type { PreviewItem } from "./preview-items";

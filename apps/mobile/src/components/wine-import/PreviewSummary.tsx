@@ -3,10 +3,10 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
-import { SwitchRow } from "@/components/controls/SwitchRow";
-import { RowGroup } from "@/components/layout/RowGroup";
-import { SecondaryText } from "@/components/SecondaryText";
-import { Notice } from "@/components/status/Notice";
+import { SwitchRow } from "@/components/kit/controls/SwitchRow";
+import { RowGroup } from "@/components/kit/primitives/RowGroup";
+import { SecondaryText } from "@/components/kit/primitives/SecondaryText";
+import { Notice } from "@/components/kit/status/Notice";
 import { useColors } from "@/hooks/use-colors";
 import { SPACING } from "@/lib/theme";
 

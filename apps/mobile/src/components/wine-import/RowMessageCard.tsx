@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { Text } from "react-native-paper";
-import { SurfaceCard } from "@/components/layout/SurfaceCard";
-import { SecondaryText } from "@/components/SecondaryText";
+import { SecondaryText } from "@/components/kit/primitives/SecondaryText";
+import { SurfaceCard } from "@/components/kit/primitives/SurfaceCard";
 import { SPACING } from "@/lib/theme";
 
 type RowMessageCardProps = { location: string; message: string };

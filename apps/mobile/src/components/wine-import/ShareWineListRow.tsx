@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { MenuRow } from "@/components/controls/MenuRow";
+import { MenuRow } from "@/components/kit/controls/MenuRow";
 import {
   useShareWineListMutation,
   type WineListFile,

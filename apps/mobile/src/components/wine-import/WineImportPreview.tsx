@@ -1,10 +1,10 @@
 import type { WineImportResult } from "@decivino/validators";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { WriteButton } from "@/components/controls/WriteButton";
-import { CardList } from "@/components/layout/CardList";
-import { ScreenFooter } from "@/components/layout/ScreenFooter";
-import { Notice } from "@/components/status/Notice";
+import { WriteButton } from "@/components/kit/controls/WriteButton";
+import { CardList } from "@/components/kit/layout/CardList";
+import { ScreenFooter } from "@/components/kit/layout/ScreenFooter";
+import { Notice } from "@/components/kit/status/Notice";
 import { translateFileError } from "@/lib/wine-import-labels";
 import { listPreviewItems } from "./preview-items";
 import { PreviewRow } from "./PreviewRow";

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { CardList } from "@/components/layout/CardList";
-import { StatusMessage } from "@/components/status/StatusMessage";
+import { CardList } from "@/components/kit/layout/CardList";
+import { StatusMessage } from "@/components/kit/status/StatusMessage";
 import type { SearchArea } from "@/device/map-view";
 import { useCachedWineSearch } from "@/hooks/wines/use-cached-wine-search";
 import type { WineCriteria } from "@/hooks/wines/use-wine-search-query";

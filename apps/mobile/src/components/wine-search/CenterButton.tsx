@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { ActionButton } from "@/components/controls/ActionButton";
+import { ActionButton } from "@/components/kit/controls/ActionButton";
 import type { SearchCenter } from "@/lib/discovery/search-area";
 import { formatCenterName } from "@/lib/discovery/search-labels";
 import { useLanguage } from "@/stores/preferences-store";

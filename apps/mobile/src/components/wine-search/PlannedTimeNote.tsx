@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { Tag } from "@/components/status/Tag";
+import { Tag } from "@/components/kit/status/Tag";
 import { formatPlannedTime } from "@/lib/discovery/search-labels";
 import { SPACING } from "@/lib/theme";
 import { useLanguage } from "@/stores/preferences-store";

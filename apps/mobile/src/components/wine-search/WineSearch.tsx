@@ -2,10 +2,10 @@ import { WINE_SORT_ORDERS, type Coordinates, type WineSortOrder } from "@decivin
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { ChipRow } from "@/components/controls/ChipRow";
-import { SearchField } from "@/components/controls/SearchField";
-import { SelectChip } from "@/components/controls/SelectChip";
 import { RadiusChip } from "@/components/discovery/RadiusChip";
+import { ChipRow } from "@/components/kit/controls/ChipRow";
+import { SearchField } from "@/components/kit/controls/SearchField";
+import { SelectChip } from "@/components/kit/sheets/SelectChip";
 import { WineStyleChips, type WineStyleFilter } from "@/components/wine/WineStyleChips";
 import { useDebouncedValue } from "@/hooks/use-debounced-value";
 import { SPACING } from "@/lib/theme";

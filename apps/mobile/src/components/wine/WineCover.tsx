@@ -2,9 +2,9 @@ import { WINE_TINTS } from "@decivino/common";
 import type { Wine } from "@decivino/validators";
 import type { ReactElement } from "react";
 import { Circle } from "react-native-svg";
-import { BottleShape } from "@/components/illustration/BottleShape";
-import { GlassShape } from "@/components/illustration/GlassShape";
-import { Scene } from "@/components/illustration/Scene";
+import { BottleShape } from "@/components/kit/illustration/BottleShape";
+import { GlassShape } from "@/components/kit/illustration/GlassShape";
+import { Scene } from "@/components/kit/illustration/Scene";
 import { SCENE_COLORS } from "@/lib/illustration-style";
 
 const SCENE_COLORS_BY_WINE_COLOUR = {

@@ -4,9 +4,9 @@ import { FlashList, type FlashListRef, type ListRenderItemInfo } from "@shopify/
 import { useMemo, useRef, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { ActionButton } from "@/components/controls/ActionButton";
-import { SecondaryText } from "@/components/SecondaryText";
-import { StatusMessage } from "@/components/status/StatusMessage";
+import { ActionButton } from "@/components/kit/controls/ActionButton";
+import { SecondaryText } from "@/components/kit/primitives/SecondaryText";
+import { StatusMessage } from "@/components/kit/status/StatusMessage";
 import { SPACING } from "@/lib/theme";
 import {
   createWineListEntries,

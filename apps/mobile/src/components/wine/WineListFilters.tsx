@@ -2,7 +2,7 @@ import { WINE_COLOURS, type Wine } from "@decivino/validators";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { SearchField } from "@/components/controls/SearchField";
+import { SearchField } from "@/components/kit/controls/SearchField";
 import { SPACING } from "@/lib/theme";
 import type { WineFilter } from "@/lib/wine-list";
 import { WineStyleChips } from "./WineStyleChips";

@@ -1,8 +1,8 @@
 import { WINE_COLOURS, type WineColour, type WineSearchQuery } from "@decivino/validators";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { ChipRow } from "@/components/controls/ChipRow";
-import { ToggleChip } from "@/components/controls/ToggleChip";
+import { ChipRow } from "@/components/kit/controls/ChipRow";
+import { ToggleChip } from "@/components/kit/controls/ToggleChip";
 
 export type WineStyleFilter = Pick<WineSearchQuery, "colour" | "sparkling">;
 

@@ -1,8 +1,8 @@
 import { useMutation, type UseMutationResult } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 import { useAppRuntime } from "@/hooks/use-app-runtime";
-import { RATINGS_KEY_PREFIX } from "@/lib/query-cache/persisted-queries";
 import { getDeviceDate } from "@/lib/time/device-time";
+import { RATINGS_KEY_PREFIX } from "@/runtime/query-cache/persisted-queries";
 import { endSession } from "@/stores/session-store";
 import { closeSignInPrompt } from "@/stores/sign-in-prompt-store";
 import { showToast } from "@/stores/toast-store";

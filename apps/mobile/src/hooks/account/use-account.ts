@@ -3,7 +3,7 @@ import { useMutation, useQuery, type UseMutationResult } from "@tanstack/react-q
 import { useFocusEffect } from "expo-router";
 import { useCallback, useEffect } from "react";
 import { useAppRuntime } from "@/hooks/use-app-runtime";
-import { ACCOUNT_KEY_PREFIX } from "@/lib/query-cache/persisted-queries";
+import { ACCOUNT_KEY_PREFIX } from "@/runtime/query-cache/persisted-queries";
 import { useIsOffline } from "@/stores/connectivity-store";
 import { useLanguage } from "@/stores/preferences-store";
 import { getActiveSession, updateSessionUser, useActiveToken } from "@/stores/session-store";

@@ -1,3 +1,4 @@
+import type { BackendClient } from "@decivino/common";
 import type { List, SubscribedVenue, VenueSummary } from "@decivino/validators";
 import {
   useMutation,
@@ -7,8 +8,8 @@ import {
   type UseQueryResult,
 } from "@tanstack/react-query";
 import { useAppRuntime } from "@/hooks/use-app-runtime";
-import { PERSISTED_QUERIES } from "@/lib/query-cache/persisted-queries";
-import type { QueryResult } from "@/lib/query-cache/query-result";
+import { PERSISTED_QUERIES } from "@/runtime/query-cache/persisted-queries";
+import type { QueryResult } from "@/runtime/query-cache/query-result";
 import { useLanguage } from "@/stores/preferences-store";
 
 // The cache holds only what the backend has confirmed, and pending changes are applied on read.
@@ -45,10 +46,10 @@ export function useConfirmedVenuesQuery<Name extends ListName, Data = List<Venue
   listName: Name,
   select?: (list: List<VenueByListName[Name]>) => Data,
 ): UseQueryResult<Data> {
-  const { backendClient } = useAppRuntime();
+  const { listVenues }: BackendClient[ListName] = useAppRuntime().backendClient[listName];
   return useQuery({
     queryKey: PERSISTED_QUERIES[listName].keyPrefix,
-    queryFn: () => backendClient[listName].listVenues() as Promise<List<VenueByListName[Name]>>,
+    queryFn: () => listVenues() as Promise<List<VenueByListName[Name]>>,
     select,
   });
 }
@@ -81,7 +82,7 @@ export function useSavedVenueMutation<Name extends ListName>(
   listName: Name,
 ): UseMutationResult<void, Error, ListChange<Name>> {
   const { backendClient, queryClient } = useAppRuntime();
-  const { addVenue, removeVenue } = backendClient[listName];
+  const { addVenue, removeVenue }: BackendClient[ListName] = backendClient[listName];
   const queryKey = PERSISTED_QUERIES[listName].keyPrefix;
 
   return useMutation({

@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { runMemberAction } from "@/lib/member-action";
+import { runMemberAction } from "@/runtime/member-action";
 import { showToast } from "@/stores/toast-store";
 import { useSavedVenueMutation, type ListName, type VenueByListName } from "./use-saved-venues";
 

@@ -13,8 +13,8 @@ import {
   type UseQueryResult,
 } from "@tanstack/react-query";
 import { useAppRuntime } from "@/hooks/use-app-runtime";
-import { createPagedQueryOptions, type PagedQuery } from "@/lib/query-cache/paged-query";
-import { ACCOUNT_KEY_PREFIX } from "@/lib/query-cache/persisted-queries";
+import { createPagedQueryOptions, type PagedQuery } from "@/runtime/query-cache/paged-query";
+import { ACCOUNT_KEY_PREFIX } from "@/runtime/query-cache/persisted-queries";
 
 export const QUEUE_NAMES = ["claims", "reports", "ratings", "venues"] as const;
 export type QueueName = (typeof QUEUE_NAMES)[number];
@@ -51,8 +51,8 @@ export function useAdminRatingsQuery(
 ): PagedQuery<AdminRating> {
   const { admin } = useAppRuntime().backendClient;
   return useInfiniteQuery(
-    createPagedQueryOptions([...getQueueKeyPrefix("ratings"), filter], (cursor) =>
-      admin.listRatings({ ...filter, cursor }),
+    createPagedQueryOptions([...getQueueKeyPrefix("ratings"), filter], (pageQuery) =>
+      admin.listRatings({ ...filter, ...pageQuery }),
     ),
   );
 }

@@ -14,8 +14,8 @@ import {
 } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 import { useAppRuntime } from "@/hooks/use-app-runtime";
-import { createPagedQueryOptions, type PagedQuery } from "@/lib/query-cache/paged-query";
-import { updatePagedItems } from "@/lib/query-cache/update-paged-items";
+import { createPagedQueryOptions, type PagedQuery } from "@/runtime/query-cache/paged-query";
+import { updatePagedItems } from "@/runtime/query-cache/update-paged-items";
 import { showToast } from "@/stores/toast-store";
 import { ADMIN_KEY_PREFIX, getQueueKeyPrefix } from "./use-admin-queries";
 
@@ -42,8 +42,8 @@ export function useAdminVenuesQuery(
   const pendingChanges = usePendingStatusChanges();
 
   return useInfiniteQuery({
-    ...createPagedQueryOptions([...VENUES_KEY_PREFIX, filter], (cursor) =>
-      admin.listVenues({ ...filter, cursor }),
+    ...createPagedQueryOptions([...VENUES_KEY_PREFIX, filter], (pageQuery) =>
+      admin.listVenues({ ...filter, ...pageQuery }),
     ),
     placeholderData: keepPreviousData,
     select: ({ pages }) =>
@@ -60,7 +60,7 @@ export function useUnclaimedVenueIds(searchText: string): string[] {
   const changedIds = new Set(usePendingStatusChanges().flatMap(({ venueIds }) => venueIds));
   const { data } = useQuery({
     queryKey: [...UNCLAIMED_KEY_PREFIX, searchText],
-    queryFn: () => admin.listUnclaimedVenueIds(searchText),
+    queryFn: () => admin.listUnclaimedVenueIds({ q: searchText }),
   });
   return data?.venueIds.filter((id) => !changedIds.has(id)) ?? [];
 }

@@ -2,7 +2,7 @@ import type { AdminUser, AdminVenue } from "@decivino/validators";
 import { useMutation } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 import { useAppRuntime } from "@/hooks/use-app-runtime";
-import { updatePagedItems } from "@/lib/query-cache/update-paged-items";
+import { updatePagedItems } from "@/runtime/query-cache/update-paged-items";
 import { requestConfirmation } from "@/stores/confirmation-store";
 import { showToast } from "@/stores/toast-store";
 import { getQueueKeyPrefix } from "./use-admin-queries";

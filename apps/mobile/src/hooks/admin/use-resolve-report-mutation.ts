@@ -2,7 +2,7 @@ import type { AdminReport } from "@decivino/validators";
 import { useMutation, type UseMutationResult } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 import { useAppRuntime } from "@/hooks/use-app-runtime";
-import { updatePagedItems } from "@/lib/query-cache/update-paged-items";
+import { updatePagedItems } from "@/runtime/query-cache/update-paged-items";
 import { showToast } from "@/stores/toast-store";
 import { getQueueKeyPrefix } from "./use-admin-queries";
 
@@ -14,7 +14,8 @@ export function useResolveReportMutation(): UseMutationResult<void, Error, Repor
 
   return useMutation({
     async mutationFn({ report, hidesVenue }) {
-      if (hidesVenue) await backendClient.admin.setVenueStatus(report.venueId, "hidden");
+      if (hidesVenue)
+        await backendClient.admin.setVenueStatus(report.venueId, { status: "hidden" });
       await backendClient.admin.resolveReport(report.id);
     },
     onSuccess(_result, { report: { id, venueName }, hidesVenue }) {

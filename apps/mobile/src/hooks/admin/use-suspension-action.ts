@@ -14,7 +14,8 @@ export function useToggleSuspensionMutation(): UseMutationResult<AdminUser, Erro
   const { t } = useTranslation();
   const { admin } = useAppRuntime().backendClient;
   return useMutation({
-    mutationFn: ({ id, suspended }: AdminUser) => admin.setUserSuspended(id, !suspended),
+    mutationFn: ({ id, suspended }: AdminUser) =>
+      admin.setUserSuspended(id, { suspended: !suspended }),
     onSuccess: ({ email, suspended }) =>
       showToast(t(`admin.users.${suspended ? "suspended" : "reinstated"}`, { email })),
   });

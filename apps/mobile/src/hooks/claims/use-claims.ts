@@ -9,7 +9,7 @@ import { randomUUID } from "expo-crypto";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useAppRuntime } from "@/hooks/use-app-runtime";
-import { ACCOUNT_KEY_PREFIX } from "@/lib/query-cache/persisted-queries";
+import { ACCOUNT_KEY_PREFIX } from "@/runtime/query-cache/persisted-queries";
 import { updateSessionUser } from "@/stores/session-store";
 import { showToast } from "@/stores/toast-store";
 

@@ -2,7 +2,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useAppRuntime } from "@/hooks/use-app-runtime";
 import { useLinkActions } from "@/hooks/use-link-actions";
-import { centerOnUser } from "@/lib/discovery/user-location";
+import { centerOnUser } from "@/runtime/user-location";
 import { showToast } from "@/stores/toast-store";
 
 type MyLocation = { isLocating: boolean; requestLocation: () => void };

@@ -6,7 +6,7 @@ import { useCurrentMinute } from "@/hooks/use-current-minute";
 import { useVenueCatalog } from "@/hooks/venues/use-venue-catalog";
 import { filterOpenVenues } from "@/lib/discovery/open-filter";
 import { createRadiusQuery } from "@/lib/discovery/search-area";
-import { replaceCatalogArea } from "@/lib/query-cache/venue-catalog";
+import { replaceCatalogArea } from "@/runtime/query-cache/venue-catalog";
 import { useOpenFilter, useSearchRadius, useSearchStore } from "@/stores/search-store";
 
 const NO_VENUES: WithDistance<VenueSummary>[] = [];

@@ -4,7 +4,7 @@ import { useQuery } from "@tanstack/react-query";
 import { useAppRuntime } from "@/hooks/use-app-runtime";
 import { useVenueCatalog } from "@/hooks/venues/use-venue-catalog";
 import { roundCoordinates } from "@/lib/discovery/search-area";
-import { replaceCatalogArea } from "@/lib/query-cache/venue-catalog";
+import { replaceCatalogArea } from "@/runtime/query-cache/venue-catalog";
 
 const NEAREST_VENUE_COUNT = 3;
 

@@ -3,7 +3,7 @@ import type { VenueSummary } from "@decivino/validators";
 import { keepPreviousData, useQuery } from "@tanstack/react-query";
 import { useAppRuntime } from "@/hooks/use-app-runtime";
 import { useVenueCatalog } from "@/hooks/venues/use-venue-catalog";
-import { upsertCatalogVenues } from "@/lib/query-cache/venue-catalog";
+import { upsertCatalogVenues } from "@/runtime/query-cache/venue-catalog";
 import { useIsOffline } from "@/stores/connectivity-store";
 
 const MAX_SUGGESTION_COUNT = 10;
@@ -26,7 +26,7 @@ export function useVenueSuggestions(text: string): VenueSuggestions {
   const { data, isFetching } = useQuery({
     queryKey: ["venueSuggestions", text],
     async queryFn() {
-      const { items } = await backendClient.venues.searchByName(text);
+      const { items } = await backendClient.venues.searchByName({ q: text });
       upsertCatalogVenues(queryClient, items);
       return items;
     },

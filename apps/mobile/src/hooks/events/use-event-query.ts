@@ -2,8 +2,8 @@ import type { EventWithVenue, List, SubscribedVenue, VenueDetail } from "@decivi
 import { useAppRuntime } from "@/hooks/use-app-runtime";
 import { useCachedRecords } from "@/hooks/use-cached-records";
 import { useSeededQuery } from "@/hooks/use-seeded-query";
-import { PERSISTED_QUERIES } from "@/lib/query-cache/persisted-queries";
-import type { QueryResult } from "@/lib/query-cache/query-result";
+import { PERSISTED_QUERIES } from "@/runtime/query-cache/persisted-queries";
+import type { QueryResult } from "@/runtime/query-cache/query-result";
 
 export function useEventQuery(eventId: string): QueryResult<EventWithVenue> {
   const { backendClient } = useAppRuntime();

@@ -7,8 +7,8 @@ import {
 } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 import { useAppRuntime } from "@/hooks/use-app-runtime";
-import { ACCOUNT_KEY_PREFIX, RATINGS_KEY_PREFIX } from "@/lib/query-cache/persisted-queries";
-import { updatePagedItems } from "@/lib/query-cache/update-paged-items";
+import { ACCOUNT_KEY_PREFIX, RATINGS_KEY_PREFIX } from "@/runtime/query-cache/persisted-queries";
+import { updatePagedItems } from "@/runtime/query-cache/update-paged-items";
 import { showToast } from "@/stores/toast-store";
 
 const BLOCKS_QUERY_KEY = [...ACCOUNT_KEY_PREFIX, "blocks"];

@@ -2,8 +2,8 @@ import type { CreateReportInput, Report, VenueRating, WineRating } from "@decivi
 import { useMutation, type UseMutationResult } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 import { useAppRuntime } from "@/hooks/use-app-runtime";
-import { RATINGS_KEY_PREFIX } from "@/lib/query-cache/persisted-queries";
-import { updatePagedItems } from "@/lib/query-cache/update-paged-items";
+import { RATINGS_KEY_PREFIX } from "@/runtime/query-cache/persisted-queries";
+import { updatePagedItems } from "@/runtime/query-cache/update-paged-items";
 import { showToast } from "@/stores/toast-store";
 
 /** Removes a reported rating or reply from every cached list. A repeated report has no second effect. */
@@ -13,7 +13,7 @@ export function useReportMutation(): UseMutationResult<Report, Error, CreateRepo
 
   return useMutation({
     meta: { hasInlineError: true },
-    mutationFn: backendClient.reports.createReport,
+    mutationFn: (report) => backendClient.reports.createReport(report),
     onSuccess({ targetType, targetId }) {
       updatePagedItems<WineRating | VenueRating>(queryClient, RATINGS_KEY_PREFIX, (rating) => {
         if (rating.id !== targetId) return rating;

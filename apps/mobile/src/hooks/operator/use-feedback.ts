@@ -9,8 +9,8 @@ import {
 } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 import { useAppRuntime } from "@/hooks/use-app-runtime";
-import { createPagedQueryOptions, type PagedQuery } from "@/lib/query-cache/paged-query";
-import { updatePagedItems } from "@/lib/query-cache/update-paged-items";
+import { createPagedQueryOptions, type PagedQuery } from "@/runtime/query-cache/paged-query";
+import { updatePagedItems } from "@/runtime/query-cache/update-paged-items";
 import { showToast } from "@/stores/toast-store";
 import { OPERATOR_KEY_PREFIX } from "./use-operator-venue";
 
@@ -28,8 +28,8 @@ export function useFeedbackQuery(venueId: string): UseQueryResult<VenueFeedback>
 export function useOperatorRatingsQuery(venueId: string): PagedQuery<VenueRating> {
   const { backendClient } = useAppRuntime();
   return useInfiniteQuery(
-    createPagedQueryOptions([...OPERATOR_RATINGS_KEY_PREFIX, venueId], (cursor) =>
-      backendClient.operator.listRatings(venueId, cursor),
+    createPagedQueryOptions([...OPERATOR_RATINGS_KEY_PREFIX, venueId], (pageQuery) =>
+      backendClient.operator.listRatings(venueId, pageQuery),
     ),
   );
 }

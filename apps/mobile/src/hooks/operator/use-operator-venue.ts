@@ -7,7 +7,7 @@ import {
   type UseQueryResult,
 } from "@tanstack/react-query";
 import { useAppRuntime } from "@/hooks/use-app-runtime";
-import { ACCOUNT_KEY_PREFIX } from "@/lib/query-cache/persisted-queries";
+import { ACCOUNT_KEY_PREFIX } from "@/runtime/query-cache/persisted-queries";
 
 export const OPERATOR_KEY_PREFIX = [...ACCOUNT_KEY_PREFIX, "operator"] as const;
 

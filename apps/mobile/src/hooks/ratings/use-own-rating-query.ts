@@ -3,9 +3,9 @@ import type { Page, RatingDetail } from "@decivino/validators";
 import { useQuery, type InfiniteData, type QueryKey } from "@tanstack/react-query";
 import { useAppRuntime } from "@/hooks/use-app-runtime";
 import { useCachedRecords } from "@/hooks/use-cached-records";
-import { flattenPages } from "@/lib/query-cache/paged-query";
-import { ACCOUNT_KEY_PREFIX, PERSISTED_QUERIES } from "@/lib/query-cache/persisted-queries";
-import type { QueryResult } from "@/lib/query-cache/query-result";
+import { flattenPages } from "@/runtime/query-cache/paged-query";
+import { ACCOUNT_KEY_PREFIX, PERSISTED_QUERIES } from "@/runtime/query-cache/persisted-queries";
+import type { QueryResult } from "@/runtime/query-cache/query-result";
 
 type RatingType = RatingDetail["type"];
 /** `null` when the user has not rated the target. */

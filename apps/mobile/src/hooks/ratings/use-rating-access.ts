@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { runMemberAction } from "@/lib/member-action";
+import { runMemberAction } from "@/runtime/member-action";
 import { useIsOffline } from "@/stores/connectivity-store";
 import { getActiveSession, useIsVenueOperator } from "@/stores/session-store";
 import { showToast } from "@/stores/toast-store";

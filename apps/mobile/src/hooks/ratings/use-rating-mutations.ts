@@ -6,8 +6,8 @@ import type {
 import { useMutation, type QueryClient, type UseMutationResult } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 import { useAppRuntime } from "@/hooks/use-app-runtime";
-import { PERSISTED_QUERIES } from "@/lib/query-cache/persisted-queries";
-import { updatePagedItems } from "@/lib/query-cache/update-paged-items";
+import { PERSISTED_QUERIES } from "@/runtime/query-cache/persisted-queries";
+import { updatePagedItems } from "@/runtime/query-cache/update-paged-items";
 import { requestConfirmation } from "@/stores/confirmation-store";
 import { showToast } from "@/stores/toast-store";
 import {

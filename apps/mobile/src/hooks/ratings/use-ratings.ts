@@ -5,8 +5,8 @@ import {
   createPagedQueryOptions,
   flattenPages,
   type PagedQuery,
-} from "@/lib/query-cache/paged-query";
-import { PERSISTED_QUERIES } from "@/lib/query-cache/persisted-queries";
+} from "@/runtime/query-cache/paged-query";
+import { PERSISTED_QUERIES } from "@/runtime/query-cache/persisted-queries";
 import { useCurrentUser } from "@/stores/session-store";
 import { useOwnRatingQuery } from "./use-own-rating-query";
 
@@ -24,7 +24,7 @@ export function useRatings(type: RatingDetail["type"], targetId: string): Rating
   const ratingsQuery = useInfiniteQuery({
     ...createPagedQueryOptions<WineRating | VenueRating>(
       [...PERSISTED_QUERIES[`${type}Ratings`].keyPrefix, targetId],
-      (cursor) => listRatings(targetId, cursor),
+      (pageQuery) => listRatings(targetId, pageQuery),
     ),
     select: (data) =>
       flattenPages(data).filter(({ userId }) => ownRating === undefined || userId !== user?.id),

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import type { PermissionStatus } from "@/device/device-services";
 import { useIsVenueSaved, useSavedVenueMutation } from "@/hooks/account/use-saved-venues";
 import { usePushPermissionMutation } from "@/hooks/push/use-push-permission";
-import { runMemberAction } from "@/lib/member-action";
+import { runMemberAction } from "@/runtime/member-action";
 import { getActiveSession } from "@/stores/session-store";
 import { showToast } from "@/stores/toast-store";
 

@@ -1,6 +1,6 @@
 import type { List, VenueSummary } from "@decivino/validators";
 import { skipToken, useQuery } from "@tanstack/react-query";
-import { PERSISTED_QUERIES } from "@/lib/query-cache/persisted-queries";
+import { PERSISTED_QUERIES } from "@/runtime/query-cache/persisted-queries";
 
 /** Selects from every cached venue. The result keeps its identity until its content changes. */
 export function useVenueCatalog<Selection>(

@@ -2,8 +2,8 @@ import type { BackendClient } from "@decivino/common";
 import type { VenueDetail, VenueSummary } from "@decivino/validators";
 import { useQuery, type QueryKey, type UseQueryResult } from "@tanstack/react-query";
 import { useAppRuntime } from "@/hooks/use-app-runtime";
-import { PERSISTED_QUERIES } from "@/lib/query-cache/persisted-queries";
-import type { QueryResult } from "@/lib/query-cache/query-result";
+import { PERSISTED_QUERIES } from "@/runtime/query-cache/persisted-queries";
+import type { QueryResult } from "@/runtime/query-cache/query-result";
 import { useCachedVenueSummary } from "./use-cached-venue-summary";
 
 type VenueQueryOptions = { queryKey: QueryKey; queryFn: () => Promise<VenueDetail> };

@@ -18,7 +18,7 @@ export function useShareWineListMutation(
 
   return useMutation({
     async mutationFn() {
-      const bytes = await downloadFile(venueId, language);
+      const bytes = await downloadFile(venueId, { language });
       await sharing.shareFile({
         name: t(`wineImport.${file}.fileName`),
         mimeType: "text/csv",

@@ -9,7 +9,7 @@ import type { SearchArea } from "@/device/map-view";
 import { useCachedRecords } from "@/hooks/use-cached-records";
 import { useVenueCatalog } from "@/hooks/venues/use-venue-catalog";
 import type { NearbyWine } from "@/lib/discovery/nearby-wines";
-import { PERSISTED_QUERIES } from "@/lib/query-cache/persisted-queries";
+import { PERSISTED_QUERIES } from "@/runtime/query-cache/persisted-queries";
 import type { WineCriteria } from "./use-wine-search-query";
 
 /** Searches the cached wine lists, those of favourites and opened venues, by the backend's rules. */

@@ -3,9 +3,9 @@ import type { InfiniteData } from "@tanstack/react-query";
 import { useAppRuntime } from "@/hooks/use-app-runtime";
 import { useCachedRecords } from "@/hooks/use-cached-records";
 import { useSeededQuery } from "@/hooks/use-seeded-query";
-import { flattenPages } from "@/lib/query-cache/paged-query";
-import { PERSISTED_QUERIES } from "@/lib/query-cache/persisted-queries";
-import type { QueryResult } from "@/lib/query-cache/query-result";
+import { flattenPages } from "@/runtime/query-cache/paged-query";
+import { PERSISTED_QUERIES } from "@/runtime/query-cache/persisted-queries";
+import type { QueryResult } from "@/runtime/query-cache/query-result";
 import { WINE_SEARCH_KEY_PREFIX } from "./use-wine-search-query";
 
 export function useWineQuery(wineId: string): QueryResult<WineWithVenue> {

@@ -1,11 +1,11 @@
-import type { Page, WineSearchQuery, WineWithVenue } from "@decivino/validators";
+import type { Page, PageQuery, WineSearchQuery, WineWithVenue } from "@decivino/validators";
 import { keepPreviousData, useInfiniteQuery } from "@tanstack/react-query";
 import type { SearchArea } from "@/device/map-view";
 import { useAppRuntime } from "@/hooks/use-app-runtime";
-import { createRadiusQuery } from "@/lib/discovery/search-area";
 import { listWinesInArea, type NearbyWine } from "@/lib/discovery/nearby-wines";
-import { createPagedQueryOptions, type PagedQuery } from "@/lib/query-cache/paged-query";
-import { upsertCatalogVenues } from "@/lib/query-cache/venue-catalog";
+import { createRadiusQuery } from "@/lib/discovery/search-area";
+import { createPagedQueryOptions, type PagedQuery } from "@/runtime/query-cache/paged-query";
+import { upsertCatalogVenues } from "@/runtime/query-cache/venue-catalog";
 
 export const WINE_SEARCH_KEY_PREFIX = ["wineSearch"];
 
@@ -18,8 +18,8 @@ export function useWineSearchQuery(
   const { backendClient, queryClient } = useAppRuntime();
   const query = { ...createRadiusQuery(area.center, area.radiusKm), ...criteria };
 
-  async function fetchPage(cursor: string | undefined): Promise<Page<WineWithVenue>> {
-    const page = await backendClient.wines.searchWines({ ...query, cursor });
+  async function fetchPage(pageQuery: PageQuery): Promise<Page<WineWithVenue>> {
+    const page = await backendClient.wines.searchWines({ ...query, ...pageQuery });
     upsertCatalogVenues(
       queryClient,
       page.items.map(({ venue }) => venue),

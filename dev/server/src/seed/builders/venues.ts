@@ -19,7 +19,7 @@ import { subtractDays } from "./timestamps";
 import { buildUser, type SampleUsers } from "./users";
 import { buildWineList } from "./wine-list";
 
-export type SampleVenue = Pick<VenueProfile, "cover"> & {
+export type SampleVenue = Pick<VenueProfile, "coverName"> & {
   venue: VenueRecord;
   operator: UserRecord | undefined;
   wines: WineRecord[];
@@ -108,7 +108,7 @@ function buildVenue(
         venue.ratingTotals,
       ),
     },
-    cover: profile.cover,
+    coverName: profile.coverName,
     operator,
     wines: wineList.map(({ wine }) =>
       wineRatings

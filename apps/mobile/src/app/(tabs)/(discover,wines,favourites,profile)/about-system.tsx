@@ -7,9 +7,9 @@ import { OxidationIllustration } from "@/components/about/OxidationIllustration"
 import { PreservationIllustration } from "@/components/about/PreservationIllustration";
 import { TemperatureChart } from "@/components/about/TemperatureChart";
 import { TopicCard } from "@/components/about/TopicCard";
-import { CoverScreen } from "@/components/layout/CoverScreen";
-import { ScrollContent } from "@/components/layout/ScrollContent";
-import { Notice } from "@/components/status/Notice";
+import { CoverScreen } from "@/components/kit/layout/CoverScreen";
+import { ScrollContent } from "@/components/kit/layout/ScrollContent";
+import { Notice } from "@/components/kit/status/Notice";
 
 export default function AboutSystemScreen(): ReactElement {
   const { t } = useTranslation();

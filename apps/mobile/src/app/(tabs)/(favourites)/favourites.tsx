@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { ActionButton } from "@/components/controls/ActionButton";
 import { FavouriteList } from "@/components/favourites/FavouriteList";
 import { NoFavouritesMessage } from "@/components/favourites/NoFavouritesMessage";
-import { Screen } from "@/components/layout/Screen";
-import { QueryBoundary } from "@/components/status/QueryBoundary";
+import { ActionButton } from "@/components/kit/controls/ActionButton";
+import { Screen } from "@/components/kit/layout/Screen";
+import { QueryBoundary } from "@/components/kit/status/QueryBoundary";
 import { useSavedVenuesQuery } from "@/hooks/account/use-saved-venues";
 import { useCurrentUser } from "@/stores/session-store";
 

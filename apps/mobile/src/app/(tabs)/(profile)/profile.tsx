@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Screen } from "@/components/layout/Screen";
-import { ScrollContent } from "@/components/layout/ScrollContent";
+import { Screen } from "@/components/kit/layout/Screen";
+import { ScrollContent } from "@/components/kit/layout/ScrollContent";
 import { AboutSection } from "@/components/profile/AboutSection";
 import { AccountCard } from "@/components/profile/AccountCard";
 import { AccountSection } from "@/components/profile/AccountSection";

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { LocatingSkeleton } from "@/components/discovery/LocatingSkeleton";
 import { PlaceSearch } from "@/components/discovery/PlaceSearch";
-import { Screen } from "@/components/layout/Screen";
+import { Screen } from "@/components/kit/layout/Screen";
 import { CenterButton } from "@/components/wine-search/CenterButton";
 import { WineSearch } from "@/components/wine-search/WineSearch";
 import { useSearchCenter } from "@/stores/search-store";

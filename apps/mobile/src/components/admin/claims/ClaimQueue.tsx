@@ -2,7 +2,7 @@ import type { AdminClaim } from "@decivino/validators";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { QueueList } from "@/components/admin/QueueList";
-import { StatusMessage } from "@/components/status/StatusMessage";
+import { StatusMessage } from "@/components/kit/status/StatusMessage";
 import { useAdminClaimsQuery } from "@/hooks/admin/use-admin-queries";
 import { ClaimCard } from "./ClaimCard";
 import { RejectClaimSheet } from "./RejectClaimSheet";

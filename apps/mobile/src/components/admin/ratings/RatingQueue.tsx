@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { RadioChips } from "@/components/controls/RadioChips";
-import { StatusMessage } from "@/components/status/StatusMessage";
+import { RadioChips } from "@/components/kit/controls/RadioChips";
+import { StatusMessage } from "@/components/kit/status/StatusMessage";
 import { ModeratedRatingList } from "./ModeratedRatingList";
 import { SuspendedUserList } from "./SuspendedUserList";
 

@@ -3,9 +3,9 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Text } from "react-native-paper";
 import { QueueList } from "@/components/admin/QueueList";
-import { WriteButton } from "@/components/controls/WriteButton";
-import { SurfaceCard } from "@/components/layout/SurfaceCard";
-import { SecondaryText } from "@/components/SecondaryText";
+import { WriteButton } from "@/components/kit/controls/WriteButton";
+import { SecondaryText } from "@/components/kit/primitives/SecondaryText";
+import { SurfaceCard } from "@/components/kit/primitives/SurfaceCard";
 import { useSuspendedUsersQuery } from "@/hooks/admin/use-admin-queries";
 import { useToggleSuspensionMutation } from "@/hooks/admin/use-suspension-action";
 

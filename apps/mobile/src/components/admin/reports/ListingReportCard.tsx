@@ -3,7 +3,7 @@ import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { QueueCardHeader } from "@/components/admin/QueueCardHeader";
-import { SurfaceCard } from "@/components/layout/SurfaceCard";
+import { SurfaceCard } from "@/components/kit/primitives/SurfaceCard";
 import { useResolveReportMutation } from "@/hooks/admin/use-resolve-report-mutation";
 import { requestConfirmation } from "@/stores/confirmation-store";
 import { ReportDecision } from "./ReportDecision";

@@ -1,9 +1,9 @@
 import { isStandardReportReason, type AdminReport } from "@decivino/validators";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import type { ActionButtonProps } from "@/components/controls/ActionButton";
-import { DecisionButtons } from "@/components/controls/DecisionButtons";
-import { Notice } from "@/components/status/Notice";
+import type { ActionButtonProps } from "@/components/kit/controls/ActionButton";
+import { DecisionButtons } from "@/components/kit/controls/DecisionButtons";
+import { Notice } from "@/components/kit/status/Notice";
 import { useResolveReportMutation } from "@/hooks/admin/use-resolve-report-mutation";
 import { formatTimestampDate } from "@/lib/time/device-time";
 import { useLanguage } from "@/stores/preferences-store";

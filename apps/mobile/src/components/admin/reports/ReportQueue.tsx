@@ -2,7 +2,7 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { QueueList } from "@/components/admin/QueueList";
 import { HideRatingSheet } from "@/components/admin/ratings/HideRatingSheet";
-import { StatusMessage } from "@/components/status/StatusMessage";
+import { StatusMessage } from "@/components/kit/status/StatusMessage";
 import { useAdminReportsQuery } from "@/hooks/admin/use-admin-queries";
 import { AbuseReportCard } from "./AbuseReportCard";
 import { ListingReportCard } from "./ListingReportCard";

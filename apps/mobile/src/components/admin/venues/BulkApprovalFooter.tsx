@@ -1,8 +1,8 @@
 import { LIMITS } from "@decivino/validators";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { WriteButton } from "@/components/controls/WriteButton";
-import { ScreenFooter } from "@/components/layout/ScreenFooter";
+import { WriteButton } from "@/components/kit/controls/WriteButton";
+import { ScreenFooter } from "@/components/kit/layout/ScreenFooter";
 import { useUnclaimedVenueIds, useVenueStatusChange } from "@/hooks/admin/use-admin-venues";
 import { requestConfirmation } from "@/stores/confirmation-store";
 

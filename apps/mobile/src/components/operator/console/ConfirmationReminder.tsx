@@ -1,8 +1,8 @@
 import type { OperatorVenue } from "@decivino/validators";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { WriteButton } from "@/components/controls/WriteButton";
-import { Notice } from "@/components/status/Notice";
+import { WriteButton } from "@/components/kit/controls/WriteButton";
+import { Notice } from "@/components/kit/status/Notice";
 import { useConfirmWineListMutation } from "@/hooks/operator/use-venue-mutations";
 import { useCurrentMinute } from "@/hooks/use-current-minute";
 import { isConfirmationDue } from "@/lib/operator/listing-status";

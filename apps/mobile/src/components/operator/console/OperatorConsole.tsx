@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { RefreshControl } from "react-native";
-import { RadioChips } from "@/components/controls/RadioChips";
-import { Screen } from "@/components/layout/Screen";
-import { ScrollContent } from "@/components/layout/ScrollContent";
-import { LoadingSkeleton } from "@/components/status/LoadingSkeleton";
-import { QueryBoundary } from "@/components/status/QueryBoundary";
+import { RadioChips } from "@/components/kit/controls/RadioChips";
+import { Screen } from "@/components/kit/layout/Screen";
+import { ScrollContent } from "@/components/kit/layout/ScrollContent";
+import { LoadingSkeleton } from "@/components/kit/status/LoadingSkeleton";
+import { QueryBoundary } from "@/components/kit/status/QueryBoundary";
 import {
   OPERATOR_KEY_PREFIX,
   useOperatedVenuesQuery,

@@ -3,9 +3,9 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
-import { SecondaryText } from "@/components/SecondaryText";
-import { Notice } from "@/components/status/Notice";
-import { Tag } from "@/components/status/Tag";
+import { SecondaryText } from "@/components/kit/primitives/SecondaryText";
+import { Notice } from "@/components/kit/status/Notice";
+import { Tag } from "@/components/kit/status/Tag";
 import { VenuePhoto } from "@/components/venue/VenuePhoto";
 import { RADIUS, SPACING } from "@/lib/theme";
 

@@ -1,7 +1,7 @@
 import type { VenueEvent } from "@decivino/validators";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { WriteButton } from "@/components/controls/WriteButton";
+import { WriteButton } from "@/components/kit/controls/WriteButton";
 import { useCancelEventMutation } from "@/hooks/operator/use-event-mutations";
 import { requestConfirmation } from "@/stores/confirmation-store";
 

@@ -3,9 +3,9 @@ import { LIMITS, type OperatorVenue, type VenueEvent } from "@decivino/validator
 import { revalidateLogic, useStore } from "@tanstack/react-form";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { DateTimeField } from "@/components/form/DateTimeField";
-import { useAppForm } from "@/components/form/use-app-form";
-import { Notice } from "@/components/status/Notice";
+import { DateTimeField } from "@/components/kit/form/DateTimeField";
+import { useAppForm } from "@/components/kit/form/use-app-form";
+import { Notice } from "@/components/kit/status/Notice";
 import { useSaveEventMutation } from "@/hooks/operator/use-event-mutations";
 import { useCurrentMinute } from "@/hooks/use-current-minute";
 import { hasEditedField, pickEditedFields } from "@/lib/form/edited-fields";

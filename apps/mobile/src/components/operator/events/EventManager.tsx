@@ -1,11 +1,11 @@
 import type { OperatorVenue } from "@decivino/validators";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { RadioChips } from "@/components/controls/RadioChips";
 import { EventRow } from "@/components/event/EventRow";
-import { CardList } from "@/components/layout/CardList";
-import { SurfaceCard } from "@/components/layout/SurfaceCard";
-import { StatusMessage } from "@/components/status/StatusMessage";
+import { RadioChips } from "@/components/kit/controls/RadioChips";
+import { CardList } from "@/components/kit/layout/CardList";
+import { SurfaceCard } from "@/components/kit/primitives/SurfaceCard";
+import { StatusMessage } from "@/components/kit/status/StatusMessage";
 import { useCurrentMinute } from "@/hooks/use-current-minute";
 import { hasEventEnded } from "@/lib/time/venue-time";
 import { NewEventFooter } from "./NewEventFooter";

@@ -2,9 +2,9 @@ import type { OperatorVenue } from "@decivino/validators";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { WriteButton } from "@/components/controls/WriteButton";
-import { ScreenFooter } from "@/components/layout/ScreenFooter";
-import { Notice } from "@/components/status/Notice";
+import { WriteButton } from "@/components/kit/controls/WriteButton";
+import { ScreenFooter } from "@/components/kit/layout/ScreenFooter";
+import { Notice } from "@/components/kit/status/Notice";
 
 type NewEventFooterProps = {
   venue: OperatorVenue;

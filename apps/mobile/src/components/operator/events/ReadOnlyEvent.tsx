@@ -3,10 +3,10 @@ import type { OperatorVenue, VenueEvent } from "@decivino/validators";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Text } from "react-native-paper";
-import { ScrollContent } from "@/components/layout/ScrollContent";
-import { SurfaceCard } from "@/components/layout/SurfaceCard";
-import { SecondaryText } from "@/components/SecondaryText";
-import { Tag } from "@/components/status/Tag";
+import { ScrollContent } from "@/components/kit/layout/ScrollContent";
+import { SecondaryText } from "@/components/kit/primitives/SecondaryText";
+import { SurfaceCard } from "@/components/kit/primitives/SurfaceCard";
+import { Tag } from "@/components/kit/status/Tag";
 import { useLanguage } from "@/stores/preferences-store";
 import { NewEventFooter } from "./NewEventFooter";
 

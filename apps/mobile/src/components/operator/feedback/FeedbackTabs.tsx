@@ -1,10 +1,10 @@
 import type { VenueRating } from "@decivino/validators";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { RadioChips } from "@/components/controls/RadioChips";
-import { PagedList } from "@/components/layout/PagedList";
-import { ScrollContent } from "@/components/layout/ScrollContent";
-import { QueryBoundary } from "@/components/status/QueryBoundary";
+import { RadioChips } from "@/components/kit/controls/RadioChips";
+import { PagedList } from "@/components/kit/layout/PagedList";
+import { ScrollContent } from "@/components/kit/layout/ScrollContent";
+import { QueryBoundary } from "@/components/kit/status/QueryBoundary";
 import { useFeedbackQuery, useOperatorRatingsQuery } from "@/hooks/operator/use-feedback";
 import { FeedbackRatingCard } from "./FeedbackRatingCard";
 import { NoFeedbackMessage } from "./NoFeedbackMessage";

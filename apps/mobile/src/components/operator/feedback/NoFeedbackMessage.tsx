@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StatusMessage } from "@/components/status/StatusMessage";
+import { StatusMessage } from "@/components/kit/status/StatusMessage";
 
 export function NoFeedbackMessage(): ReactElement {
   const { t } = useTranslation();

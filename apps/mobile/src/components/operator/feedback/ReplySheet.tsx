@@ -2,8 +2,8 @@ import { LIMITS, operatorReplySchema, type VenueRating } from "@decivino/validat
 import { revalidateLogic } from "@tanstack/react-form";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { WriteButton } from "@/components/controls/WriteButton";
-import { useAppForm } from "@/components/form/use-app-form";
+import { WriteButton } from "@/components/kit/controls/WriteButton";
+import { useAppForm } from "@/components/kit/form/use-app-form";
 import { RatingCard } from "@/components/rating/RatingCard";
 import { useDeleteReplyMutation, useSaveReplyMutation } from "@/hooks/operator/use-feedback";
 import { requestConfirmation } from "@/stores/confirmation-store";

@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { IconAction } from "@/components/controls/IconAction";
+import { IconAction } from "@/components/kit/controls/IconAction";
 import { ReportSheet } from "@/components/moderation/ReportSheet";
 import { useColors } from "@/hooks/use-colors";
-import { runMemberAction } from "@/lib/member-action";
+import { runMemberAction } from "@/runtime/member-action";
 
 type ReportRatingButtonProps = { ratingId: string };
 

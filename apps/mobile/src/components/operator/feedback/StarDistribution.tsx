@@ -3,8 +3,8 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
 import Svg, { Rect } from "react-native-svg";
-import { Icon } from "@/components/Icon";
-import { SecondaryText } from "@/components/SecondaryText";
+import { Icon } from "@/components/kit/primitives/Icon";
+import { SecondaryText } from "@/components/kit/primitives/SecondaryText";
 import { useColors } from "@/hooks/use-colors";
 import { SPACING } from "@/lib/theme";
 

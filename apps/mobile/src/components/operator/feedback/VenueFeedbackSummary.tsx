@@ -1,11 +1,11 @@
 import { MIN_VENUE_RATING_COUNT, type VenueFeedback, type VenueRating } from "@decivino/validators";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { ActionButton } from "@/components/controls/ActionButton";
-import { Section } from "@/components/layout/Section";
-import { SurfaceCard } from "@/components/layout/SurfaceCard";
+import { ActionButton } from "@/components/kit/controls/ActionButton";
+import { Section } from "@/components/kit/layout/Section";
+import { SurfaceCard } from "@/components/kit/primitives/SurfaceCard";
+import { Notice } from "@/components/kit/status/Notice";
 import { VenueAveragesCard } from "@/components/rating/VenueAveragesCard";
-import { Notice } from "@/components/status/Notice";
 import { FeedbackRatingCard } from "./FeedbackRatingCard";
 import { NoFeedbackMessage } from "./NoFeedbackMessage";
 import { StarDistribution } from "./StarDistribution";

@@ -1,8 +1,8 @@
 import type { VenueFeedback } from "@decivino/validators";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { RowGroup } from "@/components/layout/RowGroup";
-import { Section } from "@/components/layout/Section";
+import { Section } from "@/components/kit/layout/Section";
+import { RowGroup } from "@/components/kit/primitives/RowGroup";
 import { EditableWineRow } from "@/components/operator/wines/EditableWineRow";
 import { RatingCard } from "@/components/rating/RatingCard";
 import { RatingSummary } from "@/components/rating/RatingSummary";

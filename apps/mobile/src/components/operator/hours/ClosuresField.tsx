@@ -1,10 +1,10 @@
 import { LIMITS, type ClosedDateRange } from "@decivino/validators";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { ActionButton } from "@/components/controls/ActionButton";
-import { DateInput } from "@/components/form/DateInput";
-import { InputRow } from "@/components/form/InputRow";
-import { Section } from "@/components/layout/Section";
+import { ActionButton } from "@/components/kit/controls/ActionButton";
+import { DateInput } from "@/components/kit/form/DateInput";
+import { InputRow } from "@/components/kit/form/InputRow";
+import { Section } from "@/components/kit/layout/Section";
 import { useBoundField } from "@/hooks/use-bound-field";
 
 type ClosuresFieldProps = { today: string };

@@ -2,10 +2,10 @@ import { capitalizeFirstLetter, formatWeekday } from "@decivino/common";
 import { LIMITS, type OpeningInterval } from "@decivino/validators";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { ActionButton } from "@/components/controls/ActionButton";
-import { SwitchRow } from "@/components/controls/SwitchRow";
-import { BottomSheet } from "@/components/layout/BottomSheet";
-import { SurfaceCard } from "@/components/layout/SurfaceCard";
+import { ActionButton } from "@/components/kit/controls/ActionButton";
+import { SwitchRow } from "@/components/kit/controls/SwitchRow";
+import { SurfaceCard } from "@/components/kit/primitives/SurfaceCard";
+import { BottomSheet } from "@/components/kit/sheets/BottomSheet";
 import {
   addSuggestedRange,
   getInitialRanges,

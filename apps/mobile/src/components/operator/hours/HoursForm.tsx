@@ -2,7 +2,7 @@ import { getLocalDateTime } from "@decivino/common";
 import type { OperatorVenue } from "@decivino/validators";
 import { revalidateLogic } from "@tanstack/react-form";
 import type { ReactElement } from "react";
-import { useAppForm } from "@/components/form/use-app-form";
+import { useAppForm } from "@/components/kit/form/use-app-form";
 import { useUpdateVenueMutation } from "@/hooks/operator/use-venue-mutations";
 import { useCurrentMinute } from "@/hooks/use-current-minute";
 import { pickEditedFields } from "@/lib/form/edited-fields";

@@ -2,10 +2,10 @@ import { findContainingInterval, type OpeningInterval } from "@decivino/validato
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { FieldErrorText } from "@/components/form/FieldErrorText";
-import { InputRow } from "@/components/form/InputRow";
-import { TimeInput } from "@/components/form/TimeInput";
-import { SecondaryText } from "@/components/SecondaryText";
+import { FieldErrorText } from "@/components/kit/form/FieldErrorText";
+import { InputRow } from "@/components/kit/form/InputRow";
+import { TimeInput } from "@/components/kit/form/TimeInput";
+import { SecondaryText } from "@/components/kit/primitives/SecondaryText";
 import { isValidRange, type TimeRange } from "@/lib/operator/hours-form";
 import { SPACING } from "@/lib/theme";
 import { isValidTime } from "@/lib/time/time-of-day";

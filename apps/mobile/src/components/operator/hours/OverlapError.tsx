@@ -2,7 +2,7 @@ import { formatWeekday } from "@decivino/common";
 import { findContainingInterval, type OpeningInterval } from "@decivino/validators";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { FieldErrorText } from "@/components/form/FieldErrorText";
+import { FieldErrorText } from "@/components/kit/form/FieldErrorText";
 import { useLanguage } from "@/stores/preferences-store";
 
 type OverlapErrorProps = { hours: OpeningInterval[]; interval: OpeningInterval };

@@ -3,8 +3,8 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Text } from "react-native-paper";
-import { ChipRow } from "@/components/controls/ChipRow";
-import { ToggleChip } from "@/components/controls/ToggleChip";
+import { ChipRow } from "@/components/kit/controls/ChipRow";
+import { ToggleChip } from "@/components/kit/controls/ToggleChip";
 import { useLanguage } from "@/stores/preferences-store";
 
 type WeekdayChipsProps = {

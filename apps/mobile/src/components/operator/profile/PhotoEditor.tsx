@@ -2,9 +2,9 @@ import type { OperatorVenue } from "@decivino/validators";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { IconAction } from "@/components/controls/IconAction";
-import { WriteButton } from "@/components/controls/WriteButton";
-import { SecondaryText } from "@/components/SecondaryText";
+import { IconAction } from "@/components/kit/controls/IconAction";
+import { WriteButton } from "@/components/kit/controls/WriteButton";
+import { SecondaryText } from "@/components/kit/primitives/SecondaryText";
 import { VenuePhoto } from "@/components/venue/VenuePhoto";
 import {
   useDeletePhotoMutation,

@@ -2,8 +2,8 @@ import { LIMITS, updateVenueSchema, type OperatorVenue } from "@decivino/validat
 import { revalidateLogic } from "@tanstack/react-form";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { useAppForm } from "@/components/form/use-app-form";
-import { Section } from "@/components/layout/Section";
+import { useAppForm } from "@/components/kit/form/use-app-form";
+import { Section } from "@/components/kit/layout/Section";
 import { VenueContactFields } from "@/components/venue-form/VenueContactFields";
 import { useUpdateVenueMutation } from "@/hooks/operator/use-venue-mutations";
 import { pickEditedFields } from "@/lib/form/edited-fields";

@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { CardList } from "@/components/layout/CardList";
-import { QueryBoundary } from "@/components/status/QueryBoundary";
-import { StatusMessage } from "@/components/status/StatusMessage";
+import { CardList } from "@/components/kit/layout/CardList";
+import { QueryBoundary } from "@/components/kit/status/QueryBoundary";
+import { StatusMessage } from "@/components/kit/status/StatusMessage";
 import { useVenueReportsQuery } from "@/hooks/operator/use-reports";
 import { usePullToRefresh } from "@/hooks/use-pull-to-refresh";
 import { VenueReportCard } from "./VenueReportCard";

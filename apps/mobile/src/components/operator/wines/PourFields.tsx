@@ -3,10 +3,10 @@ import { useStore } from "@tanstack/react-form";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { ActionButton } from "@/components/controls/ActionButton";
-import { InputRow } from "@/components/form/InputRow";
-import { withForm } from "@/components/form/use-app-form";
-import { Section } from "@/components/layout/Section";
+import { ActionButton } from "@/components/kit/controls/ActionButton";
+import { InputRow } from "@/components/kit/form/InputRow";
+import { withForm } from "@/components/kit/form/use-app-form";
+import { Section } from "@/components/kit/layout/Section";
 import { EMPTY_POUR, EMPTY_WINE } from "@/lib/operator/wine-form";
 
 const CURRENCY_CHOICES = CURRENCIES.map((value) => ({ value, label: value }));

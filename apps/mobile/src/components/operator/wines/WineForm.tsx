@@ -3,8 +3,8 @@ import { revalidateLogic } from "@tanstack/react-form";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { InputRow } from "@/components/form/InputRow";
-import { useAppForm } from "@/components/form/use-app-form";
+import { InputRow } from "@/components/kit/form/InputRow";
+import { useAppForm } from "@/components/kit/form/use-app-form";
 import { useSaveWineMutation } from "@/hooks/operator/use-wine-mutations";
 import { pickEditedFields } from "@/lib/form/edited-fields";
 import {

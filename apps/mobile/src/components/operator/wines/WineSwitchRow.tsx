@@ -3,7 +3,7 @@ import type { Wine } from "@decivino/validators";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, StyleSheet, View } from "react-native";
-import { SwitchIndicator } from "@/components/controls/SwitchIndicator";
+import { SwitchIndicator } from "@/components/kit/controls/SwitchIndicator";
 import { useWineAvailability } from "@/hooks/operator/use-wine-mutations";
 import { useColors } from "@/hooks/use-colors";
 import { SPACING } from "@/lib/theme";

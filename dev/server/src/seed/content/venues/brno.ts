@@ -14,7 +14,7 @@ export const BRNO: CityProfile = {
       description:
         "Cihlový sklep pod Zelným trhem. Všechny čtyři moravské podoblasti na jednom lístku a ke každému vínu příběh.",
       hours: HOURS.evening,
-      cover: ["cellar", "plum"],
+      coverName: "cellar-plum",
       wineList: { wineCount: 30, focus: ["CZ"], priceFactor: 0.95 },
       feedback: { ratingCount: 17, meanStars: 4.6 },
     },
@@ -25,7 +25,7 @@ export const BRNO: CityProfile = {
       description:
         "Noční vinný bar u svatého Jakuba. Francie potkává Moravu a kuchyně vaří do jedné.",
       hours: HOURS.overnight,
-      cover: ["bar", "midnight"],
+      coverName: "bar-midnight",
       wineList: { wineCount: 24, focus: ["FR", "sparkling"], priceFactor: 1 },
       feedback: { ratingCount: 12, meanStars: 4.3 },
     },
@@ -36,7 +36,7 @@ export const BRNO: CityProfile = {
       description:
         "Přímo u zastávky, s lavicí ve výloze. Poctivá bílá za ceny, které unese i student.",
       hours: HOURS.allDay,
-      cover: ["street", "forest"],
+      coverName: "street-forest",
       wineList: { wineCount: 18, focus: ["CZ", "white"], priceFactor: 0.8 },
       feedback: { ratingCount: 10, meanStars: 4.1 },
     },
@@ -47,7 +47,7 @@ export const BRNO: CityProfile = {
       description:
         "Sezonní kuchyně a naturální vína z okruhu sto padesáti kilometrů. V poledne menu, večer talíře ke sdílení.",
       hours: HOURS.split,
-      cover: ["stillLife", "burgundy"],
+      coverName: "still-life-burgundy",
       wineList: { wineCount: 16, focus: ["orange", "AT"], priceFactor: 0.95 },
       feedback: { ratingCount: 6, meanStars: 4.5 },
     },
@@ -58,7 +58,7 @@ export const BRNO: CityProfile = {
       description:
         "Vinotéka v Králově Poli s dvaceti lahvemi pod argonem. Ochutnejte, než koupíte.",
       hours: HOURS.shop,
-      cover: ["dispenser", "teal"],
+      coverName: "dispenser-teal",
       wineList: { wineCount: 20, focus: ["CZ", "IT"], priceFactor: 0.85 },
       feedback: { ratingCount: 2, meanStars: 4 },
     },

@@ -14,7 +14,7 @@ export const KRAKOW: CityProfile = {
       description:
         "Średniowieczna piwnica u stóp Wawelu. Tokaje, dojrzałe roczniki i wielkie nazwy, wszystko na kieliszki.",
       hours: HOURS.closedMonday,
-      cover: ["cellar", "burgundy"],
+      coverName: "cellar-burgundy",
       wineList: { wineCount: 30, focus: ["HU", "premium"], priceFactor: 1.1 },
       feedback: { ratingCount: 17, meanStars: 4.7 },
     },
@@ -25,7 +25,7 @@ export const KRAKOW: CityProfile = {
       description:
         "Wina naturalne i pomarańczowe w sercu Kazimierza. Długi bar, płyty winylowe i kiszonki własnej roboty.",
       hours: HOURS.overnight,
-      cover: ["bar", "teal"],
+      coverName: "bar-teal",
       wineList: { wineCount: 22, focus: ["orange", "PL"], priceFactor: 1 },
       feedback: { ratingCount: 14, meanStars: 4.4 },
     },
@@ -36,7 +36,7 @@ export const KRAKOW: CityProfile = {
       description:
         "Taras na dachu dawnej fabryki w Podgórzu. Bąbelki, małe talerze i widok na wieże Starego Miasta.",
       hours: HOURS.afternoon,
-      cover: ["skyline", "terracotta"],
+      coverName: "skyline-terracotta",
       wineList: { wineCount: 18, focus: ["sparkling", "rosé"], priceFactor: 1.15 },
       feedback: { ratingCount: 11, meanStars: 4.1 },
     },
@@ -47,7 +47,7 @@ export const KRAKOW: CityProfile = {
       description:
         "Małopolskie produkty i polskie wina. W południe krótki lunch, wieczorem pstrąg z Ojcowa i sery zagrodowe.",
       hours: HOURS.split,
-      cover: ["stillLife", "forest"],
+      coverName: "still-life-forest",
       wineList: { wineCount: 16, focus: ["PL"], priceFactor: 0.95 },
       feedback: { ratingCount: 8, meanStars: 4.5 },
     },
@@ -58,7 +58,7 @@ export const KRAKOW: CityProfile = {
       description:
         "Dwie minuty od Rynku, a jednak po sąsiedzku. Powiedz, co lubisz, a nalejemy trzy próbki do wyboru.",
       hours: HOURS.allDay,
-      cover: ["street", "plum"],
+      coverName: "street-plum",
       wineList: { wineCount: 26, focus: ["IT", "AT"], priceFactor: 1 },
       feedback: { ratingCount: 12, meanStars: 4.2 },
     },
@@ -69,7 +69,7 @@ export const KRAKOW: CityProfile = {
       description:
         "Ogród z widokiem na dolinę Wisły i klasztor kamedułów. Najprzyjemniej dojechać rowerem wzdłuż wałów.",
       hours: HOURS.longWeekend,
-      cover: ["terrace", "forest"],
+      coverName: "terrace-forest",
       wineList: { wineCount: 12, focus: ["PL", "white"], priceFactor: 0.9 },
       feedback: { ratingCount: 2, meanStars: 4.5 },
       listAgeDays: 75,

@@ -14,7 +14,7 @@ export const LISBON: CityProfile = {
       description:
         "A former cistern in Alfama with wines from the Minho to the Alentejo, sheep's cheese and tinned fish. Fado on Sundays.",
       hours: HOURS.closedMonday,
-      cover: ["cellar", "ochre"],
+      coverName: "cellar-ochre",
       wineList: { wineCount: 22, focus: ["PT"], priceFactor: 0.9 },
       feedback: { ratingCount: 14, meanStars: 4.6 },
     },
@@ -25,7 +25,7 @@ export const LISBON: CityProfile = {
       description:
         "A narrow Bairro Alto bar for clay-pot wines and pét-nats. Standing room only after eleven.",
       hours: HOURS.overnight,
-      cover: ["tastingFlight", "burgundy"],
+      coverName: "tasting-flight-burgundy",
       wineList: { wineCount: 18, focus: ["PT", "orange"], priceFactor: 0.9 },
       feedback: { ratingCount: 10, meanStars: 4.2 },
     },
@@ -36,7 +36,7 @@ export const LISBON: CityProfile = {
       description:
         "A roof terrace just below the Graça viewpoint. Come for the sunset over the castle and stay for the Alvarinho.",
       hours: HOURS.afternoon,
-      cover: ["skyline", "teal"],
+      coverName: "skyline-teal",
       wineList: { wineCount: 16, focus: ["PT", "rosé"], priceFactor: 1.05 },
       feedback: { ratingCount: 15, meanStars: 4.4 },
     },
@@ -47,7 +47,7 @@ export const LISBON: CityProfile = {
       description:
         "A tiled neighbourhood wine shop in Madragoa with two dozen bottles on tap. Taste first, then take one home.",
       hours: HOURS.shop,
-      cover: ["dispenser", "forest"],
+      coverName: "dispenser-forest",
       wineList: { wineCount: 24, focus: ["PT", "ES"], priceFactor: 0.85 },
       feedback: { ratingCount: 5, meanStars: 4.3 },
     },

@@ -14,7 +14,7 @@ export const MIKULOV: CityProfile = {
       description:
         "Degustační galerie v renesančním domě na náměstí. Porovnejte vedle sebe vína z různých tratí, aniž byste museli obejít deset sklepů.",
       hours: HOURS.allDay,
-      cover: ["dispenser", "ochre"],
+      coverName: "dispenser-ochre",
       wineList: { wineCount: 28, focus: ["CZ", "white"], priceFactor: 0.85 },
       feedback: { ratingCount: 18, meanStars: 4.6 },
     },
@@ -25,7 +25,7 @@ export const MIKULOV: CityProfile = {
       description:
         "Sklep vytesaný do skály v bývalé židovské čtvrti. Celý rok tu je dvanáct stupňů, deky půjčujeme.",
       hours: HOURS.closedMonday,
-      cover: ["cellar", "forest"],
+      coverName: "cellar-forest",
       wineList: { wineCount: 18, focus: ["CZ"], priceFactor: 0.8 },
       feedback: { ratingCount: 9, meanStars: 4.4 },
     },
@@ -36,7 +36,7 @@ export const MIKULOV: CityProfile = {
       description:
         "Pergola na úpatí Svatého kopečku s výhledem až do Rakouska. Kola zaparkujete ve dvoře.",
       hours: HOURS.afternoon,
-      cover: ["terrace", "plum"],
+      coverName: "terrace-plum",
       wineList: { wineCount: 14, focus: ["CZ", "rosé"], priceFactor: 0.85 },
       feedback: { ratingCount: 11, meanStars: 4.5 },
     },
@@ -47,7 +47,7 @@ export const MIKULOV: CityProfile = {
       description:
         "Rodinný dvorek mezi barokními sklepy v Pavlově. Naléváme vína od sousedů a krájíme domácí uzené.",
       hours: HOURS.longWeekend,
-      cover: ["terrace", "teal"],
+      coverName: "terrace-teal",
       wineList: { wineCount: 12, focus: ["CZ"], priceFactor: 0.75 },
       feedback: { ratingCount: 4, meanStars: 4.8 },
     },

@@ -15,7 +15,7 @@ export const OLOMOUC: CityProfile = {
       description:
         "Vinný bar v neředínské vile se zahradou. Troufneme si najít víno i k tvarůžkům.",
       hours: HOURS.allDay,
-      cover: ["street", "teal"],
+      coverName: "street-teal",
       wineList: { wineCount: 20, focus: ["CZ"], priceFactor: 0.85 },
       feedback: { ratingCount: 8, meanStars: 4.4 },
     },
@@ -26,7 +26,7 @@ export const OLOMOUC: CityProfile = {
       description:
         "Terasa za bazilikou na Svatém Kopečku, odkud je vidět celá Haná. V zimě topíme v krbu.",
       hours: HOURS.afternoon,
-      cover: ["terrace", "midnight"],
+      coverName: "terrace-midnight",
       wineList: { wineCount: 14, focus: ["CZ", "AT"], priceFactor: 0.85 },
       feedback: { ratingCount: 2, meanStars: 4.5 },
     },
@@ -36,7 +36,7 @@ export const OLOMOUC: CityProfile = {
       coordinates: [49.5917, 17.2528],
       description: "Nový vinný bar v podloubí na Dolním náměstí.",
       hours: HOURS.evening,
-      cover: ["bar", "ochre"],
+      coverName: "bar-ochre",
       wineList: { wineCount: 12, focus: ["CZ"], priceFactor: 0.9 },
       status: "pending",
     },

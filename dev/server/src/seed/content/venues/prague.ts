@@ -14,7 +14,7 @@ export const PRAGUE: CityProfile = {
       description:
         "Čtyřicet vín po skleničce pár kroků od Staroměstského náměstí. Vedle malých moravských vinařů naléváme i lahve, které se jinde otevírají jen k výročí. K tomu sýry z farem a kváskový chléb.",
       hours: HOURS.allDay,
-      cover: ["bar", "forest"],
+      coverName: "bar-forest",
       wineList: { wineCount: 40, focus: ["CZ", "premium", "riesling"], priceFactor: 1.1 },
       feedback: { ratingCount: 42, meanStars: 4.4 },
       listAgeDays: 1,
@@ -26,7 +26,7 @@ export const PRAGUE: CityProfile = {
       description:
         "Karlínské bistro s otevřenou kuchyní. Přes poledne tři jídla, večer ústřice, ryby a vína, která mají ráda sůl.",
       hours: HOURS.split,
-      cover: ["stillLife", "teal"],
+      coverName: "still-life-teal",
       wineList: { wineCount: 18, focus: ["PT", "ES", "white"], priceFactor: 1 },
       feedback: { ratingCount: 9, meanStars: 4.3 },
       listAgeDays: 38,
@@ -38,7 +38,7 @@ export const PRAGUE: CityProfile = {
       description:
         "Gotický sklep na Malé Straně, dvacet dva schodů pod ulicí. Archivní ročníky z Moravy i z Čech, svíčky a žádný signál.",
       hours: HOURS.closedMonday,
-      cover: ["cellar", "terracotta"],
+      coverName: "cellar-terracotta",
       wineList: { wineCount: 28, focus: ["CZ", "red"], priceFactor: 1.15 },
       feedback: { ratingCount: 21, meanStars: 4.7 },
     },
@@ -49,7 +49,7 @@ export const PRAGUE: CityProfile = {
       description:
         "Střešní bar v sedmém patře s výhledem od Týna po Petřín. Terasa je v zimě vyhřívaná; na západ slunce si raději zamluvte stůl.",
       hours: HOURS.afternoon,
-      cover: ["skyline", "plum"],
+      coverName: "skyline-plum",
       wineList: { wineCount: 24, focus: ["FR", "sparkling"], priceFactor: 1.35 },
       feedback: { ratingCount: 24, meanStars: 4.1 },
     },
@@ -60,7 +60,7 @@ export const PRAGUE: CityProfile = {
       description:
         "Šampaňské od malých pěstitelů, moravské sekty a pét-naty. Každou lahev držíme pod tlakem, takže perlí i poslední sklenka ve tři ráno.",
       hours: HOURS.overnight,
-      cover: ["tastingFlight", "midnight"],
+      coverName: "tasting-flight-midnight",
       wineList: { wineCount: 16, focus: ["sparkling"], priceFactor: 1.2 },
       feedback: { ratingCount: 14, meanStars: 4.4 },
     },
@@ -71,7 +71,7 @@ export const PRAGUE: CityProfile = {
       description:
         "Sousedský vinný bar na Vinohradech. Osm stolů, gramofon a lístek, který se mění podle toho, u koho jsme byli o víkendu ve sklepě.",
       hours: HOURS.evening,
-      cover: ["street", "burgundy"],
+      coverName: "street-burgundy",
       wineList: { wineCount: 26, focus: ["CZ", "AT"], priceFactor: 1 },
       feedback: { ratingCount: 19, meanStars: 4.6 },
     },
@@ -82,7 +82,7 @@ export const PRAGUE: CityProfile = {
       description:
         "Samoobslužná vinná stěna kousek od Anděla. Vezměte si kartu a sklenku a ochutnávejte vlastním tempem; sommelier je po ruce, když o něj stojíte.",
       hours: HOURS.allDay,
-      cover: ["dispenser", "burgundy"],
+      coverName: "dispenser-burgundy",
       wineList: { wineCount: 32, focus: ["premium"], priceFactor: 1 },
       feedback: { ratingCount: 16, meanStars: 4.2 },
     },
@@ -93,7 +93,7 @@ export const PRAGUE: CityProfile = {
       description:
         "Žižkovský bar pro naturální a oranžová vína. Nefiltrujeme víno ani názory. Rezervace nebereme, u pultu se místo vždycky najde.",
       hours: HOURS.overnight,
-      cover: ["bar", "terracotta"],
+      coverName: "bar-terracotta",
       wineList: { wineCount: 20, focus: ["orange"], priceFactor: 0.95 },
       feedback: { ratingCount: 13, meanStars: 4.4 },
     },
@@ -104,7 +104,7 @@ export const PRAGUE: CityProfile = {
       description:
         "Ryzlinky z Mosely, Wachau i od Labe, od úplně suchých po ledové. Jednu ulici od náplavky, ale o poznání tišeji.",
       hours: HOURS.evening,
-      cover: ["tastingFlight", "forest"],
+      coverName: "tasting-flight-forest",
       wineList: { wineCount: 22, focus: ["DE", "riesling", "matureRiesling"], priceFactor: 1.05 },
       feedback: { ratingCount: 11, meanStars: 4.8 },
     },
@@ -115,7 +115,7 @@ export const PRAGUE: CityProfile = {
       description:
         "Malý bar na Letné, kam se chodí po kině. Česká a moravská vína, nakládaný hermelín a psi vítáni.",
       hours: HOURS.closedMonday,
-      cover: ["street", "midnight"],
+      coverName: "street-midnight",
       wineList: { wineCount: 17, focus: ["CZ"], priceFactor: 0.95 },
       feedback: { ratingCount: 8, meanStars: 4.2 },
       closure: { startDayOffset: -2, endDayOffset: 9 },
@@ -127,7 +127,7 @@ export const PRAGUE: CityProfile = {
       description:
         "Italská enotéka v Dejvicích. Těstoviny válíme každé ráno a Barolo nalijeme, i když chcete jen jednu sklenku.",
       hours: HOURS.split,
-      cover: ["stillLife", "ochre"],
+      coverName: "still-life-ochre",
       wineList: { wineCount: 19, focus: ["IT"], priceFactor: 1.1 },
       feedback: { ratingCount: 10, meanStars: 4.5 },
     },
@@ -138,7 +138,7 @@ export const PRAGUE: CityProfile = {
       description:
         "Nový bar v Krymské: šestnáct židlí a vína od kamarádů. Telefon nemáme, prostě přijďte.",
       hours: HOURS.evening,
-      cover: ["bar", "plum"],
+      coverName: "bar-plum",
       wineList: { wineCount: 14, focus: ["CZ", "orange"], priceFactor: 0.9 },
       feedback: { ratingCount: 2, meanStars: 4.5 },
       isPhoneUnlisted: true,
@@ -150,7 +150,7 @@ export const PRAGUE: CityProfile = {
       description:
         "Bývalý viniční domek s terasou pod trojskými svahy. Ideální zastávka cestou z botanické zahrady.",
       hours: HOURS.longWeekend,
-      cover: ["terrace", "terracotta"],
+      coverName: "terrace-terracotta",
       wineList: { wineCount: 15, focus: ["CZ", "rosé"], priceFactor: 0.95 },
       feedback: { ratingCount: 7, meanStars: 4.3 },
     },
@@ -161,7 +161,7 @@ export const PRAGUE: CityProfile = {
       description:
         "Antikvariát s vinným koutkem pod Nuselským mostem. Otevíráme podle programu čtení, před návštěvou raději zavolejte.",
       hours: HOURS.unknown,
-      cover: ["stillLife", "plum"],
+      coverName: "still-life-plum",
       wineList: { wineCount: 12, focus: ["CZ"], priceFactor: 0.85 },
       feedback: { ratingCount: 1, meanStars: 4 },
       listAgeDays: 140,
@@ -173,7 +173,7 @@ export const PRAGUE: CityProfile = {
       description:
         "Holešovická vinotéka se třemi stolky. Co si chcete odnést domů, můžete napřed ochutnat.",
       hours: HOURS.shop,
-      cover: null,
+      coverName: null,
       wineList: { wineCount: 13, focus: ["CZ"], priceFactor: 0.8 },
       feedback: { ratingCount: 5, meanStars: 3.5 },
     },
@@ -183,7 +183,7 @@ export const PRAGUE: CityProfile = {
       coordinates: [50.0845, 14.366],
       description: "Portugalská vína a rybí konzervy na Břevnově.",
       hours: HOURS.evening,
-      cover: ["street", "ochre"],
+      coverName: "street-ochre",
       wineList: { wineCount: 12, focus: ["PT"], priceFactor: 0.95 },
       status: "pending",
     },
@@ -193,7 +193,7 @@ export const PRAGUE: CityProfile = {
       coordinates: [50.1063, 14.4735],
       description: "Libeňský sklípek s moravskými víny a studenou kuchyní.",
       hours: HOURS.afternoon,
-      cover: ["cellar", "ochre"],
+      coverName: "cellar-ochre",
       wineList: { wineCount: 12, focus: ["CZ"], priceFactor: 0.8 },
       status: "hidden",
     },

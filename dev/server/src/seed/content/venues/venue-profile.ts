@@ -1,5 +1,4 @@
 import type { Language, OpeningInterval, VenueStatus, WineColour } from "@decivino/validators";
-import type { CoverDesign } from "../../covers/render-cover";
 import type { WineCountry } from "../wines/producer";
 import type { WineStyleName } from "../wines/styles";
 
@@ -12,7 +11,8 @@ export type VenueProfile = {
   coordinates: [lat: number, lng: number];
   description: string;
   hours: OpeningInterval[];
-  cover: CoverDesign | null;
+  /** A file in `content/covers`, without its extension. */
+  coverName: string | null;
   /** `focus` lists the tags that the selection favours; `priceFactor` scales catalogue prices. */
   wineList: { wineCount: number; focus: WineTag[]; priceFactor: number };
   /** Absent for a venue without ratings. */

@@ -14,7 +14,7 @@ export const VIENNA: CityProfile = {
       description:
         "A baroque cellar two floors below the old town. Mature Wachau whites and Burgenland reds, poured by the Achterl.",
       hours: HOURS.evening,
-      cover: ["cellar", "midnight"],
+      coverName: "cellar-midnight",
       wineList: { wineCount: 34, focus: ["AT", "premium"], priceFactor: 1.15 },
       feedback: { ratingCount: 16, meanStars: 4.7 },
     },
@@ -25,7 +25,7 @@ export const VIENNA: CityProfile = {
       description:
         "Low-intervention wines and house-smoked fish on a cobbled Spittelberg lane, five minutes from the museums.",
       hours: HOURS.closedMonday,
-      cover: ["street", "ochre"],
+      coverName: "street-ochre",
       wineList: { wineCount: 20, focus: ["AT", "orange"], priceFactor: 1.05 },
       feedback: { ratingCount: 11, meanStars: 4.4 },
     },
@@ -36,7 +36,7 @@ export const VIENNA: CityProfile = {
       description:
         "A counter and six tables beside the Karmelitermarkt. We cook what the stalls have and pour from both sides of the Moravian border.",
       hours: HOURS.split,
-      cover: ["stillLife", "midnight"],
+      coverName: "still-life-midnight",
       wineList: { wineCount: 16, focus: ["AT", "CZ"], priceFactor: 1 },
       feedback: { ratingCount: 7, meanStars: 4.2 },
     },
@@ -47,7 +47,7 @@ export const VIENNA: CityProfile = {
       description:
         "A garden among the vines with the Danube below. Take tram D to the last stop and walk uphill for twenty minutes.",
       hours: HOURS.longWeekend,
-      cover: ["terrace", "burgundy"],
+      coverName: "terrace-burgundy",
       wineList: { wineCount: 14, focus: ["AT", "white"], priceFactor: 0.95 },
       feedback: { ratingCount: 13, meanStars: 4.6 },
     },
@@ -58,7 +58,7 @@ export const VIENNA: CityProfile = {
       description:
         "Where the Naschmarkt's cooks go after service. Grower Champagne, Burgundy and toasted sandwiches until very late.",
       hours: HOURS.overnight,
-      cover: ["bar", "burgundy"],
+      coverName: "bar-burgundy",
       wineList: { wineCount: 25, focus: ["FR", "sparkling"], priceFactor: 1.15 },
       feedback: { ratingCount: 9, meanStars: 4.1 },
     },

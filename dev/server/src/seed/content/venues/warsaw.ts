@@ -14,7 +14,7 @@ export const WARSAW: CityProfile = {
       description:
         "Ściana dystrybutorów w przedwojennej kamienicy. Trzydzieści sześć butelek, od codziennych po te, o których zwykle tylko się czyta.",
       hours: HOURS.allDay,
-      cover: ["dispenser", "midnight"],
+      coverName: "dispenser-midnight",
       wineList: { wineCount: 36, focus: ["premium"], priceFactor: 1.1 },
       feedback: { ratingCount: 19, meanStars: 4.5 },
     },
@@ -25,7 +25,7 @@ export const WARSAW: CityProfile = {
       description:
         "Bar na Powiślu z winami niefiltrowanymi i pét-natami. Latem stoliki wychodzą na chodnik.",
       hours: HOURS.evening,
-      cover: ["tastingFlight", "plum"],
+      coverName: "tasting-flight-plum",
       wineList: { wineCount: 20, focus: ["orange", "sparkling"], priceFactor: 1.05 },
       feedback: { ratingCount: 12, meanStars: 4.4 },
     },
@@ -36,7 +36,7 @@ export const WARSAW: CityProfile = {
       description:
         "Ceglana piwnica na Starej Pradze. Konkretne czerwienie, wina z kwewri i chaczapuri do późnej nocy.",
       hours: HOURS.overnight,
-      cover: ["cellar", "teal"],
+      coverName: "cellar-teal",
       wineList: { wineCount: 18, focus: ["GE", "red"], priceFactor: 0.9 },
       feedback: { ratingCount: 9, meanStars: 4 },
     },
@@ -46,7 +46,7 @@ export const WARSAW: CityProfile = {
       coordinates: [52.233, 21.0555],
       description: "Francuskie bistro na Saskiej Kępie. Mule w czwartki, kozie sery codziennie.",
       hours: HOURS.split,
-      cover: ["street", "terracotta"],
+      coverName: "street-terracotta",
       wineList: { wineCount: 22, focus: ["FR"], priceFactor: 1.1 },
       feedback: { ratingCount: 10, meanStars: 4.7 },
     },
@@ -57,7 +57,7 @@ export const WARSAW: CityProfile = {
       description:
         "Osiemnaste piętro na Woli i cała panorama miasta. Szampan na kieliszki, stoliki przy oknie na rezerwację.",
       hours: HOURS.afternoon,
-      cover: ["skyline", "midnight"],
+      coverName: "skyline-midnight",
       wineList: { wineCount: 24, focus: ["sparkling", "premium"], priceFactor: 1.35 },
       feedback: { ratingCount: 15, meanStars: 3.8 },
     },
@@ -68,7 +68,7 @@ export const WARSAW: CityProfile = {
       description:
         "Sklep i stół degustacyjny na Nowym Mieście. Stawiamy na polskie winnice, od Zielonej Góry po Sandomierz.",
       hours: HOURS.shop,
-      cover: ["stillLife", "terracotta"],
+      coverName: "still-life-terracotta",
       wineList: { wineCount: 17, focus: ["PL"], priceFactor: 0.9 },
     },
   ],

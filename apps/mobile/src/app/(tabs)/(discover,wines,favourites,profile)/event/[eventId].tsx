@@ -1,11 +1,11 @@
 import { router, useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { ActionButton } from "@/components/controls/ActionButton";
 import { EventOverview } from "@/components/event/EventOverview";
-import { Screen } from "@/components/layout/Screen";
-import { QueryFallbackScreen } from "@/components/status/QueryFallbackScreen";
-import { StatusMessage } from "@/components/status/StatusMessage";
+import { ActionButton } from "@/components/kit/controls/ActionButton";
+import { QueryFallbackScreen } from "@/components/kit/layout/QueryFallbackScreen";
+import { Screen } from "@/components/kit/layout/Screen";
+import { StatusMessage } from "@/components/kit/status/StatusMessage";
 import { useEventQuery } from "@/hooks/events/use-event-query";
 import { useCurrentMinute } from "@/hooks/use-current-minute";
 import { hasEventEnded } from "@/lib/time/venue-time";

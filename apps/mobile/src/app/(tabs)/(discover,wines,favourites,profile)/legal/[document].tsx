@@ -2,10 +2,10 @@ import { LEGAL_DOCUMENTS } from "@decivino/common";
 import { useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Screen } from "@/components/layout/Screen";
-import { ScrollContent } from "@/components/layout/ScrollContent";
+import { Screen } from "@/components/kit/layout/Screen";
+import { ScrollContent } from "@/components/kit/layout/ScrollContent";
+import { NotFoundMessage } from "@/components/kit/status/NotFoundMessage";
 import { LegalDocument } from "@/components/legal/LegalDocument";
-import { NotFoundMessage } from "@/components/status/NotFoundMessage";
 
 export default function LegalDocumentScreen(): ReactElement {
   const { t } = useTranslation();

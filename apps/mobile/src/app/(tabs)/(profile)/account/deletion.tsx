@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { ProtectedScreen } from "@/components/layout/ProtectedScreen";
+import { ProtectedScreen } from "@/components/kit/layout/ProtectedScreen";
 import { AccountDeletion } from "@/components/profile/AccountDeletion";
 
 export default function AccountDeletionScreen(): ReactElement {

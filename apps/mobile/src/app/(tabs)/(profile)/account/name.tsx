@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { FormBody } from "@/components/form/FormBody";
-import { ProtectedScreen } from "@/components/layout/ProtectedScreen";
+import { FormBody } from "@/components/kit/form/FormBody";
+import { ProtectedScreen } from "@/components/kit/layout/ProtectedScreen";
+import { SecondaryText } from "@/components/kit/primitives/SecondaryText";
 import { DisplayNameForm } from "@/components/profile/DisplayNameForm";
-import { SecondaryText } from "@/components/SecondaryText";
 
 export default function DisplayNameScreen(): ReactElement {
   const { t } = useTranslation();

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { ProtectedScreen } from "@/components/layout/ProtectedScreen";
+import { ProtectedScreen } from "@/components/kit/layout/ProtectedScreen";
 import { NotificationSettings } from "@/components/subscriptions/NotificationSettings";
 
 export default function NotificationsScreen(): ReactElement {

@@ -3,9 +3,9 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ExistingVenueClaimForm } from "@/components/claim/ExistingVenueClaimForm";
 import { NewVenueClaimForm } from "@/components/claim/NewVenueClaimForm";
-import { ProtectedScreen } from "@/components/layout/ProtectedScreen";
-import { NotFoundMessage } from "@/components/status/NotFoundMessage";
-import { QueryBoundary } from "@/components/status/QueryBoundary";
+import { ProtectedScreen } from "@/components/kit/layout/ProtectedScreen";
+import { NotFoundMessage } from "@/components/kit/status/NotFoundMessage";
+import { QueryBoundary } from "@/components/kit/status/QueryBoundary";
 import { useOwnClaimsQuery } from "@/hooks/claims/use-claims";
 
 export default function ClaimResubmissionScreen(): ReactElement {

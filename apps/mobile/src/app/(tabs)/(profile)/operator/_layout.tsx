@@ -1,6 +1,6 @@
 import { Stack } from "expo-router";
 import type { ReactElement } from "react";
-import { AccessGuard } from "@/components/layout/AccessGuard";
+import { AccessGuard } from "@/components/kit/layout/AccessGuard";
 
 export default function OperatorLayout(): ReactElement {
   return (

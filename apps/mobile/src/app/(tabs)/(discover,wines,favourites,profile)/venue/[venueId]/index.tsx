@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { QueryFallbackScreen } from "@/components/status/QueryFallbackScreen";
+import { QueryFallbackScreen } from "@/components/kit/layout/QueryFallbackScreen";
 import { VenueOverview } from "@/components/venue/VenueOverview";
 import { useVenueQuery, useVenueSummaryQuery } from "@/hooks/venues/use-venue-query";
 

@@ -1,10 +1,10 @@
 import { Redirect, useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Screen } from "@/components/layout/Screen";
+import { Screen } from "@/components/kit/layout/Screen";
+import { QueryBoundary } from "@/components/kit/status/QueryBoundary";
+import { StatusMessage } from "@/components/kit/status/StatusMessage";
 import { VenueRatingForm } from "@/components/rating/VenueRatingForm";
-import { QueryBoundary } from "@/components/status/QueryBoundary";
-import { StatusMessage } from "@/components/status/StatusMessage";
 import { useOwnRatingQuery } from "@/hooks/ratings/use-own-rating-query";
 import { useCachedVenueSummary } from "@/hooks/venues/use-cached-venue-summary";
 import { useCurrentUser, useIsVenueOperator } from "@/stores/session-store";

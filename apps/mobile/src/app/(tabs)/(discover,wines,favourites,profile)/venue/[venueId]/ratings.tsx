@@ -1,11 +1,11 @@
 import { useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { ScreenFooter } from "@/components/layout/ScreenFooter";
+import { ScreenFooter } from "@/components/kit/layout/ScreenFooter";
+import { SecondaryText } from "@/components/kit/primitives/SecondaryText";
 import { RateVenueButton } from "@/components/rating/RateVenueButton";
 import { RatingList } from "@/components/rating/RatingList";
 import { VenueAveragesCard } from "@/components/rating/VenueAveragesCard";
-import { SecondaryText } from "@/components/SecondaryText";
 import { VenueSubscreen } from "@/components/venue/VenueSubscreen";
 import { useVenueSummaryQuery } from "@/hooks/venues/use-venue-query";
 

@@ -1,10 +1,10 @@
 import { useLocalSearchParams } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { NotFoundMessage } from "@/components/kit/status/NotFoundMessage";
 import { EventForm } from "@/components/operator/events/EventForm";
 import { ReadOnlyEvent } from "@/components/operator/events/ReadOnlyEvent";
 import { OperatorScreen } from "@/components/operator/OperatorScreen";
-import { NotFoundMessage } from "@/components/status/NotFoundMessage";
 import { isEventUpcoming } from "@/lib/operator/event-form";
 
 export default function EventEditorScreen(): ReactElement {

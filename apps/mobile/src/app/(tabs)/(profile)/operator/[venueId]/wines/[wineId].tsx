@@ -1,9 +1,9 @@
 import { useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { NotFoundMessage } from "@/components/kit/status/NotFoundMessage";
 import { OperatorScreen } from "@/components/operator/OperatorScreen";
 import { WineForm } from "@/components/operator/wines/WineForm";
-import { NotFoundMessage } from "@/components/status/NotFoundMessage";
 
 export default function WineEditorScreen(): ReactElement {
   const { t } = useTranslation();

@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Screen } from "@/components/layout/Screen";
+import { Screen } from "@/components/kit/layout/Screen";
 import { ImportErrorList } from "@/components/wine-import/ImportErrorList";
 import { ImportSourcePicker } from "@/components/wine-import/ImportSourcePicker";
 import { PasteCellsSheet } from "@/components/wine-import/PasteCellsSheet";

@@ -1,0 +1,57 @@
+import type { ReactElement, ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { Text } from "react-native-paper";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { IconAction } from "@/components/kit/controls/IconAction";
+import { SecondaryText } from "@/components/kit/primitives/SecondaryText";
+import { navigateBack } from "@/lib/navigation";
+import { LIMITED_FONT_SCALE, SPACING } from "@/lib/theme";
+
+export type TopBarProps = {
+  title: string;
+  subtitle?: string;
+  /** The first screen of a tab has a large title and no back button. */
+  isTabRoot?: boolean;
+  onBack?: () => void;
+  actions?: ReactNode;
+};
+
+export function TopBar({
+  title,
+  subtitle,
+  isTabRoot,
+  onBack = navigateBack,
+  actions,
+}: TopBarProps): ReactElement {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+
+  return (
+    <View style={[styles.bar, { marginTop: insets.top }, isTabRoot && styles.tabRootBar]}>
+      {!isTabRoot && <IconAction icon="arrow-left" label={t("common.back")} onPress={onBack} />}
+      <View style={styles.titles}>
+        <Text
+          role="heading"
+          variant={isTabRoot ? "headlineMedium" : "titleLarge"}
+          numberOfLines={2}
+          maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+        >
+          {title}
+        </Text>
+        {subtitle !== undefined && (
+          <SecondaryText variant="bodySmall" numberOfLines={1}>
+            {subtitle}
+          </SecondaryText>
+        )}
+      </View>
+      {actions}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { minHeight: 60, flexDirection: "row", alignItems: "center", padding: SPACING.xs },
+  tabRootBar: { paddingLeft: SPACING.md, paddingTop: SPACING.md },
+  titles: { flex: 1, paddingHorizontal: SPACING.xs },
+});

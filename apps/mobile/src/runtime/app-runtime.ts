@@ -1,0 +1,77 @@
+import { createBackendClient, type BackendClient } from "@decivino/common";
+import type { QueryClient } from "@tanstack/react-query";
+import type {
+  DeviceServices,
+  LocationService,
+  PushGateway,
+  Unsubscribe,
+} from "@/device/device-services";
+import { centerOnUser } from "./user-location";
+import { createQueryClient, syncQueriesWithSession } from "@/runtime/query-cache/query-client";
+import { startQueryPersistence } from "@/runtime/query-cache/query-persistence";
+import { startVenueCatalogSync } from "@/runtime/query-cache/venue-catalog";
+import { useCalendarStore } from "@/stores/calendar-store";
+import { useOperatorStore } from "@/stores/operator-store";
+import { usePreferencesStore } from "@/stores/preferences-store";
+import { usePushStore } from "@/stores/push-store";
+import { clearRecentSearches, useSearchStore } from "@/stores/search-store";
+import { useSessionStore } from "@/stores/session-store";
+import { createAppTransport } from "./app-transport";
+import { startConnectivityMonitor } from "./connectivity-monitor";
+
+const PERSISTED_STORES = [
+  useCalendarStore,
+  useOperatorStore,
+  usePreferencesStore,
+  usePushStore,
+  useSearchStore,
+  useSessionStore,
+];
+
+export type AppRuntime = DeviceServices & {
+  backendClient: BackendClient;
+  queryClient: QueryClient;
+  pushGateway: PushGateway;
+  stop: () => void;
+};
+
+/** A guest's searches stay when that guest signs in. */
+function resetStoresOnSignOut(location: LocationService): Unsubscribe {
+  return useSessionStore.subscribe(({ session, isExpired }, { session: previousSession }) => {
+    // If the app is closed during the sign-in prompt, it restarts as a guest's.
+    if (isExpired) clearRecentSearches();
+    if (!previousSession || session?.user.id === previousSession.user.id) return;
+    useOperatorStore.setState(useOperatorStore.getInitialState());
+    useSearchStore.setState(useSearchStore.getInitialState());
+    void centerOnUser(location);
+  });
+}
+
+/** Restores stored state and starts the background work that lasts as long as the app. */
+export async function startAppRuntime(services: DeviceServices): Promise<AppRuntime> {
+  await Promise.all(PERSISTED_STORES.map(async (store) => store.persist.rehydrate()));
+
+  const backendClient = createBackendClient(createAppTransport(services));
+  const queryClient = createQueryClient(services.crashReporter);
+  const persistence = startQueryPersistence(queryClient);
+  const stopSessionSync = syncQueriesWithSession(queryClient);
+  const stopStoreReset = resetStoresOnSignOut(services.location);
+  const stopVenueCatalogSync = startVenueCatalogSync(queryClient);
+  const stopConnectivityMonitor = startConnectivityMonitor(services.network, backendClient);
+  await persistence.restored;
+
+  return {
+    ...services,
+    backendClient,
+    queryClient,
+    pushGateway: services.createPushGateway(backendClient.account.registerPushToken),
+    stop() {
+      stopConnectivityMonitor();
+      stopVenueCatalogSync();
+      stopStoreReset();
+      stopSessionSync();
+      persistence.stop();
+      queryClient.clear();
+    },
+  };
+}

@@ -1,0 +1,35 @@
+export const operatorWines = {
+  wines: {
+    title: "Vinný lístek",
+    search: "Název, vinařství nebo ročník",
+    filter: "Zobrazená vína",
+    all: "Všechna ({{wineCount}})",
+    inactive: "Mimo nabídku ({{wineCount}})",
+    availability: "{{name}} v nabídce",
+    add: "Přidat víno",
+    import: "Import",
+    noMatch: "Žádné víno neodpovídá",
+    showAll: "Zobrazit všechna vína",
+    empty: {
+      title: "Zatím žádná vína",
+      message:
+        "Přidejte vína, která naléváte po skleničce, nebo importujte tabulku, kterou už máte.",
+    },
+  },
+  wineForm: {
+    newTitle: "Nové víno",
+    editTitle: "Upravit víno",
+    name: "Název vína",
+    producer: "Vinařství",
+    vintage: "Ročník",
+    colour: "Barva",
+    pours: "Míry a ceny",
+    poursHint: "První je základní sklenička a zobrazuje se v seznamech.",
+    volume: "Objem (ml)",
+    price: "Cena ({{currency}})",
+    currency: "Měna",
+    addPour: "Přidat míru",
+    removePour: "Odebrat {{number}}. míru",
+    saved: "Uloženo: {{name}}",
+  },
+} as const;
