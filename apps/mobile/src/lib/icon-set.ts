@@ -20,6 +20,7 @@ export { default as "bell-remove-outline" } from "@iconify-icons/mdi/bell-remove
 export { default as "bell-ring-outline" } from "@iconify-icons/mdi/bell-ring-outline";
 export { default as "book-open-outline" } from "@iconify-icons/mdi/book-open-outline";
 export { default as "bottle-wine-outline" } from "@iconify-icons/mdi/bottle-wine-outline";
+export { default as "calendar" } from "@iconify-icons/mdi/calendar";
 export { default as "calendar-blank-outline" } from "@iconify-icons/mdi/calendar-blank-outline";
 export { default as "calendar-check" } from "@iconify-icons/mdi/calendar-check";
 export { default as "calendar-check-outline" } from "@iconify-icons/mdi/calendar-check-outline";

@@ -2,6 +2,7 @@ export const common = {
   tabs: {
     venues: "Podniky",
     wines: "Vína",
+    events: "Akce",
     favourites: "Oblíbené",
     profile: "Profil",
   },

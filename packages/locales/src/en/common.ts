@@ -2,6 +2,7 @@ export const common = {
   tabs: {
     venues: "Venues",
     wines: "Wines",
+    events: "Events",
     favourites: "Favourites",
     profile: "Profile",
   },

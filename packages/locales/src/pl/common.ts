@@ -2,6 +2,7 @@ export const common = {
   tabs: {
     venues: "Lokale",
     wines: "Wina",
+    events: "Wydarzenia",
     favourites: "Ulubione",
     profile: "Profil",
   },

@@ -14,6 +14,7 @@ const TABS = [
     selectedIcon: "map-marker",
   },
   { group: "(wines)", titleKey: "wines", icon: "glass-wine", selectedIcon: "glass-wine" },
+  { group: "(events)", titleKey: "events", icon: "calendar-outline", selectedIcon: "calendar" },
   { group: "(favourites)", titleKey: "favourites", icon: "heart-outline", selectedIcon: "heart" },
   { group: "(profile)", titleKey: "profile", icon: "account-outline", selectedIcon: "account" },
 ] as const;

@@ -5,6 +5,7 @@ import type { ReactElement } from "react";
 export const unstable_settings = {
   discover: { anchor: "index" },
   wines: { anchor: "wines" },
+  events: { anchor: "events" },
   favourites: { anchor: "favourites" },
   profile: { anchor: "profile" },
 };
