@@ -15,7 +15,7 @@ import { indexById } from "./index-by-id";
 import type { ClaimRecord } from "../models/records";
 import { loadAdminVenues } from "./admin-venues.controller";
 import { createRecordOnce } from "./idempotency";
-import { saveProposedVenue } from "./proposed-venues";
+import { correctProposedVenue, saveProposedVenue } from "./proposed-venues";
 import { runUserTransaction } from "./user-transaction";
 import { getPublicVenue, getVenue, lockVenue } from "./venues.controller";
 
@@ -42,6 +42,12 @@ async function assertClaimAllowed(
   }
 }
 
+function assertClaimPending({ id, status }: ClaimRecord): void {
+  if (status !== "pending") {
+    throw new RequestError("claim_already_decided", `claim ${id} is already ${status}`);
+  }
+}
+
 async function resolveClaimedVenue(
   transaction: Repositories,
   userId: string,
@@ -59,7 +65,7 @@ export function createClaim(
 ): Promise<Claim> {
   return runUserTransaction(dataStore, user.id, async (transaction) => {
     const claim = await createRecordOnce(transaction, {
-      id: input.id,
+      input,
       userId: user.id,
       scope: `claim:${input.venueId ?? "new"}`,
       findRecord: transaction.claims.findClaim,
@@ -77,6 +83,15 @@ export function createClaim(
         };
         await transaction.claims.saveClaim(newClaim);
         return newClaim;
+      },
+      async correctRecord(storedClaim) {
+        assertClaimPending(storedClaim);
+        const submittedVenue = input.venue
+          ? await correctProposedVenue(transaction, storedClaim.venueId, input.venue, clock.now())
+          : null;
+        const correctedClaim = { ...storedClaim, submittedVenue, message: input.message };
+        await transaction.claims.saveClaim(correctedClaim);
+        return correctedClaim;
       },
     });
     return toOwnClaim(claim, await getVenue(transaction, claim.venueId));
@@ -131,12 +146,7 @@ export function decideClaim(
     // Concurrent decisions wait for the claimant's lock, and then find the claim decided.
     await transaction.users.lockUser(userId);
     const claim = await getClaim(transaction, claimId);
-    if (claim.status !== "pending") {
-      throw new RequestError(
-        "claim_already_decided",
-        `claim ${claimId} is already ${claim.status}`,
-      );
-    }
+    assertClaimPending(claim);
 
     const isApproved = decision.status === "approved";
     const decidedAt = clock.now().toISOString();

@@ -74,7 +74,7 @@ export function publishEvent(
 ): Promise<EventRecord> {
   return runUserTransaction(dataStore, userId, (transaction) =>
     createRecordOnce(transaction, {
-      id: input.id,
+      input,
       userId,
       scope: `event:${venueId}`,
       findRecord: transaction.events.findEvent,
@@ -85,8 +85,31 @@ export function publishEvent(
         await enqueuePush(transaction, id, "published");
         return event;
       },
+      correctRecord: ({ id }) => editEvent(transaction, config, id, input),
     }),
   );
+}
+
+async function editEvent(
+  transaction: Repositories,
+  config: BackendConfig,
+  eventId: string,
+  changes: UpdateEventInput,
+): Promise<EventRecord> {
+  const { event, venue } = await lockEvent(transaction, eventId);
+  if (event.status === "cancelled") {
+    throw new RequestError("event_not_editable", `event with id ${eventId} is cancelled`);
+  }
+  const updatedEvent = { ...event, ...changes, revision: event.revision + 1 };
+  if (updatedEvent.endsAt <= updatedEvent.startsAt) {
+    throw new InvalidFieldError("endsAt", `must be later than startsAt ${updatedEvent.startsAt}`);
+  }
+  if (updatedEvent.startsAt !== event.startsAt || updatedEvent.endsAt !== event.endsAt) {
+    await authorizeAnnouncement(transaction, config, venue);
+    await enqueuePush(transaction, eventId, "rescheduled");
+  }
+  await transaction.events.saveEvent(updatedEvent);
+  return updatedEvent;
 }
 
 export function updateEvent(
@@ -94,22 +117,9 @@ export function updateEvent(
   eventId: string,
   changes: UpdateEventInput,
 ): Promise<EventRecord> {
-  return dataStore.runTransaction(async (transaction) => {
-    const { event, venue } = await lockEvent(transaction, eventId);
-    if (event.status === "cancelled") {
-      throw new RequestError("event_not_editable", `event with id ${eventId} is cancelled`);
-    }
-    const updatedEvent = { ...event, ...changes, revision: event.revision + 1 };
-    if (updatedEvent.endsAt <= updatedEvent.startsAt) {
-      throw new InvalidFieldError("endsAt", `must be later than startsAt ${updatedEvent.startsAt}`);
-    }
-    if (updatedEvent.startsAt !== event.startsAt || updatedEvent.endsAt !== event.endsAt) {
-      await authorizeAnnouncement(transaction, config, venue);
-      await enqueuePush(transaction, eventId, "rescheduled");
-    }
-    await transaction.events.saveEvent(updatedEvent);
-    return updatedEvent;
-  });
+  return dataStore.runTransaction((transaction) =>
+    editEvent(transaction, config, eventId, changes),
+  );
 }
 
 export function cancelEvent(

@@ -1,5 +1,5 @@
 import { normalizeSearchText } from "@decivino/common";
-import { submittedVenueSchema, type NewVenue } from "@decivino/validators";
+import { submittedVenueSchema, type NewVenue, type SubmittedVenue } from "@decivino/validators";
 import type { Repositories } from "../data-store/data-store";
 import { NotFoundError } from "../errors";
 import type { ClaimRecord, VenueRecord } from "../models/records";
@@ -36,6 +36,10 @@ async function isVenueInUse(
   );
 }
 
+function replaceProposedFields(venue: VenueRecord, newVenue: NewVenue, now: Date): VenueRecord {
+  return applyVenueChanges(venue, { phone: null, website: null, ...newVenue }, now);
+}
+
 /**
  * Saves `newVenue` as a pending venue. A resubmission reuses the venue of the rejected claim, but
  * never changes one that is in use.
@@ -51,12 +55,27 @@ export async function saveProposedVenue(
   if (rejectedClaim) {
     const rejectedVenue = await lockVenue(transaction, rejectedClaim.venueId);
     if (!(await isVenueInUse(transaction, rejectedVenue))) {
-      const changes = { phone: null, website: null, ...proposal.newVenue };
-      venue = applyVenueChanges({ ...rejectedVenue, status: "pending" }, changes, now);
+      venue = replaceProposedFields(
+        { ...rejectedVenue, status: "pending" },
+        proposal.newVenue,
+        now,
+      );
     } else if (proposal.rejectedClaimId) {
       return { venueId: rejectedVenue.id, submittedVenue };
     }
   }
   await transaction.venues.saveVenues([venue]);
   return { venueId: venue.id, submittedVenue };
+}
+
+/** Applies `newVenue` to the venue of a pending claim, unless an administrator has changed its status. */
+export async function correctProposedVenue(
+  transaction: Repositories,
+  venueId: string,
+  newVenue: NewVenue,
+  now: Date,
+): Promise<SubmittedVenue> {
+  const venue = replaceProposedFields(await lockVenue(transaction, venueId), newVenue, now);
+  if (venue.status === "pending") await transaction.venues.saveVenues([venue]);
+  return submittedVenueSchema.parse(venue);
 }

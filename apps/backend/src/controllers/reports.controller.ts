@@ -46,7 +46,7 @@ export function createReport(
   const { targetType, targetId, reason } = input;
   return runUserTransaction(dataStore, userId, (transaction) =>
     createRecordOnce(transaction, {
-      id: input.id,
+      input,
       userId,
       scope: `report:${targetType}:${targetId}`,
       findRecord: transaction.reports.findReport,
@@ -63,6 +63,10 @@ export function createReport(
         const report = { ...input, id, userId, venueId, resolved: false, createdAt };
         await transaction.reports.insertReport(report);
         return report;
+      },
+      async correctRecord(report) {
+        await transaction.reports.updateReason(report.id, reason);
+        return { ...report, reason };
       },
     }),
   );

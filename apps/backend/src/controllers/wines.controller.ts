@@ -70,7 +70,7 @@ export function createWine(
 ): Promise<Wine> {
   return runUserTransaction(dataStore, userId, (transaction) =>
     createRecordOnce(transaction, {
-      id: input.id,
+      input,
       userId,
       scope: `wine:${venueId}`,
       findRecord: transaction.wines.findWine,
@@ -80,33 +80,44 @@ export function createWine(
         await saveWineListChanges(transaction, venue, [wine], clock.now());
         return wine;
       },
+      correctRecord: ({ id, currency }) =>
+        editWine(transaction, id, { ...input, currency: input.currency ?? currency }, clock.now()),
     }),
   );
+}
+
+async function editWine(
+  transaction: Repositories,
+  wineId: string,
+  { previousExtraPours, ...changes }: UpdateWineInput,
+  now: Date,
+): Promise<WineRecord> {
+  const { venueId } = await getWine(transaction, wineId);
+  const venue = await lockVenue(transaction, venueId);
+  // Read again: another edit may have committed while this one waited for the lock.
+  const storedWine = await getWine(transaction, wineId);
+  const extraPours = mergeListEdit({
+    fieldName: "extraPours",
+    schema: wineFieldsSchema.shape.extraPours,
+    getKey: ({ glassMl }) => `glassMl ${glassMl}`,
+    storedItems: storedWine.extraPours,
+    submittedItems: changes.extraPours,
+    previousItems: previousExtraPours,
+  });
+  const wine = { ...storedWine, ...changes, extraPours };
+  if (!hasDistinctPourVolumes(wine)) {
+    throw new InvalidFieldError("extraPours", "glassMl must differ between all pours of a wine");
+  }
+  await saveWineListChanges(transaction, venue, [wine], now);
+  return wine;
 }
 
 export function updateWine(
   { dataStore, clock }: StoreDependencies,
   wineId: string,
-  { previousExtraPours, ...changes }: UpdateWineInput,
+  changes: UpdateWineInput,
 ): Promise<Wine> {
-  return dataStore.runTransaction(async (transaction) => {
-    const { venueId } = await getWine(transaction, wineId);
-    const venue = await lockVenue(transaction, venueId);
-    // Read again: another edit may have committed while this one waited for the lock.
-    const storedWine = await getWine(transaction, wineId);
-    const extraPours = mergeListEdit({
-      fieldName: "extraPours",
-      schema: wineFieldsSchema.shape.extraPours,
-      getKey: ({ glassMl }) => `glassMl ${glassMl}`,
-      storedItems: storedWine.extraPours,
-      submittedItems: changes.extraPours,
-      previousItems: previousExtraPours,
-    });
-    const wine = { ...storedWine, ...changes, extraPours };
-    if (!hasDistinctPourVolumes(wine)) {
-      throw new InvalidFieldError("extraPours", "glassMl must differ between all pours of a wine");
-    }
-    await saveWineListChanges(transaction, venue, [wine], clock.now());
-    return wine;
-  });
+  return dataStore.runTransaction((transaction) =>
+    editWine(transaction, wineId, changes, clock.now()),
+  );
 }

@@ -7,6 +7,7 @@ import * as createModeration from "./005_create_moderation";
 import * as addSubmittedVenue from "./006_add_submitted_venue";
 import * as indexVenueNames from "./007_index_venue_names";
 import * as addCatalogColumns from "./008_add_catalog_columns";
+import * as addInputHash from "./014_add_input_hash";
 
 /** Imported statically so that the bundled build contains them. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -18,4 +19,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   "006_add_submitted_venue": addSubmittedVenue,
   "007_index_venue_names": indexVenueNames,
   "008_add_catalog_columns": addCatalogColumns,
+  "014_add_input_hash": addInputHash,
 };

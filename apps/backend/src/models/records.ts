@@ -103,4 +103,10 @@ export type ReportRecord = Report & { userId: string; venueId: string; resolved:
 export type BlockRecord = { userId: string; blockedUserId: string; createdAt: string };
 
 /** Who used a client-generated record ID, and for what. */
-export type IdempotencyKeyRecord = { recordId: string; userId: string; scope: string };
+export type IdempotencyKeyRecord = {
+  recordId: string;
+  userId: string;
+  scope: string;
+  /** The hash of the request body that was last applied. */
+  inputHash: string;
+};

@@ -47,11 +47,10 @@ export function createClaimRepository(database: Database): ClaimRepository {
     },
 
     async saveClaim(claim) {
-      const { status, reason } = claim;
       await database
         .insertInto("claims")
         .values(claim)
-        .onConflict((conflict) => conflict.column("id").doUpdateSet({ status, reason }))
+        .onConflict((conflict) => conflict.column("id").doUpdateSet(claim))
         .execute();
     },
   };

@@ -7,6 +7,7 @@ export type IdempotencyKeyRepository = {
    * Waits for a concurrent transaction that has stored that `recordId`.
    */
   reserveKey: (key: IdempotencyKeyRecord) => Promise<IdempotencyKeyRecord | undefined>;
+  updateInputHash: (recordId: string, inputHash: string) => Promise<void>;
 };
 
 export function createIdempotencyKeyRepository(database: Database): IdempotencyKeyRepository {
@@ -24,6 +25,14 @@ export function createIdempotencyKeyRepository(database: Database): IdempotencyK
         .selectAll()
         .where("recordId", "=", key.recordId)
         .executeTakeFirst();
+    },
+
+    async updateInputHash(recordId, inputHash) {
+      await database
+        .updateTable("idempotencyKeys")
+        .set({ inputHash })
+        .where("recordId", "=", recordId)
+        .execute();
     },
   };
 }

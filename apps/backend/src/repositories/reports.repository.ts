@@ -20,6 +20,7 @@ export type ReportRepository = {
   listGroupPage: (cursor: string | undefined) => Promise<Page<ReportGroup>>;
   countGroups: () => Promise<number>;
   insertReport: (report: ReportRecord) => Promise<void>;
+  updateReason: (reportId: string, reason: string) => Promise<void>;
   resolveReports: (filter: ReportFilter) => Promise<void>;
 };
 
@@ -70,6 +71,10 @@ export function createReportRepository(database: Database): ReportRepository {
 
     async insertReport(report) {
       await database.insertInto("reports").values(report).execute();
+    },
+
+    async updateReason(reportId, reason) {
+      await database.updateTable("reports").set({ reason }).where("id", "=", reportId).execute();
     },
 
     async resolveReports({ targetType, targetId, reason }) {

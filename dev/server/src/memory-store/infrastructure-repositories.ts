@@ -15,6 +15,7 @@ export function createIdempotencyKeyRepository(openTable: OpenTable): Idempotenc
       if (!earlierKey) keys.insertRow(key);
       return earlierKey;
     },
+    updateInputHash: (recordId, inputHash) => keys.updateRows({ recordId }, { inputHash }),
   });
 }
 

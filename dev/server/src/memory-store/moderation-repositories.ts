@@ -69,6 +69,7 @@ export function createReportRepository(openTable: OpenTable): ReportRepository {
     listGroupPage: (cursor) => paginateChronologically(listGroups(), "asc", cursor),
     countGroups: () => listGroups().length,
     insertReport: reports.insertRow,
+    updateReason: (id, reason) => reports.updateRows({ id }, { reason }),
     resolveReports: ({ targetType, targetId, reason }) =>
       reports.updateRows({ targetType, targetId, reason }, { resolved: true }),
   });
