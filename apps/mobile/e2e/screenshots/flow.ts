@@ -1,9 +1,9 @@
 import type { Language } from "@decivino/validators";
-import type { Page } from "@playwright/test";
-import type { AppDriver, LaunchOptions } from "../support/app-driver";
+import type { LaunchOptions } from "../support/app-driver";
 import type { Account, TestBackend, TestLogin } from "../support/test-backend";
+import type { SceneDriver } from "./scene-driver";
 
-export type StepContext = { app: AppDriver; backend: TestBackend; language: Language; page: Page };
+export type StepContext = { backend: TestBackend; driver: SceneDriver; language: Language };
 export type Step = (context: StepContext) => Promise<unknown>;
 
 /** One launch of the app, or one visit to the public pages, and the scenes reached from it. */
@@ -21,7 +21,7 @@ async function resolvePath(path: string, venueName: string, backend: TestBackend
   const { id, wines, events } = await backend.getVenueByName(venueName);
   const idsByName: Record<string, string | undefined> = {
     venue: id,
-    wine: wines.toSorted((first, second) => second.ratingCount - first.ratingCount)[0]?.id,
+    wine: wines.sort((first, second) => second.ratingCount - first.ratingCount)[0]?.id,
     event: events.find(({ status }) => status === "scheduled")?.id,
     cancelledEvent: events.find(({ status }) => status === "cancelled")?.id,
   };
@@ -32,12 +32,23 @@ async function resolvePath(path: string, venueName: string, backend: TestBackend
   });
 }
 
-export async function launchFlow(
-  { path, venueName = "Třetí deci", login, isPublicPage, ...options }: Omit<Flow, "scenes">,
-  { app, backend, language, page }: StepContext,
+/** Yields each scene's name while the app shows that scene. */
+export async function* visitScenes(
+  { path, venueName = "Třetí deci", login, isPublicPage, scenes, ...options }: Flow,
+  context: StepContext,
 ) {
+  const { backend, driver, language } = context;
   const account = typeof login === "function" ? await login(backend) : login;
   const resolvedPath = await resolvePath(path, venueName, backend);
-  if (isPublicPage) await page.goto(`${backend.url}${resolvedPath}?lang=${language}`);
-  else await app.openPath(resolvedPath, { ...options, language, login: account });
+  await driver.installApp(resolvedPath, { ...options, language, login: account });
+  await driver.waitForIdle();
+
+  for (const [sceneName, steps] of Object.entries(scenes)) {
+    for (const runStep of steps) {
+      await runStep(context);
+      await driver.waitForIdle();
+    }
+    if (!sceneName.endsWith("-loading")) await driver.waitForContent();
+    yield sceneName;
+  }
 }

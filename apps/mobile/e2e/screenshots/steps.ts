@@ -1,10 +1,9 @@
+import type { FakeDeviceState, NetworkMode } from "@decivino/dev-preview/src/device/fake-device";
 import { APP_RESOURCES } from "@decivino/locales";
-import type { Page } from "@playwright/test";
 import { createInstance } from "i18next";
-import type { AppDriver } from "../support/app-driver";
 import type { Step, StepContext } from "./flow";
+import type { Role, SceneFile, TextState } from "./scene-driver";
 
-type Role = Parameters<Page["getByRole"]>[0];
 /** A translation key, or a pattern for text from the sample data. */
 type Label = string | RegExp;
 
@@ -28,32 +27,36 @@ function createPattern(label: Label, { language }: StepContext) {
   return new RegExp(`^(${alternatives.join("|")})`);
 }
 
-/** Returns the first match in the topmost sheet, or on the screen when no sheet is open. */
-async function findControl(context: StepContext, label: Label, role: Role = "button") {
-  const dialog = context.page.getByRole("dialog").last();
-  const scope = (await dialog.isVisible()) ? dialog : context.page;
-  return scope.getByRole(role, { name: createPattern(label, context) }).first();
+function createSelector(context: StepContext, label: Label, role: Role = "button") {
+  return { role, name: createPattern(label, context) };
 }
 
 export function pressControl(label: Label, role?: Role): Step {
-  return async (context) => (await findControl(context, label, role)).click();
+  return (context) => context.driver.pressControl(createSelector(context, label, role));
 }
 
 export function fillField(label: Label, text: string, role: Role = "textbox"): Step {
-  return async (context) => (await findControl(context, label, role)).fill(text);
+  return (context) => context.driver.fillField(createSelector(context, label, role), text);
 }
 
-export function waitForText(label: Label, state: "visible" | "hidden" = "visible"): Step {
-  return (context) =>
-    context.page
-      .getByText(createPattern(label, context))
-      .filter({ visible: true })
-      .first()
-      .waitFor({ state });
+export function pickFile(buttonLabel: Label, file: SceneFile): Step {
+  return (context) => context.driver.pickFile(createSelector(context, buttonLabel), file);
 }
 
-export function setNetworkMode(mode: Parameters<AppDriver["setNetworkMode"]>[0]): Step {
-  return ({ app }) => app.setNetworkMode(mode);
+export function waitForText(label: Label, state: TextState = "visible"): Step {
+  return (context) => context.driver.waitForText(createPattern(label, context), state);
+}
+
+export function updateDevice(changes: Partial<FakeDeviceState>): Step {
+  return ({ driver }) => driver.updateDevice(changes);
+}
+
+export function setNetworkMode(networkMode: NetworkMode): Step {
+  return updateDevice({ networkMode });
+}
+
+export function restartAppAt(path: string): Step {
+  return ({ driver }) => driver.restartApp(path);
 }
 
 export function enterMailedCode(email: string): Step {
@@ -64,4 +67,5 @@ export function enterMailedCode(email: string): Step {
 export const closeSheet = pressControl("common.close");
 export const goBack = pressControl("common.back");
 export const goOffline = setNetworkMode("offline");
-export const restartApp: Step = ({ page }) => page.reload();
+export const pressMapPin: Step = ({ driver }) => driver.pressMapPin();
+export const restartApp: Step = ({ driver }) => driver.restartApp();

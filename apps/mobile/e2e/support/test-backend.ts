@@ -2,10 +2,10 @@ import { createBackendClient, createHttpTransport, type BackendClient } from "@d
 import { createDevClient } from "@decivino/dev-server/dev-client";
 import { TEST_LOGINS } from "@decivino/dev-server/seed/test-logins";
 import type { Session } from "@decivino/validators";
-import { expect } from "@playwright/test";
 import { execFile } from "node:child_process";
 import path from "node:path";
 import { promisify } from "node:util";
+import { waitForValue } from "./wait-for-value";
 
 const REPOSITORY_DIRECTORY = path.resolve(__dirname, "../../../..");
 
@@ -20,11 +20,6 @@ export function connectTestBackend({ url, databaseUrl }: { url: string; database
 
   function createClient(token?: string) {
     return createBackendClient(createHttpTransport({ baseUrl: url, fetch, getToken: () => token }));
-  }
-
-  async function waitForValue<Value>(description: string, readValue: () => Promise<Value>) {
-    await expect.poll(readValue, `waiting for ${description}`).toBeTruthy();
-    return (await readValue())!;
   }
 
   const guest = createClient();

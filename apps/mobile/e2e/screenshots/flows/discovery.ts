@@ -1,6 +1,6 @@
-import { POSITION_PRESETS } from "../../support/fixtures";
+import { POSITION_PRESETS } from "@decivino/dev-preview/src/device/position-presets";
 import type { Flow } from "../flow";
-import { closeSheet, fillField, goOffline, pressControl, waitForText } from "../steps";
+import { closeSheet, fillField, goOffline, pressControl, pressMapPin, waitForText } from "../steps";
 
 const searchPlaces = (text: string) => fillField("discovery.search.label", text, "searchbox");
 const searchWines = (text: string) => fillField("wineSearch.label", text, "searchbox");
@@ -23,12 +23,7 @@ export const DISCOVERY_FLOWS: Flow[] = [
       ],
     },
   },
-  {
-    path: "/",
-    scenes: {
-      "map-selection": [({ page }) => page.locator("[aria-pressed=false]").last().click()],
-    },
-  },
+  { path: "/", scenes: { "map-selection": [pressMapPin] } },
   {
     path: "/",
     position: POSITION_PRESETS.Ostrava,

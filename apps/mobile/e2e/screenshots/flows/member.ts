@@ -1,7 +1,15 @@
 import { LEGAL_DOCUMENTS } from "@decivino/common";
 import { createNewMember } from "../accounts";
 import type { Flow } from "../flow";
-import { closeSheet, enterMailedCode, fillField, goBack, goOffline, pressControl } from "../steps";
+import {
+  closeSheet,
+  enterMailedCode,
+  fillField,
+  goBack,
+  goOffline,
+  pressControl,
+  restartAppAt,
+} from "../steps";
 
 const NEW_EMAIL = "malgorzata.wisniewska@decivino.test";
 
@@ -62,7 +70,7 @@ export const MEMBER_FLOWS: Flow[] = [
       "blocked-authors": [
         pressControl("moderation.openActions"),
         pressControl("moderation.block.action"),
-        ({ page }) => page.goto("/account/blocked"),
+        restartAppAt("/account/blocked"),
       ],
     },
   },

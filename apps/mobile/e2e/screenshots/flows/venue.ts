@@ -8,7 +8,7 @@ export const VENUE_FLOWS: Flow[] = [
     login: "member",
     scenes: {
       venue: [],
-      "venue-hours": [({ page }) => page.getByRole("button", { expanded: false }).click()],
+      "venue-hours": [pressControl("venue.hours.today")],
       "venue-report-sheet": [pressControl("venue.listing.report")],
       "wine-list": [closeSheet, pressControl("wine.list.showAll")],
       "wine-list-no-match": [fillField("wine.list.search", "qqxxzz", "searchbox")],
