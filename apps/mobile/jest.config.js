@@ -14,10 +14,18 @@ const TRANSFORMED_PACKAGE_PREFIXES = [
   "supercluster",
 ];
 
+/** Android repeats only the tests of native adapters, components and whole screens. */
+const TEST_PATTERNS_BY_PLATFORM = {
+  ios: ["**/*.test.{ts,tsx}"],
+  android: ["native/*.test.{ts,tsx}", "{*,*/[A-Z]*,runtime/root-layout}.test.tsx"],
+};
+
 function createProject(platform) {
   return {
     preset: `jest-expo/${platform}`,
-    testMatch: ["<rootDir>/src/__tests__/**/*.test.{ts,tsx}"],
+    testMatch: TEST_PATTERNS_BY_PLATFORM[platform].map(
+      (pattern) => `<rootDir>/src/__tests__/${pattern}`,
+    ),
     transform: {
       "\\.[jt]sx?$": [
         "babel-jest",

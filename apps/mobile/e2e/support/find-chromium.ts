@@ -1,7 +1,13 @@
 import { existsSync } from "node:fs";
 import path from "node:path";
 
-const EXECUTABLE_NAMES = ["chromium", "chromium-browser", "google-chrome"];
+/** The headless shell needs about half the CPU time of the full browser. */
+const EXECUTABLE_NAMES = [
+  "chromium-headless-shell",
+  "chromium",
+  "chromium-browser",
+  "google-chrome",
+];
 
 export function findChromium(): string {
   const configuredPath = process.env.CHROMIUM_PATH;
