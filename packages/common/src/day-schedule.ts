@@ -5,11 +5,14 @@ import type {
   OpeningSchedule,
 } from "@decivino/validators";
 import { formatLocalDate } from "./date-format";
-import { getWeekdayIntervals } from "./opening-hours";
+import { getOpenStatus, getWeekdayIntervals } from "./opening-hours";
 import { getEpochDay, getLocalDateTime, getWeekday } from "./zoned-time";
 
 type DaySchedule = {
+  /** The weekday whose hours apply: the previous one until `overnightClosingTime`. */
   weekday: number;
+  /** The end of the previous day's interval, while that interval lasts. */
+  overnightClosingTime: string | undefined;
   /** Empty during a closure. */
   intervals: OpeningInterval[];
   /** The closures that have not ended, earliest first. */
@@ -17,19 +20,27 @@ type DaySchedule = {
 };
 
 /** Returns the schedule of the date that `instant` has in the venue's time zone. */
-export function getDaySchedule(
-  { hours, closedDateRanges, timeZone }: OpeningSchedule,
-  instant: Date,
-): DaySchedule {
-  const epochDay = getEpochDay(getLocalDateTime(instant, timeZone).date);
+export function getDaySchedule(schedule: OpeningSchedule, instant: Date): DaySchedule {
+  const { hours, closedDateRanges, timeZone } = schedule;
+  const { date, time } = getLocalDateTime(instant, timeZone);
+  const epochDay = getEpochDay(date);
   const weekday = getWeekday(epochDay);
   const closures = closedDateRanges
     .filter(({ endDate }) => getEpochDay(endDate) >= epochDay)
     .map((range) => ({ ...range, daysUntilStart: getEpochDay(range.startDate) - epochDay }))
     .sort((left, right) => left.daysUntilStart - right.daysUntilStart);
   const isClosed = closures.some(({ daysUntilStart }) => daysUntilStart <= 0);
+  const overnightInterval = getWeekdayIntervals(hours, getWeekday(epochDay - 1)).find(
+    ({ opens, closes }) =>
+      closes <= opens && time < closes && getOpenStatus(schedule, instant).state === "open",
+  );
 
-  return { weekday, intervals: isClosed ? [] : getWeekdayIntervals(hours, weekday), closures };
+  return {
+    weekday: overnightInterval?.weekday ?? weekday,
+    overnightClosingTime: overnightInterval?.closes,
+    intervals: isClosed ? [] : getWeekdayIntervals(hours, weekday),
+    closures,
+  };
 }
 
 export function formatIntervals(

@@ -6,7 +6,7 @@ import { getEpochDay, getLocalDateTime, MILLISECONDS_PER_DAY } from "./zoned-tim
 /** Selects a message under `vocabulary.openStatus` and supplies its values. */
 export type OpenStatusLabel = {
   state: OpenStatus["state"];
-  messageKey: OpenStatus["state"] | "openUntil" | "opensToday" | "opensOnDay";
+  messageKey: OpenStatus["state"] | "openUntil" | "opensAt" | "opensOnDay";
   day: string;
   time: string;
 };
@@ -27,7 +27,7 @@ export function getOpenStatusLabel(
 
   const dayCount =
     getEpochDay(date) - getEpochDay(getLocalDateTime(instant, schedule.timeZone).date);
-  if (dayCount === 0) return { state, messageKey: "opensToday", day: "", time };
+  if (dayCount === 0) return { state, messageKey: "opensAt", day: "", time };
   return {
     state,
     messageKey: "opensOnDay",

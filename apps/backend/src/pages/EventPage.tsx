@@ -43,7 +43,7 @@ export function EventPage({ event, config: { publicUrl, phoneApp } }: EventPageP
           <time datetime={event.startsAt}>
             <b>{capitalizeFirstLetter(period)}</b>
           </time>
-          <p class="caption">{t("venue.localTime", { timeZone })}</p>
+          <p class="caption">{t("venue.localTime")}</p>
         </div>
         {event.status === "cancelled" && <p class="notice negative">{t("event.cancelled")}</p>}
         {event.description && <p class="description">{event.description}</p>}

@@ -1,12 +1,7 @@
 import { createBackendClient, type BackendClient } from "@decivino/common";
 import type { QueryClient } from "@tanstack/react-query";
-import type {
-  DeviceServices,
-  LocationService,
-  PushGateway,
-  Unsubscribe,
-} from "@/device/device-services";
-import { centerOnUser } from "./user-location";
+import type { DeviceServices, PushGateway, Unsubscribe } from "@/device/device-services";
+import { centerOnUser, type LocationDependencies } from "./user-location";
 import { createQueryClient, syncQueriesWithSession } from "@/runtime/query-cache/query-client";
 import { startQueryPersistence } from "@/runtime/query-cache/query-persistence";
 import { startVenueCatalogSync } from "@/runtime/query-cache/venue-catalog";
@@ -36,14 +31,14 @@ export type AppRuntime = DeviceServices & {
 };
 
 /** A guest's searches stay when that guest signs in. */
-function resetStoresOnSignOut(location: LocationService): Unsubscribe {
+function resetStoresOnSignOut(dependencies: LocationDependencies): Unsubscribe {
   return useSessionStore.subscribe(({ session, isExpired }, { session: previousSession }) => {
     // If the app is closed during the sign-in prompt, it restarts as a guest's.
     if (isExpired) clearRecentSearches();
     if (!previousSession || session?.user.id === previousSession.user.id) return;
     useOperatorStore.setState(useOperatorStore.getInitialState());
     useSearchStore.setState(useSearchStore.getInitialState());
-    void centerOnUser(location);
+    void centerOnUser(dependencies);
   });
 }
 
@@ -55,7 +50,7 @@ export async function startAppRuntime(services: DeviceServices): Promise<AppRunt
   const queryClient = createQueryClient(services.crashReporter);
   const persistence = startQueryPersistence(queryClient);
   const stopSessionSync = syncQueriesWithSession(queryClient);
-  const stopStoreReset = resetStoresOnSignOut(services.location);
+  const stopStoreReset = resetStoresOnSignOut({ ...services, backendClient });
   const stopVenueCatalogSync = startVenueCatalogSync(queryClient);
   const stopConnectivityMonitor = startConnectivityMonitor(services.network, backendClient);
   await persistence.restored;

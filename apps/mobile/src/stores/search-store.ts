@@ -26,8 +26,10 @@ const storedSearchSchema = z.object({
 type StoredSearch = z.output<typeof storedSearchSchema>;
 
 type SearchState = StoredSearch & {
+  /** Increases whenever the centre is set, also to the same coordinates. */
+  centerRevision: number;
   userPosition: Coordinates | null;
-  /** The latest attempt to locate the user has timed out. */
+  /** The latest attempt to locate the user has failed or timed out. */
   isPositionOutdated: boolean;
   /** The widest radius used earlier around `center`; its results cover every narrower one. */
   widestRadiusKm: number;
@@ -43,6 +45,7 @@ export const useSearchStore = create<SearchState>()(
       viewMode: "map",
       recentPlaces: [],
       recentVenueIds: [],
+      centerRevision: 0,
       userPosition: null,
       isPositionOutdated: false,
       widestRadiusKm: 0,
@@ -72,6 +75,11 @@ export function useSearchCenter(): SearchCenter | null {
   return useSearchStore((state) => state.center);
 }
 
+/** As the `key` of a list of results, it returns the list to its top for each new centre. */
+export function useCenterRevision(): number {
+  return useSearchStore((state) => state.centerRevision);
+}
+
 export function useSearchRadius(): RadiusKm {
   return useSearchStore((state) => state.radiusKm);
 }
@@ -89,7 +97,11 @@ export function markPositionOutdated(): void {
 }
 
 export function setSearchCenter(center: SearchCenter): void {
-  useSearchStore.setState({ center, widestRadiusKm: 0 });
+  useSearchStore.setState(({ centerRevision }) => ({
+    center,
+    centerRevision: centerRevision + 1,
+    widestRadiusKm: 0,
+  }));
 }
 
 export function setSearchRadius(radiusKm: RadiusKm): void {

@@ -31,3 +31,17 @@ it("has no hours on a closure's last day, and lists the closures that have not e
     closures: [{ daysUntilStart: -2 }, { daysUntilStart: 3 }],
   });
 });
+
+it.each([
+  ["00:59", [], { weekday: 6, overnightClosingTime: "01:00" }],
+  ["01:00", [], { weekday: 0, overnightClosingTime: undefined }],
+  [
+    "00:59",
+    [{ startDate: "2027-01-09", endDate: "2027-01-09" }],
+    { weekday: 0, overnightClosingTime: undefined },
+  ],
+])("continues Saturday's hours on Sunday at %s with closures %j", (time, closures, expected) => {
+  const schedule = { ...SCHEDULE, closedDateRanges: closures };
+
+  expect(getDaySchedule(schedule, new Date(`2027-01-10T${time}+01:00`))).toMatchObject(expected);
+});

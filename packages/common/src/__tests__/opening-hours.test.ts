@@ -159,7 +159,7 @@ describe("getOpenStatusLabel", () => {
 
   it.each([
     ["2026-06-05T13:59", { state: "open", messageKey: "openUntil", day: "", time: "14:00" }],
-    ["2026-06-05T14:00", { state: "closed", messageKey: "opensToday", day: "", time: "17:00" }],
+    ["2026-06-05T14:00", { state: "closed", messageKey: "opensAt", day: "", time: "17:00" }],
     ["2026-06-06T01:00", { state: "open", messageKey: "openUntil", day: "", time: "02:00" }],
     ["2026-06-06T02:00", { state: "closed", messageKey: "opensOnDay", day: "Fri", time: "11:00" }],
     [

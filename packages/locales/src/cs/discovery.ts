@@ -16,6 +16,11 @@ export const discovery = {
   locating: "Zjišťujeme vaši polohu…",
   truncated: "Podniků je tu hodně, ukazujeme jen nejbližší",
   center: { position: "Ve vašem okolí", mapArea: "Oblast na mapě" },
+  distanceFrom: {
+    position: "{{distance}} od vás",
+    place: "{{distance}} od místa {{name}}",
+    mapArea: "{{distance}} od středu oblasti",
+  },
   location: {
     denied: "Decivino nemá přístup k poloze. Povolte ho v Nastavení, nebo vyhledejte místo.",
     unavailable: "Vaše poloha není dostupná. Zapněte určování polohy, nebo vyhledejte místo.",
@@ -33,6 +38,10 @@ export const discovery = {
       "10": "Po celém městě",
       "25": "Město i okolí",
     },
+  },
+  filters: {
+    title: "Filtry",
+    clear: "Zrušit filtry",
   },
   filter: {
     openNow: "Teď otevřeno",

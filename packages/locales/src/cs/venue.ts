@@ -10,10 +10,11 @@ export const venue = {
   rate: "Ohodnotit",
   actionsUnavailableOffline: "Hodnotit a odebírat můžete, až budete znovu online.",
   shareText: "Na dobré víno po skleničce doporučuji podnik {{name}} ({{address}}).",
-  localTime: "Místní čas podniku ({{timeZone}})",
+  localTime: "Místní čas podniku",
   hours: {
     today: "Dnes {{hours}}",
     closed: "zavřeno",
+    until: "do {{time}}",
     allDay: "otevřeno nonstop",
     unknown: "Otevírací dobu si ověřte v podniku",
     closedOn: "Zavřeno {{endDate}}",

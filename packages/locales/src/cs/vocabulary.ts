@@ -35,7 +35,7 @@ export const vocabulary = {
   openStatus: {
     open: "Otevřeno",
     openUntil: "Otevřeno do {{time}}",
-    opensToday: "Otevírá: dnes {{time}}",
+    opensAt: "Otevírá od {{time}}",
     opensOnDay: "Otevírá: {{day}} {{time}}",
     closed: "Zavřeno",
     unknown: "Otevírací doba neuvedena",

@@ -12,6 +12,11 @@ export const discovery = {
   locating: "Finding your location…",
   truncated: "Many venues here, so only the nearest are shown",
   center: { position: "Near you", mapArea: "Area on the map" },
+  distanceFrom: {
+    position: "{{distance}} from you",
+    place: "{{distance}} from {{name}}",
+    mapArea: "{{distance}} from the area’s centre",
+  },
   location: {
     denied: "Decivino can’t use your location. Allow it in Settings, or search for a place.",
     unavailable: "Your location isn’t available. Switch location on, or search for a place.",
@@ -29,6 +34,10 @@ export const discovery = {
       "10": "Across the city",
       "25": "The city and its surroundings",
     },
+  },
+  filters: {
+    title: "Filters",
+    clear: "Clear filters",
   },
   filter: {
     openNow: "Open now",

@@ -10,10 +10,11 @@ export const venue = {
   rate: "Rate",
   actionsUnavailableOffline: "You can rate and subscribe when you’re back online.",
   shareText: "I recommend {{name}} ({{address}}) for good wine by the glass.",
-  localTime: "Venue’s local time ({{timeZone}})",
+  localTime: "Venue’s local time",
   hours: {
     today: "Today: {{hours}}",
     closed: "closed",
+    until: "until {{time}}",
     allDay: "open 24 hours",
     unknown: "Check the hours with the venue",
     closedOn: "Closed on {{endDate}}",

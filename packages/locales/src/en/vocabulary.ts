@@ -27,7 +27,7 @@ export const vocabulary = {
   openStatus: {
     open: "Open",
     openUntil: "Open until {{time}}",
-    opensToday: "Opens at {{time}}",
+    opensAt: "Opens at {{time}}",
     opensOnDay: "Opens {{day}} {{time}}",
     closed: "Closed",
     unknown: "Hours not listed",

@@ -16,6 +16,11 @@ export const discovery = {
   locating: "Ustalamy Twoją lokalizację…",
   truncated: "Lokali jest tu dużo, pokazujemy tylko najbliższe",
   center: { position: "W pobliżu", mapArea: "Obszar na mapie" },
+  distanceFrom: {
+    position: "{{distance}} od Ciebie",
+    place: "{{distance}} od: {{name}}",
+    mapArea: "{{distance}} od środka obszaru",
+  },
   location: {
     denied: "Decivino nie ma dostępu do lokalizacji. Włącz go w Ustawieniach lub wyszukaj miejsce.",
     unavailable: "Lokalizacja jest niedostępna. Włącz ją w telefonie lub wyszukaj miejsce.",
@@ -33,6 +38,10 @@ export const discovery = {
       "10": "Całe miasto",
       "25": "Miasto i okolice",
     },
+  },
+  filters: {
+    title: "Filtry",
+    clear: "Wyczyść filtry",
   },
   filter: {
     openNow: "Otwarte teraz",

@@ -10,10 +10,11 @@ export const venue = {
   rate: "Oceń",
   actionsUnavailableOffline: "Oceny i subskrypcje zadziałają, gdy wróci połączenie.",
   shareText: "Polecam lokal {{name}} ({{address}}) – podają tam dobre wino na kieliszki.",
-  localTime: "Czas miejscowy lokalu ({{timeZone}})",
+  localTime: "Czas miejscowy lokalu",
   hours: {
     today: "Dziś {{hours}}",
     closed: "zamknięte",
+    until: "do {{time}}",
     allDay: "otwarte całą dobę",
     unknown: "Zapytaj w lokalu o godziny otwarcia",
     closedOn: "Zamknięte {{endDate}}",

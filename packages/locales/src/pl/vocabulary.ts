@@ -36,7 +36,7 @@ export const vocabulary = {
   openStatus: {
     open: "Otwarte",
     openUntil: "Otwarte do {{time}}",
-    opensToday: "Otwarcie o {{time}}",
+    opensAt: "Otwarcie o {{time}}",
     opensOnDay: "Otwarcie: {{day}} {{time}}",
     closed: "Zamknięte",
     unknown: "Nie podano godzin",

@@ -1,3 +1,4 @@
+import { filterByRadius } from "@decivino/common";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { getLocales } from "expo-localization";
 import { getCapitalName } from "@/lib/discovery/capitals";
@@ -13,12 +14,30 @@ const POSITION = { lat: 49.593812, lng: 17.250934 };
 const BRNO = { name: "Brno", lat: 49.195, lng: 16.607 };
 const HANGING_POSITION = new Promise(() => {});
 
-function createLocation(position, permissionStatus = "granted") {
-  return { getPermissionStatus: async () => permissionStatus, getPosition: async () => position };
+const PRAGUE = { lat: 50.08, lng: 14.42 };
+const VIENNA = { lat: 48.21, lng: 16.37 };
+const WARSAW = { lat: 52.23, lng: 21.01 };
+
+const listNearest = jest.fn();
+
+function setVenues(venues) {
+  listNearest.mockImplementation(async (center) => ({
+    items: filterByRadius(venues, center, Infinity).map(({ item }) => item),
+  }));
 }
 
-async function launchApp(location) {
-  const outcome = centerOnUser(location);
+function createDependencies(position, permissionStatus = "granted") {
+  return {
+    location: {
+      getPermissionStatus: async () => permissionStatus,
+      getPosition: async () => position,
+    },
+    backendClient: { venues: { listNearest } },
+  };
+}
+
+async function launchApp(dependencies) {
+  const outcome = centerOnUser(dependencies);
   await jest.advanceTimersByTimeAsync(4000);
   return outcome;
 }
@@ -30,45 +49,70 @@ function getCenter() {
 beforeEach(() => {
   useSearchStore.setState(useSearchStore.getInitialState());
   getLocales.mockReturnValue([{ regionCode: "CZ" }]);
+  setVenues([PRAGUE]);
 });
 
 it.each([
-  ["denied", createLocation(POSITION, "denied")],
-  ["denied", createLocation(POSITION, "undetermined")],
-  ["unavailable", createLocation(null)],
-  ["timeout", createLocation(HANGING_POSITION)],
-])("falls back to the capital when the outcome is %s", async (expectedOutcome, location) => {
-  expect(await launchApp(location)).toBe(expectedOutcome);
+  ["denied", createDependencies(POSITION, "denied")],
+  ["denied", createDependencies(POSITION, "undetermined")],
+  ["unavailable", createDependencies(null)],
+  ["timeout", createDependencies(HANGING_POSITION)],
+])("falls back to the capital when the outcome is %s", async (expectedOutcome, dependencies) => {
+  expect(await launchApp(dependencies)).toBe(expectedOutcome);
   expect(getCenter()).toEqual({ kind: "capital", country: "CZ", lat: 50.088, lng: 14.421 });
 });
 
 it.each([
-  ["AT", "cs", "Vídeň"],
-  ["US", "pl", "Washington"],
-  [null, "pl", "Warszawa"],
-  ["150", "en", "Prague"],
-])("chooses the capital for region %s and language %s", async (regionCode, language, expected) => {
-  getLocales.mockReturnValue([{ regionCode }]);
-  setLanguage(language);
+  ["AT", "cs", "Vídeň", [PRAGUE, VIENNA]],
+  ["US", "pl", "Warszawa", [PRAGUE, WARSAW]],
+  ["PL", "pl", "Praga", [PRAGUE]],
+  ["US", "pl", "Washington", []],
+  [null, "pl", "Warszawa", []],
+  ["150", "en", "Prague", []],
+])(
+  "chooses for region %s and language %s the capital %s",
+  async (regionCode, language, expectedName, venues) => {
+    getLocales.mockReturnValue([{ regionCode }]);
+    setLanguage(language);
+    setVenues(venues);
 
-  await launchApp(createLocation(null));
+    await launchApp(createDependencies(null));
 
-  expect(getCapitalName(getCenter().country, language)).toBe(expected);
+    expect(getCapitalName(getCenter().country, language)).toBe(expectedName);
+  },
+);
+
+it("replaces a capital that was chosen offline, and keeps the replacement offline", async () => {
+  getLocales.mockReturnValue([{ regionCode: "US" }]);
+  const countries = [];
+
+  for (const isOnline of [false, true, false]) {
+    if (!isOnline) listNearest.mockRejectedValueOnce(new Error("network request failed"));
+    await launchApp(createDependencies(null, "denied"));
+    countries.push(getCenter().country);
+  }
+
+  expect(countries).toEqual(["US", "CZ", "CZ"]);
 });
 
-it("keeps the last position on a timeout, and replaces it by the last place once denied", async () => {
+it("keeps the last position when a fix fails, and replaces it by the last place once denied", async () => {
   selectPlace(BRNO);
-  await launchApp(createLocation(POSITION));
+  await launchApp(createDependencies(POSITION));
 
-  await launchApp(createLocation(HANGING_POSITION));
-  expect(getCenter()).toEqual({ kind: "position", ...POSITION });
+  for (const position of [null, HANGING_POSITION]) {
+    await launchApp(createDependencies(position));
+    expect(useSearchStore.getState()).toMatchObject({ center: POSITION, isPositionOutdated: true });
+  }
 
-  await launchApp(createLocation(POSITION, "denied"));
-  expect(useSearchStore.getState()).toMatchObject({ center: BRNO, userPosition: null });
+  await launchApp(createDependencies(POSITION, "denied"));
+  expect(useSearchStore.getState()).toMatchObject({
+    center: { ...BRNO, isFallback: true },
+    userPosition: null,
+  });
 });
 
 it("stores the position only as the rounded centre", async () => {
-  await launchApp(createLocation(POSITION));
+  await launchApp(createDependencies(POSITION));
 
   expect((await AsyncStorage.getItem("decivino:search")).match(/\d+\.\d+/g)).toEqual([
     "49.594",
@@ -81,7 +125,7 @@ it.each([
   ["leaves a place chosen meanwhile", () => selectPlace(BRNO), BRNO],
 ])("applies a late position that %s", async (_description, performAction, expectedCenter) => {
   const latePosition = new Promise((resolve) => setTimeout(() => resolve(POSITION), 6000));
-  await launchApp(createLocation(latePosition));
+  await launchApp(createDependencies(latePosition));
 
   performAction();
   await jest.advanceTimersByTimeAsync(2000);
@@ -93,15 +137,15 @@ it.each([
 });
 
 it("follows a user who moved, but ignores jitter and keeps a searched place", async () => {
-  await launchApp(createLocation(POSITION));
+  await launchApp(createDependencies(POSITION));
 
-  await refreshUserPosition(createLocation(moveNorth(POSITION, 0.03)));
+  await refreshUserPosition(createDependencies(moveNorth(POSITION, 0.03)));
   expect(getCenter()).toMatchObject(POSITION);
 
-  await refreshUserPosition(createLocation(moveNorth(POSITION, 3)));
+  await refreshUserPosition(createDependencies(moveNorth(POSITION, 3)));
   expect(getCenter()).toMatchObject(moveNorth(POSITION, 3));
 
   selectPlace(BRNO);
-  await refreshUserPosition(createLocation(POSITION));
+  await refreshUserPosition(createDependencies(POSITION));
   expect(getCenter()).toMatchObject(BRNO);
 });

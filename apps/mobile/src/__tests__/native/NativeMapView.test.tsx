@@ -129,6 +129,20 @@ it("reports a map press unless it bubbled from a marker", () => {
   expect(onMapPress.mock.calls).toEqual([[{ lat: 50.1, lng: 14.5 }]]);
 });
 
+it("ignores the delayed map press that follows a marker press", () => {
+  jest.useFakeTimers();
+  const onMapPress = jest.fn();
+  render(createMap({ markers: [PIN], onMapPress }));
+
+  fireEvent.press(screen.getByTestId("marker"));
+  for (const latitude of [50.1, 50.2]) {
+    jest.advanceTimersByTime(350);
+    emitMapEvent("press", { nativeEvent: { coordinate: { latitude, longitude: 14.5 } } });
+  }
+
+  expect(onMapPress.mock.calls).toEqual([[{ lat: 50.2, lng: 14.5 }]]);
+});
+
 it("draws a pin with the image prop on Android and a child image on iOS", () => {
   render(createMap({ markers: [PIN] }));
 

@@ -12,10 +12,15 @@ beforeEach(() => {
   });
 });
 
-it("reads the permission status without prompting", async () => {
-  location.getForegroundPermissionsAsync.mockResolvedValue({ status: "denied", canAskAgain: true });
+it.each([
+  ["granted", { status: "granted", granted: true, canAskAgain: true }],
+  ["undetermined", { status: "undetermined", granted: false, canAskAgain: true }],
+  ["undetermined", { status: "denied", granted: false, canAskAgain: true }],
+  ["denied", { status: "denied", granted: false, canAskAgain: false }],
+])("reads the permission as %s from %j without prompting", async (expectedStatus, response) => {
+  location.getForegroundPermissionsAsync.mockResolvedValue(response);
 
-  expect(await locationService.getPermissionStatus()).toBe("denied");
+  expect(await locationService.getPermissionStatus()).toBe(expectedStatus);
   expect(location.requestForegroundPermissionsAsync).not.toHaveBeenCalled();
 });
 

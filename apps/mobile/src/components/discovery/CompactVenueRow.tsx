@@ -1,10 +1,9 @@
-import { formatDistance } from "@decivino/common";
 import type { VenueSummary } from "@decivino/validators";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { VenuePhoto } from "@/components/venue/VenuePhoto";
-import { useLanguage } from "@/stores/preferences-store";
+import { useDistanceLabel } from "@/hooks/discovery/use-distance-label";
 import { SuggestionRow } from "./SuggestionRow";
 
 type CompactVenueRowProps = {
@@ -14,7 +13,7 @@ type CompactVenueRowProps = {
 };
 
 export function CompactVenueRow({ venue, distanceKm, onOpen }: CompactVenueRowProps): ReactElement {
-  const language = useLanguage();
+  const formatDistanceLabel = useDistanceLabel();
 
   return (
     <SuggestionRow
@@ -22,7 +21,7 @@ export function CompactVenueRow({ venue, distanceKm, onOpen }: CompactVenueRowPr
       title={venue.name}
       titleVariant="titleMedium"
       description={venue.address}
-      trailingText={distanceKm === undefined ? undefined : formatDistance(distanceKm, language)}
+      note={distanceKm === undefined ? undefined : formatDistanceLabel(distanceKm)}
       onPress={() => {
         onOpen?.(venue.id);
         router.push(`/venue/${venue.id}`);

@@ -1,27 +1,31 @@
 import { addDays, type LocalDateTime } from "@decivino/common";
+import { parseTimeOfDay } from "@decivino/validators";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ActionButton } from "@/components/kit/controls/ActionButton";
 import { SecondaryText } from "@/components/kit/primitives/SecondaryText";
 import { BottomSheet } from "@/components/kit/sheets/BottomSheet";
-import { useCurrentMinute } from "@/hooks/use-current-minute";
-import { getDeviceDate } from "@/lib/time/device-time";
+import { addMinutes, isEarlier } from "@/lib/discovery/open-filter";
 import { setOpenFilter } from "@/stores/search-store";
 import { DayPicker } from "./DayPicker";
-import { TimeStepper } from "./TimeStepper";
+import { STEP_MINUTES, TimeStepper } from "./TimeStepper";
 
-const DEFAULT_HOUR = 19;
+const DEFAULT_TIME = "19:00";
 
-type OpenAtSheetProps = { plannedTime: LocalDateTime | null; onDismiss: () => void };
+type OpenAtSheetProps = {
+  /** The current date and time at the search centre. */
+  now: LocalDateTime;
+  plannedTime: LocalDateTime | null;
+  onDismiss: () => void;
+};
 
-export function OpenAtSheet({ plannedTime, onDismiss }: OpenAtSheetProps): ReactElement {
+export function OpenAtSheet({ now, plannedTime, onDismiss }: OpenAtSheetProps): ReactElement {
   const { t } = useTranslation();
-  const now = useCurrentMinute();
-  const today = getDeviceDate(now);
-  const defaultDate = now.getHours() < DEFAULT_HOUR ? today : addDays(today, 1);
-  const [draft, setDraft] = useState(
-    plannedTime ?? { date: defaultDate, time: `${DEFAULT_HOUR}:00` },
+  const [selection, setSelection] = useState(
+    plannedTime ?? { date: addDays(now.date, now.time < DEFAULT_TIME ? 0 : 1), time: DEFAULT_TIME },
   );
+  const minValue = addMinutes(now, STEP_MINUTES - (parseTimeOfDay(now.time) % STEP_MINUTES));
+  const draft = isEarlier(selection, minValue) ? minValue : selection;
 
   function applyFilter(openFilter: LocalDateTime | null): void {
     setOpenFilter(openFilter);
@@ -46,11 +50,11 @@ export function OpenAtSheet({ plannedTime, onDismiss }: OpenAtSheetProps): React
       }
     >
       <DayPicker
-        today={today}
+        today={now.date}
         selectedDate={draft.date}
-        onSelect={(date) => setDraft({ ...draft, date })}
+        onSelect={(date) => setSelection({ ...draft, date })}
       />
-      <TimeStepper value={draft} minDate={today} onChange={setDraft} />
+      <TimeStepper value={draft} minValue={minValue} onChange={setSelection} />
       <SecondaryText variant="bodySmall">{t("discovery.filter.localTimeHint")}</SecondaryText>
     </BottomSheet>
   );

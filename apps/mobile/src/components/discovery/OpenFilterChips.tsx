@@ -1,7 +1,10 @@
-import { capitalizeFirstLetter, formatLocalDate } from "@decivino/common";
-import { useState, type ReactElement } from "react";
+import { capitalizeFirstLetter, formatLocalDate, getLocalDateTime } from "@decivino/common";
+import { useEffect, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ToggleChip } from "@/components/kit/controls/ToggleChip";
+import { useSearchTimeZone } from "@/hooks/discovery/use-search-time-zone";
+import { useCurrentMinute } from "@/hooks/use-current-minute";
+import { isEarlier } from "@/lib/discovery/open-filter";
 import { useLanguage } from "@/stores/preferences-store";
 import { setOpenFilter, useOpenFilter } from "@/stores/search-store";
 import { OpenAtSheet } from "./OpenAtSheet";
@@ -13,6 +16,12 @@ export function OpenFilterChips(): ReactElement {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const isOpenNow = openFilter === "now";
   const plannedTime = isOpenNow ? null : openFilter;
+  const now = getLocalDateTime(useCurrentMinute(), useSearchTimeZone());
+  const hasPlannedTimePassed = plannedTime !== null && isEarlier(plannedTime, now);
+
+  useEffect(() => {
+    if (hasPlannedTimePassed) setOpenFilter("now");
+  }, [hasPlannedTimePassed]);
 
   return (
     <>
@@ -32,7 +41,7 @@ export function OpenFilterChips(): ReactElement {
         onPress={() => setIsSheetOpen(true)}
       />
       {isSheetOpen && (
-        <OpenAtSheet plannedTime={plannedTime} onDismiss={() => setIsSheetOpen(false)} />
+        <OpenAtSheet now={now} plannedTime={plannedTime} onDismiss={() => setIsSheetOpen(false)} />
       )}
     </>
   );

@@ -35,7 +35,7 @@ export function ResultNotes({ center, results }: ResultNotesProps): ReactElement
       {results.isTruncated && (
         <Tag tone="warning" icon="information-outline" label={t("discovery.truncated")} />
       )}
-      {center.kind === "capital" && (
+      {(center.kind === "capital" || (center.kind === "place" && center.isFallback)) && (
         <Tag tone="warning" icon="crosshairs-off" label={t("discovery.location.unknown")} />
       )}
       {center.kind === "position" && isPositionOutdated && (

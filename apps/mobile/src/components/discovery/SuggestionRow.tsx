@@ -16,7 +16,7 @@ type SuggestionRowProps = {
   title: string;
   titleVariant?: "bodyLarge" | "titleMedium";
   description?: string;
-  trailingText?: string;
+  note?: string;
   onPress: () => void;
 };
 
@@ -25,7 +25,7 @@ export function SuggestionRow({
   title,
   titleVariant = "bodyLarge",
   description,
-  trailingText,
+  note,
   onPress,
 }: SuggestionRowProps): ReactElement {
   const colors = useColors();
@@ -41,7 +41,6 @@ export function SuggestionRow({
           )}
         </View>
       }
-      trailing={trailingText !== undefined && <Text variant="labelMedium">{trailingText}</Text>}
       style={styles.row}
       onPress={onPress}
     >
@@ -53,6 +52,7 @@ export function SuggestionRow({
           {description}
         </SecondaryText>
       )}
+      {note !== undefined && <Text variant="labelMedium">{note}</Text>}
     </PressableRow>
   );
 }

@@ -6,21 +6,24 @@ import { Text } from "react-native-paper";
 import { IconAction } from "@/components/kit/controls/IconAction";
 import { RadioChips } from "@/components/kit/controls/RadioChips";
 import { SurfaceCard } from "@/components/kit/primitives/SurfaceCard";
-import { addMinutes } from "@/lib/discovery/open-filter";
+import { useAnnouncement } from "@/hooks/use-announcement";
+import { addMinutes, isEarlier } from "@/lib/discovery/open-filter";
 import { SPACING } from "@/lib/theme";
 
-const STEP_MINUTES = 30;
+export const STEP_MINUTES = 30;
 const PRESET_TIMES = ["12:00", "17:00", "19:00", "22:00"];
 
 type TimeStepperProps = {
   value: LocalDateTime;
-  minDate: string;
+  minValue: LocalDateTime;
   onChange: (value: LocalDateTime) => void;
 };
 
 /** A step across midnight changes the date too. */
-export function TimeStepper({ value, minDate, onChange }: TimeStepperProps): ReactElement {
+export function TimeStepper({ value, minValue, onChange }: TimeStepperProps): ReactElement {
   const { t } = useTranslation();
+  const presetTimes = PRESET_TIMES.filter((time) => !isEarlier({ ...value, time }, minValue));
+  useAnnouncement(value.time);
 
   return (
     <SurfaceCard isPadded={false} style={styles.card}>
@@ -29,11 +32,13 @@ export function TimeStepper({ value, minDate, onChange }: TimeStepperProps): Rea
           icon="minus"
           label={t("discovery.filter.earlier")}
           onPress={() => onChange(addMinutes(value, -STEP_MINUTES))}
-          disabled={addMinutes(value, -STEP_MINUTES).date < minDate}
+          disabled={isEarlier(addMinutes(value, -STEP_MINUTES), minValue)}
         />
-        <Text variant="headlineLarge" aria-live="polite" style={styles.time}>
-          {value.time}
-        </Text>
+        <View aria-live="polite">
+          <Text variant="headlineLarge" style={styles.time}>
+            {value.time}
+          </Text>
+        </View>
         <IconAction
           icon="plus"
           label={t("discovery.filter.later")}
@@ -43,7 +48,7 @@ export function TimeStepper({ value, minDate, onChange }: TimeStepperProps): Rea
       <RadioChips
         layout="centered"
         label={t("discovery.filter.time")}
-        choices={PRESET_TIMES.map((time) => ({ value: time, label: time }))}
+        choices={presetTimes.map((time) => ({ value: time, label: time }))}
         selectedValue={value.time}
         onSelect={(time) => onChange({ ...value, time })}
       />

@@ -12,7 +12,7 @@ import type { SearchCenter } from "@/lib/discovery/search-area";
 import { formatCenterName } from "@/lib/discovery/search-labels";
 import { SPACING, TOUCH_TARGET_SIZE } from "@/lib/theme";
 import { useLanguage } from "@/stores/preferences-store";
-import { setViewMode } from "@/stores/search-store";
+import { setViewMode, useCenterRevision } from "@/stores/search-store";
 import { EmptyResults } from "./EmptyResults";
 import { FloatingButton } from "./FloatingButton";
 import { NearbyVenueCard } from "./NearbyVenueCard";
@@ -23,14 +23,14 @@ type VenueListProps = { center: SearchCenter; results: NearbyVenueResults; canSh
 export function VenueList({ center, results, canShowMap }: VenueListProps): ReactElement {
   const { t } = useTranslation();
   const centerName = formatCenterName(center, useLanguage(), t);
+  const centerRevision = useCenterRevision();
   const { venues, isLoading, refetch } = results;
   const pullToRefreshProps = usePullToRefresh(refetch);
 
   return (
     <View style={styles.container}>
       <CardList
-        // Another place starts at the top of the list.
-        key={centerName}
+        key={centerRevision}
         data={venues.map((venue) => ({ id: venue.item.id, venue }))}
         renderItem={({ item }) => <NearbyVenueCard {...item.venue} />}
         ListHeaderComponent={

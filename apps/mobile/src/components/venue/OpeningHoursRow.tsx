@@ -40,6 +40,13 @@ export function OpeningHoursRow({ schedule }: OpeningHoursRowProps): ReactElemen
     ({ daysUntilStart }) => isExpanded || daysUntilStart <= CLOSURE_NOTICE_DAYS,
   );
 
+  function formatTodayHours(): string {
+    const intervalsText = formatIntervals(today.intervals, ", ", t);
+    if (today.overnightClosingTime === undefined) return intervalsText;
+    const overnightText = t("venue.hours.until", { time: today.overnightClosingTime });
+    return today.intervals.length === 0 ? overnightText : `${overnightText}, ${intervalsText}`;
+  }
+
   return (
     <View>
       {hours.length === 0 ? (
@@ -52,11 +59,9 @@ export function OpeningHoursRow({ schedule }: OpeningHoursRowProps): ReactElemen
         >
           <MenuRow
             icon="clock-outline"
-            title={t("venue.hours.today", { hours: formatIntervals(today.intervals, ", ", t) })}
+            title={t("venue.hours.today", { hours: formatTodayHours() })}
             description={
-              differsFromDeviceTime(timeZone, currentMinute)
-                ? t("venue.localTime", { timeZone })
-                : undefined
+              differsFromDeviceTime(timeZone, currentMinute) ? t("venue.localTime") : undefined
             }
             trailing={
               <Icon

@@ -1,4 +1,4 @@
-import { calculateOverallRating, formatDistance } from "@decivino/common";
+import { calculateOverallRating } from "@decivino/common";
 import type { VenueSummary } from "@decivino/validators";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
@@ -8,8 +8,8 @@ import { Text, TouchableRipple } from "react-native-paper";
 import { SecondaryText } from "@/components/kit/primitives/SecondaryText";
 import { SurfaceCard } from "@/components/kit/primitives/SurfaceCard";
 import { RatingSummary } from "@/components/rating/RatingSummary";
+import { useDistanceLabel } from "@/hooks/discovery/use-distance-label";
 import { RADIUS, SPACING } from "@/lib/theme";
-import { useLanguage } from "@/stores/preferences-store";
 import { OpenStatusTag } from "./OpenStatusTag";
 import { VenuePhoto } from "./VenuePhoto";
 
@@ -28,7 +28,7 @@ export function VenueCard({
   ...pressableProps
 }: VenueCardProps): ReactElement {
   const { t } = useTranslation();
-  const language = useLanguage();
+  const formatDistanceLabel = useDistanceLabel();
   const wineCountText = t("vocabulary.wineCount", { count: venue.activeWineCount });
 
   return (
@@ -51,7 +51,7 @@ export function VenueCard({
             <SecondaryText variant="bodySmall">
               {distanceKm === undefined
                 ? wineCountText
-                : `${formatDistance(distanceKm, language)} · ${wineCountText}`}
+                : `${formatDistanceLabel(distanceKm)} · ${wineCountText}`}
             </SecondaryText>
             <RatingSummary
               average={venue.ratingAvg && calculateOverallRating(venue.ratingAvg)}

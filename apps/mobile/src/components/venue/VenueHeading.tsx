@@ -19,6 +19,8 @@ export function VenueHeading({ venue }: VenueHeadingProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const userPosition = useUserPosition();
+  const distance =
+    userPosition && formatDistance(calculateDistanceKm(userPosition, venue), language);
 
   return (
     <View style={styles.heading}>
@@ -26,8 +28,8 @@ export function VenueHeading({ venue }: VenueHeadingProps): ReactElement {
         {venue.name}
       </Text>
       <SecondaryText selectable>
-        {userPosition
-          ? `${venue.address} · ${formatDistance(calculateDistanceKm(userPosition, venue), language)}`
+        {distance
+          ? `${venue.address} · ${t("discovery.distanceFrom.position", { distance })}`
           : venue.address}
       </SecondaryText>
       <View style={styles.tags}>

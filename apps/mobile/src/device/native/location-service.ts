@@ -18,7 +18,13 @@ async function readPosition(): Promise<Location.LocationObject | null> {
 }
 
 export const locationService: LocationService = {
-  getPermissionStatus: async () => (await Location.getForegroundPermissionsAsync()).status,
+  async getPermissionStatus() {
+    const { granted, canAskAgain } = await Location.getForegroundPermissionsAsync();
+    if (granted) return "granted";
+    // Android reports an expired "Only this time" grant with the status `denied`.
+    return canAskAgain ? "undetermined" : "denied";
+  },
+
   requestPermission: async () => (await Location.requestForegroundPermissionsAsync()).status,
 
   async getPosition() {

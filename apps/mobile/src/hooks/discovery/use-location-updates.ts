@@ -5,12 +5,12 @@ import { centerOnUser, refreshUserPosition } from "@/runtime/user-location";
 
 /** Locates the user at mount and on each return to the foreground. */
 export function useLocationUpdates(): void {
-  const { location } = useAppRuntime();
+  const runtime = useAppRuntime();
 
   useEffect(() => {
-    void centerOnUser(location);
+    void centerOnUser(runtime);
     return focusManager.subscribe((isFocused) => {
-      if (isFocused) void refreshUserPosition(location);
+      if (isFocused) void refreshUserPosition(runtime);
     });
-  }, [location]);
+  }, [runtime]);
 }

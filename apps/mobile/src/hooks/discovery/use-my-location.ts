@@ -10,7 +10,7 @@ type MyLocation = { isLocating: boolean; requestLocation: () => void };
 /** The user's own request to be located: it may ask for permission, and it explains a failure. */
 export function useMyLocation(): MyLocation {
   const { t } = useTranslation();
-  const { location } = useAppRuntime();
+  const { location, backendClient } = useAppRuntime();
   const { openSettings } = useLinkActions();
   const [isLocating, setIsLocating] = useState(false);
 
@@ -18,7 +18,7 @@ export function useMyLocation(): MyLocation {
     if ((await location.getPermissionStatus()) === "undetermined")
       await location.requestPermission();
 
-    const outcome = await centerOnUser(location);
+    const outcome = await centerOnUser({ location, backendClient });
     if (outcome === "located") return;
 
     showToast(

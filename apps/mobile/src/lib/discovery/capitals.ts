@@ -262,11 +262,17 @@ function resolveCountry(regionCode: string | null, language: Language): Country 
     : COUNTRY_BY_LANGUAGE[language];
 }
 
-/** Returns the capital of `regionCode`, or that of `language` when the region is unknown. */
-export function getCapitalCenter(regionCode: string | null, language: Language): SearchCenter {
-  const country = resolveCountry(regionCode, language);
-  const [lat, lng] = CAPITALS_BY_COUNTRY[country];
-  return { kind: "capital", country, lat, lng };
+/** Returns the capitals of `regionCode`, of `language` and of the other languages, in that order. */
+export function listCapitalCenters(regionCode: string | null, language: Language): SearchCenter[] {
+  const countries = new Set([
+    resolveCountry(regionCode, language),
+    COUNTRY_BY_LANGUAGE[language],
+    ...Object.values(COUNTRY_BY_LANGUAGE),
+  ]);
+  return [...countries].map((country) => {
+    const [lat, lng] = CAPITALS_BY_COUNTRY[country];
+    return { kind: "capital", country, lat, lng };
+  });
 }
 
 export function getCapitalName(country: string, language: Language): string {

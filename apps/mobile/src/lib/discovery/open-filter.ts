@@ -37,3 +37,7 @@ export function addMinutes(dateTime: LocalDateTime, minuteCount: number): LocalD
   const epochMs = resolveLocalDateTime(dateTime, "UTC").getTime();
   return getLocalDateTime(new Date(epochMs + minuteCount * MILLISECONDS_PER_MINUTE), "UTC");
 }
+
+export function isEarlier(left: LocalDateTime, right: LocalDateTime): boolean {
+  return left.date + left.time < right.date + right.time;
+}

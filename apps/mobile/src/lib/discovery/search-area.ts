@@ -14,12 +14,17 @@ const ROUNDING_MARGIN_KM = 0.1;
 
 export const searchCenterSchema = z.discriminatedUnion("kind", [
   coordinatesSchema.extend({ kind: z.literal(["position", "mapArea"]) }),
-  coordinatesSchema.extend({ kind: z.literal("place"), name: z.string() }),
+  coordinatesSchema.extend({
+    kind: z.literal("place"),
+    name: z.string(),
+    /** The app chose this place because it may not read the position. */
+    isFallback: z.boolean().optional(),
+  }),
   coordinatesSchema.extend({ kind: z.literal("capital"), country: z.string() }),
 ]);
 export type SearchCenter = z.output<typeof searchCenterSchema>;
 
-export function createPlaceCenter({ name, lat, lng }: Place): SearchCenter {
+export function createPlaceCenter({ name, lat, lng }: Place): SearchCenter & { kind: "place" } {
   return { kind: "place", name, lat, lng };
 }
 

@@ -14,7 +14,8 @@ export default function VenuesScreen(): ReactElement {
   return (
     <View style={styles.fill}>
       <PlaceSearch isOpen={isSearchOpen} onOpenChange={setIsSearchOpen} />
-      <View aria-hidden={isSearchOpen} style={[styles.fill, { paddingTop }]}>
+      {/* A view that is flattened while visible would reparent, and so detach, the native map. */}
+      <View collapsable={false} aria-hidden={isSearchOpen} style={[styles.fill, { paddingTop }]}>
         {center ? <VenueResults center={center} /> : <LocatingSkeleton />}
       </View>
     </View>

@@ -8,6 +8,8 @@ import { ClusterMarker } from "./ClusterMarker";
 import { PinMarker } from "./PinMarker";
 
 const CAMERA_ANIMATION_MS = 350;
+/** Apple Maps also reports a tap on a marker as a map press, once it has ruled out a double tap. */
+const MAP_PRESS_DELAY_MS = 600;
 const SEARCH_AREA_ALPHA_HEX = "0F";
 
 function convertToNativeRegion({ lat, lng, latDelta, lngDelta }: MapRegion): Region {
@@ -35,6 +37,7 @@ export function NativeMapView({
   onRegionChange,
 }: MapViewProps): ReactElement {
   const mapRef = useRef<MapView>(null);
+  const markerPressTimeRef = useRef(0);
   // Google Maps reads `userInterfaceStyle` only at mount.
   const mapKey = Platform.OS === "android" ? colorScheme : Platform.OS;
   const [readyMapKey, setReadyMapKey] = useState<string>();
@@ -47,6 +50,11 @@ export function NativeMapView({
   useEffect(() => {
     if (canMoveCamera) mapRef.current?.animateToRegion(convertToNativeRegion(camera), animationMs);
   }, [animationMs, camera, canMoveCamera]);
+
+  function reportMarkerPress(markerId: string): void {
+    markerPressTimeRef.current = Date.now();
+    onMarkerPress?.(markerId);
+  }
 
   return (
     <MapView
@@ -70,7 +78,8 @@ export function NativeMapView({
       onRegionChangeComplete={(region) => onRegionChange?.(convertFromNativeRegion(region))}
       onPress={({ nativeEvent: { action, coordinate } }) => {
         // A marker's press event bubbles up to the map.
-        if (action !== "marker-press")
+        if (action === "marker-press") return;
+        if (Date.now() - markerPressTimeRef.current > MAP_PRESS_DELAY_MS)
           onMapPress?.({ lat: coordinate.latitude, lng: coordinate.longitude });
       }}
       // Google Maps reports a press on one of its own labels separately.
@@ -96,7 +105,7 @@ export function NativeMapView({
             key={key}
             {...marker}
             colorScheme={colorScheme}
-            onMarkerPress={onMarkerPress}
+            onMarkerPress={reportMarkerPress}
           />
         );
       })}
