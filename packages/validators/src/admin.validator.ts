@@ -110,7 +110,11 @@ export const moderateRatingSchema = z
 export type ModerateRatingRequest = z.input<typeof moderateRatingSchema>;
 export type ModerateRatingInput = z.output<typeof moderateRatingSchema>;
 
-/** `rating` is set when the target is a rating or a reply. */
-const adminReportSchema = openReportSchema.extend({ rating: adminRatingSchema.nullable() });
+const adminReportSchema = openReportSchema.extend({
+  /** Set when the target is a rating or a reply. */
+  rating: adminRatingSchema.nullable(),
+  /** The first few of the `reportCount` reporters. */
+  reporters: z.array(adminUserSchema),
+});
 export type AdminReport = z.output<typeof adminReportSchema>;
 export const adminReportPageSchema = createPageSchema(adminReportSchema);

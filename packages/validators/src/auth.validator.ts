@@ -20,3 +20,8 @@ export type VerifyCodeInput = z.output<typeof verifyCodeSchema>;
 
 export const sessionSchema = z.object({ token: z.string(), user: userSchema });
 export type Session = z.output<typeof sessionSchema>;
+
+export const revokeSessionSchema = z.object({
+  /** Identifies a session but cannot authenticate, so the app may store it after sign-out. */
+  tokenDigest: z.string().regex(/^[\da-f]{64}$/, "must be the token's SHA-256 hash in hexadecimal"),
+});

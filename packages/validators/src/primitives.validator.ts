@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { LANGUAGES } from "./constants";
 import { LIMITS } from "./limits";
+import { limitLineBreaks } from "./line-breaks";
 
 /** Identifies a custom issue in `issue.params.reason`, so that a form can translate it. */
 export type ValidationReason =
@@ -47,7 +48,8 @@ export function createMultilineTextSchema(maxLength: number): z.ZodString {
         "invalid_characters",
         "must not contain control characters or unpaired surrogates",
       ),
-    );
+    )
+    .overwrite((text) => limitLineBreaks(text, maxLength));
 }
 
 /** Single-line text: each run of white space becomes one space. */

@@ -6,6 +6,17 @@ import {
   idSchema,
   timestampSchema,
 } from "./primitives.validator";
+import { wineSchema } from "./wines.validator";
+
+/** What tells a rated or reported wine from another of the same name. */
+export const wineSummarySchema = wineSchema.pick({
+  name: true,
+  producer: true,
+  vintage: true,
+  colour: true,
+  sparkling: true,
+});
+export type WineSummary = z.output<typeof wineSummarySchema>;
 
 const starsSchema = z.int().min(1).max(5);
 const criteriaShape = {
@@ -34,6 +45,7 @@ const ratingBaseSchema = z.object({
   userId: idSchema,
   authorName: z.string().nullable(),
   createdAt: timestampSchema,
+  /** Later than `createdAt` once the author has changed the rating. */
   updatedAt: timestampSchema,
 });
 
@@ -45,11 +57,17 @@ export const wineRatingSchema = ratingBaseSchema.extend({
 export type WineRating = z.output<typeof wineRatingSchema>;
 export const wineRatingPageSchema = createPageSchema(wineRatingSchema);
 
+const operatorWineRatingSchema = wineRatingSchema.extend({ wineSummary: wineSummarySchema });
+export type OperatorWineRating = z.output<typeof operatorWineRatingSchema>;
+export const operatorWineRatingPageSchema = createPageSchema(operatorWineRatingSchema);
+
 export const venueRatingSchema = ratingBaseSchema.extend({
   venueId: idSchema,
   ...criteriaShape,
   comment: z.string().nullable(),
   operatorReply: z.string().nullable(),
+  /** The author has changed the rating since the reply was written. */
+  isReplyOutdated: z.boolean().default(false),
 });
 export type VenueRating = z.output<typeof venueRatingSchema>;
 export const venueRatingPageSchema = createPageSchema(venueRatingSchema);
@@ -58,15 +76,18 @@ export const venueRatingPageSchema = createPageSchema(venueRatingSchema);
 const ratingDetailShape = {
   hidden: z.boolean(),
   hiddenReason: z.string().nullable(),
+  /** The author now operates the venue, so the rating is in no public list or average. */
+  isByOperator: z.boolean().default(false),
   venueId: idSchema,
   venueName: z.string(),
-  /** False when the wine is inactive or the venue is not approved; the rating can then only be deleted. */
+  /** False when the wine is inactive or the venue is not approved. */
   isTargetPublic: z.boolean(),
 };
 
 export const wineRatingDetailSchema = wineRatingSchema.extend({
   type: z.literal("wine"),
   wineName: z.string(),
+  wineSummary: wineSummarySchema.nullable().default(null),
   ...ratingDetailShape,
 });
 export type WineRatingDetail = z.output<typeof wineRatingDetailSchema>;

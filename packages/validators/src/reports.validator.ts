@@ -8,6 +8,7 @@ import {
   idSchema,
   timestampSchema,
 } from "./primitives.validator";
+import { wineSummarySchema } from "./ratings.validator";
 
 const ABUSE_REASONS = ["offensive", "spam", "off_topic", "personal_data"] as const;
 
@@ -48,6 +49,7 @@ export const openReportSchema = reportSchema.extend({
   venueId: idSchema,
   venueName: z.string(),
   wineName: z.string().nullable(),
+  wineSummary: wineSummarySchema.nullable(),
 });
 export type OpenReport = z.output<typeof openReportSchema>;
 export const openReportListSchema = createListSchema(openReportSchema);

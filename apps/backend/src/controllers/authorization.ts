@@ -42,6 +42,6 @@ export async function assertOperatorAccess(
   }
 }
 
-export function assertNotSuspended(user: User): void {
+export function assertNotSuspended(user: Pick<User, "suspended">): void {
   if (user.suspended) throw new RequestError("account_suspended", "the account is suspended");
 }

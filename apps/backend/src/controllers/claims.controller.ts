@@ -15,6 +15,7 @@ import { indexById } from "./index-by-id";
 import type { ClaimRecord } from "../models/records";
 import { loadAdminVenues } from "./admin-venues.controller";
 import { createRecordOnce } from "./idempotency";
+import { grantOperatorAccess } from "./operator-access";
 import { correctProposedVenue, saveProposedVenue } from "./proposed-venues";
 import { runUserTransaction } from "./user-transaction";
 import { getPublicVenue, getVenue, lockVenue } from "./venues.controller";
@@ -155,7 +156,7 @@ export function decideClaim(
       const status = isApproved ? "approved" : "hidden";
       await transaction.venues.saveVenues([{ ...venue, status, updatedAt: decidedAt }]);
     }
-    if (isApproved) await transaction.operators.addLink({ userId, venueId, createdAt: decidedAt });
+    if (isApproved) await grantOperatorAccess(transaction, { userId, venueId }, clock.now());
     await transaction.claims.saveClaim({ ...claim, ...decision });
     await transaction.jobs.enqueueJob({ type: "claim_mail", claimId });
     return { ...claim, ...decision, venueName: venue.name };

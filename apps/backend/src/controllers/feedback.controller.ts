@@ -1,5 +1,6 @@
 import { calculateRatingScore } from "@decivino/common";
-import type { VenueFeedback } from "@decivino/validators";
+import type { OperatorWineRating, Page, VenueFeedback } from "@decivino/validators";
+import type { Repositories } from "../data-store/data-store";
 import type { StoreDependencies } from "../dependencies";
 import { indexById } from "./index-by-id";
 import { calculateVenueAverages, formatMonthKey } from "../models/rating-totals.model";
@@ -9,6 +10,7 @@ import { getVenue } from "./venues.controller";
 
 const TREND_MONTH_COUNT = 12;
 const RANKED_WINE_COUNT = 3;
+const MIN_BEST_WINE_AVERAGE = 4;
 const RECENT_RATING_COUNT = 10;
 
 function buildMonthlyTrend(
@@ -24,16 +26,36 @@ function buildMonthlyTrend(
   });
 }
 
-/** Takes the best wines from the upper half of the active rated ones, and the worst from the lower half. */
+/** Ranks the active rated wines; `MIN_BEST_WINE_AVERAGE` divides the best from the worst. */
 function rankWines(wines: WineRecord[]): Pick<VenueFeedback, "bestWines" | "worstWines"> {
   const ratedWines = wines
     .filter((wine) => wine.active && wine.ratingCount > 0)
     .sort((left, right) => calculateRatingScore(right) - calculateRatingScore(left));
-  const middleIndex = Math.ceil(ratedWines.length / 2);
+  const isHighlyRated = ({ ratingAvg }: WineRecord): boolean =>
+    Number(ratingAvg) >= MIN_BEST_WINE_AVERAGE;
   return {
-    bestWines: ratedWines.slice(0, middleIndex).slice(0, RANKED_WINE_COUNT),
-    worstWines: ratedWines.slice(middleIndex).reverse().slice(0, RANKED_WINE_COUNT),
+    bestWines: ratedWines.filter(isHighlyRated).slice(0, RANKED_WINE_COUNT),
+    worstWines: ratedWines
+      .filter((wine) => !isHighlyRated(wine))
+      .reverse()
+      .slice(0, RANKED_WINE_COUNT),
   };
+}
+
+export async function listVenueWineRatings(
+  repositories: Repositories,
+  venueId: string,
+  cursor?: string,
+): Promise<Page<OperatorWineRating>> {
+  const page = await listWineRatings(repositories, { venueId }, cursor);
+  const winesById = indexById(
+    await repositories.wines.listWines(page.items.map(({ wineId }) => wineId)),
+  );
+  const items = page.items.flatMap((rating) => {
+    const wineSummary = winesById.get(rating.wineId);
+    return wineSummary ? { ...rating, wineSummary } : [];
+  });
+  return { ...page, items };
 }
 
 export async function getVenueFeedback(
@@ -42,9 +64,8 @@ export async function getVenueFeedback(
 ): Promise<VenueFeedback> {
   const { ratingTotals } = await getVenue(dataStore, venueId);
   const venueRatings = await listVenueRatings(dataStore, { venueId });
-  const wineRatings = await listWineRatings(dataStore, { venueId });
+  const wineRatings = await listVenueWineRatings(dataStore, venueId);
   const wines = await dataStore.wines.listByVenue(venueId);
-  const winesById = indexById(wines);
   return {
     ratingCount: ratingTotals.count,
     ratingAvg: calculateVenueAverages(ratingTotals),
@@ -52,9 +73,8 @@ export async function getVenueFeedback(
     monthlyTrend: buildMonthlyTrend(ratingTotals, clock.now()),
     ...rankWines(wines),
     recentVenueRatings: venueRatings.items.slice(0, RECENT_RATING_COUNT),
-    recentWineRatings: wineRatings.items.slice(0, RECENT_RATING_COUNT).flatMap((rating) => {
-      const wine = winesById.get(rating.wineId);
-      return wine ? { ...rating, wineName: wine.name } : [];
-    }),
+    recentWineRatings: wineRatings.items
+      .slice(0, RECENT_RATING_COUNT)
+      .map((rating) => ({ ...rating, wineName: rating.wineSummary.name })),
   };
 }

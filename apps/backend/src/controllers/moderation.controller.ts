@@ -7,7 +7,7 @@ import type {
 } from "@decivino/validators";
 import type { StoreDependencies } from "../dependencies";
 import { NotFoundError, RequestError } from "../errors";
-import { loadRatingDetails } from "./rating-details";
+import { getRatingDetails } from "./rating-details";
 import { lockRating, updateRatingTotals } from "./rating-totals";
 
 const RECENT_RATING_WINDOW_MS = 7 * MILLISECONDS_PER_DAY;
@@ -39,13 +39,11 @@ export function moderateRating(
     if (hidden) {
       await transaction.reports.resolveReports({ targetType: "rating", targetId: ratingId });
     }
-
-    const [details] = await loadRatingDetails(transaction, [moderatedRating]);
-    if (!details) throw new NotFoundError("rating", ratingId);
-    return details;
+    return getRatingDetails(transaction, moderatedRating);
   });
 }
 
+/** A suspension also resolves the user's open reports. */
 export async function setUserSuspended(
   { dataStore }: StoreDependencies,
   administratorId: string,
@@ -56,7 +54,10 @@ export async function setUserSuspended(
   if (userId === administratorId) {
     throw new RequestError("forbidden", "an administrator cannot change their own suspension");
   }
-  const user = await dataStore.users.updateUser(userId, { suspended });
-  if (!user) throw new NotFoundError("user", userId);
-  return user;
+  return dataStore.runTransaction(async ({ users, reports }) => {
+    const user = await users.updateUser(userId, { suspended });
+    if (!user) throw new NotFoundError("user", userId);
+    if (suspended) await reports.resolveReports({ userId });
+    return user;
+  });
 }

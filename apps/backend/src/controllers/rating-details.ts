@@ -1,5 +1,6 @@
 import type { AdminRating } from "@decivino/validators";
 import type { Repositories } from "../data-store/data-store";
+import { NotFoundError } from "../errors";
 import { indexById } from "./index-by-id";
 import type { RatingRecord } from "../models/records";
 import { isPublicVenue } from "./venues.controller";
@@ -27,6 +28,15 @@ export async function loadRatingDetails(
     const wine = winesById.get(rating.wineId);
     if (!wine) return [];
     const isTargetPublic = wine.active && isPublicVenue(venue);
-    return { ...rating, ...details, wineName: wine.name, isTargetPublic };
+    return { ...rating, ...details, wineName: wine.name, wineSummary: wine, isTargetPublic };
   });
+}
+
+export async function getRatingDetails(
+  repositories: Repositories,
+  rating: RatingRecord,
+): Promise<AdminRating> {
+  const [details] = await loadRatingDetails(repositories, [rating]);
+  if (!details) throw new NotFoundError("rating", rating.id);
+  return details;
 }

@@ -14,7 +14,7 @@ async function listVisibleRatings(
   filter: RatingFilter,
   cursor: string | undefined,
 ): Promise<Page<RatingRecord & { authorName: string | null }>> {
-  const page = await ratings.listPage({ ...filter, hidden: false }, cursor);
+  const page = await ratings.listPage({ ...filter, hidden: false, isByOperator: false }, cursor);
   const authorsById = indexById(await users.listUsers(page.items.map(({ userId }) => userId)));
   const items = page.items.map((rating) => ({
     ...rating,

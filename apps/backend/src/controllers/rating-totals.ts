@@ -43,7 +43,7 @@ function applyRating(
   rating: RatingRecord,
   weight: RatingWeight,
 ): void {
-  if (rating.hidden) return;
+  if (rating.hidden || rating.isByOperator) return;
   if (rating.type === "wine") {
     const wine = winesById.get(rating.wineId);
     if (!wine) throw new Error(`wine ${rating.wineId} is not locked`);

@@ -1,18 +1,11 @@
 import { randomUUID } from "node:crypto";
-import type {
-  OwnVenueRating,
-  OwnWineRating,
-  RatingDetail,
-  UpsertVenueRatingInput,
-  UpsertWineRatingInput,
-  VenueRatingDetail,
-  WineRatingDetail,
-} from "@decivino/validators";
+import { isDeepStrictEqual } from "node:util";
+import type { OwnVenueRating, OwnWineRating, RatingDetail } from "@decivino/validators";
 import type { Repositories } from "../data-store/data-store";
 import type { StoreDependencies } from "../dependencies";
-import { RequestError } from "../errors";
+import { NotFoundError, RequestError } from "../errors";
 import type { RatingContent, RatingKey, RatingMetadata, RatingRecord } from "../models/records";
-import { loadRatingDetails } from "./rating-details";
+import { getRatingDetails } from "./rating-details";
 import { lockRating, lockRatingTargets, updateRatingTotals } from "./rating-totals";
 import { runUserTransaction } from "./user-transaction";
 import { getPublicVenue } from "./venues.controller";
@@ -21,12 +14,23 @@ import { getPublicWine, getWine } from "./wines.controller";
 /** The wine or the venue that a route's `id` parameter names. */
 type RatedEntity = { type: RatingRecord["type"]; id: string };
 
-export type UpsertOutcome = { isCreated: boolean };
+export type UpsertOutcome = { rating: RatingDetail; isCreated: boolean };
 
-type SavedRating<Content> = RatingMetadata &
-  Content &
-  UpsertOutcome &
-  Pick<RatingDetail, "authorName" | "venueName" | "isTargetPublic">;
+/** An entity that is not public answers like an unknown one, unless the user has rated it. */
+async function findOwnRating(
+  repositories: Repositories,
+  userId: string,
+  { type, id }: RatedEntity,
+): Promise<{ key: RatingKey; rating: RatingRecord | undefined }> {
+  const key =
+    type === "wine"
+      ? { userId, venueId: (await getWine(repositories, id)).venueId, wineId: id }
+      : { userId, venueId: id, wineId: null };
+  const rating = await repositories.ratings.findByKey(key);
+  const getPublicEntity = type === "wine" ? getPublicWine : getPublicVenue;
+  if (!rating) await getPublicEntity(repositories, id);
+  return { key, rating };
+}
 
 async function createRatingMetadata(
   transaction: Repositories,
@@ -41,80 +45,54 @@ async function createRatingMetadata(
     hiddenReason: tombstone?.hiddenReason ?? null,
     operatorReply: null,
     replyAuthorId: null,
+    isReplyOutdated: false,
+    isByOperator: false,
     createdAt,
     updatedAt: createdAt,
   };
 }
 
-function upsertRating<Content extends RatingContent>(
+/** Unchanged content, as in a request that is repeated after a lost response, is not an edit. */
+function applyRatingEdit(
+  rating: RatingRecord,
+  content: RatingContent,
+  updatedAt: string,
+): RatingRecord {
+  const editedRating = { ...rating, ...content };
+  if (isDeepStrictEqual(editedRating, { ...rating })) return rating;
+  return { ...editedRating, updatedAt, isReplyOutdated: rating.operatorReply !== null };
+}
+
+/** `targetId` is the ID of the wine or the venue that `content` rates. */
+export async function upsertRating(
   { dataStore, clock }: StoreDependencies,
   userId: string,
-  venue: { id: string; name: string },
-  content: Content,
-): Promise<SavedRating<Content>> {
-  return runUserTransaction(dataStore, userId, async (transaction, user) => {
+  targetId: string,
+  content: RatingContent,
+): Promise<UpsertOutcome> {
+  const outcome = await runUserTransaction(dataStore, userId, async (transaction) => {
+    const { key } = await findOwnRating(transaction, userId, { type: content.type, id: targetId });
     const operatorLinks = await transaction.operators.listByUser(userId);
-    if (operatorLinks.some((link) => link.venueId === venue.id)) {
-      throw new RequestError("own_venue_rating", `the caller operates venue ${venue.id}`);
+    if (operatorLinks.some((link) => link.venueId === key.venueId)) {
+      throw new RequestError("own_venue_rating", `the caller operates venue ${key.venueId}`);
     }
 
-    const key = { userId, venueId: venue.id, wineId: content.wineId };
     const targets = await lockRatingTargets(transaction, [key]);
+    // The wine can be deleted while this waits for its lock.
+    if (key.wineId && !targets.winesById.has(key.wineId)) throw new NotFoundError("wine", targetId);
     const previousRating = await transaction.ratings.findByKey(key);
-    const updatedAt = clock.now().toISOString();
-    const metadata: RatingMetadata =
-      previousRating ?? (await createRatingMetadata(transaction, key, updatedAt));
-    const rating = { ...metadata, ...content, updatedAt };
+    const now = clock.now().toISOString();
+    const rating = previousRating
+      ? applyRatingEdit(previousRating, content, now)
+      : { ...(await createRatingMetadata(transaction, key, now)), ...content };
     await transaction.ratings.saveRatings([rating]);
     await updateRatingTotals(transaction, targets, {
       removed: previousRating && [previousRating],
       added: [rating],
     });
-    return {
-      ...rating,
-      authorName: user.displayName,
-      venueName: venue.name,
-      isTargetPublic: true,
-      isCreated: !previousRating,
-    };
+    return { rating, isCreated: !previousRating };
   });
-}
-
-export async function upsertWineRating(
-  dependencies: StoreDependencies,
-  userId: string,
-  wineId: string,
-  input: UpsertWineRatingInput,
-): Promise<WineRatingDetail & UpsertOutcome> {
-  const { name, venue } = await getPublicWine(dependencies.dataStore, wineId);
-  const content = { ...input, type: "wine", wineId } as const;
-  return { ...(await upsertRating(dependencies, userId, venue, content)), wineName: name };
-}
-
-export async function upsertVenueRating(
-  dependencies: StoreDependencies,
-  userId: string,
-  venueId: string,
-  input: UpsertVenueRatingInput,
-): Promise<VenueRatingDetail & UpsertOutcome> {
-  const venue = await getPublicVenue(dependencies.dataStore, venueId);
-  return upsertRating(dependencies, userId, venue, { ...input, type: "venue", wineId: null });
-}
-
-/** An entity that is not public answers like an unknown one, unless the user has rated it. */
-async function findOwnRating(
-  repositories: Repositories,
-  userId: string,
-  { type, id }: RatedEntity,
-): Promise<RatingRecord | undefined> {
-  const target =
-    type === "wine"
-      ? { venueId: (await getWine(repositories, id)).venueId, wineId: id }
-      : { venueId: id, wineId: null };
-  const rating = await repositories.ratings.findByKey({ ...target, userId });
-  const getPublicEntity = type === "wine" ? getPublicWine : getPublicVenue;
-  if (!rating) await getPublicEntity(repositories, id);
-  return rating;
+  return { ...outcome, rating: await getRatingDetails(dataStore, outcome.rating) };
 }
 
 async function findOwnRatingDetail(
@@ -122,8 +100,8 @@ async function findOwnRatingDetail(
   userId: string,
   entity: RatedEntity,
 ): Promise<RatingDetail | undefined> {
-  const rating = await findOwnRating(repositories, userId, entity);
-  return rating && (await loadRatingDetails(repositories, [rating]))[0];
+  const { rating } = await findOwnRating(repositories, userId, entity);
+  return rating && getRatingDetails(repositories, rating);
 }
 
 export async function getOwnWineRating(
@@ -150,7 +128,7 @@ export function deleteOwnRating(
   entity: RatedEntity,
 ): Promise<void> {
   return runUserTransaction(dataStore, userId, async (transaction) => {
-    const ownRating = await findOwnRating(transaction, userId, entity);
+    const { rating: ownRating } = await findOwnRating(transaction, userId, entity);
     if (!ownRating) return;
     const { rating, targets } = await lockRating(transaction, ownRating.id);
     await transaction.ratings.deleteRating(rating.id);

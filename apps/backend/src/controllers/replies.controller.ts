@@ -16,7 +16,7 @@ async function saveReply(
   if (rating.type !== "venue" || (rating.hidden && reply.operatorReply !== null)) {
     throw new NotFoundError("venue rating", ratingId);
   }
-  const updatedRating = { ...rating, ...reply };
+  const updatedRating = { ...rating, ...reply, isReplyOutdated: false };
   await transaction.ratings.saveRatings([updatedRating]);
   return updatedRating;
 }

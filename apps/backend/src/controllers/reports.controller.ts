@@ -1,17 +1,18 @@
-import type {
-  AdminReport,
-  CreateReportInput,
-  List,
-  OpenReport,
-  Page,
-  Report,
+import {
+  REPORT_REASONS_BY_TARGET_TYPE,
+  type AdminReport,
+  type CreateReportInput,
+  type List,
+  type OpenReport,
+  type Page,
+  type Report,
 } from "@decivino/validators";
 import type { Repositories } from "../data-store/data-store";
 import type { StoreDependencies } from "../dependencies";
 import { NotFoundError } from "../errors";
 import { indexById } from "./index-by-id";
 import type { ReportGroup } from "../repositories/reports.repository";
-import { isOperatorReport } from "./authorization";
+import { assertNotSuspended, isOperatorReport } from "./authorization";
 import { createRecordOnce } from "./idempotency";
 import { loadRatingDetails } from "./rating-details";
 import { lockRating } from "./rating-totals";
@@ -31,57 +32,61 @@ async function getTargetVenueId(
   const { rating } = await lockRating(transaction, targetId);
   const [details] = await loadRatingDetails(transaction, [rating]);
   const isMissingReply = targetType === "reply" && rating.operatorReply === null;
-  if (rating.hidden || !details?.isTargetPublic || isMissingReply) {
+  if (rating.hidden || rating.isByOperator || !details?.isTargetPublic || isMissingReply) {
     throw new NotFoundError("rating", targetId);
   }
   return rating.venueId;
 }
 
-/** Returns the member's open report with the same target and reason, if there is one. */
+/** Each standard reason of the target type is one kind, and all free text is another. */
+function getReportKind({ targetType, reason }: CreateReportInput): string {
+  const standardReasons: readonly string[] = REPORT_REASONS_BY_TARGET_TYPE[targetType];
+  return `${targetType}:${standardReasons.indexOf(reason)}`;
+}
+
+/** A member has one open report per target and kind; a later one replaces its reason. */
 export function createReport(
   { dataStore, clock }: StoreDependencies,
   userId: string,
   input: CreateReportInput,
 ): Promise<Report> {
-  const { targetType, targetId, reason } = input;
-  return runUserTransaction(dataStore, userId, (transaction) =>
-    createRecordOnce(transaction, {
+  return runUserTransaction(dataStore, userId, (transaction, user) => {
+    // A suspension can commit between the access check and the user's lock.
+    assertNotSuspended(user);
+
+    async function saveOpenReport(newId: string): Promise<Report> {
+      const venueId = await getTargetVenueId(transaction, input);
+      const openReport = (await transaction.reports.listByUser(userId, [input.targetId])).find(
+        (report) => !report.resolved && getReportKind(report) === getReportKind(input),
+      );
+      const { id, createdAt } = openReport ?? { id: newId, createdAt: clock.now().toISOString() };
+      const report = { ...input, id, userId, venueId, resolved: false, createdAt };
+      await transaction.reports.saveReport(report);
+      return report;
+    }
+
+    return createRecordOnce<Report>(transaction, {
       input,
       userId,
-      scope: `report:${targetType}:${targetId}`,
+      scope: `report:${input.targetType}:${input.targetId}`,
       findRecord: transaction.reports.findReport,
-      async createRecord(id) {
-        const venueId = await getTargetVenueId(transaction, input);
-        const earlierReports = await transaction.reports.listByUser(userId, [targetId]);
-        const openReport = earlierReports.find(
-          (report) =>
-            !report.resolved && report.targetType === targetType && report.reason === reason,
-        );
-        if (openReport) return openReport;
-
-        const createdAt = clock.now().toISOString();
-        const report = { ...input, id, userId, venueId, resolved: false, createdAt };
-        await transaction.reports.insertReport(report);
-        return report;
-      },
-      async correctRecord(report) {
-        await transaction.reports.updateReason(report.id, reason);
-        return { ...report, reason };
-      },
-    }),
-  );
+      createRecord: saveOpenReport,
+      correctRecord: ({ id }) => saveOpenReport(id),
+    });
+  });
 }
 
 async function loadTargetNames(
   { venues, wines }: Repositories,
   groups: ReportGroup[],
-): Promise<OpenReport[]> {
+): Promise<(OpenReport & ReportGroup)[]> {
   const venuesById = indexById(await venues.listVenues(groups.map(({ venueId }) => venueId)));
   const winesById = indexById(await wines.listWines(groups.map(({ targetId }) => targetId)));
   return groups.flatMap((group) => {
     const venue = venuesById.get(group.venueId);
     const wine = group.targetType === "wine" ? winesById.get(group.targetId) : undefined;
-    return venue ? { ...group, venueName: venue.name, wineName: wine?.name ?? null } : [];
+    const wineFields = { wineName: wine?.name ?? null, wineSummary: wine ?? null };
+    return venue ? { ...group, ...wineFields, venueName: venue.name } : [];
   });
 }
 
@@ -101,8 +106,12 @@ export async function listAdminReports(
   const reports = await loadTargetNames(dataStore, groups);
   const ratings = await dataStore.ratings.listRatings(groups.map(({ targetId }) => targetId));
   const ratingsById = indexById(await loadRatingDetails(dataStore, ratings));
+  const usersById = indexById(
+    await dataStore.users.listUsers(groups.flatMap(({ reporterIds }) => reporterIds)),
+  );
   const items = reports.map((report) => ({
     ...report,
+    reporters: report.reporterIds.flatMap((id) => usersById.get(id) ?? []),
     rating: isOperatorReport(report) ? null : (ratingsById.get(report.targetId) ?? null),
   }));
   return { items, nextCursor };
@@ -115,5 +124,6 @@ export async function resolveReportGroup(
 ): Promise<void> {
   const report = await dataStore.reports.findReport(reportId);
   if (!report) throw new NotFoundError("report", reportId);
-  if (!report.resolved) await dataStore.reports.resolveReports(report);
+  const { targetType, targetId, reason, resolved } = report;
+  if (!resolved) await dataStore.reports.resolveReports({ targetType, targetId, reason });
 }

@@ -8,6 +8,7 @@ import * as addSubmittedVenue from "./006_add_submitted_venue";
 import * as indexVenueNames from "./007_index_venue_names";
 import * as addCatalogColumns from "./008_add_catalog_columns";
 import * as addInputHash from "./014_add_input_hash";
+import * as addRatingFlags from "./015_add_rating_flags";
 
 /** Imported statically so that the bundled build contains them. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -20,4 +21,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   "007_index_venue_names": indexVenueNames,
   "008_add_catalog_columns": addCatalogColumns,
   "014_add_input_hash": addInputHash,
+  "015_add_rating_flags": addRatingFlags,
 };

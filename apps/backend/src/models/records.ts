@@ -85,8 +85,10 @@ export type RatingMetadata = {
   hiddenReason: string | null;
   operatorReply: string | null;
   replyAuthorId: string | null;
+  isReplyOutdated: boolean;
+  isByOperator: boolean;
   createdAt: string;
-  /** When the author last saved it; moderation and replies leave it unchanged. */
+  /** When the author last changed it; moderation and replies leave it unchanged. */
   updatedAt: string;
 };
 

@@ -7,7 +7,7 @@ import { matchAnyValue } from "./conditions";
 import { selectChronologicalPage } from "./pagination";
 
 export type RatingFilter = Partial<
-  Pick<RatingRecord, "type" | "userId" | "venueId" | "wineId" | "hidden">
+  Pick<RatingRecord, "type" | "userId" | "venueId" | "wineId" | "hidden" | "isByOperator">
 > & {
   /** Omits the ratings that this user has reported and those whose author they have blocked. */
   viewerId?: string;
@@ -39,6 +39,8 @@ const MUTABLE_COLUMNS = [
   "comment",
   "operatorReply",
   "replyAuthorId",
+  "isReplyOutdated",
+  "isByOperator",
   "hidden",
   "hiddenReason",
   "updatedAt",

@@ -6,9 +6,17 @@ import { matchAnyValue } from "./conditions";
 import { selectChronologicalPage } from "./pagination";
 
 /** The oldest of the open reports that share a target and a reason. */
-export type ReportGroup = ReportRecord & { reportCount: number };
+export type ReportGroup = ReportRecord & {
+  reportCount: number;
+  /** The first `MAX_LISTED_REPORTERS` reporters. */
+  reporterIds: string[];
+};
 
-type ReportFilter = Pick<Report, "targetType" | "targetId"> & Partial<Pick<Report, "reason">>;
+export const MAX_LISTED_REPORTERS = 5;
+
+type ReportFilter =
+  | (Pick<Report, "targetType" | "targetId"> & Partial<Pick<Report, "reason">>)
+  | Pick<ReportRecord, "userId">;
 
 export type ReportRepository = {
   findReport: (reportId: string) => Promise<ReportRecord | undefined>;
@@ -19,8 +27,7 @@ export type ReportRepository = {
   /** Oldest first. */
   listGroupPage: (cursor: string | undefined) => Promise<Page<ReportGroup>>;
   countGroups: () => Promise<number>;
-  insertReport: (report: ReportRecord) => Promise<void>;
-  updateReason: (reportId: string, reason: string) => Promise<void>;
+  saveReport: (report: ReportRecord) => Promise<void>;
   resolveReports: (filter: ReportFilter) => Promise<void>;
 };
 
@@ -36,12 +43,19 @@ const IS_OLDEST_OF_OPEN_GROUP = sql<boolean>`
       and (sibling."createdAt", sibling.id) < (reports."createdAt", reports.id)
   )`;
 
+const REPORTER_IDS = sql<string[]>`
+  array(
+    select sibling."userId" from ${OPEN_GROUP_MEMBERS}
+    order by sibling."createdAt", sibling.id limit ${sql.lit(MAX_LISTED_REPORTERS)}
+  )`;
+
 export function createReportRepository(database: Database): ReportRepository {
   const reports = database.selectFrom("reports");
   const selectGroups = (): SelectQueryBuilder<Tables, "reports", ReportGroup> =>
     reports
       .selectAll()
       .select(sql<number>`(select count(*) from ${OPEN_GROUP_MEMBERS})`.as("reportCount"))
+      .select(REPORTER_IDS.as("reporterIds"))
       .where(IS_OLDEST_OF_OPEN_GROUP);
 
   return {
@@ -69,19 +83,19 @@ export function createReportRepository(database: Database): ReportRepository {
       return count;
     },
 
-    async insertReport(report) {
-      await database.insertInto("reports").values(report).execute();
+    async saveReport(report) {
+      await database
+        .insertInto("reports")
+        .values(report)
+        .onConflict((conflict) => conflict.column("id").doUpdateSet(report))
+        .execute();
     },
 
-    async updateReason(reportId, reason) {
-      await database.updateTable("reports").set({ reason }).where("id", "=", reportId).execute();
-    },
-
-    async resolveReports({ targetType, targetId, reason }) {
+    async resolveReports(filter) {
       await database
         .updateTable("reports")
         .set({ resolved: true })
-        .where((builder) => builder.and({ targetType, targetId, reason, resolved: false }))
+        .where((builder) => builder.and({ ...filter, resolved: false }))
         .execute();
     },
   };

@@ -10,6 +10,7 @@ import {
   moderateRating,
   setUserSuspended,
 } from "../controllers/moderation.controller";
+import { endOperatorAccess } from "../controllers/operator-access";
 import { listRatingDetails } from "../controllers/rating-lists.controller";
 import { defineRoute } from "./define-route";
 
@@ -28,7 +29,10 @@ export const adminRoutes = [
     setVenueStatus(dependencies, params.id, body.status),
   ),
   defineRoute(API.admin.removeOperator, ({ dataStore }, { params }) =>
-    dataStore.operators.removeLink(params.userId, params.id),
+    dataStore.runTransaction(async (transaction) => {
+      await transaction.users.lockUser(params.userId);
+      await endOperatorAccess(transaction, { userId: params.userId, venueId: params.id });
+    }),
   ),
   defineRoute(API.admin.listRatings, ({ dataStore }, { query: { cursor, ...filter } }) =>
     listRatingDetails(dataStore, filter, cursor),

@@ -1,4 +1,5 @@
 import { API } from "@decivino/common";
+import { revokeSessionByDigest } from "../controllers/session-revocation";
 import { revokeSession } from "../controllers/sessions.controller";
 import { requestSignInCode, verifySignInCode } from "../controllers/sign-in.controller";
 import { getClientAddress } from "../http/client-address";
@@ -10,6 +11,9 @@ export const authRoutes = [
   ),
   defineRoute(API.auth.verifyCode, (dependencies, { context, body }) =>
     verifySignInCode(dependencies, body, getClientAddress(context, dependencies.config)),
+  ),
+  defineRoute(API.auth.revokeSession, (dependencies, { body }) =>
+    revokeSessionByDigest(dependencies, body.tokenDigest),
   ),
   defineRoute(API.auth.signOut, (dependencies, { session }) =>
     revokeSession(dependencies, session),

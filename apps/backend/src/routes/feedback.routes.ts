@@ -1,5 +1,5 @@
 import { API } from "@decivino/common";
-import { getVenueFeedback } from "../controllers/feedback.controller";
+import { getVenueFeedback, listVenueWineRatings } from "../controllers/feedback.controller";
 import { listVenueRatings } from "../controllers/rating-lists.controller";
 import { deleteReply, upsertReply } from "../controllers/replies.controller";
 import { defineRoute } from "./define-route";
@@ -10,6 +10,9 @@ export const feedbackRoutes = [
   ),
   defineRoute(API.operator.listRatings, ({ dataStore }, { params, query }) =>
     listVenueRatings(dataStore, { venueId: params.id }, query.cursor),
+  ),
+  defineRoute(API.operator.listWineRatings, ({ dataStore }, { params, query }) =>
+    listVenueWineRatings(dataStore, params.id, query.cursor),
   ),
   defineRoute(API.operator.upsertReply, (dependencies, { session, params, body }) =>
     upsertReply(dependencies, session.user.id, params.id, body.reply),

@@ -1,6 +1,5 @@
 import { API } from "@decivino/common";
-import { venueRatingDetailSchema, wineRatingDetailSchema } from "@decivino/validators";
-import type { z } from "zod";
+import { ratingDetailSchema } from "@decivino/validators";
 import {
   listPublicVenueRatings,
   listPublicWineRatings,
@@ -9,21 +8,16 @@ import {
   deleteOwnRating,
   getOwnVenueRating,
   getOwnWineRating,
-  upsertVenueRating,
-  upsertWineRating,
+  upsertRating,
   type UpsertOutcome,
 } from "../controllers/ratings.controller";
 import type { AppContext } from "../http/app-context";
 import { createJsonResponse } from "../http/responses";
 import { defineRoute } from "./define-route";
 
-function createUpsertResponse(
-  context: AppContext,
-  schema: z.ZodType,
-  rating: UpsertOutcome,
-): Response {
-  const status = rating.isCreated ? 201 : 200;
-  return createJsonResponse(context, JSON.stringify(schema.parse(rating)), { status });
+function createUpsertResponse(context: AppContext, { rating, isCreated }: UpsertOutcome): Response {
+  const status = isCreated ? 201 : 200;
+  return createJsonResponse(context, JSON.stringify(ratingDetailSchema.parse(rating)), { status });
 }
 
 export const ratingRoutes = [
@@ -34,8 +28,9 @@ export const ratingRoutes = [
     getOwnWineRating(dependencies, session.user.id, params.id),
   ),
   defineRoute(API.wines.upsertRating, async (dependencies, { context, session, params, body }) => {
-    const rating = await upsertWineRating(dependencies, session.user.id, params.id, body);
-    return createUpsertResponse(context, wineRatingDetailSchema, rating);
+    const content = { ...body, type: "wine", wineId: params.id } as const;
+    const outcome = await upsertRating(dependencies, session.user.id, params.id, content);
+    return createUpsertResponse(context, outcome);
   }),
   defineRoute(API.wines.deleteRating, (dependencies, { session, params }) =>
     deleteOwnRating(dependencies, session.user.id, { type: "wine", id: params.id }),
@@ -47,8 +42,9 @@ export const ratingRoutes = [
     getOwnVenueRating(dependencies, session.user.id, params.id),
   ),
   defineRoute(API.venues.upsertRating, async (dependencies, { context, session, params, body }) => {
-    const rating = await upsertVenueRating(dependencies, session.user.id, params.id, body);
-    return createUpsertResponse(context, venueRatingDetailSchema, rating);
+    const content = { ...body, type: "venue", wineId: null } as const;
+    const outcome = await upsertRating(dependencies, session.user.id, params.id, content);
+    return createUpsertResponse(context, outcome);
   }),
   defineRoute(API.venues.deleteRating, (dependencies, { session, params }) =>
     deleteOwnRating(dependencies, session.user.id, { type: "venue", id: params.id }),

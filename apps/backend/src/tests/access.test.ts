@@ -122,6 +122,7 @@ it("opens only the listed routes to guests", () => {
     "GET /wines/{id}/ratings",
     "POST /account-deletion",
     "POST /auth/request",
+    "POST /auth/revoke",
     "POST /auth/verify",
   ]);
 });

@@ -138,7 +138,7 @@ describe.each(STORES)("moderation on $storeName", ({ it }) => {
       reason: "wrong_hours",
     });
     expect((await owner.operator.listReports(venueId)).items).toMatchObject([
-      { ...report, reportCount: 2, wineName: wine.name },
+      { ...report, reportCount: 2, wineName: wine.name, wineSummary: { vintage: wine.vintage } },
       hoursGroup,
     ]);
     expect(await moderator.admin.getCounts()).toMatchObject({ openReportCount: 2 });
@@ -149,6 +149,31 @@ describe.each(STORES)("moderation on $storeName", ({ it }) => {
     expect((await moderator.admin.listReports()).items).toMatchObject([
       hoursGroup,
       { ...laterReport, reportCount: 1 },
+    ]);
+  });
+
+  it("keeps one open report per member, target and kind, and resolves them on suspension", async ({
+    backend,
+  }) => {
+    const { venueId, author, owner, reader, moderator } = await createAnsweredRating(backend);
+    const target = { targetType: "venue", targetId: venueId } as const;
+    for (const reason of ["First", "spam", "Last"]) {
+      const id = randomUUID();
+      await reader.reports.createReport({ ...target, id, reason: "closed_permanently" });
+      await reader.reports.createReport({ ...target, id, reason });
+    }
+    await author.reports.createReport({ ...target, reason: "closed_permanently" });
+
+    expect((await moderator.admin.listReports()).items).toMatchObject([
+      { reason: "Last", reporters: [{ email: reader.email }] },
+      { reason: "closed_permanently", reporters: [{ id: reader.userId }, { id: author.userId }] },
+    ]);
+    const operatorResponse = await owner.sendRequest(`/operator/venues/${venueId}/reports`);
+    expect(await operatorResponse.text()).not.toContain(reader.userId);
+
+    await moderator.admin.setUserSuspended(reader.userId, { suspended: true });
+    expect((await moderator.admin.listReports()).items).toMatchObject([
+      { reportCount: 1, reporters: [{ id: author.userId }] },
     ]);
   });
 

@@ -2,9 +2,10 @@ import type { BlockRepository } from "@decivino/backend/repositories/blocks.repo
 import type { ClaimRepository } from "@decivino/backend/repositories/claims.repository";
 import { getChronologicalKey } from "@decivino/backend/repositories/pagination";
 import type { RatingRepository } from "@decivino/backend/repositories/ratings.repository";
-import type {
-  ReportGroup,
-  ReportRepository,
+import {
+  MAX_LISTED_REPORTERS,
+  type ReportGroup,
+  type ReportRepository,
 } from "@decivino/backend/repositories/reports.repository";
 import { createAsyncRepository } from "./async-repository";
 import { paginateChronologically, sortRows } from "./memory-pagination";
@@ -56,8 +57,9 @@ export function createReportRepository(openTable: OpenTable): ReportRepository {
     const groupsByKey = new Map<string, ReportGroup>();
     for (const report of sortRows(openReports, getChronologicalKey)) {
       const key = [report.targetType, report.targetId, report.reason].join();
-      const group = groupsByKey.get(key) ?? { ...report, reportCount: 0 };
-      groupsByKey.set(key, { ...group, reportCount: group.reportCount + 1 });
+      const group = groupsByKey.get(key) ?? { ...report, reportCount: 0, reporterIds: [] };
+      const reporterIds = [...group.reporterIds, report.userId].slice(0, MAX_LISTED_REPORTERS);
+      groupsByKey.set(key, { ...group, reportCount: group.reportCount + 1, reporterIds });
     }
     return [...groupsByKey.values()];
   }
@@ -68,10 +70,8 @@ export function createReportRepository(openTable: OpenTable): ReportRepository {
     listGroupsByVenue: listGroups,
     listGroupPage: (cursor) => paginateChronologically(listGroups(), "asc", cursor),
     countGroups: () => listGroups().length,
-    insertReport: reports.insertRow,
-    updateReason: (id, reason) => reports.updateRows({ id }, { reason }),
-    resolveReports: ({ targetType, targetId, reason }) =>
-      reports.updateRows({ targetType, targetId, reason }, { resolved: true }),
+    saveReport: (report) => reports.replaceRows({ id: report.id }, report),
+    resolveReports: (filter) => reports.updateRows(filter, { resolved: true }),
   });
 }
 

@@ -59,7 +59,7 @@ export async function seedSampleData({ dataStore, clock }: StoreDependencies): P
       await transaction.claims.saveClaim(claim);
     }
     for (const report of buildReports(venues, users.members, now)) {
-      await transaction.reports.insertReport(report);
+      await transaction.reports.saveReport(report);
     }
   });
 }

@@ -1,4 +1,9 @@
-import { requestCodeSchema, sessionSchema, verifyCodeSchema } from "@decivino/validators";
+import {
+  requestCodeSchema,
+  revokeSessionSchema,
+  sessionSchema,
+  verifyCodeSchema,
+} from "@decivino/validators";
 import type { Resource } from "../endpoint";
 
 export const authResource = {
@@ -22,5 +27,12 @@ export const authResource = {
     path: "/auth/sign-out",
     summary: "Revoke the session",
     access: "member",
+  },
+  revokeSession: {
+    method: "post",
+    path: "/auth/revoke",
+    summary: "Revoke a session and its push token, given the hash of its token",
+    access: "public",
+    body: revokeSessionSchema,
   },
 } as const satisfies Resource;

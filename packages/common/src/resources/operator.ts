@@ -6,6 +6,7 @@ import {
   operatorReplySchema,
   operatorVenueListSchema,
   operatorVenueSchema,
+  operatorWineRatingPageSchema,
   pageQuerySchema,
   updateEventSchema,
   updateVenueSchema,
@@ -117,6 +118,14 @@ export const operatorResource = {
     access: { operatorOf: "venue" },
     query: pageQuerySchema,
     response: venueRatingPageSchema,
+  },
+  listWineRatings: {
+    method: "get",
+    path: "/operator/venues/{id}/wine-ratings",
+    summary: "List the ratings of a venue's active and inactive wines, newest first",
+    access: { operatorOf: "venue" },
+    query: pageQuerySchema,
+    response: operatorWineRatingPageSchema,
   },
   upsertReply: {
     method: "put",

@@ -62,6 +62,8 @@ function buildMetadata(
     hiddenReason: null,
     operatorReply: null,
     replyAuthorId: null,
+    isReplyOutdated: false,
+    isByOperator: false,
     createdAt,
     updatedAt: createdAt,
   };
