@@ -9,6 +9,8 @@ export const LIMITS = {
   emailLength: 254,
   displayNameLength: 40,
   nameLength: 120,
+  designationLength: 60,
+  regionLength: 60,
   addressLength: 200,
   phoneLength: 40,
   websiteLength: 300,

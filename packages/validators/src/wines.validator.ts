@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { CURRENCIES, WINE_COLOURS } from "./constants";
-import { radiusQuerySchema } from "./geography.validator";
+import { countrySchema, radiusQuerySchema } from "./geography.validator";
 import { LIMITS, MAX_VINTAGE, MIN_GLASS_ML, MIN_VINTAGE } from "./limits";
 import {
   countSchema,
@@ -16,6 +16,12 @@ import {
 } from "./primitives.validator";
 import { venueSummarySchema } from "./venues.validator";
 
+export const WINE_SWEETNESS_LEVELS = ["dry", "medium_dry", "medium_sweet", "sweet"] as const;
+export type WineSweetness = (typeof WINE_SWEETNESS_LEVELS)[number];
+
+export const WINE_TAGS = ["natural", "organic", "alcohol_free"] as const;
+export type WineTag = (typeof WINE_TAGS)[number];
+
 export const pourSchema = z.object({
   glassMl: z.int().min(MIN_GLASS_ML).max(LIMITS.glassMl),
   priceMinor: z.int().min(0).max(LIMITS.priceMinor),
@@ -30,6 +36,13 @@ export const wineSchema = z.object({
   vintage: z.int().nullable(),
   colour: z.enum(WINE_COLOURS),
   sparkling: z.boolean(),
+  sweetness: z.enum(WINE_SWEETNESS_LEVELS).nullable().default(null),
+  /** Such as `pozdní sběr`, `DOCG` or `Brut`. Part of the wine's identity, shown with its name. */
+  designation: z.string().default(""),
+  /** ISO 3166 alpha-2. */
+  country: z.string().nullable().default(null),
+  region: z.string().default(""),
+  tags: z.array(z.enum(WINE_TAGS)).default([]),
   ...pourSchema.shape,
   currency: z.enum(CURRENCIES),
   extraPours: z.array(pourSchema),
@@ -63,6 +76,14 @@ export const wineFieldsSchema = z.object({
   vintage: z.int().min(MIN_VINTAGE).max(MAX_VINTAGE).nullable(),
   colour: z.enum(WINE_COLOURS),
   sparkling: z.boolean(),
+  sweetness: z.enum(WINE_SWEETNESS_LEVELS).nullable(),
+  designation: createTextSchema(LIMITS.designationLength),
+  country: countrySchema.nullable(),
+  region: createTextSchema(LIMITS.regionLength),
+  tags: z
+    .array(z.enum(WINE_TAGS))
+    .max(WINE_TAGS.length, { abort: true })
+    .overwrite((tags) => WINE_TAGS.filter((tag) => tags.includes(tag))),
   ...pourSchema.shape,
   currency: z.enum(CURRENCIES),
   extraPours: z.array(pourSchema).max(LIMITS.extraPourCount, { abort: true }),
@@ -88,6 +109,11 @@ export const createWineSchema = wineFieldsSchema
     producer: shape.producer.default(""),
     vintage: shape.vintage.default(null),
     sparkling: shape.sparkling.default(false),
+    sweetness: shape.sweetness.default(null),
+    designation: shape.designation.default(""),
+    country: shape.country.default(null),
+    region: shape.region.default(""),
+    tags: shape.tags.default([]),
     /** Defaults to the currency of the venue's country. */
     currency: createOptionalSchema(shape.currency),
     extraPours: shape.extraPours.default([]),

@@ -68,5 +68,5 @@ export async function updateRatingTotals(
   for (const rating of removed) applyRating(targets, rating, -1);
   for (const rating of added) applyRating(targets, rating, 1);
   await transaction.venues.saveVenues([...targets.venuesById.values()]);
-  await transaction.wines.saveRatingTotals([...targets.winesById.values()]);
+  await transaction.wines.saveWines([...targets.winesById.values()]);
 }

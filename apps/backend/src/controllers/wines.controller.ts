@@ -15,6 +15,7 @@ import type { VenueRecord, WineRecord } from "../models/records";
 import { toVenueSummary } from "../models/venue.model";
 import { createWineRecord } from "../models/wine.model";
 import { createRecordOnce } from "./idempotency";
+import { indexById } from "./index-by-id";
 import { runUserTransaction } from "./user-transaction";
 import { findPublicVenue, lockVenue } from "./venues.controller";
 
@@ -45,7 +46,16 @@ export async function saveWineListChanges(
   changedWines: WineRecord[],
   now: Date,
 ): Promise<VenueRecord> {
-  await transaction.wines.saveWines(changedWines);
+  // Ratings change under the wine's lock, not the venue's, so the caller's totals may be outdated.
+  const lockedWines = indexById(
+    await transaction.wines.lockWines(changedWines.map(({ id }) => id)),
+  );
+  await transaction.wines.saveWines(
+    changedWines.map((wine) => {
+      const { ratingSum, ratingCount, ratingAvg } = lockedWines.get(wine.id) ?? wine;
+      return { ...wine, ratingSum, ratingCount, ratingAvg };
+    }),
+  );
   const { totalCount, activeCount } = await transaction.wines.countByVenue(venue.id);
   if (totalCount > LIMITS.winesPerVenue) {
     throw new RequestError(

@@ -46,6 +46,7 @@ export type DataStore = Repositories & {
   runTransaction: <Result>(
     operation: (transaction: Repositories) => Promise<Result>,
   ) => Promise<Result>;
-  checkConnection: () => Promise<void>;
+  /** Rejects when the database is unavailable or has a migration that this process lacks. */
+  checkHealth: () => Promise<void>;
   close: () => Promise<void>;
 };

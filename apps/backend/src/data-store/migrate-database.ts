@@ -5,6 +5,7 @@ import {
   type ConnectionOptions,
   type ConnectionPool,
 } from "../database/connection-pool";
+import { RequestError } from "../errors";
 import { MIGRATIONS } from "../migrations";
 import { JOB_TYPES } from "../repositories/jobs.repository";
 
@@ -34,5 +35,15 @@ export async function migrateDatabase(options: ConnectionOptions): Promise<void>
     });
   } finally {
     await pool.end();
+  }
+}
+
+/** Rejects once a newer release has migrated the database: this process's statements may fail. */
+export async function checkSchemaVersion(pool: ConnectionPool): Promise<void> {
+  const { rows } = await pool.query("select from kysely_migration where name <> all($1)", [
+    Object.keys(MIGRATIONS),
+  ]);
+  if (rows.length > 0) {
+    throw new RequestError("service_unavailable", "the database schema is newer than this process");
   }
 }

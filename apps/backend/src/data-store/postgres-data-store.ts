@@ -19,7 +19,8 @@ import { createVenueLinkRepository } from "../repositories/venue-links.repositor
 import { createVenueRepository } from "../repositories/venues.repository";
 import { createWineRepository } from "../repositories/wines.repository";
 import type { DataStore, Repositories } from "./data-store";
-import { migrateDatabase } from "./migrate-database";
+import { checkSchemaVersion, migrateDatabase } from "./migrate-database";
+import { maintainDerivedData } from "./rebuild-derived-data";
 import type { Database, Tables } from "../database/tables";
 
 function createRepositories(database: Database, boss: PgBoss): Repositories {
@@ -45,12 +46,18 @@ function createRepositories(database: Database, boss: PgBoss): Repositories {
   };
 }
 
-/** Migrates the database and connects to it. */
+/** Migrates the database, rebuilds its outdated derived data and connects to it. */
 export async function openPostgresDataStore(options: ConnectionOptions): Promise<DataStore> {
   await migrateDatabase(options);
 
   const pool = createConnectionPool(options);
   const database = new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
+  const stopRebuilding = await maintainDerivedData(database, options.logger).catch(
+    async (error: unknown) => {
+      await pool.end();
+      throw error;
+    },
+  );
   const boss = new PgBoss({
     ...JOB_MAINTENANCE_OPTIONS,
     db: { executeSql: pool.query },
@@ -67,10 +74,9 @@ export async function openPostgresDataStore(options: ConnectionOptions): Promise
       database
         .transaction()
         .execute((transaction) => operation(createRepositories(transaction, boss))),
-    async checkConnection() {
-      await pool.query("select 1", []);
-    },
+    checkHealth: () => checkSchemaVersion(pool),
     async close() {
+      stopRebuilding();
       await boss.stop();
       await pool.end();
     },

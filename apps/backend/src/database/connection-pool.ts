@@ -2,6 +2,7 @@ import type { PostgresPoolClient } from "kysely";
 import pg from "pg";
 import type { Logger } from "pino";
 import { RequestError } from "../errors";
+import { SESSION_SETTINGS_SQL } from "./session-settings";
 
 /** With the query timeout, this stays below the app's 10 s request timeout. */
 const DEFAULT_CONNECTION_TIMEOUT_MS = 5000;
@@ -70,6 +71,7 @@ export function createConnectionPool({
     statement_timeout: queryTimeoutMs,
     idle_in_transaction_session_timeout: 2 * queryTimeoutMs,
     types: createTypeParsers(),
+    onConnect: (client): unknown => client.query(SESSION_SETTINGS_SQL),
   });
   // An "error" event without a listener ends the process, and the pool listens only to idle clients.
   pool.on("error", (error) => logger.debug({ error }, "idle database connection removed"));

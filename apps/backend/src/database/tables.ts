@@ -1,5 +1,7 @@
 import type { UpsertVenueRatingInput, UpsertWineRatingInput } from "@decivino/validators";
 import type { GeneratedAlways, Kysely, Nullable } from "kysely";
+import type { DerivedVenueColumns } from "../derived-data/venue-columns";
+import type { DerivedWineColumns } from "../derived-data/wine-columns";
 import type {
   BlockRecord,
   ClaimRecord,
@@ -42,14 +44,9 @@ export type Tables = {
   subscriptions: VenueLinkTable;
   users: UserRecord;
   venueNames: Pick<Tables["venues"], "id" | "status" | "searchName">;
-  venues: VenueRecord & { searchName: string; profileProperties: string };
+  venues: VenueRecord & DerivedVenueColumns;
   venueSummaries: { id: string; summaryJson: string };
-  wines: WineRecord & {
-    searchText: string;
-    grapeMask: string;
-    listingProperties: string;
-    ratingScore: number;
-  };
+  wines: WineRecord & DerivedWineColumns;
 };
 
 /** The connection pool or one transaction. */

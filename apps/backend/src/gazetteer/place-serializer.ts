@@ -16,9 +16,7 @@ export function createPlaceSerializer(index: GazetteerIndex): PlaceSerializer {
   const getProperties = memoizeFunction((placeIndex: number, language: Language): string => {
     const record = getPlaceRecord(index, placeIndex, language);
     const { name, lat, lng, region, country, countryName } = record;
-    const json = serializeProperties({ name, lat, lng, region, country, countryName });
-    // The copy has one byte per character, whereas V8 keeps two for the escaped original.
-    return Buffer.from(json, "latin1").toString("latin1");
+    return serializeProperties({ name, lat, lng, region, country, countryName });
   }, MAX_CACHED_PLACE_COUNT);
 
   return (placeIndexes, language, isFuzzyMatch) => {

@@ -1,5 +1,4 @@
 import { sql, type Kysely } from "kysely";
-import { updateGrapeMasks } from "./update-grape-masks";
 
 export async function up(database: Kysely<unknown>): Promise<void> {
   await sql`
@@ -7,7 +6,6 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     alter table wines add column "grapeMask" bigint not null default 0,
       add column "listingProperties" text;
   `.execute(database);
-  await updateGrapeMasks(database);
 
   const timestampFormat = sql.lit('YYYY-MM-DD"T"HH24:MI:SS.MS"Z"');
   await sql`

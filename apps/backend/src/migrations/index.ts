@@ -7,6 +7,8 @@ import * as createModeration from "./005_create_moderation";
 import * as addSubmittedVenue from "./006_add_submitted_venue";
 import * as indexVenueNames from "./007_index_venue_names";
 import * as addCatalogColumns from "./008_add_catalog_columns";
+import * as versionDerivedData from "./009_version_derived_data";
+import * as addWineAttributes from "./010_add_wine_attributes";
 import * as addInputHash from "./014_add_input_hash";
 import * as addRatingFlags from "./015_add_rating_flags";
 
@@ -20,6 +22,8 @@ export const MIGRATIONS: Record<string, Migration> = {
   "006_add_submitted_venue": addSubmittedVenue,
   "007_index_venue_names": indexVenueNames,
   "008_add_catalog_columns": addCatalogColumns,
+  "009_version_derived_data": versionDerivedData,
+  "010_add_wine_attributes": addWineAttributes,
   "014_add_input_hash": addInputHash,
   "015_add_rating_flags": addRatingFlags,
 };

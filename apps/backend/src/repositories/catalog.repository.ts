@@ -3,6 +3,7 @@ import {
   CURRENCIES,
   idSchema,
   LIMITS,
+  venueEventSchema,
   wineFieldsSchema,
   type NearbyVenues,
   type Page,
@@ -14,12 +15,12 @@ import {
 import { z } from "zod";
 import type { ConnectionPool } from "../database/connection-pool";
 import { encodeGrapeMask } from "../derived-data/grape-mask";
-import { escapeNonAscii, SerializedJson } from "../derived-data/serialized-json";
+import { SerializedJson } from "../derived-data/serialized-json";
+import type { EventRecord } from "../models/records";
 import {
   createWineSearchStatement,
   NEARBY_VENUES_STATEMENT,
   VENUE_DETAIL_STATEMENT,
-  type Statement,
 } from "./catalog.statements";
 import { escapeLikePattern } from "./conditions";
 import { createPage, decodeCursor } from "./pagination";
@@ -56,44 +57,39 @@ export function createWineTermParameters(query: string): [string, string][] {
 }
 
 export function createCatalogRepository(pool: ConnectionPool): CatalogRepository {
-  // Under load V8 allocates pg's row array in the old generation. Unless it is emptied, it keeps
-  // every row alive until a major collection, which then takes a fifth of the CPU time.
-  async function selectRows<Row extends object>(
-    statement: Statement,
-    values: unknown[],
-  ): Promise<Row[]> {
-    return (await pool.query<Row>(statement, values)).rows.splice(0);
-  }
-
   return {
     async listNearbyVenues({ lat, lng, radiusKm }) {
-      const rows = await selectRows<{ summaryJson: string }>(NEARBY_VENUES_STATEMENT, [
+      const { rows } = await pool.query<{ summaryJson: string }>(NEARBY_VENUES_STATEMENT, [
         lat,
         lng,
         radiusKm,
       ]);
-      const items = rows
-        .slice(0, LIMITS.nearbyVenueCount)
-        .map(({ summaryJson }, index) => (index === 0 ? summaryJson : `,${summaryJson}`));
-      // Concatenating the result of `join` would copy the whole response a second time.
+      const items = rows.slice(0, LIMITS.nearbyVenueCount).map((row) => row.summaryJson);
       return new SerializedJson(
-        ['{"items":[', ...items, `],"truncated":${rows.length > items.length}}`].join(""),
+        `{"items":[${items.join()}],"truncated":${rows.length > items.length}}`,
       );
     },
 
     async findVenueDetail(venueId, now) {
-      const [row] = await selectRows<{ properties: string; eventsJson: string }>(
+      const { rows } = await pool.query<{ properties: string; events: EventRecord[] }>(
         VENUE_DETAIL_STATEMENT,
         [venueId, now.toISOString()],
       );
-      if (!row) return undefined;
-      return new SerializedJson(`{${row.properties},"events":${escapeNonAscii(row.eventsJson)}}`);
+      if (!rows[0]) return undefined;
+      const events = rows[0].events.map((event) =>
+        venueEventSchema.parse({
+          ...event,
+          startsAt: new Date(event.startsAt).toISOString(),
+          endsAt: new Date(event.endsAt).toISOString(),
+        }),
+      );
+      return new SerializedJson(`{${rows[0].properties},"events":${JSON.stringify(events)}}`);
     },
 
     async searchWines({ lat, lng, radiusKm, q = "", colour, sparkling, sort, cursor }) {
       const termParameters = createWineTermParameters(q);
       const sortKey = cursor ? decodeCursor(cursor, wineSortKeySchema) : FIRST_PAGE_SORT_KEY;
-      const rows = await selectRows<{ wineJson: string; sortKeyJson: string }>(
+      const { rows } = await pool.query<{ wineJson: string; sortKeyJson: string }>(
         createWineSearchStatement(sort, termParameters.length),
         [lat, lng, radiusKm, colour, sparkling, ...sortKey, ...termParameters.flat()],
       );

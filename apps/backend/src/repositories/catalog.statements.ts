@@ -7,10 +7,6 @@ import { PAGE_SIZE } from "./pagination";
 
 export type Statement = { name?: string; text: string };
 
-function formatTimestampColumn(column: string): string {
-  return `to_char("${column}" at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') as "${column}"`;
-}
-
 // $1 is lat, $2 is lng and $3 is radiusKm. Distances are chord lengths on the unit sphere.
 const CENTER = "(select to_unit_vector($1, $2))";
 const DISTANCE = `("unitVector" <-> ${CENTER})`;
@@ -33,29 +29,20 @@ export const NEARBY_VENUES_STATEMENT: Statement = {
     limit ${LIMITS.nearbyVenueCount + 1}`,
 };
 
-/** The JSON properties of a `Wine`, from a row of `wines`. */
-const WINE_PROPERTIES = `concat("listingProperties",
-  ',"ratingAvg":', coalesce(wines."ratingAvg"::text, 'null'), ',"ratingCount":', "ratingCount")`;
-
 /** $1 is the venue ID and $2 is the current time. */
 export const VENUE_DETAIL_STATEMENT: Statement = {
   name: "venue_detail",
   text: `
     select
       "profileProperties" || ',"wines":[' || array_to_string(array(
-        select '{' || ${WINE_PROPERTIES} || '}' from wines
+        select '{' || "listingProperties" || '}' from wines
         where "venueId" = $1 and active
         order by name, id
       ), ',') || ']' as properties,
       (
-        select coalesce(json_agg(event), '[]')::text from (
-          select id, "venueId", title, description, status,
-            ${formatTimestampColumn("startsAt")}, ${formatTimestampColumn("endsAt")}
-          from events
-          where "venueId" = $1 and "endsAt" > $2
-          order by events."startsAt", id
-        ) event
-      ) as "eventsJson"
+        select coalesce(json_agg(events order by "startsAt", id), '[]') from events
+        where "venueId" = $1 and "endsAt" > $2
+      ) as events
     from venues
     where id = $1 and status = 'approved'`,
 };
@@ -113,7 +100,7 @@ export function createWineSearchStatement(sort: WineSortOrder, wordCount: number
       select
         json_build_array(${SORT_KEY_COLUMNS})::text as "sortKeyJson",
         (
-          select '{' || ${WINE_PROPERTIES} || ',"venue":' || "summaryJson" || '}'
+          select '{' || "listingProperties" || ',"venue":' || "summaryJson" || '}'
           from wines join "venueSummaries" summaries on summaries.id = "venueId"
           where wines.id = page.id
         ) as "wineJson"

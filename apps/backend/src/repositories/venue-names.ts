@@ -1,16 +1,11 @@
-import { normalizeSearchText } from "@decivino/common";
 import { sql, type SelectQueryBuilder } from "kysely";
-import { truncateIndexedText } from "../database/indexed-text";
 import type { Database, Tables } from "../database/tables";
+import { toSearchName } from "../derived-data/venue-columns";
 import { escapeLikePattern } from "./conditions";
 
 // The SQL function `list_name_keys` indexes each word's substrings of these lengths.
 const SHORT_KEY_LENGTH = 3;
 const LONG_KEY_LENGTH = 5;
-
-export function toSearchName(name: string): string {
-  return truncateIndexedText(normalizeSearchText(name));
-}
 
 /** Returns the words of `text`. A short one has a leading space: it matches only a word's start. */
 export function listNameTerms(text: string): string[] {

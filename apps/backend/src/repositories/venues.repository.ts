@@ -9,12 +9,16 @@ import { sql, type RawBuilder, type SelectQueryBuilder } from "kysely";
 import { z } from "zod";
 import type { Database, Tables } from "../database/tables";
 import { createUpsertStatement } from "../database/upsert-rows";
-import { serializeAsciiJson, serializeProperties } from "../derived-data/serialized-json";
+import {
+  DERIVED_VENUE_COLUMNS,
+  deriveSummaryJson,
+  deriveVenueColumns,
+  toSearchName,
+} from "../derived-data/venue-columns";
 import type { VenueRecord } from "../models/records";
-import { toVenueProfile, toVenueSummary } from "../models/venue.model";
 import { escapeLikePattern, matchAnyValue } from "./conditions";
 import { createPage, decodeCursor, PAGE_SIZE } from "./pagination";
-import { selectNameMatches, toSearchName } from "./venue-names";
+import { selectNameMatches } from "./venue-names";
 
 export type VenueRepository = {
   findVenue: (venueId: string) => Promise<VenueRecord | undefined>;
@@ -63,15 +67,11 @@ export const venueNameKeySchema = z.tuple([newVenueSchema.shape.name, idSchema])
 
 /** One statement writes the venues and both derived tables, so no reader sees them differ. */
 function createSaveStatement(venues: VenueRecord[]): RawBuilder<unknown> {
-  const rows = venues.map((venue) => ({
-    ...venue,
-    searchName: toSearchName(venue.name),
-    profileProperties: serializeProperties(toVenueProfile(venue)),
-  }));
+  const rows = venues.map((venue) => ({ ...venue, ...deriveVenueColumns(venue) }));
   const venueUpsert = createUpsertStatement("venues", {
     rows,
     insertOnlyColumns: ["id"],
-    updatedColumns: [...MUTABLE_COLUMNS, "searchName", "profileProperties"],
+    updatedColumns: [...MUTABLE_COLUMNS, ...DERIVED_VENUE_COLUMNS],
   });
   const nameUpsert = createUpsertStatement("venueNames", {
     rows: rows.map(({ id, status, searchName }) => ({ id, status, searchName })),
@@ -79,10 +79,7 @@ function createSaveStatement(venues: VenueRecord[]): RawBuilder<unknown> {
     updatedColumns: ["status", "searchName"],
   });
   const summaryUpsert = createUpsertStatement("venueSummaries", {
-    rows: venues.map((venue) => ({
-      id: venue.id,
-      summaryJson: serializeAsciiJson(toVenueSummary(venue)),
-    })),
+    rows: venues.map((venue) => ({ id: venue.id, summaryJson: deriveSummaryJson(venue) })),
     insertOnlyColumns: ["id"],
     updatedColumns: ["summaryJson"],
   });

@@ -1,11 +1,8 @@
-import { buildWineSearchText, calculateRatingScore, listVarietyIndexes } from "@decivino/common";
-import { wineFieldsSchema, wineSchema } from "@decivino/validators";
+import { wineSchema } from "@decivino/validators";
 import type { SelectQueryBuilder } from "kysely";
-import { truncateIndexedText } from "../database/indexed-text";
 import type { Database, Tables } from "../database/tables";
 import { upsertRows } from "../database/upsert-rows";
-import { encodeGrapeMask } from "../derived-data/grape-mask";
-import { serializeProperties } from "../derived-data/serialized-json";
+import { DERIVED_WINE_COLUMNS, deriveWineColumns } from "../derived-data/wine-columns";
 import type { WineRecord } from "../models/records";
 import { matchAnyValue } from "./conditions";
 
@@ -17,39 +14,16 @@ export type WineRepository = {
   /** Active and inactive wines, ordered by name. */
   listByVenue: (venueId: string) => Promise<WineRecord[]>;
   countByVenue: (venueId: string) => Promise<{ totalCount: number; activeCount: number }>;
-  /** Inserts new wines and updates the editable fields of existing ones, never their rating totals. */
+  /** Inserts or replaces whole records, so lock an existing wine before deriving its replacement. */
   saveWines: (wines: WineRecord[]) => Promise<void>;
-  /** Updates only the rating totals of wines that the transaction has locked. */
-  saveRatingTotals: (wines: WineRecord[]) => Promise<void>;
 };
 
-const PUBLIC_WINE_COLUMNS = wineSchema.keyof().options;
-const FIELD_COLUMNS = wineFieldsSchema.keyof().options;
-const EDITABLE_COLUMNS = [
-  ...FIELD_COLUMNS,
-  "searchText",
-  "grapeMask",
-  "listingProperties",
-] as const;
-const RATING_COLUMNS = ["ratingSum", "ratingCount", "ratingAvg", "ratingScore"] as const;
-/** Excludes the rating columns, which change under a different lock. */
-const LISTING_COLUMNS = ["id", "venueId", ...FIELD_COLUMNS] as const;
-
-function toWineRow(wine: WineRecord): Tables["wines"] {
-  const searchText = truncateIndexedText(buildWineSearchText(wine));
-  const listing = Object.fromEntries(LISTING_COLUMNS.map((column) => [column, wine[column]]));
-  return {
-    ...wine,
-    searchText,
-    grapeMask: encodeGrapeMask(listVarietyIndexes(searchText)),
-    listingProperties: serializeProperties(listing),
-    ratingScore: calculateRatingScore(wine),
-  };
-}
+const KEY_COLUMNS = ["id", "venueId"] as const;
+const MUTABLE_COLUMNS = [...wineSchema.keyof().exclude(KEY_COLUMNS).options, "ratingSum"] as const;
 
 export function createWineRepository(database: Database): WineRepository {
   const selectWines = (): SelectQueryBuilder<Tables, "wines", WineRecord> =>
-    database.selectFrom("wines").select([...PUBLIC_WINE_COLUMNS, "ratingSum"]);
+    database.selectFrom("wines").select([...KEY_COLUMNS, ...MUTABLE_COLUMNS]);
 
   return {
     findWine: (wineId) => selectWines().where("id", "=", wineId).executeTakeFirst(),
@@ -74,16 +48,9 @@ export function createWineRepository(database: Database): WineRepository {
 
     saveWines: (wines) =>
       upsertRows(database, "wines", {
-        rows: wines.map(toWineRow),
-        insertOnlyColumns: ["id", "venueId", ...RATING_COLUMNS],
-        updatedColumns: EDITABLE_COLUMNS,
-      }),
-
-    saveRatingTotals: (wines) =>
-      upsertRows(database, "wines", {
-        rows: wines.map(toWineRow),
-        insertOnlyColumns: ["id", "venueId", ...EDITABLE_COLUMNS],
-        updatedColumns: RATING_COLUMNS,
+        rows: wines.map((wine) => ({ ...wine, ...deriveWineColumns(wine) })),
+        insertOnlyColumns: KEY_COLUMNS,
+        updatedColumns: [...MUTABLE_COLUMNS, ...DERIVED_WINE_COLUMNS],
       }),
   };
 }

@@ -3,7 +3,7 @@ import { defineRoute } from "./define-route";
 
 export const serviceRoutes = [
   defineRoute(API.service.checkHealth, async ({ dataStore }) => {
-    await dataStore.checkConnection();
+    await dataStore.checkHealth();
     return { status: "ok" as const };
   }),
   defineRoute(

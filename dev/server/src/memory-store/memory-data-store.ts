@@ -67,7 +67,7 @@ export function createMemoryDataStore(): DataStore {
       });
       return result;
     },
-    checkConnection: () => Promise.resolve(),
+    checkHealth: () => Promise.resolve(),
     close: () => Promise.resolve(),
   };
 }

@@ -75,15 +75,7 @@ export function createWineRepository(openTable: OpenTable): WineRepository {
       activeCount: wines.listRows({ venueId, active: true }).length,
     }),
     saveWines(records) {
-      for (const wine of records) {
-        const { ratingSum, ratingCount, ratingAvg } = wines.deleteRows({ id: wine.id })[0] ?? wine;
-        wines.insertRow({ ...wine, ratingSum, ratingCount, ratingAvg });
-      }
-    },
-    saveRatingTotals(records) {
-      for (const { id, ratingSum, ratingCount, ratingAvg } of records) {
-        wines.updateRows({ id }, { ratingSum, ratingCount, ratingAvg });
-      }
+      for (const wine of records) wines.replaceRows({ id: wine.id }, wine);
     },
   });
 }

@@ -3,6 +3,7 @@ export const vocabulary = {
   responsibleDrinking: "Víno je jen pro dospělé. Vychutnávejte ho s mírou, a když pijete, neřiďte.",
   colour: { white: "Bílé", rosé: "Růžové", orange: "Oranžové", red: "Červené" },
   colourSection: {
+    sparkling: "Šumivá vína",
     white: "Bílá vína",
     rosé: "Růžová vína",
     orange: "Oranžová vína",
@@ -10,6 +11,9 @@ export const vocabulary = {
   },
   still: "Tiché",
   sparkling: "Šumivé",
+  sweetness: { dry: "Suché", medium_dry: "Polosuché", medium_sweet: "Polosladké", sweet: "Sladké" },
+  tag: { natural: "Naturální", organic: "Bio", alcohol_free: "Nealkoholické" },
+  sulphiteNote: "Všechna vína obsahují oxid siřičitý a siřičitany (alergen č. 12).",
   nonVintage: "NV",
   criterion: {
     wine: "Výběr vín",

@@ -4,6 +4,7 @@ export const vocabulary = {
     "Wine is for adults only. Enjoy it in moderation, and never drink and drive.",
   colour: { white: "White", rosé: "Rosé", orange: "Orange", red: "Red" },
   colourSection: {
+    sparkling: "Sparkling wines",
     white: "White wines",
     rosé: "Rosé wines",
     orange: "Orange wines",
@@ -11,6 +12,9 @@ export const vocabulary = {
   },
   still: "Still",
   sparkling: "Sparkling",
+  sweetness: { dry: "Dry", medium_dry: "Medium dry", medium_sweet: "Medium sweet", sweet: "Sweet" },
+  tag: { natural: "Natural", organic: "Organic", alcohol_free: "Alcohol-free" },
+  sulphiteNote: "All wines contain sulphites.",
   nonVintage: "NV",
   criterion: { wine: "Wine choice", service: "Service", ambience: "Ambience", value: "Value" },
   notEnoughRatings: "Not enough ratings",

@@ -4,6 +4,7 @@ export const vocabulary = {
     "Wino jest tylko dla dorosłych. Pij z umiarem i nigdy nie prowadź po alkoholu.",
   colour: { white: "Białe", rosé: "Różowe", orange: "Pomarańczowe", red: "Czerwone" },
   colourSection: {
+    sparkling: "Wina musujące",
     white: "Wina białe",
     rosé: "Wina różowe",
     orange: "Wina pomarańczowe",
@@ -11,6 +12,14 @@ export const vocabulary = {
   },
   still: "Spokojne",
   sparkling: "Musujące",
+  sweetness: {
+    dry: "Wytrawne",
+    medium_dry: "Półwytrawne",
+    medium_sweet: "Półsłodkie",
+    sweet: "Słodkie",
+  },
+  tag: { natural: "Naturalne", organic: "Ekologiczne", alcohol_free: "Bezalkoholowe" },
+  sulphiteNote: "Wszystkie wina zawierają siarczyny.",
   nonVintage: "NV",
   criterion: {
     wine: "Wybór win",

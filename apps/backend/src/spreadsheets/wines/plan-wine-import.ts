@@ -46,6 +46,11 @@ function createNewWine(
 
   return {
     name,
+    sweetness: null,
+    designation: "",
+    country: null,
+    region: "",
+    tags: [],
     producer: fields.producer ?? "",
     vintage: fields.vintage ?? null,
     colour,

@@ -1,0 +1,39 @@
+import { memoizeFunction } from "../memoize";
+import { normalizeSearchText } from "../search-text";
+
+/** `text` has no case or diacritics; `start` and `end` are offsets in the original text. */
+export type Word = { text: string; stem: string; start: number; end: number };
+
+const WORD_PATTERN = /[\p{L}\p{N}][\p{L}\p{N}\p{M}]*/gu;
+const INFLECTED_WORD_PATTERN = /^([a-z]{4,}?)(?:i?e[gh]o|[iy]ch|[aeiouy]+s?|s)$/;
+const MIN_BARE_STEM_LENGTH = 6;
+
+/**
+ * Equal for `Morava` and `Moravy`, and for `ryzlink` and `ryzlinku`. A short stem differs from the
+ * word without an ending, because `France` is not `Franc`.
+ */
+function getWordStem(word: string): string {
+  const stem = INFLECTED_WORD_PATTERN.exec(word)?.[1];
+  if (stem === undefined) return word;
+  return stem.length < MIN_BARE_STEM_LENGTH ? `${stem}-` : stem;
+}
+
+const normalizeWord = memoizeFunction((word: string) => {
+  const text = normalizeSearchText(word).replace(/[^\p{L}\p{N}]/gu, "");
+  return { text, stem: getWordStem(text) };
+}, 10_000);
+
+/** Splits at white space and punctuation. */
+export function listWords(text: string): Word[] {
+  return Array.from(text.matchAll(WORD_PATTERN), ({ 0: word, index: start }) => {
+    const { text, stem } = normalizeWord(word);
+    return { text, stem, start, end: start + word.length };
+  }).filter((word) => word.text !== "");
+}
+
+/** Equal for spellings that differ only in case, diacritics, spacing and punctuation. */
+export function concatenateWords(text: string): string {
+  return listWords(text)
+    .map((word) => word.text)
+    .join("");
+}
