@@ -1,5 +1,6 @@
-import { readFileSync } from "node:fs";
-import { MAX_XML_BYTES } from "@decivino/backend/spreadsheets/extraction/xlsx-limits";
+import { execFileSync } from "node:child_process";
+import { readdirSync, readFileSync } from "node:fs";
+import { MAX_XML_BYTES } from "@decivino/backend/spreadsheets/extraction/archive";
 import { createWorkbook } from "@decivino/backend/tests/spreadsheets/create-workbook";
 import {
   buildEventFields,
@@ -17,22 +18,51 @@ import * as uploads from "./support/uploads";
 const MEMORY_CAP_KIB = 512 * 1024;
 
 /**
- * Sets RLIMIT_DATA, past which the kernel refuses writable memory. It does not count mapped files,
- * so the peak resident size is checked as well.
+ * Sets RLIMIT_DATA, past which the kernel refuses writable memory. It applies to each process
+ * separately and does not count mapped files, so the peak resident size is checked as well.
  */
 const COMMAND_PREFIX = ["prlimit", `--data=${MEMORY_CAP_KIB * 1024}`];
 
-const it = baseTest.extend<{ backend: BackendProcess }>({
-  backend: async ({ deployment }, provide) =>
-    provide(await deployment.startBackend(COMMAND_PREFIX)),
-});
-
-function getPeakResidentKib(pid: number) {
-  return Number(/VmHWM:\s+(\d+)/.exec(readFileSync(`/proc/${pid}/status`, "utf8"))![1]);
+/** Returns 0 for a process that has exited. */
+function readStatusValue(pid: number, name: "PPid" | "VmRSS" | "VmData") {
+  try {
+    return Number(
+      new RegExp(`${name}:\\s+(\\d+)`).exec(readFileSync(`/proc/${pid}/status`, "utf8"))![1],
+    );
+  } catch {
+    return 0;
+  }
 }
 
+function findDecoderPid(backend: BackendProcess) {
+  return readdirSync("/proc")
+    .map(Number)
+    .find((pid) => pid > 0 && readStatusValue(pid, "PPid") === backend.pid);
+}
+
+const it = baseTest.extend<{ backend: BackendProcess; getPeakResidentKib: () => number }>({
+  backend: async ({ deployment }, provide) =>
+    provide(await deployment.startBackend(COMMAND_PREFIX)),
+  getPeakResidentKib: async ({ backend }, provide) => {
+    let peakKib = readStatusValue(backend.pid, "VmRSS");
+    let decoderPid = 0;
+    expect(peakKib).toBeGreaterThan(0);
+    const timer = setInterval(() => {
+      if (readStatusValue(decoderPid, "VmRSS") === 0) decoderPid = findDecoderPid(backend) ?? 0;
+      const totalKib = readStatusValue(backend.pid, "VmRSS") + readStatusValue(decoderPid, "VmRSS");
+      peakKib = Math.max(peakKib, totalKib);
+    }, 25);
+    await provide(() => peakKib);
+    clearInterval(timer);
+  },
+});
+
 describe.runIf(process.platform === "linux")("under a 512 MiB memory cap", () => {
-  it("refuses each upload past a limit, and names the limit", async ({ data, backend }) => {
+  it("refuses each upload past a limit, and names the limit", async ({
+    data,
+    backend,
+    getPeakResidentKib,
+  }) => {
     const { id } = await data.createVenue();
     const { operator, wineImport } = backend.createClient(
       (await data.createUser({ isAdmin: true })).token,
@@ -63,7 +93,7 @@ describe.runIf(process.platform === "linux")("under a 512 MiB memory cap", () =>
         wineImport.importWines,
         createWorkbook({ Wines: '<row r="1048576"><c r="XFD1048576"><v>1</v></c></row>' }),
         413,
-        "cells",
+        "10001 rows",
       ],
       [
         wineImport.importWines,
@@ -83,10 +113,14 @@ describe.runIf(process.platform === "linux")("under a 512 MiB memory cap", () =>
         message: expect.stringContaining(expectedMessage),
       });
     }
-    expect(getPeakResidentKib(backend.pid)).toBeLessThan(MEMORY_CAP_KIB);
+    expect(getPeakResidentKib()).toBeLessThan(MEMORY_CAP_KIB);
   });
 
-  it("refuses each request past a length, count or rate limit", async ({ data, backend }) => {
+  it("refuses each request past a length, count or rate limit", async ({
+    data,
+    backend,
+    getPeakResidentKib,
+  }) => {
     const { id } = await data.createVenue();
     const wine = await data.createWine(id);
     const client = backend.createClient((await data.createUser({ isAdmin: true })).token);
@@ -120,17 +154,41 @@ describe.runIf(process.platform === "linux")("under a 512 MiB memory cap", () =>
       codeRequests: { ok: 5, rate_limited: 1 },
       writes: { forbidden: 300, rate_limited: 1 },
     });
-    expect(getPeakResidentKib(backend.pid)).toBeLessThan(MEMORY_CAP_KIB);
+    expect(getPeakResidentKib()).toBeLessThan(MEMORY_CAP_KIB);
+  });
+
+  it("does not report a failed allocation or a killed decoder as a bad photo", async ({
+    data,
+    backend,
+  }) => {
+    const { id } = await data.createVenue();
+    const { operator } = backend.createClient((await data.createUser({ isAdmin: true })).token);
+    const photo = await uploads
+      .createImage(4000, 3000)
+      .jpeg({ progressive: true, chromaSubsampling: "4:4:4" })
+      .toBuffer();
+    const uploadPhoto = () => getOutcome(operator.uploadPhoto(id, photo));
+    expect(await uploadPhoto()).toBe("ok");
+
+    // Leaves the decoder 30 MB of the 72 MB that this photo needs.
+    const decoderPid = findDecoderPid(backend)!;
+    const dataKib = readStatusValue(decoderPid, "VmData");
+    execFileSync("prlimit", [`--pid=${decoderPid}`, `--data=${(dataKib + 30_000) * 1024}`]);
+    expect(await uploadPhoto()).toBe("ok");
+    expect(findDecoderPid(backend)).not.toBe(decoderPid);
+
+    process.kill(findDecoderPid(backend)!, "SIGKILL");
+    expect(await uploadPhoto()).toBe("ok");
   });
 
   it("accepts the largest legal uploads of each kind at once", async ({
     data,
     backend,
+    getPeakResidentKib,
     annotate,
   }) => {
-    const { operator, wineImport } = backend.createClient(
-      (await data.createUser({ isAdmin: true })).token,
-    );
+    const createClient = async () =>
+      backend.createClient((await data.createUser({ isAdmin: true })).token);
     const images = await Promise.all([
       uploads.createImage(10_000, 6000).jpeg({ optimiseCoding: false }).toBuffer(),
       uploads.createImage(10_000, 6000, 4).png({ compressionLevel: 1 }).toBuffer(),
@@ -146,9 +204,11 @@ describe.runIf(process.platform === "linux")("under a 512 MiB memory cap", () =>
       uploads.createPaddedWorkbook(0.95 * MAX_XML_BYTES),
     ];
     async function uploadPhoto(photo: Buffer<ArrayBuffer>) {
+      const { operator } = await createClient();
       await operator.uploadPhoto((await data.createVenue()).id, photo);
     }
     async function importWines(spreadsheet: Buffer<ArrayBuffer>) {
+      const { wineImport } = await createClient();
       const { created } = await wineImport.importWines((await data.createVenue()).id, spreadsheet);
       expect(created).toHaveLength(LIMITS.winesPerVenue);
     }
@@ -162,7 +222,7 @@ describe.runIf(process.platform === "linux")("under a 512 MiB memory cap", () =>
     const requests = Array.from({ length: IS_LONG_RUN ? 2 : 1 }, sendUploads).flat();
 
     expect(await countOutcomes(requests)).toEqual({ ok: requests.length });
-    const peakResidentKib = getPeakResidentKib(backend.pid);
+    const peakResidentKib = getPeakResidentKib();
     expect(peakResidentKib).toBeLessThan(MEMORY_CAP_KIB);
     await annotate(`peak resident size ${Math.round(peakResidentKib / 1024)} MiB`);
   });

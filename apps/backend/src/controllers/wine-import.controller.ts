@@ -45,7 +45,7 @@ export async function importWines(
   { dryRun, deactivateMissing }: WineImportQuery,
 ): Promise<WineImportResult> {
   const venue = await getVenue(dataStore, venueId);
-  const list = await readWineList(bytes, venue.country);
+  const list = await readWineList(bytes);
   if (dryRun) return compareWithStoredWines(dataStore, venue, list, deactivateMissing);
 
   return dataStore.runTransaction(async (transaction) => {

@@ -3,6 +3,7 @@ import type { SheetRow } from "./extraction/sheet";
 import { CellError } from "./normalization/cell-error";
 
 const MAX_EXCERPT_LENGTH = 80;
+export const MAX_REPORTED_ERROR_COUNT = 100;
 
 export type Column = { index: number; title: string };
 
@@ -24,11 +25,15 @@ export function sortByLocation<Item extends RowLocation>(items: Item[]): Item[] 
 
 /** Collects everything in a file that was rejected or left out, so that one run reports it all. */
 export class ImportReport {
+  /** The first errors of `errorCount`. */
   readonly errors: ImportError[] = [];
+  errorCount = 0;
   readonly skippedRows: SkippedRow[] = [];
   readonly ignoredColumns = new Set<string>();
 
   addError({ sheet, row }: RowLocation, { code, message, column, value = "" }: ErrorDetails): void {
+    this.errorCount += 1;
+    if (this.errorCount > MAX_REPORTED_ERROR_COUNT) return;
     this.errors.push({
       sheet,
       row,

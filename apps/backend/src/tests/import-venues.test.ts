@@ -81,22 +81,12 @@ it("reads XLSX, and the code page of the venues' country", async ({ backend }) =
   ]);
 });
 
-it("refuses text that the code pages of the venues' countries decode differently", async ({
-  backend,
-}) => {
+it("detects the code page of a file with venues in several countries", async ({ backend }) => {
   const encodeFile = (name: string) =>
     Buffer.from(`${HEADER}\nU Lisu,Kozí 3,50,14,CZ\n${name},Lisboa,38.71,-9.14,PT`, "latin1");
 
-  expect(await runImport(backend, encodeFile("São João"))).toEqual({
-    exitCode: 1,
-    lines: [
-      'line 3, column "name": text can be windows-1250 or windows-1252; save the file as UTF-8 or XLSX',
-      "errors: 1; nothing was written",
-    ],
-    venues: [],
-  });
-  expect((await runImport(backend, encodeFile("Café"))).venues).toMatchObject([
-    { name: "Café" },
+  expect((await runImport(backend, encodeFile("São João"))).venues).toMatchObject([
+    { name: "São João" },
     { address: "Kozí 3" },
   ]);
 });

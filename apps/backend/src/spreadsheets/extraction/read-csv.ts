@@ -1,49 +1,27 @@
-import { isUtf8 } from "node:buffer";
-import { legacyHookDecode } from "@exodus/bytes/encoding.js";
 import Papa from "papaparse";
 import { RequestError } from "../../errors";
-import {
-  HEADER_SEARCH_ROW_COUNT,
-  MAX_CELL_COUNT,
-  MAX_CELL_COUNT_PER_ROW,
-  MAX_ROW_NUMBER,
-  type Sheet,
-} from "./sheet";
+import { HEADER_SEARCH_ROW_COUNT, MAX_CELL_COUNT, MAX_ROW_NUMBER, type Sheet } from "./sheet";
 
-const DELIMITERS = ["\t", ";", ","];
+/** In order of preference. A comma inside a number or before a space is not counted. */
+const DELIMITER_PATTERNS = { "\t": /\t/, ";": /;/, ",": /(?<!\d),(?! )|,(?![\d \-–])/ };
 /** Papa Parse takes quadratic time in the number of quoted cells on one line. */
 const MAX_LINE_LENGTH = 32_768;
 /** It also allocates an error for each stray quote. */
 const MAX_QUOTE_COUNT = 2 * MAX_CELL_COUNT;
 
-export type CsvOptions = {
-  /** The encoding of a file that is neither UTF-8 nor UTF-16. */
-  codePage: string;
-  isColumnTitle: (text: string) => boolean;
-};
-
 /**
- * Returns the delimiter between the column titles. Papa Parse's own guess counts cells, so under a
- * title row it takes the commas of `0,15 l;89,-` for the delimiter.
+ * Returns the delimiter that most of the first lines contain. Papa Parse's own guess counts cells,
+ * so under a title row it takes the commas of `0,15 l;89,-` for the delimiter.
  */
-function findHeaderDelimiter(lines: string[], isColumnTitle: CsvOptions["isColumnTitle"]): string {
-  const titleCounts = DELIMITERS.map((delimiter) =>
-    Math.max(
-      ...lines.map(
-        (line) => line.split(delimiter, MAX_CELL_COUNT_PER_ROW).filter(isColumnTitle).length,
-      ),
-    ),
+function findDelimiter(text: string): string {
+  const lines = text.replace(/"[^"]*"/g, "x").split(/\n+/, HEADER_SEARCH_ROW_COUNT);
+  const lineCounts = Object.values(DELIMITER_PATTERNS).map(
+    (pattern) => lines.filter((line) => pattern.test(line)).length,
   );
-  return DELIMITERS[titleCounts.indexOf(Math.max(...titleCounts))] ?? ",";
+  return Object.keys(DELIMITER_PATTERNS)[lineCounts.indexOf(Math.max(1, ...lineCounts))] ?? ",";
 }
 
 function assertParsable(text: string): void {
-  if (text.includes("\0")) {
-    throw new RequestError(
-      "unsupported_media_type",
-      "body must be CSV, TSV or XLSX, received other binary data",
-    );
-  }
   if (new RegExp(`(?:^|\\n)[^\\n]{${MAX_LINE_LENGTH + 1}}`).test(text)) {
     throw new RequestError("payload_too_large", `a line exceeds ${MAX_LINE_LENGTH} characters`);
   }
@@ -52,12 +30,10 @@ function assertParsable(text: string): void {
   }
 }
 
-export function readCsv(bytes: Uint8Array, { codePage, isColumnTitle }: CsvOptions): Sheet {
-  const text = legacyHookDecode(bytes, isUtf8(bytes) ? "utf-8" : codePage).replace(/\r\n?/g, "\n");
+export function readCsv(text: string): Sheet {
   assertParsable(text);
-
   const { data, errors, meta } = Papa.parse<string[]>(text, {
-    delimiter: findHeaderDelimiter(text.split(/\n+/, HEADER_SEARCH_ROW_COUNT), isColumnTitle),
+    delimiter: findDelimiter(text),
     newline: "\n",
     // The fast mode splits the whole input before it applies `preview`.
     fastMode: false,
@@ -73,7 +49,7 @@ export function readCsv(bytes: Uint8Array, { codePage, isColumnTitle }: CsvOptio
     rows: data.map((cells, index) => ({
       sheet: null,
       row: index + 1,
-      cells: cells.map((cell) => cell.trim()),
+      cells,
       hasMalformedQuotes: malformedRowIndexes.has(index),
     })),
   };

@@ -7,6 +7,7 @@ export type SheetRow = RowLocation & {
   /** `row` and `sheet` mean that the user hid this row, or its whole sheet. */
   hiddenBy?: "row" | "sheet" | "filter";
   hiddenColumnIndexes?: ReadonlySet<number>;
+  struckColumnIndexes?: Set<number>;
   /** The row has an unbalanced quote, so it can contain the text of later rows. */
   hasMalformedQuotes?: boolean;
 };

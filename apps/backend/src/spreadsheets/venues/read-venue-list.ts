@@ -1,16 +1,11 @@
-import { isUtf8 } from "node:buffer";
-import { getCodePage } from "../extraction/code-page";
-import { isZipArchive, readSpreadsheet } from "../extraction/read-spreadsheet";
+import { runDecoder } from "../../decoder/run-decoder";
 import { fillMergedCells, HEADER_SEARCH_ROW_COUNT, type SheetRow } from "../extraction/sheet";
 import { preferVisibleItems, rejectFilteredRows } from "../hidden-cells";
-import { getCell, ImportReport } from "../import-report";
-import { findCountry } from "../normalization/country";
+import { ImportReport } from "../import-report";
 import { createVenueLayout, findVenueField, type VenueLayout } from "./layout";
 import { parseVenueRow, type VenueFields } from "./parse-venue-row";
 
 const MIN_HEADER_TITLE_COUNT = 3;
-/** The code page of Czech and Polish column titles and country names. */
-const TITLE_CODE_PAGE = "windows-1250";
 
 export type ListedVenue = { row: SheetRow; fields: VenueFields };
 export type VenueList = {
@@ -26,8 +21,8 @@ function isColumnTitle(text: string): boolean {
   return findVenueField(text) !== undefined;
 }
 
-async function readVenueTables(bytes: Uint8Array, codePage: string): Promise<VenueTable[]> {
-  const sheets = await readSpreadsheet(bytes, { codePage, isColumnTitle });
+async function readVenueTables(bytes: Uint8Array): Promise<VenueTable[]> {
+  const sheets = await runDecoder("readSpreadsheet", bytes);
   const tables = sheets.flatMap(({ rows }) => {
     const titleCounts = rows
       .slice(0, HEADER_SEARCH_ROW_COUNT)
@@ -57,42 +52,10 @@ function selectVenueTable(
   return table;
 }
 
-/**
- * Reads `table` again in the code page of its venues' countries. When they have several, the file
- * can be in any of them, so a cell that they decode differently is an error.
- */
-async function decodeByCountry(
-  bytes: Uint8Array,
-  table: VenueTable,
-  layout: VenueLayout,
-  report: ImportReport,
-): Promise<VenueTable | undefined> {
-  const countries = table.rows.flatMap((row) => findCountry(getCell(row, layout.country)) ?? []);
-  const codePages = [...new Set(countries.map(getCodePage))];
-  const tables: VenueTable[] = [];
-  for (const codePage of codePages)
-    tables.push((await readVenueTables(bytes, codePage))[0] ?? table);
-  const [decodedTable = table, ...otherTables] = tables;
-
-  for (const [rowIndex, row] of decodedTable.rows.entries()) {
-    const column = Object.values(layout).find(({ index }) =>
-      otherTables.some(({ rows }) => rows[rowIndex]?.cells[index] !== row.cells[index]),
-    );
-    if (!column) continue;
-    const message = `text can be ${codePages.join(" or ")}; save the file as UTF-8 or XLSX`;
-    report.addError(row, { code: "invalid_value", column, message });
-    return undefined;
-  }
-  return decodedTable;
-}
-
 export async function readVenueList(bytes: Uint8Array): Promise<VenueList> {
   const report = new ImportReport();
-  let table = selectVenueTable(await readVenueTables(bytes, TITLE_CODE_PAGE), report);
+  const table = selectVenueTable(await readVenueTables(bytes), report);
   const layout = table ? createVenueLayout(table.header, report) : {};
-  if (table && !isUtf8(bytes) && !isZipArchive(bytes)) {
-    table = await decodeByCountry(bytes, table, layout, report);
-  }
   if (!table || report.errors.length > 0) return { venues: [], hiddenRows: [], layout, report };
 
   const { header, rows } = table;

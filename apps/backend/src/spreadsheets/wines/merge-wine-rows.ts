@@ -83,11 +83,11 @@ export function mergeWineRows(wineRows: ParsedWineRow[], report: ImportReport): 
     wineRows.some(({ layout, pours }) => layout.pours.length > 1 || pours.length > 1);
 
   return groups.flatMap((group) => {
-    const previousErrorCount = report.errors.length;
+    const previousErrorCount = report.errorCount;
     const pours = group.flatMap((wineRow) => wineRow.pours);
     validatePours(pours, report);
     const description = mergeDescriptions(group, report);
-    if (report.errors.length > previousErrorCount) return [];
+    if (report.errorCount > previousErrorCount) return [];
 
     const [{ row, layout, nameWithVolume, fields }] = group;
     const [standardPour, ...extraPours] = pours;

@@ -46,16 +46,12 @@ export function parseWineSheet(
 
   for (const dataRow of extractNameVolumes(dataRows, priceDefaults.glassMl !== undefined)) {
     const { row, layout, nameWithVolume, pourRows } = dataRow;
-    const previousErrorCount = report.errors.length;
+    const previousErrorCount = report.errorCount;
     const pours = pourRows
       .flatMap((pourRow) => parseRowPours(pourRow, layout, report))
       .map((pour) => applyPriceDefaults(pour, priceDefaults));
 
-    if (
-      layout.pours.length > 0 &&
-      pours.length === 0 &&
-      report.errors.length === previousErrorCount
-    ) {
+    if (layout.pours.length > 0 && pours.length === 0 && report.errorCount === previousErrorCount) {
       if (pourRows.some((pourRow) => isNotSoldByGlass(pourRow, layout))) {
         unpricedRows.push(dataRow);
         continue;
@@ -63,7 +59,7 @@ export function parseWineSheet(
       reportMissingPrice(dataRow, report);
     }
     const fields = parseRowFields(dataRow, report);
-    if (report.errors.length === previousErrorCount) {
+    if (report.errorCount === previousErrorCount) {
       wineRows.push({ row, layout, nameWithVolume, fields, pours });
     }
   }

@@ -7,8 +7,6 @@ import type { ListedWine } from "./merge-wine-rows";
 import type { WineList } from "./read-wine-list";
 import type { ListedFields } from "./row-fields";
 
-const MAX_REPORTED_ERROR_COUNT = 100;
-
 type PlanOptions = { defaultCurrency: Currency; deactivateMissing: boolean };
 
 /** Records an error for each field that a new wine requires and the file lacks. */
@@ -92,12 +90,12 @@ function createEmptyResult(): WineImportResult {
   };
 }
 
-function createErrorResult({ errors, ignoredColumns }: ImportReport): WineImportResult {
+function createErrorResult({ errors, errorCount, ignoredColumns }: ImportReport): WineImportResult {
   return {
     ...createEmptyResult(),
     ignoredColumns: [...ignoredColumns],
-    errors: sortByLocation(errors).slice(0, MAX_REPORTED_ERROR_COUNT),
-    errorCount: errors.length,
+    errors: sortByLocation(errors),
+    errorCount,
   };
 }
 
@@ -129,7 +127,7 @@ export function planWineImport(
       if (newWine) result.created.push(newWine);
     }
   }
-  if (report.errors.length > 0) return createErrorResult(report);
+  if (report.errorCount > 0) return createErrorResult(report);
 
   const listedIds = new Set([...result.updated, ...result.unchanged].map(({ id }) => id));
   const missing = storedWines.filter(({ id, active }) => active && !listedIds.has(id));

@@ -1,10 +1,8 @@
-import { getCodePage } from "../extraction/code-page";
-import { readSpreadsheet } from "../extraction/read-spreadsheet";
+import { runDecoder } from "../../decoder/run-decoder";
 import { listFilledCells, type Sheet } from "../extraction/sheet";
 import { preferVisibleItems } from "../hidden-cells";
 import { ImportReport } from "../import-report";
 import { findHeadingStyle } from "../normalization/wine-style";
-import { classifyWineColumnTitle } from "./column-title";
 import { findWineHeader, hasPriceColumn, type WineHeader } from "./header";
 import { mergeWineRows, type ListedWine } from "./merge-wine-rows";
 import { parseWineSheet } from "./parse-wine-sheet";
@@ -51,19 +49,14 @@ function selectWineTables(sheets: Sheet[], report: ImportReport): WineTable[] {
   return tables;
 }
 
-/** Reads the wines that a file lists. `country` is the venue's, and selects the legacy encoding. */
-export async function readWineList(bytes: Uint8Array, country: string): Promise<WineList> {
-  const sheets = await readSpreadsheet(bytes, {
-    codePage: getCodePage(country),
-    // Numbers are excluded, because a decimal comma splits prices into what look like pour sizes.
-    isColumnTitle: (text) => /\p{L}/u.test(text) && classifyWineColumnTitle(text) !== undefined,
-  });
+export async function readWineList(bytes: Uint8Array): Promise<WineList> {
+  const sheets = await runDecoder("readSpreadsheet", bytes);
   const report = new ImportReport();
   const tables = selectWineTables(sheets, report);
   const wineRows = tables.flatMap(({ sheet, header }) => parseWineSheet(sheet, header, report));
 
   const [firstTable] = tables;
-  if (firstTable && wineRows.length === 0 && report.errors.length === 0) {
+  if (firstTable && wineRows.length === 0 && report.errorCount === 0) {
     report.addError(firstTable.header.row, {
       code: "no_data_rows",
       message: "no visible wine with a glass price follows the header",

@@ -1,5 +1,8 @@
 import { strToU8, zipSync } from "fflate";
 
+const CONTENT_TYPES_XML =
+  '<Types xmlns="http://schemas.openxmlformats.org/package/2006/content-types"><Override PartName="/xl/workbook.xml" ContentType="application/vnd.openxmlformats-officedocument.spreadsheetml.sheet.main+xml"/></Types>';
+
 type Cell = string | number | boolean | null;
 
 function formatCellXml(value: Cell, address: string) {
@@ -43,8 +46,9 @@ export function createWorkbook(
   return Buffer.from(
     zipSync({
       ...Object.fromEntries(worksheets),
+      "[Content_Types].xml": strToU8(CONTENT_TYPES_XML),
       "xl/workbook.xml": strToU8(
-        `<workbook xmlns:r="${relationshipType}"><sheets>${sheets.join("")}</sheets></workbook>`,
+        `<workbook xmlns="http://schemas.openxmlformats.org/spreadsheetml/2006/main" xmlns:r="${relationshipType}"><sheets>${sheets.join("")}</sheets></workbook>`,
       ),
       "xl/_rels/workbook.xml.rels": strToU8(
         `<Relationships>${relationships.join("")}</Relationships>`,

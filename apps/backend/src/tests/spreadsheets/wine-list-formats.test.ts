@@ -14,7 +14,7 @@ it.each(readdirSync(FIXTURES_URL))("reads the list %s", async (name) => {
     readFileSync(new URL(`${name}/${fileName}`, FIXTURES_URL));
   const { country, ...expected } = JSON.parse(readFixture("expected.json").toString());
 
-  const list = await readWineList(readFixture("list.csv"), country);
+  const list = await readWineList(readFixture("list.csv"));
 
   expect(
     planWineImport(list, [], {
@@ -54,7 +54,7 @@ describe("file formats", () => {
   });
 
   it("reads Windows-1252 for a western European venue", async () => {
-    const { wines } = await readWineList(Buffer.from("Name;Price\nMourvèdre;7", "latin1"), "FR");
+    const { wines } = await readWineList(Buffer.from("Name;Price\nMourvèdre;7", "latin1"));
 
     expect(wines).toMatchObject([{ fields: { name: "Mourvèdre" } }]);
   });

@@ -1,0 +1,40 @@
+import { Worker } from "node:worker_threads";
+import { RequestError } from "../errors";
+import { DECODER_RESIDENT_BYTES, RESIDENT_LIMIT_SIGNAL } from "./decoder-limits";
+import { TASK_LOADERS, type DecoderRequest, type DecoderResponse } from "./tasks";
+
+/** More than the largest permitted image needs. */
+const PROBE_BYTES = 160 * 1024 * 1024;
+
+/** Runs on its own thread, because a parser blocks the main one. */
+const MEMORY_MONITOR_SOURCE = `setInterval(() => {
+  if (process.memoryUsage.rss() > ${DECODER_RESIDENT_BYTES}) process.kill(process.pid, "${RESIDENT_LIMIT_SIGNAL}");
+}, 20)`;
+
+/** Libraries report a failed allocation as corrupt input. Throws if memory is in fact exhausted. */
+function assertMemoryAvailable(): void {
+  Buffer.allocUnsafeSlow(PROBE_BYTES);
+  globalThis.gc?.();
+}
+
+async function runTask({ name, args }: DecoderRequest): Promise<DecoderResponse> {
+  const task = (await TASK_LOADERS[name]()) as (...args: unknown[]) => unknown;
+  try {
+    return { result: await task(...args) };
+  } catch (error) {
+    if (!(error instanceof RequestError)) return { error: error as Error };
+    if (error.cause) assertMemoryAvailable();
+    return { error: new Error(error.message), code: error.code };
+  }
+}
+
+new Worker(MEMORY_MONITOR_SOURCE, { eval: true, execArgv: [] }).unref();
+
+// A terminal and systemd signal every process of the server, which then finishes its requests.
+// This process exits when the server disconnects.
+for (const signal of ["SIGINT", "SIGTERM"]) process.on(signal, () => undefined);
+
+// A rejection is left unhandled, so that it ends the process.
+process.on("message", (request: DecoderRequest) => {
+  void runTask(request).then((response) => process.send?.(response));
+});

@@ -1,0 +1,18 @@
+import type { ErrorCode } from "@decivino/validators";
+
+/**
+ * Loads the function of each task, so that a photo does not pay for the workbook parser. Arguments
+ * and results are copied between processes and must be plain data.
+ */
+export const TASK_LOADERS = {
+  encodePhoto: async () => (await import("../images/encode-photo")).encodePhoto,
+  readSpreadsheet: async () =>
+    (await import("../spreadsheets/extraction/read-spreadsheet")).readSpreadsheet,
+} satisfies Record<string, () => Promise<(...args: never[]) => unknown>>;
+
+export type TaskName = keyof typeof TASK_LOADERS;
+export type Task<Name extends TaskName> = Awaited<ReturnType<(typeof TASK_LOADERS)[Name]>>;
+
+export type DecoderRequest = { name: TaskName; args: unknown[] };
+/** A copied error loses its class, so `code` marks a `RequestError`. */
+export type DecoderResponse = { result: unknown } | { error: Error; code?: ErrorCode };
