@@ -1,13 +1,12 @@
 /** @jsxImportSource hono/jsx */
-import { groupWinesByColour } from "@decivino/common";
+import { groupWinesByCategory } from "@decivino/common";
 import type { VenueDetail } from "@decivino/validators";
 import type { JSX } from "hono/jsx/jsx-runtime";
 import type { BackendConfig } from "../dependencies";
 import { AppInvitation } from "./components/AppInvitation";
-import { GlassIcon } from "./components/GlassIcon";
+import { MenuSections } from "./components/MenuSections";
 import { PageLayout } from "./components/PageLayout";
 import { WineListStatus } from "./components/WineListStatus";
-import { WineEntry } from "./components/WineEntry";
 import { usePageRequest } from "./page-context";
 import { describeMenu } from "./structured-data";
 
@@ -15,7 +14,7 @@ type MenuPageProps = { venue: VenueDetail; config: BackendConfig };
 
 export function MenuPage({ venue, config: { publicUrl, phoneApp } }: MenuPageProps): JSX.Element {
   const { t, language, getHref } = usePageRequest();
-  const sections = groupWinesByColour(venue.wines, language);
+  const sections = groupWinesByCategory(venue.wines, language);
 
   return (
     <PageLayout
@@ -37,26 +36,20 @@ export function MenuPage({ venue, config: { publicUrl, phoneApp } }: MenuPagePro
         </hgroup>
         {sections.length > 1 && (
           <nav class="chips screen-only" aria-label={t("wine.list.title")}>
-            {sections.map(({ colour }) => (
-              <a href={`#${colour}`}>{t(`vocabulary.colour.${colour}`)}</a>
+            {sections.map(({ category }) => (
+              <a href={`#${category}`}>
+                {t(
+                  category === "sparkling"
+                    ? "vocabulary.sparkling"
+                    : `vocabulary.colour.${category}`,
+                )}
+              </a>
             ))}
           </nav>
         )}
         {sections.length > 0 && <p class="caption screen-only">{t("pages.menu.hint")}</p>}
       </header>
-      {sections.map(({ colour, wines }) => (
-        <section class="menu-section" id={colour}>
-          <h2>
-            <GlassIcon colour={colour} />
-            {t(`vocabulary.colourSection.${colour}`)}
-          </h2>
-          <ul class="rows">
-            {wines.map((wine) => (
-              <WineEntry wine={wine} />
-            ))}
-          </ul>
-        </section>
-      ))}
+      <MenuSections sections={sections} />
       <AppInvitation target={{ type: "venue", id: venue.id }} phoneApp={phoneApp} />
     </PageLayout>
   );

@@ -2,9 +2,11 @@
 import {
   formatMoney,
   formatVolume,
+  formatWineOrigin,
   formatWineStyle,
   formatWineTitle,
   listPours,
+  listWineTraitLabels,
 } from "@decivino/common";
 import type { WineWithVenue } from "@decivino/validators";
 import type { JSX } from "hono/jsx/jsx-runtime";
@@ -34,6 +36,7 @@ export function WinePage({
   const { t, language } = usePageRequest();
   const { venue } = wine;
   const title = formatWineTitle(wine, t);
+  const origin = formatWineOrigin(wine, language);
 
   return (
     <PageLayout
@@ -48,9 +51,12 @@ export function WinePage({
       <header>
         <CoverIllustration glasses={[{ colour: wine.colour, isSparkling: wine.sparkling }]} />
         <hgroup>
-          <p class="overline">{formatWineStyle(wine, t)}</p>
+          <p class="overline">
+            {[formatWineStyle(wine, t), ...listWineTraitLabels(wine, t)].join(" · ")}
+          </p>
           <h1>{title}</h1>
           {wine.producer && <p class="lead">{wine.producer}</p>}
+          {origin && <p class="secondary">{origin}</p>}
         </hgroup>
         <p class="secondary">
           {wine.ratingAvg === null ? (

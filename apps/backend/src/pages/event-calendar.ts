@@ -9,7 +9,7 @@ export function serializeEventCalendar(
   now: Date,
 ): string {
   const { name, address, lat, lng } = event.venue;
-  return createCalendar({
+  const calendar = createCalendar({
     prodId: { company: "Decivino", product: "Events" },
     events: [
       {
@@ -26,5 +26,7 @@ export function serializeEventCalendar(
           event.status === "cancelled" ? ICalEventStatus.CANCELLED : ICalEventStatus.CONFIRMED,
       },
     ],
-  }).toString();
+  });
+  // RFC 5545 ends every line with CRLF, and the library omits the last one.
+  return `${calendar.toString()}\r\n`;
 }

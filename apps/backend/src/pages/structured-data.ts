@@ -1,4 +1,4 @@
-import { calculateOverallRating, formatVolume, listPours } from "@decivino/common";
+import { calculateOverallRating, formatVolume, formatWineName, listPours } from "@decivino/common";
 import type {
   EventWithVenue,
   VenueDetail,
@@ -72,7 +72,7 @@ export function describeMenu(venue: VenueDetail, publicUrl: string): StructuredD
     name: venue.name,
     hasMenuItem: venue.wines.map((wine) => ({
       "@type": "MenuItem",
-      name: wine.name,
+      name: formatWineName(wine),
       url: `${publicUrl}/wine/${wine.id}`,
       offers: describeOffers(wine),
     })),
@@ -82,10 +82,11 @@ export function describeMenu(venue: VenueDetail, publicUrl: string): StructuredD
 export function describeWine(wine: WineWithVenue, publicUrl: string): StructuredData {
   return {
     "@type": "Product",
-    name: wine.name,
+    name: formatWineName(wine),
     url: `${publicUrl}/wine/${wine.id}`,
     description: wine.description || undefined,
     brand: wine.producer ? { "@type": "Brand", name: wine.producer } : undefined,
+    countryOfOrigin: wine.country ? { "@type": "Country", name: wine.country } : undefined,
     aggregateRating: describeRating(wine.ratingAvg, wine.ratingCount),
     offers: describeOffers(wine, describePlace(wine.venue, publicUrl)),
   };

@@ -1,5 +1,5 @@
 /** @jsxImportSource hono/jsx */
-import { groupWinesByColour } from "@decivino/common";
+import { groupWinesByCategory } from "@decivino/common";
 import type { VenueDetail } from "@decivino/validators";
 import type { JSX } from "hono/jsx/jsx-runtime";
 import { usePageRequest } from "../page-context";
@@ -10,10 +10,10 @@ const PREVIEW_WINE_COUNT = 4;
 
 type WineListPreviewProps = { venue: VenueDetail };
 
-/** Shows the same number of wines of each colour, and links to the menu. */
+/** Shows the same number of wines of each section, and links to the menu. */
 export function WineListPreview({ venue }: WineListPreviewProps): JSX.Element {
   const { t, language, getHref } = usePageRequest();
-  const sections = groupWinesByColour(venue.wines, language);
+  const sections = groupWinesByCategory(venue.wines, language);
   const previewWines = sections.flatMap(({ wines }) =>
     wines.slice(0, Math.ceil(PREVIEW_WINE_COUNT / sections.length)),
   );
@@ -26,7 +26,7 @@ export function WineListPreview({ venue }: WineListPreviewProps): JSX.Element {
         <>
           <ul class="rows">
             {previewWines.map((wine) => (
-              <WineEntry wine={wine} showsColour />
+              <WineEntry wine={wine} showsCategory />
             ))}
           </ul>
           <a class="button tonal" href={getHref(`/venue/${venue.id}/menu`)}>

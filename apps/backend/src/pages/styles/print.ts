@@ -68,14 +68,16 @@ export const PRINT_STYLES = css`
     .menu-section {
       margin-top: 7mm;
     }
-    .menu-section + .menu-section {
-      break-inside: avoid;
-    }
     .menu-section h2 {
       margin-bottom: 1mm;
       padding-bottom: 1mm;
       border-bottom-width: 0.75pt;
       break-after: avoid;
+    }
+    .menu-note {
+      margin: 6mm 0 -5mm;
+      text-align: center;
+      break-before: avoid;
     }
     .menu-section .glass {
       width: 1.25rem;

@@ -82,3 +82,11 @@ it("keeps iCalendar syntax in users' text as text, and out of the headers", asyn
     "content-disposition": 'attachment; filename="decivino.ics"',
   });
 });
+
+it("ends the last line with CRLF", async ({ backend }) => {
+  const { id } = await backend.createEvent((await backend.createVenue()).id);
+
+  const response = await backend.guest.sendRequest(`/event/${id}/calendar.ics`);
+
+  expect(await response.text()).toMatch(/\r\nEND:VCALENDAR\r\n$/);
+});

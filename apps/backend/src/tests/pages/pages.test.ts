@@ -135,3 +135,29 @@ it("serves the fonts that the stylesheet names, and no other file", async ({ bac
   for (const path of fontPaths) expect(await (await sendRequest(path)).text()).toMatch(/^wOF2/);
   expect((await sendRequest("/fonts/..%2Fpackage.json")).status).toBe(404);
 });
+
+it("opens the menu with sparkling wines, and shows each wine's attributes", async ({ backend }) => {
+  const venue = await backend.createVenue();
+  const [wine] = await backend.createWines(venue.id, [
+    {
+      name: "Pálava",
+      colour: "white",
+      designation: "pozdní sběr",
+      sweetness: "medium_dry",
+      region: "Mosel",
+      country: "DE",
+      tags: ["organic"],
+    },
+    { colour: "rosé", sparkling: true },
+  ]);
+  const fetchPage = async (path: string) => (await backend.guest.sendRequest(path)).text();
+
+  const menu = await fetchPage(`/venue/${venue.id}/menu`);
+
+  expect(menu.match(/(?<=class="menu-section" id=")[^"]+/g)).toEqual(["sparkling", "white"]);
+  expect(menu).toContain("All wines contain sulphites.");
+  for (const html of [menu, await fetchPage(`/wine/${wine.id}`)]) {
+    for (const text of ["Pálava pozdní sběr", "Mosel, Germany", "Medium dry", "Organic"])
+      expect(html).toContain(text);
+  }
+});
