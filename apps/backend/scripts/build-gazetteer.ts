@@ -1,5 +1,5 @@
 import { join } from "node:path";
-import { buildGazetteerIndex } from "../src/gazetteer/build/build-index";
+import { buildGazetteerIndex, readPlaces } from "../src/gazetteer/build/build-index";
 import { GAZETTEER_FILE_NAME, writeGazetteerIndex } from "../src/gazetteer/gazetteer-index";
 
 const outputDirectory = process.argv[2];
@@ -9,6 +9,6 @@ if (!outputDirectory) {
 }
 
 const indexPath = join(outputDirectory, GAZETTEER_FILE_NAME);
-const index = buildGazetteerIndex();
+const index = buildGazetteerIndex(readPlaces(process.env.GEONAMES_POSTAL_DIRECTORY));
 writeGazetteerIndex(indexPath, index);
-console.log(`Wrote ${index.places.names.length} places to ${indexPath} (© GeoNames, CC BY 4.0)`);
+console.log(`Wrote ${index.places.names.length} places to ${indexPath} (GeoNames and PRNG, CC BY)`);

@@ -2,9 +2,13 @@ import { createHash } from "node:crypto";
 import { existsSync, readdirSync, readFileSync, rmSync } from "node:fs";
 import { join } from "node:path";
 import { fileURLToPath } from "node:url";
-import { buildGazetteerIndex } from "@decivino/backend/gazetteer/build/build-index";
-import { loadGazetteer, type Gazetteer } from "@decivino/backend/gazetteer/gazetteer";
-import { writeGazetteerIndex } from "@decivino/backend/gazetteer/gazetteer-index";
+import { buildGazetteerIndex, readPlaces } from "@decivino/backend/gazetteer/build/build-index";
+import { createGazetteer, type Gazetteer } from "@decivino/backend/gazetteer/gazetteer";
+import {
+  readGazetteerIndex,
+  writeGazetteerIndex,
+  type GazetteerIndex,
+} from "@decivino/backend/gazetteer/gazetteer-index";
 
 const ROOT_DIRECTORY = fileURLToPath(new URL("../../..", import.meta.url));
 const CACHE_DIRECTORY = join(ROOT_DIRECTORY, "dev/server/.cache/gazetteer");
@@ -12,7 +16,7 @@ const SOURCE_DIRECTORY = join(ROOT_DIRECTORY, "apps/backend/src/gazetteer");
 
 function hashInputFiles(): string {
   const inputPaths = [
-    // The manifest pins the versions of the GeoNames packages.
+    // The manifest pins the versions of the data packages.
     join(ROOT_DIRECTORY, "apps/backend/package.json"),
     join(ROOT_DIRECTORY, "packages/common/src/search-text.ts"),
     ...readdirSync(SOURCE_DIRECTORY, { recursive: true, encoding: "utf8" })
@@ -34,7 +38,7 @@ export function ensureGazetteerIndex(): string {
   const indexPath = join(CACHE_DIRECTORY, indexFileName);
   if (existsSync(indexPath)) return indexPath;
 
-  writeGazetteerIndex(indexPath, buildGazetteerIndex());
+  writeGazetteerIndex(indexPath, buildGazetteerIndex(readPlaces()));
   for (const fileName of readdirSync(CACHE_DIRECTORY)) {
     const isStale = fileName.endsWith(".bin") && fileName !== indexFileName;
     if (isStale) rmSync(join(CACHE_DIRECTORY, fileName), { force: true });
@@ -42,9 +46,14 @@ export function ensureGazetteerIndex(): string {
   return indexPath;
 }
 
-let gazetteer: Gazetteer | undefined;
+let index: GazetteerIndex | undefined;
 
+export function getCachedGazetteerIndex(): GazetteerIndex {
+  index ??= readGazetteerIndex(ensureGazetteerIndex());
+  return index;
+}
+
+/** Reads the index at the first query. */
 export function loadCachedGazetteer(): Gazetteer {
-  gazetteer ??= loadGazetteer(ensureGazetteerIndex());
-  return gazetteer;
+  return createGazetteer(getCachedGazetteerIndex);
 }

@@ -19,6 +19,7 @@ export * from "./search-text";
 export * from "./sort-key";
 export * from "./time-text";
 export * from "./transport";
+export * from "./venue-search";
 export * from "./wine-identity";
 export * from "./wine-labels";
 export * from "./wine-list";

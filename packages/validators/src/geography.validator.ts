@@ -41,8 +41,10 @@ export const placeSchema = coordinatesSchema.extend({
   country: z.string(),
   /** In the query's language, because Hermes has no `Intl.DisplayNames`. */
   countryName: z.string(),
-  /** True when the query matched only after correcting a typo or ignoring unknown words. */
+  /** True when the place is a guess: a corrected query, one of several namesakes, or obscure. */
   isFuzzyMatch: z.boolean(),
+  /** The extent of a wine region. */
+  radiusKm: z.number().optional(),
 });
 export type Place = z.output<typeof placeSchema>;
 export const placeListSchema = z.array(placeSchema);

@@ -19,8 +19,6 @@ export type Area = {
   country: string;
   countryName: LocalizedName;
   regionName: LocalizedName | null;
-  /** True when the area is a city, whose places are its districts. */
-  isCity: boolean;
   /** Each word that may qualify a place name, with a space before and after it. */
   qualifierText: string;
 };
@@ -32,17 +30,21 @@ export type GazetteerIndex = {
     names: LocalizedName[];
     latitudes: Int32Array;
     longitudes: Int32Array;
+    /** 0 where it is unknown. */
     populations: Uint32Array;
     areaIndexes: Uint32Array;
+    /** A town's own index, the index of a district's city, and -1 for any other place. */
+    townIndexes: Int32Array;
   };
-  /** One element per key, in the order of `trie`. */
-  keys: { placeIndexes: Uint32Array; weights: Float32Array; partialFlags: Uint8Array };
+  /** The extent of each wine region. */
+  radiusKmByPlaceIndex: Map<number, number>;
+  /** The indexes of the towns and districts in each cell of `getGridCell`. */
+  townGrid: Map<number, number[]>;
+  /** One element per key, in the order of `trie`; equal keys by descending weight. */
+  keys: { placeIndexes: Uint32Array; weights: Float32Array };
   trie: KeyTrie;
   completionsByNode: CompletionsByNode;
 };
-
-/** `population` is 0 where it is unknown. */
-export type PlaceRecord = Omit<Place, "isFuzzyMatch"> & { population: number; isDistrict: boolean };
 
 export function readGazetteerIndex(indexPath: string): GazetteerIndex {
   // Unlike `v8.deserialize`, this class returns no views of the file's buffer, which is then freed.
@@ -61,6 +63,12 @@ export function writeGazetteerIndex(indexPath: string, index: GazetteerIndex): v
   mkdirSync(dirname(indexPath), { recursive: true });
   writeFileSync(temporaryPath, serializer.releaseBuffer());
   renameSync(temporaryPath, indexPath);
+}
+
+export function createLocalizedName(
+  formatName: (language: Language) => string,
+): Record<Language, string> {
+  return { cs: formatName("cs"), pl: formatName("pl"), en: formatName("en") };
 }
 
 export function localizeName(name: LocalizedName, language: Language): string {
@@ -88,8 +96,8 @@ export function getPlaceRecord(
   index: GazetteerIndex,
   placeIndex: number,
   language: Language,
-): PlaceRecord {
-  const { country, countryName, regionName, isCity } = getPlaceArea(index, placeIndex);
+): Omit<Place, "isFuzzyMatch"> {
+  const { country, countryName, regionName } = getPlaceArea(index, placeIndex);
   const { lat, lng } = getPlaceCoordinates(index, placeIndex);
   const name = index.places.names[placeIndex] ?? "";
   const hasDistinctRegion =
@@ -101,11 +109,6 @@ export function getPlaceRecord(
     region: hasDistinctRegion ? localizeName(regionName, language) : null,
     country,
     countryName: localizeName(countryName, language),
-    population: index.places.populations[placeIndex] ?? 0,
-    isDistrict: isCity,
+    radiusKm: index.radiusKmByPlaceIndex.get(placeIndex),
   };
-}
-
-export function listPlaceRecords(index: GazetteerIndex, language: Language): PlaceRecord[] {
-  return index.places.names.map((_name, placeIndex) => getPlaceRecord(index, placeIndex, language));
 }

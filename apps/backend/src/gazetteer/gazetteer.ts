@@ -1,62 +1,31 @@
-import { calculateDistanceKm } from "@decivino/common";
-import type { GeocodeQuery, Place } from "@decivino/validators";
-import type { SerializedJson } from "../derived-data/serialized-json";
-import { getPlaceCoordinates, readGazetteerIndex, type GazetteerIndex } from "./gazetteer-index";
-import {
-  findEmbeddedMatches,
-  findLiteralMatches,
-  findTypoMatches,
-  type PlaceMatch,
-} from "./place-matches";
-import { listInterpretations, splitQueryWords } from "./place-query";
-import { createPlaceSerializer } from "./place-serializer";
+import type { Coordinates, GeocodeQuery, Place } from "@decivino/validators";
+import { readGazetteerIndex, type GazetteerIndex } from "./gazetteer-index";
+import { searchPlaces } from "./place-search";
+import { locateTown, type TownAddress, type TownLocation } from "./town-location";
+import { findTown, findTownAt, type Town } from "./towns";
+
+export type { Town };
 
 export type Gazetteer = {
   /** Returns at most 10 places, best first. Names are in English unless `language` is given. */
-  searchPlaces(query: GeocodeQuery): SerializedJson<Place[]>;
+  searchPlaces(query: GeocodeQuery): Place[];
+  /** Returns the position of the town in a postal address. */
+  locateTown(address: TownAddress): TownLocation | undefined;
+  /** Returns the town or village that a position belongs to. A district belongs to its city. */
+  findTownAt(position: Coordinates & { country: string }): Town | undefined;
+  findTown(country: string, slug: string): Town | undefined;
 };
 
-const MAX_RESULT_COUNT = 10;
-
-/** In the unit of key weights, where 1 equals a tenfold population. */
-const MAX_PROXIMITY_BONUS = 1.5;
-const HALF_BONUS_DISTANCE_KM = 30;
-
-function addProximityBonus(
-  index: GazetteerIndex,
-  matches: PlaceMatch[],
-  { lat, lng }: GeocodeQuery,
-): PlaceMatch[] {
-  if (lat === undefined || lng === undefined) return matches;
-  return matches.map(({ placeIndex, tier, weight }) => {
-    const distanceKm = calculateDistanceKm({ lat, lng }, getPlaceCoordinates(index, placeIndex));
-    const bonus = MAX_PROXIMITY_BONUS / (1 + distanceKm / HALF_BONUS_DISTANCE_KM);
-    return { placeIndex, tier, weight: weight + bonus };
-  });
-}
-
-function selectBestPlaceIndexes(matches: PlaceMatch[]): number[] {
-  const rankedPlaceIndexes = matches
-    .sort((left, right) => left.tier - right.tier || right.weight - left.weight)
-    .map(({ placeIndex }) => placeIndex);
-  return [...new Set(rankedPlaceIndexes)].slice(0, MAX_RESULT_COUNT);
+export function createGazetteer(getIndex: () => GazetteerIndex): Gazetteer {
+  return {
+    searchPlaces: (query) => searchPlaces(getIndex(), query),
+    locateTown: (address) => locateTown(getIndex(), address),
+    findTownAt: (position) => findTownAt(getIndex(), position),
+    findTown: (country, slug) => findTown(getIndex(), country, slug),
+  };
 }
 
 export function loadGazetteer(indexPath: string): Gazetteer {
   const index = readGazetteerIndex(indexPath);
-  const serializePlaces = createPlaceSerializer(index);
-  return {
-    searchPlaces(query) {
-      const words = splitQueryWords(query.q);
-      const interpretations = listInterpretations(words);
-      const literalMatches = findLiteralMatches(index, interpretations);
-      const isFuzzyMatch = literalMatches.length === 0;
-      const matches = isFuzzyMatch
-        ? [...findTypoMatches(index, interpretations), ...findEmbeddedMatches(index, words)]
-        : literalMatches;
-
-      const placeIndexes = selectBestPlaceIndexes(addProximityBonus(index, matches, query));
-      return serializePlaces(placeIndexes, query.language ?? "en", isFuzzyMatch);
-    },
-  };
+  return createGazetteer(() => index);
 }

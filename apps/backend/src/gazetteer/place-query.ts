@@ -2,18 +2,32 @@ import { createPlaceKey } from "./place-key";
 
 /** One division of a query into a place name and the words that say where the place is. */
 export type QueryInterpretation = {
-  name: string;
+  nameWords: string[];
   /** Substrings that `Area.qualifierText` must contain. */
   qualifiers: string[];
-  isWholeQuery: boolean;
+  /** The number of generic words outside the name. */
+  ignoredWordCount: number;
+  /** The name follows a preposition. */
+  isInflected: boolean;
 };
 
 const MAX_WORD_COUNT = 12;
 
-/** Postcodes, district numbers and words such as "centre" or "county" exclude no place. */
-const GENERIC_WORD_PATTERN =
-  /^(\d+|centrum|centre|center|city|downtown|rynek|mesto|miasto|okres|okr|kraj|powiat|woj|wojewodztwo|region|district|county)$/;
-const PREPOSITION_PATTERN = /^(u|v|ve|na|k|kolo|w|we|near|in)$/;
+/** Words such as "centre", "street" or "wine bar", which exclude no place. */
+const GENERIC_WORDS = new Set(
+  `centrum centru centre center city downtown mesto miasto okoli okolice okolicy okres okr kraj
+   powiat woj wojewodztwo gmina gm region district county oblast podoblast vinarska
+   ul ulice ulici ulica ulicy street rynek namesti nam nadrazi dworzec pkp station metro
+   vino vinarna vinarny vinoteka wino winiarnia winiarnie wine bar bars`.split(/\s+/),
+);
+const PREPOSITIONS = new Set(
+  "u v ve na k do blizko pobliz kolem w we kolo przy pod obok blisko near in at".split(" "),
+);
+
+/** House numbers, district numbers and unknown postcodes are generic too. */
+function isGenericWord(word: string): boolean {
+  return GENERIC_WORDS.has(word) || /^\d+[a-z]?$/.test(word);
+}
 
 /** Drops the letters that Czech and Polish inflection changes: "Břeclavi", "Praze", "Krakowie". */
 function getWordStem(word: string): string {
@@ -24,9 +38,9 @@ function createQualifiers(words: string[], endsQuery: boolean): string[] {
   const qualifiers: string[] = [];
   let isInflected = false;
   words.forEach((word, index) => {
-    if (GENERIC_WORD_PATTERN.test(word)) return;
+    if (isGenericWord(word)) return;
     const mayBeIncomplete = endsQuery && index === words.length - 1;
-    if (PREPOSITION_PATTERN.test(word)) isInflected = true;
+    if (PREPOSITIONS.has(word)) isInflected = true;
     else if (isInflected) qualifiers.push(` ${getWordStem(word)}`);
     else qualifiers.push(mayBeIncomplete ? ` ${word}` : ` ${word} `);
   });
@@ -37,20 +51,31 @@ export function splitQueryWords(query: string): string[] {
   return createPlaceKey(query).split(" ", MAX_WORD_COUNT).filter(Boolean);
 }
 
-/** Qualifiers may follow the name ("Pavlov, Břeclav") or precede it ("Praha-Karlín"). */
-export function listInterpretations(words: string[]): QueryInterpretation[] {
-  if (words.length === 0) return [];
+function createInterpretation(words: string[], start: number, end: number): QueryInterpretation {
+  const head = words.slice(0, start);
+  const tail = words.slice(end);
+  return {
+    nameWords: words.slice(start, end),
+    qualifiers: [...createQualifiers(head, false), ...createQualifiers(tail, true)],
+    ignoredWordCount: [...head, ...tail].filter(isGenericWord).length,
+    isInflected: head.some((word) => PREPOSITIONS.has(word)),
+  };
+}
 
-  const interpretations: QueryInterpretation[] = [
-    { name: words.join(" "), qualifiers: [], isWholeQuery: true },
-  ];
-  for (let splitIndex = 1; splitIndex < words.length; splitIndex++) {
-    const head = words.slice(0, splitIndex);
-    const tail = words.slice(splitIndex);
-    interpretations.push(
-      { name: head.join(" "), qualifiers: createQualifiers(tail, true), isWholeQuery: false },
-      { name: tail.join(" "), qualifiers: createQualifiers(head, false), isWholeQuery: false },
-    );
+/**
+ * Qualifiers may follow the name ("Pavlov, Břeclav") or precede it ("Praha-Karlín"). Generic words
+ * and prepositions may precede it in both cases ("ul. Długa, Gdańsk").
+ */
+export function listInterpretations(words: string[]): QueryInterpretation[] {
+  const interpretations: QueryInterpretation[] = [];
+  const firstNameIndex = words.findIndex((word) => !isGenericWord(word) && !PREPOSITIONS.has(word));
+  for (const [start, word] of words.entries()) {
+    const mayHaveTail = start <= Math.min(1, firstNameIndex) || start === firstNameIndex;
+    const minEnd = start + (PREPOSITIONS.has(word) && words.length > 1 ? 2 : 1);
+    for (let end = words.length; end >= minEnd; end--) {
+      interpretations.push(createInterpretation(words, start, end));
+      if (!mayHaveTail) break;
+    }
   }
   return interpretations;
 }

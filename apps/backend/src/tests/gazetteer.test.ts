@@ -6,11 +6,11 @@ import { describe, expect, it } from "vitest";
 const gazetteer = loadCachedGazetteer();
 
 function searchPlaces(query: GeocodeQuery) {
-  return gazetteer.searchPlaces(query).parseValue();
+  return gazetteer.searchPlaces(query);
 }
 
 describe("place search", () => {
-  it("returns a cached place in each query's language and with its fuzzy flag", () => {
+  it("returns a place in each query's language and with its fuzzy flag", () => {
     const queries: GeocodeQuery[] = [
       { q: "Warszawa", language: "cs" },
       { q: "Warszxwa", language: "cs" },
@@ -46,6 +46,20 @@ describe("place search", () => {
     ["Uh. Hradiště", "Uherské Hradiště", "Zlín Region"],
     ["Rožnov p. R.", "Rožnov pod Radhoštěm", "Zlín Region"],
     ["Gorzów Wlkp.", "Gorzów Wielkopolski", "Lubusz Voivodeship"],
+    ["Gorzów", "Gorzów Wielkopolski", "Lubusz Voivodeship"],
+    ["v Praze", "Prague", null],
+    ["v Brně", "Brno", "South Moravian Region"],
+    ["vinárna v Karlových Varech", "Karlovy Vary", "Karlovy Vary Region"],
+    ["do Liberce", "Liberec", "Liberec Region"],
+    ["w Krakowie", "Kraków", "Lesser Poland Voivodeship"],
+    ["w Zielonej Górze", "Zielona Góra", "Lubusz Voivodeship"],
+    ["Pavlov u Mikulova", "Pavlov", "South Moravian Region"],
+    ["Karlův most", "Karlův most", "Prague"],
+    ["na Václaváku", "Václavské náměstí", "Prague"],
+    ["nám. Republiky, Plzeň", "Náměstí Republiky", "Plzeň"],
+    ["Wawel", "Wawel", "Kraków"],
+    ["ul. Floriańska 3, Kraków", "Floriańska", "Kraków"],
+    ["Baniewice", "Baniewice", "West Pomeranian Voivodeship"],
   ])("resolves %j to %s, %s", (q, name, region) => {
     expect(searchPlaces({ q })[0]).toMatchObject({ name, region, isFuzzyMatch: false });
   });
@@ -55,15 +69,38 @@ describe("place search", () => {
     ["Pardubcie", "Pardubice"],
     ["Jihllava", "Jihlava"],
     ["Xakopane", "Zakopane"],
+    ["Praze", "Prague"],
     ["Mikulv, CZ", "Mikulov"],
     ["Krakow Polnad", "Kraków"],
-    ["Dlouhá 12, Praha, Česko", "Prague"],
+    ["Husova 12, Praha, Česko", "Prague"],
   ])("marks the match of %j with %s as fuzzy", (q, name) => {
     expect(searchPlaces({ q })[0]).toMatchObject({ name, isFuzzyMatch: true });
   });
 
   it.each(["", " , ", "%", "12345", "xyzzy", "no such place"])("finds nothing for %j", (q) => {
     expect(searchPlaces({ q })).toEqual([]);
+  });
+
+  it.each([
+    ["Pálava", "Pálava", 10],
+    ["na Moravě", "Moravia", 50],
+  ])("gives the wine region %j its radius", (q, name, radiusKm) => {
+    expect(searchPlaces({ q })[0]).toMatchObject({ name, radiusKm, isFuzzyMatch: false });
+  });
+
+  it.each([
+    ["Šalina", true],
+    ["Réva", true],
+    ["Baniewice", true],
+    ["Baniewice, Polsko", false],
+    ["Barolo", false],
+    ["Bordeaux", false],
+    ["Dworzec Główny", true],
+    ["hlavní nádraží", false],
+  ])("from Brno, the best match of %j has isFuzzyMatch %s", (q, isFuzzyMatch) => {
+    const [place] = searchPlaces({ q, language: "cs", lat: 49.195, lng: 16.607 });
+
+    expect(place.isFuzzyMatch).toBe(isFuzzyMatch);
   });
 
   it("ranks an exact name above a more populous place with a longer name", () => {
@@ -112,5 +149,51 @@ describe("place search", () => {
       }),
       { seed: 1, numRuns: 500 },
     );
+  });
+});
+
+describe("towns", () => {
+  it.each([
+    ["praha", { country: "CZ", lat: 50.076, lng: 14.446 }],
+    ["roztoky", { country: "CZ", lat: 50.158, lng: 14.397 }],
+    ["pavlov", { country: "CZ", lat: 48.875, lng: 16.673 }],
+    ["krakow", { country: "PL", lat: 50.042, lng: 19.85 }],
+    ["sopot", { country: "PL", lat: 54.444, lng: 18.567 }],
+    ["cesky-tesin", { country: "CZ", lat: 49.749, lng: 18.627 }],
+    ["lisbon", { country: "PT", lat: 38.712, lng: -9.128 }],
+  ])("finds %s by a position and by its slug", (slug, position) => {
+    const town = gazetteer.findTownAt(position);
+
+    expect(town?.slug).toBe(slug);
+    expect(gazetteer.findTown(position.country, slug)).toEqual(town);
+  });
+
+  it("gives every town a slug that finds it among its namesakes", () => {
+    const offsetArbitrary = fc.noBias(fc.integer({ min: 0, max: 2000 }));
+    fc.assert(
+      fc.property(offsetArbitrary, offsetArbitrary, (latOffset, lngOffset) => {
+        const position = { country: "PL", lat: 51 + latOffset / 1000, lng: 19 + lngOffset / 1000 };
+        const town = gazetteer.findTownAt(position);
+
+        expect(gazetteer.findTown("PL", town.slug)).toEqual(town);
+      }),
+      { seed: 1, numRuns: 200 },
+    );
+  });
+
+  it.each([
+    [{ town: "Warszawa" }, { name: "Warsaw", country: "PL", isDoubtful: false }],
+    [
+      { town: "Praha 3", postcode: "130 00" },
+      { name: "Praha 3", isDoubtful: false },
+    ],
+    [
+      { town: "Praga", country: "PL" },
+      { country: "PL", isDoubtful: false },
+    ],
+    [{ town: "Nowa Wieś" }, { isDoubtful: true }],
+    [{ town: "Olomuoc" }, { name: "Olomouc", isDoubtful: true }],
+  ])("locates the address %j", (address, expectedLocation) => {
+    expect(gazetteer.locateTown(address)).toMatchObject(expectedLocation);
   });
 });

@@ -5,7 +5,7 @@ import {
   MAX_COMPLETION_COUNT,
   selectBestCompletions,
 } from "../gazetteer/key-completions";
-import { buildKeyTrie, findLiteralRanges, findSingleEditRanges } from "../gazetteer/key-trie";
+import { buildKeyTrie, findPrefixRanges, findSingleEditRanges } from "../gazetteer/key-trie";
 
 const ALPHABET = [" ", "1", "a", "b", "z"];
 
@@ -13,7 +13,6 @@ function createTextArbitrary(characters: string[]) {
   return fc.string({ unit: fc.constantFrom(...characters), minLength: 1, maxLength: 5 });
 }
 
-// The codes of "š" and "a" are equal modulo 32, the width of a letter mask.
 const textArbitrary = createTextArbitrary([...ALPHABET, "š"]);
 const sortedKeysArbitrary = fc
   .array(createTextArbitrary(ALPHABET), { maxLength: 300, size: "max" })
@@ -34,7 +33,7 @@ describe("key trie", () => {
   it("finds the same equal and longer keys as a linear scan", () => {
     fc.assert(
       fc.property(sortedKeysArbitrary, textArbitrary, (keys, text) => {
-        const ranges = findLiteralRanges(buildKeyTrie(keys), text);
+        const ranges = findPrefixRanges(buildKeyTrie(keys), [[text]]);
 
         expect(ranges.flatMap(({ start, exactEnd }) => keys.slice(start, exactEnd))).toEqual(
           keys.filter((key) => key === text),
@@ -60,7 +59,7 @@ describe("key trie", () => {
           .slice(0, MAX_COMPLETION_COUNT)
           .concat(matchingIndexes.filter((index) => keys[index] === text));
 
-        const candidateIndexes = findLiteralRanges(trie, text).flatMap((range) =>
+        const candidateIndexes = findPrefixRanges(trie, [[text]]).flatMap((range) =>
           listCandidateKeys(completionsByNode, range),
         );
 

@@ -1,6 +1,6 @@
 import { createBackendClient, createHttpTransport } from "@decivino/common";
 import { beforeAll, expect, it, onTestFinished } from "vitest";
-import { loadCachedGazetteer } from "../cached-gazetteer";
+import { getCachedGazetteerIndex } from "../cached-gazetteer";
 import { createDevClient } from "../dev-client";
 import { startDevServer, type DevServerOptions } from "../dev-server";
 import { createMemoryDataStore } from "../memory-store/memory-data-store";
@@ -13,7 +13,7 @@ async function startServer(options?: DevServerOptions) {
   return { url: server.url, devClient: createDevClient(server.url) };
 }
 
-beforeAll(() => void loadCachedGazetteer());
+beforeAll(() => void getCachedGazetteerIndex());
 
 it("creates a session that the backend accepts", async () => {
   const { url, devClient } = await startServer();

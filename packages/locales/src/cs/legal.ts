@@ -112,7 +112,7 @@ export const legal = {
       sections: {
         places: {
           heading: "Názvy míst",
-          text: "Hledání míst využívá data GeoNames pod licencí Creative Commons Uveďte původ 4.0 (CC BY 4.0). Data jsme protřídili, znovu zaindexovali a doplnili o další místa.",
+          text: "Hledání míst využívá data GeoNames pod licencí Creative Commons Uveďte původ 4.0 (CC BY 4.0) a polský Státní registr zeměpisných jmen (PRNG) ze sady polskie-miejscowosci od autora jjbartek (CC BY). Data jsme protřídili, znovu zaindexovali a doplnili o další místa.",
         },
         fonts: {
           heading: "Písma",

@@ -112,7 +112,7 @@ export const legal = {
       sections: {
         places: {
           heading: "Place names",
-          text: "Place search uses data from GeoNames under the Creative Commons Attribution 4.0 licence (CC BY 4.0). We have filtered and reindexed the data and added places to it.",
+          text: "Place search uses data from GeoNames under the Creative Commons Attribution 4.0 licence (CC BY 4.0), and from Poland’s State Register of Geographical Names (PRNG), as compiled in polskie-miejscowosci by jjbartek (CC BY). We have filtered and reindexed the data and added places to it.",
         },
         fonts: {
           heading: "Typefaces",

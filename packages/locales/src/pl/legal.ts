@@ -112,7 +112,7 @@ export const legal = {
       sections: {
         places: {
           heading: "Nazwy miejscowości",
-          text: "Wyszukiwarka miejsc korzysta z danych GeoNames na licencji Creative Commons Uznanie autorstwa 4.0 (CC BY 4.0). Dane przefiltrowaliśmy, zindeksowaliśmy na nowo i uzupełniliśmy o kolejne miejsca.",
+          text: "Wyszukiwarka miejsc korzysta z danych GeoNames na licencji Creative Commons Uznanie autorstwa 4.0 (CC BY 4.0) oraz z Państwowego Rejestru Nazw Geograficznych (PRNG) w zbiorze polskie-miejscowosci autorstwa jjbartek (CC BY). Dane przefiltrowaliśmy, zindeksowaliśmy na nowo i uzupełniliśmy o kolejne miejsca.",
         },
         fonts: {
           heading: "Kroje pisma",

@@ -1,5 +1,9 @@
-import type { Language } from "@decivino/validators";
-import { localizeName, type Area, type LocalizedName } from "../gazetteer-index";
+import {
+  createLocalizedName,
+  localizeName,
+  type Area,
+  type LocalizedName,
+} from "../gazetteer-index";
 import { createPlaceKey } from "../place-key";
 import { readDivisionNames } from "./geonames";
 import { groupPlaces, listSpellings, type SourcePlace } from "./source-place";
@@ -13,9 +17,7 @@ const ALIASES_BY_COUNTRY: Record<string, string[]> = {
   US: ["USA"],
 };
 
-function createLocalizedName(formatName: (language: Language) => string): LocalizedName {
-  return { cs: formatName("cs"), pl: formatName("pl"), en: formatName("en") };
-}
+const MIN_QUALIFYING_TOWN_POPULATION = 3000;
 
 function getCountryNames(country: string): RegionNames {
   const formatName = (language: string): string =>
@@ -40,6 +42,15 @@ function getRegionNameKey({ regionCode, name }: SourcePlace): string {
   return `${regionCode}|${localizeName(name, "en")}`;
 }
 
+/**
+ * A village is told from its namesakes by a town of its county: "Němčičky u Hustopečí". A name of
+ * several words is excluded, because words such as "Nový" are also parts of village names.
+ */
+function isQualifyingTown({ country, name, population, parentCity }: SourcePlace): boolean {
+  const isTown = population >= MIN_QUALIFYING_TOWN_POPULATION && !parentCity;
+  return isTown && ["CZ", "PL"].includes(country) && !/[ -]/.test(localizeName(name, "en"));
+}
+
 /** Returns the distinct areas, and for each of `places` the index of its area. */
 export function buildAreas(places: readonly SourcePlace[]): {
   areas: Area[];
@@ -50,6 +61,9 @@ export function buildAreas(places: readonly SourcePlace[]): {
   const countries = new Set(places.map(({ country }) => country));
   const namesByCountry = new Map([...countries].map((code) => [code, getCountryNames(code)]));
   const namesakesByKey = groupPlaces(places, (place) => [getRegionNameKey(place)]);
+  const townsByCounty = groupPlaces(places, (place) =>
+    isQualifyingTown(place) ? [place.countyCode] : [],
+  );
 
   function createArea(place: SourcePlace, showsCounty: boolean): Area {
     const { country, regionCode, countyCode, parentCity } = place;
@@ -62,8 +76,8 @@ export function buildAreas(places: readonly SourcePlace[]): {
     const qualifierNames = [
       divisionNames.get(regionCode),
       countyName,
-      ...[countryNames, region, parentCity].flatMap((parent) =>
-        parent ? [...listSpellings(parent.name), ...parent.aliases] : [],
+      ...[countryNames, region, parentCity, ...(townsByCounty.get(countyCode) ?? [])].flatMap(
+        (parent) => (parent ? [...listSpellings(parent.name), ...parent.aliases] : []),
       ),
     ];
     const qualifierWords = new Set(createPlaceKey(qualifierNames.join(" ")).split(" "));
@@ -71,7 +85,6 @@ export function buildAreas(places: readonly SourcePlace[]): {
       country,
       countryName: countryNames?.name ?? country,
       regionName: parentCity?.name ?? regionName,
-      isCity: parentCity !== undefined,
       qualifierText: ["", ...qualifierWords, ""].join(" "),
     };
   }

@@ -8,14 +8,14 @@ const MAX_SECTION_DISTANCE_KM = 10;
 const CITY_DIVISION_PATTERN =
   /^(CZ\.52|CZ\.78\.0642|AT\.09|HU\.05|DE\.(04|16)|PL\.\d+\.\d\d[67]\d)/;
 
-/** Sets `parentCity` on each district. `places` must be sorted by descending population. */
+/** Sets `parentCity` on each district that lacks one. `places` must be sorted by descending population. */
 export function assignParentCities(places: readonly SourcePlace[]): void {
   const placesByCityDivision = groupPlaces(
     places,
     ({ countyCode }) => CITY_DIVISION_PATTERN.exec(countyCode)?.slice(0, 1) ?? [],
   );
   for (const [city, ...districts] of placesByCityDivision.values()) {
-    for (const district of districts) district.parentCity = city;
+    for (const district of districts) district.parentCity ??= city;
   }
 
   const unassignedPlaces = places.filter(({ parentCity }) => !parentCity);

@@ -3,6 +3,8 @@ import type { LocalizedName } from "../gazetteer-index";
 
 /** A place while the index is being built. */
 export type SourcePlace = Coordinates & {
+  /** A settlement is a town, a village or a district. Postal files supply the last two kinds. */
+  kind: "settlement" | "landmark" | "wineRegion" | "locality" | "postcode";
   name: LocalizedName;
   /** Short or local names from the supplement, which rank like `name`. */
   aliases: string[];
@@ -19,17 +21,42 @@ export type SourcePlace = Coordinates & {
   /** True when the supplement lists the place. */
   isFeatured: boolean;
   parentCity?: SourcePlace;
+  /** The extent of a wine region. */
+  radiusKm?: number;
 };
+
+type PlaceDivisions = Pick<SourcePlace, "country" | "regionCode" | "countyCode">;
+
+export function createSourcePlace(
+  kind: SourcePlace["kind"],
+  { name, lat, lng }: Coordinates & { name: LocalizedName },
+  { country, regionCode, countyCode }: PlaceDivisions,
+): SourcePlace {
+  return {
+    kind,
+    name,
+    aliases: [],
+    alternateNames: [],
+    lat,
+    lng,
+    country,
+    regionCode,
+    countyCode,
+    population: 0,
+    isSection: false,
+    isFeatured: false,
+  };
+}
 
 export function listSpellings(name: LocalizedName): string[] {
   return typeof name === "string" ? [name] : Object.values(name);
 }
 
-export function groupPlaces(
-  places: readonly SourcePlace[],
-  getGroupKeys: (place: SourcePlace) => string[],
-): Map<string, SourcePlace[]> {
-  const placesByKey = new Map<string, SourcePlace[]>();
+export function groupPlaces<Place, Key>(
+  places: Iterable<Place>,
+  getGroupKeys: (place: Place) => Key[],
+): Map<Key, Place[]> {
+  const placesByKey = new Map<Key, Place[]>();
   for (const place of places) {
     for (const key of getGroupKeys(place)) {
       const group = placesByKey.get(key);

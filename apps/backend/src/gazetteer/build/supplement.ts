@@ -1,10 +1,10 @@
 import { readFileSync } from "node:fs";
 import { filterByRadius } from "@decivino/common";
-import { coordinatesQuerySchema, countrySchema } from "@decivino/validators";
+import { coordinatesQuerySchema, countrySchema, type Coordinates } from "@decivino/validators";
 import Papa from "papaparse";
 import { z } from "zod";
 import type { LocalizedName } from "../gazetteer-index";
-import { groupPlaces, listSpellings, type SourcePlace } from "./source-place";
+import { createSourcePlace, groupPlaces, listSpellings, type SourcePlace } from "./source-place";
 
 export type RegionNames = { name: LocalizedName; aliases: string[] };
 
@@ -27,7 +27,11 @@ const locationSchema = coordinatesQuerySchema.extend({
   aliases: aliasesSchema,
 });
 type LocationRow = z.output<typeof locationSchema>;
-const districtRowSchema = locationSchema.extend({ city: nameSchema });
+const cityLocationSchema = locationSchema.extend({ city: nameSchema });
+const wineRegionRowSchema = cityRowSchema.extend({
+  ...coordinatesQuerySchema.shape,
+  radiusKm: z.coerce.number().positive(),
+});
 
 function readRows<Row>(fileName: string, rowSchema: z.ZodType<Row>): Row[] {
   const text = readFileSync(new URL(`../supplement/${fileName}`, import.meta.url), "utf8");
@@ -44,8 +48,11 @@ function hasName(place: SourcePlace, name: string): boolean {
   return listSpellings(place.name).includes(name) || place.alternateNames.includes(name);
 }
 
-/** Updates and extends `places`, which must be sorted by descending population. */
-export function applySupplement(places: SourcePlace[]): void {
+/**
+ * Updates and extends the settlements in `places`, which must be sorted by descending population,
+ * and returns the landmarks and wine regions.
+ */
+export function applySupplement(places: SourcePlace[]): SourcePlace[] {
   const placesByCountry = groupPlaces(places, ({ country }) => [country]);
 
   function getCity(country: string, name: string): SourcePlace {
@@ -54,21 +61,24 @@ export function applySupplement(places: SourcePlace[]): void {
     return city;
   }
 
-  /** A new place inherits the region and county of its nearest neighbour. */
-  function upsertPlace({ country, name, lat, lng, aliases }: LocationRow): SourcePlace {
+  function getNearestPlace(country: string, { lat, lng }: Coordinates): SourcePlace {
     const candidates = placesByCountry.get(country) ?? [];
-    const neighbours = filterByRadius(candidates, { lat, lng }, MAX_NEIGHBOUR_DISTANCE_KM);
-    if (!neighbours[0]) throw new Error(`"${name}" at ${lat},${lng} is not in country ${country}`);
-    const overrides = { name, aliases, lat, lng, isFeatured: true };
-    const duplicate = neighbours.find(
-      ({ item, distanceKm }) =>
-        distanceKm <= MAX_DUPLICATE_DISTANCE_KM &&
-        [name, ...aliases].some((spelling) => item.name === spelling),
-    );
-    if (duplicate) return Object.assign(duplicate.item, overrides);
-    const place = { ...neighbours[0].item, ...overrides, alternateNames: [], population: 0 };
-    places.push(place);
-    return place;
+    const [nearest] = filterByRadius(candidates, { lat, lng }, MAX_NEIGHBOUR_DISTANCE_KM);
+    if (!nearest) throw new Error(`position ${lat},${lng} is not in country ${country}`);
+    return nearest.item;
+  }
+
+  /** A new place inherits the region and county of its nearest neighbour. */
+  function upsertPlace(row: LocationRow): SourcePlace {
+    const { country, name, lat, lng, aliases } = row;
+    const spellings = new Set<LocalizedName>([name, ...aliases]);
+    const namesakes = placesByCountry.get(country)?.filter((place) => spellings.has(place.name));
+    let place = filterByRadius(namesakes ?? [], row, MAX_DUPLICATE_DISTANCE_KM)[0]?.item;
+    if (!place) {
+      place = createSourcePlace("settlement", row, getNearestPlace(country, row));
+      places.push(place);
+    }
+    return Object.assign(place, { name, aliases, lat, lng, isFeatured: true });
   }
 
   for (const { country, aliases, ...name } of readRows("cities.csv", cityRowSchema)) {
@@ -76,8 +86,21 @@ export function applySupplement(places: SourcePlace[]): void {
     city.alternateNames.push(...listSpellings(city.name));
     Object.assign(city, { name, aliases, isFeatured: true });
   }
-  for (const row of readRows("districts.csv", districtRowSchema)) {
+  for (const row of readRows("districts.csv", cityLocationSchema)) {
     upsertPlace(row).parentCity = getCity(row.country, row.city);
   }
   for (const row of readRows("wine-villages.csv", locationSchema)) upsertPlace(row);
+
+  const landmarks = readRows("landmarks.csv", cityLocationSchema).map((row) => {
+    const parentCity = getCity(row.country, row.city);
+    const place = createSourcePlace("landmark", row, parentCity);
+    return { ...place, aliases: row.aliases, isFeatured: true, parentCity };
+  });
+  const wineRegions = readRows("wine-regions.csv", wineRegionRowSchema).map((row) => {
+    const { country, lat, lng, radiusKm, aliases, ...name } = row;
+    const neighbour = getNearestPlace(country, row);
+    const place = createSourcePlace("wineRegion", { name, lat, lng }, neighbour);
+    return { ...place, aliases, isFeatured: true, radiusKm };
+  });
+  return [...landmarks, ...wineRegions];
 }

@@ -41,7 +41,7 @@ export function createTestBackend(
     mailSender,
     pushSender,
     logger: createLogger("info", { write: (line) => logLines.push(line) }),
-    gazetteer: { searchPlaces: (query) => loadCachedGazetteer().searchPlaces(query) },
+    gazetteer: loadCachedGazetteer(),
     config: {
       publicUrl: "https://decivino.example",
       authSecret: "a test secret of at least 32 characters",

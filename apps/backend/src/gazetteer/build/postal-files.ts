@@ -1,0 +1,73 @@
+import { readdirSync, readFileSync } from "node:fs";
+import { join } from "node:path";
+import { coordinatesQuerySchema, countrySchema } from "@decivino/validators";
+import { z } from "zod";
+import { createSourcePlace, groupPlaces, type SourcePlace } from "./source-place";
+import type { VillageRow } from "./villages";
+
+type PostalRow = VillageRow & { postcode: string };
+type PostalLocality = { row: PostalRow; place: SourcePlace };
+
+const postalRowSchema = coordinatesQuerySchema.extend({
+  country: countrySchema,
+  postcode: z.string().min(1),
+  name: z.string(),
+  county: z.string(),
+});
+
+function readPostalFile(path: string): PostalRow[] {
+  return readFileSync(path, "utf8")
+    .split(/\r?\n/)
+    .flatMap((line, lineIndex) => {
+      const [country, postcode, name, region, , county, , , , lat, lng] = line.split("\t");
+      // GeoNames leaves the coordinates of a few postcodes empty.
+      if (line === "" || lat === "") return [];
+      const row = { country, postcode, name, county: `${region}|${county}`, lat, lng };
+      const { data } = postalRowSchema.safeParse(row);
+      if (!data) throw new Error(`${path}:${lineIndex + 1} is not a row of a GeoNames postal file`);
+      return data;
+    });
+}
+
+/** Reads GeoNames' postal files, such as CZ.txt, and not the readme.txt that comes with each. */
+export function readPostalFiles(directory: string): PostalRow[] {
+  const fileNames = readdirSync(directory).filter((name) => /^(?!readme).+\.txt$/i.test(name));
+  if (fileNames.length === 0) {
+    throw new Error(`GEONAMES_POSTAL_DIRECTORY ${directory} has no unpacked file such as CZ.txt`);
+  }
+  const rows = fileNames.sort().flatMap((fileName) => readPostalFile(join(directory, fileName)));
+  const localities = new Set(rows.map(({ postcode, name }) => postcode + name));
+  // The Czech file lists each district twice: "Vinohrady" and "Praha 2-Vinohrady".
+  return rows.filter(
+    ({ postcode, name }) =>
+      !name.includes("-") || !localities.has(postcode + name.replace(/^.*?-/, "")),
+  );
+}
+
+function calculateMean(values: number[]): number {
+  return values.reduce((sum, value) => sum + value) / values.length;
+}
+
+function getTown({ place }: PostalLocality): SourcePlace {
+  return place.parentCity ?? place;
+}
+
+/** Places each postcode in the largest town that uses it. */
+export function listPostcodePlaces(localities: PostalLocality[]): SourcePlace[] {
+  const localitiesByPostcode = groupPlaces(localities, ({ row }) => [row.country + row.postcode]);
+  return [...localitiesByPostcode.values()].map((members) => {
+    const mainLocality = members.reduce((largest, member) =>
+      getTown(member).population > getTown(largest).population ? member : largest,
+    );
+    const town = getTown(mainLocality);
+    const townRows = members.filter((member) => getTown(member) === town).map(({ row }) => row);
+    const name = mainLocality.row.postcode;
+    const lat = calculateMean(townRows.map((row) => row.lat));
+    const lng = calculateMean(townRows.map((row) => row.lng));
+    return {
+      ...createSourcePlace("postcode", { name, lat, lng }, town),
+      aliases: [name.replace(/[ -]/g, "")],
+      parentCity: town,
+    };
+  });
+}

@@ -1,0 +1,110 @@
+import { calculateDistanceKm } from "@decivino/common";
+import type { Coordinates, Language } from "@decivino/validators";
+import {
+  createLocalizedName,
+  getPlaceArea,
+  getPlaceCoordinates,
+  localizeName,
+  type GazetteerIndex,
+} from "./gazetteer-index";
+import { findPrefixRanges } from "./key-trie";
+import { createPlaceKey } from "./place-key";
+
+export type Town = Coordinates & {
+  country: string;
+  /** Unique in `country`, and the same with and without postal files. */
+  slug: string;
+  name: Record<Language, string>;
+  /** Every position that belongs to the town is within this distance of its centre. */
+  radiusKm: number;
+};
+
+const TOWN_RADIUS_KM = 20;
+/** A cell is at least `TOWN_RADIUS_KM` high, and as wide up to a latitude of 63°. */
+const CELL_DEGREES = { lat: 0.2, lng: 0.4 };
+const CELLS_PER_ROW = 1000;
+const NEIGHBOUR_CELL_OFFSETS = [-1, 0, 1].flatMap((row) =>
+  [-1, 0, 1].map((column) => row * CELLS_PER_ROW + column),
+);
+
+export const MIN_ASSUMED_POPULATION = 300;
+const LANGUAGE_BY_COUNTRY: Record<string, Language> = { CZ: "cs", PL: "pl" };
+const POSITION_SUFFIX_PATTERN = /-\d+-\d+$/;
+
+export function getGridCell({ lat, lng }: Coordinates): number {
+  return Math.floor(lat / CELL_DEGREES.lat) * CELLS_PER_ROW + Math.floor(lng / CELL_DEGREES.lng);
+}
+
+/** Returns the town of the nearest place, where a place's extent grows with its population. */
+export function findTownIndex(
+  index: GazetteerIndex,
+  position: Coordinates & { country?: string },
+): number | undefined {
+  const { populations, townIndexes } = index.places;
+  let nearestTownIndex: number | undefined;
+  let minRelativeDistance = Infinity;
+  for (const cellOffset of NEIGHBOUR_CELL_OFFSETS) {
+    for (const placeIndex of index.townGrid.get(getGridCell(position) + cellOffset) ?? []) {
+      const population = Math.max(populations[placeIndex] ?? 0, MIN_ASSUMED_POPULATION);
+      const distanceKm = calculateDistanceKm(position, getPlaceCoordinates(index, placeIndex));
+      const relativeDistance = distanceKm / Math.cbrt(population);
+      if (relativeDistance >= minRelativeDistance) continue;
+
+      const townIndex = townIndexes[placeIndex] ?? placeIndex;
+      const townDistanceKm = calculateDistanceKm(position, getPlaceCoordinates(index, townIndex));
+      const { country } = getPlaceArea(index, townIndex);
+      if (townDistanceKm > TOWN_RADIUS_KM || country !== (position.country ?? country)) continue;
+      nearestTownIndex = townIndex;
+      minRelativeDistance = relativeDistance;
+    }
+  }
+  return nearestTownIndex;
+}
+
+function getLocalNameKey(index: GazetteerIndex, townIndex: number): string {
+  const language = LANGUAGE_BY_COUNTRY[getPlaceArea(index, townIndex).country] ?? "en";
+  return createPlaceKey(localizeName(index.places.names[townIndex] ?? "", language));
+}
+
+/** Returns the towns of `country` whose local name has `nameKey`, best known first. */
+function listTownIndexes(index: GazetteerIndex, country: string, nameKey: string): number[] {
+  return findPrefixRanges(index.trie, [[nameKey]])
+    .flatMap(({ start, exactEnd }) => [...index.keys.placeIndexes.subarray(start, exactEnd)])
+    .filter(
+      (placeIndex) =>
+        index.places.townIndexes[placeIndex] === placeIndex &&
+        getPlaceArea(index, placeIndex).country === country &&
+        getLocalNameKey(index, placeIndex) === nameKey,
+    );
+}
+
+/** Returns `undefined` for a name that has no ASCII key. */
+function createTown(index: GazetteerIndex, townIndex: number): Town | undefined {
+  const { country } = getPlaceArea(index, townIndex);
+  const { lat, lng } = getPlaceCoordinates(index, townIndex);
+  const nameKey = getLocalNameKey(index, townIndex);
+  const namesakeRank = listTownIndexes(index, country, nameKey).indexOf(townIndex);
+  if (namesakeRank === -1) return undefined;
+
+  const positionSuffix = [lat, lng].map((degrees) => Math.round(Math.abs(degrees) * 100));
+  const slug = [...nameKey.split(" "), ...(namesakeRank > 0 ? positionSuffix : [])].join("-");
+  const name = createLocalizedName((language) =>
+    localizeName(index.places.names[townIndex] ?? "", language),
+  );
+  return { country, slug, name, lat, lng, radiusKm: TOWN_RADIUS_KM };
+}
+
+export function findTownAt(
+  index: GazetteerIndex,
+  position: Coordinates & { country: string },
+): Town | undefined {
+  const townIndex = findTownIndex(index, position);
+  return townIndex === undefined ? undefined : createTown(index, townIndex);
+}
+
+export function findTown(index: GazetteerIndex, country: string, slug: string): Town | undefined {
+  const nameKey = slug.replace(POSITION_SUFFIX_PATTERN, "").replaceAll("-", " ");
+  return listTownIndexes(index, country, nameKey)
+    .map((townIndex) => createTown(index, townIndex))
+    .find((town) => town?.slug === slug);
+}
