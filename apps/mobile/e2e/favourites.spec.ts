@@ -1,3 +1,4 @@
+import type { Route } from "@playwright/test";
 import { expect, expectAccessiblePage, test } from "./support/fixtures";
 
 test("acceptance check 3: a favourite appears in Favourites and persists after a restart", async ({
@@ -49,4 +50,40 @@ test("a favourite is removed by a swipe or a button, and Undo restores it", asyn
   await page.getByRole("button", { name: `Remove ${name} from favourites` }).click();
   await expect(cards).toHaveCount(3);
   await expect.poll(async () => (await member.favourites.listVenues()).items).toHaveLength(3);
+});
+
+test("Favourites follows a hidden venue and a changed wine list, and confirms only what is saved", async ({
+  app,
+  backend,
+  page,
+}) => {
+  const member = await backend.createMember();
+  const { admin, operator } = await backend.signIn("admin");
+  const venue = await backend.getVenueByName("Třetí deci");
+  const hiddenVenue = await backend.getVenueByName("Na Úponku");
+  for (const { id } of [venue, hiddenVenue]) await member.favourites.addVenue(id);
+  const soldOutWineId = venue.wines[0]!.id;
+  const isWineStored = () =>
+    page.evaluate((id) => Object.values(localStorage).join().includes(id), soldOutWineId);
+  const cards = page.getByTestId("venue-card");
+  await app.openPath("/favourites", { login: member });
+  await expect(cards).toHaveCount(2);
+  await expect.poll(isWineStored).toBe(true);
+
+  await page.getByRole("tab", { name: "Profile" }).click();
+  await admin.setVenueStatus(hiddenVenue.id, { status: "hidden" });
+  await operator.updateWine(soldOutWineId, { active: false });
+  await page.getByRole("tab", { name: "Favourites" }).click();
+  await expect(cards).toHaveCount(1);
+  await expect(cards).toContainText(`${venue.wines.length - 1} wines`);
+  await expect.poll(isWineStored).toBe(false);
+
+  const heldRequest = new Promise<Route>((resolve) => void page.route("**/favourites/*", resolve));
+  await page.getByRole("button", { name: "Edit" }).click();
+  await page.getByRole("button", { name: "Remove Třetí deci from favourites" }).click();
+  await expect(cards).toHaveCount(0);
+  expect(await page.getByText("Removed from favourites").count()).toBe(0);
+  await (await heldRequest).abort();
+  await expect(page.getByText("Couldn’t remove Třetí deci from favourites.")).toBeVisible();
+  await expect(cards).toHaveCount(1);
 });

@@ -36,6 +36,58 @@ test("a reported reply and a reported rating disappear without a refetch", async
   ]);
 });
 
+test("reporting and blocking together hides a wine's only rating, and says why", async ({
+  app,
+  backend,
+  page,
+}) => {
+  const { wines } = await backend.getVenueByName("Třetí deci");
+  const wine = wines.find(({ ratingCount }) => ratingCount === 0)!;
+  await (await backend.createMember("Rude Reviewer")).wines.upsertRating(wine.id, { stars: 1 });
+  const member = await backend.createMember();
+  await app.openPath(`/wine/${wine.id}`, { login: member });
+
+  await page.getByRole("button", MENU_BUTTON).click();
+  await page.getByRole("button", { name: "Report this rating" }).click();
+  await page.getByRole("radio", { name: "Off topic" }).click();
+  await page.getByRole("switch", { name: "Also block this author" }).click();
+  await page.getByRole("button", { name: "Report and block" }).click();
+
+  await expect(page.getByText("Hidden for you")).toBeVisible();
+  await expect(page.getByText("No ratings yet")).toBeHidden();
+  expect(await member.account.exportData()).toMatchObject({
+    reports: [{ reason: "off_topic" }],
+    blocks: [{ displayName: "Rude Reviewer" }],
+  });
+});
+
+test("a report leaves the queue when hiding its rating finds it deleted", async ({
+  app,
+  backend,
+  page,
+}) => {
+  const { venue, author, rating } = await createReview(backend, COMMENT, REPLY);
+  const { admin } = await backend.signIn("admin");
+  for (const { id } of (await admin.listReports()).items) await admin.resolveReport(id);
+  const { reports, session } = await backend.createMember();
+  await reports.createReport({ targetType: "rating", targetId: rating.id, reason: "spam" });
+  await app.openPath("/admin", { login: "admin" });
+  await page.getByRole("tab", { name: "Reports, 1 open" }).click();
+  await expect(page.getByText(`Reported by: ${session.user.email}`)).toBeVisible();
+  await author.venues.deleteRating(venue.id);
+
+  const sheet = page.getByRole("dialog");
+  await page.getByRole("button", { name: "Hide rating" }).click();
+  await sheet.getByRole("textbox").fill("Advertising");
+  await sheet.getByRole("button", { name: "Hide rating" }).click();
+  await expect(sheet.getByText("That is no longer available.")).toBeVisible();
+  await sheet.getByRole("button", { name: "Close" }).click();
+  await page.getByRole("button", { name: "Discard" }).click();
+
+  await expect(page.getByText(COMMENT)).toBeHidden();
+  await expect(page.getByRole("tab", { name: "Reports, 0 open" })).toBeVisible();
+});
+
 test("a blocked author's ratings stay hidden until the member unblocks them", async ({
   app,
   backend,
@@ -46,6 +98,7 @@ test("a blocked author's ratings stay hidden until the member unblocks them", as
   await page.getByRole("button", MENU_BUTTON).click();
   await expectAccessiblePage(page);
   await page.getByRole("button", { name: "Block this author" }).click();
+  await page.getByRole("button", { name: "Block", exact: true }).click();
   await expect(page.getByText(COMMENT)).toBeHidden();
 
   await page.getByRole("tab", { name: "Profile" }).click();

@@ -91,15 +91,27 @@ test("a second account sees nothing of the first, which signed out while offline
   const secondMember = await backend.createMember("Second Member");
   await app.openPath("/favourites", { login: firstMember });
   await expect(page.getByTestId("venue-card")).toHaveCount(4);
+  await page.getByRole("button", { name: "Třetí deci" }).click();
+  await page.getByRole("button", { name: /^(Add|Edit) your rating/ }).click();
+  await page.getByRole("textbox", { name: "Comment" }).fill("A private draft");
 
   await app.setNetworkMode("offline");
   await page.getByRole("tab", { name: "Profile" }).click();
+  for (const [screenName, itemName] of [
+    ["My ratings", /^Delete your rating of/],
+    ["Subscriptions", /^Unsubscribe from/],
+  ] as const) {
+    await page.getByRole("button", { name: screenName }).click();
+    await expect(page.getByRole("button", { name: itemName }).first()).toBeVisible();
+    await page.getByRole("button", { name: "Back" }).click();
+  }
   await page.getByRole("button", { name: "Sign out" }).click();
   await page.getByRole("dialog").getByRole("button", { name: "Sign out" }).click();
   await expect(page.getByRole("button", { name: "Sign in" })).toBeDisabled();
   expect(await readStorage(page)).not.toContain(firstMember.session.user.id);
 
   await app.setNetworkMode("online");
+  await expect.poll(() => firstMember.account.getUser().catch(({ status }) => status)).toBe(401);
   await page.getByRole("button", { name: "Sign in" }).click();
   await completeSignIn(page, backend, secondMember.session.user.email);
   await expect(page.getByText("Second Member")).toBeVisible();

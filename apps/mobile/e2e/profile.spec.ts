@@ -31,7 +31,7 @@ test("the name and language are saved to the account, and a new role shows", asy
     .toMatchObject({ displayName: "Jana Nováková", language: "cs" });
 });
 
-test("My ratings edits and deletes a rating, and says why it was hidden", async ({
+test("My ratings edits and deletes a sold-out wine's rating, and says why it was hidden", async ({
   app,
   backend,
   page,
@@ -39,9 +39,9 @@ test("My ratings edits and deletes a rating, and says why it was hidden", async 
   const member = await backend.createMember();
   const [wine] = (await backend.getVenueByName("Třetí deci")).wines;
   const rating = await member.wines.upsertRating(wine.id, { stars: 4, note: "Buy my corkscrews" });
-  await (
-    await backend.signIn("admin")
-  ).admin.moderateRating(rating.id, { hidden: true, reason: "Advertising" });
+  const { admin, operator } = await backend.signIn("admin");
+  await admin.moderateRating(rating.id, { hidden: true, reason: "Advertising" });
+  await operator.updateWine(wine.id, { active: false });
   await app.openPath("/account/ratings", { login: member });
   await expect(page.getByText("Reason: Advertising")).toBeVisible();
   await expectAccessiblePage(page);
@@ -50,6 +50,7 @@ test("My ratings edits and deletes a rating, and says why it was hidden", async 
   await page.getByRole("radio", { name: "2 stars" }).click();
   await page.getByRole("button", { name: "Save" }).click();
   await expect(page.getByRole("img", { name: "Rated 2.0 out of 5" })).toBeVisible();
+  await expect(page.getByText(/^Edited /)).toBeVisible();
 
   await page.getByRole("button", { name: "Delete your rating" }).click();
   await page.getByRole("button", { name: "Delete", exact: true }).click();

@@ -11,6 +11,7 @@ import { wineSchema } from "./wines.validator";
 /** What tells a rated or reported wine from another of the same name. */
 export const wineSummarySchema = wineSchema.pick({
   name: true,
+  designation: true,
   producer: true,
   vintage: true,
   colour: true,

@@ -1,4 +1,4 @@
-import { calculateRatingScore } from "@decivino/common";
+import { calculateRatingScore, formatWineName } from "@decivino/common";
 import type { OperatorWineRating, Page, VenueFeedback } from "@decivino/validators";
 import type { Repositories } from "../data-store/data-store";
 import type { StoreDependencies } from "../dependencies";
@@ -75,6 +75,6 @@ export async function getVenueFeedback(
     recentVenueRatings: venueRatings.items.slice(0, RECENT_RATING_COUNT),
     recentWineRatings: wineRatings.items
       .slice(0, RECENT_RATING_COUNT)
-      .map((rating) => ({ ...rating, wineName: rating.wineSummary.name })),
+      .map((rating) => ({ ...rating, wineName: formatWineName(rating.wineSummary) })),
   };
 }

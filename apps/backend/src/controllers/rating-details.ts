@@ -1,3 +1,4 @@
+import { formatWineName } from "@decivino/common";
 import type { AdminRating } from "@decivino/validators";
 import type { Repositories } from "../data-store/data-store";
 import { NotFoundError } from "../errors";
@@ -28,7 +29,13 @@ export async function loadRatingDetails(
     const wine = winesById.get(rating.wineId);
     if (!wine) return [];
     const isTargetPublic = wine.active && isPublicVenue(venue);
-    return { ...rating, ...details, wineName: wine.name, wineSummary: wine, isTargetPublic };
+    return {
+      ...rating,
+      ...details,
+      wineName: formatWineName(wine),
+      wineSummary: wine,
+      isTargetPublic,
+    };
   });
 }
 

@@ -1,3 +1,4 @@
+import { formatWineName } from "@decivino/common";
 import {
   REPORT_REASONS_BY_TARGET_TYPE,
   type AdminReport,
@@ -85,7 +86,7 @@ async function loadTargetNames(
   return groups.flatMap((group) => {
     const venue = venuesById.get(group.venueId);
     const wine = group.targetType === "wine" ? winesById.get(group.targetId) : undefined;
-    const wineFields = { wineName: wine?.name ?? null, wineSummary: wine ?? null };
+    const wineFields = { wineName: wine ? formatWineName(wine) : null, wineSummary: wine ?? null };
     return venue ? { ...group, ...wineFields, venueName: venue.name } : [];
   });
 }

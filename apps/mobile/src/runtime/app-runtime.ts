@@ -9,16 +9,20 @@ import { useCalendarStore } from "@/stores/calendar-store";
 import { useOperatorStore } from "@/stores/operator-store";
 import { usePreferencesStore } from "@/stores/preferences-store";
 import { usePushStore } from "@/stores/push-store";
+import { useRevocationStore } from "@/stores/revocation-store";
 import { clearRecentSearches, useSearchStore } from "@/stores/search-store";
 import { useSessionStore } from "@/stores/session-store";
+import { finishAccountDeletion } from "./account-deletion";
 import { createAppTransport } from "./app-transport";
 import { startConnectivityMonitor } from "./connectivity-monitor";
+import { startSessionRevocation } from "./session-revocation";
 
 const PERSISTED_STORES = [
   useCalendarStore,
   useOperatorStore,
   usePreferencesStore,
   usePushStore,
+  useRevocationStore,
   useSearchStore,
   useSessionStore,
 ];
@@ -36,6 +40,7 @@ function resetStoresOnSignOut(dependencies: LocationDependencies): Unsubscribe {
     // If the app is closed during the sign-in prompt, it restarts as a guest's.
     if (isExpired) clearRecentSearches();
     if (!previousSession || session?.user.id === previousSession.user.id) return;
+    useCalendarStore.setState(useCalendarStore.getInitialState());
     useOperatorStore.setState(useOperatorStore.getInitialState());
     useSearchStore.setState(useSearchStore.getInitialState());
     void centerOnUser(dependencies);
@@ -46,13 +51,16 @@ function resetStoresOnSignOut(dependencies: LocationDependencies): Unsubscribe {
 export async function startAppRuntime(services: DeviceServices): Promise<AppRuntime> {
   await Promise.all(PERSISTED_STORES.map(async (store) => store.persist.rehydrate()));
 
-  const backendClient = createBackendClient(createAppTransport(services));
   const queryClient = createQueryClient(services.crashReporter);
+  const backendClient = createBackendClient(
+    createAppTransport(services, () => finishAccountDeletion(queryClient)),
+  );
   const persistence = startQueryPersistence(queryClient);
   const stopSessionSync = syncQueriesWithSession(queryClient);
   const stopStoreReset = resetStoresOnSignOut({ ...services, backendClient });
   const stopVenueCatalogSync = startVenueCatalogSync(queryClient);
   const stopConnectivityMonitor = startConnectivityMonitor(services.network, backendClient);
+  const stopSessionRevocation = startSessionRevocation(backendClient);
   await persistence.restored;
 
   return {
@@ -61,6 +69,7 @@ export async function startAppRuntime(services: DeviceServices): Promise<AppRunt
     queryClient,
     pushGateway: services.createPushGateway(backendClient.account.registerPushToken),
     stop() {
+      stopSessionRevocation();
       stopConnectivityMonitor();
       stopVenueCatalogSync();
       stopStoreReset();

@@ -9,6 +9,7 @@ import type { DeviceServices } from "@/device/device-services";
 import { setOffline, useConnectivityStore } from "@/stores/connectivity-store";
 import { expireSession, getActiveSession, useSessionStore } from "@/stores/session-store";
 import { promptSignIn } from "@/stores/sign-in-prompt-store";
+import { isDeletionRequested } from "./account-deletion";
 
 function trackAvailability(sendRequest: Transport): Transport {
   let recoveryCount = 0;
@@ -44,13 +45,14 @@ async function renewSession(rejectedSession: Session): Promise<boolean> {
 }
 
 /** On a 401, prompts for sign-in and repeats the request, but never as a different user. */
-function retryAfterSignIn(sendRequest: Transport): Transport {
+function retryAfterSignIn(sendRequest: Transport, onAccountDeleted: () => void): Transport {
   return async (request) => {
     const { session } = useSessionStore.getState();
     try {
       return await sendRequest(request);
     } catch (error) {
       if (!hasErrorCode(error, "unauthenticated")) throw error;
+      if (isDeletionRequested() && session?.token === getActiveSession()?.token) onAccountDeleted();
       // A write without a session comes from a form that stayed open after a dismissed prompt.
       const isSignedIn = session
         ? await renewSession(session)
@@ -61,11 +63,14 @@ function retryAfterSignIn(sendRequest: Transport): Transport {
   };
 }
 
-export function createAppTransport({ backendUrl, fetch }: DeviceServices): Transport {
+export function createAppTransport(
+  { backendUrl, fetch }: DeviceServices,
+  onAccountDeleted: () => void,
+): Transport {
   const httpTransport = createHttpTransport({
     baseUrl: backendUrl,
     fetch,
     getToken: () => getActiveSession()?.token,
   });
-  return retryAfterSignIn(trackAvailability(httpTransport));
+  return retryAfterSignIn(trackAvailability(httpTransport), onAccountDeleted);
 }

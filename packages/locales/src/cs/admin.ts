@@ -137,17 +137,19 @@ export const admin = {
       replyAuthor: "Odpověď: {{email}}",
       operator: "Provozovatel: {{email}}",
       claimant: "Žadatel: {{email}}",
+      reporter: "Hlášení od: {{email}}",
     },
     suspend: {
       author: "Pozastavit účet autora",
       replyAuthor: "Pozastavit účet autora odpovědi",
       operator: "Pozastavit účet provozovatele",
       claimant: "Pozastavit účet žadatele",
+      reporter: "Pozastavit účet autora hlášení",
     },
     suspension: {
       title: "Pozastavit tento účet?",
       message:
-        "Z účtu {{email}} půjde dál vše prohlížet, ale nepůjde nic zveřejnit. Dřívější hodnocení zůstanou vidět.",
+        "Z účtu {{email}} půjde dál vše prohlížet, ale nepůjde nic zveřejnit. Dřívější hodnocení zůstanou vidět, otevřená hlášení se uzavřou.",
       confirm: "Pozastavit",
     },
     reinstate: "Obnovit účet",

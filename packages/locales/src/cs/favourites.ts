@@ -4,6 +4,8 @@ export const favourites = {
   removeVenue: "Odebrat podnik {{name}} z oblíbených",
   removeShort: "Odebrat",
   removed: "Odebráno z oblíbených: {{name}}",
+  additionFailed: "Podnik {{name}} se nepodařilo přidat do oblíbených.",
+  removalFailed: "Podnik {{name}} se nepodařilo odebrat z oblíbených.",
   done: "Hotovo",
   empty: "Zatím žádné oblíbené – klepněte u podniku na srdíčko.",
   emptyHint: "Oblíbené podniky a jejich vinné lístky máte v telefonu i bez signálu.",

@@ -1,6 +1,8 @@
 export const moderation = {
   openActions: "Nahlásit nebo zablokovat: {{name}}",
   actionsTitle: "Nahlásit nebo zablokovat",
+  reporters: "Autoři hlášení",
+  reportAndBlock: { submit: "Nahlásit a zablokovat" },
   report: {
     title: {
       rating: "Nahlásit hodnocení",
@@ -10,10 +12,13 @@ export const moderation = {
     },
     abuseHint:
       "Obsah se vám přestane zobrazovat a posoudí ho administrátor. Autor se nedozví, kdo ho nahlásil.",
-    listingHint: "Dáme vědět podniku i našim administrátorům. Vaše jméno neuvidí.",
+    listingHint:
+      "Dáme vědět podniku i našim administrátorům. Podnik se nedozví, od koho hlášení je.",
     reasonLabel: "Co je špatně?",
+    option: "Také nahlásit hodnocení",
     submit: "Odeslat hlášení",
     sent: "Děkujeme, hlášení jsme přijali.",
+    sentAndBlocked: "Hlášení jsme přijali. Zablokováno: {{name}}",
   },
   reason: {
     offensive: "Urážky nebo nenávist",
@@ -26,6 +31,8 @@ export const moderation = {
   },
   block: {
     action: "Zablokovat autora",
+    option: "Také zablokovat autora",
+    submit: "Zablokovat",
     hint: "Hodnocení této osoby už neuvidíte. Nedozví se o tom.",
     blocked: "Zablokováno: {{name}}",
     unblocked: "Odblokováno: {{name}}",

@@ -22,16 +22,24 @@ export const profile = {
   exportData: "Exportovat moje údaje",
   ratings: {
     title: "Moje hodnocení",
-    venueRating: "Hodnocení podniku",
+    search: "Hledat v hodnoceních",
+    noMatch: "Žádné hodnocení neodpovídá",
+    noMatchHint: "Zkuste víno, vinařství, ročník, podnik nebo slovo ze své poznámky.",
     openTarget: "Otevřít: {{name}}",
+    findNearby: "Najít v okolí",
+    findWineNearby: "Najít v okolí: {{name}}",
     edit: "Upravit hodnocení: {{name}}",
     delete: "Smazat hodnocení: {{name}}",
     hidden: "Administrátor toto hodnocení před ostatními skryl.",
     hiddenWithReason: "Administrátor toto hodnocení před ostatními skryl. Důvod: {{reason}}",
-    targetUnavailable: "Už není v nabídce, hodnocení proto můžete jen smazat.",
+    targetUnavailable: { wine: "Zde už mimo nabídku", venue: "Už není v aplikaci" },
     empty: "Zatím nemáte žádné hodnocení",
     emptyHint: "Ohodnoťte víno rovnou při ochutnávání a své poznámky pak najdete tady.",
     findWines: "Najít vína",
+    emptyByType: {
+      wine: "Zatím nemáte hodnocení žádného vína",
+      venue: "Zatím nemáte hodnocení žádného podniku",
+    },
   },
   blocked: {
     title: "Zablokovaní autoři",
@@ -58,5 +66,7 @@ export const profile = {
     confirmMessage: "Tento krok nelze vrátit.",
     confirm: "Natrvalo smazat",
     done: "Váš účet byl smazán.",
+    unconfirmed:
+      "Nedostali jsme odpověď, takže účet možná stále existuje. Zkuste to znovu, až budete online.",
   },
 } as const;

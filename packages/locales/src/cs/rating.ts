@@ -8,6 +8,10 @@ export const rating = {
   delete: "Smazat hodnocení",
   ownRating: "Vaše hodnocení",
   hidden: "Skryto administrátorem",
+  byOperator: "Tento podnik provozujete, proto se hodnocení ostatním nezobrazuje ani nezapočítává.",
+  edited: "Upraveno {{date}}",
+  outdatedReply: "Odpověď podniku na dřívější znění",
+  hiddenForUser: "Pro vás skryto",
   note: "Poznámka (nepovinné)",
   comment: "Komentář (nepovinné)",
   publicTextHint: "Zobrazí se veřejně s vaším jménem.",
@@ -18,10 +22,12 @@ export const rating = {
   emptyHint: {
     wine: "Právě ho ochutnáváte? Řekněte ostatním, jaké je.",
     venue: "Znáte to tu? Podělte se o své dojmy.",
+    hidden: "Nevidíte hodnocení, která jste nahlásili, ani hodnocení zablokovaných autorů.",
   },
   deletion: {
     title: "Smazat toto hodnocení?",
     message: "Vaše hodnocení ({{name}}) smažeme včetně textu.",
     done: "Hodnocení je smazané.",
+    failed: "Hodnocení ({{name}}) se nepodařilo smazat.",
   },
 } as const;

@@ -4,6 +4,8 @@ export const subscriptions = {
   subscribedWithoutNotifications: "Odběr je zapnutý, ale oznámení máte vypnutá.",
   removeVenue: "Zrušit odběr akcí podniku {{name}}",
   removed: "Odběr zrušen: {{name}}",
+  additionFailed: "Odběr podniku {{name}} se nepodařilo zapnout.",
+  removalFailed: "Odběr podniku {{name}} se nepodařilo zrušit.",
   noEvents: "Žádné nadcházející akce",
   allEvents: "Všechny akce ({{total}})",
   empty: "Zatím nic neodebíráte",

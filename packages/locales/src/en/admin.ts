@@ -136,17 +136,19 @@ export const admin = {
       replyAuthor: "Reply: {{email}}",
       operator: "Operator: {{email}}",
       claimant: "Claimant: {{email}}",
+      reporter: "Reported by: {{email}}",
     },
     suspend: {
       author: "Suspend author",
       replyAuthor: "Suspend the reply’s author",
       operator: "Suspend operator",
       claimant: "Suspend claimant",
+      reporter: "Suspend reporter",
     },
     suspension: {
       title: "Suspend this account?",
       message:
-        "{{email}} can still browse, but can’t post anything that others see. Earlier ratings stay visible.",
+        "{{email}} can still browse, but can’t post anything that others see. Earlier ratings stay visible, and their open reports are closed.",
       confirm: "Suspend",
     },
     reinstate: "Reinstate account",

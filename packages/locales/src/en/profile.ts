@@ -22,16 +22,21 @@ export const profile = {
   exportData: "Export my data",
   ratings: {
     title: "My ratings",
-    venueRating: "Venue rating",
+    search: "Search my ratings",
+    noMatch: "No rating matches",
+    noMatchHint: "Try a wine, a producer, a vintage, a venue or a word from your note.",
     openTarget: "Open {{name}}",
+    findNearby: "Find nearby",
+    findWineNearby: "Find nearby: {{name}}",
     edit: "Edit your rating of {{name}}",
     delete: "Delete your rating of {{name}}",
     hidden: "An administrator hid this rating from other people.",
     hiddenWithReason: "An administrator hid this rating from other people. Reason: {{reason}}",
-    targetUnavailable: "No longer listed, so this rating can only be deleted.",
+    targetUnavailable: { wine: "Off the list here", venue: "No longer listed" },
     empty: "You haven’t rated anything yet",
     emptyHint: "Rate a wine while you taste it, and your notes will be waiting here.",
     findWines: "Find wines",
+    emptyByType: { wine: "You haven’t rated a wine yet", venue: "You haven’t rated a venue yet" },
   },
   blocked: {
     title: "Blocked authors",
@@ -58,5 +63,7 @@ export const profile = {
     confirmMessage: "This can’t be undone.",
     confirm: "Delete for good",
     done: "Your account has been deleted.",
+    unconfirmed:
+      "We got no answer, so your account may still exist. Try again when you’re back online.",
   },
 } as const;

@@ -8,6 +8,10 @@ export const rating = {
   delete: "Delete your rating",
   ownRating: "Your rating",
   hidden: "Hidden by an administrator",
+  byOperator: "You run this venue, so this rating isn’t shown to others or counted.",
+  edited: "Edited {{date}}",
+  outdatedReply: "The venue’s reply to an earlier version",
+  hiddenForUser: "Hidden for you",
   note: "Note (optional)",
   comment: "Comment (optional)",
   publicTextHint: "Shown publicly with your name.",
@@ -18,10 +22,12 @@ export const rating = {
   emptyHint: {
     wine: "Tasting it now? Tell others what you think.",
     venue: "Been here? Tell others what it was like.",
+    hidden: "You don’t see ratings that you’ve reported, or whose author you’ve blocked.",
   },
   deletion: {
     title: "Delete this rating?",
     message: "Your rating of {{name}} will be deleted, with anything you wrote.",
     done: "Rating deleted.",
+    failed: "Couldn’t delete your rating of {{name}}.",
   },
 } as const;

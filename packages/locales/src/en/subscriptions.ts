@@ -4,6 +4,8 @@ export const subscriptions = {
   subscribedWithoutNotifications: "Subscribed, but notifications are off.",
   removeVenue: "Unsubscribe from {{name}}",
   removed: "Unsubscribed from {{name}}",
+  additionFailed: "Couldn’t subscribe to {{name}}.",
+  removalFailed: "Couldn’t unsubscribe from {{name}}.",
   noEvents: "No upcoming events",
   allEvents: "All events ({{total}})",
   empty: "No subscriptions yet",

@@ -138,17 +138,19 @@ export const admin = {
       replyAuthor: "Odpowiedź: {{email}}",
       operator: "Właściciel: {{email}}",
       claimant: "Wnioskodawca: {{email}}",
+      reporter: "Zgłoszenie od: {{email}}",
     },
     suspend: {
       author: "Zawieś konto autora",
       replyAuthor: "Zawieś konto autora odpowiedzi",
       operator: "Zawieś konto właściciela",
       claimant: "Zawieś konto wnioskodawcy",
+      reporter: "Zawieś konto osoby zgłaszającej",
     },
     suspension: {
       title: "Zawiesić to konto?",
       message:
-        "Konto {{email}} zachowa dostęp do aplikacji, ale niczego nie opublikuje. Wcześniejsze oceny pozostaną widoczne.",
+        "Konto {{email}} zachowa dostęp do aplikacji, ale niczego nie opublikuje. Wcześniejsze oceny pozostaną widoczne, a otwarte zgłoszenia zostaną zamknięte.",
       confirm: "Zawieś",
     },
     reinstate: "Przywróć konto",

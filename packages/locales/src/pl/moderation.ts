@@ -1,6 +1,8 @@
 export const moderation = {
   openActions: "Zgłoś lub zablokuj: {{name}}",
   actionsTitle: "Zgłoś lub zablokuj",
+  reporters: "Osoby zgłaszające",
+  reportAndBlock: { submit: "Zgłoś i zablokuj" },
   report: {
     title: {
       rating: "Zgłoś ocenę",
@@ -11,10 +13,12 @@ export const moderation = {
     abuseHint:
       "Przestaniesz widzieć tę treść, a administrator ją sprawdzi. Autor nie dowie się, kto ją zgłosił.",
     listingHint:
-      "Powiadomimy lokal i naszych administratorów. Nie zobaczą, od kogo jest zgłoszenie.",
+      "Powiadomimy lokal i naszych administratorów. Lokal nie dowie się, od kogo jest zgłoszenie.",
     reasonLabel: "Co jest nie tak?",
+    option: "Zgłoś też tę ocenę",
     submit: "Wyślij zgłoszenie",
     sent: "Dziękujemy, zgłoszenie zostało wysłane.",
+    sentAndBlocked: "Zgłoszenie zostało wysłane. Zablokowano: {{name}}",
   },
   reason: {
     offensive: "Obraźliwe treści lub hejt",
@@ -27,6 +31,8 @@ export const moderation = {
   },
   block: {
     action: "Zablokuj autora",
+    option: "Zablokuj też autora",
+    submit: "Zablokuj",
     hint: "Nie zobaczysz już ocen tej osoby. Nie dowie się o tym.",
     blocked: "Zablokowano: {{name}}",
     unblocked: "Odblokowano: {{name}}",

@@ -23,16 +23,21 @@ export const profile = {
   exportData: "Eksportuj moje dane",
   ratings: {
     title: "Moje oceny",
-    venueRating: "Ocena lokalu",
+    search: "Szukaj w ocenach",
+    noMatch: "Żadna ocena nie pasuje",
+    noMatchHint: "Wpisz wino, producenta, rocznik, lokal albo słowo ze swojej notatki.",
     openTarget: "Otwórz: {{name}}",
+    findNearby: "Znajdź w pobliżu",
+    findWineNearby: "Znajdź w pobliżu: {{name}}",
     edit: "Edytuj ocenę: {{name}}",
     delete: "Usuń ocenę: {{name}}",
     hidden: "Administrator ukrył tę ocenę przed innymi.",
     hiddenWithReason: "Administrator ukrył tę ocenę przed innymi. Powód: {{reason}}",
-    targetUnavailable: "Tej pozycji już nie ma, więc ocenę można tylko usunąć.",
+    targetUnavailable: { wine: "Tutaj już poza kartą", venue: "Już niedostępny w aplikacji" },
     empty: "Nie masz jeszcze ocen",
     emptyHint: "Oceń wino podczas degustacji, a swoje notatki znajdziesz tutaj.",
     findWines: "Znajdź wina",
+    emptyByType: { wine: "Nie masz jeszcze ocen win", venue: "Nie masz jeszcze ocen lokali" },
   },
   blocked: {
     title: "Zablokowani autorzy",
@@ -58,5 +63,7 @@ export const profile = {
     confirmMessage: "Tej operacji nie można cofnąć.",
     confirm: "Usuń trwale",
     done: "Twoje konto zostało usunięte.",
+    unconfirmed:
+      "Nie dostaliśmy odpowiedzi, więc konto może nadal istnieć. Spróbuj ponownie, gdy wróci połączenie.",
   },
 } as const;

@@ -8,6 +8,11 @@ export const rating = {
   delete: "Usuń ocenę",
   ownRating: "Twoja ocena",
   hidden: "Ukryta przez administratora",
+  byOperator:
+    "Prowadzisz ten lokal, więc ta ocena nie jest widoczna dla innych ani wliczana do średniej.",
+  edited: "Edytowano {{date}}",
+  outdatedReply: "Odpowiedź lokalu na wcześniejszą wersję",
+  hiddenForUser: "Ukryte dla Ciebie",
   note: "Notatka (opcjonalnie)",
   comment: "Komentarz (opcjonalnie)",
   publicTextHint: "Pojawi się publicznie wraz z Twoją nazwą.",
@@ -18,10 +23,12 @@ export const rating = {
   emptyHint: {
     wine: "Właśnie go próbujesz? Powiedz innym, jak smakuje.",
     venue: "Znasz to miejsce? Podziel się wrażeniami.",
+    hidden: "Nie widzisz ocen zgłoszonych przez siebie ani ocen zablokowanych autorów.",
   },
   deletion: {
     title: "Usunąć tę ocenę?",
     message: "Twoja ocena ({{name}}) zostanie usunięta razem z tekstem.",
     done: "Ocena została usunięta.",
+    failed: "Nie udało się usunąć oceny ({{name}}).",
   },
 } as const;

@@ -4,6 +4,8 @@ export const subscriptions = {
   subscribedWithoutNotifications: "Subskrypcja włączona, ale powiadomienia są wyłączone.",
   removeVenue: "Anuluj subskrypcję lokalu {{name}}",
   removed: "Anulowano subskrypcję: {{name}}",
+  additionFailed: "Nie udało się włączyć subskrypcji lokalu {{name}}.",
+  removalFailed: "Nie udało się anulować subskrypcji lokalu {{name}}.",
   noEvents: "Brak nadchodzących wydarzeń",
   allEvents: "Wszystkie wydarzenia ({{total}})",
   empty: "Nie masz jeszcze subskrypcji",

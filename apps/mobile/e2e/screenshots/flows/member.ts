@@ -1,4 +1,5 @@
 import { LEGAL_DOCUMENTS } from "@decivino/common";
+import type { TestBackend } from "../../support/test-backend";
 import { createNewMember } from "../accounts";
 import type { Flow } from "../flow";
 import {
@@ -16,6 +17,30 @@ const NEW_EMAIL = "malgorzata.wisniewska@decivino.test";
 const openFavourites = pressControl("common.tabs.favourites", "tab");
 const openProfile = pressControl("common.tabs.profile", "tab");
 const sendCode = pressControl("auth.email.submit");
+
+/** The newest ratings are of a wine that has sold out, and of a venue that replied before an edit. */
+async function signInWithOutdatedRatings(backend: TestBackend) {
+  const member = await backend.signIn("member");
+  const { operator } = await backend.signIn("operator");
+  const { id, wines } = await backend.getVenueByName("Třetí deci");
+  const scores = { wine: 5, service: 2, ambience: 4, value: 4 };
+  const rating = await member.venues.upsertRating(id, {
+    ...scores,
+    comment: "Dlouho jsme čekali.",
+  });
+  await operator.upsertReply(rating.id, { reply: "Omlouváme se, posílili jsme obsluhu." });
+  await member.venues.upsertRating(id, {
+    ...scores,
+    service: 4,
+    comment: "Podruhé už bez čekání.",
+  });
+  await member.wines.upsertRating(wines[0]!.id, {
+    stars: 5,
+    note: "Meruňky, med a dlouhá dochuť.",
+  });
+  await operator.updateWine(wines[0]!.id, { active: false });
+  return member;
+}
 
 export const MEMBER_FLOWS: Flow[] = [
   {
@@ -67,11 +92,23 @@ export const MEMBER_FLOWS: Flow[] = [
     path: "/venue/:venue/ratings",
     login: "member",
     scenes: {
-      "blocked-authors": [
+      "author-block-sheet": [
         pressControl("moderation.openActions"),
         pressControl("moderation.block.action"),
+      ],
+      "blocked-authors": [
+        pressControl("moderation.block.submit"),
         restartAppAt("/account/blocked"),
       ],
+    },
+  },
+  {
+    path: "/account/ratings",
+    login: signInWithOutdatedRatings,
+    scenes: {
+      "own-ratings-sold-out": [],
+      "own-venue-ratings": [pressControl("common.tabs.venues", "radio")],
+      "own-ratings-no-match": [fillField("profile.ratings.search", "qqxxzz", "searchbox")],
     },
   },
   { path: "/account/name", login: "member", scenes: { "display-name": [] } },

@@ -1,6 +1,6 @@
 import { BackendError } from "@decivino/common";
-import { QueryClient } from "@tanstack/react-query";
 import { PERSISTED_QUERIES } from "@/runtime/query-cache/persisted-queries";
+import { createQueryClient } from "@/runtime/query-cache/query-client";
 import { replaceCatalogArea, startVenueCatalogSync } from "@/runtime/query-cache/venue-catalog";
 import { createVenue, moveNorth, OLOMOUC } from "./venue-fixtures";
 
@@ -12,7 +12,7 @@ const [venueAt1Km, venueAt2Km, venueAt8Km] = [1, 2, 8].map((distanceKm) =>
 let queryClient;
 
 beforeEach(() => {
-  queryClient = new QueryClient({ defaultOptions: { queries: { gcTime: Infinity } } });
+  queryClient = createQueryClient({ reportError: jest.fn() });
   startVenueCatalogSync(queryClient);
   applySearch(10, [venueAt1Km, venueAt2Km, venueAt8Km]);
 });
@@ -52,6 +52,7 @@ it("adds fetched favourites, but not restored ones", async () => {
   queryClient.setQueryData(FAVOURITES_KEY, { items: [venueAt1Km] });
   await queryClient.prefetchQuery({
     queryKey: FAVOURITES_KEY,
+    staleTime: 0,
     queryFn: () => ({ items: [venueAt2Km] }),
   });
 

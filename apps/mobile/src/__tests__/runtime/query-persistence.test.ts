@@ -1,17 +1,13 @@
+import { venueDetailSchema } from "@decivino/validators";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { noop } from "@tanstack/react-query";
 import { AppState } from "react-native";
 import { WRITE_DELAY_MS } from "@/runtime/query-cache/write-queue";
 import { recordCalendarEntry, useCalendarStore } from "@/stores/calendar-store";
 import { usePreferencesStore } from "@/stores/preferences-store";
-import { setViewMode, setWineSearchText, useSearchStore } from "@/stores/search-store";
-import {
-  endSession,
-  expireSession,
-  getActiveSession,
-  startSession,
-  useSessionStore,
-} from "@/stores/session-store";
+import { setViewMode, setWineSearchText } from "@/stores/search-store";
+import { endSession, expireSession, getActiveSession, startSession } from "@/stores/session-store";
+import addedValues from "./storage-format-1-additions.json";
 import storedValues from "./storage-format-1.json";
 import {
   createErrorResponse,
@@ -24,6 +20,7 @@ import {
   SESSION,
   startTestRuntime,
   STORED_QUERIES,
+  STORES,
   VENUE,
   VENUE_KEY,
 } from "./test-runtime";
@@ -46,18 +43,19 @@ afterEach(resetAppState);
 
 describe("start-up", () => {
   // Installed apps hold this data. When this fails, add a migration; never edit the fixture.
-  it("restores every value of storage format 1", async () => {
-    await loadStorageFixture();
+  it("restores every value of storage format 1, which releases 1.0 and 1.1 wrote", async () => {
+    const values = { ...storedValues, ...addedValues };
+    await loadStorageFixture(values);
     const { queryClient } = await startTestRuntime();
 
-    for (const store of [useSessionStore, usePreferencesStore, useSearchStore]) {
-      const { state } = JSON.parse(storedValues[store.persist.getOptions().name]);
-      expect(store.getState()).toMatchObject(state);
+    for (const [key, value] of Object.entries(values).filter(([name]) => !name.includes("query"))) {
+      const store = STORES.find(({ persist }) => persist?.getOptions().name === key);
+      expect(store.getState()).toMatchObject(JSON.parse(value).state);
     }
     expect(STORED_QUERIES).toHaveLength(10);
     for (const { queryKey, data, updatedAt } of STORED_QUERIES) {
       expect(queryClient.getQueryState(queryKey)).toMatchObject({
-        data,
+        data: queryKey.join() === "account,ratings" ? { items: data.pages[0].items } : data,
         dataUpdatedAt: updatedAt,
         isInvalidated: true,
       });
@@ -255,7 +253,9 @@ describe("eviction", () => {
       .query({ queryKey: VENUE_KEY, queryFn: () => backendClient.venues.getVenue(VENUE.id) })
       .catch(noop);
 
-    expect(queryClient.getQueryData(VENUE_KEY)).toEqual(isKept ? VENUE : undefined);
+    expect(queryClient.getQueryData(VENUE_KEY)).toEqual(
+      isKept ? venueDetailSchema.parse(VENUE) : undefined,
+    );
     expect(await listStoredQueryKeys()).toEqual(
       STORED_KEYS.filter((key) => isKept || key !== VENUE_KEY),
     );

@@ -3,8 +3,10 @@ import { onlineManager } from "@tanstack/react-query";
 import { startAppRuntime } from "@/runtime/app-runtime";
 import { useCalendarStore } from "@/stores/calendar-store";
 import { useConnectivityStore } from "@/stores/connectivity-store";
+import { useOperatorStore } from "@/stores/operator-store";
 import { usePreferencesStore } from "@/stores/preferences-store";
 import { usePushStore } from "@/stores/push-store";
+import { useRevocationStore } from "@/stores/revocation-store";
 import { useSearchStore } from "@/stores/search-store";
 import { useSessionStore } from "@/stores/session-store";
 import { closeSignInPrompt } from "@/stores/sign-in-prompt-store";
@@ -13,11 +15,13 @@ import { createFakeDevice } from "../../../../../dev/preview/src/device/fake-dev
 import { createFakeServices } from "../../../../../dev/preview/src/device/fake-services";
 import storedValues from "./storage-format-1.json";
 
-const STORES = [
+export const STORES = [
   useCalendarStore,
   useConnectivityStore,
+  useOperatorStore,
   usePreferencesStore,
   usePushStore,
+  useRevocationStore,
   useSearchStore,
   useSessionStore,
   useToastStore,

@@ -6,6 +6,7 @@ import { StyleSheet, View } from "react-native";
 import { IconAction } from "@/components/kit/controls/IconAction";
 import { VenueCard } from "@/components/venue/VenueCard";
 import { useColors } from "@/hooks/use-colors";
+import { useCachedVenueSummary } from "@/hooks/venues/use-cached-venue-summary";
 import { useUserPosition } from "@/stores/search-store";
 import { SwipeToRemove } from "./SwipeToRemove";
 
@@ -20,6 +21,8 @@ export function FavouriteRow({ venue, isEditing, onRemove }: FavouriteRowProps):
   const { t } = useTranslation();
   const colors = useColors();
   const userPosition = useUserPosition();
+  // The venue's stored wine list follows this summary, which can be newer than the list's.
+  const latestSummary = useCachedVenueSummary(venue.id) ?? venue;
 
   return (
     // The key stops a recycled row from inheriting another venue's swipe offset.
@@ -27,7 +30,7 @@ export function FavouriteRow({ venue, isEditing, onRemove }: FavouriteRowProps):
       {(isSwiping) => (
         <>
           <VenueCard
-            venue={venue}
+            venue={latestSummary}
             distanceKm={userPosition ? calculateDistanceKm(userPosition, venue) : undefined}
             disabled={isSwiping}
             accessibilityActions={[{ name: "remove", label: t("favourites.remove") }]}

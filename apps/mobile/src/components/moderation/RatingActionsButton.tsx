@@ -1,12 +1,11 @@
-import type { Report, VenueRating, WineRating } from "@decivino/validators";
+import type { VenueRating, WineRating } from "@decivino/validators";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ActionMenu } from "@/components/kit/sheets/ActionMenu";
-import { useBlockMutation } from "@/hooks/moderation/use-blocks";
 import type { MenuAction } from "@/lib/menu-action";
 import { runMemberAction } from "@/runtime/member-action";
 import { useCurrentUser } from "@/stores/session-store";
-import { ReportSheet } from "./ReportSheet";
+import { ReportSheet, type ReportSubject } from "./ReportSheet";
 
 type RatingActionsButtonProps = { rating: WineRating | VenueRating };
 
@@ -14,10 +13,7 @@ type RatingActionsButtonProps = { rating: WineRating | VenueRating };
 export function RatingActionsButton({ rating }: RatingActionsButtonProps): ReactElement | null {
   const { t } = useTranslation();
   const user = useCurrentUser();
-  const { mutate: blockUser } = useBlockMutation();
-  const [reportTarget, setReportTarget] = useState<Pick<Report, "targetType" | "targetId"> | null>(
-    null,
-  );
+  const [subject, setSubject] = useState<ReportSubject | null>(null);
   const { id: targetId, userId, authorName } = rating;
   const canReportRating = userId !== user?.id;
   const canReportReply =
@@ -26,10 +22,15 @@ export function RatingActionsButton({ rating }: RatingActionsButtonProps): React
     !user?.operatedVenueIds.includes(rating.venueId);
   if (!canReportRating && !canReportReply) return null;
 
+  function openSheet(targetType: "rating" | "reply", initialAction: "report" | "block"): void {
+    const author = targetType === "rating" ? { userId, displayName: authorName } : undefined;
+    runMemberAction(() => setSubject({ targetType, targetId, author, initialAction }));
+  }
+
   const createReportAction = (targetType: "rating" | "reply"): MenuAction => ({
     icon: targetType === "rating" ? "flag-outline" : "message-alert-outline",
     title: t(`moderation.report.title.${targetType}`),
-    onPress: () => runMemberAction(() => setReportTarget({ targetType, targetId })),
+    onPress: () => openSheet(targetType, "report"),
   });
 
   return (
@@ -45,11 +46,11 @@ export function RatingActionsButton({ rating }: RatingActionsButtonProps): React
             title: t("moderation.block.action"),
             description: t("moderation.block.hint"),
             isDestructive: true,
-            onPress: () => runMemberAction(() => blockUser({ userId, displayName: authorName })),
+            onPress: () => openSheet("rating", "block"),
           },
         ]}
       />
-      {reportTarget && <ReportSheet {...reportTarget} onDismiss={() => setReportTarget(null)} />}
+      {subject && <ReportSheet {...subject} onDismiss={() => setSubject(null)} />}
     </>
   );
 }

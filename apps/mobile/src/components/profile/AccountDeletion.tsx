@@ -1,3 +1,4 @@
+import { isUnavailableError } from "@decivino/common";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -11,6 +12,7 @@ import { SurfaceCard } from "@/components/kit/primitives/SurfaceCard";
 import { Notice } from "@/components/kit/status/Notice";
 import { useDeleteAccountMutation } from "@/hooks/account/use-account-data";
 import { useColors } from "@/hooks/use-colors";
+import { translateError } from "@/lib/error-messages";
 import { SPACING } from "@/lib/theme";
 import { requestConfirmation } from "@/stores/confirmation-store";
 import { useCurrentUser } from "@/stores/session-store";
@@ -27,7 +29,7 @@ export function AccountDeletion(): ReactElement | null {
   const { t } = useTranslation();
   const colors = useColors();
   const user = useCurrentUser();
-  const { mutate, isPending } = useDeleteAccountMutation();
+  const { mutate, isPending, error } = useDeleteAccountMutation();
   if (!user) return null;
 
   function confirmDeletion(): void {
@@ -62,6 +64,16 @@ export function AccountDeletion(): ReactElement | null {
         </RowGroup>
       </ScrollContent>
       <ScreenFooter>
+        {error && (
+          <Notice
+            tone="negative"
+            message={
+              isUnavailableError(error)
+                ? t("profile.deletion.unconfirmed")
+                : translateError(error, t)
+            }
+          />
+        )}
         <WriteButton
           isDestructive
           label={t("profile.deletion.submit")}

@@ -3,49 +3,100 @@ import { router } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { PagedList } from "@/components/kit/layout/PagedList";
+import { RadioChips } from "@/components/kit/controls/RadioChips";
+import { SearchField } from "@/components/kit/controls/SearchField";
+import { CardList } from "@/components/kit/layout/CardList";
 import { EmptyCollectionMessage } from "@/components/kit/status/EmptyCollectionMessage";
 import { Notice } from "@/components/kit/status/Notice";
+import { StatusMessage } from "@/components/kit/status/StatusMessage";
 import { WineRatingSheet } from "@/components/rating/WineRatingSheet";
-import { useOwnRatingsQuery } from "@/hooks/account/use-own-ratings-query";
+import { usePullToRefresh } from "@/hooks/use-pull-to-refresh";
+import { formatRatingTarget, searchOwnRatings } from "@/lib/own-ratings";
 import { SPACING } from "@/lib/theme";
 import { useIsOffline } from "@/stores/connectivity-store";
 import { OwnRatingListItem } from "./OwnRatingListItem";
 
-export function OwnRatingList(): ReactElement {
+const RATING_TYPES = ["wine", "venue"] as const;
+
+type OwnRatingListProps = { ratings: RatingDetail[]; onRefresh: () => Promise<unknown> };
+
+export function OwnRatingList({ ratings, onRefresh }: OwnRatingListProps): ReactElement {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
-  const query = useOwnRatingsQuery();
+  const pullToRefreshProps = usePullToRefresh(onRefresh);
+  const [searchText, setSearchText] = useState("");
+  const [selectedType, setSelectedType] = useState<RatingDetail["type"]>();
   const [editedRating, setEditedRating] = useState<WineRatingDetail | null>(null);
+
+  const matches = searchOwnRatings(ratings, searchText, t);
+  const listMatches = (type: RatingDetail["type"]): RatingDetail[] =>
+    matches.filter((rating) => rating.type === type);
+  const visibleType =
+    selectedType ?? RATING_TYPES.find((type) => listMatches(type).length > 0) ?? "wine";
 
   function editRating(rating: RatingDetail): void {
     if (rating.type === "wine") setEditedRating(rating);
     else router.push(`/venue/${rating.venueId}/rate`);
   }
 
+  if (ratings.length === 0) {
+    return (
+      <EmptyCollectionMessage
+        icon="star-outline"
+        title={t("profile.ratings.empty")}
+        message={t("profile.ratings.emptyHint")}
+        searchTarget="wines"
+      />
+    );
+  }
+
   return (
     <>
-      {isOffline && Boolean(query.data?.length) && (
-        <View style={styles.notice}>
-          <Notice message={t("rating.unavailableOffline")} />
-        </View>
-      )}
-      <PagedList
-        query={query}
+      <View style={styles.searchField}>
+        <SearchField
+          label={t("profile.ratings.search")}
+          value={searchText}
+          onChangeText={setSearchText}
+        />
+      </View>
+      <RadioChips
+        label={t("profile.ratings.title")}
+        choices={RATING_TYPES.map((value) => ({
+          value,
+          label: `${t(`common.tabs.${value}s`)} (${listMatches(value).length})`,
+        }))}
+        selectedValue={visibleType}
+        onSelect={setSelectedType}
+      />
+      <CardList
+        // The key returns a changed list to its top.
+        key={visibleType + searchText}
+        data={listMatches(visibleType)}
+        keyboardDismissMode="on-drag"
         renderItem={({ item }) => <OwnRatingListItem rating={item} onEdit={editRating} />}
-        emptyMessage={
-          <EmptyCollectionMessage
-            icon="star-outline"
-            title={t("profile.ratings.empty")}
-            message={t("profile.ratings.emptyHint")}
-            searchTarget="wines"
-          />
+        ListHeaderComponent={isOffline ? <Notice message={t("rating.unavailableOffline")} /> : null}
+        ListHeaderComponentStyle={isOffline && styles.notice}
+        ListEmptyComponent={
+          searchText === "" ? (
+            <EmptyCollectionMessage
+              icon="star-outline"
+              title={t(`profile.ratings.emptyByType.${visibleType}`)}
+              searchTarget={`${visibleType}s`}
+            />
+          ) : (
+            <StatusMessage
+              icon="magnify"
+              title={t("profile.ratings.noMatch")}
+              message={t("profile.ratings.noMatchHint")}
+            />
+          )
         }
+        {...pullToRefreshProps}
       />
       {editedRating && (
         <WineRatingSheet
           wineId={editedRating.wineId}
-          wineName={editedRating.wineName}
+          wineName={formatRatingTarget(editedRating, t)}
           onDismiss={() => setEditedRating(null)}
         />
       )}
@@ -54,5 +105,6 @@ export function OwnRatingList(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  notice: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xs },
+  searchField: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xs },
+  notice: { paddingBottom: SPACING.md },
 });

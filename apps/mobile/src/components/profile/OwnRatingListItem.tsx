@@ -3,13 +3,15 @@ import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { ActionButton } from "@/components/kit/controls/ActionButton";
 import { IconAction } from "@/components/kit/controls/IconAction";
 import { Notice } from "@/components/kit/status/Notice";
+import { Tag } from "@/components/kit/status/Tag";
+import { CriterionScores } from "@/components/rating/CriterionScores";
 import { RatingCard } from "@/components/rating/RatingCard";
 import { getRatingTargetId } from "@/hooks/ratings/use-own-rating-query";
 import { useRatingDeletion } from "@/hooks/ratings/use-rating-mutations";
 import { useColors } from "@/hooks/use-colors";
+import { formatRatingTarget } from "@/lib/own-ratings";
 import { SPACING } from "@/lib/theme";
 import { useIsOffline } from "@/stores/connectivity-store";
 
@@ -20,10 +22,7 @@ export function OwnRatingListItem({ rating, onEdit }: OwnRatingListItemProps): R
   const colors = useColors();
   const isOffline = useIsOffline();
   const { requestDeletion, isPending } = useRatingDeletion(rating);
-  const [name, subtitle] =
-    rating.type === "wine"
-      ? [rating.wineName, rating.venueName]
-      : [rating.venueName, t("profile.ratings.venueRating")];
+  const name = formatRatingTarget(rating, t);
   const hiddenMessage = rating.hiddenReason
     ? t("profile.ratings.hiddenWithReason", { reason: rating.hiddenReason })
     : t("profile.ratings.hidden");
@@ -41,29 +40,28 @@ export function OwnRatingListItem({ rating, onEdit }: OwnRatingListItemProps): R
     <RatingCard
       rating={rating}
       title={name}
-      subtitle={subtitle}
+      details={rating.type === "wine" ? [rating.wineSummary?.producer, rating.venueName] : []}
       action={rating.isTargetPublic && openButton}
     >
+      {rating.type === "venue" && <CriterionScores rating={rating} />}
       {rating.hidden && <Notice tone="warning" icon="eye-off-outline" message={hiddenMessage} />}
-      {!rating.isTargetPublic && <Notice message={t("profile.ratings.targetUnavailable")} />}
+      {rating.isByOperator && <Notice icon="eye-off-outline" message={t("rating.byOperator")} />}
+      {!rating.isTargetPublic && (
+        <Tag label={t(`profile.ratings.targetUnavailable.${rating.type}`)} />
+      )}
       <View style={styles.actions}>
-        {rating.isTargetPublic && (
-          <ActionButton
-            mode="text"
-            icon="pencil-outline"
-            label={t("common.edit")}
-            accessibilityLabel={t("profile.ratings.edit", { name })}
-            disabled={isOffline}
-            onPress={() => onEdit(rating)}
-          />
-        )}
-        <ActionButton
-          mode="text"
+        <IconAction
+          icon="pencil-outline"
+          color={colors.primary}
+          label={t("profile.ratings.edit", { name })}
+          disabled={isOffline || rating.isByOperator}
+          onPress={() => onEdit(rating)}
+        />
+        <IconAction
           icon="trash-can-outline"
-          label={t("common.delete")}
-          accessibilityLabel={t("profile.ratings.delete", { name })}
-          disabled={isOffline}
-          isPending={isPending}
+          color={colors.primary}
+          label={t("profile.ratings.delete", { name })}
+          disabled={isOffline || isPending}
           onPress={requestDeletion}
         />
       </View>
@@ -72,5 +70,11 @@ export function OwnRatingListItem({ rating, onEdit }: OwnRatingListItemProps): R
 }
 
 const styles = StyleSheet.create({
-  actions: { flexDirection: "row", flexWrap: "wrap", margin: -SPACING.md, marginTop: -SPACING.sm },
+  actions: {
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "flex-end",
+    margin: -SPACING.md,
+    marginTop: -SPACING.sm,
+  },
 });

@@ -2,6 +2,7 @@ import type { RatingDetail } from "@decivino/validators";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { IconAction } from "@/components/kit/controls/IconAction";
+import { Notice } from "@/components/kit/status/Notice";
 import { Tag } from "@/components/kit/status/Tag";
 import { RatingActionsButton } from "@/components/moderation/RatingActionsButton";
 import { useRatingDeletion } from "@/hooks/ratings/use-rating-mutations";
@@ -31,6 +32,7 @@ export function OwnRatingCard({ rating }: OwnRatingCardProps): ReactElement {
       }
     >
       {rating.hidden && <Tag tone="warning" icon="eye-off-outline" label={t("rating.hidden")} />}
+      {rating.isByOperator && <Notice icon="eye-off-outline" message={t("rating.byOperator")} />}
     </RatingCard>
   );
 }

@@ -16,7 +16,8 @@ type RatingCardProps = {
   rating: WineRating | VenueRating;
   /** The rated wine or venue, shown in place of the author's name. */
   title?: string;
-  subtitle?: string;
+  /** Lines under the title; empty ones are omitted. */
+  details?: (string | false | undefined)[];
   /** An `IconAction` beside the title. */
   action?: ReactNode;
   children?: ReactNode;
@@ -25,12 +26,14 @@ type RatingCardProps = {
 export function RatingCard({
   rating,
   title,
-  subtitle,
+  details = [],
   action,
   children,
 }: RatingCardProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
+  const date = formatTimestampDate(rating.updatedAt, language);
+  const isReplyOutdated = "isReplyOutdated" in rating && rating.isReplyOutdated;
   const { stars, text, reply } =
     "stars" in rating
       ? { stars: rating.stars, text: rating.note, reply: null }
@@ -47,18 +50,27 @@ export function RatingCard({
           <Text variant={title === undefined ? "titleSmall" : "titleMedium"}>
             {title ?? rating.authorName ?? t("vocabulary.anonymousAuthor")}
           </Text>
-          {subtitle !== undefined && <SecondaryText variant="bodySmall">{subtitle}</SecondaryText>}
+          {details.filter(Boolean).map((detail, index) => (
+            <SecondaryText key={index} variant="bodySmall">
+              {detail}
+            </SecondaryText>
+          ))}
           <View style={styles.metadata}>
             <Stars rating={stars} />
             <SecondaryText variant="bodySmall">
-              {formatTimestampDate(rating.createdAt, language)}
+              {rating.updatedAt === rating.createdAt ? date : t("rating.edited", { date })}
             </SecondaryText>
           </View>
         </View>
         <View style={styles.action}>{action}</View>
       </View>
       {text !== null && <Text variant="bodyMedium">{text}</Text>}
-      {reply !== null && <QuoteBlock caption={t("vocabulary.operatorReply")} text={reply} />}
+      {reply !== null && (
+        <QuoteBlock
+          caption={t(isReplyOutdated ? "rating.outdatedReply" : "vocabulary.operatorReply")}
+          text={reply}
+        />
+      )}
       {children}
     </SurfaceCard>
   );

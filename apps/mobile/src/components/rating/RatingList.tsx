@@ -9,12 +9,15 @@ import { RatingActionsButton } from "@/components/moderation/RatingActionsButton
 import { useRatings } from "@/hooks/ratings/use-ratings";
 import { useRecordRefresh } from "@/hooks/use-record-refresh";
 import { SPACING } from "@/lib/theme";
+import { useCurrentUser } from "@/stores/session-store";
 import { OwnRatingCard } from "./OwnRatingCard";
 import { RatingCard } from "./RatingCard";
 
 type RatingListProps = Pick<ScrollViewProps, "onScroll" | "scrollEventThrottle"> & {
   type: RatingDetail["type"];
   targetId: string;
+  /** Includes the ratings that the user has reported or whose author they have blocked. */
+  ratingCount: number;
   /** The list's header. */
   children: ReactNode;
 };
@@ -23,12 +26,14 @@ type RatingListProps = Pick<ScrollViewProps, "onScroll" | "scrollEventThrottle">
 export function RatingList({
   type,
   targetId,
+  ratingCount,
   children,
   ...scrollProps
 }: RatingListProps): ReactElement {
   const { t } = useTranslation();
   const { ownRating, ratingsQuery } = useRatings(type, targetId);
   const pullToRefreshProps = useRecordRefresh(targetId);
+  const hasHiddenRatings = useCurrentUser() !== null && ratingCount > 0;
 
   return (
     <PagedList
@@ -50,9 +55,9 @@ export function RatingList({
         ) : (
           <SurfaceCard isPadded={false}>
             <MenuRow
-              icon="comment-text-outline"
-              title={t("vocabulary.noRatings")}
-              description={t(`rating.emptyHint.${type}`)}
+              icon={hasHiddenRatings ? "eye-off-outline" : "comment-text-outline"}
+              title={t(hasHiddenRatings ? "rating.hiddenForUser" : "vocabulary.noRatings")}
+              description={t(`rating.emptyHint.${hasHiddenRatings ? "hidden" : type}`)}
             />
           </SurfaceCard>
         )

@@ -1,8 +1,8 @@
 import type { UpdateUserInput, User } from "@decivino/validators";
 import { useMutation, useQuery, type UseMutationResult } from "@tanstack/react-query";
-import { useFocusEffect } from "expo-router";
-import { useCallback, useEffect } from "react";
+import { useEffect } from "react";
 import { useAppRuntime } from "@/hooks/use-app-runtime";
+import { useRefetchOnFocus } from "@/hooks/use-navigation-refetch";
 import { ACCOUNT_KEY_PREFIX } from "@/runtime/query-cache/persisted-queries";
 import { useIsOffline } from "@/stores/connectivity-store";
 import { useLanguage } from "@/stores/preferences-store";
@@ -56,10 +56,5 @@ export function useAccountSync(): void {
 
 /** For a screen that depends on the role, which an administrator can change at any time. */
 export function useRefreshUserOnFocus(): void {
-  const { queryClient } = useAppRuntime();
-  useFocusEffect(
-    useCallback(() => {
-      void queryClient.refetchQueries({ queryKey: USER_QUERY_KEY }, { cancelRefetch: false });
-    }, [queryClient]),
-  );
+  useRefetchOnFocus(USER_QUERY_KEY);
 }

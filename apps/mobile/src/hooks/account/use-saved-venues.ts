@@ -4,9 +4,11 @@ import {
   useMutation,
   useMutationState,
   useQuery,
+  type QueryKey,
   type UseMutationResult,
   type UseQueryResult,
 } from "@tanstack/react-query";
+import { useTranslation } from "react-i18next";
 import { useAppRuntime } from "@/hooks/use-app-runtime";
 import { PERSISTED_QUERIES } from "@/runtime/query-cache/persisted-queries";
 import type { QueryResult } from "@/runtime/query-cache/query-result";
@@ -42,16 +44,23 @@ function usePendingChanges<Name extends ListName>(
   });
 }
 
+export function createSavedVenuesQueryOptions<Name extends ListName>(
+  backendClient: BackendClient,
+  listName: Name,
+): { queryKey: QueryKey; queryFn: () => Promise<List<VenueByListName[Name]>> } {
+  const { listVenues }: BackendClient[ListName] = backendClient[listName];
+  return {
+    queryKey: PERSISTED_QUERIES[listName].keyPrefix,
+    queryFn: () => listVenues() as Promise<List<VenueByListName[Name]>>,
+  };
+}
+
 export function useConfirmedVenuesQuery<Name extends ListName, Data = List<VenueByListName[Name]>>(
   listName: Name,
   select?: (list: List<VenueByListName[Name]>) => Data,
 ): UseQueryResult<Data> {
-  const { listVenues }: BackendClient[ListName] = useAppRuntime().backendClient[listName];
-  return useQuery({
-    queryKey: PERSISTED_QUERIES[listName].keyPrefix,
-    queryFn: () => listVenues() as Promise<List<VenueByListName[Name]>>,
-    select,
-  });
+  const { backendClient } = useAppRuntime();
+  return useQuery({ ...createSavedVenuesQueryOptions(backendClient, listName), select });
 }
 
 /** Sorted by name, so that Undo returns a venue to its previous index. */
@@ -81,7 +90,9 @@ export function useIsVenueSaved(listName: ListName, venueId: string): boolean {
 export function useSavedVenueMutation<Name extends ListName>(
   listName: Name,
 ): UseMutationResult<void, Error, ListChange<Name>> {
+  const { t } = useTranslation();
   const { backendClient, queryClient } = useAppRuntime();
+  const namespace: ListName = listName;
   const { addVenue, removeVenue }: BackendClient[ListName] = backendClient[listName];
   const queryKey = PERSISTED_QUERIES[listName].keyPrefix;
 
@@ -89,7 +100,11 @@ export function useSavedVenueMutation<Name extends ListName>(
     mutationKey: queryKey,
     // Quick successive taps must reach the backend in order.
     scope: { id: listName },
-    meta: { hasOwnInvalidation: true },
+    meta: {
+      hasOwnInvalidation: true,
+      describeFailure: ({ venue, isSaved }: ListChange<ListName>) =>
+        t(`${namespace}.${isSaved ? "additionFailed" : "removalFailed"}`, { name: venue.name }),
+    },
     mutationFn: ({ venue, isSaved }) => (isSaved ? addVenue(venue.id) : removeVenue(venue.id)),
     async onSuccess(_result, change) {
       await queryClient.cancelQueries({ queryKey });
@@ -97,7 +112,7 @@ export function useSavedVenueMutation<Name extends ListName>(
         queryKey,
         (list) => list && { items: applyChange(list.items, change) },
       );
-      await queryClient.invalidateQueries({ queryKey });
+      void queryClient.invalidateQueries({ queryKey });
     },
   });
 }

@@ -8,7 +8,7 @@ import { useIsOffline } from "@/stores/connectivity-store";
 import { useCurrentUser } from "@/stores/session-store";
 import { showToast } from "@/stores/toast-store";
 
-export type UserRelation = "author" | "replyAuthor" | "operator" | "claimant";
+export type UserRelation = "author" | "replyAuthor" | "operator" | "claimant" | "reporter";
 
 export function useToggleSuspensionMutation(): UseMutationResult<AdminUser, Error, AdminUser> {
   const { t } = useTranslation();

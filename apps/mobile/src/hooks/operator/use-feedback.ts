@@ -1,4 +1,4 @@
-import type { VenueFeedback, VenueRating } from "@decivino/validators";
+import type { OperatorWineRating, VenueFeedback, VenueRating } from "@decivino/validators";
 import {
   useInfiniteQuery,
   useMutation,
@@ -30,6 +30,15 @@ export function useOperatorRatingsQuery(venueId: string): PagedQuery<VenueRating
   return useInfiniteQuery(
     createPagedQueryOptions([...OPERATOR_RATINGS_KEY_PREFIX, venueId], (pageQuery) =>
       backendClient.operator.listRatings(venueId, pageQuery),
+    ),
+  );
+}
+
+export function useOperatorWineRatingsQuery(venueId: string): PagedQuery<OperatorWineRating> {
+  const { backendClient } = useAppRuntime();
+  return useInfiniteQuery(
+    createPagedQueryOptions([...OPERATOR_KEY_PREFIX, "wineRatings", venueId], (pageQuery) =>
+      backendClient.operator.listWineRatings(venueId, pageQuery),
     ),
   );
 }

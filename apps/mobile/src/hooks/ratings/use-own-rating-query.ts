@@ -1,9 +1,8 @@
 import type { BackendClient } from "@decivino/common";
-import type { Page, RatingDetail } from "@decivino/validators";
-import { useQuery, type InfiniteData, type QueryKey } from "@tanstack/react-query";
+import type { List, RatingDetail } from "@decivino/validators";
+import { useQuery, type QueryKey } from "@tanstack/react-query";
 import { useAppRuntime } from "@/hooks/use-app-runtime";
 import { useCachedRecords } from "@/hooks/use-cached-records";
-import { flattenPages } from "@/runtime/query-cache/paged-query";
 import { ACCOUNT_KEY_PREFIX, PERSISTED_QUERIES } from "@/runtime/query-cache/persisted-queries";
 import type { QueryResult } from "@/runtime/query-cache/query-result";
 
@@ -40,10 +39,8 @@ export function useOwnRatingQuery<Type extends RatingType>(
   const { data, error, refetch } = useQuery(
     createOwnRatingQueryOptions(backendClient, type, targetId),
   );
-  const cachedRating = useCachedRecords<InfiniteData<Page<RatingDetail>>>(
-    PERSISTED_QUERIES.ownRatings.keyPrefix,
-  )
-    .flatMap((record) => flattenPages(record.data))
+  const cachedRating = useCachedRecords<List<RatingDetail>>(PERSISTED_QUERIES.ownRatings.keyPrefix)
+    .flatMap((record) => record.data.items)
     .find(
       (rating): rating is NonNullable<OwnRating<Type>> =>
         rating.type === type && getRatingTargetId(rating) === targetId,

@@ -1,4 +1,5 @@
 import type {
+  List,
   RatingDetail,
   UpsertVenueRatingRequest,
   UpsertWineRatingRequest,
@@ -6,8 +7,8 @@ import type {
 import { useMutation, type QueryClient, type UseMutationResult } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 import { useAppRuntime } from "@/hooks/use-app-runtime";
+import { formatRatingTarget } from "@/lib/own-ratings";
 import { PERSISTED_QUERIES } from "@/runtime/query-cache/persisted-queries";
-import { updatePagedItems } from "@/runtime/query-cache/update-paged-items";
 import { requestConfirmation } from "@/stores/confirmation-store";
 import { showToast } from "@/stores/toast-store";
 import {
@@ -18,7 +19,7 @@ import {
 
 type UpsertMutation<Request> = UseMutationResult<RatingDetail, Error, Request>;
 
-/** Replaces the cached copies of `rating`; a `replacement` of `null` removes them. */
+/** Adds or replaces the cached copies of `rating`; a `replacement` of `null` removes them. */
 function replaceCachedRating(
   queryClient: QueryClient,
   rating: RatingDetail,
@@ -28,9 +29,13 @@ function replaceCachedRating(
     getOwnRatingQueryKey(rating.type, getRatingTargetId(rating)),
     replacement,
   );
-  updatePagedItems<RatingDetail>(queryClient, PERSISTED_QUERIES.ownRatings.keyPrefix, (item) =>
-    item.id === rating.id ? replacement : item,
-  );
+  const listKey = PERSISTED_QUERIES.ownRatings.keyPrefix;
+  const { data, dataUpdatedAt = 0 } = queryClient.getQueryState<List<RatingDetail>>(listKey) ?? {};
+  const items = (data?.items ?? [])
+    .filter((item) => getRatingTargetId(item) !== getRatingTargetId(rating))
+    .concat(replacement ?? [])
+    .sort((left, right) => Date.parse(right.createdAt) - Date.parse(left.createdAt));
+  queryClient.setQueryData(listKey, { items }, { updatedAt: dataUpdatedAt });
 }
 
 function useUpsertMutation<Request>(
@@ -85,6 +90,10 @@ export function useRatingDeletion(rating: RatingDetail): RatingDeletion {
 
   // The rating is a variable, because a list can recycle the row while the confirmation is open.
   const { mutate, isPending, variables } = useMutation({
+    meta: {
+      describeFailure: (failedRating: RatingDetail) =>
+        t("rating.deletion.failed", { name: formatRatingTarget(failedRating, t) }),
+    },
     mutationFn: (deletedRating: RatingDetail) =>
       backendClient[`${deletedRating.type}s`].deleteRating(getRatingTargetId(deletedRating)),
     onSuccess(_result, deletedRating) {
@@ -96,9 +105,7 @@ export function useRatingDeletion(rating: RatingDetail): RatingDeletion {
   function requestDeletion(): void {
     requestConfirmation({
       title: t("rating.deletion.title"),
-      message: t("rating.deletion.message", {
-        name: rating.type === "wine" ? rating.wineName : rating.venueName,
-      }),
+      message: t("rating.deletion.message", { name: formatRatingTarget(rating, t) }),
       confirmLabel: t("common.delete"),
       isDestructive: true,
       onConfirm: () => mutate(rating),

@@ -1,6 +1,8 @@
 import {
+  createListSchema,
   eventWithVenueSchema,
   ratingDetailPageSchema,
+  ratingDetailSchema,
   serviceInfoSchema,
   subscriptionListSchema,
   venueDetailSchema,
@@ -21,6 +23,11 @@ export const RATINGS_KEY_PREFIX = ["ratings"] as const;
 function createInfiniteDataSchema(pageSchema: z.ZodType): z.ZodType {
   return z.object({ pages: z.array(pageSchema), pageParams: z.array(z.string().nullable()) });
 }
+
+/** Releases 1.0 and 1.1 stored the user's ratings as pages. */
+const pagedOwnRatingsSchema = z
+  .object({ pages: z.array(ratingDetailPageSchema) })
+  .transform(({ pages }) => ({ items: pages.flatMap(({ items }) => items) }));
 
 /** The queries that survive a restart. A stored entry is dropped unless it matches its schema. */
 export const PERSISTED_QUERIES = {
@@ -44,7 +51,7 @@ export const PERSISTED_QUERIES = {
   },
   ownRatings: {
     keyPrefix: [...ACCOUNT_KEY_PREFIX, "ratings"],
-    schema: createInfiniteDataSchema(ratingDetailPageSchema),
+    schema: createListSchema(ratingDetailSchema).or(pagedOwnRatingsSchema),
   },
 } as const;
 

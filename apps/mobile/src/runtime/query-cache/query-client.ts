@@ -1,4 +1,4 @@
-import { BackendError, hasErrorCode } from "@decivino/common";
+import { BackendError, hasErrorCode, isUnavailableError } from "@decivino/common";
 import { MutationCache, QueryCache, QueryClient } from "@tanstack/react-query";
 import type { CrashReporter, Unsubscribe } from "@/device/device-services";
 import { translateError } from "@/lib/error-messages";
@@ -6,14 +6,27 @@ import { i18n } from "@/runtime/i18n";
 import { getActiveSession, useSessionStore } from "@/stores/session-store";
 import { showToast } from "@/stores/toast-store";
 import { ACCOUNT_KEY_PREFIX, PERSISTED_QUERIES, RATINGS_KEY_PREFIX } from "./persisted-queries";
+import { removeMissingRecord } from "./record-removal";
 
 const STALE_TIME_MS = 30_000;
 
-/**
- * Two rules apply to every mutation, and its `meta` can switch either off:
- * - a failure shows a toast, unless `hasInlineError` is true;
- * - a success invalidates every query, so that no list is left stale, unless `hasOwnInvalidation` is true.
- */
+/** A write is refused with one of these when the screen showed something that is no longer true. */
+const OUTDATED_STATE_STATUSES = [403, 404, 409];
+
+declare module "@tanstack/react-query" {
+  // eslint-disable-next-line @typescript-eslint/consistent-type-definitions -- Only an interface can be merged.
+  interface Register {
+    mutationMeta: {
+      /** Omits the toast that a failure shows. */
+      hasInlineError?: boolean;
+      /** Omits the invalidation of every query that follows a success. */
+      hasOwnInvalidation?: boolean;
+      /** Given the mutation's variables, returns the sentence that starts the toast of a failure. */
+      describeFailure?: (variables: never) => string;
+    };
+  }
+}
+
 export function createQueryClient(crashReporter: CrashReporter): QueryClient {
   function reportUnexpectedError(error: Error): void {
     if (!(error instanceof BackendError)) crashReporter.reportError(error);
@@ -33,17 +46,30 @@ export function createQueryClient(crashReporter: CrashReporter): QueryClient {
     queryCache: new QueryCache({
       onError(error, query) {
         reportUnexpectedError(error);
-        if (hasErrorCode(error, "not_found") || hasErrorCode(error, "forbidden"))
-          query.setState({ data: undefined });
+        if (!hasErrorCode(error, "not_found") && !hasErrorCode(error, "forbidden")) return;
+        query.setState({ data: undefined });
+        removeMissingRecord(queryClient, query.queryKey);
+        // The predicate stops two failing queries from refetching each other forever.
+        void queryClient.invalidateQueries({ predicate: ({ state }) => state.data !== undefined });
       },
     }),
     mutationCache: new MutationCache({
       onSuccess(_data, _variables, _result, mutation) {
         if (!mutation.meta?.hasOwnInvalidation) void queryClient.invalidateQueries();
       },
-      onError(error, _variables, _result, mutation) {
+      onError(error, variables, _result, { meta: { hasInlineError, describeFailure } = {} }) {
         reportUnexpectedError(error);
-        if (!mutation.meta?.hasInlineError) showToast(translateError(error, i18n.t));
+        const isStateOutdated =
+          error instanceof BackendError && OUTDATED_STATE_STATUSES.includes(error.status ?? 0);
+        // An unanswered write may have been applied. The refetch waits for the reconnection, or
+        // for an open form to be left, because its result could unmount that form.
+        if (isStateOutdated || isUnavailableError(error)) {
+          const refetchType = isStateOutdated && !hasInlineError ? "active" : "none";
+          void queryClient.invalidateQueries({ refetchType });
+        }
+        if (hasInlineError) return;
+        const reason = translateError(error, i18n.t);
+        showToast(describeFailure ? `${describeFailure(variables as never)} ${reason}` : reason);
       },
     }),
   });

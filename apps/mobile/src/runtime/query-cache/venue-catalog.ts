@@ -1,4 +1,4 @@
-import { calculateDistanceKm, hasErrorCode } from "@decivino/common";
+import { calculateDistanceKm } from "@decivino/common";
 import {
   venueSummarySchema,
   type List,
@@ -124,7 +124,7 @@ function extractVenues(
   return [hasSamePhoto ? { ...detail, photoUrl: cachedVenue.photoUrl } : detail];
 }
 
-/** Applies the venues, and the 404s, that other persisted queries receive from the backend. */
+/** Applies the venues that other persisted queries receive from the backend. */
 export function startVenueCatalogSync(queryClient: QueryClient): Unsubscribe {
   return queryClient.getQueryCache().subscribe((cacheEvent) => {
     if (cacheEvent.type !== "updated") return;
@@ -136,9 +136,5 @@ export function startVenueCatalogSync(queryClient: QueryClient): Unsubscribe {
       const venues = extractVenues(queryClient, queryKey, action.data);
       if (venues.length > 0) upsertCatalogVenues(queryClient, venues);
     }
-    if (action.type === "error" && hasErrorCode(action.error, "not_found"))
-      updateCatalog(queryClient, [], ({ id }) =>
-        partialMatchKey(queryKey, [...venue.keyPrefix, id]),
-      );
   });
 }

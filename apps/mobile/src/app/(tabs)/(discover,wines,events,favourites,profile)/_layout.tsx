@@ -1,5 +1,6 @@
 import { Stack } from "expo-router";
 import type { ReactElement } from "react";
+import { MemberScreenScope } from "@/components/profile/MemberScreenScope";
 
 /** Gives a screen that a link opens a back stack within its tab. */
 export const unstable_settings = {
@@ -11,5 +12,10 @@ export const unstable_settings = {
 };
 
 export default function TabStackLayout(): ReactElement {
-  return <Stack screenOptions={{ headerShown: false }} />;
+  return (
+    <Stack
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => <MemberScreenScope>{children}</MemberScreenScope>}
+    />
+  );
 }

@@ -6,12 +6,15 @@ import { ActionButton } from "@/components/kit/controls/ActionButton";
 import { Screen } from "@/components/kit/layout/Screen";
 import { QueryBoundary } from "@/components/kit/status/QueryBoundary";
 import { useSavedVenuesQuery } from "@/hooks/account/use-saved-venues";
+import { useRefetchOnFocus } from "@/hooks/use-navigation-refetch";
+import { PERSISTED_QUERIES } from "@/runtime/query-cache/persisted-queries";
 import { useCurrentUser } from "@/stores/session-store";
 
 export default function FavouritesScreen(): ReactElement {
   const { t } = useTranslation();
   const user = useCurrentUser();
   const query = useSavedVenuesQuery("favourites");
+  useRefetchOnFocus(PERSISTED_QUERIES.favourites.keyPrefix);
   const [isEditing, setIsEditing] = useState(false);
   const hasFavourites = Boolean(query.data?.length);
   if (isEditing && !hasFavourites) setIsEditing(false);

@@ -8,6 +8,7 @@ import { Notice } from "@/components/kit/status/Notice";
 import { RatingCard } from "@/components/rating/RatingCard";
 import { useModerateRatingMutation, useReplyRemoval } from "@/hooks/admin/use-rating-moderation";
 import { useSuspensionAction } from "@/hooks/admin/use-suspension-action";
+import { formatRatingTarget } from "@/lib/own-ratings";
 import { SPACING } from "@/lib/theme";
 import { useIsOffline } from "@/stores/connectivity-store";
 
@@ -54,7 +55,7 @@ export function ModeratedRatingCard({
   return (
     <RatingCard
       rating={rating}
-      subtitle={rating.type === "wine" ? `${rating.wineName} · ${venueName}` : venueName}
+      details={[rating.type === "wine" && formatRatingTarget(rating, t), venueName]}
       action={menu}
     >
       <View style={styles.users}>

@@ -1,3 +1,4 @@
+import { formatWineTitle } from "@decivino/common";
 import type { AdminReport } from "@decivino/validators";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
@@ -14,7 +15,7 @@ type ListingReportCardProps = { report: AdminReport };
 export function ListingReportCard({ report }: ListingReportCardProps): ReactElement {
   const { t } = useTranslation();
   const { mutate: resolveReport } = useResolveReportMutation();
-  const { venueId, venueName, wineName, reason } = report;
+  const { venueId, venueName, wineSummary: wine, reason } = report;
 
   function openConsole(): void {
     router.push(`/operator/${venueId}`);
@@ -33,8 +34,8 @@ export function ListingReportCard({ report }: ListingReportCardProps): ReactElem
   return (
     <SurfaceCard>
       <QueueCardHeader
-        title={wineName ?? venueName}
-        details={wineName === null ? [] : [venueName]}
+        title={wine ? formatWineTitle(wine, t) : venueName}
+        details={wine ? [wine.producer, venueName] : []}
         actions={[
           { icon: "store-cog-outline", title: t("admin.openConsole"), onPress: openConsole },
           {

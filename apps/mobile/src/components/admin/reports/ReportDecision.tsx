@@ -7,6 +7,7 @@ import { Notice } from "@/components/kit/status/Notice";
 import { useResolveReportMutation } from "@/hooks/admin/use-resolve-report-mutation";
 import { formatTimestampDate } from "@/lib/time/device-time";
 import { useLanguage } from "@/stores/preferences-store";
+import { ReporterList } from "./ReporterList";
 
 type ReportDecisionProps = {
   report: AdminReport;
@@ -36,6 +37,7 @@ export function ReportDecision({
         icon="flag-outline"
         message={`${reasonText}\n${t("operator.reports.count", { count: report.reportCount, date })}`}
       />
+      <ReporterList reporters={report.reporters} />
       <DecisionButtons
         secondary={{
           label: resolveLabel,

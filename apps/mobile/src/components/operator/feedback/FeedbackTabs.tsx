@@ -5,12 +5,16 @@ import { RadioChips } from "@/components/kit/controls/RadioChips";
 import { PagedList } from "@/components/kit/layout/PagedList";
 import { ScrollContent } from "@/components/kit/layout/ScrollContent";
 import { QueryBoundary } from "@/components/kit/status/QueryBoundary";
-import { useFeedbackQuery, useOperatorRatingsQuery } from "@/hooks/operator/use-feedback";
+import {
+  useFeedbackQuery,
+  useOperatorRatingsQuery,
+  useOperatorWineRatingsQuery,
+} from "@/hooks/operator/use-feedback";
 import { FeedbackRatingCard } from "./FeedbackRatingCard";
 import { NoFeedbackMessage } from "./NoFeedbackMessage";
 import { ReplySheet } from "./ReplySheet";
 import { VenueFeedbackSummary } from "./VenueFeedbackSummary";
-import { WineFeedbackSummary } from "./WineFeedbackSummary";
+import { WineFeedbackList } from "./WineFeedbackList";
 
 const TAB_NAMES = ["overview", "reviews", "wines"] as const;
 
@@ -20,6 +24,7 @@ export function FeedbackTabs({ venueId }: FeedbackTabsProps): ReactElement {
   const { t } = useTranslation();
   const feedbackQuery = useFeedbackQuery(venueId);
   const ratingsQuery = useOperatorRatingsQuery(venueId);
+  const wineRatingsQuery = useOperatorWineRatingsQuery(venueId);
   const [tabName, setTabName] = useState<(typeof TAB_NAMES)[number]>("overview");
   const [selectedRating, setSelectedRating] = useState<VenueRating | null>(null);
 
@@ -41,19 +46,19 @@ export function FeedbackTabs({ venueId }: FeedbackTabsProps): ReactElement {
         />
       ) : (
         <QueryBoundary query={feedbackQuery}>
-          {(feedback) => (
-            <ScrollContent key={tabName}>
-              {tabName === "overview" ? (
+          {(feedback) =>
+            tabName === "overview" ? (
+              <ScrollContent>
                 <VenueFeedbackSummary
                   feedback={feedback}
                   onReply={setSelectedRating}
                   onShowAll={() => setTabName("reviews")}
                 />
-              ) : (
-                <WineFeedbackSummary feedback={feedback} />
-              )}
-            </ScrollContent>
-          )}
+              </ScrollContent>
+            ) : (
+              <WineFeedbackList feedback={feedback} ratingsQuery={wineRatingsQuery} />
+            )
+          }
         </QueryBoundary>
       )}
       {selectedRating && (

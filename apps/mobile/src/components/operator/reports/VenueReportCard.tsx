@@ -1,3 +1,4 @@
+import { formatWineTitle } from "@decivino/common";
 import type { OpenReport } from "@decivino/validators";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
@@ -26,6 +27,7 @@ export function VenueReportCard({ report }: VenueReportCardProps): ReactElement 
   const { t } = useTranslation();
   const language = useLanguage();
   const { mutate, isPending, variables } = useResolveVenueReportMutation(report);
+  const wine = report.wineSummary;
   const topic = TOPIC_BY_REASON.get(report.reason);
 
   function fixListing(): void {
@@ -42,8 +44,9 @@ export function VenueReportCard({ report }: VenueReportCardProps): ReactElement 
       )}
       <View>
         <Text role="heading" variant="titleMedium">
-          {report.wineName ?? report.venueName}
+          {wine ? formatWineTitle(wine, t) : report.venueName}
         </Text>
+        {wine && wine.producer !== "" && <SecondaryText>{wine.producer}</SecondaryText>}
         <SecondaryText variant="bodySmall">
           {t("operator.reports.count", {
             count: report.reportCount,

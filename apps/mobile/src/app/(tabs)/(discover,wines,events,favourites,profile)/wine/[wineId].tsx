@@ -21,7 +21,7 @@ export default function WineDetailScreen(): ReactElement {
     <CoverScreen title={formatWineTitle(wine, t)} picture={<WineCover wine={wine} />}>
       {(cover, scrollProps) => (
         <>
-          <RatingList type="wine" targetId={wineId} {...scrollProps}>
+          <RatingList type="wine" targetId={wineId} ratingCount={wine.ratingCount} {...scrollProps}>
             <WineInformation wine={wine} cover={cover} />
           </RatingList>
           <WineActions wine={wine} />

@@ -18,7 +18,7 @@ export default function VenueRatingListScreen(): ReactElement {
     <VenueSubscreen title={t("rating.title")} query={venueQuery}>
       {(venue) => (
         <>
-          <RatingList type="venue" targetId={venue.id}>
+          <RatingList type="venue" targetId={venue.id} ratingCount={venue.ratingCount}>
             <VenueAveragesCard venue={venue} />
             <SecondaryText variant="bodySmall">{t("rating.verificationNote")}</SecondaryText>
           </RatingList>
