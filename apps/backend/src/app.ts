@@ -7,6 +7,7 @@ import {
   createErrorResponse,
   createValidationError,
 } from "./middleware/errors.middleware";
+import { createFairnessMiddleware } from "./middleware/fairness.middleware";
 import { createLoggingMiddleware } from "./middleware/logging.middleware";
 import { ROUTES } from "./routes";
 
@@ -17,6 +18,7 @@ export function createApp(dependencies: BackendDependencies): App {
     },
   });
   app.use(createLoggingMiddleware(dependencies.logger));
+  app.use(createFairnessMiddleware(dependencies.config));
   app.onError(createErrorHandler(dependencies.logger));
   app.notFound((context) =>
     createErrorResponse(

@@ -1,3 +1,4 @@
+import type { Language } from "@decivino/validators";
 import type { Logger } from "pino";
 import type { DataStore } from "./data-store/data-store";
 import type { Gazetteer } from "./gazetteer/gazetteer";
@@ -7,9 +8,16 @@ export type Clock = { now: () => Date };
 export const systemClock: Clock = { now: () => new Date() };
 
 export type MailMessage = { to: string; subject: string; text: string; html: string };
-export type MailSender = { send: (message: MailMessage) => Promise<void> };
+export type MailSender = {
+  /**
+   * Rejects with `email_undeliverable` for an unknown mailbox. A request passes `onLateFailure`:
+   * the call then settles within seconds, and resolves if a slow server is still receiving mail.
+   */
+  send: (message: MailMessage, onLateFailure?: (error: unknown) => unknown) => Promise<void>;
+};
 
-export type PushMessage = { title: string; body: string; eventId: string };
+/** Goes to those devices of the users whose language is `language`. */
+export type PushMessage = { title: string; body: string; eventId: string; language: Language };
 export type PushSender = { send: (userIds: string[], message: PushMessage) => Promise<void> };
 
 /** Identifies the published phone app. A link or file is omitted while its setting is absent. */

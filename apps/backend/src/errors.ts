@@ -34,14 +34,22 @@ export class NotFoundError extends RequestError {
   }
 }
 
-/** No device of `undeliveredUserIds` received the notification; the other users need no retry. */
+/**
+ * No device of `undeliveredUserIds` received the notification. For `unconfirmedUserIds` the request
+ * timed out, so they may have received it. The other users need no retry.
+ */
 export class PushDeliveryError extends Error {
   override readonly name = "PushDeliveryError";
   readonly undeliveredUserIds: string[];
+  readonly unconfirmedUserIds: string[];
 
-  constructor(undeliveredUserIds: string[], cause: unknown) {
-    super(`the notification did not reach ${undeliveredUserIds.length} users`, { cause });
+  constructor(undeliveredUserIds: string[], unconfirmedUserIds: string[], cause: unknown) {
+    super(
+      `the notification failed for ${undeliveredUserIds.length} users and timed out for ${unconfirmedUserIds.length}`,
+      { cause },
+    );
     this.undeliveredUserIds = undeliveredUserIds;
+    this.unconfirmedUserIds = unconfirmedUserIds;
   }
 }
 

@@ -18,7 +18,7 @@ import { createLogger } from "./logger";
 const HTTP_SERVER_OPTIONS = {
   // Longer than a proxy's idle timeout, so that it never reuses a connection that is being closed.
   keepAliveTimeout: 130_000,
-  // The app's upload timeout: a stalled body must not keep its position in the upload queue.
+  // The app's upload timeout.
   requestTimeout: 60_000,
   connectionsCheckingInterval: 5000,
 };
@@ -28,12 +28,16 @@ async function main(): Promise<void> {
   const logger = createLogger(environment.LOG_LEVEL);
   const gazetteer = loadGazetteer(join(import.meta.dirname, GAZETTEER_FILE_NAME));
   const dataStore = await openPostgresDataStore({ databaseUrl: environment.DATABASE_URL, logger });
+  const mailSender = createSmtpMailSender({
+    url: environment.SMTP_URL,
+    from: environment.MAIL_FROM,
+  });
   const dependencies: BackendDependencies = {
     dataStore,
     gazetteer,
     logger,
     clock: systemClock,
-    mailSender: createSmtpMailSender({ url: environment.SMTP_URL, from: environment.MAIL_FROM }),
+    mailSender,
     pushSender: createRelayPushSender({
       url: environment.PUSH_RELAY_URL,
       bearerToken: environment.PUSH_RELAY_TOKEN,
@@ -69,6 +73,7 @@ async function main(): Promise<void> {
   await shutdownSignal;
   logger.info("shutting down");
   await Promise.all([closeServer(server), jobWorker.stop()]);
+  await mailSender.close();
   await dataStore.close();
   // A socket whose peer has stopped answering never finishes closing, and would block the exit.
   process.exit(0);

@@ -139,10 +139,10 @@ describe.runIf(process.platform === "linux")("under a 512 MiB memory cap", () =>
         client.claims.createClaim({ venue: VENUE_FIELDS, message: "My bar" }),
       ),
       events: await repeatRequest(31, () => client.operator.createEvent(id, buildEventFields())),
-      verifications: await repeatRequest(11, () =>
+      codeRequests: await repeatRequest(6, () => client.auth.requestCode({ email })),
+      verifications: await repeatRequest(6, () =>
         client.auth.verifyCode({ email, code: "000000" }),
       ),
-      codeRequests: await repeatRequest(6, () => client.auth.requestCode({ email })),
       writes: await repeatRequest(301, () => member.operator.deletePhoto(id)),
     }).toEqual({
       jsonBody: "payload_too_large",
@@ -150,7 +150,7 @@ describe.runIf(process.platform === "linux")("under a 512 MiB memory cap", () =>
       comments: { ok: 1, validation_failed: 1 },
       claims: { ok: 10, claim_limit_reached: 1 },
       events: { ok: 30, rate_limited: 1 },
-      verifications: { invalid_code: 10, rate_limited: 1 },
+      verifications: { invalid_code: 5, code_expired: 1 },
       codeRequests: { ok: 5, rate_limited: 1 },
       writes: { forbidden: 300, rate_limited: 1 },
     });

@@ -1,3 +1,5 @@
+import { setTimeout } from "node:timers/promises";
+import { PUSH_BATCH_SIZE } from "@decivino/backend/jobs/event-push.job";
 import { buildEventFields } from "@decivino/backend/tests/support/record-factories";
 import { getOutcome, repeatRequest } from "@decivino/backend/tests/support/results";
 import { describe } from "vitest";
@@ -54,6 +56,53 @@ describe.concurrent("the mail server and the push relay", () => {
       ]);
     },
   );
+
+  it("answers mail after 7 s: each code counts towards the limit, and the last one works", async ({
+    deployment: { mailServer },
+    backend,
+    expect,
+  }) => {
+    const { auth } = backend.createClient();
+    const email = "anna@example.com";
+    const delayAnswer = (error?: Error) => () => setTimeout(7000, error);
+    mailServer.interceptMessage = delayAnswer(new Error("mailbox is unavailable"));
+    await auth.requestCode({ email });
+    await expect
+      .poll(() => backend.listLogEntries("delivery failed after the response"))
+      .toHaveLength(1);
+
+    mailServer.interceptMessage = delayAnswer();
+    expect(await repeatRequest(4, () => auth.requestCode({ email }))).toEqual({ ok: 4 });
+    await auth.requestCode({ email });
+    await expect.poll(mailServer.listRecipients).toHaveLength(5);
+
+    expect(await getOutcome(auth.requestCode({ email }))).toBe("rate_limited");
+    const code = mailServer.getSignInCode(email);
+    expect((await auth.verifyCode({ email, code })).user.email).toBe(email);
+  });
+
+  it("answers notifications after 16 s: no batch waits for another, and each repeats once", async ({
+    deployment: { relay },
+    data,
+    backend,
+    expect,
+  }) => {
+    const { venueId, pushTokens } = await data.createSubscribedVenue(PUSH_BATCH_SIZE + 1);
+    const { operator } = backend.createClient((await data.createUser({ isAdmin: true })).token);
+    await data.executeSql("update users set language = 'cs'");
+    const receivedTokens: string[] = [];
+    relay.interceptNotification = ({ tokens }) => {
+      receivedTokens.push(...tokens);
+      return setTimeout(16_000);
+    };
+
+    await operator.createEvent(venueId, buildEventFields());
+    await expect.poll(() => receivedTokens.length).toBe(pushTokens.length);
+    expect(backend.listLogEntries(RETRY_MESSAGE)).toEqual([]);
+
+    await expect.poll(data.skipRetryDelays).toEqual([]);
+    expect(receivedTokens.sort()).toEqual([...pushTokens, ...pushTokens].sort());
+  });
 
   it("fails for one token: only its subscriber is retried", async ({
     deployment: { relay },

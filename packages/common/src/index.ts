@@ -9,6 +9,7 @@ export * from "./legal-documents";
 export * from "./locale";
 export * from "./memoize";
 export * from "./money";
+export * from "./notifications";
 export * from "./number-format";
 export * from "./open-status-label";
 export * from "./opening-hours";

@@ -5,6 +5,7 @@ export const ERROR_STATUS_BY_CODE = {
   validation_failed: 400,
   invalid_code: 400,
   code_expired: 400,
+  email_undeliverable: 400,
   unauthenticated: 401,
   forbidden: 403,
   account_suspended: 403,

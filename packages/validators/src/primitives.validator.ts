@@ -24,10 +24,19 @@ const INVALID_CHARACTER_PATTERN = /(?![\t\n])[\p{Cc}\p{Cs}]/u;
 /** Zero-width spaces and direction controls, which arrive unseen in pasted text. */
 const INVISIBLE_CHARACTER_PATTERN = /[\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]/g;
 
+/** Normalization is quadratic in a run of combining marks. Unicode's stream-safe format allows 30. */
+const LONG_MARK_RUN_PATTERN = /[\p{M}\uff9e\uff9f]{31}/u;
+
+/** Leaves room for decomposed letters, surrogate pairs and padding. */
+const MAX_RAW_LENGTH_RATIO = 10;
+
+/** `String.prototype.normalize` in linear time: text with a long run of marks is not changed. */
+export function normalizeUnicode(text: string, form: "NFC" | "NFKD" = "NFC"): string {
+  return LONG_MARK_RUN_PATTERN.test(text) ? text : text.normalize(form);
+}
+
 function normalizeText(text: string): string {
-  return text
-    .replace(INVISIBLE_CHARACTER_PATTERN, "")
-    .normalize("NFC")
+  return normalizeUnicode(text.replace(INVISIBLE_CHARACTER_PATTERN, ""))
     .replace(/\r\n?/g, "\n")
     .trim();
 }
@@ -40,13 +49,15 @@ export function countCharacters(text: string): number {
 export function createMultilineTextSchema(maxLength: number): z.ZodString {
   return z
     .string()
-    .overwrite(normalizeText)
+    .overwrite((text) =>
+      text.length > maxLength * MAX_RAW_LENGTH_RATIO ? text : normalizeText(text),
+    )
     .max(maxLength)
     .refine(
-      (text) => !INVALID_CHARACTER_PATTERN.test(text),
+      (text) => !INVALID_CHARACTER_PATTERN.test(text) && !LONG_MARK_RUN_PATTERN.test(text),
       describeIssue(
         "invalid_characters",
-        "must not contain control characters or unpaired surrogates",
+        "must not contain control characters, unpaired surrogates or over 30 combining marks in a row",
       ),
     )
     .overwrite((text) => limitLineBreaks(text, maxLength));

@@ -44,6 +44,8 @@ export const pushTokenSchema = z.object({
     .max(1024)
     .regex(/^[!-~]+$/, "must be printable ASCII without spaces"),
   platform: z.enum(["ios", "android"]),
+  /** The language of this device's notifications. Defaults to the account's. */
+  language: languageSchema.optional(),
 });
 export type PushToken = z.output<typeof pushTokenSchema>;
 

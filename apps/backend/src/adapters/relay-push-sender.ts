@@ -1,3 +1,4 @@
+import { NOTIFICATION_CHANNEL_ID } from "@decivino/common";
 import type { PushToken } from "@decivino/validators";
 import type { Logger } from "pino";
 import { z } from "zod";
@@ -10,7 +11,8 @@ const DEFAULT_TIMEOUT_MS = 15_000;
 const MAX_TOKENS_PER_NOTIFICATION = 500;
 
 /** What APNs and FCM answer for an uninstalled app. Other errors can be a relay's misconfiguration. */
-const UNREGISTERED_TOKEN_PATTERN = /Unregistered|NotRegistered|Requested entity was not found/i;
+const UNREGISTERED_TOKEN_PATTERN =
+  /Unregistered|ExpiredToken|NotRegistered|Requested entity was not found/i;
 /** A malformed token, or one of another app or environment: a retry cannot succeed. */
 const INVALID_TOKEN_PATTERN =
   /BadDeviceToken|DeviceTokenNotForTopic|not a valid FCM registration token|SenderId mismatch/i;
@@ -32,8 +34,9 @@ type RelayOptions = {
 
 type RelayNotification = { tokens: string[] } & Record<string, unknown>;
 
-/** A token in neither list cannot be delivered to. */
-type DeliveryResult = { deliveredTokens: string[]; retryableTokens: string[]; cause?: unknown };
+/** `unconfirmed` follows a timeout, and `undeliverable` needs no retry. */
+type DeliveryStatus = "delivered" | "unconfirmed" | "failed" | "undeliverable";
+type DeliveryResult = { token: string; status: DeliveryStatus; cause?: unknown };
 
 function buildNotifications(
   pushTokens: PushToken[],
@@ -44,8 +47,16 @@ function buildNotifications(
   const content = { title, message: body, data: { body: { eventId } } };
   // On Android, a `topic` would broadcast the notification to an FCM topic.
   const fieldsByPlatform = {
-    ios: { platform: 1, topic: apnsTopic, sound: "default" },
-    android: { platform: 2 },
+    // `collapse_id` and `tag` make a notification replace the earlier one of its event.
+    ios: { platform: 1, topic: apnsTopic, sound: "default", collapse_id: eventId },
+    android: {
+      platform: 2,
+      // Doze delays a message of normal priority.
+      android: {
+        priority: "high",
+        notification: { channel_id: NOTIFICATION_CHANNEL_ID, tag: eventId },
+      },
+    },
   };
 
   const notifications: RelayNotification[] = [];
@@ -64,14 +75,27 @@ function buildNotifications(
   return notifications;
 }
 
+function getDeliveryStatus(providerError: string | undefined): DeliveryStatus {
+  if (providerError === undefined) return "delivered";
+  const patterns = [UNREGISTERED_TOKEN_PATTERN, INVALID_TOKEN_PATTERN];
+  return patterns.some((pattern) => pattern.test(providerError)) ? "undeliverable" : "failed";
+}
+
 /** Omits a user with any notified device, to which each retry would repeat the notification. */
-function listUndeliveredUserIds(pushTokens: UserPushToken[], results: DeliveryResult[]): string[] {
-  function collectUserIds(listName: "deliveredTokens" | "retryableTokens"): Set<string> {
-    const tokens = new Set(results.flatMap((result) => result[listName]));
-    return new Set(pushTokens.filter(({ token }) => tokens.has(token)).map(({ userId }) => userId));
+function assertDelivered(pushTokens: UserPushToken[], results: DeliveryResult[]): void {
+  const statusesByToken = new Map(results.map(({ token, status }) => [token, status]));
+  const statusesByUser = new Map<string, DeliveryStatus>();
+  for (const status of ["failed", "unconfirmed", "delivered"] as const) {
+    for (const { userId, token } of pushTokens) {
+      if (statusesByToken.get(token) === status) statusesByUser.set(userId, status);
+    }
   }
-  const deliveredUserIds = collectUserIds("deliveredTokens");
-  return [...collectUserIds("retryableTokens")].filter((userId) => !deliveredUserIds.has(userId));
+  const listUserIds = (status: DeliveryStatus): string[] =>
+    [...statusesByUser.keys()].filter((userId) => statusesByUser.get(userId) === status);
+  const [failedUserIds, unconfirmedUserIds] = [listUserIds("failed"), listUserIds("unconfirmed")];
+  if (failedUserIds.length + unconfirmedUserIds.length === 0) return;
+  const failure = results.find(({ status }) => status === "failed" || status === "unconfirmed");
+  throw new PushDeliveryError(failedUserIds, unconfirmedUserIds, failure?.cause);
 }
 
 /** Sends through a gorush relay, and deletes the tokens that it reports as unregistered. */
@@ -83,7 +107,7 @@ export function createRelayPushSender({
   pushTokens,
   logger,
 }: RelayOptions): PushSender {
-  async function postNotification(notification: RelayNotification): Promise<DeliveryResult> {
+  async function postNotification(notification: RelayNotification): Promise<DeliveryResult[]> {
     const response = await fetch(new URL("/api/push", url), {
       method: "POST",
       headers: {
@@ -113,34 +137,28 @@ export function createRelayPushSender({
     }
 
     const errorsByToken = new Map(failures.map(({ token, error }) => [token, error]));
-    const result: DeliveryResult = { deliveredTokens: [], retryableTokens: [] };
-    for (const token of notification.tokens) {
+    return notification.tokens.map((token) => {
       // gorush reports the failure of a whole FCM request under an empty token.
-      const error = errorsByToken.get(token) ?? errorsByToken.get("");
-      if (error === undefined) result.deliveredTokens.push(token);
-      else if (!UNREGISTERED_TOKEN_PATTERN.test(error) && !INVALID_TOKEN_PATTERN.test(error)) {
-        result.retryableTokens.push(token);
-        result.cause = error;
-      }
-    }
-    return result;
+      const cause = errorsByToken.get(token) ?? errorsByToken.get("");
+      return { token, status: getDeliveryStatus(cause), cause };
+    });
   }
 
   return {
     async send(userIds, message) {
-      const recipientTokens = await pushTokens.listByUsers(userIds);
+      const recipientTokens = (await pushTokens.listByUsers(userIds)).filter(
+        ({ language }) => language === message.language,
+      );
       const results = await Promise.all(
         buildNotifications(recipientTokens, message, apnsTopic).map((notification) =>
-          postNotification(notification).catch((cause: unknown) => ({
-            deliveredTokens: [],
-            retryableTokens: notification.tokens,
-            cause,
-          })),
+          postNotification(notification).catch((cause: unknown): DeliveryResult[] => {
+            const isTimeout = cause instanceof Error && cause.name === "TimeoutError";
+            const status = isTimeout ? "unconfirmed" : "failed";
+            return notification.tokens.map((token) => ({ token, status, cause }));
+          }),
         ),
       );
-      const undeliveredUserIds = listUndeliveredUserIds(recipientTokens, results);
-      if (undeliveredUserIds.length === 0) return;
-      throw new PushDeliveryError(undeliveredUserIds, results.find(({ cause }) => cause)?.cause);
+      assertDelivered(recipientTokens, results.flat());
     },
   };
 }

@@ -12,24 +12,16 @@ import { findPublicVenue, isPublicVenue, lockVenue } from "./venues.controller";
 
 type PublicEvent = EventRecord & EventWithVenue;
 
-/** Returns `undefined` once the event has ended or while its venue is not public. */
-export async function findPublicEvent(
+/** An event is not found once it has ended, or while its venue is not public. */
+export async function getPublicEvent(
   { dataStore, clock }: StoreDependencies,
   eventId: string,
-): Promise<PublicEvent | undefined> {
-  const event = await dataStore.events.findEvent(eventId);
-  if (!event || event.endsAt <= clock.now().toISOString()) return undefined;
-  const venue = await findPublicVenue(dataStore, event.venueId);
-  return venue && { ...event, venue: { ...toVenueSummary(venue), phone: venue.phone } };
-}
-
-export async function getPublicEvent(
-  dependencies: StoreDependencies,
-  eventId: string,
 ): Promise<PublicEvent> {
-  const event = await findPublicEvent(dependencies, eventId);
-  if (!event) throw new NotFoundError("event", eventId);
-  return event;
+  const event = await getEvent(dataStore, eventId);
+  const hasEnded = event.endsAt <= clock.now().toISOString();
+  const venue = hasEnded ? undefined : await findPublicVenue(dataStore, event.venueId);
+  if (!venue) throw new NotFoundError("event", eventId);
+  return { ...event, venue: { ...toVenueSummary(venue), phone: venue.phone } };
 }
 
 async function getEvent(repositories: Repositories, eventId: string): Promise<EventRecord> {
@@ -62,8 +54,12 @@ async function authorizeAnnouncement(
   await consumeRateLimits(transaction, config, { announcementsPerVenue: venue.id });
 }
 
-function enqueuePush({ jobs }: Repositories, eventId: string, change: EventChange): Promise<void> {
-  return jobs.enqueueJob({ type: "event_push", eventId, change, afterSubscriptionId: 0 });
+function enqueuePush(
+  { jobs }: Repositories,
+  { id: eventId, revision }: EventRecord,
+  change: EventChange,
+): Promise<void> {
+  return jobs.enqueueJob({ type: "event_push", eventId, change, revision, afterSubscriptionId: 0 });
 }
 
 export function publishEvent(
@@ -80,9 +76,16 @@ export function publishEvent(
       findRecord: transaction.events.findEvent,
       async createRecord(id) {
         await authorizeAnnouncement(transaction, config, await lockVenue(transaction, venueId));
-        const event: EventRecord = { ...input, id, venueId, status: "scheduled", revision: 0 };
+        const event: EventRecord = {
+          ...input,
+          id,
+          venueId,
+          status: "scheduled",
+          revision: 0,
+          scheduleRevision: 0,
+        };
         await transaction.events.saveEvent(event);
-        await enqueuePush(transaction, id, "published");
+        await enqueuePush(transaction, event, "published");
         return event;
       },
       correctRecord: ({ id }) => editEvent(transaction, config, id, input),
@@ -106,7 +109,8 @@ async function editEvent(
   }
   if (updatedEvent.startsAt !== event.startsAt || updatedEvent.endsAt !== event.endsAt) {
     await authorizeAnnouncement(transaction, config, venue);
-    await enqueuePush(transaction, eventId, "rescheduled");
+    updatedEvent.scheduleRevision = updatedEvent.revision;
+    await enqueuePush(transaction, updatedEvent, "rescheduled");
   }
   await transaction.events.saveEvent(updatedEvent);
   return updatedEvent;
@@ -135,7 +139,7 @@ export function cancelEvent(
       revision: event.revision + 1,
     };
     await transaction.events.saveEvent(cancelledEvent);
-    await enqueuePush(transaction, eventId, "cancelled");
+    await enqueuePush(transaction, cancelledEvent, "cancelled");
     return cancelledEvent;
   });
 }

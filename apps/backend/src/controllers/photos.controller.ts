@@ -1,17 +1,24 @@
+import type { User } from "@decivino/validators";
 import type { StoreDependencies } from "../dependencies";
 import { NotFoundError } from "../errors";
 import { createPhotoRecords } from "../models/photo.model";
-import type { PhotoRecord, PhotoSize } from "../models/records";
+import type { PhotoRecord } from "../models/records";
 import { findPublicVenue, lockVenue } from "./venues.controller";
 
-export async function getPublicPhoto(
+/** While its venue is not public, only that venue's operators and administrators get a photo. */
+export async function getPhoto(
   { dataStore }: StoreDependencies,
-  photoId: string,
-  size: PhotoSize,
-): Promise<PhotoRecord> {
-  const photo = await dataStore.photos.findPhoto(photoId, size);
-  if (photo && (await findPublicVenue(dataStore, photo.venueId))) return photo;
-  throw new NotFoundError("photo", photoId);
+  { id, size }: Pick<PhotoRecord, "id" | "size">,
+  user: User | undefined,
+): Promise<PhotoRecord & { isPublic: boolean }> {
+  const photo = await dataStore.photos.findPhoto(id, size);
+  if (photo) {
+    const isPublic = (await findPublicVenue(dataStore, photo.venueId)) !== undefined;
+    if (isPublic || user?.role === "admin" || user?.operatedVenueIds.includes(photo.venueId)) {
+      return { ...photo, isPublic };
+    }
+  }
+  throw new NotFoundError("photo", id);
 }
 
 /** Removes the photo when `image` is `null`. Each upload gets a new URL, so URLs are immutable. */

@@ -12,7 +12,7 @@ const DAY_SECONDS = 24 * HOUR_SECONDS;
 /** Within each group, narrower limits come first. */
 const RATE_LIMITS = [
   { keyPrefix: "codeRequestsPerEmailAndAddress", points: 5, duration: HOUR_SECONDS },
-  { keyPrefix: "codeRequestsPerAddress", points: 100, duration: HOUR_SECONDS },
+  { keyPrefix: "codeRequestsPerAddress", points: 1000, duration: HOUR_SECONDS },
   { keyPrefix: "codeRequestsPerEmail", points: 20, duration: HOUR_SECONDS },
   { keyPrefix: "failedVerificationsPerEmailAndAddress", points: 10, duration: DAY_SECONDS },
   { keyPrefix: "failedVerificationsPerEmail", points: 50, duration: DAY_SECONDS },

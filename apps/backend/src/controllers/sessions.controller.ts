@@ -76,6 +76,7 @@ export function registerPushToken(
     if (!(await sessions.findSession(tokenHash))) {
       throw new RequestError("unauthenticated", "the session has been revoked");
     }
-    await pushTokens.saveToken({ ...pushToken, sessionTokenHash: tokenHash });
+    const language = pushToken.language ?? null;
+    await pushTokens.saveToken({ ...pushToken, language, sessionTokenHash: tokenHash });
   });
 }

@@ -18,6 +18,12 @@ import { createSession } from "./sessions.controller";
 const CODE_LIFETIME_MINUTES = 10;
 const MAX_ATTEMPTS_PER_CODE = 5;
 
+export type RequestClient = {
+  address: string;
+  /** Lets the address's other requests run while this one waits for another service. */
+  releaseSlot: () => void;
+};
+
 function generateCode(): string {
   return String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(SIGN_IN_CODE_LENGTH, "0");
 }
@@ -27,32 +33,36 @@ function hashCode(config: BackendConfig, { email, code }: VerifyCodeInput): stri
 }
 
 export async function requestSignInCode(
-  { dataStore, clock, config, mailSender }: BackendDependencies,
+  { dataStore, clock, config, logger, mailSender }: BackendDependencies,
   { email, language: requestedLanguage }: RequestCodeInput,
-  clientAddress: string,
+  client: RequestClient,
 ): Promise<void> {
   const emailLimits = {
-    codeRequestsPerEmailAndAddress: `${email} ${clientAddress}`,
+    codeRequestsPerEmailAndAddress: `${email} ${client.address}`,
     codeRequestsPerEmail: email,
   };
-  await dataStore.runTransaction((transaction) =>
-    consumeRateLimits(transaction, config, {
-      ...emailLimits,
-      codeRequestsPerAddress: clientAddress,
-    }),
-  );
+  const limits = { ...emailLimits, codeRequestsPerAddress: client.address };
+  await dataStore.runTransaction((transaction) => consumeRateLimits(transaction, config, limits));
+
+  /** Retrying during an outage must not lock anyone out once mail works again. */
+  async function handleMailFailure(cause: unknown): Promise<never> {
+    const isUndeliverable = cause instanceof RequestError;
+    // A refusal still counts for the client address, which bounds a search for mailboxes.
+    await refundRateLimits(dataStore, config, isUndeliverable ? emailLimits : limits);
+    if (isUndeliverable) throw cause;
+    throw new RequestError("mail_unavailable", "the sign-in e-mail could not be sent", { cause });
+  }
+  const handleLateFailure = (cause: unknown): Promise<void> =>
+    handleMailFailure(cause).catch((error: unknown) =>
+      logger[error === cause ? "warn" : "error"]({ error }, "delivery failed after the response"),
+    );
 
   const language =
     requestedLanguage ?? (await dataStore.users.findByEmail(email))?.language ?? "en";
   const code = generateCode();
   const mail = await renderSignInMail({ email, language }, code, CODE_LIFETIME_MINUTES, config);
-  try {
-    await mailSender.send(mail);
-  } catch (cause) {
-    // Retrying during an outage must not lock the user out once mail works again.
-    await refundRateLimits(dataStore, config, emailLimits);
-    throw new RequestError("mail_unavailable", "the sign-in e-mail could not be sent", { cause });
-  }
+  client.releaseSlot();
+  await mailSender.send(mail, handleLateFailure).catch(handleMailFailure);
 
   // Stored after sending, so that a failed request leaves the previous code valid.
   const expiryTime = clock.now().getTime() + CODE_LIFETIME_MINUTES * MILLISECONDS_PER_MINUTE;
@@ -82,8 +92,6 @@ export async function redeemSignInCode<Result>(
 
   // A refusal is returned rather than thrown, so that the transaction commits the failed attempt.
   const outcome = await dataStore.runTransaction(async (transaction) => {
-    // Counted before the comparison, so that concurrent guesses cannot exceed the limits.
-    await consumeRateLimits(transaction, config, failureLimits);
     const storedCode = await transaction.signInCodes.lockCode(emailHash);
     if (!storedCode) return invalidCodeError;
 
@@ -92,6 +100,8 @@ export async function redeemSignInCode<Result>(
     if (expiresAt <= now.toISOString() || failedAttemptCount >= MAX_ATTEMPTS_PER_CODE) {
       return new RequestError("code_expired", "code has expired or has no attempts left");
     }
+    // Only a guess that could succeed counts, so that no other guess can lock an account.
+    await consumeRateLimits(transaction, config, failureLimits);
     if (!timingSafeEqual(Buffer.from(storedCode.codeHash), Buffer.from(codeHash))) {
       await transaction.signInCodes.saveCode({
         ...storedCode,

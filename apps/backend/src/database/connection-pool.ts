@@ -5,7 +5,7 @@ import { RequestError } from "../errors";
 import { SESSION_SETTINGS_SQL } from "./session-settings";
 
 /** With the query timeout, this stays below the app's 10 s request timeout. */
-const DEFAULT_CONNECTION_TIMEOUT_MS = 5000;
+const CONNECTION_TIMEOUT_MS = 5000;
 
 /**
  * A new connection has to plan its statements again. The timeout stays below the four minutes after
@@ -20,8 +20,6 @@ export type ConnectionOptions = {
   databaseUrl: string;
   logger: Logger;
   poolSize?: number;
-  /** Includes the wait for a free connection. */
-  connectionTimeoutMs?: number;
   /** 0 disables the timeout, for migrations and bulk loads. */
   queryTimeoutMs?: number;
 };
@@ -58,13 +56,12 @@ export function createConnectionPool({
   databaseUrl,
   logger,
   poolSize = 10,
-  connectionTimeoutMs = DEFAULT_CONNECTION_TIMEOUT_MS,
   queryTimeoutMs = 4000,
 }: ConnectionOptions): ConnectionPool {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     max: poolSize,
-    connectionTimeoutMillis: connectionTimeoutMs,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     idleTimeoutMillis: IDLE_CONNECTION_TIMEOUT_MS,
     query_timeout: queryTimeoutMs,
     // The server-side timeouts release the locks of a client that has timed out or disconnected.

@@ -47,6 +47,7 @@ export type Tables = {
   venues: VenueRecord & DerivedVenueColumns;
   venueSummaries: { id: string; summaryJson: string };
   wines: WineRecord & DerivedWineColumns;
+  withheldJobs: { id: GeneratedAlways<number>; venueId: string; payload: object };
 };
 
 /** The connection pool or one transaction. */

@@ -1,50 +1,73 @@
 import { setTimeout } from "node:timers/promises";
 import { MILLISECONDS_PER_MINUTE } from "@decivino/common";
 import type { BackendDependencies } from "../dependencies";
-import { JOB_TYPES, type Job } from "../repositories/jobs.repository";
+import { RequestError } from "../errors";
+import { waitUntilSettled } from "../promise-timeout";
+import { JOB_TYPES, type ActiveJob, type Job } from "../repositories/jobs.repository";
 import { sendClaimDecisionMail } from "./claim-mail.job";
 import { sendEventPushBatch } from "./event-push.job";
 import { purgeExpiredRecords } from "./purge.job";
 
 const DEFAULT_POLL_INTERVAL_MS = 500;
 const PURGE_INTERVAL_MS = 60 * MILLISECONDS_PER_MINUTE;
+/** A notification job that takes longer continues beside the next. Its timeout bounds their number. */
+const SLOW_PUSH_JOB_MS = 3000;
 
 export type JobWorker = {
   /** Resolves once the jobs in progress have finished. */
   stop: () => Promise<void>;
 };
 
-/** Returns the job that continues the work, if any. */
-async function executeJob(dependencies: BackendDependencies, job: Job): Promise<Job | undefined> {
+function executeJob(dependencies: BackendDependencies, job: Job): Promise<void> {
   switch (job.type) {
     case "event_push":
       return sendEventPushBatch(dependencies, job);
     case "claim_mail":
-      await sendClaimDecisionMail(dependencies, job.claimId);
-      return undefined;
+      return sendClaimDecisionMail(dependencies, job.claimId);
     case "purge":
-      await purgeExpiredRecords(dependencies);
-      return undefined;
+      return purgeExpiredRecords(dependencies);
   }
 }
 
-/** Runs the due jobs of one type until none is left or `signal` aborts. */
+/** Never rejects: a job whose outcome cannot be stored expires and runs again. */
+async function processJob(dependencies: BackendDependencies, job: ActiveJob): Promise<void> {
+  const { dataStore, logger } = dependencies;
+  try {
+    await executeJob(dependencies, job.payload).catch((error: unknown) => {
+      if (!(error instanceof RequestError && error.code === "email_undeliverable")) throw error;
+      logger.warn({ error, job }, "job has no deliverable recipient");
+    });
+    await dataStore.jobs.completeJob(job);
+  } catch (error) {
+    if (job.isLastAttempt) logger.error({ error, job }, "job failed permanently");
+    else logger.warn({ error, job }, "job failed and will be retried");
+    await dataStore.jobs.failJob(job).catch(() => undefined);
+  }
+}
+
+/**
+ * Runs the due jobs of one type until none is left or `signal` aborts. Mail jobs run one at a time,
+ * which leaves the other SMTP connections to sign-in codes.
+ */
 export async function processDueJobs(
   dependencies: BackendDependencies,
   jobType: Job["type"],
   signal?: AbortSignal,
 ): Promise<void> {
-  const { dataStore, logger } = dependencies;
-  while (!signal?.aborted) {
-    const job = await dataStore.jobs.fetchJob(jobType);
-    if (!job) return;
-    try {
-      await dataStore.jobs.completeJob(job, await executeJob(dependencies, job.payload));
-    } catch (error) {
-      if (job.isLastAttempt) logger.error({ error, job }, "job failed permanently");
-      else logger.warn({ error, job }, "job failed and will be retried");
-      await dataStore.jobs.failJob(job);
+  const runningJobs = new Set<Promise<void>>();
+  try {
+    while (!signal?.aborted) {
+      const isIdle = runningJobs.size === 0;
+      const job = await dependencies.dataStore.jobs.fetchJob(jobType);
+      if (job) {
+        const run = processJob(dependencies, job).finally(() => runningJobs.delete(run));
+        runningJobs.add(run);
+        await (jobType === "event_push" ? waitUntilSettled(run, SLOW_PUSH_JOB_MS) : run);
+      } else if (isIdle) return;
+      else await waitUntilSettled(Promise.all(runningJobs), DEFAULT_POLL_INTERVAL_MS);
     }
+  } finally {
+    await Promise.all(runningJobs);
   }
 }
 

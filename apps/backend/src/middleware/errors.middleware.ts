@@ -5,7 +5,7 @@ import { HTTPException } from "hono/http-exception";
 import type { Logger } from "pino";
 import type { z } from "zod";
 import { RequestError } from "../errors";
-import { isBodyTruncated } from "../http/request-body";
+import { isBodyTruncated } from "../http/connection-state";
 import { createJsonResponse, getErrorResponseOptions } from "../http/responses";
 import { createErrorPageResponse } from "../pages/page-response";
 

@@ -25,7 +25,10 @@ export type SessionRecord = {
   lastUsedAt: string;
 };
 
-export type PushTokenRecord = PushToken & { sessionTokenHash: string };
+export type PushTokenRecord = Omit<PushToken, "language"> & {
+  language: Language | null;
+  sessionTokenHash: string;
+};
 
 export type SignInCodeRecord = {
   emailHash: string;
@@ -62,7 +65,11 @@ export type PhotoRecord = {
 export type WineRecord = Wine & { ratingSum: number };
 
 /** `revision` starts at 0 and increases with each edit and with cancellation. */
-export type EventRecord = VenueEvent & { revision: number };
+export type EventRecord = VenueEvent & {
+  revision: number;
+  /** The revision that last changed the times. */
+  scheduleRevision: number;
+};
 
 /** A favourite, a subscription or an operator's link. `id` increases with each new link. */
 export type VenueLinkRecord = { id: number; userId: string; venueId: string; createdAt: string };

@@ -1,9 +1,10 @@
-import type { PushToken } from "@decivino/validators";
+import type { Language, PushToken } from "@decivino/validators";
 import type { Database } from "../database/tables";
 import type { PushTokenRecord } from "../models/records";
 import { matchAnyValue } from "./conditions";
 
-export type UserPushToken = PushToken & { userId: string };
+/** `language` is the account's if the device named none. */
+export type UserPushToken = PushToken & { userId: string; language: Language };
 
 export type PushTokenRepository = {
   listByUsers: (userIds: string[]) => Promise<UserPushToken[]>;
@@ -18,7 +19,9 @@ export function createPushTokenRepository(database: Database): PushTokenReposito
       database
         .selectFrom("pushTokens")
         .innerJoin("sessions", "sessions.tokenHash", "pushTokens.sessionTokenHash")
+        .innerJoin("users", "users.id", "sessions.userId")
         .select(["userId", "token", "platform"])
+        .select(({ fn }) => fn.coalesce("pushTokens.language", "users.language").as("language"))
         .where(matchAnyValue("userId", userIds))
         .execute(),
 

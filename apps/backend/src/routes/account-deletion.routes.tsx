@@ -7,7 +7,6 @@ import { requestSignInCode } from "../controllers/sign-in.controller";
 import type { BackendDependencies } from "../dependencies";
 import { RequestError } from "../errors";
 import type { AppContext } from "../http/app-context";
-import { getClientAddress } from "../http/client-address";
 import { getErrorResponseOptions } from "../http/responses";
 import { createValidationError } from "../middleware/errors.middleware";
 import { DeletionCodePage } from "../pages/DeletionCodePage";
@@ -26,14 +25,14 @@ async function submitDeletionForm(
   context: AppContext,
   form: z.output<typeof deletionFormSchema>,
 ): Promise<JSX.Element> {
-  const clientAddress = getClientAddress(context, dependencies.config);
+  const { client } = context.var;
   if (form.code === undefined) {
     const input = requestCodeSchema.parse({ ...form, language: readPageRequest(context).language });
-    await requestSignInCode(dependencies, input, clientAddress);
+    await requestSignInCode(dependencies, input, client);
     return <DeletionCodePage email={input.email} />;
   }
   const input = verifyCodeSchema.parse(form);
-  const wasDeleted = await deleteAccountByCode(dependencies, input, clientAddress);
+  const wasDeleted = await deleteAccountByCode(dependencies, input, client.address);
   return <DeletionResultPage email={input.email} wasDeleted={wasDeleted} />;
 }
 

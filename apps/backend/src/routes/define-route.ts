@@ -14,7 +14,8 @@ import { SerializedJson } from "../derived-data/serialized-json";
 import type { App, AppContext, AppEnvironment } from "../http/app-context";
 import { createJsonResponse, createResponse } from "../http/responses";
 import { createAccessMiddleware } from "../middleware/access.middleware";
-import { createBodyLimitMiddleware, createUploadMiddleware } from "../middleware/body.middleware";
+import { createBodyMiddleware } from "../middleware/body.middleware";
+import { createUploadMiddleware } from "../middleware/upload.middleware";
 import {
   describeRequestBody,
   describeResponses,
@@ -61,8 +62,8 @@ function createMiddleware(
 ): MiddlewareHandler[] {
   const middleware: MiddlewareHandler[] = [];
   if (access !== "public") middleware.push(createAccessMiddleware(dependencies, access));
-  if (body) middleware.push(createBodyLimitMiddleware(LIMITS.jsonBodyBytes));
   if (maxUploadBytes) middleware.push(...createUploadMiddleware(maxUploadBytes));
+  else if (body) middleware.push(createBodyMiddleware(LIMITS.jsonBodyBytes));
   return middleware;
 }
 

@@ -2,32 +2,34 @@ import { API } from "@decivino/common";
 import { idParamsSchema } from "@decivino/validators";
 import { z } from "zod";
 import { getOperatorVenue } from "../controllers/operator-venues.controller";
-import { getPublicPhoto, replaceVenuePhoto } from "../controllers/photos.controller";
+import { getPhoto, replaceVenuePhoto } from "../controllers/photos.controller";
 import { createResponse } from "../http/responses";
 import { PHOTO_SIZES } from "../models/records";
 import { defineRoute } from "./define-route";
 import { BINARY_SCHEMA } from "./route-documentation";
 
-const PHOTO_HEADERS = {
-  "Content-Type": "image/jpeg",
-  "Cache-Control": "public, max-age=31536000, immutable",
-};
+/** A hidden or deleted photo leaves shared caches within a day. */
+const PUBLIC_CACHE_CONTROL = "public, max-age=86400, must-revalidate";
 
 export const photoRoutes = [
   defineRoute(
     {
       method: "get",
       path: "/photos/{id}/{size}",
-      summary: "Get an approved venue's photo",
-      access: "public",
+      summary: "Get the photo of a venue that is approved or that the caller operates",
+      access: "personalized",
       params: idParamsSchema.extend({ size: z.enum(PHOTO_SIZES) }),
       customResponses: {
         200: { description: "Success", content: { "image/jpeg": { schema: BINARY_SCHEMA } } },
       },
     },
-    async (dependencies, { context, params }) => {
-      const { bytes } = await getPublicPhoto(dependencies, params.id, params.size);
-      return createResponse(context, bytes, { headers: PHOTO_HEADERS });
+    async (dependencies, { context, params, session }) => {
+      const { bytes, isPublic } = await getPhoto(dependencies, params, session?.user);
+      const headers = {
+        "Content-Type": "image/jpeg",
+        "Cache-Control": isPublic ? PUBLIC_CACHE_CONTROL : "no-store",
+      };
+      return createResponse(context, bytes, { headers });
     },
   ),
   defineRoute(API.operator.uploadPhoto, async (dependencies, { context, params }) => {

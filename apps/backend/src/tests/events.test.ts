@@ -35,6 +35,35 @@ describe.each(STORES)("events on $storeName", ({ it }) => {
     ]);
   });
 
+  it("notifies each device in its own language", async ({ backend }) => {
+    const { venueId, operator, subscriber } = await createSubscribedVenue(backend);
+    const tablet = await backend.createMember({ email: subscriber.email });
+    await subscriber.account.registerPushToken({ token: "phone", platform: "ios", language: "cs" });
+    await tablet.account.registerPushToken({ token: "tablet", platform: "ios", language: "pl" });
+
+    await operator.createEvent(venueId, buildEventFields());
+
+    expect(await deliverPushTitles(backend)).toEqual([
+      "Nová akce: Riesling evening",
+      "Nowe wydarzenie: Riesling evening",
+    ]);
+  });
+
+  it("states only the final time after several quick changes", async ({ backend }) => {
+    const { venueId, operator } = await createSubscribedVenue(backend);
+    const { id } = await backend.createEvent(venueId, { endsAt: "2099-07-03T20:00:00.000Z" });
+
+    for (const hour of [17, 16, 17]) {
+      await operator.updateEvent(id, { startsAt: `2099-07-03T${hour}:00:00Z` });
+    }
+    await operator.updateEvent(id, { title: "Mosel evening" });
+    await backend.runDueJobs();
+
+    expect(backend.pushSender.sends).toMatchObject([
+      { title: "New time: Mosel evening", body: expect.stringContaining("19:00–22:00") },
+    ]);
+  });
+
   it("notifies once each for publishing, a change of time and cancelling", async ({ backend }) => {
     const { venueId, operator } = await createSubscribedVenue(backend);
     const event = { ...buildEventFields(7), id: randomUUID() };
@@ -90,12 +119,13 @@ describe.each(STORES)("events on $storeName", ({ it }) => {
     ]);
   });
 
-  it("lets a hidden venue cancel but not publish or reschedule, and notifies nobody", async ({
+  it("lets a hidden venue cancel but not publish or reschedule, and notifies once it is restored", async ({
     backend,
   }) => {
     const { venueId, operator } = await createSubscribedVenue(backend);
     const { id } = await operator.createEvent(venueId, buildEventFields());
-    await (await backend.createAdmin()).admin.setVenueStatus(venueId, { status: "hidden" });
+    const { admin } = await backend.createAdmin();
+    await admin.setVenueStatus(venueId, { status: "hidden" });
 
     expect(await getOutcome(operator.createEvent(venueId, buildEventFields()))).toBe(
       "venue_not_approved",
@@ -105,6 +135,12 @@ describe.each(STORES)("events on $storeName", ({ it }) => {
     );
     expect(await getOutcome(operator.cancelEvent(id))).toBe("ok");
     expect(await deliverPushTitles(backend)).toEqual([]);
+
+    for (const status of ["approved", "hidden", "approved"] as const) {
+      await admin.setVenueStatus(venueId, { status });
+      await backend.dataStore.jobs.releaseWithheldJobs([venueId]);
+      expect(await deliverPushTitles(backend)).toEqual(["Cancelled: Riesling evening"]);
+    }
   });
 
   it("allows 30 announcements a day per venue, and still cancels and notifies beyond that", async ({

@@ -1,5 +1,6 @@
 import { MILLISECONDS_PER_DAY } from "@decivino/common";
 import { expect, onTestFinished, vi } from "vitest";
+import { PushDeliveryError } from "../errors";
 import { PUSH_BATCH_SIZE } from "../jobs/event-push.job";
 import { startJobWorker } from "../jobs/job-worker";
 import { it } from "./support/fixtures";
@@ -8,7 +9,7 @@ import { getOutcome } from "./support/results";
 import { createSubscribedVenue, deliverPushTitles } from "./support/subscribed-venue";
 
 const SKIP_BACKOFF_SQL =
-  "update pgboss.job set start_after = now() where state = 'retry' returning id";
+  "update pgboss.job set start_after = now() where state < 'active' returning id";
 
 it("notifies subscribers in batches and repeats only the batch that was not completed", async ({
   backend,
@@ -31,10 +32,7 @@ it("notifies subscribers in batches and repeats only the batch that was not comp
   const completeSpy = vi
     .spyOn(jobs, "completeJob")
     .mockImplementationOnce(completeJob)
-    .mockImplementationOnce(async (job, continuation) => {
-      await jobs.failJob(job);
-      await completeJob(job, continuation);
-    });
+    .mockImplementationOnce(jobs.failJob);
   onTestFinished(() => completeSpy.mockRestore());
 
   await operator.createEvent(venueId, buildEventFields());
@@ -73,12 +71,55 @@ it("logs and keeps a job that fails on every attempt", async ({ backend, databas
   do await backend.runDueJobs();
   while ((await database.executeSql(SKIP_BACKOFF_SQL)).length > 0);
 
-  expect(sendSpy).toHaveBeenCalledTimes(12);
-  expect(await database.executeSql("select state, data from pgboss.job")).toMatchObject([
-    { state: "failed", data: { eventId } },
-  ]);
+  expect(sendSpy).toHaveBeenCalledTimes(13);
+  expect(
+    await database.executeSql("select state, data from pgboss.job order by state"),
+  ).toMatchObject([{ state: "completed" }, { state: "failed", data: { eventId } }]);
   expect(backend.logLines.filter((line) => line.includes("job failed permanently"))).toEqual([
     expect.stringContaining(eventId),
+  ]);
+});
+
+it("repeats a timed-out notification once, however often the relay refuses it in between", async ({
+  backend,
+  database,
+}) => {
+  const { venueId, operator, subscriber } = await createSubscribedVenue(backend);
+  const timeoutError = new PushDeliveryError([], [subscriber.userId], undefined);
+  const sendSpy = vi
+    .spyOn(backend.pushSender, "send")
+    .mockRejectedValueOnce(timeoutError)
+    .mockRejectedValueOnce(new Error("relay is down"))
+    .mockRejectedValue(timeoutError);
+  await operator.createEvent(venueId, buildEventFields());
+
+  do await backend.runDueJobs();
+  while ((await database.executeSql(SKIP_BACKOFF_SQL)).length > 0);
+
+  expect(sendSpy).toHaveBeenCalledTimes(3);
+  expect(backend.logLines.join()).toContain("job timed out twice");
+});
+
+it("sends the notice of a change only after that of the previous change", async ({
+  backend,
+  database,
+}) => {
+  const { venueId, operator } = await createSubscribedVenue(backend);
+  const { id } = await operator.createEvent(venueId, buildEventFields());
+  const { send } = backend.pushSender;
+  // Another process runs the cancellation's job while the first notice is on its way.
+  vi.spyOn(backend.pushSender, "send").mockImplementationOnce(async (userIds, message) => {
+    await operator.cancelEvent(id);
+    await backend.runDueJobs();
+    await send(userIds, message);
+  });
+
+  await backend.runDueJobs();
+  await database.executeSql(SKIP_BACKOFF_SQL);
+
+  expect(await deliverPushTitles(backend)).toEqual([
+    "New event: Riesling evening",
+    "Cancelled: Riesling evening",
   ]);
 });
 

@@ -18,7 +18,7 @@ async function createOversizedJpeg() {
 }
 
 describe.each(STORES)("photos on $storeName", ({ it }) => {
-  it("serves an upload in two sizes, upright, without metadata and as immutable", async ({
+  it("serves an upload in two sizes, upright, without metadata and cacheable for a day", async ({
     backend,
   }) => {
     const { id } = await backend.createVenue();
@@ -38,13 +38,13 @@ describe.each(STORES)("photos on $storeName", ({ it }) => {
     ] as const) {
       const response = await backend.guest.sendRequest(photoUrl!);
       const metadata = await sharp(await response.arrayBuffer()).metadata();
-      expect(response.headers.get("Cache-Control")).toBe("public, max-age=31536000, immutable");
+      expect(response.headers.get("Cache-Control")).toBe("public, max-age=86400, must-revalidate");
       expect(metadata).toMatchObject({ format: "jpeg", width, height });
       expect(metadata.exif).toBeUndefined();
     }
   });
 
-  it("stops serving a photo that is replaced, deleted or of a hidden venue", async ({
+  it("stops serving a photo that is replaced, deleted or, except to its operator, of a hidden venue", async ({
     backend,
   }) => {
     const { id } = await backend.createVenue();
@@ -63,6 +63,10 @@ describe.each(STORES)("photos on $storeName", ({ it }) => {
 
     await admin.setVenueStatus(id, { status: "hidden" });
     expect(await getStatus(secondUrl)).toBe(404);
+    const otherOperator = await backend.createOperator((await backend.createVenue()).id);
+    expect((await otherOperator.sendRequest(secondUrl!)).status).toBe(404);
+    const { status, headers } = await (await backend.createOperator(id)).sendRequest(secondUrl!);
+    expect([status, headers.get("Cache-Control")]).toEqual([200, "no-store"]);
 
     await admin.setVenueStatus(id, { status: "approved" });
     await operator.deletePhoto(id);

@@ -11,7 +11,12 @@ import { createTestBackend } from "./support/test-backend";
 type Notification = { tokens: string[]; platform: number };
 type RequestHandler = (response: ServerResponse, notification: Notification) => void;
 
-const MESSAGE = { title: "New event: Riesling", body: "U Sudu", eventId: "event-1" };
+const MESSAGE = {
+  title: "New event: Riesling",
+  body: "U Sudu",
+  eventId: "event-1",
+  language: "en",
+} as const;
 const IOS_TOKEN = { token: "iphone", platform: "ios" } as const;
 const ANDROID_TOKEN = { token: "pixel", platform: "android" } as const;
 
@@ -51,7 +56,7 @@ async function startRelay(
   const [session] = await sessions.listByUser(userId);
   for (const pushToken of deviceTokens) {
     await sessions.insertSession({ ...session, tokenHash: pushToken.token });
-    await pushTokens.saveToken({ ...pushToken, sessionTokenHash: pushToken.token });
+    await pushTokens.saveToken({ language: null, ...pushToken, sessionTokenHash: pushToken.token });
   }
   const sender = createRelayPushSender({
     url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
@@ -70,8 +75,12 @@ async function startRelay(
   };
 }
 
-it("posts one notification per platform, with a topic for iOS only", async () => {
-  const relay = await startRelay([IOS_TOKEN, ANDROID_TOKEN]);
+it("posts one notification per platform, with a topic for iOS only, to devices in its language", async () => {
+  const relay = await startRelay([
+    IOS_TOKEN,
+    ANDROID_TOKEN,
+    { token: "ipad", platform: "ios", language: "pl" },
+  ]);
   const request = { line: "POST /api/push", authorization: "Bearer relay-secret" };
   const content = {
     title: MESSAGE.title,
@@ -91,9 +100,21 @@ it("posts one notification per platform, with a topic for iOS only", async () =>
           tokens: ["iphone"],
           topic: "app.decivino",
           sound: "default",
+          collapse_id: "event-1",
         },
       },
-      { ...request, notification: { ...content, platform: 2, tokens: ["pixel"] } },
+      {
+        ...request,
+        notification: {
+          ...content,
+          platform: 2,
+          tokens: ["pixel"],
+          android: {
+            priority: "high",
+            notification: { channel_id: "venue-events", tag: "event-1" },
+          },
+        },
+      },
     ]),
   );
 });
@@ -119,9 +140,10 @@ it.for([
 it("deletes unregistered tokens, and keeps and logs a token that failed for another reason", async () => {
   const sandboxToken = { ...IOS_TOKEN, token: "sandbox" };
   const relay = await startRelay(
-    [IOS_TOKEN, ANDROID_TOKEN, sandboxToken],
+    [IOS_TOKEN, { ...IOS_TOKEN, token: "ipad" }, ANDROID_TOKEN, sandboxToken],
     createRelayHandler({
       iphone: "Unregistered",
+      ipad: "ExpiredToken",
       pixel: "Requested entity was not found.",
       sandbox: "BadDeviceToken",
     }),
@@ -148,9 +170,12 @@ it("rejects when the relay answers with an error or not at all", async () => {
   const hangingRelay = await startRelay([IOS_TOKEN], () => undefined, 50);
 
   await expect(failingRelay.sendMessage()).rejects.toMatchObject({
+    undeliveredUserIds: [failingRelay.userId],
     cause: { message: expect.stringContaining("status 503") },
   });
   await expect(hangingRelay.sendMessage()).rejects.toMatchObject({
+    undeliveredUserIds: [],
+    unconfirmedUserIds: [hangingRelay.userId],
     cause: { name: "TimeoutError" },
   });
 });

@@ -88,7 +88,7 @@ describe.each(STORES)("sign-in on $storeName", ({ it }) => {
 
     expect(await getOutcome(phone.account.getUser())).toBe("unauthenticated");
     expect((await tablet.account.exportData()).pushTokens).toEqual([
-      { token: "tablet", platform: "android" },
+      { token: "tablet", platform: "android", language: "en" },
     ]);
   });
 
@@ -96,7 +96,7 @@ describe.each(STORES)("sign-in on $storeName", ({ it }) => {
     backend,
   }) => {
     const [previousOwner, newOwner] = await backend.createMembers(2);
-    const pushToken = { token: "shared-phone", platform: "ios" } as const;
+    const pushToken = { token: "shared-phone", platform: "ios", language: "pl" } as const;
     await previousOwner.account.registerPushToken(pushToken);
     await newOwner.account.registerPushToken({ token: "rotated", platform: "ios" });
     await newOwner.account.registerPushToken(pushToken);

@@ -3,14 +3,14 @@ import type { AddressInfo } from "node:net";
 import { text as readText } from "node:stream/consumers";
 import { createMemoryDataStore } from "@decivino/dev-server/memory-store/memory-data-store";
 import { SMTPServer, type SMTPServerOptions } from "smtp-server";
-import { expect, it, onTestFinished } from "vitest";
+import { expect, it, onTestFinished, vi } from "vitest";
 import { createSmtpMailSender } from "../adapters/smtp-mail-sender";
-import { getOutcome } from "./support/results";
+import { getOutcome, repeatRequest } from "./support/results";
 import { createTestBackend } from "./support/test-backend";
 
 const email = "anna@example.com";
 
-async function createSmtpBackend(serverOptions: SMTPServerOptions, timeoutMs?: number) {
+async function createSmtpBackend(serverOptions: SMTPServerOptions, host = "127.0.0.1") {
   const smtpServer = new SMTPServer({
     disabledCommands: ["STARTTLS"],
     disableReverseLookup: true,
@@ -20,16 +20,17 @@ async function createSmtpBackend(serverOptions: SMTPServerOptions, timeoutMs?: n
       callback(null, { user: `${username}:${password}` }),
     ...serverOptions,
   });
+  smtpServer.on("error", () => undefined);
   const listener = smtpServer.listen(0, "127.0.0.1");
   await once(listener, "listening");
   onTestFinished(() => new Promise((resolve) => smtpServer.close(resolve)));
 
-  const url = `smtp://decivino:p%40ss@127.0.0.1:${(listener.address() as AddressInfo).port}`;
+  const url = `smtp://decivino:p%40ss@${host}:${(listener.address() as AddressInfo).port}`;
   const mailSender = createSmtpMailSender({
     url,
     from: "Decivino <mail@decivino.example>",
-    timeoutMs,
   });
+  onTestFinished(mailSender.close);
   return createTestBackend(createMemoryDataStore(), { mailSender });
 }
 
@@ -75,21 +76,62 @@ it.for([
   },
 );
 
-it("answers mail_unavailable when the server refuses the recipient, and logs no address", async () => {
-  const { guest, logLines } = await createSmtpBackend({
-    onRcptTo: ({ address }, _, callback) => callback(new Error(`<${address}> is over quota`)),
-  });
+it.for([
+  [550, `5.1.1 <${email}>: User unknown in relay recipient table`, "email_undeliverable"],
+  [550, "No such user", "email_undeliverable"],
+  [450, `4.1.2 <${email}>: Domain not found`, "email_undeliverable"],
+  [550, "5.7.1 Unable to relay", "mail_unavailable"],
+  [550, "relay not permitted", "mail_unavailable"],
+  [550, "Sender verify failed", "mail_unavailable"],
+  [452, `<${email}> is over quota`, "mail_unavailable"],
+] as const)(
+  "answers the refusal %i %s with %s, and logs no address",
+  async ([responseCode, reply, expectedOutcome]) => {
+    const { guest, logLines } = await createSmtpBackend({
+      onRcptTo: (_address, _session, callback) =>
+        callback(Object.assign(new Error(reply), { responseCode })),
+    });
 
-  await expect(guest.auth.requestCode({ email })).rejects.toMatchObject({
-    status: 503,
-    code: "mail_unavailable",
+    expect(await getOutcome(guest.auth.requestCode({ email }))).toBe(expectedOutcome);
+    expect(logLines.filter((line) => line.includes('"level":50'))).toEqual(
+      expectedOutcome === "mail_unavailable"
+        ? [expect.stringContaining(reply.replace(email, "[email]"))]
+        : [],
+    );
+    expect(logLines.join()).not.toContain(email);
+  },
+);
+
+it("ends a mail job without an alert when the mailbox is unknown", async () => {
+  const backend = await createSmtpBackend({
+    onRcptTo: (_address, _session, callback) => callback(new Error("No such user")),
   });
-  expect(logLines.join()).toContain("<[email]> is over quota");
-  expect(logLines.join()).not.toContain(email);
+  const { id: venueId } = await backend.createVenue();
+  const claim = await (
+    await backend.createMember()
+  ).claims.createClaim({ venueId, message: "Mine." });
+  await (await backend.createAdmin()).admin.approveClaim(claim.id);
+
+  await backend.runDueJobs();
+
+  expect(backend.logLines.join()).toContain("job has no deliverable recipient");
+  expect(backend.logLines.join()).not.toContain("job failed");
 });
 
-it("answers mail_unavailable when the server never answers", async () => {
-  const { guest } = await createSmtpBackend({ onConnect: () => undefined }, 50);
+it("sends 60 codes at once through a server that allows 10 connections", async () => {
+  const { guest } = await createSmtpBackend({ maxClients: 10 });
+
+  expect(
+    await repeatRequest(60, (index) => guest.auth.requestCode({ email: `${index}${email}` })),
+  ).toEqual({ ok: 60 });
+});
+
+it("sends neither the password nor the code to a remote host without STARTTLS", async () => {
+  const onAuth = vi.fn();
+  // The unspecified address reaches the local server, but is not a loopback address.
+  const { guest, logLines } = await createSmtpBackend({ onAuth }, "0.0.0.0");
 
   expect(await getOutcome(guest.auth.requestCode({ email }))).toBe("mail_unavailable");
+  expect(logLines.join()).toContain('"code":"ETLS"');
+  expect(onAuth).not.toHaveBeenCalled();
 });

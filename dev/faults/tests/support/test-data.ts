@@ -53,7 +53,7 @@ export async function openTestData(databaseUrl: string) {
     /** Makes each scheduled retry due now, and returns the unfinished jobs. */
     async skipRetryDelays() {
       await executeSql(
-        "update pgboss.job set start_after = now() where state = 'retry' and start_after > now()",
+        "update pgboss.job set start_after = now() where state < 'active' and start_after > now()",
       );
       return listUnfinishedJobs();
     },

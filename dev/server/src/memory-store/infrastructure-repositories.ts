@@ -1,6 +1,4 @@
-import { randomUUID } from "node:crypto";
 import type { IdempotencyKeyRepository } from "@decivino/backend/repositories/idempotency-keys.repository";
-import type { Job, JobRepository } from "@decivino/backend/repositories/jobs.repository";
 import type { RateLimitRepository } from "@decivino/backend/repositories/rate-limits.repository";
 import { RateLimiterMemory } from "rate-limiter-flexible";
 import { createAsyncRepository } from "./async-repository";
@@ -16,23 +14,6 @@ export function createIdempotencyKeyRepository(openTable: OpenTable): Idempotenc
       return earlierKey;
     },
     updateInputHash: (recordId, inputHash) => keys.updateRows({ recordId }, { inputHash }),
-  });
-}
-
-/** Each job has one attempt. */
-export function createJobRepository(openTable: OpenTable): JobRepository {
-  const jobs = openTable("jobs");
-  const enqueueJob = (payload: Job): void =>
-    jobs.insertRow({ id: randomUUID(), payload, isLastAttempt: true });
-
-  return createAsyncRepository({
-    enqueueJob,
-    fetchJob(type) {
-      const job = jobs.listRows().find(({ payload }) => payload.type === type);
-      return job && jobs.deleteRows({ id: job.id })[0];
-    },
-    completeJob: (_, continuation) => continuation && enqueueJob(continuation),
-    failJob: () => undefined,
   });
 }
 

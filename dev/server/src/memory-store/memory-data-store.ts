@@ -2,9 +2,9 @@ import type { DataStore, Repositories } from "@decivino/backend/data-store/data-
 import { createCatalogRepository } from "./catalog-repository";
 import {
   createIdempotencyKeyRepository,
-  createJobRepository,
   createRateLimitRepository,
 } from "./infrastructure-repositories";
+import { createJobRepository } from "./job-repository";
 import { createTableOpener, type MemoryRows, type UndoLog } from "./memory-tables";
 import {
   createBlockRepository,

@@ -15,7 +15,7 @@ import type {
   VenueRecord,
   WineRecord,
 } from "@decivino/backend/models/records";
-import type { ActiveJob } from "@decivino/backend/repositories/jobs.repository";
+import type { Job } from "@decivino/backend/repositories/jobs.repository";
 
 type RowByTable = {
   blocks: BlockRecord;
@@ -23,7 +23,7 @@ type RowByTable = {
   events: EventRecord;
   favourites: VenueLinkRecord;
   idempotencyKeys: IdempotencyKeyRecord;
-  jobs: ActiveJob;
+  jobs: { id: string; payload: Job; startTime: number; state: string };
   operators: VenueLinkRecord;
   photos: PhotoRecord;
   pushTokens: PushTokenRecord;
@@ -36,6 +36,7 @@ type RowByTable = {
   users: UserRecord;
   venues: VenueRecord;
   wines: WineRecord;
+  withheldJobs: { venueId: string; payload: Job };
 };
 
 /** For each column, a value or a list of values to match. `undefined` matches anything. */

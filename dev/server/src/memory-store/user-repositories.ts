@@ -94,11 +94,13 @@ export function createPushTokenRepository(openTable: OpenTable): PushTokenReposi
     listByUsers: (userIds) =>
       openTable("sessions")
         .listRows({ userId: userIds })
-        .flatMap(({ userId, tokenHash }) =>
-          pushTokens
-            .listRows({ sessionTokenHash: tokenHash })
-            .map(({ token, platform }) => ({ userId, token, platform })),
-        ),
+        .flatMap(({ userId, tokenHash }) => {
+          const user = openTable("users").findRow({ id: userId });
+          const pushToken = pushTokens.findRow({ sessionTokenHash: tokenHash });
+          if (!user || !pushToken) return [];
+          const { token, platform, language } = pushToken;
+          return { userId, token, platform, language: language ?? user.language };
+        }),
     saveToken(pushToken) {
       pushTokens.deleteRows({ sessionTokenHash: pushToken.sessionTokenHash });
       pushTokens.replaceRows({ token: pushToken.token }, pushToken);

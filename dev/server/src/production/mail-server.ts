@@ -18,6 +18,7 @@ export async function startMailServer(): Promise<MailServer> {
     disabledCommands: ["STARTTLS", "AUTH"],
     disableReverseLookup: true,
     closeTimeout: 1,
+    maxClients: 10,
     onData(stream, { envelope }, callback) {
       readText(stream).then(async (source) => {
         const error = await mailServer.interceptMessage();

@@ -21,6 +21,7 @@ export const errors = {
   unsupported_media_type: "Tento formát souboru nepodporujeme.",
   rate_limited: "Příliš mnoho pokusů. Zkuste to později.",
   internal_error: "Něco se nepovedlo. Zkuste to znovu.",
+  email_undeliverable: "E-mail se nepodařilo doručit. Zkontrolujte adresu.",
   mail_unavailable: "E-mail se nepodařilo odeslat. Zkuste to za chvíli.",
   service_unavailable: "Nedaří se spojit s Decivinem. Zkontrolujte připojení a zkuste to znovu.",
   retryInMinutes_one: "Příliš mnoho pokusů. Zkuste to znovu za {{count}} minutu.",

@@ -21,6 +21,7 @@ export const errors = {
   unsupported_media_type: "That file format isn’t supported.",
   rate_limited: "Too many attempts. Try again later.",
   internal_error: "Something went wrong. Try again.",
+  email_undeliverable: "We couldn’t deliver the e-mail. Check the address.",
   mail_unavailable: "We couldn’t send the e-mail. Try again in a moment.",
   service_unavailable: "Decivino can’t be reached. Check your connection and try again.",
   retryInMinutes_one: "Too many attempts. Try again in {{count}} minute.",

@@ -21,6 +21,7 @@ export const errors = {
   unsupported_media_type: "Ten format pliku nie jest obsługiwany.",
   rate_limited: "Zbyt wiele prób. Spróbuj później.",
   internal_error: "Coś poszło nie tak. Spróbuj ponownie.",
+  email_undeliverable: "Nie udało się dostarczyć e-maila. Sprawdź adres.",
   mail_unavailable: "Nie udało się wysłać e-maila. Spróbuj za chwilę.",
   service_unavailable: "Nie można połączyć się z Decivino. Sprawdź połączenie i spróbuj ponownie.",
   retryInMinutes_one: "Zbyt wiele prób. Spróbuj ponownie za {{count}} minutę.",

@@ -1,5 +1,6 @@
 export const push = {
   published: "Nowe wydarzenie: {{title}}",
+  publishedWeekly: "Nowe cotygodniowe wydarzenie: {{title}}",
   rescheduled: "Zmiana terminu: {{title}}",
   cancelled: "Odwołano: {{title}}",
 } as const;

@@ -64,6 +64,7 @@ it("refuses the right code after five wrong ones", async ({ backend }) => {
 
 it("shares the limit on code requests with sign-in", async ({ backend }) => {
   const email = "eva@example.com";
+  backend.guest = backend.createClient({ "X-Forwarded-For": "203.0.113.1" });
   for (let attempt = 0; attempt < 5; attempt++) await backend.guest.auth.requestCode({ email });
 
   const { status, headers, html } = await submitForm(backend, { email });

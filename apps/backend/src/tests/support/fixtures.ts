@@ -23,9 +23,6 @@ async function openTestDatabase() {
   const dataStore = await openPostgresDataStore({
     databaseUrl,
     logger: createLogger("silent"),
-    // With timeouts, the outcome of concurrent requests would depend on the speed of the machine.
-    connectionTimeoutMs: 0,
-    queryTimeoutMs: 0,
   });
   const client = new pg.Client(databaseUrl);
   await client.connect();

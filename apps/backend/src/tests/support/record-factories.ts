@@ -80,7 +80,7 @@ export function createRecordFactories({ dataStore, clock }: StoreDependencies) {
         ...buildEventFields(),
         ...overrides,
       };
-      await dataStore.events.saveEvent({ ...event, revision: 0 });
+      await dataStore.events.saveEvent({ ...event, revision: 0, scheduleRevision: 0 });
       return event;
     },
   };

@@ -53,8 +53,12 @@ export function createTestBackend(
   const app = createApp(dependencies);
 
   function createClient(headers: Record<string, string> = {}) {
+    // Requests from one address would be queued, and could not race or exhaust the pool.
     const sendRequest = async (path: string, init: RequestInit = {}) =>
-      app.request(path, { ...init, headers: { ...headers, ...init.headers } });
+      app.request(path, {
+        ...init,
+        headers: { "X-Forwarded-For": randomUUID(), ...headers, ...init.headers },
+      });
     return {
       ...createBackendClient(createHttpTransport({ baseUrl: "", fetch: sendRequest })),
       sendRequest,

@@ -69,6 +69,7 @@ export function buildEvents(
       endsAt: new Date(start.getTime() + durationMinutes * MILLISECONDS_PER_MINUTE).toISOString(),
       status,
       revision: 0,
+      scheduleRevision: 0,
     };
   });
 }
