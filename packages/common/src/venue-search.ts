@@ -17,7 +17,8 @@ function splitWords(text: string): string[] {
     // "110 00" and "31-019" are one word each, however they are typed.
     .replace(/\b(\d{3}) (\d{2})\b|\b(\d{2})-(\d{3})\b/g, "$1$2$3$4")
     .replace(/'/g, "")
-    .split(/[ -/:-@[-`{-~]+/)
+    // ASCII punctuation, except the "%" of a name such as "100% víno".
+    .split(/[ -$&-/:-@[-`{-~]+/)
     .filter(Boolean);
   return [...new Set(words)];
 }

@@ -1,4 +1,5 @@
 export * from "./admin.validator";
+export * from "./amenities.validator";
 export * from "./auth.validator";
 export * from "./claims.validator";
 export * from "./constants";

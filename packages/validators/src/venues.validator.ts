@@ -1,5 +1,6 @@
 import { z } from "zod";
-import { coordinatesSchema, countrySchema } from "./geography.validator";
+import { amenitiesSchema, amenityChangesSchema } from "./amenities.validator";
+import { coordinatesQuerySchema, coordinatesSchema, countrySchema } from "./geography.validator";
 import { LIMITS } from "./limits";
 import {
   closedDateRangesInputSchema,
@@ -35,6 +36,7 @@ export const venueSummarySchema = z.object({
   ratingAvg: venueRatingAveragesSchema.nullable(),
   ratingCount: countSchema,
   activeWineCount: countSchema,
+  amenities: amenitiesSchema.default({}),
 });
 export type VenueSummary = z.output<typeof venueSummarySchema>;
 
@@ -43,7 +45,10 @@ export const venueListSchema = createListSchema(venueSummarySchema);
 export const nearbyVenuesSchema = venueListSchema.extend({ truncated: z.boolean() });
 export type NearbyVenues = z.output<typeof nearbyVenuesSchema>;
 
-export const venueSearchQuerySchema = z.object({ q: searchQuerySchema });
+export const venueSearchQuerySchema = coordinatesQuerySchema
+  .partial()
+  .extend({ q: searchQuerySchema });
+export type VenueSearchQuery = z.output<typeof venueSearchQuerySchema>;
 
 /** The server converts the text to E.164 with the venue's country; a failure is a field error on `phone`. */
 const phoneInputSchema = createTextSchema(LIMITS.phoneLength)
@@ -87,6 +92,7 @@ const venueChangesSchema = newVenueSchema
     description: createMultilineTextSchema(LIMITS.descriptionLength),
     hours: openingHoursInputSchema,
     closedDateRanges: closedDateRangesInputSchema,
+    amenities: amenityChangesSchema,
   })
   .partial();
 export type VenueChanges = z.output<typeof venueChangesSchema>;

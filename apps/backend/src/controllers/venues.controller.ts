@@ -1,5 +1,10 @@
-import { normalizeSearchText } from "@decivino/common";
-import type { Coordinates, List, VenueDetail, VenueSummary } from "@decivino/validators";
+import type {
+  Coordinates,
+  List,
+  VenueDetail,
+  VenueSearchQuery,
+  VenueSummary,
+} from "@decivino/validators";
 import type { Repositories } from "../data-store/data-store";
 import type { StoreDependencies } from "../dependencies";
 import type { SerializedJson } from "../derived-data/serialized-json";
@@ -8,7 +13,7 @@ import type { VenueRecord } from "../models/records";
 import { toVenueSummary } from "../models/venue.model";
 
 const NEAREST_VENUE_COUNT = 3;
-const NAME_MATCH_COUNT = 20;
+const SEARCH_RESULT_COUNT = 20;
 
 /** Nothing of a pending or hidden venue reaches a guest or a member. */
 export function isPublicVenue(venue: VenueRecord): boolean {
@@ -65,9 +70,9 @@ export async function listNearestVenues(
 
 export async function searchVenues(
   { dataStore }: StoreDependencies,
-  text: string,
+  { q, lat, lng }: VenueSearchQuery,
 ): Promise<List<VenueSummary>> {
-  if (normalizeSearchText(text) === "") return { items: [] };
-  const venues = await dataStore.venues.searchApproved(text, NAME_MATCH_COUNT);
+  const center = lat === undefined || lng === undefined ? null : { lat, lng };
+  const venues = await dataStore.venues.searchApproved(q, center, SEARCH_RESULT_COUNT);
   return { items: venues.map(toVenueSummary) };
 }

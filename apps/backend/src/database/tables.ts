@@ -43,7 +43,6 @@ export type Tables = {
   signInCodes: SignInCodeRecord;
   subscriptions: VenueLinkTable;
   users: UserRecord;
-  venueNames: Pick<Tables["venues"], "id" | "status" | "searchName">;
   venues: VenueRecord & DerivedVenueColumns;
   venueSummaries: { id: string; summaryJson: string };
   wines: WineRecord & DerivedWineColumns;

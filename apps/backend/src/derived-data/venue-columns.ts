@@ -1,4 +1,4 @@
-import { normalizeSearchText } from "@decivino/common";
+import { buildVenueSearchText, normalizeSearchText } from "@decivino/common";
 import { venueDetailSchema, venueSummarySchema } from "@decivino/validators";
 import type { VenueRecord } from "../models/records";
 import { toVenueProfile, toVenueSummary } from "../models/venue.model";
@@ -9,12 +9,14 @@ import { DERIVED_DATA_VERSION } from "./version";
 export type DerivedVenueColumns = {
   derivedDataVersion: number;
   searchName: string;
+  searchText: string;
   profileProperties: string;
 };
 
 export const DERIVED_VENUE_COLUMNS: (keyof DerivedVenueColumns)[] = [
   "derivedDataVersion",
   "searchName",
+  "searchText",
   "profileProperties",
 ];
 
@@ -28,6 +30,7 @@ export function deriveVenueColumns(venue: VenueRecord): DerivedVenueColumns {
   return {
     derivedDataVersion: DERIVED_DATA_VERSION,
     searchName: toSearchName(venue.name),
+    searchText: buildVenueSearchText(venue),
     profileProperties: serializeProperties(venueProfileSchema.parse(toVenueProfile(venue))),
   };
 }

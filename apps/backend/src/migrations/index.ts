@@ -12,6 +12,8 @@ import * as addWineAttributes from "./010_add_wine_attributes";
 import * as trackNotifications from "./012_track_notifications";
 import * as addInputHash from "./014_add_input_hash";
 import * as addRatingFlags from "./015_add_rating_flags";
+import * as addVenueSearchText from "./019_add_venue_search_text";
+import * as addAmenities from "./020_add_amenities";
 
 /** Imported statically so that the bundled build contains them. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -28,4 +30,6 @@ export const MIGRATIONS: Record<string, Migration> = {
   "012_track_notifications": trackNotifications,
   "014_add_input_hash": addInputHash,
   "015_add_rating_flags": addRatingFlags,
+  "019_add_venue_search_text": addVenueSearchText,
+  "020_add_amenities": addAmenities,
 };

@@ -1,6 +1,8 @@
 import { randomUUID } from "node:crypto";
 import {
   MIN_VENUE_RATING_COUNT,
+  type Amenities,
+  type AmenityChanges,
   type NewVenue,
   type VenueChanges,
   type VenueDetail,
@@ -37,6 +39,11 @@ function parsePhone(
   return { phone: phoneNumber.number, formattedPhone: phoneNumber.formatInternational() };
 }
 
+function mergeAmenities(amenities: AmenityChanges, changes: AmenityChanges = {}): Amenities {
+  const entries = Object.entries({ ...amenities, ...changes });
+  return Object.fromEntries(entries.filter(([, isAvailable]) => isAvailable !== null));
+}
+
 /** Derives the time zone and the E.164 phone number. Throws a `InvalidFieldError` on `phone` or `country`. */
 export function applyVenueChanges(
   venue: Omit<VenueRecord, "timeZone" | "formattedPhone" | "updatedAt">,
@@ -47,6 +54,7 @@ export function applyVenueChanges(
   return {
     ...merged,
     ...parsePhone(merged.phone, parseCountry(merged.country)),
+    amenities: mergeAmenities(venue.amenities, changes.amenities),
     timeZone: findTimeZone(merged),
     updatedAt: now.toISOString(),
   };
@@ -69,7 +77,7 @@ export function createVenueRecord(
     wineListConfirmedAt: null,
     ratingTotals: EMPTY_VENUE_RATING_TOTALS,
   };
-  return applyVenueChanges({ ...defaults, ...fields, status }, {}, now);
+  return applyVenueChanges({ ...defaults, ...fields, status, amenities: {} }, fields, now);
 }
 
 function getPhotoUrl({ photoId }: VenueRecord, size: PhotoSize): string | null {
@@ -93,6 +101,7 @@ export function toVenueSummary(venue: VenueRecord): VenueSummary {
     ratingAvg: hasEnoughRatings ? calculateVenueAverages(ratingTotals) : null,
     ratingCount: ratingTotals.count,
     activeWineCount: venue.activeWineCount,
+    amenities: venue.amenities,
   };
 }
 

@@ -16,9 +16,9 @@ import {
   toSearchName,
 } from "../derived-data/venue-columns";
 import type { VenueRecord } from "../models/records";
-import { escapeLikePattern, matchAnyValue } from "./conditions";
+import { matchAnyValue } from "./conditions";
 import { createPage, decodeCursor, PAGE_SIZE } from "./pagination";
-import { selectNameMatches } from "./venue-names";
+import { matchVenueText, orderVenueMatches } from "./venue-search";
 
 export type VenueRepository = {
   findVenue: (venueId: string) => Promise<VenueRecord | undefined>;
@@ -28,8 +28,12 @@ export type VenueRepository = {
   /** Locks the venues of any status with one of `names`, ignoring case and diacritics. */
   lockVenuesByName: (names: string[]) => Promise<VenueRecord[]>;
   listNearestApproved: (center: Coordinates, limit: number) => Promise<VenueRecord[]>;
-  /** Names that start with `text` come first, then those that contain each of its words. */
-  searchApproved: (text: string, limit: number) => Promise<VenueRecord[]>;
+  /** Matches and orders venues as `searchVenueList` does. */
+  searchApproved: (
+    text: string,
+    center: Coordinates | null,
+    limit: number,
+  ) => Promise<VenueRecord[]>;
   /** Ordered by name. */
   listPage: (query: AdminVenueQuery) => Promise<Page<VenueRecord>>;
   /** Pending venues without a pending claim, matched and ordered as in `listPage`. */
@@ -53,6 +57,7 @@ const MUTABLE_COLUMNS = [
   "website",
   "hours",
   "closedDateRanges",
+  "amenities",
   "photoId",
   "ratingTotals",
   "activeWineCount",
@@ -65,7 +70,7 @@ const NAME_ORDER = sql`"searchName", id`;
 
 export const venueNameKeySchema = z.tuple([newVenueSchema.shape.name, idSchema]);
 
-/** One statement writes the venues and both derived tables, so no reader sees them differ. */
+/** One statement writes the venues and their summaries, so no reader sees them differ. */
 function createSaveStatement(venues: VenueRecord[]): RawBuilder<unknown> {
   const rows = venues.map((venue) => ({ ...venue, ...deriveVenueColumns(venue) }));
   const venueUpsert = createUpsertStatement("venues", {
@@ -73,17 +78,12 @@ function createSaveStatement(venues: VenueRecord[]): RawBuilder<unknown> {
     insertOnlyColumns: ["id"],
     updatedColumns: [...MUTABLE_COLUMNS, ...DERIVED_VENUE_COLUMNS],
   });
-  const nameUpsert = createUpsertStatement("venueNames", {
-    rows: rows.map(({ id, status, searchName }) => ({ id, status, searchName })),
-    insertOnlyColumns: ["id"],
-    updatedColumns: ["status", "searchName"],
-  });
   const summaryUpsert = createUpsertStatement("venueSummaries", {
     rows: venues.map((venue) => ({ id: venue.id, summaryJson: deriveSummaryJson(venue) })),
     insertOnlyColumns: ["id"],
     updatedColumns: ["summaryJson"],
   });
-  return sql`with names as (${nameUpsert}), summaries as (${summaryUpsert}) ${venueUpsert}`;
+  return sql`with summaries as (${summaryUpsert}) ${venueUpsert}`;
 }
 
 export function createVenueRepository(database: Database): VenueRepository {
@@ -110,37 +110,16 @@ export function createVenueRepository(database: Database): VenueRepository {
         .limit(limit)
         .execute(),
 
-    async searchApproved(text, limit) {
-      const prefixPattern = `${escapeLikePattern(toSearchName(text))}%`;
-      const prefixMatches = await selectApproved()
-        .where("searchName", "like", prefixPattern)
-        .orderBy("searchName")
+    searchApproved: (text, center, limit) =>
+      selectApproved()
+        .where(matchVenueText(text))
+        .orderBy(orderVenueMatches(text, center))
         .limit(limit)
-        .execute();
-      if (prefixMatches.length === limit) return prefixMatches;
-      // Materializing hides the limit from the planner, which would scan the table for common words.
-      const matchingIds = database
-        .with(
-          (cte) => cte("matches").materialized(),
-          () =>
-            selectNameMatches(database, text)
-              .where("status", "=", "approved")
-              .where("searchName", "not like", prefixPattern),
-        )
-        .selectFrom("matches")
-        .select("id")
-        .limit(limit - prefixMatches.length);
-      const wordMatches = await selectVenues().where("id", "in", matchingIds).execute();
-      // Sorted after the limit: sorting before it would read every match of a common word.
-      wordMatches.sort((left, right) => left.name.localeCompare(right.name));
-      return [...prefixMatches, ...wordMatches];
-    },
+        .execute(),
 
     async listPage({ status, q, cursor }) {
-      // Without text, an index of `venues` returns the rows in order.
-      let pageIds = q
-        ? selectNameMatches(database, q)
-        : database.selectFrom("venues as venueNames").select("id");
+      let pageIds = database.selectFrom("venues").select("id");
+      if (q) pageIds = pageIds.where(matchVenueText(q));
       if (status) pageIds = pageIds.where("status", "=", status);
       if (cursor !== undefined) {
         const [name, id] = decodeCursor(cursor, venueNameKeySchema);
@@ -163,7 +142,7 @@ export function createVenueRepository(database: Database): VenueRepository {
         .select("id")
         .where("status", "=", "pending")
         .where("id", "not in", claimedVenueIds);
-      if (text) query = query.where("id", "in", selectNameMatches(database, text));
+      if (text) query = query.where(matchVenueText(text));
       const rows = await query.orderBy(NAME_ORDER).limit(limit).execute();
       return rows.map(({ id }) => id);
     },

@@ -13,7 +13,7 @@ export const catalogRoutes = [
     listNearestVenues(dependencies, query),
   ),
   defineRoute(API.venues.searchByName, (dependencies, { query }) =>
-    searchVenues(dependencies, query.q),
+    searchVenues(dependencies, query),
   ),
   defineRoute(API.venues.getVenue, (dependencies, { params }) =>
     getVenueDetail(dependencies, params.id),

@@ -1,22 +1,18 @@
 import type { VenueRecord } from "@decivino/backend/models/records";
 import type { EventRepository } from "@decivino/backend/repositories/events.repository";
 import type { PhotoRepository } from "@decivino/backend/repositories/photos.repository";
-import { listNameTerms } from "@decivino/backend/repositories/venue-names";
 import {
   venueNameKeySchema,
   type VenueRepository,
 } from "@decivino/backend/repositories/venues.repository";
 import type { WineRepository } from "@decivino/backend/repositories/wines.repository";
-import { calculateDistanceKm, normalizeSearchText } from "@decivino/common";
+import { calculateDistanceKm, normalizeSearchText, searchVenueList } from "@decivino/common";
 import { createAsyncRepository } from "./async-repository";
 import { paginateRows, sortRows } from "./memory-pagination";
 import type { OpenTable } from "./memory-tables";
 
-function filterByNameWords(venues: VenueRecord[], text: string): VenueRecord[] {
-  const terms = listNameTerms(text);
-  return venues.filter(({ name }) =>
-    terms.every((term) => ` ${normalizeSearchText(name)}`.includes(term)),
-  );
+function filterByText(venues: VenueRecord[], text: string): VenueRecord[] {
+  return text === "" ? venues : searchVenueList(venues, text, null);
 }
 
 function getNameKey({ name, id }: VenueRecord): [string, string] {
@@ -38,19 +34,21 @@ export function createVenueRepository(openTable: OpenTable): VenueRepository {
     },
     listNearestApproved: (center, limit) =>
       sortRows(listApproved(), (venue) => [calculateDistanceKm(center, venue)]).slice(0, limit),
-    searchApproved: (text, limit) =>
-      sortRows(filterByNameWords(listApproved(), text), ({ name }) => {
+    searchApproved(text, center, limit) {
+      const venuesByName = sortRows(listApproved(), ({ name }) => {
         const searchName = normalizeSearchText(name);
         return [searchName.startsWith(normalizeSearchText(text)) ? 0 : 1, searchName];
-      }).slice(0, limit),
+      });
+      return searchVenueList(venuesByName, text, center).slice(0, limit);
+    },
     listPage: ({ status, q = "", cursor }) =>
-      paginateRows(filterByNameWords(venues.listRows({ status }), q), {
+      paginateRows(filterByText(venues.listRows({ status }), q), {
         getSortKey: getNameKey,
         keySchema: venueNameKeySchema,
         cursor,
       }),
     listUnclaimedPendingIds: (text, limit) =>
-      sortRows(filterByNameWords(venues.listRows({ status: "pending" }), text ?? ""), getNameKey)
+      sortRows(filterByText(venues.listRows({ status: "pending" }), text ?? ""), getNameKey)
         .map(({ id }) => id)
         .filter((venueId) => !claims.findRow({ venueId, status: "pending" }))
         .slice(0, limit),

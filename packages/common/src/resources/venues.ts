@@ -33,7 +33,7 @@ export const venuesResource = {
   searchByName: {
     method: "get",
     path: "/venues/search",
-    summary: "Find venues by name",
+    summary: "Find venues by name or address, nearest to `lat` and `lng` first",
     access: "public",
     query: venueSearchQuerySchema,
     response: venueListSchema,

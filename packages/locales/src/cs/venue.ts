@@ -20,6 +20,16 @@ export const venue = {
     closedOn: "Zavřeno {{endDate}}",
     closedBetween: "Zavřeno {{startDate}} – {{endDate}}",
   },
+  amenities: {
+    title: "Vybavení a služby",
+    hint: "Hosté vaše odpovědi uvidí a mohou podle nich filtrovat.",
+    answer: { yes: "Ano", no: "Ne", unknown: "Neuvedeno" },
+    stepFree: { yes: "Bezbariérový vstup", no: "Schody u vstupu" },
+    accessibleToilet: { yes: "Bezbariérové WC", no: "Bez bezbariérového WC" },
+    outdoorSeating: { yes: "Venkovní posezení", no: "Bez venkovního posezení" },
+    dogs: { yes: "Psi vítáni", no: "Bez psů" },
+    food: { yes: "Nabídka jídla", no: "Bez nabídky jídla" },
+  },
   listing: {
     title: "Údaje o podniku",
     report: "Nahlásit problém",

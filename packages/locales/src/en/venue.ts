@@ -20,6 +20,16 @@ export const venue = {
     closedOn: "Closed on {{endDate}}",
     closedBetween: "Closed {{startDate}} – {{endDate}}",
   },
+  amenities: {
+    title: "Amenities",
+    hint: "Guests see your answers and can filter by them.",
+    answer: { yes: "Yes", no: "No", unknown: "Not stated" },
+    stepFree: { yes: "Step-free entrance", no: "Steps at the entrance" },
+    accessibleToilet: { yes: "Accessible toilet", no: "No accessible toilet" },
+    outdoorSeating: { yes: "Outdoor seating", no: "No outdoor seating" },
+    dogs: { yes: "Dogs welcome", no: "No dogs" },
+    food: { yes: "Food served", no: "No food" },
+  },
   listing: {
     title: "About this listing",
     report: "Report a problem",

@@ -20,6 +20,16 @@ export const venue = {
     closedOn: "Zamknięte {{endDate}}",
     closedBetween: "Zamknięte {{startDate}} – {{endDate}}",
   },
+  amenities: {
+    title: "Udogodnienia",
+    hint: "Goście zobaczą Twoje odpowiedzi i mogą według nich filtrować.",
+    answer: { yes: "Tak", no: "Nie", unknown: "Nie podano" },
+    stepFree: { yes: "Wejście bez schodów", no: "Schody przy wejściu" },
+    accessibleToilet: { yes: "Toaleta bez barier", no: "Brak toalety bez barier" },
+    outdoorSeating: { yes: "Ogródek", no: "Brak ogródka" },
+    dogs: { yes: "Psy mile widziane", no: "Bez psów" },
+    food: { yes: "Można zjeść", no: "Bez jedzenia" },
+  },
   listing: {
     title: "Dane lokalu",
     report: "Zgłoś problem",

@@ -12,7 +12,7 @@ import { createTestBackend } from "../support/test-backend";
 const ROW_COUNTS_SQL = `
   select tablename, (xpath('//count/text()', query_to_xml(
     format('select count(*) from %I', tablename), false, true, '')))[1]::text::int as count
-  from pg_tables where schemaname = 'public' and tablename <> 'kysely_migration'`;
+  from pg_tables where schemaname = 'public' and tablename not in ('kysely_migration', 'venueNames')`;
 
 const SCHEMA_DEFINITIONS_SQL = `
   select concat_ws(' ', relname, reloptions, attname, format_type(atttypid, atttypmod), attnotnull,

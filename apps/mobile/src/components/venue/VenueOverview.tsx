@@ -12,6 +12,7 @@ import { LoadingSkeleton } from "@/components/kit/status/LoadingSkeleton";
 import { QueryBoundary } from "@/components/kit/status/QueryBoundary";
 import { useRecordRefresh } from "@/hooks/use-record-refresh";
 import { useShareActions } from "@/hooks/use-share-actions";
+import { AmenityTags } from "./AmenityTags";
 import { VenueActions } from "./VenueActions";
 import { VenueCover } from "./VenueCover";
 import { VenueEventsSection } from "./VenueEventsSection";
@@ -57,6 +58,7 @@ export function VenueOverview({ venue, detailQuery }: VenueOverviewProps): React
             phone={detailQuery.isLoadingError ? null : detailQuery.data?.phone}
           />
           <VenueInformation venue={venue} />
+          <AmenityTags amenities={venue.amenities} />
           <QueryBoundary
             query={detailQuery}
             skeleton={<LoadingSkeleton rowCount={3} isPadded={false} />}

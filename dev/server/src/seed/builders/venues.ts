@@ -8,6 +8,7 @@ import type {
 } from "@decivino/backend/models/records";
 import { applyVenueChanges, createVenueRecord } from "@decivino/backend/models/venue.model";
 import { addDays, getLocalDateTime } from "@decivino/common";
+import { AMENITIES, type AmenityChanges } from "@decivino/validators";
 import { CITIES } from "../content/cities";
 import { PENDING_CLAIMS, TEST_MEMBER_VENUES, TEST_OPERATOR_VENUES } from "../content/scenarios";
 import type { CityProfile, VenueProfile } from "../content/venues/venue-profile";
@@ -27,6 +28,12 @@ export type SampleVenue = Pick<VenueProfile, "coverName"> & {
   ratings: RatingRecord[];
 };
 
+function buildAmenities(venueName: string): AmenityChanges {
+  const random = createRandomSource(`amenities of ${venueName}`);
+  const values = [true, true, true, false, null];
+  return Object.fromEntries(AMENITIES.map((amenity) => [amenity, random.pickItem(values)]));
+}
+
 function buildVenueRecord(city: CityProfile, profile: VenueProfile, now: Date): VenueRecord {
   const { name, address, description, hours, closure, status = "approved" } = profile;
   const [lat, lng] = profile.coordinates;
@@ -38,6 +45,7 @@ function buildVenueRecord(city: CityProfile, profile: VenueProfile, now: Date): 
     lng,
     description,
     hours,
+    amenities: buildAmenities(name),
     country: city.country,
     phone: profile.isPhoneUnlisted
       ? null

@@ -5,13 +5,14 @@ import { useTranslation } from "react-i18next";
 import { useAppForm } from "@/components/kit/form/use-app-form";
 import { Section } from "@/components/kit/layout/Section";
 import { VenueContactFields } from "@/components/venue-form/VenueContactFields";
+import { AmenitiesField } from "@/components/venue/AmenitiesField";
 import { useUpdateVenueMutation } from "@/hooks/operator/use-venue-mutations";
 import { pickEditedFields } from "@/lib/form/edited-fields";
 import { createVenueContactValues, venueContactSchema } from "@/lib/venue-form/venue-contact";
 import { PhotoEditor } from "./PhotoEditor";
 
 const profileFormSchema = updateVenueSchema
-  .pick({ description: true })
+  .pick({ description: true, amenities: true })
   .required()
   .extend({ contact: venueContactSchema });
 
@@ -32,13 +33,17 @@ export function VenueProfileForm({ venue }: VenueProfileFormProps): ReactElement
   const { t } = useTranslation();
   const mutation = useUpdateVenueMutation(venue.id);
   const form = useAppForm({
-    defaultValues: { contact: createVenueContactValues(venue), description: venue.description },
+    defaultValues: {
+      contact: createVenueContactValues(venue),
+      description: venue.description,
+      amenities: {},
+    },
     validationLogic: revalidateLogic(),
     validators: { onDynamic: profileFormSchema },
     onSubmit({ value, formApi }) {
-      const { contact, description } = profileFormSchema.parse(value);
+      const { contact, ...otherFields } = profileFormSchema.parse(value);
       mutation.mutate(
-        pickEditedFields(formApi.state, { ...contact, description }, FIELD_NAMES_BY_KEY),
+        pickEditedFields(formApi.state, { ...contact, ...otherFields }, FIELD_NAMES_BY_KEY),
       );
     },
   });
@@ -60,6 +65,9 @@ export function VenueProfileForm({ venue }: VenueProfileFormProps): ReactElement
             )}
           </form.AppField>
         </Section>
+        <form.AppField name="amenities">
+          {() => <AmenitiesField storedAmenities={venue.amenities} />}
+        </form.AppField>
       </form.FormBody>
     </form.AppForm>
   );

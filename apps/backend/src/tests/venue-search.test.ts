@@ -6,7 +6,7 @@ import { buildVenueRecord } from "./support/record-factories";
 import { collectPages, listNames } from "./support/results";
 
 function createTextArbitrary(maxWordLength: number, maxWordCount: number) {
-  const unit = fc.constantFrom("a", "Á", "a", "b", "B", "🍷", "%", '"', "\\");
+  const unit = fc.constantFrom("e", "É", "e", "b", "B", "🍷", "%", '"', "\\");
   return fc
     .array(fc.string({ unit, minLength: 1, maxLength: maxWordLength }), {
       minLength: 1,
@@ -15,21 +15,27 @@ function createTextArbitrary(maxWordLength: number, maxWordCount: number) {
     .map((words) => words.join(" "));
 }
 
-function matchesName(name: string, query: string) {
-  const nameWords = normalizeSearchText(name).split(" ");
-  return normalizeSearchText(query)
-    .split(" ")
-    .every((queryWord) =>
-      nameWords.some((word) =>
-        [...queryWord].length < 3 ? word.startsWith(queryWord) : word.includes(queryWord),
-      ),
-    );
+function splitWords(text: string) {
+  return normalizeSearchText(text)
+    .split(/[ "\\]/)
+    .filter(Boolean);
 }
 
-describe.each(STORES)("venue name search on $storeName", ({ it }) => {
+function matchesName(name: string, query: string) {
+  const queryWords = splitWords(query);
+  const hasWord = (queryWord: string) =>
+    splitWords(name).some((word) =>
+      [...queryWord].length < 3 ? word.startsWith(queryWord) : word.includes(queryWord),
+    );
+  return queryWords.length > 0 && queryWords.every(hasWord);
+}
+
+describe.each(STORES)("venue search on $storeName", ({ it }) => {
   it("finds the same names as a linear scan", async ({ backend }) => {
     const names = fc.sample(createTextArbitrary(10, 3), { seed: 1, numRuns: 100 });
-    await backend.dataStore.venues.saveVenues(names.map((name) => buildVenueRecord({ name })));
+    await backend.dataStore.venues.saveVenues(
+      names.map((name) => buildVenueRecord({ name, address: "x" })),
+    );
     const { admin } = await backend.createAdmin();
 
     await fc.assert(
@@ -44,6 +50,42 @@ describe.each(STORES)("venue name search on $storeName", ({ it }) => {
       }),
       { seed: 1, numRuns: 60 },
     );
+  });
+
+  it("ignores punctuation and conjunctions, and searches the address", async ({ backend }) => {
+    await backend.createVenue({ name: "Pepa's Wine Bar", address: "Vodičkova 30, 110 00 Praha 1" });
+    await backend.createVenue({ name: "Víno & Sýr", address: "ul. Józefa 130, 31-056 Kraków" });
+    const queriesByName = {
+      "Pepa's Wine Bar": [
+        "pepas",
+        "Pepa’s",
+        "ul. Vodičkova 30",
+        "30",
+        "110 00",
+        "11000",
+        "bar praha",
+      ],
+      "Víno & Sýr": ["vino a syr", "vino i syr", "vino and syr", "vino&syr", "31-056", "krakow"],
+    };
+
+    for (const [name, queries] of Object.entries(queriesByName)) {
+      for (const q of queries) {
+        const { items } = await backend.guest.venues.searchByName({ q });
+        expect(listNames(items), q).toEqual([name]);
+      }
+    }
+  });
+
+  it("lists matches of the name before those of the address, each nearest first", async ({
+    backend,
+  }) => {
+    await backend.createVenue({ name: "Réva", lat: 50.5, lng: 14 });
+    await backend.createVenue({ name: "Zlatá réva", lat: 50.2, lng: 14 });
+    await backend.createVenue({ name: "U Sudu", address: "Révařská 1", lat: 50, lng: 14 });
+
+    const { items } = await backend.guest.venues.searchByName({ q: "reva", lat: 50, lng: 14 });
+
+    expect(listNames(items)).toEqual(["Zlatá réva", "Réva", "U Sudu"]);
   });
 
   it("follows a change of name or status", async ({ backend }) => {
