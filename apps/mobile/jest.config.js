@@ -1,7 +1,6 @@
 /** Prefixes of packages that publish only JSX, Flow or ES modules. */
 const TRANSFORMED_PACKAGE_PREFIXES = [
   "@expo",
-  "@formatjs",
   "@iconify-icons",
   "@react-native",
   "@sentry",

@@ -1,9 +1,5 @@
 // Hermes has no Intl.PluralRules; without it i18next applies English plurals to Czech and Polish.
-import "@formatjs/intl-locale/polyfill-force.js";
-import "@formatjs/intl-pluralrules/polyfill-force.js";
-import "@formatjs/intl-pluralrules/locale-data/en.js";
-import "@formatjs/intl-pluralrules/locale-data/cs.js";
-import "@formatjs/intl-pluralrules/locale-data/pl.js";
+import "intl-pluralrules";
 import { APP_RESOURCES, type AppMessages } from "@decivino/locales";
 import { createInstance } from "i18next";
 import { usePreferencesStore } from "@/stores/preferences-store";
