@@ -7,7 +7,13 @@ export type Clock = { now: () => Date };
 
 export const systemClock: Clock = { now: () => new Date() };
 
-export type MailMessage = { to: string; subject: string; text: string; html: string };
+export type MailMessage = {
+  to: string;
+  subject: string;
+  text: string;
+  html: string;
+  headers?: Record<string, string>;
+};
 export type MailSender = {
   /**
    * Rejects with `email_undeliverable` for an unknown mailbox. A request passes `onLateFailure`:

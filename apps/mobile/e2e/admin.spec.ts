@@ -91,6 +91,9 @@ test("an administrator works through imported venues singly and all at once", as
 
   await page.getByRole("radio", { name: "Hidden" }).click();
   await firstCard.getByRole("button", { name: "Restore" }).click();
+  await expect(page.getByText("Import 10 was never approved")).toBeVisible();
+  await page.getByRole("radio", { name: "Waiting" }).click();
+  await firstCard.getByRole("button", { name: "Approve" }).click();
   await expect(page.getByText("Import 10 is now listed.")).toBeVisible();
   expect(await backend.getVenueByName("Import 10")).toMatchObject({ address: "Kozí 0" });
   expect(await backend.getVenueByName("Import 49")).toMatchObject({ address: "Kozí 39" });
@@ -110,8 +113,9 @@ test("an administrator removes an operator and opens the venue in the console", 
   await page.getByRole("button", { name: "Look in all venues" }).click();
 
   const card = getCard(page, venue.name);
-  await selectMenuAction(card, `Remove operator ${email}`);
-  await page.getByRole("button", { name: "Remove", exact: true }).click();
+  await selectMenuAction(card, `Remove from the team ${email}`);
+  await page.getByRole("radio", { name: "You were added by mistake." }).click();
+  await page.getByRole("button", { name: "Remove from the team" }).click();
   await expect(card).not.toContainText(email);
   expect((await operator.account.getUser()).operatedVenueIds).not.toContain(venue.id);
 

@@ -2,6 +2,8 @@ import type { z } from "zod";
 
 export type OperatedResource = "venue" | "wine" | "event" | "rating" | "report";
 
+export type OperatorAccess = { operatorOf: OperatedResource; isOwnerRequired?: boolean };
+
 /**
  * - `public`: anyone; a token is not read.
  * - `personalized`: anyone; a valid token tailors the result.
@@ -9,18 +11,13 @@ export type OperatedResource = "venue" | "wine" | "event" | "rating" | "report";
  * - `contributor`: a signed-in user who is not suspended.
  * - `operator`: an operator of any venue, or an administrator.
  * - `{ operatorOf }`: an operator of the venue that owns the resource in the `id` path parameter,
- *   or an administrator.
+ *   or an administrator. `isOwnerRequired` excludes the venue's staff.
  * - `admin`: an administrator.
  *
  * Suspended operators and administrators can read but not write.
  */
 export type AccessLevel =
-  | GuestAccessLevel
-  | "member"
-  | "contributor"
-  | "operator"
-  | { operatorOf: OperatedResource }
-  | "admin";
+  GuestAccessLevel | "member" | "contributor" | "operator" | OperatorAccess | "admin";
 export type GuestAccessLevel = "public" | "personalized";
 
 export type Endpoint = {

@@ -3,6 +3,8 @@ import { appMessages as cs } from "./cs/app-messages";
 import { appMessages as en } from "./en/app-messages";
 import { appMessages as pl } from "./pl/app-messages";
 
+export { translateReason } from "./translate-reason";
+
 export type AppMessages = typeof en;
 
 /** i18next resources for the phone app. */

@@ -3,6 +3,8 @@ import { serverMessages as cs } from "./cs/server-messages";
 import { serverMessages as en } from "./en/server-messages";
 import { serverMessages as pl } from "./pl/server-messages";
 
+export { translateReason } from "./translate-reason";
+
 export type ServerMessages = typeof en;
 
 /** i18next resources for e-mail, push notifications, public pages and spreadsheets. */

@@ -1,9 +1,11 @@
 import { z } from "zod";
+import { coordinatesQuerySchema } from "./geography.validator";
 import { LIMITS } from "./limits";
 import {
   createListSchema,
   createMultilineTextSchema,
   createOptionalSchema,
+  createTextSchema,
   idSchema,
   timestampSchema,
 } from "./primitives.validator";
@@ -25,12 +27,15 @@ export const claimSchema = z.object({
   id: idSchema,
   venueId: idSchema,
   venueName: z.string(),
+  venueAddress: z.string(),
   /** What the claimant entered for a new venue; `null` in a claim for an existing venue. */
   submittedVenue: submittedVenueSchema.nullable(),
   message: z.string(),
   status: z.enum(["pending", "approved", "rejected"]),
   reason: z.string().nullable(),
   createdAt: timestampSchema,
+  /** When the content last changed; a decision leaves it unchanged. */
+  updatedAt: timestampSchema,
 });
 export type Claim = z.output<typeof claimSchema>;
 export const claimListSchema = createListSchema(claimSchema);
@@ -51,3 +56,16 @@ export const createClaimSchema = z
     message: "exactly one of venueId and venue is required",
   });
 export type CreateClaimInput = z.output<typeof createClaimSchema>;
+
+/** `venue` applies only to a claim that submitted one. */
+export const correctClaimSchema = z.object({
+  venue: createOptionalSchema(newVenueSchema),
+  message: claimMessageSchema,
+});
+export type CorrectClaimInput = z.output<typeof correctClaimSchema>;
+
+export const similarVenueQuerySchema = coordinatesQuerySchema.extend({
+  name: newVenueSchema.shape.name,
+  address: createTextSchema(LIMITS.addressLength).default(""),
+});
+export type SimilarVenueQuery = z.output<typeof similarVenueQuerySchema>;

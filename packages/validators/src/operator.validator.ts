@@ -7,13 +7,35 @@ import { venueDetailSchema } from "./venue-details.validator";
 import { venueRatingAveragesSchema, venueSummarySchema } from "./venues.validator";
 import { wineSchema } from "./wines.validator";
 
-const operatorVenueSummarySchema = venueSummarySchema.extend({ status: z.enum(VENUE_STATUSES) });
+/** Operators are asked to confirm a wine list that has not changed for this long. */
+export const CONFIRMATION_PERIOD_DAYS = 30;
+
+export const listingStateSchema = z.object({
+  /** `approved` exactly when guests see the venue. */
+  status: z.enum(VENUE_STATUSES),
+  /** An administrator has confirmed the preservation system. Hiding the venue keeps this. */
+  isEquipmentApproved: z.boolean(),
+  /** The position is that of the town, so the venue stays `pending` even when it is approved. */
+  isPositionApproximate: z.boolean(),
+  hiddenReason: z.string().nullable(),
+});
+export type ListingState = z.output<typeof listingStateSchema>;
+
+const operatorVenueSummarySchema = venueSummarySchema.extend(listingStateSchema.shape);
 export type OperatorVenueSummary = z.output<typeof operatorVenueSummarySchema>;
 export const operatorVenueListSchema = createListSchema(operatorVenueSummarySchema);
 
 /** Includes inactive wines and past events. */
-export const operatorVenueSchema = venueDetailSchema.extend({ status: z.enum(VENUE_STATUSES) });
+export const operatorVenueSchema = venueDetailSchema.extend(listingStateSchema.shape);
 export type OperatorVenue = z.output<typeof operatorVenueSchema>;
+
+export const venueAudienceSchema = z.object({
+  favouriteCount: countSchema,
+  subscriberCount: countSchema,
+  /** Subscribers who have notifications enabled and a registered device. */
+  notifiedSubscriberCount: countSchema,
+});
+export type VenueAudience = z.output<typeof venueAudienceSchema>;
 
 export const operatorReplySchema = z.object({
   reply: createMultilineTextSchema(LIMITS.commentLength).min(1),

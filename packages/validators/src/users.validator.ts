@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { LIMITS } from "./limits";
 import {
+  countSchema,
   createListSchema,
   createTextSchema,
   idSchema,
@@ -23,6 +24,8 @@ export const userSchema = z.object({
   role: z.enum(["member", "operator", "admin"]),
   language: languageSchema,
   notificationsEnabled: z.boolean(),
+  operatorDigestEnabled: z.boolean().default(true),
+  adminDigestEnabled: z.boolean().default(true),
   suspended: z.boolean(),
   operatedVenueIds: z.array(idSchema),
   createdAt: timestampSchema,
@@ -34,9 +37,21 @@ export const updateUserSchema = z
     displayName: displayNameSchema,
     language: languageSchema,
     notificationsEnabled: z.boolean(),
+    operatorDigestEnabled: z.boolean(),
+    adminDigestEnabled: z.boolean(),
   })
   .partial();
 export type UpdateUserInput = z.output<typeof updateUserSchema>;
+
+export const taskCountsSchema = z.object({
+  /** The user's own claims that await a decision. */
+  pendingClaimCount: countSchema,
+  /** Open reports of the venues that the user operates. */
+  guestReportCount: countSchema,
+  /** Claims, reports and venues that await an administrator; 0 for any other user. */
+  adminQueueCount: countSchema,
+});
+export type TaskCounts = z.output<typeof taskCountsSchema>;
 
 export const pushTokenSchema = z.object({
   token: z

@@ -64,7 +64,7 @@ const rowLocationSchema = z.object({
 });
 export type RowLocation = z.output<typeof rowLocationSchema>;
 
-const importErrorSchema = rowLocationSchema.extend({
+export const importErrorSchema = rowLocationSchema.extend({
   /** The text of the header cell; `null` when no single column is the cause. */
   column: z.string().nullable(),
   /** An `ImportErrorCode`. Not an enum, because a later server can add codes. */

@@ -1,8 +1,10 @@
 import type { DataStore } from "../data-store/data-store";
+import type { Gazetteer } from "../gazetteer/gazetteer";
 
 type CommandContext = {
   /** Connects and migrates, so call it after validating the arguments. The caller closes the store. */
   openDataStore: () => Promise<DataStore>;
+  loadGazetteer: () => Gazetteer;
   writeLine: (line: string) => void;
 };
 

@@ -2,6 +2,7 @@ import type { DataStore } from "../data-store/data-store";
 import { openPostgresDataStore } from "../data-store/postgres-data-store";
 import { cliEnvironmentSchema, parseEnvironment } from "../environment";
 import { formatErrorChain } from "../errors";
+import type { Gazetteer } from "../gazetteer/gazetteer";
 import { createLogger } from "../logger";
 import { UsageError, type Command } from "./command";
 import { grantAdminCommand } from "./grant-admin";
@@ -18,6 +19,7 @@ const USAGE = ["Usage:", ...[...COMMANDS.values()].map(({ usage }) => usage)].jo
 export async function runCli(
   [commandName = "", ...args]: string[],
   databaseUrl: string | undefined,
+  loadGazetteer: () => Gazetteer,
 ): Promise<number> {
   if ([commandName, ...args].includes("--help")) {
     console.log(USAGE);
@@ -38,7 +40,7 @@ export async function runCli(
   try {
     const command = COMMANDS.get(commandName);
     if (!command) throw new UsageError(`expected a command, received "${commandName}"`);
-    return await command.run(args, { openDataStore, writeLine: console.log });
+    return await command.run(args, { openDataStore, loadGazetteer, writeLine: console.log });
   } catch (error) {
     console.error(formatErrorChain(error));
     if (!(error instanceof UsageError)) return 1;

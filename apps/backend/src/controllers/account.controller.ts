@@ -1,4 +1,6 @@
 import {
+  claimListSchema,
+  invitationSchema,
   pushTokenSchema,
   ratingDetailSchema,
   reportSchema,
@@ -7,13 +9,13 @@ import {
   type User,
   type VerifyCodeInput,
 } from "@decivino/validators";
-import type { Repositories } from "../data-store/data-store";
 import type { BackendDependencies, StoreDependencies } from "../dependencies";
 import type { VenueLinkRecord } from "../models/records";
 import { toUser } from "../models/user.model";
 import { assertNotSuspended } from "./authorization";
 import { listBlockedUsers } from "./blocks.controller";
 import { listOwnClaims } from "./claims.controller";
+import { hideProposedVenue } from "./proposed-venues";
 import { loadRatingDetails } from "./rating-details";
 import { lockRatingTargets, updateRatingTotals } from "./rating-totals";
 import { redeemSignInCode } from "./sign-in.controller";
@@ -33,31 +35,19 @@ export function updateAccount(
   });
 }
 
-/** Without its claim, a proposed venue would look like an imported one that awaits approval. */
-async function hidePendingVenues(
-  { venues }: Repositories,
-  venueIds: string[],
-  now: Date,
-): Promise<void> {
-  const pendingVenues = (await venues.lockVenues(venueIds)).filter(
-    ({ status }) => status === "pending",
-  );
-  await venues.saveVenues(
-    pendingVenues.map((venue) => ({ ...venue, status: "hidden", updatedAt: now.toISOString() })),
-  );
-}
-
 export function deleteAccount(
   { dataStore, clock }: StoreDependencies,
   userId: string,
 ): Promise<void> {
-  return runUserTransaction(dataStore, userId, async (transaction) => {
-    const claimedVenueIds = (await transaction.claims.listByUser(userId))
-      .filter(({ status }) => status === "pending")
-      .map(({ venueId }) => venueId);
+  return runUserTransaction(dataStore, userId, async (transaction, { email }) => {
+    const pendingClaims = (await transaction.claims.listByUser(userId)).filter(
+      ({ status }) => status === "pending",
+    );
+    // A venue's lock orders the deletion with the notices and invitations that refer to its operator.
+    const venueLinks = [...pendingClaims, ...(await transaction.operators.listByUser(userId))];
     // One call takes every lock, because it sorts them to avoid deadlocks.
     const targets = await lockRatingTargets(transaction, [
-      ...claimedVenueIds.map((venueId) => ({ venueId, wineId: null })),
+      ...venueLinks.map(({ venueId }) => ({ venueId, wineId: null })),
       ...(await transaction.ratings.listByUser(userId)),
       // The deletion clears `replyAuthorId`, which a concurrent edit would write back.
       ...(await transaction.ratings.listByReplyAuthor(userId)),
@@ -65,7 +55,8 @@ export function deleteAccount(
     // Read again: an administrator may have hidden a rating while this waited for the locks.
     const ratings = await transaction.ratings.listByUser(userId);
     await updateRatingTotals(transaction, targets, { removed: ratings });
-    await hidePendingVenues(transaction, claimedVenueIds, clock.now());
+    for (const claim of pendingClaims) await hideProposedVenue(transaction, claim, clock.now());
+    await transaction.invitations.deleteInvitations({ email });
     await transaction.users.deleteUser(userId);
   });
 }
@@ -94,6 +85,10 @@ export async function exportAccount(
   const ratings = await loadRatingDetails(dataStore, await dataStore.ratings.listByUser(user.id));
   const repliedRatings = await dataStore.ratings.listByReplyAuthor(user.id);
   const sessions = await dataStore.sessions.listByUser(user.id);
+  const teams = await dataStore.operators.listByUser(user.id);
+  const digests = await dataStore.digests.listByUser(user.id);
+  const receivedInvitations = await dataStore.invitations.listInvitations("email", [user.email]);
+  const sentInvitations = await dataStore.invitations.listInvitations("inviterId", [user.id]);
 
   function describeLink({ venueId, createdAt }: VenueLinkRecord): Record<string, string | null> {
     return { venueId, venueName: venuesById.get(venueId)?.name ?? null, createdAt };
@@ -111,7 +106,11 @@ export async function exportAccount(
       venueId,
       reply: operatorReply,
     })),
-    claims: (await listOwnClaims(dependencies, user.id)).items,
+    claims: claimListSchema.parse(await listOwnClaims(dependencies, user)).items,
+    teams: teams.map(({ venueId, role, createdAt }) => ({ venueId, role, createdAt })),
+    receivedInvitations: invitationSchema.array().parse(receivedInvitations),
+    sentInvitations: invitationSchema.array().parse(sentInvitations),
+    digests: digests.map(({ kind, sentAt }) => ({ kind, sentAt })),
     reports: reportSchema.array().parse(await dataStore.reports.listByUser(user.id)),
     blocks: (await listBlockedUsers(dependencies, user.id)).items,
     sessions: sessions.map(({ createdAt, lastUsedAt }) => ({ createdAt, lastUsedAt })),

@@ -1,4 +1,4 @@
-import type { OperatedResource } from "@decivino/common";
+import type { OperatedResource, OperatorAccess } from "@decivino/common";
 import type { Report, User } from "@decivino/validators";
 import type { Repositories } from "../data-store/data-store";
 import { NotFoundError, RequestError } from "../errors";
@@ -29,10 +29,22 @@ async function findOwningVenueId(
   }
 }
 
+/** An administrator has the rights of an owner. */
+export async function assertVenueOwner(
+  { operators }: Repositories,
+  user: User,
+  venueId: string,
+): Promise<void> {
+  if (user.role === "admin") return;
+  const links = await operators.listByUser(user.id);
+  if (links.some((link) => link.venueId === venueId && link.role === "owner")) return;
+  throw new RequestError("forbidden", `the caller is not an owner of venue ${venueId}`);
+}
+
 export async function assertOperatorAccess(
   repositories: Repositories,
   user: User,
-  resource: OperatedResource,
+  { operatorOf: resource, isOwnerRequired }: OperatorAccess,
   id: string,
 ): Promise<void> {
   const venueId = await findOwningVenueId(repositories, resource, id);
@@ -40,6 +52,7 @@ export async function assertOperatorAccess(
   if (user.role !== "admin" && !user.operatedVenueIds.includes(venueId)) {
     throw new RequestError("forbidden", `${resource} with id ${id} belongs to another operator`);
   }
+  if (isOwnerRequired) await assertVenueOwner(repositories, user, venueId);
 }
 
 export function assertNotSuspended(user: Pick<User, "suspended">): void {

@@ -1,3 +1,4 @@
+import type { TeamRole } from "@decivino/validators";
 import type { Repositories } from "../data-store/data-store";
 import { lockRatingTargets, updateRatingTotals } from "./rating-totals";
 
@@ -24,10 +25,10 @@ async function markOperatorRatings(
 
 export async function grantOperatorAccess(
   transaction: Repositories,
-  { userId, venueId }: OperatorLink,
+  { userId, venueId, role }: OperatorLink & { role?: TeamRole },
   now: Date,
 ): Promise<void> {
-  await transaction.operators.addLink({ userId, venueId, createdAt: now.toISOString() });
+  await transaction.operators.addLink({ userId, venueId, role, createdAt: now.toISOString() });
   await markOperatorRatings(transaction, { userId, venueId }, true);
 }
 

@@ -1,26 +1,42 @@
+import { calculateDistanceKm } from "@decivino/common";
 import {
   closedDateRangesInputSchema,
+  listingStateSchema,
   openingHoursInputSchema,
   type List,
   type OperatorVenue,
   type OperatorVenueSummary,
   type UpdateVenueInput,
   type User,
+  type VenueAudience,
 } from "@decivino/validators";
 import type { Repositories } from "../data-store/data-store";
 import type { StoreDependencies } from "../dependencies";
 import { mergeListEdit } from "../models/list-merge";
+import { getDecidedStatus } from "../models/venue-status.model";
 import { applyVenueChanges, toVenueProfile, toVenueSummary } from "../models/venue.model";
+import { saveVenueDecision } from "./venue-status";
 import { getVenue, lockVenue } from "./venues.controller";
 import { saveWineListChanges } from "./wines.controller";
+
+/** A form that sends a town's position back, rounded, has not placed the pin. */
+const MIN_PIN_MOVE_KM = 0.001;
 
 export async function listOperatedVenues(
   repositories: Repositories,
   user: User,
 ): Promise<List<OperatorVenueSummary>> {
   const venues = await repositories.venues.listVenues(user.operatedVenueIds);
-  venues.sort((left, right) => left.name.localeCompare(right.name, user.language));
-  return { items: venues.map((venue) => ({ ...toVenueSummary(venue), status: venue.status })) };
+  const { compare } = new Intl.Collator(user.language);
+  venues.sort(
+    (left, right) => compare(left.name, right.name) || compare(left.address, right.address),
+  );
+  return {
+    items: venues.map((venue) => ({
+      ...toVenueSummary(venue),
+      ...listingStateSchema.parse(venue),
+    })),
+  };
 }
 
 export async function getOperatorVenue(
@@ -30,9 +46,20 @@ export async function getOperatorVenue(
   const venue = await getVenue(repositories, venueId);
   return {
     ...toVenueProfile(venue),
-    status: venue.status,
+    ...listingStateSchema.parse(venue),
     wines: await repositories.wines.listByVenue(venueId),
     events: await repositories.events.listByVenues([venueId]),
+  };
+}
+
+export async function getVenueAudience(
+  { favourites, subscriptions }: Repositories,
+  venueId: string,
+): Promise<VenueAudience> {
+  return {
+    favouriteCount: await favourites.countByVenue(venueId),
+    subscriberCount: await subscriptions.countByVenue(venueId),
+    notifiedSubscriberCount: await subscriptions.countNotifiable(venueId),
   };
 }
 
@@ -59,9 +86,14 @@ export function updateVenue(
       submittedItems: changes.closedDateRanges,
       previousItems: previousClosedDateRanges,
     });
-    await transaction.venues.saveVenues([
-      applyVenueChanges(venue, { ...changes, hours, closedDateRanges }, clock.now()),
-    ]);
+    const now = clock.now();
+    const changedVenue = applyVenueChanges(venue, { ...changes, hours, closedDateRanges }, now);
+    if (venue.isPositionApproximate && calculateDistanceKm(venue, changedVenue) > MIN_PIN_MOVE_KM) {
+      const pinnedVenue = { ...changedVenue, isPositionApproximate: false };
+      await saveVenueDecision(transaction, [pinnedVenue], { status: getDecidedStatus(venue) }, now);
+    } else {
+      await transaction.venues.saveVenues([changedVenue]);
+    }
     return getOperatorVenue(transaction, venueId);
   });
 }

@@ -1,81 +1,123 @@
-import { normalizeSearchText } from "@decivino/common";
+import { calculateDistanceKm, normalizeSearchText } from "@decivino/common";
 import { submittedVenueSchema, type NewVenue, type SubmittedVenue } from "@decivino/validators";
 import type { Repositories } from "../data-store/data-store";
 import { NotFoundError } from "../errors";
 import type { ClaimRecord, VenueRecord } from "../models/records";
+import { SAME_VENUE_RADIUS_KM } from "../models/venue-similarity";
 import { applyVenueChanges, createVenueRecord } from "../models/venue.model";
+import { saveVenueDecision } from "./venue-status";
 import { lockVenue } from "./venues.controller";
 
 type VenueProposal = { userId: string; newVenue: NewVenue; rejectedClaimId: string | undefined };
 
-/** Without `rejectedClaimId`, as when the member fills in an empty form again, matches by name. */
+export type ClaimedVenue = Pick<ClaimRecord, "venueId" | "submittedVenue" | "isVenueProposal">;
+
+/** Unlike an edit, this clears the optional fields that `fields` omits. */
+export function replaceContactFields(venue: VenueRecord, fields: NewVenue, now: Date): VenueRecord {
+  return applyVenueChanges(venue, { phone: null, website: null, ...fields }, now);
+}
+
+/** True when the venue has wines, ratings, operators or a pending claim other than `claimId`. */
+export async function isVenueInUse(
+  { claims, operators, ratings, wines }: Repositories,
+  venueId: string,
+  claimId?: string,
+): Promise<boolean> {
+  return (
+    (await wines.listByVenue(venueId)).length > 0 ||
+    (await ratings.listPage({ venueId, type: "venue" })).items.length > 0 ||
+    (await operators.listByVenues([venueId])).length > 0 ||
+    (await claims.listByVenues([venueId])).some(
+      ({ id, status }) => status === "pending" && id !== claimId,
+    )
+  );
+}
+
+/** Locks the claim's venue, and returns it only if it is still nothing but this claim's proposal. */
+async function lockProposedVenue(
+  transaction: Repositories,
+  claim: ClaimRecord,
+): Promise<VenueRecord | undefined> {
+  const venue = await lockVenue(transaction, claim.venueId);
+  if (!claim.isVenueProposal || venue.isEquipmentApproved) return undefined;
+  return (await isVenueInUse(transaction, venue.id, claim.id)) ? undefined : venue;
+}
+
+/** Without `rejectedClaimId`, as when the member fills in an empty form again, matches by name and position. */
 async function findRejectedClaim(
   { claims }: Repositories,
   { userId, newVenue, rejectedClaimId }: VenueProposal,
 ): Promise<ClaimRecord | undefined> {
+  const isSameVenue = (venue: SubmittedVenue): boolean =>
+    normalizeSearchText(venue.name) === normalizeSearchText(newVenue.name) &&
+    calculateDistanceKm(venue, newVenue) <= SAME_VENUE_RADIUS_KM;
   const claim = (await claims.listByUser(userId)).find(({ id, status, submittedVenue }) => {
     if (status !== "rejected" || !submittedVenue) return false;
-    if (rejectedClaimId) return id === rejectedClaimId;
-    return normalizeSearchText(submittedVenue.name) === normalizeSearchText(newVenue.name);
+    return rejectedClaimId ? id === rejectedClaimId : isSameVenue(submittedVenue);
   });
   if (rejectedClaimId && !claim) throw new NotFoundError("rejected claim", rejectedClaimId);
   return claim;
 }
 
-/** An administrator can list a rejected venue, after which others may operate, claim or rate it. */
-async function isVenueInUse(
-  { claims, operators }: Repositories,
-  venue: VenueRecord,
-): Promise<boolean> {
-  return (
-    venue.status === "approved" ||
-    venue.wineListConfirmedAt !== null ||
-    venue.ratingTotals.count > 0 ||
-    (await operators.listByVenues([venue.id])).length > 0 ||
-    (await claims.listClaimedVenueIds([venue.id])).length > 0
-  );
-}
-
-function replaceProposedFields(venue: VenueRecord, newVenue: NewVenue, now: Date): VenueRecord {
-  return applyVenueChanges(venue, { phone: null, website: null, ...newVenue }, now);
-}
-
 /**
- * Saves `newVenue` as a pending venue. A resubmission reuses the venue of the rejected claim, but
- * never changes one that is in use.
+ * Applies `newVenue` to the venue that `claim` proposed, which becomes pending. Any other venue
+ * stays unchanged, and the administrator sees the values in `submittedVenue`.
  */
+export async function correctProposedVenue(
+  transaction: Repositories,
+  claim: ClaimRecord,
+  newVenue: NewVenue,
+  now: Date,
+): Promise<ClaimedVenue> {
+  const submittedVenue = submittedVenueSchema.parse(createVenueRecord(newVenue, "pending", now));
+  const venue = await lockProposedVenue(transaction, claim);
+  if (venue) {
+    const correctedVenue = replaceContactFields(venue, newVenue, now);
+    await saveVenueDecision(transaction, [correctedVenue], { status: "pending" }, now);
+  }
+  return { venueId: claim.venueId, submittedVenue, isVenueProposal: venue !== undefined };
+}
+
+/** Saves `newVenue` as a pending venue. A resubmission reuses the venue of the rejected claim. */
 export async function saveProposedVenue(
   transaction: Repositories,
   proposal: VenueProposal,
   now: Date,
-): Promise<Pick<ClaimRecord, "venueId" | "submittedVenue">> {
-  let venue = createVenueRecord(proposal.newVenue, "pending", now);
-  const submittedVenue = submittedVenueSchema.parse(venue);
+): Promise<ClaimedVenue> {
+  const { newVenue, rejectedClaimId } = proposal;
   const rejectedClaim = await findRejectedClaim(transaction, proposal);
   if (rejectedClaim) {
-    const rejectedVenue = await lockVenue(transaction, rejectedClaim.venueId);
-    if (!(await isVenueInUse(transaction, rejectedVenue))) {
-      venue = replaceProposedFields(
-        { ...rejectedVenue, status: "pending" },
-        proposal.newVenue,
-        now,
-      );
-    } else if (proposal.rejectedClaimId) {
-      return { venueId: rejectedVenue.id, submittedVenue };
-    }
+    const claimedVenue = await correctProposedVenue(transaction, rejectedClaim, newVenue, now);
+    if (claimedVenue.isVenueProposal || rejectedClaimId) return claimedVenue;
   }
+  const venue = createVenueRecord(newVenue, "pending", now);
   await transaction.venues.saveVenues([venue]);
-  return { venueId: venue.id, submittedVenue };
+  const submittedVenue = submittedVenueSchema.parse(venue);
+  return { venueId: venue.id, submittedVenue, isVenueProposal: true };
 }
 
-/** Applies `newVenue` to the venue of a pending claim, unless an administrator has changed its status. */
-export async function correctProposedVenue(
+/** Without its claim, a proposed venue would look like an imported one that awaits approval. */
+export async function hideProposedVenue(
   transaction: Repositories,
-  venueId: string,
-  newVenue: NewVenue,
+  claim: ClaimRecord,
   now: Date,
-): Promise<SubmittedVenue> {
-  const venue = replaceProposedFields(await lockVenue(transaction, venueId), newVenue, now);
-  if (venue.status === "pending") await transaction.venues.saveVenues([venue]);
-  return submittedVenueSchema.parse(venue);
+): Promise<void> {
+  const venue = await lockVenue(transaction, claim.venueId);
+  const hasOtherClaim = (await transaction.claims.listByVenues([venue.id])).some(
+    ({ id, status }) => status === "pending" && id !== claim.id,
+  );
+  if (!claim.isVenueProposal || venue.status !== "pending" || hasOtherClaim) return;
+  await saveVenueDecision(transaction, [venue], { status: "hidden" }, now);
+}
+
+/** Call it once `claim` no longer refers to its venue. Earlier claims keep that venue, hidden. */
+export async function discardProposedVenue(
+  transaction: Repositories,
+  claim: ClaimRecord,
+  now: Date,
+): Promise<void> {
+  const venue = await lockProposedVenue(transaction, claim);
+  const otherClaims = await transaction.claims.listByVenues([claim.venueId]);
+  if (venue && otherClaims.length === 0) await transaction.venues.deleteVenue(venue.id);
+  else await hideProposedVenue(transaction, claim, now);
 }

@@ -18,6 +18,8 @@ const RATE_LIMITS = [
   { keyPrefix: "failedVerificationsPerEmail", points: 50, duration: DAY_SECONDS },
   { keyPrefix: "writesPerUser", points: 300, duration: MINUTE_SECONDS },
   { keyPrefix: "announcementsPerVenue", points: 30, duration: DAY_SECONDS },
+  { keyPrefix: "invitationsPerVenueAndEmail", points: 3, duration: DAY_SECONDS },
+  { keyPrefix: "invitationsPerOwner", points: 30, duration: DAY_SECONDS },
 ] as const;
 
 /** For each limit that applies, the value that it counts by, such as a user ID. */

@@ -1,35 +1,154 @@
-import type { StoreDependencies } from "../dependencies";
-import type { ImportReport } from "../spreadsheets/import-report";
-import { planVenueImport, type VenueImportPlan } from "../spreadsheets/venues/plan-venue-import";
-import { readVenueList } from "../spreadsheets/venues/read-venue-list";
+import type { VenueImportOptions, VenueImportResult } from "@decivino/validators";
+import type { Repositories } from "../data-store/data-store";
+import type { BackendDependencies } from "../dependencies";
+import { createInvitationRecord } from "../models/invitation.model";
+import { getCell } from "../spreadsheets/import-report";
+import { mapInBatches } from "../spreadsheets/venues/map-in-batches";
+import { matchVenues, type MatchedVenue } from "../spreadsheets/venues/match-venues";
+import {
+  createRowResult,
+  isUncheckedProposal,
+  planVenueRow,
+  type RowPlan,
+  type VenueUsage,
+} from "../spreadsheets/venues/plan-venue-import";
+import { readVenueList, type VenueList } from "../spreadsheets/venues/read-venue-list";
+import { indexById } from "./index-by-id";
+import { issueInvitations } from "./invitations.controller";
+import { saveVenueDecision } from "./venue-status";
 
-export type VenueImportResult = { plan: VenueImportPlan; report: ImportReport };
+/** Bounds the result, in which every invalid row still appears. */
+const MAX_ERROR_COUNT_PER_ROW = 3;
 
-/** Writes nothing on a dry run or when the report has an error. */
+type PlannedRow = RowPlan & { matchedVenue: MatchedVenue };
+type ImportRun = { options: VenueImportOptions; now: Date };
+
+function collectVenueIds(records: { venueId: string }[]): Set<string> {
+  return new Set(records.map(({ venueId }) => venueId));
+}
+
+async function loadVenueUsage(repositories: Repositories, venueIds: string[]): Promise<VenueUsage> {
+  const claims = await repositories.claims.listByVenues(venueIds);
+  return {
+    operatedVenueIds: collectVenueIds(await repositories.operators.listByVenues(venueIds)),
+    claimedVenueIds: collectVenueIds(claims.filter(({ status }) => status === "pending")),
+    proposedVenueIds: collectVenueIds(claims.filter(({ isVenueProposal }) => isVenueProposal)),
+    invitedAddressHashes: new Set(await repositories.invitations.listAddressHashes(venueIds)),
+  };
+}
+
+async function planRows(
+  matchedVenues: MatchedVenue[],
+  usage: VenueUsage,
+  { options, now }: ImportRun,
+): Promise<PlannedRow[]> {
+  const batches = await mapInBatches(matchedVenues, (batch) =>
+    batch.flatMap((matchedVenue) => {
+      const plan = planVenueRow(matchedVenue, usage, options, now);
+      return plan ? { ...plan, matchedVenue } : [];
+    }),
+  );
+  return batches.flat();
+}
+
+/** Locks nothing. */
+async function planImport(
+  repositories: Repositories,
+  list: VenueList,
+  run: ImportRun,
+): Promise<PlannedRow[]> {
+  const storedVenues = await repositories.venues.listByNameOrImportKey(
+    list.venues.map(({ fields }) => fields.name),
+    list.venues.map(({ fields }) => fields.importKey),
+  );
+  const usage = await loadVenueUsage(repositories, [...indexById(storedVenues).keys()]);
+  // A rejected request is no decision about the venue that the file lists.
+  const candidates = storedVenues.filter(
+    (venue) => venue.status !== "hidden" || !isUncheckedProposal(venue, usage),
+  );
+  return planRows(matchVenues(list.venues, candidates), usage, run);
+}
+
+/** Locks only the stored venues that `rows` write to, and plans those rows again from their locked state. */
+async function lockWrittenVenues(
+  transaction: Repositories,
+  rows: PlannedRow[],
+  run: ImportRun,
+): Promise<PlannedRow[]> {
+  const otherRows: PlannedRow[] = [];
+  const matchesByVenueId = new Map<string, MatchedVenue>();
+  for (const row of rows) {
+    const { stored } = row.matchedVenue;
+    if (stored && (row.write ?? row.invitation)) matchesByVenueId.set(stored.id, row.matchedVenue);
+    else otherRows.push(row);
+  }
+  const venueIds = [...matchesByVenueId.keys()];
+  const venuesById = indexById(await transaction.venues.lockVenues(venueIds));
+  const lockedMatches = [...matchesByVenueId].map(([venueId, matchedVenue]) => ({
+    ...matchedVenue,
+    stored: venuesById.get(venueId),
+  }));
+  const usage = await loadVenueUsage(transaction, venueIds);
+  return [...otherRows, ...(await planRows(lockedMatches, usage, run))];
+}
+
+async function saveRows(transaction: Repositories, rows: RowPlan[], now: Date): Promise<void> {
+  for (const status of ["pending", "approved"] as const) {
+    const venues = rows.flatMap(({ write }) => (write?.status === status ? write.venue : []));
+    await mapInBatches(venues, (batch) => saveVenueDecision(transaction, batch, { status }, now));
+  }
+  await issueInvitations(
+    transaction,
+    rows.flatMap(({ invitation }) =>
+      invitation ? createInvitationRecord(invitation, null, now) : [],
+    ),
+  );
+}
+
+function listInvalidRows({ rows }: VenueList): VenueList["rows"] {
+  return rows.filter(({ report }) => report.errors.length > 0);
+}
+
+function createResult(list: VenueList, plans: RowPlan[], isWritten: boolean): VenueImportResult {
+  const hiddenRows = list.rows
+    .filter(({ row }) => row.hiddenBy)
+    .map(({ row, layout }) => ({ row: row.row, name: getCell(row, layout.name), address: "" }))
+    .map((row) => createRowResult(row, "skipped", ["hidden_row"]));
+  const invalidRows = listInvalidRows(list);
+  return {
+    rows: [...hiddenRows, ...plans.map(({ result }) => result)].sort(
+      (left, right) => left.row - right.row,
+    ),
+    errors: [
+      ...list.fileReport.errors,
+      ...invalidRows.flatMap(({ report }) => report.errors.slice(0, MAX_ERROR_COUNT_PER_ROW)),
+    ],
+    invalidRowCount: invalidRows.length,
+    ignoredColumns: [...list.fileReport.ignoredColumns],
+    isWritten,
+  };
+}
+
+/** Writes nothing on a dry run or, without `skipInvalid`, when any row has an error. */
 export async function importVenues(
-  { dataStore, clock }: StoreDependencies,
+  { dataStore, clock, gazetteer }: Pick<BackendDependencies, "dataStore" | "clock" | "gazetteer">,
   bytes: Uint8Array,
-  { approve, dryRun }: { approve: boolean; dryRun: boolean },
+  options: VenueImportOptions,
 ): Promise<VenueImportResult> {
-  const list = await readVenueList(bytes);
+  const list = await readVenueList(bytes, gazetteer);
+  const run = { options, now: clock.now() };
+  if (options.dryRun) return createResult(list, await planImport(dataStore, list, run), false);
 
   return dataStore.runTransaction(async (transaction) => {
-    const storedVenues = await transaction.venues.lockVenuesByName(
-      list.venues.map(({ fields }) => fields.name),
-    );
-    const operatorLinks = await transaction.operators.listByVenues(
-      storedVenues.map(({ id }) => id),
-    );
-    const operatedVenueIds = new Set(operatorLinks.map(({ venueId }) => venueId));
-    const plan = planVenueImport(list, storedVenues, {
-      operatedVenueIds,
-      approve,
-      now: clock.now(),
-    });
-
-    if (!dryRun && list.report.errors.length === 0) {
-      await transaction.venues.saveVenues([...plan.created, ...plan.updated]);
+    // Otherwise two imports of one file would both create its venues.
+    await transaction.venues.lockImports();
+    const plannedRows = await planImport(transaction, list, run);
+    const hasErrors = list.fileReport.errors.length > 0 || listInvalidRows(list).length > 0;
+    if (hasErrors && (!options.skipInvalid || plannedRows.length === 0)) {
+      return createResult(list, plannedRows, false);
     }
-    return { plan, report: list.report };
+    const lockedRows = await lockWrittenVenues(transaction, plannedRows, run);
+    await saveRows(transaction, lockedRows, run.now);
+    return createResult(list, lockedRows, true);
   });
 }

@@ -4,9 +4,13 @@ import { createConnectionPool, type ConnectionOptions } from "../database/connec
 import { createBlockRepository } from "../repositories/blocks.repository";
 import { createCatalogRepository } from "../repositories/catalog.repository";
 import { createClaimRepository } from "../repositories/claims.repository";
+import { createDigestRepository } from "../repositories/digests.repository";
 import { createEventRepository } from "../repositories/events.repository";
 import { createIdempotencyKeyRepository } from "../repositories/idempotency-keys.repository";
+import { createInvitationRepository } from "../repositories/invitations.repository";
 import { createJobRepository, JOB_MAINTENANCE_OPTIONS } from "../repositories/jobs.repository";
+import { createNoticeRepository } from "../repositories/notices.repository";
+import { createOperatorRepository } from "../repositories/operators.repository";
 import { createPhotoRepository } from "../repositories/photos.repository";
 import { createPushTokenRepository } from "../repositories/push-tokens.repository";
 import { createRateLimitRepository } from "../repositories/rate-limits.repository";
@@ -27,11 +31,14 @@ function createRepositories(database: Database, boss: PgBoss): Repositories {
   return {
     blocks: createBlockRepository(database),
     claims: createClaimRepository(database),
+    digests: createDigestRepository(database),
     events: createEventRepository(database),
     favourites: createVenueLinkRepository(database, "favourites"),
     idempotencyKeys: createIdempotencyKeyRepository(database),
+    invitations: createInvitationRepository(database),
     jobs: createJobRepository(database, boss),
-    operators: createVenueLinkRepository(database, "operators"),
+    notices: createNoticeRepository(database),
+    operators: createOperatorRepository(database),
     photos: createPhotoRepository(database),
     pushTokens: createPushTokenRepository(database),
     rateLimits: createRateLimitRepository(database),

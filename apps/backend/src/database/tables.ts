@@ -2,11 +2,14 @@ import type { UpsertVenueRatingInput, UpsertWineRatingInput } from "@decivino/va
 import type { GeneratedAlways, Kysely, Nullable } from "kysely";
 import type { DerivedVenueColumns } from "../derived-data/venue-columns";
 import type { DerivedWineColumns } from "../derived-data/wine-columns";
+import type { InvitationRecord, InvitedAddressRecord } from "../models/invitation.model";
+import type { DigestRecord, NoticeRecord } from "../models/notice.model";
 import type {
   BlockRecord,
   ClaimRecord,
   EventRecord,
   IdempotencyKeyRecord,
+  OperatorRecord,
   PhotoRecord,
   PushTokenRecord,
   RatingContent,
@@ -27,10 +30,14 @@ type VenueLinkTable = Omit<VenueLinkRecord, "id"> & { id: GeneratedAlways<number
 export type Tables = {
   blocks: BlockRecord;
   claims: ClaimRecord;
+  digests: DigestRecord;
   events: EventRecord;
   favourites: VenueLinkTable;
   idempotencyKeys: IdempotencyKeyRecord;
-  operators: VenueLinkTable;
+  invitations: InvitationRecord;
+  invitedAddresses: InvitedAddressRecord;
+  notices: NoticeRecord;
+  operators: VenueLinkTable & Pick<OperatorRecord, "role">;
   photos: PhotoRecord;
   pushTokens: PushTokenRecord;
   rateLimits: { key: string; points: number; expire: number };

@@ -1,7 +1,7 @@
 import { sql, type RawBuilder } from "kysely";
 import type { Database, Tables } from "./tables";
 
-type UpsertTableName = "ratings" | "venues" | "venueSummaries" | "wines";
+type UpsertTableName = "invitations" | "ratings" | "venues" | "venueSummaries" | "wines";
 
 type UpsertOptions<Row> = {
   rows: Row[];

@@ -5,7 +5,10 @@ import { RequestError } from "../errors";
 import { waitUntilSettled } from "../promise-timeout";
 import { JOB_TYPES, type ActiveJob, type Job } from "../repositories/jobs.repository";
 import { sendClaimDecisionMail } from "./claim-mail.job";
+import { DIGEST_CHECK_INTERVAL_MS, enqueueDueDigests } from "./digest.job";
 import { sendEventPushBatch } from "./event-push.job";
+import { sendInvitationMail } from "./invitation-mail.job";
+import { sendNoticeMail } from "./notice-mail.job";
 import { purgeExpiredRecords } from "./purge.job";
 
 const DEFAULT_POLL_INTERVAL_MS = 500;
@@ -24,6 +27,12 @@ function executeJob(dependencies: BackendDependencies, job: Job): Promise<void> 
       return sendEventPushBatch(dependencies, job);
     case "claim_mail":
       return sendClaimDecisionMail(dependencies, job.claimId);
+    case "invitation_mail":
+      return sendInvitationMail(dependencies, job.invitationIds);
+    case "notice_mail":
+      return sendNoticeMail(dependencies, job.noticeId);
+    case "digest":
+      return enqueueDueDigests(dependencies);
     case "purge":
       return purgeExpiredRecords(dependencies);
   }
@@ -94,6 +103,7 @@ export function startJobWorker(
 
   const tasks = [
     repeatTask(() => dataStore.jobs.enqueueJob({ type: "purge" }), PURGE_INTERVAL_MS),
+    repeatTask(() => dataStore.jobs.enqueueJob({ type: "digest" }), DIGEST_CHECK_INTERVAL_MS),
     ...JOB_TYPES.map((jobType) =>
       repeatTask(() => processDueJobs(dependencies, jobType, signal), pollIntervalMs),
     ),

@@ -3,7 +3,8 @@ import { PALETTE } from "@decivino/common";
 import type { Language } from "@decivino/validators";
 import type { JSX } from "hono/jsx/jsx-runtime";
 
-type MailBlock = { kind: keyof typeof BLOCK_STYLES; text: string };
+/** With `url`, the block's text is a link. */
+export type MailBlock = { kind: keyof typeof BLOCK_STYLES; text: string; url?: string };
 
 export type MailDocumentProps = {
   language: Language;
@@ -21,6 +22,10 @@ const SERIF = "Georgia, 'Times New Roman', serif";
 const BLOCK_STYLES = {
   paragraph: `margin: 16px 0 0; font: 16px/24px ${SANS_SERIF}; color: ${colors.onSurface}`,
   note: `margin: 16px 0 0; font: 14px/20px ${SANS_SERIF}; color: ${colors.onSurfaceVariant}`,
+  title: `margin: 20px 0 0; font: 700 18px/24px ${SERIF}; color: ${colors.onSurface}`,
+  caption: `margin: 0; font: 14px/20px ${SANS_SERIF}; color: ${colors.onSurfaceVariant}`,
+  item: `margin: 8px 0 0; font: 16px/24px ${SANS_SERIF}; color: ${colors.onSurface}`,
+  button: `margin: 20px 0 0; text-align: center; font: 700 16px/24px ${SANS_SERIF}`,
   code: `margin: 20px 0 0; padding: 16px 0; border-radius: 12px; text-align: center; font: 700 32px/40px ${SANS_SERIF}; letter-spacing: 6px; background: ${colors.primaryContainer}; color: ${colors.onPrimaryContainer}`,
   quote: `margin: 16px 0 0; padding: 12px 16px; border-radius: 12px; white-space: pre-line; font: 16px/24px ${SANS_SERIF}; background: ${colors.surfaceVariant}; color: ${colors.onSurface}`,
 };
@@ -31,6 +36,8 @@ const STYLES = {
   brand: `padding: 0 24px 16px; font: 700 24px/32px ${SERIF}; color: ${colors.primary}`,
   card: `padding: 24px; border: 1px solid ${colors.outlineVariant}; border-radius: 16px; background: ${colors.surface}`,
   heading: `margin: 0; font: 700 22px/28px ${SERIF}; color: ${colors.onSurface}`,
+  link: `color: ${colors.primary}`,
+  button: `display: block; padding: 12px 24px; border-radius: 24px; text-decoration: none; background: ${colors.primary}; color: ${colors.surface}`,
   footer: `padding: 16px 24px 0; font: 13px/20px ${SANS_SERIF}; color: ${colors.onSurfaceVariant}`,
 };
 
@@ -56,8 +63,16 @@ export function MailDocument({
           <tr>
             <td style={STYLES.card}>
               <h1 style={STYLES.heading}>{heading}</h1>
-              {blocks.map(({ kind, text }) => (
-                <p style={BLOCK_STYLES[kind]}>{text}</p>
+              {blocks.map(({ kind, text, url }) => (
+                <p style={BLOCK_STYLES[kind]}>
+                  {url === undefined ? (
+                    text
+                  ) : (
+                    <a href={url} style={kind === "button" ? STYLES.button : STYLES.link}>
+                      {text}
+                    </a>
+                  )}
+                </p>
               ))}
             </td>
           </tr>

@@ -1,26 +1,17 @@
-import type { Claim, User } from "@decivino/validators";
-import { html } from "hono/html";
+import type { Claim, Language, TeamRole } from "@decivino/validators";
 import type { BackendConfig, MailMessage } from "../dependencies";
+import { INVITATION_LIFETIME_DAYS } from "../models/invitation.model";
+import type { VenueRecord } from "../models/records";
 import { getTranslator } from "../translator";
-import { MailDocument, type MailDocumentProps } from "./MailDocument";
+import {
+  createReasonBlocks,
+  createVenueBlocks,
+  getConsoleUrl,
+  renderMail,
+  type Recipient,
+} from "./render-mail";
 
-type Recipient = Pick<User, "email" | "language">;
-
-/** Renders the text and the HTML part from the same content. */
-async function renderMail(
-  { email, language }: Recipient,
-  content: Pick<MailDocumentProps, "subject" | "heading" | "blocks">,
-  { contactEmail }: BackendConfig,
-): Promise<MailMessage> {
-  const footer = getTranslator(language)("mail.footer", { contactEmail });
-  const document = MailDocument({ ...content, language, footer });
-  return {
-    to: email,
-    subject: content.subject,
-    text: [content.heading, ...content.blocks.map(({ text }) => text), footer].join("\n\n"),
-    html: String(await html`<!doctype html>${document}`),
-  };
-}
+const LANGUAGE_BY_COUNTRY: Partial<Record<string, Language>> = { CZ: "cs", SK: "cs", PL: "pl" };
 
 export function renderSignInMail(
   recipient: Recipient,
@@ -46,20 +37,64 @@ export function renderSignInMail(
 
 export function renderClaimDecisionMail(
   recipient: Recipient,
-  { status, reason, venueName }: Claim,
+  { status, reason, venueId, venueName, venueAddress }: Claim,
   config: BackendConfig,
 ): Promise<MailMessage> {
   const t = getTranslator(recipient.language);
   const section = status === "approved" ? "mail.claimApproved" : "mail.claimRejected";
+  const consoleButton = {
+    kind: "button",
+    text: t("mail.claimApproved.action"),
+    url: getConsoleUrl(config, `/operator/${venueId}`),
+  } as const;
   return renderMail(
     recipient,
     {
       subject: t(`${section}.subject`, { venueName }),
       heading: t(`${section}.heading`),
       blocks: [
-        { kind: "paragraph", text: t(`${section}.decision`, { venueName }) },
-        ...(reason === null ? [] : [{ kind: "quote", text: reason } as const]),
+        ...createVenueBlocks({ name: venueName, address: venueAddress }),
+        { kind: "paragraph", text: t(`${section}.decision`) },
+        ...createReasonBlocks(reason, recipient.language),
         { kind: "paragraph", text: t(`${section}.nextStep`) },
+        ...(status === "approved" ? [consoleButton] : []),
+      ],
+    },
+    config,
+  );
+}
+
+/** The language is that of the first venue, whether or not `email` has an account. */
+export function renderInvitationMail(
+  { email, role }: { email: string; role: TeamRole },
+  venues: [VenueRecord, ...VenueRecord[]],
+  config: BackendConfig,
+): Promise<MailMessage> {
+  const [{ name: venueName, country }] = venues;
+  const language = LANGUAGE_BY_COUNTRY[country] ?? "en";
+  const t = getTranslator(language);
+  const paragraphs = [
+    t(`mail.invitation.role.${role}`),
+    ...(venues.some((venue) => venue.isPositionApproximate) ? [t("mail.invitation.pin")] : []),
+    t("mail.invitation.instruction", { email }),
+  ];
+  return renderMail(
+    { email, language },
+    {
+      subject: t(`mail.invitation.${venues.length > 1 ? "branchesSubject" : "subject"}`, {
+        venueName,
+      }),
+      heading: t("mail.invitation.heading"),
+      blocks: [
+        { kind: "paragraph", text: t("mail.invitation.introduction") },
+        ...venues.flatMap(createVenueBlocks),
+        ...paragraphs.map((text) => ({ kind: "paragraph", text }) as const),
+        {
+          kind: "button",
+          text: t("mail.invitation.action"),
+          url: getConsoleUrl(config, "/invitations"),
+        },
+        { kind: "note", text: t("mail.invitation.expiry", { days: INVITATION_LIFETIME_DAYS }) },
       ],
     },
     config,

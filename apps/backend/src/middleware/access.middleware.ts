@@ -33,7 +33,7 @@ async function authorizeUser(
   if (typeof access === "object") {
     const params = idParamsSchema.safeParse(request.param());
     if (!params.success) throw createValidationError(params.error);
-    await assertOperatorAccess(dataStore, user, access.operatorOf, params.data.id);
+    await assertOperatorAccess(dataStore, user, access, params.data.id);
   }
 }
 

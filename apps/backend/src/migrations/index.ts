@@ -14,6 +14,8 @@ import * as addInputHash from "./014_add_input_hash";
 import * as addRatingFlags from "./015_add_rating_flags";
 import * as addVenueSearchText from "./019_add_venue_search_text";
 import * as addAmenities from "./020_add_amenities";
+import * as addListingState from "./017_add_listing_state";
+import * as createInvitationsAndNotices from "./018_create_invitations_and_notices";
 
 /** Imported statically so that the bundled build contains them. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -32,4 +34,6 @@ export const MIGRATIONS: Record<string, Migration> = {
   "015_add_rating_flags": addRatingFlags,
   "019_add_venue_search_text": addVenueSearchText,
   "020_add_amenities": addAmenities,
+  "017_add_listing_state": addListingState,
+  "018_create_invitations_and_notices": createInvitationsAndNotices,
 };

@@ -1,15 +1,16 @@
 import type {
   Claim,
   Language,
+  ListingState,
   PushToken,
   Report,
+  TeamRole,
   UpsertVenueRatingInput,
   UpsertWineRatingInput,
   User,
   VenueDetail,
   VenueEvent,
   VenueRatingAverages,
-  VenueStatus,
   Wine,
 } from "@decivino/validators";
 
@@ -51,7 +52,13 @@ export type VenueRatingTotals = {
 export type VenueRecord = Omit<
   VenueDetail,
   "photoUrl" | "ratingAvg" | "ratingCount" | "wines" | "events"
-> & { status: VenueStatus; photoId: string | null; ratingTotals: VenueRatingTotals };
+> &
+  ListingState & {
+    photoId: string | null;
+    ratingTotals: VenueRatingTotals;
+    /** Identifies the spreadsheet row that last wrote the venue. */
+    importKey: string | null;
+  };
 
 export const PHOTO_SIZES = ["list", "detail"] as const;
 export type PhotoSize = (typeof PHOTO_SIZES)[number];
@@ -73,6 +80,8 @@ export type EventRecord = VenueEvent & {
 
 /** A favourite, a subscription or an operator's link. `id` increases with each new link. */
 export type VenueLinkRecord = { id: number; userId: string; venueId: string; createdAt: string };
+
+export type OperatorRecord = VenueLinkRecord & { role: TeamRole };
 
 /** `wineId` is `null` when the venue itself is rated. */
 export type RatingTarget = { venueId: string; wineId: string | null };
@@ -105,7 +114,11 @@ export type VenueRatingRecord = Extract<RatingRecord, { type: "venue" }>;
 /** Remains when an author deletes a hidden rating, so that their next one starts hidden. */
 export type RatingTombstoneRecord = RatingKey & { hiddenReason: string | null };
 
-export type ClaimRecord = Omit<Claim, "venueName"> & { userId: string };
+export type ClaimRecord = Omit<Claim, "venueName" | "venueAddress"> & {
+  userId: string;
+  /** The claim created its venue, or sent that venue again after a rejection. */
+  isVenueProposal: boolean;
+};
 
 export type ReportRecord = Report & { userId: string; venueId: string; resolved: boolean };
 

@@ -10,6 +10,8 @@ export function createUserRecord(email: string, language: Language, now: Date): 
     isAdmin: false,
     language,
     notificationsEnabled: true,
+    operatorDigestEnabled: true,
+    adminDigestEnabled: true,
     suspended: false,
     createdAt: now.toISOString(),
   };

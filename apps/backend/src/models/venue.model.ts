@@ -76,6 +76,10 @@ export function createVenueRecord(
     activeWineCount: 0,
     wineListConfirmedAt: null,
     ratingTotals: EMPTY_VENUE_RATING_TOTALS,
+    isEquipmentApproved: status !== "pending",
+    isPositionApproximate: false,
+    hiddenReason: null,
+    importKey: null,
   };
   return applyVenueChanges({ ...defaults, ...fields, status, amenities: {} }, fields, now);
 }

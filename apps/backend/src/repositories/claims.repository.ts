@@ -8,12 +8,15 @@ export type ClaimRepository = {
   findClaim: (claimId: string) => Promise<ClaimRecord | undefined>;
   /** Newest first. */
   listByUser: (userId: string) => Promise<ClaimRecord[]>;
+  /** Claims of any status. */
+  listByVenues: (venueIds: string[]) => Promise<ClaimRecord[]>;
   /** Oldest first. */
   listPendingPage: (cursor: string | undefined) => Promise<Page<ClaimRecord>>;
   /** Returns the elements of `venueIds` that have a pending claim. */
   listClaimedVenueIds: (venueIds: string[]) => Promise<string[]>;
   countPending: () => Promise<number>;
   saveClaim: (claim: ClaimRecord) => Promise<void>;
+  deleteClaim: (claimId: string) => Promise<void>;
 };
 
 export function createClaimRepository(database: Database): ClaimRepository {
@@ -24,6 +27,13 @@ export function createClaimRepository(database: Database): ClaimRepository {
 
     listByUser: (userId) =>
       claims.selectAll().where("userId", "=", userId).orderBy("createdAt", "desc").execute(),
+
+    listByVenues: (venueIds) =>
+      claims.selectAll().where(matchAnyValue("venueId", venueIds)).execute(),
+
+    async deleteClaim(claimId) {
+      await database.deleteFrom("claims").where("id", "=", claimId).execute();
+    },
 
     listPendingPage: (cursor) =>
       selectChronologicalPage(claims.selectAll().where("status", "=", "pending"), "asc", cursor),

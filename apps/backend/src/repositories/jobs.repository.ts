@@ -24,9 +24,22 @@ export type EventPushJob = {
 };
 
 /** A payload outlives account deletion, so it never holds a user's ID or e-mail address. */
-export type Job = EventPushJob | { type: "claim_mail"; claimId: string } | { type: "purge" };
+export type Job =
+  | EventPushJob
+  | { type: "claim_mail"; claimId: string }
+  | { type: "invitation_mail"; invitationIds: string[] }
+  | { type: "notice_mail"; noticeId: string }
+  | { type: "digest" }
+  | { type: "purge" };
 
-export const JOB_TYPES: Job["type"][] = ["event_push", "claim_mail", "purge"];
+export const JOB_TYPES: Job["type"][] = [
+  "event_push",
+  "claim_mail",
+  "invitation_mail",
+  "notice_mail",
+  "digest",
+  "purge",
+];
 
 export type ActiveJob = { id: string; payload: Job; isLastAttempt: boolean };
 

@@ -1,3 +1,4 @@
+import { EARTH_RADIUS_KM } from "@decivino/common";
 import {
   idSchema,
   newVenueSchema,
@@ -16,17 +17,22 @@ import {
   toSearchName,
 } from "../derived-data/venue-columns";
 import type { VenueRecord } from "../models/records";
+import type { VenueLocation } from "../models/venue-similarity";
 import { matchAnyValue } from "./conditions";
 import { createPage, decodeCursor, PAGE_SIZE } from "./pagination";
 import { matchVenueText, orderVenueMatches } from "./venue-search";
+
+type NeighbourQuery = { status: "approved" | "pending"; radiusKm: number; limit: number };
 
 export type VenueRepository = {
   findVenue: (venueId: string) => Promise<VenueRecord | undefined>;
   listVenues: (venueIds: string[]) => Promise<VenueRecord[]>;
   /** Locks the venues until the transaction ends. */
   lockVenues: (venueIds: string[]) => Promise<VenueRecord[]>;
-  /** Locks the venues of any status with one of `names`, ignoring case and diacritics. */
-  lockVenuesByName: (names: string[]) => Promise<VenueRecord[]>;
+  /** Makes other imports wait until the transaction ends. It locks no venue. */
+  lockImports: () => Promise<void>;
+  /** Venues of any status. Names match whatever their case and diacritics. */
+  listByNameOrImportKey: (names: string[], importKeys: string[]) => Promise<VenueRecord[]>;
   listNearestApproved: (center: Coordinates, limit: number) => Promise<VenueRecord[]>;
   /** Matches and orders venues as `searchVenueList` does. */
   searchApproved: (
@@ -36,15 +42,24 @@ export type VenueRepository = {
   ) => Promise<VenueRecord[]>;
   /** Ordered by name. */
   listPage: (query: AdminVenueQuery) => Promise<Page<VenueRecord>>;
-  /** Pending venues without a pending claim, matched and ordered as in `listPage`. */
+  /** The nearest `limit` venues within `radiusKm` of each center, without repetitions. */
+  listNeighbours: (centers: Coordinates[], query: NeighbourQuery) => Promise<VenueLocation[]>;
+  /** Undecided venues without a pending claim, matched and ordered as in `listPage`. */
   listUnclaimedPendingIds: (text: string | undefined, limit: number) => Promise<string[]>;
+  /** Counts the undecided venues. */
   countPending: () => Promise<number>;
+  /** Also deletes its dependent records. It must have no wines, ratings or operators. */
+  deleteVenue: (venueId: string) => Promise<void>;
   /** Inserts or replaces whole records, so lock an existing venue before deriving its replacement. */
   saveVenues: (venues: VenueRecord[]) => Promise<void>;
 };
 
 const MUTABLE_COLUMNS = [
   "status",
+  "isEquipmentApproved",
+  "isPositionApproximate",
+  "hiddenReason",
+  "importKey",
   "name",
   "address",
   "lat",
@@ -68,6 +83,13 @@ const VENUE_COLUMNS = ["id", ...MUTABLE_COLUMNS] as const;
 
 const NAME_ORDER = sql`"searchName", id`;
 
+const IS_UNDECIDED = sql<boolean>`status = 'pending'
+  and not ("isPositionApproximate" and "isEquipmentApproved")`;
+const CONDITION_BY_MISSING_PART = {
+  operator: sql<boolean>`not exists (select from operators where "venueId" = venues.id)`,
+  position: sql<boolean>`"isPositionApproximate"`,
+};
+
 export const venueNameKeySchema = z.tuple([newVenueSchema.shape.name, idSchema]);
 
 /** One statement writes the venues and their summaries, so no reader sees them differ. */
@@ -90,18 +112,27 @@ export function createVenueRepository(database: Database): VenueRepository {
   type VenueQuery = SelectQueryBuilder<Tables, "venues", VenueRecord>;
   const selectVenues = (): VenueQuery => database.selectFrom("venues").select(VENUE_COLUMNS);
   const selectApproved = (): VenueQuery => selectVenues().where("status", "=", "approved");
-  const selectLocked = (): VenueQuery => selectVenues().orderBy("id").forNoKeyUpdate();
 
   return {
     findVenue: (venueId) => selectVenues().where("id", "=", venueId).executeTakeFirst(),
 
     listVenues: (venueIds) => selectVenues().where(matchAnyValue("id", venueIds)).execute(),
 
-    lockVenues: (venueIds) => selectLocked().where(matchAnyValue("id", venueIds)).execute(),
+    lockVenues: (venueIds) =>
+      selectVenues().where(matchAnyValue("id", venueIds)).orderBy("id").forNoKeyUpdate().execute(),
 
-    lockVenuesByName: (names) =>
-      selectLocked()
-        .where(matchAnyValue("searchName", names.map(toSearchName)))
+    async lockImports() {
+      await sql`select pg_advisory_xact_lock(hashtext('decivino_venue_import'))`.execute(database);
+    },
+
+    listByNameOrImportKey: (names, importKeys) =>
+      selectVenues()
+        .where((builder) =>
+          builder.or([
+            matchAnyValue("searchName", names.map(toSearchName)),
+            matchAnyValue("importKey", importKeys),
+          ]),
+        )
         .execute(),
 
     listNearestApproved: ({ lat, lng }, limit) =>
@@ -117,10 +148,38 @@ export function createVenueRepository(database: Database): VenueRepository {
         .limit(limit)
         .execute(),
 
-    async listPage({ status, q, cursor }) {
+    listNeighbours(centers, { status, radiusKm, limit }) {
+      const neighbourIds = sql<string>`(
+        select neighbour.id
+        from unnest(
+          ${centers.map(({ lat }) => lat)}::float8[], ${centers.map(({ lng }) => lng)}::float8[]
+        ) point (lat, lng), to_unit_vector(point.lat, point.lng) center, lateral (
+          select id from venues
+          where status = ${sql.lit(status)}
+            and "unitVector" <@ cube_enlarge(center, ${radiusKm / EARTH_RADIUS_KM}, 3)
+          order by "unitVector" <-> center
+          limit ${limit}
+        ) neighbour
+      )`;
+      return database
+        .selectFrom("venues")
+        .select(["id", "name", "address", "lat", "lng", "status", "isPositionApproximate"])
+        .where(sql<boolean>`id = any(array${neighbourIds})`)
+        .execute();
+    },
+
+    async deleteVenue(venueId) {
+      await database.deleteFrom("venues").where("id", "=", venueId).execute();
+    },
+
+    async listPage({ status, missing, q, cursor }) {
       let pageIds = database.selectFrom("venues").select("id");
       if (q) pageIds = pageIds.where(matchVenueText(q));
-      if (status) pageIds = pageIds.where("status", "=", status);
+      if (status === "pending") pageIds = pageIds.where(IS_UNDECIDED);
+      else if (status) pageIds = pageIds.where("status", "=", status);
+      if (missing) {
+        pageIds = pageIds.where("status", "<>", "hidden").where(CONDITION_BY_MISSING_PART[missing]);
+      }
       if (cursor !== undefined) {
         const [name, id] = decodeCursor(cursor, venueNameKeySchema);
         pageIds = pageIds.where(sql<boolean>`("searchName", id) > (${toSearchName(name)}, ${id})`);
@@ -140,7 +199,7 @@ export function createVenueRepository(database: Database): VenueRepository {
       let query = database
         .selectFrom("venues")
         .select("id")
-        .where("status", "=", "pending")
+        .where(IS_UNDECIDED)
         .where("id", "not in", claimedVenueIds);
       if (text) query = query.where(matchVenueText(text));
       const rows = await query.orderBy(NAME_ORDER).limit(limit).execute();
@@ -151,7 +210,7 @@ export function createVenueRepository(database: Database): VenueRepository {
       const { count } = await database
         .selectFrom("venues")
         .select(database.fn.countAll<number>().as("count"))
-        .where("status", "=", "pending")
+        .where(IS_UNDECIDED)
         .executeTakeFirstOrThrow();
       return count;
     },

@@ -2,6 +2,7 @@ import { API } from "@decivino/common";
 import { deleteAccount, exportAccount, updateAccount } from "../controllers/account.controller";
 import { listRatingDetails } from "../controllers/rating-lists.controller";
 import { registerPushToken } from "../controllers/sessions.controller";
+import { countTasks } from "../controllers/task-counts.controller";
 import { defineRoute } from "./define-route";
 
 export const accountRoutes = [
@@ -11,6 +12,9 @@ export const accountRoutes = [
   ),
   defineRoute(API.account.deleteAccount, (dependencies, { session }) =>
     deleteAccount(dependencies, session.user.id),
+  ),
+  defineRoute(API.account.getTaskCounts, ({ dataStore }, { session }) =>
+    countTasks(dataStore, session.user),
   ),
   defineRoute(API.account.exportData, (dependencies, { session }) =>
     exportAccount(dependencies, session.user),

@@ -2,6 +2,8 @@ import { API } from "@decivino/common";
 import { LIMITS } from "@decivino/validators";
 import {
   changeVenueStatuses,
+  createVenue,
+  deleteVenue,
   listAdminVenues,
   setVenueStatus,
 } from "../controllers/admin-venues.controller";
@@ -10,8 +12,8 @@ import {
   moderateRating,
   setUserSuspended,
 } from "../controllers/moderation.controller";
-import { endOperatorAccess } from "../controllers/operator-access";
 import { listRatingDetails } from "../controllers/rating-lists.controller";
+import { importVenues } from "../controllers/venue-import.controller";
 import { defineRoute } from "./define-route";
 
 export const adminRoutes = [
@@ -26,13 +28,16 @@ export const adminRoutes = [
     changeVenueStatuses(dependencies, body),
   ),
   defineRoute(API.admin.setVenueStatus, (dependencies, { params, body }) =>
-    setVenueStatus(dependencies, params.id, body.status),
+    setVenueStatus(dependencies, params.id, body),
   ),
-  defineRoute(API.admin.removeOperator, ({ dataStore }, { params }) =>
-    dataStore.runTransaction(async (transaction) => {
-      await transaction.users.lockUser(params.userId);
-      await endOperatorAccess(transaction, { userId: params.userId, venueId: params.id });
-    }),
+  defineRoute(API.admin.createVenue, (dependencies, { session, body }) =>
+    createVenue(dependencies, session.user.id, body),
+  ),
+  defineRoute(API.admin.importVenues, async (dependencies, { context, query }) =>
+    importVenues(dependencies, new Uint8Array(await context.req.arrayBuffer()), query),
+  ),
+  defineRoute(API.admin.deleteVenue, (dependencies, { params }) =>
+    deleteVenue(dependencies, params.id),
   ),
   defineRoute(API.admin.listRatings, ({ dataStore }, { query: { cursor, ...filter } }) =>
     listRatingDetails(dataStore, filter, cursor),

@@ -16,6 +16,8 @@ import { photoRoutes } from "./photos.routes";
 import { ratingRoutes } from "./ratings.routes";
 import { reportRoutes } from "./reports.routes";
 import { serviceRoutes } from "./service.routes";
+import { teamRoutes } from "./teams.routes";
+import { unsubscribeRoutes } from "./unsubscribe.routes";
 import { venueLinkRoutes } from "./venue-links.routes";
 import { wineImportRoutes } from "./wine-import.routes";
 
@@ -31,12 +33,14 @@ export const ROUTES: Route[] = [
   ...claimRoutes,
   ...reportRoutes,
   ...operatorRoutes,
+  ...teamRoutes,
   ...feedbackRoutes,
   ...adminRoutes,
   ...wineImportRoutes,
   ...pageRoutes,
   ...pageFileRoutes,
   ...accountDeletionRoutes,
+  ...unsubscribeRoutes,
   ...appLinkRoutes,
   registerOpenApiRoute,
 ];

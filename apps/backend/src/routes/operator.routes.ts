@@ -3,6 +3,7 @@ import { cancelEvent, publishEvent, updateEvent } from "../controllers/events.co
 import {
   confirmWineList,
   getOperatorVenue,
+  getVenueAudience,
   listOperatedVenues,
   updateVenue,
 } from "../controllers/operator-venues.controller";
@@ -15,6 +16,9 @@ export const operatorRoutes = [
   ),
   defineRoute(API.operator.getVenue, ({ dataStore }, { params }) =>
     getOperatorVenue(dataStore, params.id),
+  ),
+  defineRoute(API.operator.getAudience, ({ dataStore }, { params }) =>
+    getVenueAudience(dataStore, params.id),
   ),
   defineRoute(API.operator.updateVenue, (dependencies, { params, body }) =>
     updateVenue(dependencies, params.id, body),

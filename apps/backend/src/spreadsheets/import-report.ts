@@ -1,13 +1,13 @@
-import type { ImportError, ImportErrorCode, RowLocation, SkippedRow } from "@decivino/validators";
+import type { ImportError, RowLocation, SkippedRow } from "@decivino/validators";
 import type { SheetRow } from "./extraction/sheet";
-import { CellError } from "./normalization/cell-error";
+import { CellError, type RowErrorCode } from "./normalization/cell-error";
 
 const MAX_EXCERPT_LENGTH = 80;
 export const MAX_REPORTED_ERROR_COUNT = 100;
 
 export type Column = { index: number; title: string };
 
-type ErrorDetails = { code: ImportErrorCode; message: string; column?: Column; value?: string };
+type ErrorDetails = { code: RowErrorCode; message: string; column?: Column; value?: string };
 
 function createExcerpt(text: string): string {
   return text.length > MAX_EXCERPT_LENGTH ? `${text.slice(0, MAX_EXCERPT_LENGTH)}…` : text;

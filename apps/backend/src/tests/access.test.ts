@@ -11,7 +11,14 @@ import {
 import { getOutcome } from "./support/results";
 import { createTestBackend, type TestBackend } from "./support/test-backend";
 
-const ROLES = ["guest", "member", "other venue's operator", "operator", "administrator"] as const;
+const ROLES = [
+  "guest",
+  "member",
+  "other venue's operator",
+  "staff",
+  "owner",
+  "administrator",
+] as const;
 type Role = (typeof ROLES)[number];
 
 /** Each access level admits this role and those after it in `ROLES`. */
@@ -21,7 +28,8 @@ const MINIMUM_ROLE_BY_LEVEL: Record<string, Role> = {
   member: "member",
   contributor: "member",
   operator: "other venue's operator",
-  operatorOf: "operator",
+  operatorOf: "staff",
+  ownerOf: "owner",
   admin: "administrator",
 };
 
@@ -30,11 +38,12 @@ const { app } = createTestBackend(createMemoryDataStore());
 const declaredRoutes = app.openAPIRegistry.definitions.flatMap((definition) => {
   if (definition.type !== "route") return [];
   const { method, path, "x-access": access } = definition.route;
+  const operatorLevel = access?.isOwnerRequired ? "ownerOf" : "operatorOf";
   return {
     name: `${method.toUpperCase()} ${path}`,
     method: method.toUpperCase(),
     path,
-    level: access?.operatorOf ? "operatorOf" : access,
+    level: access?.operatorOf ? operatorLevel : access,
     resource: access?.operatorOf as string | undefined,
   };
 });
@@ -65,7 +74,8 @@ async function collectRefusals(backend: TestBackend, role: Role, suspended = fal
     guest: () => backend.guest,
     member: () => backend.createMember({ suspended }),
     "other venue's operator": () => backend.createOperator(otherVenue.id, { suspended }),
-    operator: () => backend.createOperator(venue.id, { suspended }),
+    staff: () => backend.createOperator(venue.id, { suspended }, "staff"),
+    owner: () => backend.createOperator(venue.id, { suspended }),
     administrator: () => backend.createMember({ isAdmin: true, suspended }),
   }[role];
 
@@ -108,6 +118,7 @@ it("opens only the listed routes to guests", () => {
     "GET /photos/{id}/{size}",
     "GET /preview.png",
     "GET /service-info",
+    "GET /unsubscribe/{token}",
     "GET /venue/{id}",
     "GET /venue/{id}/menu",
     "GET /venue/{id}/table-card",
@@ -124,16 +135,18 @@ it("opens only the listed routes to guests", () => {
     "POST /auth/request",
     "POST /auth/revoke",
     "POST /auth/verify",
+    "POST /unsubscribe/{token}",
   ]);
 });
 
 it.for([
   ["admin", /^\/admin\//],
-  ["operatorOf", /^\/operator\/.*{id}/],
+  ["operatorOf or ownerOf", /^\/operator\/.*{id}/],
+  ["ownerOf", /^\/operator\/.*\/(invitations|team\/)/],
 ] as const)(
   "declares %s access on exactly the paths that match %s",
-  ([expectedLevel, pathPattern]) => {
-    expect(listRouteNames(({ level }) => level === expectedLevel)).toEqual(
+  ([expectedLevels, pathPattern]) => {
+    expect(listRouteNames(({ level }) => expectedLevels.split(" or ").includes(level))).toEqual(
       listRouteNames(({ path }) => pathPattern.test(path)),
     );
   },
@@ -166,13 +179,16 @@ it("allows a suspended user every read, and only the writes that others do not s
     ),
   ).toEqual([
     "DELETE /blocks/{userId}",
+    "DELETE /claims/{id}",
     "DELETE /favourites/{venueId}",
     "DELETE /me",
+    "DELETE /me/teams/{venueId}",
     "DELETE /subscriptions/{venueId}",
     "DELETE /venues/{id}/rating",
     "DELETE /wines/{id}/rating",
     "PATCH /me",
     "POST /auth/sign-out",
+    "POST /me/invitations/{id}/decline",
     "PUT /blocks/{userId}",
     "PUT /favourites/{venueId}",
     "PUT /me/push-token",

@@ -89,6 +89,7 @@ describe.each(STORES)("resubmitting a rejected venue on $storeName", ({ it }) =>
     backend,
   }) => {
     const { claims, admin, venueId, resubmission } = await createRejectedClaim(backend);
+    await admin.setVenueStatus(venueId, { status: "pending" });
     await admin.setVenueStatus(venueId, { status: "approved" });
 
     expect(await claims.createClaim(resubmission)).toMatchObject({ venueId, status: "pending" });
@@ -100,6 +101,7 @@ describe.each(STORES)("resubmitting a rejected venue on $storeName", ({ it }) =>
   for (const [venueUse, setUpVenue] of Object.entries(SETUPS_BY_VENUE_USE)) {
     it(`neither reveals nor changes a hidden venue that has ${venueUse}`, async ({ backend }) => {
       const { claims, admin, operator, venueId, resubmission } = await createRejectedClaim(backend);
+      await admin.setVenueStatus(venueId, { status: "pending" });
       await admin.setVenueStatus(venueId, { status: "approved" });
       await setUpVenue(backend, venueId);
       await admin.setVenueStatus(venueId, { status: "hidden" });

@@ -26,6 +26,7 @@ async function runImport(backend: TestBackend, file: string[] | Buffer, ...flags
   const lines: string[] = [];
   const exitCode = await importVenuesCommand.run([filePath, ...flags], {
     openDataStore: async () => backend.dataStore,
+    loadGazetteer: () => backend.dependencies.gazetteer,
     writeLine: (line) => lines.push(line),
   });
   const { items: venues } = await backend.dataStore.venues.listPage({});
@@ -35,8 +36,8 @@ async function runImport(backend: TestBackend, file: string[] | Buffer, ...flags
 it("creates a pending venue from values as people type them", async ({ backend }) => {
   const result = await runImport(backend, [
     "Vinárny k oslovení",
-    "Název;Adresa;Zeměpisná šířka;Zeměpisná délka;Země;Telefon;Web;Po;Út;Poznámka",
-    "U Lisu;Kozí 3, Brno;49,1962;16,6101;Česko;602 123 456;ulisu.example;zavřeno;11-14, 17.30–1:00;zavolat",
+    "Název;Adresa;Zeměpisná šířka;Zeměpisná délka;Země;Telefon;Web;Po;Út;St;Čt;Pá;So;Ne;Poznámka",
+    "U Lisu;Kozí 3, Brno;49,1962;16,6101;Česko;602 123 456;ulisu.example;zavřeno;11-14, 17.30–1:00;x;x;x;x;x;zavolat",
   ]);
 
   expect(result).toMatchObject({
@@ -54,9 +55,11 @@ it("creates a pending venue from values as people type them", async ({ backend }
         phone: "+420602123456",
         website: "https://ulisu.example",
         hours: [
+          { weekday: 0, closed: true },
           { weekday: 1, closed: true },
           { weekday: 2, opens: "11:00", closes: "14:00" },
           { weekday: 2, opens: "17:30", closes: "01:00" },
+          ...[3, 4, 5, 6].map((weekday) => ({ weekday, closed: true })),
         ],
       },
     ],
@@ -98,7 +101,10 @@ it("updates the namesake within 100 m, keeps values for empty cells and never de
     venues: [original],
   } = await runImport(
     backend,
-    [HEADER, "U Lisu,Kozí 3,50,14,CZ,602123456,ulisu.example,16-22,16-22"],
+    [
+      `${HEADER},wed,thu,fri,sat,sun`,
+      `U Lisu,Kozí 3,50,14,CZ,602123456,ulisu.example${",16-22".repeat(7)}`,
+    ],
     "--approve",
   );
   const file = [HEADER, "u lisu,Kozí 5,49.9992,14,CZ,,,,17-23"];
@@ -111,15 +117,45 @@ it("updates the namesake within 100 m, keeps values for empty cells and never de
       status: "approved",
       phone: "+420602123456",
       website: "https://ulisu.example",
-      hours: [
-        { weekday: 1, opens: "16:00" },
-        { weekday: 2, opens: "17:00" },
-      ],
+      hours: [16, 16, 17, 16, 16, 16, 16].map((hour, weekday) => ({
+        weekday,
+        opens: `${hour}:00`,
+      })),
     },
   ]);
   expect((await runImport(backend, [...file, "U Lisu,Kozí 90,50.0002,14,CZ"])).lines).toEqual([
     "1 created, 0 updated, 1 unchanged, 0 skipped",
   ]);
+});
+
+it("leaves out hours that would publish an uncovered day as closed", async ({ backend }) => {
+  expect(await runImport(backend, [HEADER, "U Lisu,Kozí 3,50,14,CZ,,,16-22,16-22"])).toMatchObject({
+    lines: [
+      'line 2: created "U Lisu", which gets no opening hours, because the row does not cover all seven days',
+      "1 created, 0 updated, 0 unchanged, 0 skipped",
+    ],
+    venues: [{ hours: [] }],
+  });
+});
+
+it("offers to import the valid rows, and then invites their owners", async ({ backend }) => {
+  const file = [
+    "name,street,town,email",
+    "U Lisu,Kozí 3,Brno,jana@example.com",
+    "U Sudu,Kozí 5,Brno,jana",
+  ];
+
+  expect((await runImport(backend, file)).lines.at(-1)).toBe(
+    "errors: 1; nothing was written; --skip-invalid imports the valid rows (1)",
+  );
+  expect(await runImport(backend, file, "--skip-invalid", "--invite")).toMatchObject({
+    exitCode: 0,
+    lines: [
+      'line 3, column "email": Invalid email address, received "jana"',
+      "venues that guests will not see until their pin is placed: 1",
+      "1 created, 0 updated, 0 unchanged, 0 skipped, 1 invalid, 1 invited",
+    ],
+  });
 });
 
 it("skips and reports hidden and operated venues", async ({ backend }) => {
@@ -205,7 +241,7 @@ it("reports every bad row with its line and column, and writes nothing", async (
 });
 
 it("names a missing required column", async ({ backend }) => {
-  const { lines } = await runImport(backend, ["name,address,lat,lng", "U Lisu,Kozí 3,50,14"]);
+  const { lines } = await runImport(backend, ["name,address,lat", "U Lisu,Kozí 3,50"]);
 
-  expect(lines[0]).toBe("line 1: column country is required");
+  expect(lines[0]).toBe("line 1: column lng is required");
 });

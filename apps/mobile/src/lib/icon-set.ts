@@ -9,6 +9,7 @@ export { default as "menu-up" } from "@iconify-icons/mdi/menu-up";
 export { default as "account" } from "@iconify-icons/mdi/account";
 export { default as "account-cancel-outline" } from "@iconify-icons/mdi/account-cancel-outline";
 export { default as "account-check-outline" } from "@iconify-icons/mdi/account-check-outline";
+export { default as "account-multiple-outline" } from "@iconify-icons/mdi/account-multiple-outline";
 export { default as "account-outline" } from "@iconify-icons/mdi/account-outline";
 export { default as "account-remove-outline" } from "@iconify-icons/mdi/account-remove-outline";
 export { default as "alert-circle-outline" } from "@iconify-icons/mdi/alert-circle-outline";

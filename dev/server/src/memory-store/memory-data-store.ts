@@ -13,6 +13,12 @@ import {
   createReportRepository,
 } from "./moderation-repositories";
 import {
+  createDigestRepository,
+  createInvitationRepository,
+  createNoticeRepository,
+  createOperatorRepository,
+} from "./team-repositories";
+import {
   createPushTokenRepository,
   createSessionRepository,
   createSignInCodeRepository,
@@ -37,11 +43,14 @@ export function createMemoryDataStore(): DataStore {
     return {
       blocks: createBlockRepository(openTable),
       claims: createClaimRepository(openTable),
+      digests: createDigestRepository(openTable),
       events: createEventRepository(openTable),
       favourites: createVenueLinkRepository(openTable, "favourites"),
       idempotencyKeys: createIdempotencyKeyRepository(openTable),
+      invitations: createInvitationRepository(openTable),
       jobs: createJobRepository(openTable),
-      operators: createVenueLinkRepository(openTable, "operators"),
+      notices: createNoticeRepository(openTable),
+      operators: createOperatorRepository(openTable),
       photos: createPhotoRepository(openTable),
       pushTokens: createPushTokenRepository(openTable),
       rateLimits,

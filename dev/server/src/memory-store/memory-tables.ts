@@ -1,8 +1,14 @@
 import type {
+  InvitationRecord,
+  InvitedAddressRecord,
+} from "@decivino/backend/models/invitation.model";
+import type { DigestRecord, NoticeRecord } from "@decivino/backend/models/notice.model";
+import type {
   BlockRecord,
   ClaimRecord,
   EventRecord,
   IdempotencyKeyRecord,
+  OperatorRecord,
   PhotoRecord,
   PushTokenRecord,
   RatingRecord,
@@ -20,11 +26,15 @@ import type { Job } from "@decivino/backend/repositories/jobs.repository";
 type RowByTable = {
   blocks: BlockRecord;
   claims: ClaimRecord;
+  digests: DigestRecord;
   events: EventRecord;
   favourites: VenueLinkRecord;
   idempotencyKeys: IdempotencyKeyRecord;
+  invitations: InvitationRecord;
+  invitedAddresses: InvitedAddressRecord;
   jobs: { id: string; payload: Job; startTime: number; state: string };
-  operators: VenueLinkRecord;
+  notices: NoticeRecord;
+  operators: OperatorRecord;
   photos: PhotoRecord;
   pushTokens: PushTokenRecord;
   ratings: RatingRecord;

@@ -97,6 +97,8 @@ export function createClaimRepository(openTable: OpenTable): ClaimRepository {
   return createAsyncRepository({
     findClaim: (id) => claims.findRow({ id }),
     listByUser: (userId) => sortRows(claims.listRows({ userId }), getChronologicalKey, "desc"),
+    listByVenues: (venueIds) => claims.listRows({ venueId: venueIds }),
+    deleteClaim: (id) => claims.deleteRows({ id }),
     listPendingPage: (cursor) =>
       paginateChronologically(claims.listRows({ status: "pending" }), "asc", cursor),
     listClaimedVenueIds: (venueIds) =>

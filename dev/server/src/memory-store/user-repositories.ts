@@ -16,8 +16,10 @@ import type { OpenTable } from "./memory-tables";
 const USER_OWNED_TABLES = [
   "blocks",
   "claims",
+  "digests",
   "favourites",
   "idempotencyKeys",
+  "notices",
   "operators",
   "ratings",
   "ratingTombstones",
@@ -55,6 +57,7 @@ export function createUserRepository(openTable: OpenTable): UserRepository {
       openTable("reports").deleteRows({ targetId: ratingIds });
       ratings.updateRows({ replyAuthorId: userId }, { replyAuthorId: null });
       openTable("blocks").deleteRows({ blockedUserId: userId });
+      openTable("invitations").deleteRows({ inviterId: userId });
       deleteSessions(openTable, openTable("sessions").listRows({ userId }));
       for (const tableName of USER_OWNED_TABLES) openTable(tableName).deleteRows({ userId });
       users.deleteRows({ id: userId });
@@ -138,6 +141,17 @@ export function createVenueLinkRepository(
       sortRows(links.listRows({ venueId }), ({ id }) => [id])
         .filter(({ id }) => id > afterId)
         .slice(0, limit),
+    countByVenue: (venueId) => links.listRows({ venueId }).length,
+    countNotifiable(venueId) {
+      const tokenHash = openTable("pushTokens")
+        .listRows()
+        .map((token) => token.sessionTokenHash);
+      return links
+        .listRows({ venueId })
+        .filter(({ userId }) => openTable("sessions").findRow({ userId, tokenHash }))
+        .filter(({ userId: id }) => openTable("users").findRow({ id, notificationsEnabled: true }))
+        .length;
+    },
     addLink(link) {
       if (links.findRow({ userId: link.userId, venueId: link.venueId })) return;
       links.insertRow({ ...link, id: Math.max(0, ...links.listRows().map(({ id }) => id)) + 1 });

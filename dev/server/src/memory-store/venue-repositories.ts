@@ -1,4 +1,5 @@
 import type { VenueRecord } from "@decivino/backend/models/records";
+import { getDecidedStatus } from "@decivino/backend/models/venue-status.model";
 import type { EventRepository } from "@decivino/backend/repositories/events.repository";
 import type { PhotoRepository } from "@decivino/backend/repositories/photos.repository";
 import {
@@ -6,10 +7,29 @@ import {
   type VenueRepository,
 } from "@decivino/backend/repositories/venues.repository";
 import type { WineRepository } from "@decivino/backend/repositories/wines.repository";
-import { calculateDistanceKm, normalizeSearchText, searchVenueList } from "@decivino/common";
+import {
+  calculateDistanceKm,
+  filterByRadius,
+  normalizeSearchText,
+  searchVenueList,
+} from "@decivino/common";
+import type { AdminVenueQuery } from "@decivino/validators";
 import { createAsyncRepository } from "./async-repository";
 import { paginateRows, sortRows } from "./memory-pagination";
 import type { OpenTable } from "./memory-tables";
+
+/** The tables whose rows are deleted with their venue. */
+const VENUE_OWNED_TABLES = [
+  "claims",
+  "events",
+  "favourites",
+  "invitations",
+  "invitedAddresses",
+  "photos",
+  "ratingTombstones",
+  "reports",
+  "subscriptions",
+] as const;
 
 function filterByText(venues: VenueRecord[], text: string): VenueRecord[] {
   return text === "" ? venues : searchVenueList(venues, text, null);
@@ -24,13 +44,30 @@ export function createVenueRepository(openTable: OpenTable): VenueRepository {
   const claims = openTable("claims");
   const listApproved = (): VenueRecord[] => venues.listRows({ status: "approved" });
 
+  function filterVenues({ status, missing, q = "" }: AdminVenueQuery): VenueRecord[] {
+    const rows = venues
+      .listRows({ status, isPositionApproximate: missing === "position" || undefined })
+      .filter((venue) => status !== "pending" || getDecidedStatus(venue) === "pending")
+      .filter((venue) => !missing || venue.status !== "hidden")
+      .filter(
+        ({ id }) => missing !== "operator" || !openTable("operators").findRow({ venueId: id }),
+      );
+    return filterByText(rows, q);
+  }
+
   return createAsyncRepository({
     findVenue: (id) => venues.findRow({ id }),
     listVenues: (ids) => venues.listRows({ id: ids }),
     lockVenues: (ids) => venues.listRows({ id: ids }),
-    lockVenuesByName(names) {
+    lockImports: () => undefined,
+    listByNameOrImportKey(names, importKeys) {
       const searchNames = new Set(names.map(normalizeSearchText));
-      return venues.listRows().filter(({ name }) => searchNames.has(normalizeSearchText(name)));
+      const importedVenues = new Set(venues.listRows({ importKey: importKeys }));
+      return venues
+        .listRows()
+        .filter(
+          (venue) => importedVenues.has(venue) || searchNames.has(normalizeSearchText(venue.name)),
+        );
     },
     listNearestApproved: (center, limit) =>
       sortRows(listApproved(), (venue) => [calculateDistanceKm(center, venue)]).slice(0, limit),
@@ -41,18 +78,28 @@ export function createVenueRepository(openTable: OpenTable): VenueRepository {
       });
       return searchVenueList(venuesByName, text, center).slice(0, limit);
     },
-    listPage: ({ status, q = "", cursor }) =>
-      paginateRows(filterByText(venues.listRows({ status }), q), {
+    listNeighbours(centers, { status, radiusKm, limit }) {
+      const neighbours = centers.flatMap((center) =>
+        filterByRadius(venues.listRows({ status }), center, radiusKm).slice(0, limit),
+      );
+      return [...new Set(neighbours.map(({ item }) => item))];
+    },
+    deleteVenue(venueId) {
+      for (const tableName of VENUE_OWNED_TABLES) openTable(tableName).deleteRows({ venueId });
+      venues.deleteRows({ id: venueId });
+    },
+    listPage: ({ cursor, ...filter }) =>
+      paginateRows(filterVenues(filter), {
         getSortKey: getNameKey,
         keySchema: venueNameKeySchema,
         cursor,
       }),
     listUnclaimedPendingIds: (text, limit) =>
-      sortRows(filterByText(venues.listRows({ status: "pending" }), text ?? ""), getNameKey)
+      sortRows(filterVenues({ status: "pending", q: text }), getNameKey)
         .map(({ id }) => id)
         .filter((venueId) => !claims.findRow({ venueId, status: "pending" }))
         .slice(0, limit),
-    countPending: () => venues.listRows({ status: "pending" }).length,
+    countPending: () => filterVenues({ status: "pending" }).length,
     saveVenues(records) {
       venues.deleteRows({ id: records.map(({ id }) => id) });
       records.forEach(venues.insertRow);

@@ -6,6 +6,7 @@ import { ACCOUNT_AGE_DAYS, subtractDays } from "./builders/timestamps";
 import { buildUsers } from "./builders/users";
 import { buildVenues, getVenueByName } from "./builders/venues";
 import { TEST_MEMBER_VENUES } from "./content/scenarios";
+import { seedTeams } from "./seed-teams";
 
 async function saveVenue(
   transaction: Repositories,
@@ -54,6 +55,7 @@ export async function seedSampleData({ dataStore, clock }: StoreDependencies): P
         });
       }
     }
+    await seedTeams(transaction, venues, users, now);
     for (const { claim, claimant } of buildClaims(venues, now)) {
       await transaction.users.findOrInsertUser(claimant);
       await transaction.claims.saveClaim(claim);

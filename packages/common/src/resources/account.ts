@@ -3,6 +3,7 @@ import {
   pageQuerySchema,
   pushTokenSchema,
   ratingDetailPageSchema,
+  taskCountsSchema,
   updateUserSchema,
   userSchema,
 } from "@decivino/validators";
@@ -19,7 +20,7 @@ export const accountResource = {
   updateUser: {
     method: "patch",
     path: "/me",
-    summary: "Change the display name, language or notification setting",
+    summary: "Change the display name, language or notification settings",
     access: "member",
     body: updateUserSchema,
     response: userSchema,
@@ -29,6 +30,13 @@ export const accountResource = {
     path: "/me",
     summary: "Delete the account and its data",
     access: "member",
+  },
+  getTaskCounts: {
+    method: "get",
+    path: "/me/counts",
+    summary: "Count the claims, reports and venues that concern the caller",
+    access: "member",
+    response: taskCountsSchema,
   },
   exportData: {
     method: "get",

@@ -10,6 +10,7 @@ import { placesResource } from "./places";
 import { reportsResource } from "./reports";
 import { serviceResource } from "./service";
 import { subscriptionsResource } from "./subscriptions";
+import { teamsResource } from "./teams";
 import { venuesResource } from "./venues";
 import { wineImportResource } from "./wine-import";
 import { winesResource } from "./wines";
@@ -28,6 +29,7 @@ export const API = {
   reports: reportsResource,
   service: serviceResource,
   subscriptions: subscriptionsResource,
+  teams: teamsResource,
   venues: venuesResource,
   wineImport: wineImportResource,
   wines: winesResource,

@@ -11,6 +11,7 @@ import {
   updateEventSchema,
   updateVenueSchema,
   updateWineSchema,
+  venueAudienceSchema,
   venueEventSchema,
   venueFeedbackSchema,
   venueRatingPageSchema,
@@ -103,6 +104,13 @@ export const operatorResource = {
     summary: "Cancel an event and notify subscribers",
     access: { operatorOf: "event" },
     response: venueEventSchema,
+  },
+  getAudience: {
+    method: "get",
+    path: "/operator/venues/{id}/audience",
+    summary: "Count the members who keep a venue as a favourite or subscribe to it",
+    access: { operatorOf: "venue" },
+    response: venueAudienceSchema,
   },
   getFeedback: {
     method: "get",

@@ -23,10 +23,7 @@ export const admin = {
     },
     rejection: {
       action: "Zamítnout žádost",
-      hint: "Důvod pošleme na {{email}}.",
-      noSystem: "Nepodařilo se nám ověřit systém na uchování vína.",
-      notVerified: "Nepodařilo se nám ověřit, že podnik provozujete.",
-      duplicate: "Tento podnik už v Decivinu je.",
+      hint: "Důvod pošleme na {{email}}. Neupravený častý důvod dorazí v jazyce příjemce.",
     },
     approved: "Žádost schválena: {{name}}",
     rejected: "Žádost zamítnuta: {{name}}",
@@ -34,6 +31,16 @@ export const admin = {
       "O této žádosti už rozhodl některý z administrátorů. Platí dřívější rozhodnutí.",
     empty: "Žádné čekající žádosti",
     emptyHint: "Žádosti o přidání nebo správu podniku se tu řadí od nejstarší.",
+    notListed: "Zatím nezveřejněný",
+    similarVenues: "Může jít o duplicitu. Pokud ano, vyberte existující podnik.",
+    differingValues: "Uvedeno v žádosti, schválením se nepřevezme",
+    reassignment: {
+      title: "Jde o stejný podnik?",
+      message:
+        "Ze žádosti se stane žádost o správu podniku {{name}} ({{address}}) a duplicita zanikne. Potom ji schválíte, nebo zamítnete.",
+      confirm: "Ano, je stejný",
+      done: "Žádost se teď týká existujícího podniku.",
+    },
   },
   reports: {
     title: "Hlášení",
@@ -94,11 +101,14 @@ export const admin = {
       approved: "Zveřejněné",
       hidden: "Skryté",
       all: "Všechny",
+      noOperator: "Bez provozovatele",
+      noPin: "Bez špendlíku",
     },
     status: {
       pending: "Čeká",
       approved: "Zveřejněný",
       hidden: "Skrytý",
+      awaitingPin: "Schválený, bez špendlíku",
     },
     hide: "Skrýt",
     restore: "Obnovit",
@@ -111,12 +121,14 @@ export const admin = {
     changed: {
       approved: "Podnik {{name}} je zveřejněný.",
       hidden: "Podnik {{name}} je skrytý.",
+      awaitingPin: "Podnik {{name}} je schválený a zveřejní se po umístění špendlíku.",
+      pending: "Podnik {{name}} nebyl nikdy schválen, proto je teď mezi čekajícími.",
     },
     bulk: {
       approveAll: "Schválit všechny ({{venueCount}})",
       approveFirst: "Schválit prvních {{venueCount}}",
       consequence:
-        "Hosté tyto podniky ({{venueCount}}) uvidí hned. Netýká se to podniků s čekající žádostí.",
+        "Hosté tyto podniky ({{venueCount}}) uvidí hned, případně po umístění špendlíku. Netýká se to podniků s čekající žádostí.",
       title: "Mají všechny systém na uchování vína?",
       done: "Schválené podniky: {{venueCount}}",
     },
@@ -124,12 +136,8 @@ export const admin = {
     emptyHint: "Zkuste jinou část názvu. Najdete tu importované podniky i ty ze žádostí.",
     emptyFilterHint: "Tomuto filtru neodpovídá žádný podnik.",
     clearFilter: "Hledat ve všech",
-  },
-  operatorRemoval: {
-    action: "Odebrat provozovatele",
-    title: "Odebrat provozovatele?",
-    message: "Účet {{email}} už nebude moct upravovat podnik {{name}}. Vína i akce zůstanou.",
-    done: "Provozovatel byl odebrán.",
+    invited: "Pozvánka: {{email}}",
+    hideHint: "Důvod pošleme provozovatelům podniku {{name}}.",
   },
   users: {
     summary: {
@@ -156,5 +164,21 @@ export const admin = {
     suspendedTag: "Pozastavený účet",
     suspended: "Účet {{email}} je pozastavený.",
     reinstated: "Účet {{email}} může znovu přispívat.",
+  },
+  newVenue: {
+    title: "Přidat podnik",
+    listing: "Schválení a majitel",
+    approvalHint: "Má systém na uchování vína. Hosté ho uvidí hned.",
+    ownerEmail: "E-mail majitele",
+    ownerEmailHint: "Nepovinné. Pošleme na něj pozvánku ke správě podniku.",
+    added: "Podnik je přidaný.",
+    addedAndInvited: "Podnik je přidaný a majitel pozvaný.",
+  },
+  venueDeletion: {
+    action: "Smazat podnik",
+    title: "Smazat tento podnik?",
+    message:
+      "Podnik {{name}} ({{address}}) se natrvalo smaže i s akcemi a pozvánkami. Nemá-li ho vrátit další import, raději ho skryjte.",
+    done: "Podnik je smazaný.",
   },
 } as const;

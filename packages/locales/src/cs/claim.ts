@@ -18,8 +18,9 @@ export const claim = {
     placePin: "Klepněte na místo, kde je vchod",
     usePosition: "Jsem právě v podniku",
     positionUnavailable: "Vaši polohu se nepodařilo zjistit. Zadejte souřadnice.",
-    coordinates: "Souřadnice",
-    coordinatesHint: "Můžete je také vložit z aplikace s mapami.",
+    coordinates: "Souřadnice nebo odkaz",
+    coordinatesHint: "Vložte je z Mapy.com, Map Google nebo Apple Map.",
+    linkPosition: "Poloha v odkazu: {{coordinates}}",
   },
   form: {
     newVenueIntro:
@@ -42,9 +43,20 @@ export const claim = {
   pendingHint: "Jakmile rozhodneme, pošleme vám e-mail.",
   reason: "Důvod: {{reason}}",
   resubmit: "Upravit a odeslat znovu",
-  accessRemoved: "Administrátor vám mezitím přístup k tomuto podniku odebral.",
+  accessRemoved: "K tomuto podniku už nemáte přístup.",
   openConsole: "Otevřít správu podniku",
   empty: "Zatím žádné žádosti",
   emptyHint:
     "Pokud už váš podnik v Decivinu je, otevřete ho a zvolte „Tento podnik provozuji“. Jinak ho přidejte tady.",
+  similar: {
+    title: "Je to váš podnik?",
+    hint: "Poblíž už ho máme. Když ho vyberete, převezmete ho i s hodnocením.",
+    none: "Ne, můj podnik je jiný",
+  },
+  withdrawal: {
+    action: "Stáhnout",
+    title: "Stáhnout žádost?",
+    message: "Žádost o podnik {{name}} se smaže i se zadanými údaji.",
+    done: "Žádost je stažená.",
+  },
 } as const;

@@ -11,6 +11,10 @@ export const errors = {
   edit_conflict:
     "Někdo jiný mezitím uložil změnu, která je v rozporu s tou vaší. Otevřete formulář znovu a své úpravy zopakujte.",
   already_operator: "Tento podnik už spravujete.",
+  already_team_member: "Tento člověk už v týmu je.",
+  venue_in_use:
+    "Podnik s víny, hodnocením, provozovatelem nebo čekající žádostí nelze smazat. Můžete ho skrýt.",
+  claim_changed: "Žádost se právě změnila. Před schválením ji znovu zkontrolujte.",
   claim_exists: "Vaši žádost o správu tohoto podniku už posuzujeme.",
   claim_limit_reached: "Máte příliš mnoho nevyřízených žádostí. Počkejte, než je posoudíme.",
   claim_already_decided: "O této žádosti už bylo rozhodnuto.",

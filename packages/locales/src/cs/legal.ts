@@ -59,11 +59,11 @@ export const legal = {
       sections: {
         account: {
           heading: "Co ukládáme",
-          text: "Abychom mohli vést váš účet, ukládáme e-mailovou adresu, zobrazované jméno, jazyk, nastavení oznámení, čas vzniku a posledního použití každého přihlášení a to, co sami přidáte: oblíbené podniky, odběry, hodnocení, hlášení, zablokované autory, žádosti o správu a podniky, které provozujete.",
+          text: "Abychom mohli vést váš účet, ukládáme e-mailovou adresu, zobrazované jméno, jazyk, nastavení oznámení, čas vzniku a posledního použití každého přihlášení a to, co sami přidáte: oblíbené podniky, odběry, hodnocení, hlášení, zablokované autory, žádosti o správu a podniky, které provozujete, včetně vaší role v nich.",
         },
         visibility: {
           heading: "Kdo to vidí",
-          text: "Vaše hodnocení jsou veřejná včetně poznámek, data a zobrazovaného jména. Ostatní členové ani podniky vaši e-mailovou adresu nevidí. Přístup k ní mají naši administrátoři, aby mohli vyřizovat žádosti a moderovat.",
+          text: "Vaše hodnocení jsou veřejná včetně poznámek, data a zobrazovaného jména. Vaši e-mailovou adresu vidí jen tým podniku, do kterého patříte nebo máte pozvánku, a naši administrátoři, aby mohli vyřizovat žádosti a moderovat. Podnik vidí, kolik členů ho má v oblíbených nebo odebírá jeho akce, ale nevidí kdo.",
         },
         location: {
           heading: "Vaše poloha",
@@ -72,6 +72,18 @@ export const legal = {
         device: {
           heading: "Ve vašem telefonu",
           text: "Aplikace si pamatuje přihlášení, nastavení, nedávná hledání, zaokrouhlený střed posledního hledání, akce přidané do kalendáře a offline kopie podniků, vín, akcí, hodnocení, oblíbených a odběrů. Odhlášením se seznamy vašeho účtu odstraní.\nDo kalendáře aplikace zapisuje, ale události v něm nečte. Otevírá jen fotografie a soubory, které sami vyberete.",
+        },
+        browser: {
+          heading: "Ve vašem prohlížeči",
+          text: "V prohlížeči ukládá Správa podniku vaše přihlášení, jazyk a naposledy otevřený podnik do úložiště prohlížeče. Přihlášení se smaže, jakmile zavřete její poslední kartu, pokud nezvolíte, že chcete zůstat přihlášeni. Než prohlížeč předá vaši polohu, zeptá se; poloha slouží jen k umístění špendlíku podniku.\nVeřejné stránky do prohlížeče nic neukládají. Správa podniku ani veřejné stránky nepoužívají cookies a nic nenačítají od jiných společností; z prohlížeče se neodesílají hlášení o pádech.",
+        },
+        invitations: {
+          heading: "Pozvánky",
+          text: "Majitel podniku nebo náš administrátor podle seznamu našich zákazníků může vaši adresu pozvat ke správě podniku. Adresu s podnikem a rolí uchováváme nejvýše 60 dní. Odmítnutím pozvánky nebo smazáním účtu ji odstraníte hned. U podniku zůstane její nečitelný otisk, aby vás další import seznamu nepozval podruhé.",
+        },
+        mail: {
+          heading: "E-maily",
+          text: "Provozovatelům a administrátorům posíláme souhrny a ukládáme, kdy odešel poslední. Vypnete je v nastavení oznámení nebo přímo z kteréhokoli souhrnu. O skrytí podniku a o konci přístupu vás informujeme vždy. Naše e-maily neobsahují žádné sledování.",
         },
         providers: {
           heading: "Další služby",

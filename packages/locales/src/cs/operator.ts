@@ -12,6 +12,7 @@ export const operator = {
     approved: "Viditelný pro hosty",
     pending: "Čeká na schválení",
     hidden: "Skrytý před hosty",
+    awaitingPin: "Čeká na špendlík",
   },
   statusHint: {
     pending:
@@ -89,5 +90,18 @@ export const operator = {
     endDate: "Poslední den",
     add: "Přidat termín",
     remove: "Odebrat {{number}}. termín",
+  },
+  position: {
+    action: "Umístit špendlík",
+    reminder: "Známe jen obec. Dokud neoznačíte vchod, hosté podnik nenajdou.",
+    introduction: "Označte vchod na adrese {{address}}. Sem povede hosty navigace.",
+  },
+  audience: {
+    title: "Vaši příznivci",
+    favouriteCount: "Mají podnik v oblíbených",
+    subscriberCount: "Odebírají akce",
+    allNotified: "Počet příjemců oznámení: {{notifiedCount}}",
+    someNotified:
+      "Počet příjemců oznámení: {{notifiedCount}} z {{subscriberCount}}. Ostatní mají oznámení vypnutá.",
   },
 } as const;

@@ -25,6 +25,8 @@ export const validation = {
     past_time: "Tento čas už uplynul.",
     place_required: "Vyberte obec z nabídky.",
     invalid_coordinates: "Označte vchod nebo zadejte souřadnice, např. 50.0857, 14.4210.",
+    link_without_coordinates:
+      "Tento odkaz souřadnice neobsahuje. Otevřete ho a zkopírujte celou adresu nebo souřadnice.",
     pin_too_far: "Toto místo je daleko od vybrané obce. Opravte ho, nebo vyhledejte správnou obec.",
   },
 } as const;

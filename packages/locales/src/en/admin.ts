@@ -23,16 +23,23 @@ export const admin = {
     },
     rejection: {
       action: "Reject claim",
-      hint: "We send the reason to {{email}}.",
-      noSystem: "We couldn’t confirm a preservation system.",
-      notVerified: "We couldn’t confirm that you run this venue.",
-      duplicate: "This venue is already listed.",
+      hint: "We send the reason to {{email}}. An unedited common reason arrives in their language.",
     },
     approved: "Claim for {{name}} approved.",
     rejected: "Claim for {{name}} rejected.",
     alreadyDecided: "An administrator has already decided this claim. That decision stands.",
     empty: "No claims waiting",
     emptyHint: "Requests to list or run a venue appear here, oldest first.",
+    notListed: "Not listed yet",
+    similarVenues: "This may be a duplicate. If it is, choose the existing venue.",
+    differingValues: "Entered by the claimant; approving doesn’t apply it",
+    reassignment: {
+      title: "Is it the same venue?",
+      message:
+        "The request becomes a claim on {{name}} ({{address}}), and the duplicate is discarded. You then approve or reject that claim.",
+      confirm: "Yes, it’s the same",
+      done: "The claim is now for the existing venue.",
+    },
   },
   reports: {
     title: "Reports",
@@ -93,11 +100,14 @@ export const admin = {
       approved: "Listed",
       hidden: "Hidden",
       all: "All",
+      noOperator: "No operator",
+      noPin: "No pin",
     },
     status: {
       pending: "Waiting",
       approved: "Listed",
       hidden: "Hidden",
+      awaitingPin: "Approved, no pin",
     },
     hide: "Hide",
     restore: "Restore",
@@ -110,12 +120,14 @@ export const admin = {
     changed: {
       approved: "{{name}} is now listed.",
       hidden: "{{name}} is now hidden.",
+      awaitingPin: "{{name}} is approved, and will be listed once its pin is placed.",
+      pending: "{{name}} was never approved, so it’s now under Waiting.",
     },
     bulk: {
       approveAll: "Approve all ({{venueCount}})",
       approveFirst: "Approve the first {{venueCount}}",
       consequence:
-        "Guests will see these venues ({{venueCount}}) straight away. Venues with a waiting claim aren’t included.",
+        "Guests will see these venues ({{venueCount}}) straight away, or once their pin is placed. Venues with a waiting claim aren’t included.",
       title: "Do they all have a preservation system?",
       done: "Venues approved: {{venueCount}}",
     },
@@ -123,12 +135,8 @@ export const admin = {
     emptyHint: "Try another part of the name. Imported and requested venues appear here.",
     emptyFilterHint: "No venue with this status was found.",
     clearFilter: "Look in all venues",
-  },
-  operatorRemoval: {
-    action: "Remove operator",
-    title: "Remove this operator?",
-    message: "{{email}} will no longer be able to edit {{name}}. Its wines and events stay.",
-    done: "Operator removed.",
+    invited: "Invitation: {{email}}",
+    hideHint: "We send the reason to the operators of {{name}}.",
   },
   users: {
     summary: {
@@ -155,5 +163,21 @@ export const admin = {
     suspendedTag: "Suspended",
     suspended: "{{email}} is suspended.",
     reinstated: "{{email}} can post again.",
+  },
+  newVenue: {
+    title: "Add a venue",
+    listing: "Approval and owner",
+    approvalHint: "It has a preservation system. Guests see it at once.",
+    ownerEmail: "Owner’s e-mail",
+    ownerEmailHint: "Optional. We send an invitation to manage the venue.",
+    added: "Venue added.",
+    addedAndInvited: "Venue added and its owner invited.",
+  },
+  venueDeletion: {
+    action: "Delete venue",
+    title: "Delete this venue?",
+    message:
+      "{{name}} ({{address}}) is deleted for good, with its events and invitations. To keep it out of later imports, hide it instead.",
+    done: "Venue deleted.",
   },
 } as const;

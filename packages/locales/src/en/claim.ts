@@ -18,8 +18,9 @@ export const claim = {
     placePin: "Tap the map at the entrance",
     usePosition: "I’m at the venue now",
     positionUnavailable: "Your position isn’t available. Enter the coordinates instead.",
-    coordinates: "Coordinates",
-    coordinatesHint: "You can also paste them from a maps app.",
+    coordinates: "Coordinates or map link",
+    coordinatesHint: "Paste them from Google Maps, Apple Maps or Mapy.com.",
+    linkPosition: "Position in the link: {{coordinates}}",
   },
   form: {
     newVenueIntro:
@@ -42,9 +43,20 @@ export const claim = {
   pendingHint: "We’ll e-mail you as soon as we’ve decided.",
   reason: "Reason: {{reason}}",
   resubmit: "Edit and send again",
-  accessRemoved: "An administrator has since removed your access to this venue.",
+  accessRemoved: "You no longer have access to this venue.",
   openConsole: "Open the Operator Console",
   empty: "No requests yet",
   emptyHint:
     "If your venue is already in Decivino, open it and choose “I run this venue”. Otherwise, add it here.",
+  similar: {
+    title: "Is this your venue?",
+    hint: "It’s already listed nearby. Choose it to take it over, with its ratings.",
+    none: "No, mine is a different venue",
+  },
+  withdrawal: {
+    action: "Withdraw",
+    title: "Withdraw this request?",
+    message: "Your request for {{name}} is deleted, with what you entered.",
+    done: "Request withdrawn.",
+  },
 } as const;

@@ -11,6 +11,10 @@ export const errors = {
   edit_conflict:
     "Someone else has made a change that clashes with yours. Reopen the form to see it, then make your changes again.",
   already_operator: "You already run this venue.",
+  already_team_member: "This person is already on the team.",
+  venue_in_use:
+    "A venue with wines, ratings, operators or a waiting claim can’t be deleted. Hide it instead.",
+  claim_changed: "This claim has just changed. Check it again before you approve it.",
   claim_exists: "Your request for this venue is already being reviewed.",
   claim_limit_reached: "You have too many open requests. Wait until we’ve reviewed them.",
   claim_already_decided: "This claim has already been decided.",

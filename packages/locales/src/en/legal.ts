@@ -59,11 +59,11 @@ export const legal = {
       sections: {
         account: {
           heading: "What we store",
-          text: "To provide your account, we store your e-mail address, display name, language and notification setting, when each sign-in began and was last used, and what you add: favourites, subscriptions, ratings, reports, blocked authors, venue requests and the venues you run.",
+          text: "To provide your account, we store your e-mail address, display name, language and notification settings, when each sign-in began and was last used, and what you add: favourites, subscriptions, ratings, reports, blocked authors, venue requests and the venues you run, with your role in each.",
         },
         visibility: {
           heading: "Who sees it",
-          text: "Your ratings, with their notes, dates and your display name, are public. Other members and venues never see your e-mail address. Our administrators can, in order to handle requests and moderate.",
+          text: "Your ratings, with their notes, dates and your display name, are public. Your e-mail address is seen only by the team of a venue that you belong to or are invited to, and by our administrators, in order to handle requests and moderate. A venue sees how many members keep it as a favourite or subscribe to it, but not who.",
         },
         location: {
           heading: "Your location",
@@ -72,6 +72,18 @@ export const legal = {
         device: {
           heading: "On your phone",
           text: "The app keeps your sign-in, settings, recent searches, the rounded centre of the last search, which events you added to your calendar, and offline copies of venues, wines, events, ratings, favourites and subscriptions. Signing out removes your account’s lists.\nThe app adds to your calendar without reading its events, and opens only the photos and files that you pick.",
+        },
+        browser: {
+          heading: "In your browser",
+          text: "In a browser, the console keeps your session, your language and the venue you last opened in that browser’s storage. The session is erased when you close the console’s last tab, unless you choose to stay signed in. The browser asks before it shares your position, which is used only to set a venue’s pin.\nThe public pages store nothing in your browser. Neither sets cookies or loads anything from another company, and the console sends no crash reports.",
+        },
+        invitations: {
+          heading: "Invitations",
+          text: "A venue’s owner, or our administrator working from our customer list, can invite your address to manage a venue. We keep the address with the venue and the role for at most 60 days. Declining the invitation or deleting your account removes it at once. A scrambled form of the address stays with the venue, so that importing our list again doesn’t invite you twice.",
+        },
+        mail: {
+          heading: "E-mails",
+          text: "If you run a venue or are an administrator, we e-mail you summaries and store when we sent the last one. You can turn them off in your notification settings or from any summary. We always tell you when your venue is hidden or your access ends. Our e-mails contain no tracking.",
         },
         providers: {
           heading: "Other services",

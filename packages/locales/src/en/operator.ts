@@ -12,6 +12,7 @@ export const operator = {
     approved: "Visible to guests",
     pending: "Awaiting approval",
     hidden: "Hidden from guests",
+    awaitingPin: "Waiting for the pin",
   },
   statusHint: {
     pending:
@@ -89,5 +90,18 @@ export const operator = {
     endDate: "Last day",
     add: "Add a closure",
     remove: "Remove closure {{number}}",
+  },
+  position: {
+    action: "Place the pin",
+    reminder: "We know only this venue’s town. Guests can’t find it until its entrance is marked.",
+    introduction: "Mark the entrance at {{address}}. Guests navigate to this point.",
+  },
+  audience: {
+    title: "Your followers",
+    favouriteCount: "Keep it as a favourite",
+    subscriberCount: "Subscribe to its events",
+    allNotified: "People who will be notified: {{notifiedCount}}",
+    someNotified:
+      "People who will be notified: {{notifiedCount}} of {{subscriberCount}}. The others have notifications off.",
   },
 } as const;

@@ -26,6 +26,8 @@ export const validation = {
     past_time: "This time has already passed.",
     place_required: "Choose the town from the suggestions.",
     invalid_coordinates: "Mark the entrance, or enter coordinates like 50.0857, 14.4210.",
+    link_without_coordinates:
+      "This link doesn’t contain coordinates. Open it, then copy the full address or the coordinates.",
     pin_too_far: "This point is far from the chosen town. Move it, or find the right town.",
   },
 } as const;

@@ -23,10 +23,7 @@ export const admin = {
     },
     rejection: {
       action: "Odrzuć wniosek",
-      hint: "Powód wyślemy na adres {{email}}.",
-      noSystem: "Nie udało się potwierdzić, że lokal ma system konserwacji wina.",
-      notVerified: "Nie udało się potwierdzić, że prowadzisz ten lokal.",
-      duplicate: "Ten lokal jest już w Decivino.",
+      hint: "Powód wyślemy na adres {{email}}. Niezmieniony częsty powód dotrze w języku odbiorcy.",
     },
     approved: "Wniosek zatwierdzony: {{name}}",
     rejected: "Wniosek odrzucony: {{name}}",
@@ -34,6 +31,16 @@ export const admin = {
       "Ten wniosek rozpatrzył już jeden z administratorów. Obowiązuje wcześniejsza decyzja.",
     empty: "Brak oczekujących wniosków",
     emptyHint: "Tu pojawią się wnioski o dodanie lub prowadzenie lokalu, od najstarszego.",
+    notListed: "Jeszcze niewidoczny",
+    similarVenues: "To może być duplikat. Jeśli tak, wybierz istniejący lokal.",
+    differingValues: "Podane we wniosku, zatwierdzenie tego nie zapisze",
+    reassignment: {
+      title: "Czy to ten sam lokal?",
+      message:
+        "Wniosek będzie dotyczył lokalu {{name}} ({{address}}), a duplikat zniknie. Potem go zatwierdzisz lub odrzucisz.",
+      confirm: "Tak, ten sam",
+      done: "Wniosek dotyczy teraz istniejącego lokalu.",
+    },
   },
   reports: {
     title: "Zgłoszenia",
@@ -94,11 +101,14 @@ export const admin = {
       approved: "Widoczne",
       hidden: "Ukryte",
       all: "Wszystkie",
+      noOperator: "Bez właściciela",
+      noPin: "Bez pinezki",
     },
     status: {
       pending: "Oczekuje",
       approved: "Widoczny",
       hidden: "Ukryty",
+      awaitingPin: "Zatwierdzony, bez pinezki",
     },
     hide: "Ukryj",
     restore: "Przywróć",
@@ -111,12 +121,14 @@ export const admin = {
     changed: {
       approved: "Lokal {{name}} jest już widoczny.",
       hidden: "Lokal {{name}} został ukryty.",
+      awaitingPin: "Lokal {{name}} jest zatwierdzony i pojawi się po ustawieniu pinezki.",
+      pending: "Lokal {{name}} nie był zatwierdzony, więc trafił do oczekujących.",
     },
     bulk: {
       approveAll: "Zatwierdź wszystkie ({{venueCount}})",
       approveFirst: "Zatwierdź pierwsze {{venueCount}}",
       consequence:
-        "Goście od razu zobaczą te lokale ({{venueCount}}). Nie dotyczy to lokali z oczekującym wnioskiem.",
+        "Goście zobaczą te lokale ({{venueCount}}) od razu lub po ustawieniu pinezki. Nie dotyczy to lokali z oczekującym wnioskiem.",
       title: "Czy wszystkie mają system konserwacji wina?",
       done: "Zatwierdzone lokale: {{venueCount}}",
     },
@@ -124,13 +136,8 @@ export const admin = {
     emptyHint: "Wpisz inny fragment nazwy. Znajdziesz tu lokale z importu i z wniosków.",
     emptyFilterHint: "Nie znaleziono lokalu o tym statusie.",
     clearFilter: "Szukaj we wszystkich",
-  },
-  operatorRemoval: {
-    action: "Odbierz dostęp",
-    title: "Odebrać dostęp do lokalu?",
-    message:
-      "Konto {{email}} straci dostęp do panelu lokalu {{name}}. Wina i wydarzenia pozostaną.",
-    done: "Dostęp został odebrany.",
+    invited: "Zaproszenie: {{email}}",
+    hideHint: "Powód wyślemy zespołowi lokalu {{name}}.",
   },
   users: {
     summary: {
@@ -157,5 +164,21 @@ export const admin = {
     suspendedTag: "Konto zawieszone",
     suspended: "Konto {{email}} zostało zawieszone.",
     reinstated: "Konto {{email}} może znów publikować.",
+  },
+  newVenue: {
+    title: "Dodaj lokal",
+    listing: "Zatwierdzenie i właściciel",
+    approvalHint: "Ma system konserwacji wina. Goście zobaczą go od razu.",
+    ownerEmail: "E-mail właściciela",
+    ownerEmailHint: "Opcjonalnie. Wyślemy zaproszenie do zarządzania lokalem.",
+    added: "Lokal dodany.",
+    addedAndInvited: "Lokal dodany, właściciel zaproszony.",
+  },
+  venueDeletion: {
+    action: "Usuń lokal",
+    title: "Usunąć ten lokal?",
+    message:
+      "Lokal {{name}} ({{address}}) zniknie na stałe wraz z wydarzeniami i zaproszeniami. Jeśli kolejny import ma go pominąć, lepiej go ukryj.",
+    done: "Lokal usunięty.",
   },
 } as const;

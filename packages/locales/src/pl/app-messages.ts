@@ -14,9 +14,12 @@ import { onboarding } from "./onboarding";
 import { operator } from "./operator";
 import { profile } from "./profile";
 import { rating } from "./rating";
+import { reasons } from "./reasons";
 import { subscriptions } from "./subscriptions";
+import { team } from "./team";
 import { validation } from "./validation";
 import { venue } from "./venue";
+import { venueImport } from "./venue-import";
 import { vocabulary } from "./vocabulary";
 import { wine } from "./wine";
 import { wineImport } from "./wine-import";
@@ -39,9 +42,12 @@ export const appMessages = {
   operator,
   profile,
   rating,
+  reasons,
   subscriptions,
+  team,
   validation,
   venue,
+  venueImport,
   vocabulary,
   wine,
   wineImport,

@@ -18,8 +18,9 @@ export const claim = {
     placePin: "Dotknij mapy w miejscu wejścia",
     usePosition: "Jestem teraz w lokalu",
     positionUnavailable: "Nie udało się ustalić Twojej lokalizacji. Wpisz współrzędne.",
-    coordinates: "Współrzędne",
-    coordinatesHint: "Możesz je też wkleić z aplikacji z mapami.",
+    coordinates: "Współrzędne lub link",
+    coordinatesHint: "Wklej je z Map Google, Map Apple lub Mapy.com.",
+    linkPosition: "Położenie w linku: {{coordinates}}",
   },
   form: {
     newVenueIntro:
@@ -42,9 +43,20 @@ export const claim = {
   pendingHint: "Gdy podejmiemy decyzję, wyślemy Ci e-mail.",
   reason: "Powód: {{reason}}",
   resubmit: "Popraw i wyślij ponownie",
-  accessRemoved: "Administrator odebrał Ci dostęp do tego lokalu.",
+  accessRemoved: "Nie masz już dostępu do tego lokalu.",
   openConsole: "Otwórz panel lokalu",
   empty: "Nie masz jeszcze wniosków",
   emptyHint:
     "Jeśli Twój lokal jest już w Decivino, otwórz go i wybierz „Prowadzę ten lokal”. Jeśli nie, dodaj go tutaj.",
+  similar: {
+    title: "Czy to Twój lokal?",
+    hint: "Mamy go już w pobliżu. Wybierz go, aby przejąć go razem z ocenami.",
+    none: "Nie, mój lokal jest inny",
+  },
+  withdrawal: {
+    action: "Wycofaj",
+    title: "Wycofać wniosek?",
+    message: "Wniosek dotyczący lokalu {{name}} zostanie usunięty wraz z wpisanymi danymi.",
+    done: "Wniosek wycofany.",
+  },
 } as const;

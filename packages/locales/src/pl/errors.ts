@@ -11,6 +11,10 @@ export const errors = {
   edit_conflict:
     "W międzyczasie zapisano inną zmianę, która koliduje z Twoją. Otwórz formularz ponownie i wprowadź swoje zmiany jeszcze raz.",
   already_operator: "Już zarządzasz tym lokalem.",
+  already_team_member: "Ta osoba jest już w zespole.",
+  venue_in_use:
+    "Nie można usunąć lokalu z winami, ocenami, zespołem lub oczekującym wnioskiem. Możesz go ukryć.",
+  claim_changed: "Ten wniosek właśnie się zmienił. Sprawdź go ponownie przed zatwierdzeniem.",
   claim_exists: "Twój wniosek dotyczący tego lokalu jest już rozpatrywany.",
   claim_limit_reached: "Masz zbyt wiele oczekujących wniosków. Poczekaj, aż je rozpatrzymy.",
   claim_already_decided: "Ten wniosek został już rozpatrzony.",

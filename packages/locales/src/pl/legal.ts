@@ -59,11 +59,11 @@ export const legal = {
       sections: {
         account: {
           heading: "Co przechowujemy",
-          text: "Aby prowadzić Twoje konto, przechowujemy adres e-mail, wyświetlaną nazwę, język, ustawienie powiadomień, czas rozpoczęcia i ostatniego użycia każdej sesji oraz to, co dodasz: ulubione, subskrypcje, oceny, zgłoszenia, zablokowanych autorów, wnioski i prowadzone lokale.",
+          text: "Aby prowadzić Twoje konto, przechowujemy adres e-mail, wyświetlaną nazwę, język, ustawienia powiadomień, czas rozpoczęcia i ostatniego użycia każdej sesji oraz to, co dodasz: ulubione, subskrypcje, oceny, zgłoszenia, zablokowanych autorów, wnioski i prowadzone lokale wraz z Twoją rolą.",
         },
         visibility: {
           heading: "Kto to widzi",
-          text: "Twoje oceny są publiczne wraz z notatkami, datą i wyświetlaną nazwą. Ani inni użytkownicy, ani lokale nie widzą Twojego adresu e-mail. Mają do niego dostęp nasi administratorzy, aby rozpatrywać wnioski i moderować treści.",
+          text: "Twoje oceny są publiczne wraz z notatkami, datą i wyświetlaną nazwą. Twój adres e-mail widzi tylko zespół lokalu, do którego należysz lub masz zaproszenie, oraz nasi administratorzy, aby rozpatrywać wnioski i moderować treści. Lokal widzi, ile osób ma go w ulubionych lub subskrybuje, ale nie widzi kto.",
         },
         location: {
           heading: "Twoja lokalizacja",
@@ -72,6 +72,18 @@ export const legal = {
         device: {
           heading: "W Twoim telefonie",
           text: "Aplikacja pamięta sesję, ustawienia, ostatnie wyszukiwania, zaokrąglony środek ostatniego obszaru wyszukiwania, wydarzenia dodane do kalendarza oraz kopie offline lokali, win, wydarzeń, ocen, ulubionych i subskrypcji. Wylogowanie usuwa listy Twojego konta.\nAplikacja dodaje wpisy do kalendarza, ale nie czyta istniejących. Otwiera tylko wybrane przez Ciebie zdjęcia i pliki.",
+        },
+        browser: {
+          heading: "W Twojej przeglądarce",
+          text: "W przeglądarce Panel lokalu zapisuje Twoją sesję, język i ostatnio otwarty lokal w pamięci przeglądarki. Sesja jest usuwana po zamknięciu ostatniej karty panelu, chyba że wybierzesz opcję „Nie wylogowuj mnie”. Przeglądarka pyta, zanim udostępni Twoją lokalizację, która służy tylko do ustawienia pinezki lokalu.\nStrony publiczne niczego nie zapisują w przeglądarce. Ani panel, ani strony nie używają plików cookie i niczego nie pobierają od innych firm, a z przeglądarki nie są wysyłane raporty o awariach.",
+        },
+        invitations: {
+          heading: "Zaproszenia",
+          text: "Właściciel lokalu lub nasz administrator, na podstawie listy naszych klientów, może zaprosić Twój adres do zarządzania lokalem. Adres wraz z lokalem i rolą przechowujemy najwyżej 60 dni. Odrzucenie zaproszenia lub usunięcie konta usuwa go od razu. Przy lokalu zostaje jego nieczytelny skrót, aby kolejny import listy nie zaprosił Cię drugi raz.",
+        },
+        mail: {
+          heading: "E-maile",
+          text: "Osobom prowadzącym lokale i administratorom wysyłamy podsumowania i zapisujemy czas wysłania ostatniego. Wyłączysz je w ustawieniach powiadomień lub z poziomu dowolnego podsumowania. O ukryciu lokalu i utracie dostępu informujemy zawsze. Nasze e-maile nie zawierają elementów śledzących.",
         },
         providers: {
           heading: "Inne usługi",

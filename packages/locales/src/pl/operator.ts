@@ -12,6 +12,7 @@ export const operator = {
     approved: "Widoczny dla gości",
     pending: "Czeka na zatwierdzenie",
     hidden: "Ukryty przed gośćmi",
+    awaitingPin: "Czeka na pinezkę",
   },
   statusHint: {
     pending:
@@ -89,5 +90,18 @@ export const operator = {
     endDate: "Ostatni dzień",
     add: "Dodaj termin",
     remove: "Usuń termin {{number}}",
+  },
+  position: {
+    action: "Ustaw pinezkę",
+    reminder: "Znamy tylko miejscowość. Goście nie znajdą lokalu, dopóki nie zaznaczysz wejścia.",
+    introduction: "Zaznacz wejście pod adresem {{address}}. Tu nawigacja zaprowadzi gości.",
+  },
+  audience: {
+    title: "Obserwujący",
+    favouriteCount: "Mają lokal w ulubionych",
+    subscriberCount: "Subskrybują wydarzenia",
+    allNotified: "Liczba odbiorców powiadomienia: {{notifiedCount}}",
+    someNotified:
+      "Liczba odbiorców powiadomienia: {{notifiedCount}} z {{subscriberCount}}. Pozostali mają wyłączone powiadomienia.",
   },
 } as const;

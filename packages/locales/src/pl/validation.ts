@@ -26,6 +26,8 @@ export const validation = {
     past_time: "Ten termin już minął.",
     place_required: "Wybierz miejscowość z podpowiedzi.",
     invalid_coordinates: "Zaznacz wejście lub wpisz współrzędne, np. 52.2297, 21.0122.",
+    link_without_coordinates:
+      "Ten link nie zawiera współrzędnych. Otwórz go i skopiuj pełny adres lub współrzędne.",
     pin_too_far:
       "Ten punkt leży daleko od wybranej miejscowości. Popraw go lub wyszukaj właściwą miejscowość.",
   },

@@ -4,9 +4,14 @@ import { usePageRequest } from "../page-context";
 import { Logo } from "./Logo";
 import { PageLayout } from "./PageLayout";
 
-type MessageLayoutProps = { title: string; message: string };
+type MessageLayoutProps = {
+  title: string;
+  message: string;
+  /** Replaces the link to the home page. */
+  children?: JSX.Element;
+};
 
-export function MessageLayout({ title, message }: MessageLayoutProps): JSX.Element {
+export function MessageLayout({ title, message, children }: MessageLayoutProps): JSX.Element {
   const { t, getHref } = usePageRequest();
 
   return (
@@ -15,9 +20,11 @@ export function MessageLayout({ title, message }: MessageLayoutProps): JSX.Eleme
         <Logo />
         <h1>{title}</h1>
         <p class="secondary">{message}</p>
-        <a class="button tonal" href={getHref("/")}>
-          {t("pages.homeLink")}
-        </a>
+        {children ?? (
+          <a class="button tonal" href={getHref("/")}>
+            {t("pages.homeLink")}
+          </a>
+        )}
       </header>
     </PageLayout>
   );

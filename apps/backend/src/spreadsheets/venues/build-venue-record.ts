@@ -1,49 +1,84 @@
 import { openingHoursInputSchema, type OpeningInterval } from "@decivino/validators";
-import { InvalidFieldError } from "../../errors";
 import type { VenueRecord } from "../../models/records";
 import { applyVenueChanges, createVenueRecord } from "../../models/venue.model";
+import { getCell } from "../import-report";
+import { isTimeZoneInCountry } from "./country-zones";
 import { WEEKDAY_FIELDS } from "./layout";
-import type { VenueFields } from "./parse-venue-row";
+import type { ListedVenue, VenueFields } from "./parse-venue-row";
+
+/** Guests read a weekday without hours as closed, so a venue's first hours must cover the week. */
+export function hasIncompleteHours(
+  { hours }: VenueFields,
+  stored: VenueRecord | undefined,
+): boolean {
+  const weekdayCount = new Set(hours.map(({ weekday }) => weekday)).size;
+  return !stored?.hours.length && weekdayCount > 0 && weekdayCount < WEEKDAY_FIELDS.length;
+}
 
 /** Replaces only the weekdays that the row lists. */
 function mergeHours(
-  storedHours: OpeningInterval[],
-  listedHours: OpeningInterval[],
+  { row, layout, report, fields }: ListedVenue,
+  stored: VenueRecord | undefined,
 ): OpeningInterval[] {
-  if (listedHours.length === 0) return storedHours;
-  const listedWeekdays = new Set(listedHours.map(({ weekday }) => weekday));
+  const storedHours = stored?.hours ?? [];
+  if (fields.hours.length === 0) return storedHours;
+  const listedWeekdays = new Set(fields.hours.map(({ weekday }) => weekday));
   const hours = [
     ...storedHours.filter(({ weekday }) => !listedWeekdays.has(weekday)),
-    ...listedHours,
+    ...fields.hours,
   ].sort((left, right) => left.weekday - right.weekday);
 
   const issue = openingHoursInputSchema.safeParse(hours).error?.issues[0];
-  if (!issue) return hours;
-  const interval = hours[Number(issue.path[0])];
-  throw new InvalidFieldError(
-    (interval && WEEKDAY_FIELDS[interval.weekday]) ?? "hours",
-    issue.message,
-  );
+  if (issue) {
+    const field = WEEKDAY_FIELDS[hours[Number(issue.path[0])]?.weekday ?? -1];
+    const column = field && layout[field];
+    const value = getCell(row, column);
+    report.addError(row, { code: "invalid_value", column, value, message: issue.message });
+  }
+  return hasIncompleteHours(fields, stored) ? [] : hours;
 }
 
-/**
- * Returns a new pending venue, or `stored` with the row's non-empty values.
- * Throws a `InvalidFieldError` that names the column's field.
- */
-export function buildVenueRecord(
-  fields: VenueFields,
-  stored: VenueRecord | undefined,
+function updateStoredVenue(
+  { fields, isLocated }: ListedVenue,
+  stored: VenueRecord,
   now: Date,
 ): VenueRecord {
-  const hours = mergeHours(stored?.hours ?? [], fields.hours);
-  if (!stored) return createVenueRecord({ ...fields, hours }, "pending", now);
+  const { lat, lng, isPositionApproximate } =
+    fields.isPositionApproximate && !stored.isPositionApproximate ? stored : fields;
   const changes = {
-    ...fields,
-    name: stored.name,
+    lat,
+    lng,
+    country: fields.country,
+    address: isLocated ? fields.address : stored.address,
     phone: fields.phone ?? stored.phone,
     website: fields.website ?? stored.website,
     description: fields.description || stored.description,
-    hours,
   };
-  return applyVenueChanges(stored, changes, now);
+  const { importKey } = fields;
+  return applyVenueChanges({ ...stored, isPositionApproximate, importKey }, changes, now);
+}
+
+/**
+ * Returns a new pending venue, or `stored` with the row's non-empty values. Returns `undefined`
+ * after adding an error to the row's report.
+ */
+export function buildVenueRecord(
+  venue: ListedVenue,
+  stored: VenueRecord | undefined,
+  now: Date,
+): VenueRecord | undefined {
+  const { row, layout, report, fields } = venue;
+  const hours = mergeHours(venue, stored);
+  const record = stored
+    ? updateStoredVenue(venue, stored, now)
+    : createVenueRecord(fields, "pending", now);
+  if (!fields.isPositionApproximate && !isTimeZoneInCountry(record.timeZone, fields.country)) {
+    report.addError(row, {
+      code: "outside_country",
+      column: layout.lat,
+      value: `${fields.lat}, ${fields.lng}`,
+      message: `position must be in country ${fields.country}; check that lat and lng are not swapped`,
+    });
+  }
+  return report.errors.length > 0 ? undefined : { ...record, hours };
 }

@@ -1,17 +1,30 @@
 import type { SheetRow } from "../extraction/sheet";
 import { groupItems } from "../group-items";
 import { isColumnHidden } from "../hidden-cells";
-import type { Column, ImportReport } from "../import-report";
+import { getCell, type Column, type ImportReport } from "../import-report";
+import { findCountry } from "../normalization/country";
 import { createKeywordMap, normalizeColumnTitle } from "../normalization/keywords";
 
 const TITLES_BY_FIELD = {
-  name: "name, venue, venue name, nazev, nazev podniku, jmeno, podnik, nazwa, nazwa lokalu, lokal",
-  address: "address, adresa, adres",
+  name: `venue, venue name, business name, nazev podniku, nazev provozovny, podnik, provozovna,
+    nazwa lokalu`,
+  address: "address, full address, adresa, adresa provozovny, adres, adres lokalu",
+  street: `street, street address, address 1, address line 1, addr street, ulice, ulice a cislo,
+    ulice a c p, ulica, ulica i numer, ulica i nr`,
+  houseNumber: `house number, street number, addr housenumber, cislo popisne, cislo domu, c p, cp,
+    nr domu, numer domu, nr budynku, numer budynku`,
+  addressDetail: "address 2, address line 2",
+  postcode: "postcode, post code, postal code, zip, zip code, addr postcode, psc, kod pocztowy",
+  town: "town, city, locality, addr city, mesto, obec, miasto, miejscowosc",
+  region: "region, state province, province, wojewodztwo",
+  country: "country, country code, zeme, stat, panstwo",
   lat: "lat, latitude, sirka, zemepisna sirka, szerokosc, szerokosc geograficzna",
   lng: "lng, lon, long, longitude, delka, zemepisna delka, dlugosc, dlugosc geograficzna",
-  country: "country, country code, zeme, stat, kraj, panstwo",
-  phone: "phone, phone number, telephone, tel, telefon",
-  website: "website, web site, web, www, url, webove stranky, strona, strona www",
+  email: "owner email, email majitele, email provozovatele, email wlasciciela",
+  phone: `phone, phone 1, phone number, telephone, tel, telefon, telefon 1, telefonni cislo,
+    numer telefonu, nr telefonu`,
+  website: `website, website url, web site, web, www, url, webove stranky, strona, strona www,
+    strona internetowa`,
   description: "description, popis, opis",
   sunday: "sunday, sun, nedele, ne, niedziela, niedz, nd",
   monday: "monday, mon, pondeli, po, poniedzialek, pon, pn",
@@ -21,11 +34,24 @@ const TITLES_BY_FIELD = {
   friday: "friday, fri, patek, pa, piatek, pt",
   saturday: "saturday, sat, sobota, so, sob",
 };
-type VenueField = keyof typeof TITLES_BY_FIELD;
+export type VenueField = keyof typeof TITLES_BY_FIELD;
 
-const FIELD_BY_TITLE = createKeywordMap(TITLES_BY_FIELD);
-
-export const REQUIRED_VENUE_FIELDS = ["name", "address", "lat", "lng", "country"] as const;
+/** A field takes its column from the first map that names one: beside "Podnik", "Jméno" is a person. */
+const FIELD_BY_TITLE_MAPS: ReadonlyMap<string, VenueField>[] = [
+  createKeywordMap(TITLES_BY_FIELD),
+  createKeywordMap({
+    name: "name, nazev, nazwa",
+    email: `email, email 1, mail, email address, contact email, emailova adresa, kontaktni email,
+      adres email`,
+    phone: "mobile, mobil, komorka",
+    region: "kraj",
+  }),
+  createKeywordMap({
+    name: "company, company name, firma, nazev firmy, nazwa firmy, lokal",
+    region: "county, okres, powiat",
+  }),
+  createKeywordMap({ name: "jmeno, customer, zakaznik, klient" }),
+];
 
 /** The index of each field is its weekday number. */
 export const WEEKDAY_FIELDS = [
@@ -38,27 +64,66 @@ export const WEEKDAY_FIELDS = [
   "saturday",
 ] as const;
 
+/** The other fields say which venue a row is, so they are read from a hidden column too. */
+const OPTIONAL_FIELDS = ["email", "phone", "website", "description", ...WEEKDAY_FIELDS] as const;
+
 export type VenueLayout = Partial<Record<VenueField, Column>>;
 
-export function findVenueField(title: string): VenueField | undefined {
-  return FIELD_BY_TITLE.get(normalizeColumnTitle(title));
+/** Also reads the titles of exports, such as `websiteUrl` and `Address1`. */
+function normalizeTitle(title: string): string {
+  const spacedTitle = title.replace(/(?<=\p{Ll})(?=[\p{Lu}\d])/gu, " ");
+  return normalizeColumnTitle(spacedTitle).replace(/\be mail/, "email");
 }
 
-export function createVenueLayout(header: SheetRow, report: ImportReport): VenueLayout {
-  const columns = header.cells.flatMap((title, index) =>
-    title ? { index, title, field: findVenueField(title) } : [],
-  );
+export function isColumnTitle(text: string): boolean {
+  const title = normalizeTitle(text);
+  return FIELD_BY_TITLE_MAPS.some((fieldByTitle) => fieldByTitle.has(title));
+}
+
+function assignColumns(header: SheetRow, columns: Column[], report: ImportReport): VenueLayout {
   const layout: VenueLayout = {};
-  for (const group of groupItems(columns, ({ field, title }) => field ?? title).values()) {
-    const [column] = group;
-    if (column.field) layout[column.field] = report.requireSingleColumn(header, group);
-    else report.addIgnoredColumn(column);
+  for (const fieldByTitle of FIELD_BY_TITLE_MAPS) {
+    const namedColumns = columns.flatMap((column) => {
+      const field = fieldByTitle.get(normalizeTitle(column.title));
+      return field && !layout[field] ? { ...column, field } : [];
+    });
+    for (const group of groupItems(namedColumns, ({ field }) => field).values()) {
+      layout[group[0].field] = report.requireSingleColumn(header, group);
+    }
   }
-  for (const field of REQUIRED_VENUE_FIELDS.filter((field) => !layout[field])) {
+  return layout;
+}
+
+export function createVenueLayout(
+  header: SheetRow,
+  rows: SheetRow[],
+  report: ImportReport,
+): VenueLayout {
+  const columns = header.cells.flatMap((title, index) => (title ? { index, title } : []));
+  const layout = assignColumns(header, columns, report);
+
+  // "Kraj" is a region in Czech and a country in Polish.
+  const krajColumn = columns.find(({ title }) => normalizeTitle(title) === "kraj");
+  if (!layout.country && rows.some((row) => findCountry(getCell(row, krajColumn)))) {
+    layout.country = krajColumn;
+    if (layout.region?.index === krajColumn?.index) delete layout.region;
+  }
+
+  const usedIndexes = new Set(Object.values(layout).map(({ index }) => index));
+  for (const column of columns.filter(({ index }) => !usedIndexes.has(index))) {
+    report.addIgnoredColumn(column);
+  }
+  const isMissingByField = {
+    name: !layout.name,
+    address: !layout.address && !layout.street && !layout.town,
+    lat: !layout.lat && layout.lng !== undefined,
+    lng: !layout.lng && layout.lat !== undefined,
+  };
+  for (const [field] of Object.entries(isMissingByField).filter(([, isMissing]) => isMissing)) {
     report.addError(header, { code: "missing_column", message: `column ${field} is required` });
   }
-  for (const column of columns.filter((column) => isColumnHidden(header, column))) {
-    if (!column.field || REQUIRED_VENUE_FIELDS.some((field) => field === column.field)) continue;
+  for (const column of OPTIONAL_FIELDS.flatMap((field) => layout[field] ?? [])) {
+    if (!isColumnHidden(header, column)) continue;
     const message = "column is hidden; unhide it to publish its values, or delete it";
     report.addError(header, { code: "hidden_column", column, message });
   }

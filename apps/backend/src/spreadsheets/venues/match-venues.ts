@@ -1,40 +1,82 @@
+import { calculateDistanceKm, normalizeSearchText } from "@decivino/common";
 import type { VenueRecord } from "../../models/records";
-import type { VenueFields } from "./parse-venue-row";
-import type { ListedVenue, VenueList } from "./read-venue-list";
-import { MATCH_RADIUS_METERS, VenueIndex } from "./venue-index";
+import { SIMILAR_VENUE_RADIUS_KM, TOWN_RADIUS_KM } from "../../models/venue-similarity";
+import { groupItems } from "../group-items";
+import { preferVisibleItems } from "../hidden-cells";
+import type { ListedVenue, VenueFields } from "./parse-venue-row";
+import { VenueIndex } from "./venue-index";
 
-export type MatchedVenue = ListedVenue & { stored: VenueRecord | undefined };
+/** A name that more venues share belongs to a chain, in which a namesake is no sign of a duplicate. */
+const MAX_NAMESAKE_COUNT = 50;
 
-/** Pairs each row with its stored venue. A row that conflicts with another is an error and is omitted. */
-export function matchVenues(
-  { venues, layout, report }: VenueList,
-  storedVenues: readonly VenueRecord[],
-): MatchedVenue[] {
+export type MatchedVenue = ListedVenue & {
+  stored: VenueRecord | undefined;
+  /** A nearby venue that no row matches has the same name. */
+  hasNamesake: boolean;
+};
+
+function isNearby(fields: VenueFields, venue: VenueRecord): boolean {
+  const isApproximate = fields.isPositionApproximate || venue.isPositionApproximate;
+  const radiusKm = isApproximate ? TOWN_RADIUS_KM : SIMILAR_VENUE_RADIUS_KM;
+  return calculateDistanceKm(fields, venue) <= radiusKm;
+}
+
+function pairWithStoredVenues(
+  venues: ListedVenue[],
+  storedVenues: VenueRecord[],
+): Omit<MatchedVenue, "hasNamesake">[] {
+  const storedByKey = new Map(storedVenues.map((venue) => [venue.importKey, venue]));
+  const listedKeys = new Set<string | null>(venues.map(({ fields }) => fields.importKey));
   const storedIndex = new VenueIndex<VenueRecord>();
-  for (const venue of storedVenues) storedIndex.addVenue(venue);
+  for (const venue of storedVenues) {
+    if (!listedKeys.has(venue.importKey)) storedIndex.addVenue(venue);
+  }
   const listedIndex = new VenueIndex<VenueFields & { rowNumber: number }>();
-  const rowNumberByStoredId = new Map<string, number>();
+  const rowNumberByIdentity = new Map<string, number>();
 
-  return venues.flatMap(({ row, fields }) => {
+  return venues.flatMap((venue) => {
+    const { row, layout, report, fields, isLocated } = venue;
     const cell = { column: layout.name, value: fields.name };
-    const [stored, otherStored] = storedIndex.findMatches(fields);
-    if (stored && otherStored) {
+    // The key finds a row's venue even after its owner has renamed or moved it.
+    const importedVenue = storedByKey.get(fields.importKey);
+    const [stored, otherStored] = importedVenue
+      ? [importedVenue]
+      : preferVisibleItems(storedIndex.findMatches(fields), ({ status }) => status === "hidden");
+    if (stored && otherStored && stored.status !== "hidden") {
       const message = `row matches the stored venues ${stored.id} and ${otherStored.id}`;
       report.addError(row, { code: "multiple_matches", ...cell, message });
       return [];
     }
 
+    const identity = stored?.id ?? fields.importKey;
     const earlierRowNumber =
-      listedIndex.findMatches(fields)[0]?.rowNumber ??
-      (stored && rowNumberByStoredId.get(stored.id));
+      rowNumberByIdentity.get(identity) ??
+      (isLocated ? listedIndex.findMatches(fields)[0]?.rowNumber : undefined);
     if (earlierRowNumber) {
-      const message = `line ${earlierRowNumber} lists the same venue (same name within ${MATCH_RADIUS_METERS} m)`;
+      const message = `line ${earlierRowNumber} lists the same venue (same name, and the same address or within 100 m)`;
       report.addError(row, { code: "conflicting_rows", ...cell, message });
       return [];
     }
 
-    listedIndex.addVenue({ ...fields, rowNumber: row.row });
-    if (stored) rowNumberByStoredId.set(stored.id, row.row);
-    return { row, fields, stored };
+    if (isLocated) listedIndex.addVenue({ ...fields, rowNumber: row.row });
+    rowNumberByIdentity.set(identity, row.row);
+    return { ...venue, stored };
+  });
+}
+
+/** Pairs each row with its stored venue. A row that conflicts with another is an error and is omitted. */
+export function matchVenues(venues: ListedVenue[], storedVenues: VenueRecord[]): MatchedVenue[] {
+  const pairs = pairWithStoredVenues(venues, storedVenues);
+  const matchedVenues = new Set(pairs.map(({ stored }) => stored));
+  const unmatchedByName = groupItems(
+    storedVenues.filter((venue) => venue.status !== "hidden" && !matchedVenues.has(venue)),
+    ({ name }) => normalizeSearchText(name),
+  );
+  return pairs.map((pair) => {
+    const namesakes = unmatchedByName.get(normalizeSearchText(pair.fields.name)) ?? [];
+    const hasNamesake =
+      namesakes.length <= MAX_NAMESAKE_COUNT &&
+      namesakes.some((venue) => isNearby(pair.fields, venue));
+    return { ...pair, hasNamesake };
   });
 }

@@ -1,67 +1,169 @@
+import { hash } from "node:crypto";
 import {
+  createTextSchema,
+  LIMITS,
   newVenueSchema,
   updateVenueSchema,
   type Coordinates,
-  type OpeningInterval,
 } from "@decivino/validators";
+import type { VenueRecord } from "../../models/records";
 import type { SheetRow } from "../extraction/sheet";
 import { getCell, type ImportReport } from "../import-report";
 import { parseCoordinate } from "../normalization/coordinate";
-import { parseCountry } from "../normalization/country";
+import { findCountry, parseCountry } from "../normalization/country";
 import { parseDayHours } from "../normalization/day-hours";
+import { normalizePhrase } from "../normalization/keywords";
 import { isEmptyMarker, parseText, parseWithSchema } from "../normalization/text";
-import { REQUIRED_VENUE_FIELDS, WEEKDAY_FIELDS, type VenueLayout } from "./layout";
+import { findPostcode, formatAddress, listTownCandidates, type AddressParts } from "./address";
+import { parseFirstEmail, parseFirstPhone } from "./contact-cells";
+import { WEEKDAY_FIELDS, type VenueField, type VenueLayout } from "./layout";
+import { formatPlace, type TownLocator } from "./locate-town";
 
-export type VenueFields = Coordinates & {
-  name: string;
-  address: string;
-  country: string;
-  phone: string | null;
-  website: string | null;
-  description: string;
-  hours: OpeningInterval[];
+/** An empty optional cell gives an empty value. */
+export type VenueFields = Coordinates &
+  Pick<
+    VenueRecord,
+    | "name"
+    | "address"
+    | "country"
+    | "phone"
+    | "website"
+    | "description"
+    | "hours"
+    | "isPositionApproximate"
+  > & { importKey: string };
+
+/** A row, with the report that collects its errors. */
+export type RowContext = { row: SheetRow; layout: VenueLayout; report: ImportReport };
+
+export type ListedVenue = RowContext & {
+  fields: VenueFields;
+  email: string | null;
+  /** False when the row gives only a town, so that its name can stand for several branches. */
+  isLocated: boolean;
+  approximatePlace: string | null;
 };
 
-/** An empty optional cell gives an empty value. Returns `undefined` when a required value is invalid. */
-export function parseVenueRow(
-  row: SheetRow,
-  layout: VenueLayout,
-  report: ImportReport,
-): VenueFields | undefined {
-  function parseOptionalCell<Value>(
-    field: keyof VenueLayout,
-    parseValue: (text: string) => Value,
-  ): Value | null {
-    return isEmptyMarker(getCell(row, layout[field]))
-      ? null
-      : (report.parseCell(row, layout[field], parseValue) ?? null);
-  }
+type RowPosition = Coordinates & { country: string; approximatePlace: string | null };
 
-  for (const field of REQUIRED_VENUE_FIELDS.filter((field) => !getCell(row, layout[field]))) {
-    report.addError(row, {
-      code: "missing_value",
-      column: layout[field],
-      message: `${field} is required`,
-    });
-  }
-  const { shape } = newVenueSchema;
-  const name = report.parseCell(row, layout.name, (text) => parseText(text, shape.name));
-  const address = report.parseCell(row, layout.address, (text) => parseText(text, shape.address));
-  const lat = report.parseCell(row, layout.lat, (text) => parseCoordinate(text, "lat"));
-  const lng = report.parseCell(row, layout.lng, (text) => parseCoordinate(text, "lng"));
-  const country = report.parseCell(row, layout.country, parseCountry);
-  const optionalFields = {
-    phone: parseOptionalCell("phone", (text) => parseWithSchema(text, shape.phone.unwrap())),
-    website: parseOptionalCell("website", (text) => parseWithSchema(text, shape.website.unwrap())),
-    description:
-      parseOptionalCell("description", (text) =>
-        parseText(text, updateVenueSchema.shape.description.unwrap()),
-      ) ?? "",
-    hours: WEEKDAY_FIELDS.flatMap(
-      (field, weekday) =>
-        report.parseCell(row, layout[field], (text) => parseDayHours(text, weekday)) ?? [],
-    ),
+const { shape } = newVenueSchema;
+const addressPartSchema = createTextSchema(LIMITS.addressLength);
+
+function isFilled({ row, layout }: RowContext, field: VenueField): boolean {
+  return !isEmptyMarker(getCell(row, layout[field]));
+}
+
+function parseField<Value>(
+  context: RowContext,
+  field: VenueField,
+  parseValue: (text: string) => Value,
+): Value | undefined {
+  const { row, layout, report } = context;
+  return isFilled(context, field) ? report.parseCell(row, layout[field], parseValue) : undefined;
+}
+
+/** Returns the first of `fields` that has a value, or records an error. */
+function requireField(context: RowContext, ...fields: VenueField[]): VenueField | undefined {
+  const { row, layout, report } = context;
+  const filledField = fields.find((field) => isFilled(context, field));
+  if (filledField) return filledField;
+  const missingField = fields.find((field) => layout[field]);
+  const column = missingField && layout[missingField];
+  report.addError(row, { code: "missing_value", column, message: `${missingField} is required` });
+  return undefined;
+}
+
+function parseAddressParts(context: RowContext): AddressParts & { region: string } {
+  const parsePart = (field: VenueField): string =>
+    parseField(context, field, (text) =>
+      parseText(text.replace(/,? ?\n/g, ", "), addressPartSchema),
+    ) ?? "";
+  return {
+    address: parsePart("address"),
+    street: parsePart("street"),
+    houseNumber: parsePart("houseNumber"),
+    addressDetail: parsePart("addressDetail"),
+    postcode: parsePart("postcode"),
+    town: parsePart("town"),
+    region: parsePart("region"),
   };
-  if (!name || !address || lat === undefined || lng === undefined || !country) return undefined;
-  return { name, address, lat, lng, country, ...optionalFields };
+}
+
+/** The town supplies the position and the country that the row does not give. */
+function parsePosition(
+  context: RowContext,
+  parts: ReturnType<typeof parseAddressParts>,
+  locateTown: TownLocator,
+): RowPosition | undefined {
+  const townField = requireField(context, "town", "address", "street");
+  const country = parseField(context, "country", parseCountry);
+  const [lat, lng] = (["lat", "lng"] as const).map((axis) => {
+    if (isFilled(context, axis === "lat" ? "lng" : "lat")) requireField(context, axis);
+    return parseField(context, axis, (text) => parseCoordinate(text, axis));
+  });
+  const pin = lat !== undefined && lng !== undefined ? { lat, lng, approximatePlace: null } : null;
+  if (pin && country) return { ...pin, country };
+  if (!townField || context.report.errors.length > 0) return undefined;
+
+  const place = parseField(context, townField, () => {
+    const address = formatAddress(parts);
+    const [addressTown = ""] = listTownCandidates(address).filter((text) => !findCountry(text));
+    return locateTown({
+      town: parts.town || addressTown,
+      postcode: parts.postcode || findPostcode(address),
+      region: parts.region,
+      country: country ?? findCountry(address.slice(address.lastIndexOf(",") + 1).trim()) ?? "",
+    });
+  });
+  if (!place) return undefined;
+  const townPosition = { lat: place.lat, lng: place.lng, approximatePlace: formatPlace(place) };
+  return { ...(pin ?? townPosition), country: place.country };
+}
+
+/** Returns `undefined` when the row has an error. */
+export function parseVenueRow(
+  context: RowContext,
+  locateTown: TownLocator,
+): ListedVenue | undefined {
+  const { row, layout, report } = context;
+  const addressParts = parseAddressParts(context);
+  const position = parsePosition(context, addressParts, locateTown);
+  const address = formatAddress(addressParts);
+  if (!addressPartSchema.safeParse(address).success) {
+    const message = `address must have at most ${LIMITS.addressLength} characters`;
+    report.addError(row, { code: "text_too_long", value: address, message });
+  }
+  requireField(context, "name");
+  const name = parseField(context, "name", (text) => parseText(text, shape.name));
+  const email = parseField(context, "email", parseFirstEmail) ?? null;
+  const phone =
+    position && parseField(context, "phone", (text) => parseFirstPhone(text, position.country));
+  const website = parseField(context, "website", (text) => parseWithSchema(text, shape.website));
+  const description = parseField(context, "description", (text) =>
+    parseText(text, updateVenueSchema.shape.description.unwrap()),
+  );
+  const hours = WEEKDAY_FIELDS.flatMap(
+    (field, weekday) =>
+      report.parseCell(row, layout[field], (text) => parseDayHours(text, weekday)) ?? [],
+  );
+  if (!name || !position || report.errors.length > 0) return undefined;
+
+  const { lat, lng, country, approximatePlace } = position;
+  const isPositionApproximate = approximatePlace !== null;
+  const isLocated = !isPositionApproximate || listTownCandidates(address).length > 1;
+  const identity = [name, address, isPositionApproximate || [lat, lng], isLocated || email];
+  const fields: VenueFields = {
+    name,
+    address,
+    lat,
+    lng,
+    country,
+    isPositionApproximate,
+    phone: phone ?? null,
+    website: website ?? null,
+    description: description ?? "",
+    hours,
+    importKey: hash("sha256", normalizePhrase(identity.join(" ")), "base64url"),
+  };
+  return { ...context, fields, email, isLocated, approximatePlace };
 }

@@ -1,72 +1,108 @@
 import { isDeepStrictEqual } from "node:util";
-import { InvalidFieldError } from "../../errors";
+import type { ImportedRow, VenueImportOptions } from "@decivino/validators";
+import { hashInvitedAddress, type InvitedAddress } from "../../models/invitation.model";
 import type { VenueRecord } from "../../models/records";
-import { getCell } from "../import-report";
-import { buildVenueRecord } from "./build-venue-record";
-import { matchVenues, type MatchedVenue } from "./match-venues";
-import type { VenueList } from "./read-venue-list";
+import { getDecidedStatus } from "../../models/venue-status.model";
+import { buildVenueRecord, hasIncompleteHours } from "./build-venue-record";
+import type { MatchedVenue } from "./match-venues";
 
-export type VenueImportPlan = {
-  created: VenueRecord[];
-  updated: VenueRecord[];
-  unchangedCount: number;
-  skipped: {
-    row: number;
-    name: string;
-    reason: "is hidden" | "is hidden in the file" | "has an operator";
-  }[];
+/** What refers to the stored venues. */
+export type VenueUsage = {
+  operatedVenueIds: ReadonlySet<string>;
+  /** Those with a pending claim. */
+  claimedVenueIds: ReadonlySet<string>;
+  /** Those that a claim of any status created. */
+  proposedVenueIds: ReadonlySet<string>;
+  invitedAddressHashes: ReadonlySet<string>;
 };
 
-type PlanOptions = { operatedVenueIds: ReadonlySet<string>; approve: boolean; now: Date };
+export type RowPlan = {
+  result: ImportedRow;
+  /** The record to save, with the decision that it then has. */
+  write?: { venue: VenueRecord; status: "pending" | "approved" };
+  invitation?: InvitedAddress;
+};
 
-function buildRecordOrReport(
-  { row, fields, stored }: MatchedVenue,
-  { layout, report }: VenueList,
-  now: Date,
-): VenueRecord | undefined {
-  try {
-    return buildVenueRecord(fields, stored, now);
-  } catch (error) {
-    if (!(error instanceof InvalidFieldError)) throw error;
-    const column = Object.entries(layout).find(([field]) => field in error.fields)?.[1];
-    report.addError(row, {
-      code: "invalid_value",
-      column,
-      value: getCell(row, column),
-      message: error.message,
-    });
-    return undefined;
-  }
+/** True for a venue whose values a claimant entered and no administrator has accepted. */
+export function isUncheckedProposal(venue: VenueRecord, usage: VenueUsage): boolean {
+  return usage.proposedVenueIds.has(venue.id) && !venue.isEquipmentApproved && !venue.importKey;
 }
 
-/** Adds its errors to the list's report; the plan is valid only when that report has none. */
-export function planVenueImport(
-  list: VenueList,
-  storedVenues: readonly VenueRecord[],
-  { operatedVenueIds, approve, now }: PlanOptions,
-): VenueImportPlan {
-  const plan: VenueImportPlan = { created: [], updated: [], unchangedCount: 0, skipped: [] };
-  for (const row of list.hiddenRows) {
-    const name = getCell(row, list.layout.name);
-    plan.skipped.push({ row: row.row, name, reason: "is hidden in the file" });
+export function createRowResult(
+  row: Pick<ImportedRow, "row" | "name" | "address">,
+  outcome: ImportedRow["outcome"],
+  notes: ImportedRow["notes"],
+): ImportedRow {
+  return { ...row, outcome, notes, approximatePlace: null, invitedEmail: null };
+}
+
+/** Returns the plan for a venue whose values the file must not change, if `stored` is one. */
+function planProtectedVenue(
+  rowNumber: number,
+  stored: VenueRecord,
+  usage: VenueUsage,
+  approve: boolean,
+): RowPlan | undefined {
+  const row = { row: rowNumber, name: stored.name, address: stored.address };
+  const isUndecided = getDecidedStatus(stored) === "pending";
+  if (stored.status === "hidden")
+    return { result: createRowResult(row, "skipped", ["hidden_venue"]) };
+  if (isUndecided && usage.claimedVenueIds.has(stored.id)) {
+    return { result: createRowResult(row, "skipped", ["has_pending_claim"]) };
   }
+  if (!usage.operatedVenueIds.has(stored.id)) return undefined;
+  const write =
+    approve && isUndecided ? ({ venue: stored, status: "approved" } as const) : undefined;
+  return { result: createRowResult(row, write ? "updated" : "skipped", ["has_operator"]), write };
+}
 
-  for (const venue of matchVenues(list, storedVenues)) {
-    const { row, stored } = venue;
-    if (stored && (stored.status === "hidden" || operatedVenueIds.has(stored.id))) {
-      const reason = stored.status === "hidden" ? "is hidden" : "has an operator";
-      plan.skipped.push({ row: row.row, name: stored.name, reason });
-      continue;
-    }
+/** Returns `undefined` after adding an error to the row's report. */
+export function planVenueRow(
+  matchedVenue: MatchedVenue,
+  usage: VenueUsage,
+  { approve, invite }: VenueImportOptions,
+  now: Date,
+): RowPlan | undefined {
+  const { row, fields, email, stored, hasNamesake, approximatePlace } = matchedVenue;
+  const protectedPlan = stored && planProtectedVenue(row.row, stored, usage, approve);
+  if (protectedPlan) return protectedPlan;
 
-    const record = buildRecordOrReport(venue, list, now);
-    if (!record) continue;
-    if (approve) record.status = "approved";
+  const isUnchecked = stored && isUncheckedProposal(stored, usage);
+  const baseVenue = isUnchecked ? { ...stored, phone: null, website: null } : stored;
+  const venue = buildVenueRecord(matchedVenue, baseVenue, now);
+  if (!venue) return undefined;
 
-    if (!stored) plan.created.push(record);
-    else if (isDeepStrictEqual({ ...record, updatedAt: stored.updatedAt }, stored))
-      plan.unchangedCount += 1;
-    else plan.updated.push(record);
-  }
-  return plan;
+  const wasApproved = stored !== undefined && getDecidedStatus(stored) === "approved";
+  const isUnchanged =
+    stored !== undefined &&
+    (wasApproved || !approve) &&
+    isDeepStrictEqual(
+      { ...venue, updatedAt: stored.updatedAt, importKey: stored.importKey },
+      stored,
+    );
+  const address = invite && email ? { venueId: venue.id, email } : undefined;
+  const invitation =
+    address && !usage.invitedAddressHashes.has(hashInvitedAddress(address)) ? address : undefined;
+
+  const notes: ImportedRow["notes"] = [];
+  if (hasIncompleteHours(fields, stored)) notes.push("incomplete_hours");
+  if (invite && !email) notes.push("missing_email");
+  if (!stored && hasNamesake) notes.push("possible_duplicate");
+  const storedOutcome = isUnchanged ? "unchanged" : "updated";
+  return {
+    result: {
+      row: row.row,
+      name: venue.name,
+      address: venue.address,
+      outcome: stored ? storedOutcome : "created",
+      notes,
+      approximatePlace: venue.isPositionApproximate ? approximatePlace : null,
+      invitedEmail: invitation?.email ?? null,
+    },
+    write:
+      isUnchanged && stored.importKey === venue.importKey
+        ? undefined
+        : { venue, status: approve || wasApproved ? "approved" : "pending" },
+    invitation,
+  };
 }

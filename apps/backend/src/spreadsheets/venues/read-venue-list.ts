@@ -1,29 +1,27 @@
 import { runDecoder } from "../../decoder/run-decoder";
+import type { Gazetteer } from "../../gazetteer/gazetteer";
 import { fillMergedCells, HEADER_SEARCH_ROW_COUNT, type SheetRow } from "../extraction/sheet";
 import { preferVisibleItems, rejectFilteredRows } from "../hidden-cells";
 import { ImportReport } from "../import-report";
-import { createVenueLayout, findVenueField, type VenueLayout } from "./layout";
-import { parseVenueRow, type VenueFields } from "./parse-venue-row";
+import { createVenueLayout, isColumnTitle } from "./layout";
+import { createTownLocator } from "./locate-town";
+import { mapInBatches } from "./map-in-batches";
+import { parseVenueRow, type ListedVenue, type RowContext } from "./parse-venue-row";
 
-const MIN_HEADER_TITLE_COUNT = 3;
+const MIN_HEADER_TITLE_COUNT = 2;
 
-export type ListedVenue = { row: SheetRow; fields: VenueFields };
 export type VenueList = {
+  /** Its errors concern the whole file, of which no row is then read. */
+  fileReport: ImportReport;
+  rows: RowContext[];
+  /** The visible rows without an error. */
   venues: ListedVenue[];
-  hiddenRows: SheetRow[];
-  layout: VenueLayout;
-  report: ImportReport;
 };
 
 type VenueTable = { header: SheetRow; rows: SheetRow[] };
 
-function isColumnTitle(text: string): boolean {
-  return findVenueField(text) !== undefined;
-}
-
 async function readVenueTables(bytes: Uint8Array): Promise<VenueTable[]> {
-  const sheets = await runDecoder("readSpreadsheet", bytes);
-  const tables = sheets.flatMap(({ rows }) => {
+  const tables = (await runDecoder("readSpreadsheet", bytes)).flatMap(({ rows }) => {
     const titleCounts = rows
       .slice(0, HEADER_SEARCH_ROW_COUNT)
       .map(({ cells }) => cells.filter(isColumnTitle).length);
@@ -39,7 +37,7 @@ function selectVenueTable(
   report: ImportReport,
 ): VenueTable | undefined {
   if (!table) {
-    const message = "no row has the column titles name, address, lat, lng and country";
+    const message = "no row has column titles such as name, street, town and email";
     report.addError({ sheet: null, row: 1 }, { code: "header_not_found", message });
   } else if (otherTable) {
     report.addError(otherTable.header, {
@@ -52,19 +50,23 @@ function selectVenueTable(
   return table;
 }
 
-export async function readVenueList(bytes: Uint8Array): Promise<VenueList> {
-  const report = new ImportReport();
-  const table = selectVenueTable(await readVenueTables(bytes), report);
-  const layout = table ? createVenueLayout(table.header, report) : {};
-  if (!table || report.errors.length > 0) return { venues: [], hiddenRows: [], layout, report };
+export async function readVenueList(bytes: Uint8Array, gazetteer: Gazetteer): Promise<VenueList> {
+  const fileReport = new ImportReport();
+  const table = selectVenueTable(await readVenueTables(bytes), fileReport);
+  if (!table) return { fileReport, rows: [], venues: [] };
+  const { header } = table;
+  const layout = createVenueLayout(header, table.rows, fileReport);
+  rejectFilteredRows(table.rows, fileReport);
+  if (fileReport.errors.length > 0) return { fileReport, rows: [], venues: [] };
 
-  const { header, rows } = table;
-  rejectFilteredRows(rows, report);
-  const venues = rows.flatMap((row) => {
-    const isRepeatedHeader = row.cells.every((cell, index) => cell === header.cells[index]);
-    if (row.hiddenBy || isRepeatedHeader || !report.validateRowShape(row, header)) return [];
-    const fields = parseVenueRow(fillMergedCells(row), layout, report);
-    return fields ? { row, fields } : [];
-  });
-  return { venues, hiddenRows: rows.filter(({ hiddenBy }) => hiddenBy), layout, report };
+  const rows = table.rows
+    .filter((row) => row.cells.some((cell, index) => cell !== header.cells[index]))
+    .map((row) => ({ row: fillMergedCells(row), layout, report: new ImportReport() }));
+  const locateTown = createTownLocator(gazetteer);
+  const venues = await mapInBatches(rows, (batch) =>
+    batch
+      .filter(({ row, report }) => !row.hiddenBy && report.validateRowShape(row, header))
+      .flatMap((context) => parseVenueRow(context, locateTown) ?? []),
+  );
+  return { fileReport, rows, venues: venues.flat() };
 }

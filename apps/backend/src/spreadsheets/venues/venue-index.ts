@@ -1,30 +1,55 @@
 import { calculateDistanceKm, normalizeSearchText } from "@decivino/common";
-import type { Coordinates } from "@decivino/validators";
+import {
+  listStreetKeys,
+  SAME_VENUE_RADIUS_KM,
+  TOWN_RADIUS_KM,
+  type VenueLocation,
+} from "../../models/venue-similarity";
 
-export const MATCH_RADIUS_METERS = 100;
 /** 111 m of latitude, so that each match is in the same band or an adjacent one. */
 const BAND_DEGREES = 0.001;
 
-type NamedPosition = Coordinates & { name: string };
+type IndexedVenue = Omit<VenueLocation, "id" | "status">;
 
-function createBandKey({ name, lat }: NamedPosition, bandOffset: number): string {
-  return `${Math.floor(lat / BAND_DEGREES) + bandOffset} ${normalizeSearchText(name)}`;
+function createBandKey({ lat }: IndexedVenue, bandOffset: number): string {
+  return String(Math.floor(lat / BAND_DEGREES) + bandOffset);
 }
 
-/** Finds the venues of the same name within `MATCH_RADIUS_METERS` without scanning a whole chain. */
-export class VenueIndex<Venue extends NamedPosition> {
-  private readonly venuesByBand = new Map<string, Venue[]>();
+function listAddressKeys({ address }: IndexedVenue, isPositionApproximate: boolean): string[] {
+  return listStreetKeys(address).map((streetKey) => `${isPositionApproximate} ${streetKey}`);
+}
+
+/**
+ * Finds the same venue without scanning a whole chain. It has the same name and is within 100 m or,
+ * when either position is approximate, in the same house of the same town.
+ */
+export class VenueIndex<Venue extends IndexedVenue> {
+  private readonly venuesByKey = new Map<string, Venue[]>();
 
   addVenue(venue: Venue): void {
-    const key = createBandKey(venue, 0);
-    const band = this.venuesByBand.get(key) ?? [];
-    band.push(venue);
-    this.venuesByBand.set(key, band);
+    const name = normalizeSearchText(venue.name);
+    const addressKeys = listAddressKeys(venue, venue.isPositionApproximate);
+    for (const key of [createBandKey(venue, 0), ...addressKeys]) {
+      const venues = this.venuesByKey.get(`${name}\n${key}`) ?? [];
+      venues.push(venue);
+      this.venuesByKey.set(`${name}\n${key}`, venues);
+    }
   }
 
-  findMatches(position: NamedPosition): Venue[] {
-    return [-1, 0, 1]
-      .flatMap((bandOffset) => this.venuesByBand.get(createBandKey(position, bandOffset)) ?? [])
-      .filter((venue) => calculateDistanceKm(venue, position) * 1000 <= MATCH_RADIUS_METERS);
+  findMatches(query: IndexedVenue): Venue[] {
+    const name = normalizeSearchText(query.name);
+    const findWithinRadius = (keys: string[], radiusKm: number): Venue[] =>
+      keys
+        .flatMap((key) => this.venuesByKey.get(`${name}\n${key}`) ?? [])
+        .filter((venue) => calculateDistanceKm(venue, query) <= radiusKm);
+
+    const bandKeys = [-1, 0, 1].map((bandOffset) => createBandKey(query, bandOffset));
+    const exactVenues = query.isPositionApproximate
+      ? findWithinRadius(listAddressKeys(query, false), TOWN_RADIUS_KM)
+      : findWithinRadius(bandKeys, SAME_VENUE_RADIUS_KM).filter(
+          (venue) => !venue.isPositionApproximate,
+        );
+    const approximateVenues = findWithinRadius(listAddressKeys(query, true), TOWN_RADIUS_KM);
+    return [...new Set([...exactVenues, ...approximateVenues])];
   }
 }

@@ -43,7 +43,11 @@ export function buildVenueScores(stars: number) {
 
 export function buildVenueRecord(overrides: Partial<VenueRecord> = {}) {
   return {
-    ...createVenueRecord({ ...VENUE_FIELDS, ...overrides }, "approved", new Date()),
+    ...createVenueRecord(
+      { ...VENUE_FIELDS, ...overrides },
+      overrides.status ?? "approved",
+      new Date(),
+    ),
     ...overrides,
   };
 }

@@ -74,11 +74,12 @@ export function createTestBackend(
     return { ...createClient({ Authorization: `Bearer ${token}` }), userId: user.id, email, token };
   }
 
-  async function createOperator(venueId: string, changes?: Partial<UserRecord>) {
+  async function createOperator(venueId: string, changes?: Partial<UserRecord>, role?: "staff") {
     const member = await createMember(changes);
     await dataStore.operators.addLink({
       userId: member.userId,
       venueId,
+      role,
       createdAt: clock.now().toISOString(),
     });
     return member;

@@ -1,5 +1,6 @@
 import { ADMIN_FLOWS } from "./admin";
 import { DISCOVERY_FLOWS } from "./discovery";
+import { LAUNCH_FLOWS } from "./launch";
 import { MEMBER_FLOWS } from "./member";
 import { OPERATOR_FLOWS } from "./operator";
 import { PUBLIC_PAGE_FLOWS } from "./public-pages";
@@ -12,6 +13,7 @@ export const FLOWS_BY_AREA = {
   member: MEMBER_FLOWS,
   operator: OPERATOR_FLOWS,
   admin: ADMIN_FLOWS,
+  launch: LAUNCH_FLOWS,
   pages: PUBLIC_PAGE_FLOWS,
   states: REQUEST_STATE_FLOWS,
 };

@@ -9,17 +9,23 @@ import { SPACING } from "@/lib/theme";
 
 type QueueCardHeaderProps = {
   title: string;
+  titleVariant?: "titleMedium" | "titleSmall";
   details: (string | null)[];
   actions: (MenuAction | false)[];
 };
 
-export function QueueCardHeader({ title, details, actions }: QueueCardHeaderProps): ReactElement {
+export function QueueCardHeader({
+  title,
+  titleVariant = "titleMedium",
+  details,
+  actions,
+}: QueueCardHeaderProps): ReactElement {
   const { t } = useTranslation();
 
   return (
     <View style={styles.header}>
       <View style={styles.texts}>
-        <Text role="heading" variant="titleMedium">
+        <Text role="heading" variant={titleVariant}>
           {title}
         </Text>
         {details.filter(Boolean).map((detail, index) => (
@@ -28,13 +34,15 @@ export function QueueCardHeader({ title, details, actions }: QueueCardHeaderProp
           </SecondaryText>
         ))}
       </View>
-      <View style={styles.menu}>
-        <ActionMenu
-          label={t("admin.moreActions", { name: title })}
-          title={title}
-          actions={actions}
-        />
-      </View>
+      {actions.some(Boolean) && (
+        <View style={styles.menu}>
+          <ActionMenu
+            label={t("admin.moreActions", { name: title })}
+            title={title}
+            actions={actions}
+          />
+        </View>
+      )}
     </View>
   );
 }

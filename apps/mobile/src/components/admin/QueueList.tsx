@@ -7,7 +7,7 @@ import { usePullToRefresh } from "@/hooks/use-pull-to-refresh";
 
 type QueueListProps<Item extends { id: string }> = Pick<
   ComponentProps<typeof PagedList<Item>>,
-  "query" | "emptyMessage"
+  "query" | "emptyMessage" | "ListHeaderComponent" | "ListHeaderComponentStyle"
 > & {
   renderCard: (item: Item) => ReactElement;
 };
@@ -16,6 +16,7 @@ export function QueueList<Item extends { id: string }>({
   query,
   emptyMessage,
   renderCard,
+  ...headerProps
 }: QueueListProps<Item>): ReactElement {
   const pullToRefreshProps = usePullToRefresh(useQueueRefresh());
   // Deciding every loaded item empties the list before the next items arrive.
@@ -24,6 +25,7 @@ export function QueueList<Item extends { id: string }>({
   return (
     <PagedList
       {...pullToRefreshProps}
+      {...headerProps}
       query={query}
       renderItem={({ item }) => <View role="article">{renderCard(item)}</View>}
       emptyMessage={isIncomplete ? <LoadingSkeleton rowCount={3} isPadded={false} /> : emptyMessage}

@@ -1,4 +1,4 @@
-import { claimMessageSchema } from "@decivino/validators";
+import { claimMessageSchema, type Claim } from "@decivino/validators";
 import { revalidateLogic } from "@tanstack/react-form";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -7,7 +7,7 @@ import { useAppForm } from "@/components/kit/form/use-app-form";
 import { ScrollContent } from "@/components/kit/layout/ScrollContent";
 import { Notice } from "@/components/kit/status/Notice";
 import { StatusMessage } from "@/components/kit/status/StatusMessage";
-import { useCreateClaimMutation, useOwnClaimsQuery } from "@/hooks/claims/use-claims";
+import { useOwnClaimsQuery, useSaveClaimMutation } from "@/hooks/claims/use-claims";
 import { useIsVenueOperator } from "@/stores/session-store";
 import { ClaimMessageField } from "./ClaimMessageField";
 import { OpenConsoleButton } from "./OpenConsoleButton";
@@ -15,21 +15,25 @@ import { OwnClaimCard } from "./OwnClaimCard";
 
 const formSchema = z.object({ message: claimMessageSchema });
 
-type ExistingVenueClaimFormProps = { venueId: string; initialMessage?: string };
+type ExistingVenueClaimFormProps = {
+  venueId: string;
+  /** The pending or rejected claim to correct; it prefills the form. */
+  earlierClaim?: Claim;
+};
 
 /** Renders the user's pending claim or a link to the console instead, because the backend would refuse a second claim. */
 export function ExistingVenueClaimForm({
   venueId,
-  initialMessage = "",
+  earlierClaim,
 }: ExistingVenueClaimFormProps): ReactElement {
   const { t } = useTranslation();
   const isOperator = useIsVenueOperator(venueId);
   const pendingClaim = useOwnClaimsQuery().data?.find(
     (claim) => claim.venueId === venueId && claim.status === "pending",
   );
-  const mutation = useCreateClaimMutation();
+  const mutation = useSaveClaimMutation(earlierClaim);
   const form = useAppForm({
-    defaultValues: { message: initialMessage },
+    defaultValues: { message: earlierClaim?.message ?? "" },
     validationLogic: revalidateLogic(),
     validators: { onDynamic: formSchema },
     onSubmit: ({ value }) => mutation.mutate({ ...formSchema.parse(value), venueId }),
@@ -41,7 +45,7 @@ export function ExistingVenueClaimForm({
         <OpenConsoleButton venueId={venueId} />
       </StatusMessage>
     );
-  if (pendingClaim && mutation.isIdle)
+  if (pendingClaim && pendingClaim.id !== earlierClaim?.id && mutation.isIdle)
     return (
       <ScrollContent>
         <OwnClaimCard claim={pendingClaim} />

@@ -13,6 +13,7 @@ import { formatTimestampDate } from "@/lib/time/device-time";
 import { useLanguage } from "@/stores/preferences-store";
 import { useIsVenueOperator } from "@/stores/session-store";
 import { OpenConsoleButton } from "./OpenConsoleButton";
+import { PendingClaimActions } from "./PendingClaimActions";
 
 const TAG_PROPS_BY_STATUS: Record<Claim["status"], Omit<ComponentProps<typeof Tag>, "label">> = {
   pending: { tone: "warning", icon: "clock-outline" },
@@ -25,7 +26,7 @@ type OwnClaimCardProps = { claim: Claim; canResubmit?: boolean };
 export function OwnClaimCard({ claim, canResubmit }: OwnClaimCardProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
-  const { id, venueId, venueName, status, reason, createdAt } = claim;
+  const { id, venueId, venueName, venueAddress, status, reason, createdAt } = claim;
   const isOperator = useIsVenueOperator(venueId);
 
   return (
@@ -35,11 +36,12 @@ export function OwnClaimCard({ claim, canResubmit }: OwnClaimCardProps): ReactEl
         <Text role="heading" variant="titleMedium">
           {venueName}
         </Text>
+        <SecondaryText variant="bodySmall">{venueAddress}</SecondaryText>
         <SecondaryText variant="bodySmall">
           {t("claim.sentOn", { date: formatTimestampDate(createdAt, language) })}
         </SecondaryText>
       </View>
-      {status === "pending" && <SecondaryText>{t("claim.pendingHint")}</SecondaryText>}
+      {status === "pending" && <PendingClaimActions claim={claim} />}
       {reason !== null && <Notice message={t("claim.reason", { reason })} />}
       {canResubmit && (
         <ActionButton

@@ -11,17 +11,11 @@ import { useOwnClaimsQuery } from "@/hooks/claims/use-claims";
 import { usePullToRefresh } from "@/hooks/use-pull-to-refresh";
 import { OwnClaimCard } from "./OwnClaimCard";
 
-/** A later claim with the same `venueId` or `venueName` supersedes a rejected one. */
-function canResubmitClaim(
-  { status, venueId, venueName, createdAt }: Claim,
-  claims: Claim[],
-): boolean {
+/** A later claim on the same venue supersedes a rejected one. */
+function canResubmitClaim({ status, venueId, createdAt }: Claim, claims: Claim[]): boolean {
   return (
     status === "rejected" &&
-    !claims.some(
-      (claim) =>
-        (claim.venueId === venueId || claim.venueName === venueName) && claim.createdAt > createdAt,
-    )
+    !claims.some((claim) => claim.venueId === venueId && claim.createdAt > createdAt)
   );
 }
 

@@ -3,7 +3,8 @@ import { useLocalSearchParams } from "expo-router";
 import type { ReactElement, ReactNode } from "react";
 import { Screen } from "@/components/kit/layout/Screen";
 import { QueryBoundary } from "@/components/kit/status/QueryBoundary";
-import { useOperatorVenueQuery } from "@/hooks/operator/use-operator-venue";
+import { useOperatedVenuesQuery, useOperatorVenueQuery } from "@/hooks/operator/use-operator-venue";
+import { formatBranchLabel } from "@/lib/operator/branch-label";
 
 type OperatorScreenProps = {
   title: string;
@@ -15,9 +16,13 @@ type OperatorScreenProps = {
 export function OperatorScreen({ title, children }: OperatorScreenProps): ReactElement {
   const { venueId } = useLocalSearchParams<{ venueId: string }>();
   const venueQuery = useOperatorVenueQuery(venueId);
+  const { data: operatedVenues = [] } = useOperatedVenuesQuery();
 
   return (
-    <Screen title={title} subtitle={venueQuery.data?.name}>
+    <Screen
+      title={title}
+      subtitle={venueQuery.data && formatBranchLabel(venueQuery.data, operatedVenues)}
+    >
       {typeof children === "function" ? (
         <QueryBoundary query={venueQuery}>{children}</QueryBoundary>
       ) : (

@@ -1,3 +1,4 @@
+import { translateReason } from "@decivino/locales";
 import type { RatingDetail } from "@decivino/validators";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
@@ -14,17 +15,21 @@ import { useColors } from "@/hooks/use-colors";
 import { formatRatingTarget } from "@/lib/own-ratings";
 import { SPACING } from "@/lib/theme";
 import { useIsOffline } from "@/stores/connectivity-store";
+import { useLanguage } from "@/stores/preferences-store";
 
 type OwnRatingListItemProps = { rating: RatingDetail; onEdit: (rating: RatingDetail) => void };
 
 export function OwnRatingListItem({ rating, onEdit }: OwnRatingListItemProps): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
+  const language = useLanguage();
   const isOffline = useIsOffline();
   const { requestDeletion, isPending } = useRatingDeletion(rating);
   const name = formatRatingTarget(rating, t);
   const hiddenMessage = rating.hiddenReason
-    ? t("profile.ratings.hiddenWithReason", { reason: rating.hiddenReason })
+    ? t("profile.ratings.hiddenWithReason", {
+        reason: translateReason(rating.hiddenReason, language),
+      })
     : t("profile.ratings.hidden");
 
   const openButton = (

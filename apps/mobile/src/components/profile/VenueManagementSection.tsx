@@ -1,16 +1,31 @@
-import type { User } from "@decivino/validators";
+import type { TaskCounts, User } from "@decivino/validators";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { MenuRow } from "@/components/kit/controls/MenuRow";
 import { Section } from "@/components/kit/layout/Section";
 import { RowGroup } from "@/components/kit/primitives/RowGroup";
+import { Tag } from "@/components/kit/status/Tag";
+import { useTaskCounts } from "@/hooks/teams/use-task-counts";
 import { runMemberAction } from "@/runtime/member-action";
 
 type VenueManagementSectionProps = { user: User | null };
 
 export function VenueManagementSection({ user }: VenueManagementSectionProps): ReactElement {
   const { t } = useTranslation();
+  const counts = useTaskCounts();
+
+  function describeCount(name: keyof TaskCounts): {
+    description?: string;
+    trailing?: ReactElement;
+  } {
+    const count = counts?.[name];
+    if (!count) return {};
+    return {
+      description: t(`team.counts.${name}`),
+      trailing: <Tag tone="warning" label={String(count)} />,
+    };
+  }
 
   return (
     <Section title={t("profile.sections.venues")}>
@@ -19,6 +34,7 @@ export function VenueManagementSection({ user }: VenueManagementSectionProps): R
           <MenuRow
             icon="storefront-outline"
             title={t("profile.operatorConsole")}
+            {...describeCount("guestReportCount")}
             onPress={() => router.push("/operator")}
           />
         )}
@@ -26,6 +42,7 @@ export function VenueManagementSection({ user }: VenueManagementSectionProps): R
           <MenuRow
             icon="shield-check-outline"
             title={t("profile.adminQueue")}
+            {...describeCount("adminQueueCount")}
             onPress={() => router.push("/admin")}
           />
         )}
@@ -38,6 +55,7 @@ export function VenueManagementSection({ user }: VenueManagementSectionProps): R
           <MenuRow
             icon="clipboard-text-clock-outline"
             title={t("profile.claims")}
+            {...describeCount("pendingClaimCount")}
             onPress={() => router.push("/claims")}
           />
         )}

@@ -6,6 +6,7 @@ import { SwitchRow } from "@/components/kit/controls/SwitchRow";
 import { ScrollContent } from "@/components/kit/layout/ScrollContent";
 import { RowGroup } from "@/components/kit/primitives/RowGroup";
 import { SecondaryText } from "@/components/kit/primitives/SecondaryText";
+import { MailSettings } from "@/components/team/MailSettings";
 import { useUpdateUserMutation } from "@/hooks/account/use-account";
 import { useIsOffline } from "@/stores/connectivity-store";
 import { useCurrentUser } from "@/stores/session-store";
@@ -35,6 +36,7 @@ export function NotificationSettings(): ReactElement {
       </RowGroup>
       <SecondaryText variant="bodySmall">{t("notifications.scope")}</SecondaryText>
       {isEnabled && <PushPermissionNotice />}
+      <MailSettings />
     </ScrollContent>
   );
 }

@@ -4,7 +4,11 @@ import { useTranslation } from "react-i18next";
 import { TextField } from "@/components/kit/form/TextField";
 import { useBoundField } from "@/hooks/use-bound-field";
 import { createMapRegion } from "@/lib/map-region";
-import { formatCoordinates, parseCoordinates } from "@/lib/venue-form/coordinates-text";
+import {
+  containsLink,
+  formatCoordinates,
+  parseCoordinates,
+} from "@/lib/venue-form/coordinates-text";
 import { CurrentPositionButton } from "./CurrentPositionButton";
 import { PinMap } from "./PinMap";
 
@@ -17,20 +21,21 @@ type PinFieldProps = { place: Coordinates };
 export function PinField({ place }: PinFieldProps): ReactElement {
   const { t } = useTranslation();
   const { value, setValue } = useBoundField<string>();
+  const pin = parseCoordinates(value);
   const [camera, setCamera] = useState(() =>
     createMapRegion(place, value === formatCoordinates(place) ? PIN_RADIUS_KM : PLACE_RADIUS_KM),
   );
 
-  function moveCamera(pin: Coordinates | undefined): void {
-    if (pin) setCamera(createMapRegion(pin, PIN_RADIUS_KM));
+  function moveCamera(center: Coordinates | undefined): void {
+    if (center) setCamera(createMapRegion(center, PIN_RADIUS_KM));
   }
 
   return (
     <>
       <PinMap
         camera={camera}
-        pin={parseCoordinates(value)}
-        onPress={(pin) => setValue(formatCoordinates(pin))}
+        pin={pin}
+        onPress={(position) => setValue(formatCoordinates(position))}
       />
       {/* The key stops a slow position fix from replacing a pin that was set meanwhile. */}
       <CurrentPositionButton
@@ -42,7 +47,12 @@ export function PinField({ place }: PinFieldProps): ReactElement {
       />
       <TextField
         label={t("claim.location.coordinates")}
-        hint={t("claim.location.coordinatesHint")}
+        hint={
+          pin && containsLink(value)
+            ? t("claim.location.linkPosition", { coordinates: formatCoordinates(pin) })
+            : t("claim.location.coordinatesHint")
+        }
+        autoCapitalize="none"
         autoCorrect={false}
         onChange={({ nativeEvent }) => moveCamera(parseCoordinates(nativeEvent.text))}
       />

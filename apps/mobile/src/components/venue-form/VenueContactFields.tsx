@@ -1,13 +1,8 @@
 import { BackendError } from "@decivino/common";
-import { useStore } from "@tanstack/react-form";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { withFieldGroup } from "@/components/kit/form/use-app-form";
-import { Section } from "@/components/kit/layout/Section";
-import { formatCoordinates } from "@/lib/venue-form/coordinates-text";
 import { createVenueContactValues } from "@/lib/venue-form/venue-contact";
-import { PinField } from "./PinField";
-import { PlaceField } from "./PlaceField";
 
 type VenueContactFieldsProps = {
   /** The error of the form's mutation. Only the backend can validate a phone number. */
@@ -16,13 +11,12 @@ type VenueContactFieldsProps = {
 
 const DEFAULT_PROPS: VenueContactFieldsProps = { submitError: null };
 
-/** The fields of `venueContactSchema`. */
+/** The text fields of `venueContactSchema`. */
 export const VenueContactFields = withFieldGroup({
   defaultValues: createVenueContactValues(),
   props: DEFAULT_PROPS,
   render: function VenueContactFields({ group, submitError }): ReactElement {
     const { t } = useTranslation();
-    const place = useStore(group.store, (state) => state.values.place);
     const [dismissedError, setDismissedError] = useState<Error | null>(null);
     const isPhoneRejected =
       submitError !== dismissedError &&
@@ -64,12 +58,6 @@ export const VenueContactFields = withFieldGroup({
             />
           )}
         </group.AppField>
-        <Section title={t("claim.location.title")} description={t("claim.location.searchHint")}>
-          <group.AppField name="place">{() => <PlaceField />}</group.AppField>
-          <group.AppField name="coordinates">
-            {() => place && <PinField key={formatCoordinates(place)} place={place} />}
-          </group.AppField>
-        </Section>
       </>
     );
   },

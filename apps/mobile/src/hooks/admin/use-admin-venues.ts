@@ -2,6 +2,7 @@ import type {
   AdminVenue,
   AdminVenueQuery,
   VenueIdList,
+  VenueStatus,
   VenueStatusChange,
 } from "@decivino/validators";
 import {
@@ -50,7 +51,8 @@ export function useAdminVenuesQuery(
       pages
         .flatMap(({ items }) => items)
         .map((venue) => pendingChanges.reduce(applyStatusChange, venue))
-        .filter(({ status }) => filter.status === undefined || status === filter.status),
+        .filter(({ status }) => filter.status === undefined || status === filter.status)
+        .filter(({ status }) => filter.missing === undefined || status !== "hidden"),
   });
 }
 
@@ -67,16 +69,18 @@ export function useUnclaimedVenueIds(searchText: string): string[] {
 
 function useStatusMutation<Change extends VenueStatusChange>(
   onChanged?: (appliedChange: Change) => void,
+  meta?: { hasInlineError: boolean },
 ): UseMutationResult<VenueIdList, Error, Change> {
   const { t } = useTranslation();
   const { backendClient, queryClient } = useAppRuntime();
 
   return useMutation({
+    meta,
     mutationKey: STATUS_MUTATION_KEY,
     // Two changes to one venue must reach the backend in order.
     scope: { id: "venueStatus" },
-    mutationFn: ({ venueIds, status, previousStatus }) =>
-      backendClient.admin.changeVenueStatuses({ venueIds, status, previousStatus }),
+    mutationFn: ({ venueIds, status, previousStatus, reason }) =>
+      backendClient.admin.changeVenueStatuses({ venueIds, status, previousStatus, reason }),
     onSuccess({ venueIds }, change) {
       const appliedChange = { ...change, venueIds };
       updatePagedItems<AdminVenue>(queryClient, VENUES_KEY_PREFIX, (venue) =>
@@ -102,10 +106,39 @@ export function useVenueStatusChange(): (change: UndoableStatusChange) => void {
   const { mutate: undoChange } = useStatusMutation();
 
   return useStatusMutation<UndoableStatusChange>(
-    ({ venueIds, status, previousStatus, getSuccessMessage }) =>
+    ({ venueIds, status, previousStatus, reason, getSuccessMessage }) =>
       showToast(getSuccessMessage(venueIds.length), {
         label: t("common.undo"),
-        onPress: () => undoChange({ venueIds, status: previousStatus, previousStatus: status }),
+        onPress: () =>
+          undoChange({ venueIds, status: previousStatus, previousStatus: status, reason }),
       }),
   ).mutate;
+}
+
+/** Returns a function that changes the status of one venue and says what guests now see. */
+export function useVenueDecision(): (venue: AdminVenue, status: VenueStatus) => void {
+  const { t } = useTranslation();
+  const changeStatus = useVenueStatusChange();
+
+  return (venue, status) => {
+    const outcome = status === "approved" && venue.isPositionApproximate ? "awaitingPin" : status;
+    changeStatus({
+      venueIds: [venue.id],
+      status,
+      previousStatus: venue.status,
+      // Undoing a restoration hides the venue for its earlier reason.
+      reason: venue.hiddenReason ?? undefined,
+      getSuccessMessage: () => t(`admin.venues.changed.${outcome}`, { name: venue.name }),
+    });
+  };
+}
+
+/** For a venue with operators. It offers no Undo, because they are told at once. */
+export function useHideVenueMutation(
+  venueName: string,
+): UseMutationResult<VenueIdList, Error, VenueStatusChange> {
+  const { t } = useTranslation();
+  return useStatusMutation(() => showToast(t("admin.venues.changed.hidden", { name: venueName })), {
+    hasInlineError: true,
+  });
 }

@@ -1,5 +1,5 @@
 import { hasErrorCode } from "@decivino/common";
-import type { AdminClaim, Claim, RejectClaimInput } from "@decivino/validators";
+import type { AdminClaim, Claim, RejectClaimInput, SimilarVenue } from "@decivino/validators";
 import { useMutation, type UseMutationResult } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 import { useAppRuntime } from "@/hooks/use-app-runtime";
@@ -39,6 +39,25 @@ function useDecisionMutation<Input>(
   });
 }
 
+/** Returns a function that turns the request into a claim on a similar venue, after confirmation. */
+export function useClaimReassignment(claim: AdminClaim): (venue: SimilarVenue) => void {
+  const { t } = useTranslation();
+  const { admin } = useAppRuntime().backendClient;
+  const { mutate } = useMutation({
+    mutationFn: ({ claimId, venueId }: { claimId: string; venueId: string }) =>
+      admin.reassignClaim(claimId, { venueId }),
+    onSuccess: () => showToast(t("admin.claims.reassignment.done")),
+  });
+
+  return ({ id, name, address }) =>
+    requestConfirmation({
+      title: t("admin.claims.reassignment.title"),
+      message: t("admin.claims.reassignment.message", { name, address }),
+      confirmLabel: t("admin.claims.reassignment.confirm"),
+      onConfirm: () => mutate({ claimId: claim.id, venueId: id }),
+    });
+}
+
 export function useRejectClaimMutation(): DecisionMutation<RejectClaimInput> {
   const { admin } = useAppRuntime().backendClient;
   return useDecisionMutation<RejectClaimInput>(
@@ -50,11 +69,16 @@ export function useRejectClaimMutation(): DecisionMutation<RejectClaimInput> {
 type ClaimApproval = { requestApproval: () => void; isPending: boolean };
 
 /** `requestApproval` first asks the administrator to confirm the preservation system. */
-export function useClaimApproval({ id, venueName, claimant }: AdminClaim): ClaimApproval {
+export function useClaimApproval({
+  id,
+  venueName,
+  claimant,
+  updatedAt,
+}: AdminClaim): ClaimApproval {
   const { t } = useTranslation();
   const { admin } = useAppRuntime().backendClient;
-  const { mutate, isPending, variables } = useDecisionMutation(({ claimId }) =>
-    admin.approveClaim(claimId),
+  const { mutate, isPending, variables } = useDecisionMutation<{ updatedAt: string }>(
+    ({ claimId, ...query }) => admin.approveClaim(claimId, query),
   );
 
   function requestApproval(): void {
@@ -62,7 +86,7 @@ export function useClaimApproval({ id, venueName, claimant }: AdminClaim): Claim
       title: t("admin.claims.approval.title"),
       message: t("admin.claims.approval.message", { name: venueName, email: claimant.email }),
       confirmLabel: t("admin.confirmApproval"),
-      onConfirm: () => mutate({ claimId: id }),
+      onConfirm: () => mutate({ claimId: id, updatedAt }),
     });
   }
 

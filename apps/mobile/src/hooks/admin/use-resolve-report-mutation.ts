@@ -15,7 +15,10 @@ export function useResolveReportMutation(): UseMutationResult<void, Error, Repor
   return useMutation({
     async mutationFn({ report, hidesVenue }) {
       if (hidesVenue)
-        await backendClient.admin.setVenueStatus(report.venueId, { status: "hidden" });
+        await backendClient.admin.setVenueStatus(report.venueId, {
+          status: "hidden",
+          reason: t("reasons.closed"),
+        });
       await backendClient.admin.resolveReport(report.id);
     },
     onSuccess(_result, { report: { id, venueName }, hidesVenue }) {

@@ -16,7 +16,12 @@ export function useVenueActions(venue: AdminVenue): (MenuAction | false)[] {
       title: t("admin.openConsole"),
       onPress: () => router.push(`/operator/${id}`),
     },
-    {
+    venue.isPositionApproximate && {
+      icon: "map-marker-question-outline",
+      title: t("operator.position.action"),
+      onPress: () => router.push(`/operator/${id}/position`),
+    },
+    !venue.isPositionApproximate && {
       icon: "map-marker-outline",
       title: t("admin.venues.openMap"),
       onPress: () => openDirections(venue),

@@ -1,5 +1,12 @@
-import type { Claim, CreateClaimInput } from "@decivino/validators";
+import type {
+  Claim,
+  CreateClaimInput,
+  SimilarVenueQuery,
+  VenueSummary,
+} from "@decivino/validators";
 import {
+  keepPreviousData,
+  skipToken,
   useMutation,
   useQuery,
   type UseMutationResult,
@@ -31,18 +38,51 @@ export function useOwnClaimsQuery(): UseQueryResult<Claim[]> {
   });
 }
 
-export function useCreateClaimMutation(): UseMutationResult<Claim, Error, CreateClaimInput> {
+export function useSimilarVenues(query: SimilarVenueQuery | undefined): VenueSummary[] {
+  const { claims } = useAppRuntime().backendClient;
+  const { data } = useQuery({
+    queryKey: [...ACCOUNT_KEY_PREFIX, "similarVenues", query],
+    queryFn: query ? () => claims.listSimilarVenues(query) : skipToken,
+    placeholderData: keepPreviousData,
+  });
+  return (query && data?.items) ?? [];
+}
+
+/** The variable is the claim's ID. */
+export function useWithdrawClaimMutation(): UseMutationResult<void, Error, string> {
+  const { t } = useTranslation();
+  const { backendClient, queryClient } = useAppRuntime();
+
+  return useMutation({
+    mutationFn: backendClient.claims.withdrawClaim,
+    onSuccess(_result, claimId) {
+      queryClient.setQueryData<Claim[]>(CLAIMS_QUERY_KEY, (claims) =>
+        claims?.filter(({ id }) => id !== claimId),
+      );
+      showToast(t("claim.withdrawal.done"));
+    },
+  });
+}
+
+/** Corrects `earlierClaim` while it is pending, and otherwise creates a claim. */
+export function useSaveClaimMutation(
+  earlierClaim: Claim | undefined,
+): UseMutationResult<Claim, Error, CreateClaimInput> {
   const { t } = useTranslation();
   const { backendClient, queryClient } = useAppRuntime();
   const [id] = useState(randomUUID);
 
   return useMutation({
     meta: { hasInlineError: true },
-    mutationFn: (input) => backendClient.claims.createClaim({ ...input, id }),
+    mutationFn: (input) =>
+      earlierClaim?.status === "pending"
+        ? backendClient.claims.correctClaim(earlierClaim.id, input)
+        : backendClient.claims.createClaim({ ...input, id }),
     onSuccess(claim) {
       queryClient.setQueryData<Claim[]>(
         CLAIMS_QUERY_KEY,
-        (claims) => claims && [claim, ...claims.filter((cachedClaim) => cachedClaim.id !== id)],
+        (claims) =>
+          claims && [claim, ...claims.filter((cachedClaim) => cachedClaim.id !== claim.id)],
       );
       showToast(t("claim.form.sent"));
     },

@@ -1,7 +1,5 @@
 import { MILLISECONDS_PER_DAY } from "@decivino/common";
-import type { OperatorVenue } from "@decivino/validators";
-
-const CONFIRMATION_PERIOD_DAYS = 30;
+import { CONFIRMATION_PERIOD_DAYS, type OperatorVenue } from "@decivino/validators";
 
 type ChecklistItem = {
   name: "wines" | "hours" | "photo" | "phone" | "description";

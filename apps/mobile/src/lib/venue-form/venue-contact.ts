@@ -2,7 +2,7 @@ import { calculateDistanceKm } from "@decivino/common";
 import { newVenueSchema, type NewVenue, type SubmittedVenue } from "@decivino/validators";
 import { z } from "zod";
 import { createFormIssue } from "@/lib/form/form-issues";
-import { formatCoordinates, parseCoordinates } from "./coordinates-text";
+import { containsLink, formatCoordinates, parseCoordinates } from "./coordinates-text";
 
 /** A pin farther from the selected place may be in another country, or have its axes swapped. */
 const MAX_PIN_DISTANCE_KM = 50;
@@ -22,6 +22,10 @@ export const venueContactSchema = newVenueSchema
       ),
     coordinates: z
       .string()
+      .refine(
+        (text) => !containsLink(text) || parseCoordinates(text),
+        createFormIssue("link_without_coordinates", "link must contain a latitude and a longitude"),
+      )
       .refine(
         parseCoordinates,
         createFormIssue(

@@ -14,17 +14,21 @@ export function buildClaims(
   return PENDING_CLAIMS.map(({ venueName, claimantName, message }, index) => {
     const claimant = buildUser(claimantName, "cs", now);
     const { venue } = getVenueByName(venues, venueName);
+    const isVenueProposal = venue.status === "pending";
+    const createdAt = subtractDays(now, 0.3 + index * 1.1).toISOString();
     return {
       claimant,
       claim: {
         id: createSampleId("claim", venueName),
         userId: claimant.id,
         venueId: venue.id,
-        submittedVenue: venue.status === "pending" ? submittedVenueSchema.parse(venue) : null,
+        isVenueProposal,
+        submittedVenue: isVenueProposal ? submittedVenueSchema.parse(venue) : null,
         message,
         status: "pending",
         reason: null,
-        createdAt: subtractDays(now, 0.3 + index * 1.1).toISOString(),
+        createdAt,
+        updatedAt: createdAt,
       },
     };
   });

@@ -8,6 +8,7 @@ import { AccountSection } from "@/components/profile/AccountSection";
 import { PersonalRows } from "@/components/profile/PersonalRows";
 import { SignInInvitation } from "@/components/profile/SignInInvitation";
 import { VenueManagementSection } from "@/components/profile/VenueManagementSection";
+import { ReceivedInvitationCards } from "@/components/team/ReceivedInvitationCards";
 import { useRefreshUserOnFocus } from "@/hooks/account/use-account";
 import { useCurrentUser } from "@/stores/session-store";
 
@@ -21,6 +22,7 @@ export default function UserProfileScreen(): ReactElement {
       {/* The key returns to the top, where the account is shown, when the user changes. */}
       <ScrollContent key={user?.id}>
         {user ? <AccountCard user={user} /> : <SignInInvitation />}
+        {user && <ReceivedInvitationCards />}
         <PersonalRows isSignedIn={user !== null} />
         <VenueManagementSection user={user} />
         <AboutSection />

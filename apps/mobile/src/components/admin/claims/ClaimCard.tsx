@@ -1,4 +1,4 @@
-import type { AdminClaim } from "@decivino/validators";
+import type { AdminClaim, SubmittedVenue } from "@decivino/validators";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -13,7 +13,25 @@ import { useSuspensionAction } from "@/hooks/admin/use-suspension-action";
 import { useVenueActions } from "@/hooks/admin/use-venue-actions";
 import { SPACING } from "@/lib/theme";
 import { formatTimestampDate } from "@/lib/time/device-time";
+import { formatCoordinates } from "@/lib/venue-form/coordinates-text";
 import { useLanguage } from "@/stores/preferences-store";
+import { SimilarVenueList } from "./SimilarVenueList";
+
+/** Returns what the claimant entered that differs from the claimed venue. */
+function listDifferingValues({ submittedVenue, venue }: AdminClaim): string[] {
+  if (!submittedVenue) return [];
+  const listValues = (source: SubmittedVenue): (string | null)[] => [
+    source.name,
+    source.address,
+    source.formattedPhone,
+    source.website,
+    formatCoordinates(source),
+  ];
+  const storedValues = listValues(venue);
+  return listValues(submittedVenue).flatMap((value, index) =>
+    value === null || value === storedValues[index] ? [] : value,
+  );
+}
 
 type ClaimCardProps = { claim: AdminClaim; onReject: () => void };
 
@@ -24,6 +42,8 @@ export function ClaimCard({ claim, onReject }: ClaimCardProps): ReactElement {
   const venueActions = useVenueActions(venue);
   const createSuspensionAction = useSuspensionAction();
   const { requestApproval, isPending } = useClaimApproval(claim);
+  const differingValues = listDifferingValues(claim);
+  const isUnlisted = venue.status === "pending" || venue.isPositionApproximate;
 
   return (
     <SurfaceCard>
@@ -34,8 +54,16 @@ export function ClaimCard({ claim, onReject }: ClaimCardProps): ReactElement {
       />
       <Tag
         tone={venue.status === "pending" ? "accent" : "neutral"}
-        label={t(`admin.claims.venueStatus.${venue.status}`)}
+        label={t(
+          isUnlisted && !claim.isVenueProposal
+            ? "admin.claims.notListed"
+            : `admin.claims.venueStatus.${venue.status}`,
+        )}
       />
+      {claim.similarVenues.length > 0 && <SimilarVenueList claim={claim} />}
+      {differingValues.length > 0 && (
+        <QuoteBlock caption={t("admin.claims.differingValues")} text={differingValues.join("\n")} />
+      )}
       <QuoteBlock
         caption={`${claimant.displayName ?? t("vocabulary.anonymousAuthor")} · ${date}`}
         text={message}

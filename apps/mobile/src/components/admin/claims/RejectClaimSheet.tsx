@@ -16,7 +16,7 @@ export function RejectClaimSheet({ claim, onDismiss }: RejectClaimSheetProps): R
     <ReasonSheet
       actionLabel={t("admin.claims.rejection.action")}
       hint={t("admin.claims.rejection.hint", { email: claim.claimant.email })}
-      commonReasons={COMMON_REASON_KEYS.map((key) => t(`admin.claims.rejection.${key}`))}
+      commonReasons={COMMON_REASON_KEYS.map((key) => t(`reasons.${key}`))}
       mutation={mutation}
       onSubmit={(reason) =>
         mutation.mutate({ claimId: claim.id, reason }, { onSuccess: onDismiss })

@@ -1,4 +1,5 @@
 import type { AdminVenue, VenueStatus } from "@decivino/validators";
+import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -7,14 +8,15 @@ import { UserSummary } from "@/components/admin/UserSummary";
 import { ActionButton } from "@/components/kit/controls/ActionButton";
 import { SurfaceCard } from "@/components/kit/primitives/SurfaceCard";
 import { Tag } from "@/components/kit/status/Tag";
-import { useVenueStatusChange } from "@/hooks/admin/use-admin-venues";
-import { useOperatorRemoval } from "@/hooks/admin/use-operator-removal";
+import { useVenueDecision } from "@/hooks/admin/use-admin-venues";
 import { useSuspensionAction } from "@/hooks/admin/use-suspension-action";
 import { useVenueActions } from "@/hooks/admin/use-venue-actions";
+import { useVenueDeletion } from "@/hooks/admin/use-venue-lifecycle";
 import type { Tone } from "@/hooks/use-tone-colors";
 import type { MenuAction } from "@/lib/menu-action";
 import { SPACING } from "@/lib/theme";
 import { useIsOffline } from "@/stores/connectivity-store";
+import type { VenueSheetRequest } from "./VenueSheet";
 
 const TONE_BY_STATUS: Record<VenueStatus, Tone> = {
   pending: "warning",
@@ -22,36 +24,58 @@ const TONE_BY_STATUS: Record<VenueStatus, Tone> = {
   hidden: "neutral",
 };
 
-type AdminVenueCardProps = { venue: AdminVenue; onShowClaims: () => void };
+type AdminVenueCardProps = {
+  venue: AdminVenue;
+  onShowClaims: () => void;
+  onOpenSheet: (request: VenueSheetRequest) => void;
+};
 
-export function AdminVenueCard({ venue, onShowClaims }: AdminVenueCardProps): ReactElement {
+export function AdminVenueCard({
+  venue,
+  onShowClaims,
+  onOpenSheet,
+}: AdminVenueCardProps): ReactElement {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
   const venueActions = useVenueActions(venue);
-  const changeStatus = useVenueStatusChange();
-  const requestOperatorRemoval = useOperatorRemoval();
+  const decideVenue = useVenueDecision();
+  const requestDeletion = useVenueDeletion();
   const createSuspensionAction = useSuspensionAction();
   const { id, name, address, status, operators, activeWineCount, hasPendingClaim } = venue;
   // Deciding only the venue would leave its claimant without an answer or access.
   const isDecidedByClaim = hasPendingClaim && status === "pending";
+  const isAwaitingPin = status === "approved" && venue.isPositionApproximate;
+  const nextStatus = status === "hidden" && !venue.isEquipmentApproved ? "pending" : "approved";
 
-  function setStatus(newStatus: "approved" | "hidden"): void {
-    changeStatus({
-      venueIds: [id],
-      status: newStatus,
-      previousStatus: status,
-      getSuccessMessage: () => t(`admin.venues.changed.${newStatus}`, { name }),
-    });
-  }
+  const teamActions: MenuAction[] = [
+    {
+      icon: "email-outline",
+      title: t("team.invite.action.owner"),
+      onPress: () => onOpenSheet({ action: "invite", venue }),
+    },
+    {
+      icon: "account-multiple-outline",
+      title: t("team.title"),
+      onPress: () => router.push(`/operator/${id}/team`),
+    },
+  ];
+  const deletionAction: MenuAction = {
+    icon: "trash-can-outline",
+    title: t("admin.venueDeletion.action"),
+    isDestructive: true,
+    disabled: isOffline,
+    onPress: () => requestDeletion(venue),
+  };
+  const isUnused = operators.length === 0 && activeWineCount === 0 && !hasPendingClaim;
 
   const operatorActions = operators.flatMap((operator): MenuAction[] => [
     {
       icon: "account-remove-outline",
-      title: t("admin.operatorRemoval.action"),
+      title: t("team.removal.action"),
       description: operator.email,
       isDestructive: true,
       disabled: isOffline,
-      onPress: () => requestOperatorRemoval({ venue, operator }),
+      onPress: () => onOpenSheet({ action: "removeOperator", venue, operator }),
     },
     createSuspensionAction(operator, "operator"),
   ]);
@@ -63,15 +87,19 @@ export function AdminVenueCard({ venue, onShowClaims }: AdminVenueCardProps): Re
         details={[
           address,
           activeWineCount > 0 ? t("vocabulary.wineCount", { count: activeWineCount }) : null,
+          ...venue.invitedEmails.map((email) => t("admin.venues.invited", { email })),
         ]}
-        actions={[...venueActions, ...operatorActions]}
+        actions={[...venueActions, ...teamActions, ...operatorActions, isUnused && deletionAction]}
       />
       {operators.map((operator) => (
         <UserSummary key={operator.id} user={operator} relation="operator" />
       ))}
       <View style={styles.footer}>
         {!isDecidedByClaim && (
-          <Tag tone={TONE_BY_STATUS[status]} label={t(`admin.venues.status.${status}`)} />
+          <Tag
+            tone={isAwaitingPin ? "warning" : TONE_BY_STATUS[status]}
+            label={t(`admin.venues.status.${isAwaitingPin ? "awaitingPin" : status}`)}
+          />
         )}
         {hasPendingClaim && <Tag tone="accent" label={t("admin.venues.openClaim")} />}
         <View style={styles.buttons}>
@@ -87,7 +115,11 @@ export function AdminVenueCard({ venue, onShowClaims }: AdminVenueCardProps): Re
               mode="text"
               label={t("admin.venues.hide")}
               disabled={isOffline}
-              onPress={() => setStatus("hidden")}
+              onPress={() =>
+                operators.length > 0
+                  ? onOpenSheet({ action: "hide", venue })
+                  : decideVenue(venue, "hidden")
+              }
             />
           )}
           {!isDecidedByClaim && status !== "approved" && (
@@ -95,7 +127,7 @@ export function AdminVenueCard({ venue, onShowClaims }: AdminVenueCardProps): Re
               mode="tonal"
               label={t(status === "pending" ? "admin.approve" : "admin.venues.restore")}
               disabled={isOffline}
-              onPress={() => setStatus("approved")}
+              onPress={() => decideVenue(venue, nextStatus)}
             />
           )}
         </View>

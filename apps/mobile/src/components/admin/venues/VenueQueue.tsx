@@ -1,9 +1,11 @@
-import { VENUE_STATUSES } from "@decivino/validators";
+import type { AdminVenueQuery } from "@decivino/validators";
+import { router } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { QueueList } from "@/components/admin/QueueList";
 import { ActionButton } from "@/components/kit/controls/ActionButton";
+import { DecisionButtons } from "@/components/kit/controls/DecisionButtons";
 import { RadioChips } from "@/components/kit/controls/RadioChips";
 import { SearchField } from "@/components/kit/controls/SearchField";
 import { StatusMessage } from "@/components/kit/status/StatusMessage";
@@ -12,20 +14,29 @@ import { useDebouncedValue } from "@/hooks/use-debounced-value";
 import { SPACING } from "@/lib/theme";
 import { AdminVenueCard } from "./AdminVenueCard";
 import { BulkApprovalFooter } from "./BulkApprovalFooter";
+import { VenueSheet, type VenueSheetRequest } from "./VenueSheet";
 
-const STATUS_FILTERS = [...VENUE_STATUSES, "all"] as const;
+const FILTERS = ["all", "pending", "noOperator", "noPin", "approved", "hidden"] as const;
+type VenueFilter = (typeof FILTERS)[number];
 
-type VenueQueueProps = { initialFilter: (typeof STATUS_FILTERS)[number]; onShowClaims: () => void };
+const QUERY_BY_FILTER: Record<VenueFilter, AdminVenueQuery> = {
+  pending: { status: "pending" },
+  approved: { status: "approved" },
+  hidden: { status: "hidden" },
+  all: {},
+  noOperator: { missing: "operator" },
+  noPin: { missing: "position" },
+};
+
+type VenueQueueProps = { initialFilter: VenueFilter; onShowClaims: () => void };
 
 export function VenueQueue({ initialFilter, onShowClaims }: VenueQueueProps): ReactElement {
   const { t } = useTranslation();
   const [filter, setFilter] = useState(initialFilter);
   const [searchText, setSearchText] = useState("");
   const queryText = useDebouncedValue(searchText.trim());
-  const venuesQuery = useAdminVenuesQuery({
-    status: filter === "all" ? undefined : filter,
-    q: queryText,
-  });
+  const venuesQuery = useAdminVenuesQuery({ ...QUERY_BY_FILTER[filter], q: queryText });
+  const [sheetRequest, setSheetRequest] = useState<VenueSheetRequest | null>(null);
 
   return (
     <>
@@ -38,7 +49,7 @@ export function VenueQueue({ initialFilter, onShowClaims }: VenueQueueProps): Re
       </View>
       <RadioChips
         label={t("admin.filter")}
-        choices={STATUS_FILTERS.map((value) => ({
+        choices={FILTERS.map((value) => ({
           value,
           label: t(`admin.venues.filter.${value}`),
         }))}
@@ -48,7 +59,23 @@ export function VenueQueue({ initialFilter, onShowClaims }: VenueQueueProps): Re
       <QueueList
         key={`${filter}:${queryText}`}
         query={venuesQuery}
-        renderCard={(venue) => <AdminVenueCard venue={venue} onShowClaims={onShowClaims} />}
+        renderCard={(venue) => (
+          <AdminVenueCard venue={venue} onShowClaims={onShowClaims} onOpenSheet={setSheetRequest} />
+        )}
+        ListHeaderComponent={
+          <DecisionButtons
+            secondary={{
+              label: t("admin.newVenue.title"),
+              onPress: () => router.push("/admin/new-venue"),
+            }}
+            primary={{
+              mode: "outlined",
+              label: t("venueImport.action"),
+              onPress: () => router.push("/admin/import"),
+            }}
+          />
+        }
+        ListHeaderComponentStyle={styles.listHeader}
         emptyMessage={
           <StatusMessage
             icon="store-search-outline"
@@ -66,10 +93,14 @@ export function VenueQueue({ initialFilter, onShowClaims }: VenueQueueProps): Re
         }
       />
       {filter === "pending" && <BulkApprovalFooter searchText={queryText} />}
+      {sheetRequest && (
+        <VenueSheet request={sheetRequest} onDismiss={() => setSheetRequest(null)} />
+      )}
     </>
   );
 }
 
 const styles = StyleSheet.create({
+  listHeader: { paddingBottom: SPACING.md },
   search: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs },
 });

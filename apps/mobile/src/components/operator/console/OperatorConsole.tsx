@@ -13,7 +13,9 @@ import {
 } from "@/hooks/operator/use-operator-venue";
 import { useAppRuntime } from "@/hooks/use-app-runtime";
 import { usePullToRefresh } from "@/hooks/use-pull-to-refresh";
+import { formatBranchLabel } from "@/lib/operator/branch-label";
 import { selectOperatedVenue } from "@/stores/operator-store";
+import { AudienceSection } from "./AudienceSection";
 import { ConfirmationReminder } from "./ConfirmationReminder";
 import { ListingChecklist } from "./ListingChecklist";
 import { PublicLinks } from "./PublicLinks";
@@ -43,7 +45,10 @@ export function OperatorConsole({ initialVenueId }: OperatorConsoleProps): React
       {operatedVenues.length > 1 && (
         <RadioChips
           label={t("operator.venues")}
-          choices={operatedVenues.map(({ id, name }) => ({ value: id, label: name }))}
+          choices={operatedVenues.map((venue) => ({
+            value: venue.id,
+            label: formatBranchLabel(venue, operatedVenues),
+          }))}
           selectedValue={venueId}
           onSelect={selectVenue}
         />
@@ -56,6 +61,7 @@ export function OperatorConsole({ initialVenueId }: OperatorConsoleProps): React
               <ConfirmationReminder venue={venue} />
               <ListingChecklist venue={venue} />
               <TaskMenu venue={venue} />
+              {venue.status !== "pending" && <AudienceSection venueId={venue.id} />}
               {venue.status === "approved" && <PublicLinks venue={venue} />}
             </>
           )}

@@ -83,6 +83,12 @@ export function TaskMenu({ venue }: TaskMenuProps): ReactElement {
         description={t("operator.profile.summary")}
         onPress={() => router.push(`/operator/${venue.id}/profile`)}
       />
+      <MenuRow
+        icon="account-multiple-outline"
+        title={t("team.title")}
+        description={t("team.summary")}
+        onPress={() => router.push(`/operator/${venue.id}/team`)}
+      />
     </RowGroup>
   );
 }

@@ -1,3 +1,4 @@
+import { translateReason } from "@decivino/locales";
 import type { OperatorVenueSummary } from "@decivino/validators";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -8,10 +9,13 @@ import { Notice } from "@/components/kit/status/Notice";
 import { Tag } from "@/components/kit/status/Tag";
 import { VenuePhoto } from "@/components/venue/VenuePhoto";
 import { RADIUS, SPACING } from "@/lib/theme";
+import { useLanguage } from "@/stores/preferences-store";
+import { PinReminder } from "./PinReminder";
 
 const APPEARANCE_BY_STATUS = {
   approved: { tone: "positive", icon: "check-circle-outline" },
   pending: { tone: "warning", icon: "clock-outline" },
+  awaitingPin: { tone: "warning", icon: "map-marker-question-outline" },
   hidden: { tone: "negative", icon: "eye-off-outline" },
 } as const;
 
@@ -19,7 +23,10 @@ type VenueHeaderProps = { venue: OperatorVenueSummary };
 
 export function VenueHeader({ venue }: VenueHeaderProps): ReactElement {
   const { t } = useTranslation();
-  const { status } = venue;
+  const language = useLanguage();
+  const isAwaitingPin = venue.status === "pending" && venue.isEquipmentApproved;
+  const status = isAwaitingPin ? "awaitingPin" : venue.status;
+  const reason = venue.hiddenReason && translateReason(venue.hiddenReason, language);
 
   return (
     <>
@@ -33,7 +40,12 @@ export function VenueHeader({ venue }: VenueHeaderProps): ReactElement {
           <Tag {...APPEARANCE_BY_STATUS[status]} label={t(`operator.status.${status}`)} />
         </View>
       </View>
-      {status !== "approved" && <Notice message={t(`operator.statusHint.${status}`)} />}
+      {(status === "pending" || status === "hidden") && (
+        <Notice message={t(`operator.statusHint.${status}`)}>
+          {reason !== null && <Text variant="bodyMedium">{t("claim.reason", { reason })}</Text>}
+        </Notice>
+      )}
+      {venue.isPositionApproximate && <PinReminder venueId={venue.id} />}
     </>
   );
 }

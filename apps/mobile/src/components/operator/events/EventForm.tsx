@@ -6,6 +6,7 @@ import { useTranslation } from "react-i18next";
 import { DateTimeField } from "@/components/kit/form/DateTimeField";
 import { useAppForm } from "@/components/kit/form/use-app-form";
 import { Notice } from "@/components/kit/status/Notice";
+import { NotifiedCountText } from "@/components/operator/console/NotifiedCountText";
 import { useSaveEventMutation } from "@/hooks/operator/use-event-mutations";
 import { useCurrentMinute } from "@/hooks/use-current-minute";
 import { hasEditedField, pickEditedFields } from "@/lib/form/edited-fields";
@@ -120,7 +121,9 @@ export function EventForm({ venue, event, template }: EventFormProps): ReactElem
           tone={change === "edited" ? "neutral" : "accent"}
           icon={change === "edited" ? "bell-off-outline" : "bell-ring-outline"}
           message={t(`operator.eventForm.notification.${change}`)}
-        />
+        >
+          {change !== "edited" && <NotifiedCountText venueId={venue.id} />}
+        </Notice>
         {event && <CancelEventButton event={event} />}
       </form.FormBody>
     </form.AppForm>

@@ -4,7 +4,9 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useAppForm } from "@/components/kit/form/use-app-form";
 import { Section } from "@/components/kit/layout/Section";
+import { PinReminder } from "@/components/operator/console/PinReminder";
 import { VenueContactFields } from "@/components/venue-form/VenueContactFields";
+import { VenueLocationFields } from "@/components/venue-form/VenueLocationFields";
 import { AmenitiesField } from "@/components/venue/AmenitiesField";
 import { useUpdateVenueMutation } from "@/hooks/operator/use-venue-mutations";
 import { pickEditedFields } from "@/lib/form/edited-fields";
@@ -53,6 +55,11 @@ export function VenueProfileForm({ venue }: VenueProfileFormProps): ReactElement
       <form.FormBody mutation={mutation}>
         <PhotoEditor venue={venue} />
         <VenueContactFields form={form} fields="contact" submitError={mutation.error} />
+        {venue.isPositionApproximate ? (
+          <PinReminder venueId={venue.id} />
+        ) : (
+          <VenueLocationFields form={form} fields="contact" />
+        )}
         <Section title={t("operator.profile.about")}>
           <form.AppField name="description">
             {(field) => (

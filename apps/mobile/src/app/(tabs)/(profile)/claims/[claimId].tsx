@@ -8,16 +8,16 @@ import { NotFoundMessage } from "@/components/kit/status/NotFoundMessage";
 import { QueryBoundary } from "@/components/kit/status/QueryBoundary";
 import { useOwnClaimsQuery } from "@/hooks/claims/use-claims";
 
-export default function ClaimResubmissionScreen(): ReactElement {
+export default function ClaimCorrectionScreen(): ReactElement {
   const { t } = useTranslation();
   const { claimId } = useLocalSearchParams<{ claimId: string }>();
   const claimsQuery = useOwnClaimsQuery();
-  const claim = claimsQuery.data?.find(({ id, status }) => id === claimId && status === "rejected");
+  const claim = claimsQuery.data?.find(({ id, status }) => id === claimId && status !== "approved");
 
   function renderForm(): ReactElement {
     if (!claim) return <NotFoundMessage />;
-    if (claim.submittedVenue) return <NewVenueClaimForm rejectedClaim={claim} />;
-    return <ExistingVenueClaimForm venueId={claim.venueId} initialMessage={claim.message} />;
+    if (claim.submittedVenue) return <NewVenueClaimForm earlierClaim={claim} />;
+    return <ExistingVenueClaimForm venueId={claim.venueId} earlierClaim={claim} />;
   }
 
   return (

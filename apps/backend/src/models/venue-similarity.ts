@@ -1,0 +1,70 @@
+import { calculateDistanceKm, normalizeSearchText } from "@decivino/common";
+import type { SimilarVenueQuery } from "@decivino/validators";
+import type { VenueRecord } from "./records";
+
+/** Farther apart, venues of one name are branches. */
+export const SAME_VENUE_RADIUS_KM = 0.1;
+export const SIMILAR_VENUE_RADIUS_KM = 0.3;
+/** How far a venue can be from the position of its town. */
+export const TOWN_RADIUS_KM = 20;
+
+/** Words that say what kind of venue or street it is, not which one. */
+const GENERIC_WORD_PATTERN =
+  /^(bar|bistro|cafe|caffe|enoteca|enoteka|hospoda|hostinec|hotel|kavarna|kawiarnia|pivnice|piwnica|pub|restaurace|restauracja|restaurant|sklep|sklipek|vinarna|vinny|vino|vinoteka|wine|winebar|winiarnia|wino|and|the|nad|pod|ul|ulica|ulice|street)$/;
+const MAX_SIMILAR_VENUE_COUNT = 5;
+const MIN_NAME_WORD_LENGTH = 3;
+/** Comparing only this many letters tolerates inflection and most typos. */
+const STEM_LENGTH = 5;
+
+export type VenueLocation = Pick<
+  VenueRecord,
+  "id" | "name" | "address" | "lat" | "lng" | "status" | "isPositionApproximate"
+>;
+
+function listSpecificWords(text: string): string[] {
+  const words = normalizeSearchText(text).match(/[\p{L}\d]+/gu) ?? [];
+  return words.filter((word) => !GENERIC_WORD_PATTERN.test(word));
+}
+
+/** Similar names share a key: "Vinograf", "Vinný bar Vinograph" and "Vino Graf". */
+function listNameKeys(name: string): string[] {
+  const stems = listSpecificWords(name)
+    .filter((word) => word.length >= MIN_NAME_WORD_LENGTH)
+    .map((word) => word.slice(0, STEM_LENGTH));
+  return [...stems, normalizeSearchText(name).replace(/[^\p{L}\d]/gu, "")];
+}
+
+/** Spellings of one house share a key: "Husinecká 661/29, Praha 3" and "ul. Husinecka 29". */
+export function listStreetKeys(address: string): string[] {
+  const [street = ""] = address.split(",");
+  const words = listSpecificWords(street);
+  const streetName = words.filter((word) => !/^\d/.test(word)).join(" ");
+  // A leading number that another follows belongs to the name, as in "28. října 5".
+  const [firstNumber, ...otherNumbers] = words.filter((word) => /^\d/.test(word));
+  const isNamePart = firstNumber === words[0] && otherNumbers.length > 0;
+  const houseNumbers = isNamePart ? otherNumbers : [firstNumber ?? "", ...otherNumbers];
+  return houseNumbers.map((houseNumber) => `${streetName} ${houseNumber}`);
+}
+
+/** Returns the nearby `candidates` with a similar name or in the same house, most similar first. */
+export function filterSimilarVenues<Venue extends VenueLocation>(
+  candidates: Venue[],
+  venue: SimilarVenueQuery,
+): Venue[] {
+  // An address without a comma can be only a district, such as "Praha 3".
+  const houseKeys = venue.address.includes(",")
+    ? listStreetKeys(venue.address).filter((key) => /\d/.test(key))
+    : [];
+  const keys = new Set([...listNameKeys(venue.name), ...houseKeys]);
+  return candidates
+    .flatMap((candidate) => {
+      const radiusKm = candidate.isPositionApproximate ? TOWN_RADIUS_KM : SIMILAR_VENUE_RADIUS_KM;
+      if (calculateDistanceKm(candidate, venue) > radiusKm) return [];
+      const candidateKeys = [...listNameKeys(candidate.name), ...listStreetKeys(candidate.address)];
+      const sharedKeyCount = candidateKeys.filter((key) => keys.has(key)).length;
+      return sharedKeyCount > 0 ? { candidate, sharedKeyCount } : [];
+    })
+    .sort((left, right) => right.sharedKeyCount - left.sharedKeyCount)
+    .slice(0, MAX_SIMILAR_VENUE_COUNT)
+    .map(({ candidate }) => candidate);
+}

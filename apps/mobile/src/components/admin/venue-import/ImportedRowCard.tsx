@@ -1,0 +1,31 @@
+import type { ImportedRow } from "@decivino/validators";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { QueueCardHeader } from "@/components/admin/QueueCardHeader";
+import { SurfaceCard } from "@/components/kit/primitives/SurfaceCard";
+import { Notice } from "@/components/kit/status/Notice";
+
+type ImportedRowCardProps = { row: ImportedRow };
+
+export function ImportedRowCard({ row }: ImportedRowCardProps): ReactElement {
+  const { t } = useTranslation();
+  const { outcome, approximatePlace: place, invitedEmail: email } = row;
+
+  return (
+    <SurfaceCard>
+      <QueueCardHeader
+        title={row.name}
+        details={[
+          `${t("venueImport.row", { row: row.row })} · ${t(`venueImport.outcome.${outcome}`)}`,
+          row.address,
+          place && t("venueImport.approximatePlace", { place }),
+          email && t("admin.venues.invited", { email }),
+        ]}
+        actions={[]}
+      />
+      {row.notes.map((note) => (
+        <Notice key={note} tone="warning" message={t(`venueImport.note.${note}`)} />
+      ))}
+    </SurfaceCard>
+  );
+}

@@ -1,0 +1,73 @@
+export const venueImport = {
+  title: "Import podniků",
+  action: "Importovat",
+  importValid: "Importovat platné řádky",
+  pickFile: "Vybrat soubor",
+  pickAnother: "Vybrat jiný soubor",
+  introduction: {
+    title: "Začněte svou tabulkou",
+    message:
+      "Použijte Excel nebo CSV se sloupci název, ulice, město a e-mail majitele. Souřadnice nejsou nutné. Nejdřív uvidíte náhled.",
+  },
+  preview: "Toto je náhled. Zatím se nic neuložilo ani neodeslalo.",
+  done: "Import je hotový. Soubor můžete opravit a importovat znovu, nic se nepřidá ani neodešle dvakrát.",
+  ignoredColumns: "Sloupce, které se nenačtou: {{columns}}",
+  row: "Řádek {{row}}",
+  cellValue: "V souboru",
+  approximatePlace: "Zatím bez špendlíku, obec: {{place}}",
+  count: {
+    created: "Nové podniky",
+    updated: "Změněné",
+    unchanged: "Beze změny",
+    skipped: "Přeskočené",
+    invalid: "Vynechané chybné řádky",
+    approximate: "Bez špendlíku, hosté je zatím neuvidí",
+    invited: "Pozvánky",
+  },
+  outcome: {
+    created: "Nový podnik",
+    updated: "Změna",
+    unchanged: "Beze změny",
+    skipped: "Přeskočeno",
+  },
+  option: {
+    approve: {
+      title: "Schválit podniky",
+      description: "Všechny mají systém na uchování vína.",
+    },
+    invite: {
+      title: "Pozvat majitele",
+      description: "Každá adresa dostane jeden e-mail.",
+    },
+  },
+  note: {
+    hidden_venue: "Tento podnik je skrytý.",
+    hidden_row: "Řádek je v souboru skrytý.",
+    has_operator: "Údaje spravuje provozovatel, soubor je nemění.",
+    has_pending_claim: "Nejdřív rozhodněte o čekající žádosti.",
+    incomplete_hours: "Otevírací doba se nenačte, protože řádek neuvádí všech sedm dní.",
+    missing_email: "Chybí e-mail, na který poslat pozvánku.",
+    possible_duplicate: "Poblíž je podnik se stejným názvem. Ověřte, že jde o jinou pobočku.",
+  },
+  error: {
+    header_not_found: "Žádný řádek nemá názvy sloupců jako Název, Ulice, Město a E-mail.",
+    multiple_sheets: "Podniky jsou na více listech. Ponechte jeden.",
+    duplicate_column: "Jiný sloupec znamená totéž. Jeden přejmenujte nebo smažte.",
+    missing_column:
+      "Soubor musí mít sloupec s názvem a s adresou nebo městem. Šířka a délka patří k sobě.",
+    no_data_rows: "Pod názvy sloupců není žádný podnik.",
+    filtered_rows: "Filtr skrývá některé řádky. Zrušte ho.",
+    hidden_column: "Sloupec je skrytý. Zobrazte ho, nebo ho smažte.",
+    malformed_quotes: "Uvozovky nejsou uzavřené.",
+    unexpected_cell: "Řádek má víc buněk, než je názvů sloupců.",
+    missing_value: "Vyplňte tuto buňku.",
+    invalid_value: "Tuto hodnotu nelze načíst. Opravte ji, nebo buňku vymažte.",
+    text_too_long: "Text je příliš dlouhý.",
+    unknown_town: "Tuto obec neznáme. Zkontrolujte její název, nebo doplňte souřadnice podniku.",
+    ambiguous_town:
+      "Může jít o více míst. Zkontrolujte název a doplňte okres, třeba „Pavlov, Břeclav“, nebo souřadnice podniku.",
+    outside_country: "Poloha leží mimo zemi podniku. Šířka a délka mohou být prohozené.",
+    conflicting_rows: "Stejný podnik je už na dřívějším řádku.",
+    multiple_matches: "Odpovídá dvěma uloženým podnikům. Duplicitní skryjte nebo smažte.",
+  },
+} as const;
