@@ -124,6 +124,7 @@ test("the wine list filters, and opens and shares a wine while offline", async (
   await page.getByRole("checkbox", { name: "White" }).click();
   await expect(rows).toHaveText(Array(4).fill(/White · Sparkling/));
   await expectAccessiblePage(page);
+  await page.getByRole("checkbox", { name: "White" }).click();
   await page.getByRole("checkbox", { name: "Orange" }).click();
   await page.getByRole("button", { name: "Show all wines" }).click();
   await page.getByRole("searchbox", { name: "Search this list" }).fill("ROSE svatovavrinecke");

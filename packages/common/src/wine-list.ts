@@ -1,29 +1,5 @@
-import {
-  WINE_COLOURS,
-  type Language,
-  type Pour,
-  type Wine,
-  type WineColour,
-} from "@decivino/validators";
+import { WINE_COLOURS, type Language, type Pour, type Wine } from "@decivino/validators";
 import { LOCALE_BY_LANGUAGE } from "./locale";
-
-export type WineListSection = { colour: WineColour; wines: Wine[] };
-
-/** Groups wines by colour, omitting empty sections. Each section lists sparkling wines first, then sorts by name. */
-export function groupWinesByColour(wines: readonly Wine[], language: Language): WineListSection[] {
-  const { compare } = new Intl.Collator(LOCALE_BY_LANGUAGE[language]);
-  return WINE_COLOURS.map((colour) => ({
-    colour,
-    wines: wines
-      .filter((wine) => wine.colour === colour)
-      .sort(
-        (left, right) =>
-          Number(right.sparkling) - Number(left.sparkling) ||
-          compare(left.name, right.name) ||
-          (left.id < right.id ? -1 : 1),
-      ),
-  })).filter((section) => section.wines.length > 0);
-}
 
 /** In the order of a wine list. A colour's section holds its still wines. */
 export const WINE_CATEGORIES = ["sparkling", ...WINE_COLOURS] as const;

@@ -19,4 +19,5 @@ export * from "./venue-details.validator";
 export * from "./venue-import.validator";
 export * from "./venues.validator";
 export * from "./wine-import.validator";
+export * from "./wine-search.validator";
 export * from "./wines.validator";

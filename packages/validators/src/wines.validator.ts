@@ -1,18 +1,14 @@
 import { z } from "zod";
 import { CURRENCIES, WINE_COLOURS } from "./constants";
-import { countrySchema, radiusQuerySchema } from "./geography.validator";
+import { countrySchema } from "./geography.validator";
 import { LIMITS, MAX_VINTAGE, MIN_GLASS_ML, MIN_VINTAGE } from "./limits";
 import {
   countSchema,
   createMultilineTextSchema,
   createOptionalSchema,
-  createPageSchema,
   createTextSchema,
   describeIssue,
   idSchema,
-  pageQuerySchema,
-  queryBooleanSchema,
-  searchQuerySchema,
 } from "./primitives.validator";
 import { venueSummarySchema } from "./venues.validator";
 
@@ -55,19 +51,6 @@ export type Wine = z.output<typeof wineSchema>;
 
 export const wineWithVenueSchema = wineSchema.extend({ venue: venueSummarySchema });
 export type WineWithVenue = z.output<typeof wineWithVenueSchema>;
-export const wineSearchPageSchema = createPageSchema(wineWithVenueSchema);
-
-export const WINE_SORT_ORDERS = ["distance", "rating", "price"] as const;
-export type WineSortOrder = (typeof WINE_SORT_ORDERS)[number];
-
-export const wineSearchQuerySchema = radiusQuerySchema.extend({
-  ...pageQuerySchema.shape,
-  q: searchQuerySchema.optional(),
-  colour: z.enum(WINE_COLOURS).optional(),
-  sparkling: queryBooleanSchema.optional(),
-  sort: z.enum(WINE_SORT_ORDERS).default("distance"),
-});
-export type WineSearchQuery = z.output<typeof wineSearchQuerySchema>;
 
 /** The fields that an operator edits, without defaults. */
 export const wineFieldsSchema = z.object({

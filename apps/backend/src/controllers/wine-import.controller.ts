@@ -1,4 +1,4 @@
-import { getDefaultCurrency, groupWinesByColour } from "@decivino/common";
+import { getDefaultCurrency, groupWinesByCategory } from "@decivino/common";
 import {
   LIMITS,
   type Language,
@@ -72,7 +72,7 @@ export async function exportWines(
 ): Promise<string> {
   const storedWines = await dataStore.wines.listByVenue(venueId);
   return exportWineList(
-    groupWinesByColour(storedWines, language).flatMap(({ wines }) => wines),
+    groupWinesByCategory(storedWines, language).flatMap(({ wines }) => wines),
     language,
   );
 }

@@ -3,12 +3,14 @@ import {
   LIMITS,
   wineFieldsSchema,
   type CreateWineInput,
+  type List,
   type UpdateWineInput,
   type Wine,
   type WineWithVenue,
 } from "@decivino/validators";
 import type { Repositories } from "../data-store/data-store";
 import type { StoreDependencies } from "../dependencies";
+import type { SerializedJson } from "../derived-data/serialized-json";
 import { InvalidFieldError, NotFoundError, RequestError } from "../errors";
 import { mergeListEdit } from "../models/list-merge";
 import type { VenueRecord, WineRecord } from "../models/records";
@@ -18,6 +20,9 @@ import { createRecordOnce } from "./idempotency";
 import { indexById } from "./index-by-id";
 import { runUserTransaction } from "./user-transaction";
 import { findPublicVenue, lockVenue } from "./venues.controller";
+
+const OFFER_RADIUS_KM = 25;
+const MAX_OFFER_COUNT = 5;
 
 /** Returns an active or inactive wine of a venue of any status. */
 export async function getWine(repositories: Repositories, wineId: string): Promise<WineRecord> {
@@ -34,6 +39,15 @@ export async function getPublicWine(
   const venue = wine.active && (await findPublicVenue(repositories, wine.venueId));
   if (!venue) throw new NotFoundError("wine", wineId);
   return { ...wine, venue: toVenueSummary(venue) };
+}
+
+export async function listOtherOffers(
+  { dataStore }: StoreDependencies,
+  wineId: string,
+): Promise<SerializedJson<List<WineWithVenue>>> {
+  const { venue, ...wine } = await getPublicWine(dataStore, wineId);
+  const area = { lat: venue.lat, lng: venue.lng, radiusKm: OFFER_RADIUS_KM };
+  return dataStore.catalog.listSameWines(wine, area, MAX_OFFER_COUNT);
 }
 
 /**

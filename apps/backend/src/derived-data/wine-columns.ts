@@ -1,34 +1,51 @@
-import { buildWineSearchText, calculateRatingScore, listVarietyIndexes } from "@decivino/common";
-import { wineSchema } from "@decivino/validators";
+import { createHash } from "node:crypto";
+import {
+  getWineSearchText,
+  calculateRatingScore,
+  createWineIdentityKey,
+  getMinPriceMinor,
+  getMinPricePerMl,
+} from "@decivino/common";
+import { wineSchema, type Wine } from "@decivino/validators";
 import type { WineRecord } from "../models/records";
-import { encodeGrapeMask } from "./grape-mask";
-import { truncateIndexedText } from "./indexed-text";
 import { serializeProperties } from "./serialized-json";
 import { DERIVED_DATA_VERSION } from "./version";
 
 export type DerivedWineColumns = {
   derivedDataVersion: number;
   searchText: string;
-  grapeMask: string;
+  identityHash: number;
   ratingScore: number;
+  minPriceMinor: number;
+  minPricePerMl: number;
   listingProperties: string;
 };
 
 export const DERIVED_WINE_COLUMNS: (keyof DerivedWineColumns)[] = [
   "derivedDataVersion",
   "searchText",
-  "grapeMask",
+  "identityHash",
   "ratingScore",
+  "minPriceMinor",
+  "minPricePerMl",
   "listingProperties",
 ];
 
+const IDENTITY_HASH_BYTES = 6;
+
+export function hashWineIdentity(wine: Wine): number {
+  const digest = createHash("sha256").update(createWineIdentityKey(wine)).digest();
+  return digest.readUIntBE(0, IDENTITY_HASH_BYTES);
+}
+
 export function deriveWineColumns(wine: WineRecord): DerivedWineColumns {
-  const searchText = truncateIndexedText(buildWineSearchText(wine));
   return {
     derivedDataVersion: DERIVED_DATA_VERSION,
-    searchText,
-    grapeMask: encodeGrapeMask(listVarietyIndexes(searchText)),
+    searchText: getWineSearchText(wine),
+    identityHash: hashWineIdentity(wine),
     ratingScore: calculateRatingScore(wine),
+    minPriceMinor: getMinPriceMinor(wine),
+    minPricePerMl: getMinPricePerMl(wine),
     listingProperties: serializeProperties(wineSchema.parse(wine)),
   };
 }

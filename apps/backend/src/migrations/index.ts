@@ -9,6 +9,7 @@ import * as indexVenueNames from "./007_index_venue_names";
 import * as addCatalogColumns from "./008_add_catalog_columns";
 import * as versionDerivedData from "./009_version_derived_data";
 import * as addWineAttributes from "./010_add_wine_attributes";
+import * as indexWineFilters from "./011_index_wine_filters";
 import * as trackNotifications from "./012_track_notifications";
 import * as addInputHash from "./014_add_input_hash";
 import * as addRatingFlags from "./015_add_rating_flags";
@@ -29,6 +30,7 @@ export const MIGRATIONS: Record<string, Migration> = {
   "008_add_catalog_columns": addCatalogColumns,
   "009_version_derived_data": versionDerivedData,
   "010_add_wine_attributes": addWineAttributes,
+  "011_index_wine_filters": indexWineFilters,
   "012_track_notifications": trackNotifications,
   "014_add_input_hash": addInputHash,
   "015_add_rating_flags": addRatingFlags,

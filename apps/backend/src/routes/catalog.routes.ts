@@ -1,7 +1,6 @@
 import { API } from "@decivino/common";
 import { getPublicEvent } from "../controllers/events.controller";
 import { getVenueDetail, listNearestVenues, searchVenues } from "../controllers/venues.controller";
-import { getPublicWine } from "../controllers/wines.controller";
 import { defineRoute } from "./define-route";
 
 export const catalogRoutes = [
@@ -17,12 +16,6 @@ export const catalogRoutes = [
   ),
   defineRoute(API.venues.getVenue, (dependencies, { params }) =>
     getVenueDetail(dependencies, params.id),
-  ),
-  defineRoute(API.wines.searchWines, ({ dataStore }, { query }) =>
-    dataStore.catalog.searchWines(query),
-  ),
-  defineRoute(API.wines.getWine, ({ dataStore }, { params }) =>
-    getPublicWine(dataStore, params.id),
   ),
   defineRoute(API.events.getEvent, (dependencies, { params }) =>
     getPublicEvent(dependencies, params.id),

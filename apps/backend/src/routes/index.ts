@@ -20,10 +20,12 @@ import { teamRoutes } from "./teams.routes";
 import { unsubscribeRoutes } from "./unsubscribe.routes";
 import { venueLinkRoutes } from "./venue-links.routes";
 import { wineImportRoutes } from "./wine-import.routes";
+import { wineRoutes } from "./wines.routes";
 
 export const ROUTES: Route[] = [
   ...serviceRoutes,
   ...catalogRoutes,
+  ...wineRoutes,
   ...photoRoutes,
   ...authRoutes,
   ...accountRoutes,

@@ -28,8 +28,8 @@ async function startNextRelease(databaseUrl: string) {
   const changesByModule = {
     "../derived-data/version": () => ({ DERIVED_DATA_VERSION: DERIVED_DATA_VERSION + 1 }),
     "../../../../packages/validators/src/limits": () => ({ MIN_VENUE_RATING_COUNT: 4 }),
-    "../../../../packages/common/src/wine-search/grape-varieties": ({ GRAPE_VARIETIES }) => ({
-      GRAPE_VARIETIES: GRAPE_VARIETIES.with(0, `${GRAPE_VARIETIES[0]}, Klingelberger`),
+    "../../../../packages/common/src/wine-vocabulary/grapes": ({ WHITE_GRAPES }) => ({
+      WHITE_GRAPES: WHITE_GRAPES.with(0, `${WHITE_GRAPES[0]}, Klingelberger`),
     }),
   };
   vi.resetModules();

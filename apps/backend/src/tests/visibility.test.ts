@@ -89,6 +89,7 @@ describe.each(STORES)("visibility on $storeName", ({ it }) => {
           author.venues.searchByName({ q: "u sudu" }),
           author.venues.searchByName({ q: "sudu" }),
           author.wines.searchWines({ ...PRAGUE, radiusKm: 5, sort: "distance" }),
+          author.wines.searchByVenue(PRAGUE),
           author.favourites.listVenues(),
           author.subscriptions.listVenues(),
         ]);

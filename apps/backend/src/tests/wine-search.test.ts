@@ -2,7 +2,7 @@ import { WINE_SORT_ORDERS, type WineSearchQuery } from "@decivino/validators";
 import { describe, expect } from "vitest";
 import { STORES } from "./support/fixtures";
 import { getPointNorthOfPrague, PRAGUE } from "./support/record-factories";
-import { collectPages, listIds, listNames } from "./support/results";
+import { collectPages, getOutcome, listIds, listNames } from "./support/results";
 import type { TestBackend } from "./support/test-backend";
 
 function searchWines({ guest }: TestBackend, query: Partial<WineSearchQuery>) {
@@ -17,10 +17,18 @@ describe.each(STORES)("wine search on $storeName", ({ it }) => {
     [{ q: "VOLARIK ryzlink" }, ["Ryzlink rýnský"]],
     [{ q: "blaufränkisch" }, ["Frankovka 100% (barrique)"]],
     [{ q: "ryzlink ry rynsky vinarstvi volarik" }, ["Ryzlink rýnský"]],
-    [{ q: "%" }, ["Frankovka 100% (barrique)"]],
+    [{ q: "100 %" }, ["Frankovka 100% (barrique)"]],
     [{ q: "r_zlink" }, []],
-    [{ q: "r.*k [ \\" }, []],
-    [{ colour: "red" }, ["Frankovka 100% (barrique)"]],
+    [{ q: "r.*q [ \\" }, []],
+    [{ q: "suché bílé Morava" }, ["Ryzlink rýnský"]],
+    [{ colour: ["red"] }, ["Frankovka 100% (barrique)"]],
+    [{ colour: ["rosé", "white"] }, ["Riesling Sekt", "Ryzlink rýnský"]],
+    [{ sweetness: ["dry"] }, ["Ryzlink rýnský"]],
+    [{ sweetness: ["dry", "medium_dry"] }, ["Riesling Sekt", "Ryzlink rýnský"]],
+    [{ tags: ["organic", "natural"] }, ["Riesling Sekt"]],
+    [{ maxPriceMinor: 5000, currency: "CZK" }, ["Frankovka 100% (barrique)"]],
+    [{ maxPriceMinor: 4999, currency: "CZK" }, []],
+    [{ maxPriceMinor: 5000, currency: "PLN" }, []],
     [{ sparkling: true }, ["Riesling Sekt"]],
     [{ q: "riesling", sparkling: false }, ["Ryzlink rýnský"]],
   ] as const)(
@@ -30,10 +38,25 @@ describe.each(STORES)("wine search on $storeName", ({ it }) => {
       const distantVenue = await backend.createVenue(getPointNorthOfPrague(8));
       await backend.createWine(distantVenue.id, { name: "Riesling out of range" });
       await backend.createWines(venue.id, [
-        { name: "Ryzlink rýnský", producer: "Vinařství Volařík" },
-        { name: "Riesling Sekt", sparkling: true },
+        {
+          name: "Ryzlink rýnský",
+          producer: "Vinařství Volařík",
+          sweetness: "dry",
+          region: "Mikulovsko",
+          tags: ["organic"],
+        },
+        {
+          name: "Riesling Sekt",
+          sparkling: true,
+          sweetness: "medium_dry",
+          tags: ["natural", "organic"],
+        },
         { name: "Riesling sold out", active: false },
-        { name: "Frankovka 100% (barrique)", colour: "red" },
+        {
+          name: "Frankovka 100% (barrique)",
+          colour: "red",
+          extraPours: [{ glassMl: 50, priceMinor: 5000 }],
+        },
       ]);
 
       expect(listNames(await searchWines(backend, query))).toEqual(expectedNames);
@@ -72,14 +95,14 @@ describe.each(STORES)("wine search on $storeName", ({ it }) => {
     ]);
   });
 
-  it("sorts by price per volume within each currency, starting with the nearest venue's", async ({
+  it("sorts by any pour's price per volume within each currency, starting with the nearest venue's", async ({
     backend,
   }) => {
     const polishVenue = await backend.createVenue({ country: "PL" });
     const czechVenue = await backend.createVenue(getPointNorthOfPrague(2));
     await backend.createWines(polishVenue.id, [
       { name: "PLN 30", priceMinor: 1500, glassMl: 50 },
-      { name: "PLN 20", priceMinor: 4000, glassMl: 200 },
+      { name: "PLN 20", priceMinor: 3500, extraPours: [{ priceMinor: 4000, glassMl: 200 }] },
     ]);
     await backend.createWine(czechVenue.id, { name: "CZK 25", priceMinor: 2500 });
 
@@ -109,7 +132,7 @@ describe.each(STORES)("wine search on $storeName", ({ it }) => {
       expectedIds.push(cheapestWine.id, ...listIds(wines));
     }
 
-    expect(listIds(await searchWines(backend, { sort: "price", colour: "white" }))).toEqual(
+    expect(listIds(await searchWines(backend, { sort: "price", colour: ["white"] }))).toEqual(
       expectedIds,
     );
   });
@@ -129,6 +152,103 @@ describe.each(STORES)("wine search on $storeName", ({ it }) => {
     expect((await backend.guest.venues.getVenue(venue.id)).wines).toEqual([wine]);
     expect(await searchWines(backend, { q: "schiava" })).toEqual([{ ...wine, venue: summary }]);
     expect(await searchWines(backend, { q: "riesling" })).toEqual([]);
+  });
+
+  it("refuses a price limit without a currency, and an unknown list value", async ({ backend }) => {
+    for (const query of [{ maxPriceMinor: 100 }, { colour: ["white", "blue"] }, { openAt: "now" }])
+      expect(await getOutcome(searchWines(backend, query))).toBe("validation_failed");
+  });
+
+  it("excludes closed venues before paging", async ({ backend }) => {
+    const hours = [{ weekday: 5, opens: "17:00", closes: "02:00", closed: false }];
+    const closedDateRanges = [{ startDate: "2030-01-01", endDate: "2030-01-14" }];
+    const openVenue = await backend.createVenue({ ...getPointNorthOfPrague(1), hours });
+    const wine = await backend.createWine(openVenue.id, { priceMinor: 99_900 });
+    for (const schedule of [{ hours, closedDateRanges }, { hours: [] }])
+      await backend.createWines((await backend.createVenue(schedule)).id, Array(31).fill({}));
+    const query = { ...PRAGUE, openAt: "2030-01-05T01:59:00+01:00" };
+
+    for (const sort of WINE_SORT_ORDERS) {
+      expect(await backend.guest.wines.searchWines({ ...query, sort })).toMatchObject({
+        items: [{ id: wine.id }],
+        nextCursor: null,
+      });
+    }
+    expect((await backend.guest.wines.searchByVenue(query)).items).toMatchObject([
+      { matchCount: 1 },
+    ]);
+    expect(await searchWines(backend, { openAt: "2030-01-05T01:00:00Z" })).toEqual([]);
+  });
+
+  it.for([
+    [{}, 5, ["White 5", "Red", "White 4"]],
+    [{ sweetness: ["dry", "sweet"] }, 4, ["White 5", "Sweet", "White 4"]],
+    [{ q: "red" }, 1, ["Red"]],
+  ])("shows the best match of each taste in %j", async ([filter, count, names], { backend }) => {
+    await backend.createVenue();
+    await backend.createWines((await backend.createVenue()).id, [
+      ...[3, 5, 4].map((stars) => ({
+        name: `White ${stars}`,
+        sweetness: "dry",
+        ratingSum: stars,
+        ratingCount: 1,
+        ratingAvg: stars,
+      })),
+      { name: "Sweet", sweetness: "sweet" },
+      { name: "Red", colour: "red" },
+      { name: "Sold out", colour: "red", active: false },
+    ]);
+
+    const { items } = await backend.guest.wines.searchByVenue({ ...PRAGUE, ...filter });
+
+    expect(items.map(({ matchCount, wines }) => [matchCount, listNames(wines)])).toEqual([
+      [count, names],
+    ]);
+  });
+
+  it("pages through the venues that have a match, nearest first", async ({ backend }) => {
+    const expectedIds = [];
+    for (const distanceKm of [0.7, 1.3]) {
+      const venues = await Promise.all(
+        Array.from({ length: 17 }, () => backend.createVenue(getPointNorthOfPrague(distanceKm))),
+      );
+      for (const { id } of venues) await backend.createWine(id);
+      expectedIds.push(...listIds(venues).sort());
+    }
+
+    const groups = await collectPages((cursor) =>
+      backend.guest.wines.searchByVenue({ ...PRAGUE, cursor }),
+    );
+
+    expect(groups.map(({ venue }) => venue.id)).toEqual(expectedIds);
+  });
+
+  it("lists the same wine at other listed venues nearby", async ({ backend }) => {
+    const identity = { name: "Pálava", designation: "pozdní sběr", producer: "Lis", vintage: 2022 };
+    async function createOffer(distanceKm: number, changes = {}, status = "approved") {
+      const venue = await backend.createVenue({ ...getPointNorthOfPrague(distanceKm), status });
+      return backend.createWine(venue.id, { ...identity, ...changes });
+    }
+    const wine = await createOffer(0);
+    const distantOffer = await createOffer(20);
+    const nearOffer = await createOffer(2, { name: "PALAVA, pozdni sber", designation: "" });
+    await backend.createWine(nearOffer.venueId, { ...identity, priceMinor: 99_900 });
+    const hiddenOffer = await createOffer(1, {}, "hidden");
+    await createOffer(30);
+    for (const changes of [
+      { vintage: 2021 },
+      { designation: "" },
+      { producer: "" },
+      { active: false },
+    ])
+      await createOffer(1, changes);
+
+    const { listOtherOffers } = backend.guest.wines;
+    expect(listIds((await listOtherOffers(wine.id)).items)).toEqual([
+      nearOffer.id,
+      distantOffer.id,
+    ]);
+    expect(await getOutcome(listOtherOffers(hiddenOffer.id))).toBe("not_found");
   });
 
   it.for(WINE_SORT_ORDERS)(

@@ -1,21 +1,18 @@
-import { filterWines, type WineListSection } from "@decivino/common";
-import { WINE_COLOURS, type Language, type Wine, type WineColour } from "@decivino/validators";
+import { filterWines, type WineCategory, type WineSection } from "@decivino/common";
+import { WINE_COLOURS, type Language, type Wine, type WineFilter } from "@decivino/validators";
 import type { TFunction } from "i18next";
 import { formatTimestampDate } from "@/lib/time/device-time";
 
-export type WineFilter = { colour?: WineColour; sparkling?: boolean; q: string };
-export const EMPTY_WINE_FILTER: WineFilter = { q: "" };
+export type WineListEntry = Wine | { id: WineCategory; wineCount: number };
 
-export type WineListEntry = Wine | { id: WineColour; wineCount: number };
-
-/** Returns each colour's heading followed by its matching wines, as one array for a virtualized list. */
+/** Returns each section's heading followed by its matching wines, as one array for a virtualized list. */
 export function createWineListEntries(
-  sections: WineListSection[],
+  sections: WineSection[],
   filter: WineFilter,
 ): WineListEntry[] {
-  return sections.flatMap(({ colour, wines }) => {
+  return sections.flatMap(({ category, wines }) => {
     const matches = filterWines(wines, filter);
-    return matches.length === 0 ? [] : [{ id: colour, wineCount: matches.length }, ...matches];
+    return matches.length === 0 ? [] : [{ id: category, wineCount: matches.length }, ...matches];
   });
 }
 

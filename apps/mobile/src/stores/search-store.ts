@@ -1,4 +1,10 @@
-import { DEFAULT_RADIUS_KM, placeSchema, type Coordinates, type Place } from "@decivino/validators";
+import {
+  DEFAULT_RADIUS_KM,
+  placeSchema,
+  type Coordinates,
+  type Place,
+  type WineFilter,
+} from "@decivino/validators";
 import { z } from "zod";
 import { create } from "zustand";
 import { persist } from "zustand/middleware";
@@ -35,6 +41,7 @@ type SearchState = StoredSearch & {
   widestRadiusKm: number;
   openFilter: OpenFilter | null;
   wineSearchText: string;
+  wineFilter: Omit<WineFilter, "q">;
 };
 
 export const useSearchStore = create<SearchState>()(
@@ -51,6 +58,7 @@ export const useSearchStore = create<SearchState>()(
       widestRadiusKm: 0,
       openFilter: null,
       wineSearchText: "",
+      wineFilter: {},
     }),
     {
       ...createPersistOptions<SearchState, StoredSearch>("search", storedSearchSchema),
@@ -137,6 +145,10 @@ export function addRecentVenue(venueId: string): void {
 
 export function setWineSearchText(wineSearchText: string): void {
   useSearchStore.setState({ wineSearchText });
+}
+
+export function setWineFilter(wineFilter: SearchState["wineFilter"]): void {
+  useSearchStore.setState({ wineFilter });
 }
 
 export function clearRecentSearches(): void {

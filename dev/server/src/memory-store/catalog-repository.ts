@@ -1,22 +1,31 @@
 import type { VenueRecord } from "@decivino/backend/models/records";
 import { SerializedJson } from "@decivino/backend/derived-data/serialized-json";
 import { toVenueProfile, toVenueSummary } from "@decivino/backend/models/venue.model";
+import type { CatalogRepository } from "@decivino/backend/repositories/catalog.repository";
 import {
+  venueDistanceKeySchema,
   wineSortKeySchema,
-  type CatalogRepository,
-} from "@decivino/backend/repositories/catalog.repository";
+} from "@decivino/backend/repositories/wine-search.repository";
 import {
+  createWineIdentityKey,
   createWineSortKeyGetter,
   filterByRadius,
   filterWines,
+  getMinPricePerMl,
+  getOpenStatus,
+  selectBestMatches,
   type WithDistance,
 } from "@decivino/common";
 import {
   LIMITS,
   nearbyVenuesSchema,
   venueDetailSchema,
+  venueMatchesPageSchema,
+  wineOfferListSchema,
   wineSearchPageSchema,
   type RadiusQuery,
+  type VenueMatches,
+  type VenueMatchesQuery,
 } from "@decivino/validators";
 import type { z } from "zod";
 import { createAsyncRepository } from "./async-repository";
@@ -36,6 +45,22 @@ export function createCatalogRepository(openTable: OpenTable): CatalogRepository
   const events = openTable("events");
   const listWithinRadius = (query: RadiusQuery): WithDistance<VenueRecord>[] =>
     filterByRadius(venues.listRows({ status: "approved" }), query, query.radiusKm);
+
+  function listMatches(query: VenueMatchesQuery): (VenueMatches & { distanceKm: number })[] {
+    const { openAt } = query;
+    return listWithinRadius(query)
+      .filter(({ item }) => !openAt || getOpenStatus(item, new Date(openAt)).state === "open")
+      .map(({ item, distanceKm }) => {
+        const matches = filterWines(wines.listRows({ venueId: item.id, active: true }), query);
+        return {
+          venue: toVenueSummary(item),
+          distanceKm,
+          wines: matches,
+          matchCount: matches.length,
+        };
+      })
+      .filter(({ matchCount }) => matchCount > 0);
+  }
 
   return createAsyncRepository({
     listNearbyVenues(query) {
@@ -59,19 +84,39 @@ export function createCatalogRepository(openTable: OpenTable): CatalogRepository
       });
     },
 
-    searchWines({ q, colour, sparkling, sort, cursor, ...radiusQuery }) {
-      const nearbyWines = listWithinRadius(radiusQuery).flatMap(({ item: venue, distanceKm }) =>
-        wines
-          .listRows({ venueId: venue.id, active: true })
-          .map((wine) => ({ ...wine, venue: toVenueSummary(venue), distanceKm })),
+    searchWines(query) {
+      const matches = listMatches(query).flatMap(({ venue, distanceKm, wines }) =>
+        wines.map((wine) => ({ ...wine, venue, distanceKm })),
       );
-      const matches = filterWines(nearbyWines, { q, colour, sparkling });
       const page = paginateRows(matches, {
-        getSortKey: createWineSortKeyGetter(matches, sort),
+        getSortKey: createWineSortKeyGetter(matches, query.sort),
         keySchema: wineSortKeySchema,
-        cursor,
+        cursor: query.cursor,
       });
       return serializeJson(wineSearchPageSchema, page);
+    },
+
+    searchWinesByVenue(query) {
+      const groups = listMatches(query).map((group) => ({
+        ...group,
+        wines: selectBestMatches(group.wines, query),
+      }));
+      const page = paginateRows(groups, {
+        getSortKey: ({ distanceKm, venue }) => [distanceKm, venue.id],
+        keySchema: venueDistanceKeySchema,
+        cursor: query.cursor,
+      });
+      return serializeJson(venueMatchesPageSchema, page);
+    },
+
+    listSameWines(wine, area, limit) {
+      const identityKey = createWineIdentityKey(wine);
+      const offers = listMatches(area).flatMap(({ venue, wines }) => {
+        const sameWines = wines.filter((other) => createWineIdentityKey(other) === identityKey);
+        const [cheapest] = sortRows(sameWines, (other) => [getMinPricePerMl(other), other.id]);
+        return cheapest && venue.id !== wine.venueId ? { ...cheapest, venue } : [];
+      });
+      return serializeJson(wineOfferListSchema, { items: offers.slice(0, limit) });
     },
   });
 }

@@ -27,11 +27,15 @@ it("gives each term its own key, and each name one term unless it is ambiguous",
 
   expect(new Set(terms.map(({ key }) => key)).size).toBe(terms.length);
   expect([...new Set(ambiguousNames)]).toEqual([
+    "Ryzlink",
     "Veltliner",
     "Veltlínské",
     "Veltlín",
+    "Muškát",
+    "Muscat",
     "Portugal",
     "Sauvignon",
+    "Cabernet",
   ]);
 });
 

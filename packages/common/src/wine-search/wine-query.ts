@@ -1,112 +1,134 @@
-import type { Wine } from "@decivino/validators";
 import { memoizeFunction } from "../memoize";
-import { normalizeSearchText } from "../search-text";
-import { GENERIC_NAME_WORDS, GRAPE_VARIETIES } from "./grape-varieties";
+import { compareSortKeys, type SortKey } from "../sort-key";
+import { FILLER_WORDS } from "../wine-vocabulary/style-words";
+import { listWineTerms, type WineTerm } from "../wine-vocabulary/wine-terms";
+import { listWords, type Word } from "../wine-vocabulary/words";
+import {
+  createKeyPattern,
+  createPrefixPattern,
+  createSuffixPattern,
+  createWordPattern,
+  listCompoundWords,
+} from "./wine-search-text";
 
-type GrapeName = { words: string[]; distinctiveWords: string[]; varietyIndex: number };
+/** A wine meets a condition when its search text contains one of these substrings. */
+export type WineCondition = string[];
 
-/** One word of a query. `text` includes its outer spaces; the indexes are of `GRAPE_VARIETIES`. */
-export type WineQueryTerm = { text: string; varietyIndexes: number[] };
+type TermName = { term: WineTerm; words: Word[] };
+type Interpretation = { key: string; isComplete: boolean; rank: SortKey };
 
-/** A shorter word matches only the start of a word and suggests no variety. */
-const MIN_SIGNIFICANT_WORD_LENGTH = 3;
+/** A shorter word suggests a term only as its whole name, or together with another word. */
+const MIN_PREFIX_LENGTH = 3;
 
-const SEPARATOR_PATTERN = /[\s,.;:/()-]+/g;
-const WELSCHRIESLING_PATTERN =
-  /\b(riesling (italico|wloski|vlassky)|(italico|italian|wloski|vlassky|welsch) riesling)\b/g;
+const MIN_CORRECTED_LENGTH = 7;
 
-function splitWords(text: string): string[] {
-  return normalizeSearchText(text)
-    .replace(SEPARATOR_PATTERN, " ")
-    .replace(WELSCHRIESLING_PATTERN, "welschriesling")
-    .split(" ")
-    .filter(Boolean);
-}
+/** German compounds end in it: Winzersekt, Rieslingsekt. */
+const COMPOUND_SUFFIX = "sekt";
 
-/** Returns the stored form, in which a space precedes and follows each word and each symbol. */
-function joinWords(words: string[]): string {
-  return (
-    ` ${words.join(" ")} `
-      .replace(/[^\p{L}\p{N} ]/gu, " $& ")
-      .replace(/ +/g, " ")
-      // " sauvignon " is a synonym of Sauvignon Blanc and must not occur in this name.
-      .replaceAll("abernet sauvignon", "abernet-sauvignon")
+/** Indexes each name by the first letters of each of its words. */
+const getNameIndex = memoizeFunction(() => {
+  const namesByPrefix = new Map<string, TermName[]>();
+  const names = listWineTerms().flatMap((term) =>
+    term.names.map((text) => ({ term, words: listWords(text) })),
   );
-}
-
-/** Built on first use, to keep it out of the app's start-up. */
-const getGrapeNames = memoizeFunction(() => {
-  const genericWords = new Set(splitWords(GENERIC_NAME_WORDS));
-  return GRAPE_VARIETIES.flatMap((variety, varietyIndex) =>
-    variety.split(",").map((name): GrapeName => {
-      const words = splitWords(name);
-      const distinctiveWords = words.filter((word) => !genericWords.has(word));
-      return { words, distinctiveWords, varietyIndex };
-    }),
-  );
+  for (const name of names) {
+    for (const prefix of name.words.map(getIndexedPrefix))
+      namesByPrefix.set(prefix, [...(namesByPrefix.get(prefix) ?? []), name]);
+  }
+  const longWords = names
+    .flatMap(({ term, words }) =>
+      term.kind === "grape" || term.kind === "appellation" ? words : [],
+    )
+    .filter(({ text }) => text.length >= MIN_CORRECTED_LENGTH);
+  return { namesByPrefix, longWords };
 });
 
-/** Each matches the stored form of one variety's names, which contain no special character. */
-const getVarietyPatterns = memoizeFunction(() =>
-  GRAPE_VARIETIES.map((_, index) => {
-    const names = getGrapeNames().filter(({ varietyIndex }) => varietyIndex === index);
-    return new RegExp(names.map(({ words }) => joinWords(words)).join("|"));
-  }),
-);
-
-function hasWordWithPrefix(words: string[], prefix: string): boolean {
-  return words.some((word) => word.startsWith(prefix));
+function getIndexedPrefix({ text }: Word): string {
+  return text.slice(0, MIN_PREFIX_LENGTH);
 }
 
-/** Of the names that contain `queryWord`, selects those that cover the most of `queryWords`. */
-function selectVarietyIndexes(
-  candidates: GrapeName[],
-  queryWord: string,
-  queryWords: string[],
-): number[] {
-  const names = candidates.filter(({ words }) => hasWordWithPrefix(words, queryWord));
-  const countCoveredWords = ({ words }: GrapeName): number =>
-    queryWords.filter((word) => hasWordWithPrefix(words, word)).length;
-  const maxCoveredCount = Math.max(...names.map(countCoveredWords));
-  const bestNames = names.filter((name) => countCoveredWords(name) === maxCoveredCount);
-  return [...new Set(bestNames.map(({ varietyIndex }) => varietyIndex))];
+function isSameWord(queryWord: Word, nameWord: Word): boolean {
+  return queryWord.stem === nameWord.stem;
 }
 
-/** Returns the text to store with a wine. A change to its format requires a data migration. */
-export function buildWineSearchText({
-  name,
-  producer,
-  vintage,
-}: Pick<Wine, "name" | "producer" | "vintage">): string {
-  return joinWords(splitWords(name)) + joinWords(splitWords(`${producer} ${vintage ?? ""}`));
-}
-
-/** Returns the indexes of the grape varieties that a result of `buildWineSearchText` names. */
-export function listVarietyIndexes(searchText: string): number[] {
-  const patterns = getVarietyPatterns();
-  return [...patterns.keys()].filter((index) => patterns[index]?.test(searchText));
-}
-
-export function matchesWineQueryTerm(searchText: string, term: WineQueryTerm): boolean {
+function startsWord(queryWord: Word, nameWord: Word): boolean {
   return (
-    searchText.includes(term.text) ||
-    term.varietyIndexes.some((index) => getVarietyPatterns()[index]?.test(searchText))
+    isSameWord(queryWord, nameWord) ||
+    (nameWord.text.startsWith(queryWord.text) && !FILLER_WORDS.has(queryWord.text))
   );
 }
 
-/** Returns one term per word of `query`. A wine must match every term. */
-export function parseWineQuery(query: string): WineQueryTerm[] {
-  const queryWords = [...new Set(splitWords(query))];
-  const significantWords = queryWords.filter((word) => word.length >= MIN_SIGNIFICANT_WORD_LENGTH);
-  const candidates = getGrapeNames().filter(({ distinctiveWords }) =>
-    significantWords.some((word) => hasWordWithPrefix(distinctiveWords, word)),
-  );
+/** Reads `word` as a part of one name. Only a grape is suggested by some of its name's words. */
+function interpretWord(
+  word: Word,
+  queryWords: Word[],
+  { term, words }: TermName,
+): Interpretation[] {
+  if (!words.some((nameWord) => startsWord(word, nameWord))) return [];
+  const hasEveryWord = (matchesWord: typeof startsWord): boolean =>
+    words.every((nameWord) => queryWords.some((queryWord) => matchesWord(queryWord, nameWord)));
+  const isGrape = term.kind === "grape";
+  const isStarted = hasEveryWord(startsWord);
+  if (!isGrape && !isStarted) return [];
 
-  return queryWords.map((word) => {
-    const varietyIndexes = selectVarietyIndexes(candidates, word, queryWords);
-    const wordPrefix = joinWords([word]).trimEnd();
-    // "sekt" finds Winzersekt, but "riesling" must not find Welschriesling.
-    const matchesInsideWords = varietyIndexes.length === 0 && significantWords.includes(word);
-    return { text: matchesInsideWords ? wordPrefix.trimStart() : wordPrefix, varietyIndexes };
+  const isComplete = hasEveryWord(isSameWord);
+  const usedWords = queryWords.filter((queryWord) =>
+    words.some((nameWord) => startsWord(queryWord, nameWord)),
+  );
+  const isWholeWord = words.some((nameWord) => isSameWord(word, nameWord));
+  const rank = [usedWords.length, isComplete, isWholeWord, isStarted, isGrape].map(Number);
+  return [{ key: term.key, isComplete, rank }];
+}
+
+/** Ignores doubled letters and one other wrong, missing or extra letter. */
+function isMisspelling(text: string, name: string): boolean {
+  const [left = "", right = ""] = [text, name].map((word) => word.replace(/(.)\1/g, "$1"));
+  const index = [...`${left} `].findIndex((letter, offset) => letter !== right[offset]);
+  return (
+    left.slice(index + 1) === right.slice(index + 1) ||
+    left.slice(index + 1) === right.slice(index) ||
+    left.slice(index) === right.slice(index + 1)
+  );
+}
+
+/** Replaces a word that the vocabulary lacks by the grape or appellation that it resembles. */
+function correctSpelling(word: Word): Word {
+  const { namesByPrefix, longWords } = getNameIndex();
+  const names = namesByPrefix.get(getIndexedPrefix(word)) ?? [];
+  const isKnown = names.some(({ words }) => words.some((other) => startsWord(word, other)));
+  if (isKnown || word.text.length < MIN_CORRECTED_LENGTH) return word;
+  return (
+    longWords.find(({ text }) => text[0] === word.text[0] && isMisspelling(word.text, text)) ?? word
+  );
+}
+
+/**
+ * Returns one condition per word: the terms that fit it best, or the word itself. A word that
+ * completes a term must be whole, so that `port` does not find Modrý Portugal.
+ */
+export function parseWineQuery(query: string): WineCondition[] {
+  const typedWords = [...new Map(listWords(query).map((word) => [word.text, word])).values()];
+  const queryWords = typedWords.map(correctSpelling);
+  const names = queryWords.flatMap(
+    (word) => getNameIndex().namesByPrefix.get(getIndexedPrefix(word)) ?? [],
+  );
+  const compoundWords = listCompoundWords(query);
+
+  return queryWords.flatMap((word, index) => {
+    const { text } = typedWords[index] ?? word;
+    if (FILLER_WORDS.has(text)) return [];
+    const interpretations = names
+      .flatMap((name) => interpretWord(word, queryWords, name))
+      .sort((left, right) => compareSortKeys(right.rank, left.rank));
+    const [best] = interpretations;
+    const patterns = [
+      ...interpretations
+        .filter(({ rank }) => best && compareSortKeys(rank, best.rank) === 0)
+        .map(({ key }) => createKeyPattern(key)),
+      best?.isComplete && text === word.text ? createWordPattern(text) : createPrefixPattern(text),
+      ...compoundWords.filter((compound) => compound.includes(text)).map(createPrefixPattern),
+    ];
+    if (text === COMPOUND_SUFFIX) patterns.push(createSuffixPattern(text));
+    return [[...new Set(patterns)]];
   });
 }

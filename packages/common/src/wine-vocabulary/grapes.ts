@@ -2,9 +2,9 @@
 // the first in a wine's text, and both in a query.
 
 export const WHITE_GRAPES = [
-  "Riesling, Ryzlink rýnský, Rýnský ryzlink, Ryzling rýnský, Rizling rýnsky, Riesling reński, Riesling renano, Rheinriesling, Rajnai rizling, Renski rizling, Ryňák, Ryňáku",
-  "Welschriesling, Ryzlink vlašský, Vlašský ryzlink, Ryzling vlašský, Rizling vlašský, Riesling vlašský, Riesling włoski, Riesling italico, Italian Riesling, Welsch Riesling, Olaszrizling, Laški rizling, Graševina, Italico, Vlašák",
-  "Grüner Veltliner, Gruener Veltliner, Green Veltliner, Veltlínské zelené, Zelené veltlínské, Zelený veltlín, Zielony veltliner, Zöld veltelini, Veltliner, Veltlínské, Veltlín",
+  "Riesling, Ryzlink rýnský, Rýnský ryzlink, Ryzling rýnský, Rizling rýnsky, Riesling reński, Riesling renano, Rheinriesling, Rajnai rizling, Renski rizling, Ryňák, Ryňáku, Ryzlink",
+  "Welschriesling, Ryzlink vlašský, Vlašský ryzlink, Ryzling vlašský, Rizling vlašský, Riesling vlašský, Riesling włoski, Riesling italico, Italian Riesling, Welsch Riesling, Olaszrizling, Laški rizling, Graševina, Italico, Vlašák, Ryzlink",
+  "Grüner Veltliner, Gruener Veltliner, Green Veltliner, Veltlínské zelené, Zelené veltlínské, Zelený veltlín, Zielony veltliner, Zöld veltelini, Grüner, Veltliner, Veltlínské, Veltlín",
   "Frühroter Veltliner, Veltlínské červené rané, Veltlínske červené skoré, Veltliner, Veltlínské, Veltlín",
   "Roter Veltliner, Veltlínské červené, Veltliner, Veltlínské, Veltlín",
   "Pinot Gris, Pinot Grigio, Rulandské šedé, Rulanda šedá, Burgundské šedé, Pinot szary, Grauburgunder, Grauer Burgunder, Ruländer, Szürkebarát, Sivi pinot",
@@ -15,9 +15,9 @@ export const WHITE_GRAPES = [
   "Müller-Thurgau, Mueller-Thurgau, Müllerka, Rivaner, Rizlingszilváni",
   "Silvaner, Sylvaner, Grüner Silvaner, Sylvánské zelené, Silvánske zelené, Sylván, Zöld szilváni",
   "Neuburger, Neuburské",
-  "Muškát moravský, Moravský muškát, Moravian Muscat, Muskat morawski, Mährischer Muskat, MOPR",
-  "Muscat Ottonel, Muškát Ottonel, Ottonel muskotály",
-  "Muscat Blanc, Yellow Muscat, Muškát žlutý, Muškát žltý, Muskat żółty, Gelber Muskateller, Muskateller, Moscato bianco, Moscato, Sárga muskotály",
+  "Muscat Blanc, Yellow Muscat, Muškát žlutý, Muškát žltý, Muskat żółty, Gelber Muskateller, Muskateller, Moscato bianco, Moscato, Moscatel, Sárga muskotály, Muškát, Muscat",
+  "Muškát moravský, Moravský muškát, Moravian Muscat, Muskat morawski, Mährischer Muskat, MOPR, Muškát, Muscat",
+  "Muscat Ottonel, Muškát Ottonel, Ottonel muskotály, Muškát, Muscat",
   "Chasselas, Chrupka, Gutedel, Fendant",
   "Furmint, Šipon",
   "Hárslevelű, Lipovina, Lindenblättriger",
@@ -37,7 +37,8 @@ export const WHITE_GRAPES = [
     Marsanne, Roussanne, Aligoté, Savagnin, Melon de Bourgogne, Picpoul, Glera, Garganega, Cortese,
     Arneis, Fiano, Falanghina, Verdicchio, Friulano, Grillo, Carricante, Catarratto, Verdejo,
     Godello, Xarel-lo, Palomino, Pedro Ximénez, Loureiro, Arinto, Encruzado, Assyrtiko, Rkatsiteli,
-    Mtsvane, Kisi, Torrontés`.split(","),
+    Mtsvane, Kisi, Torrontés, Bacchus, Passerina, Inzolia, Colombard, Malagousia, Moschofilero,
+    Cabernet Blanc`.split(","),
 ];
 
 export const RED_GRAPES = [
@@ -47,9 +48,11 @@ export const RED_GRAPES = [
   "Sankt Laurent, Saint Laurent, St. Laurent, Svatovavřinecké, Vavřinecké, Vavřinec, Święty Wawrzyniec",
   "Zweigelt, Blauer Zweigelt, Zweigeltrebe, Rotburger",
   "Portugieser, Blauer Portugieser, Modrý Portugal, Portugal modrý, Portugalské modré, Portugalka, Kékoportó, Portugal",
-  "Cabernet Sauvignon, Kabernet Sauvignon, Cab. Sauvignon, Cabernet Sauv., Cab. Sauv., Sauvignon",
-  "Cabernet Franc, Kabernet Franc, Cab. Franc",
-  "Cabernet Moravia, Cab. Moravia",
+  "Cabernet Sauvignon, Kabernet Sauvignon, Cab. Sauvignon, Cabernet Sauv., Cab. Sauv., Sauvignon, Cabernet",
+  "Cabernet Franc, Kabernet Franc, Cab. Franc, Cabernet",
+  "Cabernet Moravia, Cab. Moravia, Cabernet",
+  "Cabernet Cortis, Cabernet",
+  "Cabernet Dorsa, Cabernet",
   "Syrah, Shiraz",
   "Grenache, Garnacha, Garnatxa, Cannonau",
   "Mourvèdre, Monastrell, Mataro",
@@ -61,7 +64,8 @@ export const RED_GRAPES = [
   "Nebbiolo, Spanna, Chiavennasca",
   "Trollinger, Schiava, Vernatsch, Trolínské",
   ...`Merlot, Malbec, Carménère, Petit Verdot, Gamay, Tannat, Pinotage, Regent, Rondo, Dornfelder,
-    Cabernet Cortis, André, Alibernet, Neronet, Dunaj, Kadarka, Barbera, Dolcetto, Corvina,
+    Frühburgunder, André, Alibernet, Neronet, Dunaj, Kadarka, Barbera, Dolcetto, Corvina,
     Montepulciano, Nero d'Avola, Nerello Mascalese, Frappato, Negroamaro, Aglianico, Lagrein, Mencía,
-    Bobal, Touriga Nacional, Baga, Saperavi, Xinomavro, Agiorgitiko, Plavac Mali`.split(","),
+    Bobal, Touriga Nacional, Baga, Saperavi, Xinomavro, Agiorgitiko, Plavac Mali, Acolon, Bonarda,
+    Fetească neagră`.split(","),
 ];

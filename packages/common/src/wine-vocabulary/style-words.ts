@@ -6,21 +6,25 @@ import type { WineColour, WineSweetness, WineTag } from "@decivino/validators";
 export const COLOUR_NAMES: Record<WineColour, string> = {
   white: `white, bílé, bílá, bílý, bílého, bílých, białe, biele, weiß, Weißwein, blanc, blanco,
     bianco, branco`,
-  rosé: "rosé, rosés, pink, růžové, różowe, Roséwein, rosato, rosado, rosat",
+  rosé: `rosé, rosés, pink, blush, růžové, różowe, Roséwein, Weißherbst, rosato, rosado, rosat,
+    Chiaretto, Cerasuolo`,
   orange: "orange, amber, skin contact, oranžové, oranž, pomarańczowe, bursztynowe, Orangewein",
   red: "red, reds, červené, czerwone, rot, Rotwein, rouge, rosso, tinto",
 };
 
 export const EFFERVESCENCE_NAMES = {
   sparkling: `sparkling, bubbles, fizz, fizzy, šumivé, perlivé, bublinky, bubliny, sekt, sekty,
-    šampaňské, šampus, musujące, półmusujące, bąbelki, szampan, Schaumwein, Perlwein, spumante`,
+    šampaňské, šampus, musujące, półmusujące, bąbelki, szampan, Schaumwein, Perlwein, spumante,
+    espumante, bollicine`,
   still: "still, non-sparkling, tiché, nešumivé, spokojne, ciche, niemusujące, Stillwein",
 };
 
 export const SWEETNESS_NAMES: Record<WineSweetness, string> = {
   dry: "dry, suché, wytrawne, trocken",
-  medium_dry: "medium dry, semi-dry, off-dry, polosuché, półwytrawne, halbtrocken, feinherb",
-  medium_sweet: "medium sweet, semi-sweet, polosladké, półsłodkie, lieblich, halbsüß, amabile",
+  medium_dry: `medium dry, semi-dry, off-dry, polosuché, polo suché, półwytrawne, pół wytrawne,
+    halbtrocken, feinherb`,
+  medium_sweet: `medium sweet, semi-sweet, polosladké, polo sladké, półsłodkie, pół słodkie,
+    lieblich, halbsüß, amabile`,
   sweet: "sweet, dessert, sladké, dezertní, słodkie, deserowe, süß, Süßwein, edelsüß, dolce, dulce",
 };
 
@@ -50,7 +54,10 @@ export const DESIGNATIONS: Record<string, string> = {
   "Extra Dry, Extra Sec": "sparkling, medium dry",
   "Demi-Sec": "medium dry",
   "Pét-Nat, pétillant naturel": "sparkling",
-  Frizzante: "sparkling",
+  "Frizzante, Secco": "sparkling",
+  Winzersekt: "sparkling",
+  "Blanc de Blancs": "white",
+  "Blanc de Noirs, Blanc de Noir": "white",
   "Reserva, Riserva, rezerva": "",
   "Gran Reserva, Grande Réserve": "Reserva",
   "Premier Cru, 1er Cru": "",
@@ -60,3 +67,9 @@ export const DESIGNATIONS: Record<string, string> = {
 /** Designations with one name that imply nothing. */
 export const PLAIN_DESIGNATIONS = `Grand Cru, Crianza, Superiore, Smaragd, Federspiel, Steinfeder,
   VOC, DOC, DOCG, DOCa, DOP, IGT, IGP, AOC, AOP, DAC, DSC, QbA`;
+
+/** Words of a query that select nothing, without case or diacritics. */
+export const FILLER_WORDS = new Set(
+  `a an and by from glass in of some something the with wine wines i neco s se sklenicka sklenicku
+  sklenka sklenku v vina vino z ze cos kieliszek w wina wino aus wein`.split(/\s+/),
+);

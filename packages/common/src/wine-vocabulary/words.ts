@@ -5,7 +5,7 @@ import { normalizeSearchText } from "../search-text";
 export type Word = { text: string; stem: string; start: number; end: number };
 
 const WORD_PATTERN = /[\p{L}\p{N}][\p{L}\p{N}\p{M}]*/gu;
-const INFLECTED_WORD_PATTERN = /^([a-z]{4,}?)(?:i?e[gh]o|[iy]ch|[aeiouy]+s?|s)$/;
+const INFLECTED_WORD_PATTERN = /^([a-z]{4,}?)(?:i?e[gh]o|[iy]ch|ami|i?em|[aeiouy]+s?|s)$/;
 const MIN_BARE_STEM_LENGTH = 6;
 
 /**

@@ -3,6 +3,7 @@ export const wine = {
   shareTip: "Poslat tip",
   shareText: "Tip na víno: {{wine}}. Po skleničce ho nalévají v podniku {{venue}}.",
   report: "Nahlásit, že víno nemají",
+  otherOffers: { title: "Kde ho ještě nalévají", distance: "{{distance}} od tohoto podniku" },
   list: {
     title: "Vinný lístek",
     count_one: "{{count}} víno",
@@ -16,6 +17,7 @@ export const wine = {
     confirmedOn: "Podnik lístek potvrdil {{date}}",
     unconfirmed: "Podnik lístek zatím nepotvrdil",
     search: "Hledat v lístku",
+    searchMatches: "Tato vína odpovídají vašemu hledání.",
     noMatch: "Takové víno tu nemají",
     clearFilters: "Zobrazit všechna vína",
     empty: "Lístek je zatím prázdný",

@@ -3,6 +3,7 @@ export const wine = {
   shareTip: "Share tip",
   shareText: "A wine tip: {{wine}}, by the glass at {{venue}}.",
   report: "Report as not available",
+  otherOffers: { title: "Also poured nearby", distance: "{{distance}} from this venue" },
   list: {
     title: "Wine list",
     count_one: "{{count}} wine",
@@ -12,6 +13,7 @@ export const wine = {
     confirmedOn: "Confirmed by the venue on {{date}}",
     unconfirmed: "Not yet confirmed by the venue",
     search: "Search this list",
+    searchMatches: "These wines match your search.",
     noMatch: "No wine here matches",
     clearFilters: "Show all wines",
     empty: "No wines listed yet",

@@ -3,6 +3,7 @@ export const wine = {
   shareTip: "Poleć",
   shareText: "Polecam wino {{wine}}. Na kieliszki podaje je lokal {{venue}}.",
   report: "Zgłoś, że wina nie ma",
+  otherOffers: { title: "Gdzie jeszcze je podają", distance: "{{distance}} od tego lokalu" },
   list: {
     title: "Karta win",
     count_one: "{{count}} wino",
@@ -16,6 +17,7 @@ export const wine = {
     confirmedOn: "Lokal potwierdził kartę {{date}}",
     unconfirmed: "Lokal jeszcze nie potwierdził karty",
     search: "Szukaj w karcie",
+    searchMatches: "Te wina pasują do wyszukiwania.",
     noMatch: "Nie ma tu takiego wina",
     clearFilters: "Pokaż wszystkie wina",
     empty: "Karta jest jeszcze pusta",

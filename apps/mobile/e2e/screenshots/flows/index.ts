@@ -6,10 +6,12 @@ import { OPERATOR_FLOWS } from "./operator";
 import { PUBLIC_PAGE_FLOWS } from "./public-pages";
 import { REQUEST_STATE_FLOWS } from "./request-states";
 import { VENUE_FLOWS } from "./venue";
+import { WINE_FLOWS } from "./wines";
 
 export const FLOWS_BY_AREA = {
   discovery: DISCOVERY_FLOWS,
   venue: VENUE_FLOWS,
+  wines: WINE_FLOWS,
   member: MEMBER_FLOWS,
   operator: OPERATOR_FLOWS,
   admin: ADMIN_FLOWS,

@@ -1,22 +1,32 @@
-import { groupWinesByColour } from "@decivino/common";
-import { createWineListEntries, EMPTY_WINE_FILTER, selectFeaturedWines } from "@/lib/wine-list";
+import { groupWinesByCategory } from "@decivino/common";
+import { createWineListEntries, selectFeaturedWines } from "@/lib/wine-list";
 
 const WINES = [
   { name: "Frankovka", colour: "red", ratingCount: 0 },
   { name: "Chardonnay", ratingCount: 9 },
   { name: "Hibernal", ratingCount: 5 },
   { name: "Sekt", sparkling: true, ratingCount: 7 },
-].map((wine) => ({ id: wine.name, colour: "white", sparkling: false, ...wine }));
-const SECTIONS = groupWinesByColour(WINES, "cs");
+].map((wine) => ({
+  id: wine.name,
+  colour: "white",
+  sparkling: false,
+  designation: "",
+  region: "",
+  description: "",
+  tags: [],
+  ...wine,
+}));
+const SECTIONS = groupWinesByCategory(WINES, "cs");
 
 function listIds(items) {
   return items.map(({ id }) => id);
 }
 
-it("lists each colour under a heading, sparkling first and then in the language's alphabet", () => {
-  expect(listIds(createWineListEntries(SECTIONS, EMPTY_WINE_FILTER))).toEqual([
-    "white",
+it("lists sparkling wines, then each colour, in the language's alphabet", () => {
+  expect(listIds(createWineListEntries(SECTIONS, {}))).toEqual([
+    "sparkling",
     "Sekt",
+    "white",
     "Hibernal",
     "Chardonnay",
     "red",

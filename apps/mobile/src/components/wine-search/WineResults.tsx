@@ -7,37 +7,54 @@ import { WidenRadiusButton } from "@/components/discovery/WidenRadiusButton";
 import { ActionButton } from "@/components/kit/controls/ActionButton";
 import { PagedList } from "@/components/kit/layout/PagedList";
 import { StatusMessage } from "@/components/kit/status/StatusMessage";
-import { useWineSearchQuery, type WineCriteria } from "@/hooks/wines/use-wine-search-query";
+import { useWineSearchQuery } from "@/hooks/wines/use-wine-search-query";
 import { SPACING } from "@/lib/theme";
+import { isFilterActive } from "@/lib/wine-search/filter-options";
+import type { WineCriteria } from "@/lib/wine-search/wine-results";
 import { useIsOffline } from "@/stores/connectivity-store";
-import { useSearchRadius } from "@/stores/search-store";
+import {
+  setOpenFilter,
+  setWineFilter,
+  setWineSearchText,
+  useCenterRevision,
+  useOpenFilter,
+  useSearchRadius,
+} from "@/stores/search-store";
 import { CachedWineResults } from "./CachedWineResults";
 import { ListNote } from "./ListNote";
-import { WineResultCard } from "./WineResultCard";
+import { WineResultItem } from "./WineResultItem";
 
-type WineResultsProps = { center: Coordinates; criteria: WineCriteria; onClear: () => void };
+type WineResultsProps = { center: Coordinates; criteria: WineCriteria };
 
-export function WineResults({ center, criteria, onClear }: WineResultsProps): ReactElement {
+function clearCriteria(): void {
+  setWineSearchText("");
+  setWineFilter({});
+}
+
+export function WineResults({ center, criteria }: WineResultsProps): ReactElement {
   const { t } = useTranslation();
   const radiusKm = useSearchRadius();
   const isOffline = useIsOffline();
+  const centerRevision = useCenterRevision();
+  const hasOpenFilter = useOpenFilter() !== null;
   const area = { center, radiusKm };
   const query = useWineSearchQuery(area, criteria);
   if (isOffline && (query.data === undefined || query.isPlaceholderData))
     return <CachedWineResults area={area} criteria={criteria} />;
 
-  const { q, colour, sparkling, sort } = criteria;
-  const isFiltered = [q, colour, sparkling].some((value) => value !== undefined);
-  const currencyCount = new Set(query.data?.map(({ currency }) => currency)).size;
+  const { sort, ...filter } = criteria;
+  const isFiltered = isFilterActive(filter);
+  const emptyReason = isFiltered || hasOpenFilter ? "noMatch" : "noWines";
+  const currencyCount = new Set(query.data?.map(({ wines }) => wines[0]?.currency)).size;
 
   return (
     <View style={styles.container}>
       <PagedList
         // Other results start at the top of the list.
-        key={query.data?.[0]?.id}
+        key={`${centerRevision}/${query.data?.[0]?.id}`}
         query={query}
         keyboardDismissMode="on-drag"
-        renderItem={({ item }) => <WineResultCard wine={item} />}
+        renderItem={({ item }) => <WineResultItem result={item} criteria={criteria} />}
         ListHeaderComponent={
           sort === "price" && currencyCount > 1 ? (
             <ListNote message={t("wineSearch.mixedCurrencies")} />
@@ -46,12 +63,19 @@ export function WineResults({ center, criteria, onClear }: WineResultsProps): Re
         emptyMessage={
           <StatusMessage
             icon="glass-wine"
-            title={t(`wineSearch.${isFiltered ? "noMatch" : "noWines"}.title`, { radiusKm })}
-            message={t(`wineSearch.${isFiltered ? "noMatch" : "noWines"}.message`)}
+            title={t(`wineSearch.${emptyReason}.title`, { radiusKm })}
+            message={t(`wineSearch.${emptyReason}.message`)}
           >
             <WidenRadiusButton />
+            {hasOpenFilter && (
+              <ActionButton
+                mode="text"
+                label={t("wineSearch.includeClosed")}
+                onPress={() => setOpenFilter(null)}
+              />
+            )}
             {isFiltered && (
-              <ActionButton mode="text" label={t("wineSearch.showAll")} onPress={onClear} />
+              <ActionButton mode="text" label={t("wineSearch.showAll")} onPress={clearCriteria} />
             )}
           </StatusMessage>
         }

@@ -1,4 +1,9 @@
-import { formatWineStyle, formatWineTitle } from "@decivino/common";
+import {
+  formatWineOrigin,
+  formatWineStyle,
+  formatWineTitle,
+  listWineTraitLabels,
+} from "@decivino/common";
 import type { WineWithVenue } from "@decivino/validators";
 import { router } from "expo-router";
 import type { ReactElement, ReactNode } from "react";
@@ -15,6 +20,8 @@ import { RatingSummary } from "@/components/rating/RatingSummary";
 import { ReportRow } from "@/components/venue/ReportRow";
 import { VenueLinkRow } from "@/components/venue/VenueLinkRow";
 import { SPACING } from "@/lib/theme";
+import { useLanguage } from "@/stores/preferences-store";
+import { OtherOffers } from "./OtherOffers";
 import { PourPrices } from "./PourPrices";
 
 type WineInformationProps = { wine: WineWithVenue; cover: ReactNode };
@@ -22,6 +29,7 @@ type WineInformationProps = { wine: WineWithVenue; cover: ReactNode };
 /** Everything on Wine Detail above the ratings list. */
 export function WineInformation({ wine, cover }: WineInformationProps): ReactElement {
   const { t } = useTranslation();
+  const origin = formatWineOrigin(wine, useLanguage());
 
   return (
     <View style={styles.container}>
@@ -31,9 +39,12 @@ export function WineInformation({ wine, cover }: WineInformationProps): ReactEle
           {formatWineTitle(wine, t)}
         </Text>
         {wine.producer !== "" && <SecondaryText variant="bodyLarge">{wine.producer}</SecondaryText>}
+        {origin !== "" && <SecondaryText>{origin}</SecondaryText>}
         <View style={styles.tags}>
           <RatingSummary average={wine.ratingAvg} ratingCount={wine.ratingCount} />
-          <Tag label={formatWineStyle(wine, t)} />
+          {[formatWineStyle(wine, t), ...listWineTraitLabels(wine, t)].map((label) => (
+            <Tag key={label} label={label} />
+          ))}
         </View>
       </View>
       <PourPrices wine={wine} />
@@ -47,6 +58,7 @@ export function WineInformation({ wine, cover }: WineInformationProps): ReactEle
         />
         <ReportRow targetType="wine" targetId={wine.id} />
       </RowGroup>
+      <OtherOffers wine={wine} />
       <Section title={t("rating.title")} description={t("rating.verificationNote")}>
         {wine.ratingAvg !== null && (
           <AverageRating average={wine.ratingAvg} ratingCount={wine.ratingCount} />

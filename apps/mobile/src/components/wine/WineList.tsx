@@ -1,41 +1,33 @@
-import { groupWinesByColour } from "@decivino/common";
-import type { VenueDetail } from "@decivino/validators";
-import { FlashList, type FlashListRef, type ListRenderItemInfo } from "@shopify/flash-list";
+import { groupWinesByCategory } from "@decivino/common";
+import type { VenueDetail, WineFilter } from "@decivino/validators";
+import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import { useMemo, useRef, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { ActionButton } from "@/components/kit/controls/ActionButton";
 import { SecondaryText } from "@/components/kit/primitives/SecondaryText";
+import { Notice } from "@/components/kit/status/Notice";
 import { StatusMessage } from "@/components/kit/status/StatusMessage";
 import { SPACING } from "@/lib/theme";
-import {
-  createWineListEntries,
-  EMPTY_WINE_FILTER,
-  formatConfirmationDate,
-  type WineFilter,
-  type WineListEntry,
-} from "@/lib/wine-list";
+import { createWineListEntries, formatConfirmationDate, type WineListEntry } from "@/lib/wine-list";
+import { isFilterActive } from "@/lib/wine-search/filter-options";
 import { useLanguage } from "@/stores/preferences-store";
 import { WineListFilters } from "./WineListFilters";
 import { WineSectionHeading } from "./WineSectionHeading";
 import { WineSummaryRow } from "./WineSummaryRow";
 
-function renderItem({ item }: ListRenderItemInfo<WineListEntry>): ReactElement {
-  return "wineCount" in item ? (
-    <WineSectionHeading colour={item.id} wineCount={item.wineCount} />
-  ) : (
-    <WineSummaryRow wine={item} />
-  );
-}
+type WineListProps = { venue: VenueDetail; initialFilter: WineFilter };
 
-type WineListProps = { venue: VenueDetail };
-
-export function WineList({ venue: { wines, wineListConfirmedAt } }: WineListProps): ReactElement {
+export function WineList({
+  venue: { wines, wineListConfirmedAt },
+  initialFilter,
+}: WineListProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const listRef = useRef<FlashListRef<WineListEntry>>(null);
-  const [filter, setFilter] = useState(EMPTY_WINE_FILTER);
-  const sections = useMemo(() => groupWinesByColour(wines, language), [wines, language]);
+  const [filter, setFilter] = useState(initialFilter);
+  const { maxPriceMinor } = filter;
+  const sections = useMemo(() => groupWinesByCategory(wines, language), [wines, language]);
 
   function applyFilter(newFilter: WineFilter): void {
     setFilter(newFilter);
@@ -57,28 +49,45 @@ export function WineList({ venue: { wines, wineListConfirmedAt } }: WineListProp
       <FlashList
         ref={listRef}
         data={createWineListEntries(sections, filter)}
-        renderItem={renderItem}
+        renderItem={({ item }) =>
+          "wineCount" in item ? (
+            <WineSectionHeading category={item.id} wineCount={item.wineCount} />
+          ) : (
+            <WineSummaryRow wine={item} maxPriceMinor={maxPriceMinor} />
+          )
+        }
         keyExtractor={({ id }) => id}
         getItemType={(item) => ("wineCount" in item ? "heading" : "wine")}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={
-          <SecondaryText variant="bodySmall" style={styles.header}>
-            {formatConfirmationDate(wineListConfirmedAt, language, t)}
-          </SecondaryText>
+          <View style={styles.header}>
+            {filter === initialFilter && isFilterActive(filter) && (
+              <Notice icon="filter-outline" message={t("wine.list.searchMatches")}>
+                <ActionButton
+                  mode="tonal"
+                  label={t("wine.list.clearFilters")}
+                  onPress={() => applyFilter({})}
+                />
+              </Notice>
+            )}
+            <SecondaryText variant="bodySmall">
+              {formatConfirmationDate(wineListConfirmedAt, language, t)}
+            </SecondaryText>
+          </View>
         }
         ListEmptyComponent={
           <StatusMessage icon="filter-outline" title={t("wine.list.noMatch")}>
             <ActionButton
               mode="tonal"
               label={t("wine.list.clearFilters")}
-              onPress={() => applyFilter(EMPTY_WINE_FILTER)}
+              onPress={() => applyFilter({})}
             />
           </StatusMessage>
         }
         ListFooterComponent={
           <SecondaryText variant="bodySmall" style={styles.footer}>
-            {t("vocabulary.responsibleDrinking")}
+            {`${t("vocabulary.sulphiteNote")} ${t("vocabulary.responsibleDrinking")}`}
           </SecondaryText>
         }
       />
@@ -87,6 +96,6 @@ export function WineList({ venue: { wines, wineListConfirmedAt } }: WineListProp
 }
 
 const styles = StyleSheet.create({
-  header: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs },
+  header: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs },
   footer: { padding: SPACING.xl, textAlign: "center" },
 });

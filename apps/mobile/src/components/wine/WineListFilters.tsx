@@ -1,11 +1,13 @@
-import { WINE_COLOURS, type Wine } from "@decivino/validators";
+import type { Wine, WineFilter } from "@decivino/validators";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { ChipRow } from "@/components/kit/controls/ChipRow";
 import { SearchField } from "@/components/kit/controls/SearchField";
+import { ToggleChip } from "@/components/kit/controls/ToggleChip";
 import { SPACING } from "@/lib/theme";
-import type { WineFilter } from "@/lib/wine-list";
-import { WineStyleChips } from "./WineStyleChips";
+import { listFilterOptions } from "@/lib/wine-search/filter-options";
+import { useLanguage } from "@/stores/preferences-store";
 
 /** A shorter list is quicker to scroll than to search. */
 const MIN_SEARCHABLE_WINE_COUNT = 25;
@@ -18,22 +20,39 @@ type WineListFiltersProps = {
 
 export function WineListFilters({ wines, filter, onChange }: WineListFiltersProps): ReactElement {
   const { t } = useTranslation();
-  const colours = WINE_COLOURS.filter(
-    (colour) => colour === filter.colour || wines.some((wine) => wine.colour === colour),
+  const listedValues = new Set<unknown>(
+    wines.flatMap(({ colour, sparkling, sweetness, tags }) => [
+      colour,
+      sparkling,
+      sweetness,
+      ...tags,
+    ]),
+  );
+  const options = listFilterOptions(filter, useLanguage(), t).filter(
+    ({ value, isSelected }) => isSelected || listedValues.has(value),
   );
 
   return (
     <View>
-      {(wines.length >= MIN_SEARCHABLE_WINE_COUNT || filter.q !== "") && (
+      {(wines.length >= MIN_SEARCHABLE_WINE_COUNT || filter.q !== undefined) && (
         <View style={styles.search}>
           <SearchField
             label={t("wine.list.search")}
-            value={filter.q}
+            value={filter.q ?? ""}
             onChangeText={(q) => onChange({ ...filter, q })}
           />
         </View>
       )}
-      <WineStyleChips colours={colours} filter={filter} onChange={onChange} />
+      <ChipRow>
+        {options.map(({ label, isSelected, toggledFilter }) => (
+          <ToggleChip
+            key={label}
+            label={label}
+            isSelected={isSelected}
+            onPress={() => onChange(toggledFilter)}
+          />
+        ))}
+      </ChipRow>
     </View>
   );
 }

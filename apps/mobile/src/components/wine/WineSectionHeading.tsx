@@ -1,4 +1,4 @@
-import type { WineColour } from "@decivino/validators";
+import type { WineCategory } from "@decivino/common";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -7,16 +7,16 @@ import { SecondaryText } from "@/components/kit/primitives/SecondaryText";
 import { useColors } from "@/hooks/use-colors";
 import { SPACING } from "@/lib/theme";
 
-type WineSectionHeadingProps = { colour: WineColour; wineCount: number };
+type WineSectionHeadingProps = { category: WineCategory; wineCount: number };
 
-export function WineSectionHeading({ colour, wineCount }: WineSectionHeadingProps): ReactElement {
+export function WineSectionHeading({ category, wineCount }: WineSectionHeadingProps): ReactElement {
   const { t } = useTranslation();
   const { primary } = useColors();
 
   return (
     <View style={[styles.heading, { borderColor: primary }]}>
       <Text role="heading" variant="headlineSmall" style={[styles.title, { color: primary }]}>
-        {t(`vocabulary.colourSection.${colour}`)}
+        {t(`vocabulary.colourSection.${category}`)}
       </Text>
       <SecondaryText variant="bodySmall">
         {t("wine.list.count", { count: wineCount })}

@@ -3,29 +3,39 @@ import {
   createWineSortKeyGetter,
   filterByRadius,
   filterWines,
+  selectBestMatches,
 } from "@decivino/common";
 import type { VenueDetail } from "@decivino/validators";
 import type { SearchArea } from "@/device/map-view";
 import { useCachedRecords } from "@/hooks/use-cached-records";
 import { useVenueCatalog } from "@/hooks/venues/use-venue-catalog";
-import type { NearbyWine } from "@/lib/discovery/nearby-wines";
+import {
+  selectResults,
+  toSingleMatch,
+  type WineCriteria,
+  type WineResult,
+} from "@/lib/wine-search/wine-results";
 import { PERSISTED_QUERIES } from "@/runtime/query-cache/persisted-queries";
-import type { WineCriteria } from "./use-wine-search-query";
+import { useOpenInstant } from "./use-open-instant";
 
 /** Searches the cached wine lists, those of favourites and opened venues, by the backend's rules. */
-export function useCachedWineSearch(
-  { center, radiusKm }: SearchArea,
-  criteria: WineCriteria,
-): NearbyWine[] {
+export function useCachedWineSearch(area: SearchArea, criteria: WineCriteria): WineResult[] {
+  const openAt = useOpenInstant();
   const details = useCachedRecords<VenueDetail>(PERSISTED_QUERIES.venue.keyPrefix);
   const winesByVenueId = new Map(details.map(({ data }) => [data.id, data.wines]));
-  const venues = useVenueCatalog((catalog) => filterByRadius(catalog, center, radiusKm)) ?? [];
-  const wines = venues.flatMap(
-    ({ item: venue, distanceKm }) =>
-      winesByVenueId.get(venue.id)?.map((wine) => ({ ...wine, venue, distanceKm })) ?? [],
-  );
+  const venues = useVenueCatalog((catalog) => filterByRadius(catalog, area.center, area.radiusKm));
+  const venueMatches = (venues ?? []).flatMap(({ item: venue }) => {
+    const wines = filterWines(winesByVenueId.get(venue.id) ?? [], criteria);
+    return wines.length > 0 ? { venue, wines, matchCount: wines.length } : [];
+  });
+  const groups = selectResults(venueMatches, area, openAt);
+  if (criteria.sort === "distance")
+    return groups.map((group) => ({ ...group, wines: selectBestMatches(group.wines, criteria) }));
 
-  const matches = filterWines(wines, criteria);
+  const matches = groups.flatMap(({ venue, distanceKm, wines }) =>
+    wines.map((wine) => ({ ...wine, venue, distanceKm })),
+  );
   const getSortKey = createWineSortKeyGetter(matches, criteria.sort);
-  return matches.sort((left, right) => compareSortKeys(getSortKey(left), getSortKey(right)));
+  matches.sort((left, right) => compareSortKeys(getSortKey(left), getSortKey(right)));
+  return selectResults(matches.map(toSingleMatch), area, openAt);
 }

@@ -82,13 +82,10 @@ export function buildWineList(
   return rankCatalog(city, profile)
     .slice(0, wineCount + INACTIVE_WINE_COUNT)
     .map((catalogWine, index) => {
-      const { name, producer, colour, sparkling, ageYears, descriptionParts, tags } = catalogWine;
+      const { label, fields, ageYears, descriptionParts, tags } = catalogWine;
       const input = createWineSchema.parse({
-        id: createSampleId(venue.id, producer, name),
-        name,
-        producer,
-        colour,
-        sparkling,
+        id: createSampleId(venue.id, fields.producer, label),
+        ...fields,
         vintage: ageYears === null ? null : now.getUTCFullYear() - ageYears,
         description: descriptionParts.map((part) => part[city.language]).join(" "),
         active: index < wineCount,

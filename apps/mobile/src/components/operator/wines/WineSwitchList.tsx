@@ -1,4 +1,4 @@
-import { filterWines, groupWinesByColour } from "@decivino/common";
+import { filterWines, groupWinesByCategory } from "@decivino/common";
 import type { OperatorVenue, Wine } from "@decivino/validators";
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import { useMemo, useRef, useState, type ReactElement } from "react";
@@ -29,7 +29,7 @@ export function WineSwitchList({ venue }: WineSwitchListProps): ReactElement {
   const pullToRefreshProps = usePullToRefresh(useOperatorVenueQuery(venue.id).refetch);
   // Sorting up to 2,000 names must not repeat on each keystroke.
   const sortedWines = useMemo(
-    () => groupWinesByColour(venue.wines, language).flatMap((section) => section.wines),
+    () => groupWinesByCategory(venue.wines, language).flatMap((section) => section.wines),
     [venue.wines, language],
   );
   const matches = filterWines(sortedWines, { q: filter.query });

@@ -4,6 +4,7 @@ export const CENTRAL_AND_EASTERN_PRODUCERS: Producer[] = [
   {
     name: "Weingut Aichlehner",
     country: "AT",
+    region: "Wachau",
     originNote: {
       en: "From dry-stone terraces above the Danube in the Wachau.",
       cs: "Z kamenných teras nad Dunajem ve Wachau.",
@@ -14,12 +15,14 @@ export const CENTRAL_AND_EASTERN_PRODUCERS: Producer[] = [
       ["Grüner Veltliner Smaragd", "reserveVeltliner", 4, 8.8],
       ["Riesling Federspiel", "riesling", 2, 5.2],
       ["Riesling Smaragd Reife", "matureRiesling", 10, 13],
-      ["Gelber Muskateller", "floralWhite", 2, 4.2],
+      ["Gelber Muskateller Zero", "floralWhite", 2, 4.2, { tags: ["alcohol_free"] }],
     ],
   },
   {
     name: "Hof Reiherlacke",
     country: "AT",
+    region: "Burgenland",
+    tags: ["organic"],
     originNote: {
       en: "Grown biodynamically beside Lake Neusiedl in Burgenland.",
       cs: "Z biodynamických vinic u Neziderského jezera.",
@@ -37,6 +40,7 @@ export const CENTRAL_AND_EASTERN_PRODUCERS: Producer[] = [
   {
     name: "Weinbau Leopoldine Zarl",
     country: "AT",
+    region: "Wien",
     originNote: {
       en: "From the Nussberg, within Vienna's city limits.",
       cs: "Z vídeňského Nussbergu, přímo nad městem.",
@@ -52,6 +56,7 @@ export const CENTRAL_AND_EASTERN_PRODUCERS: Producer[] = [
   {
     name: "Weingut Kerpenlay",
     country: "DE",
+    region: "Mosel",
     originNote: {
       en: "From steep blue-slate vineyards on the Mosel.",
       cs: "Ze strmých břidlicových vinic na Mosele.",
@@ -68,6 +73,7 @@ export const CENTRAL_AND_EASTERN_PRODUCERS: Producer[] = [
   {
     name: "Ködhegy Pince",
     country: "HU",
+    region: "Tokaj",
     originNote: {
       en: "From volcanic soils in Tokaj.",
       cs: "Ze sopečných půd maďarského Tokaje.",
@@ -81,6 +87,8 @@ export const CENTRAL_AND_EASTERN_PRODUCERS: Producer[] = [
   {
     name: "Kmetija Burjevec",
     country: "SI",
+    region: "Goriška Brda",
+    tags: ["natural"],
     originNote: {
       en: "From marl terraces in Goriška Brda, Slovenia.",
       cs: "Ze slínových teras slovinské oblasti Goriška Brda.",
@@ -94,6 +102,8 @@ export const CENTRAL_AND_EASTERN_PRODUCERS: Producer[] = [
   {
     name: "Marani Tsiskaruli",
     country: "GE",
+    region: "Kakheti",
+    tags: ["natural"],
     originNote: {
       en: "Made in buried qvevri in Kakheti, Georgia.",
       cs: "Ze zakopaných kvevri v gruzínské Kachetii.",

@@ -4,6 +4,7 @@ export const CZECH_PRODUCERS: Producer[] = [
   {
     name: "Vinařství Tichá stráň",
     country: "CZ",
+    region: "Mikulovsko",
     originNote: {
       en: "From limestone slopes beneath the Pálava hills in Moravia.",
       cs: "Z vápencových svahů pod Pálavou.",
@@ -21,6 +22,7 @@ export const CZECH_PRODUCERS: Producer[] = [
   {
     name: "Sklepy Hradilík",
     country: "CZ",
+    region: "Znojemsko",
     originNote: {
       en: "Grown on granite above the river Dyje near Znojmo.",
       cs: "Ze žulových tratí nad Dyjí u Znojma.",
@@ -31,12 +33,13 @@ export const CZECH_PRODUCERS: Producer[] = [
       ["Sauvignon, pozdní sběr", "sauvignon", 2, 3.6],
       ["Ryzlink rýnský Archiv", "matureRiesling", 9, 7.5],
       ["Rulandské šedé, pozdní sběr", "pinotGris", 3, 3.7],
-      ["Svatovavřinecké rosé", "fruityRose", 2, 2.9],
+      ["Svatovavřinecké rosé", "fruityRose", 2, 2.9, { tags: ["alcohol_free"] }],
     ],
   },
   {
     name: "Anežka Vrbasová",
     country: "CZ",
+    region: "Velkopavlovicko",
     originNote: {
       en: "From four hectares of loess near Velké Pavlovice, Moravia.",
       cs: "Ze čtyř hektarů spraše u Velkých Pavlovic.",
@@ -48,12 +51,14 @@ export const CZECH_PRODUCERS: Producer[] = [
       ["Modrý Portugal", "juicyRed", 2, 3],
       ["Svatovavřinecké", "saintLaurent", 3, 3.6],
       ["Frankovka rosé", "paleRose", 2, 3.1],
-      ["Cuvée Babička Réserve", "reserveRed", 6, 6.8],
+      ["Cuvée Babička Réserve", "reserveRed", 6, 6.8, { blend: "Merlot, Cabernet Sauvignon." }],
     ],
   },
   {
     name: "Dvůr Dudek a Vlha",
     country: "CZ",
+    region: "Slovácko",
+    tags: ["natural", "organic"],
     originNote: {
       en: "Farmed organically in Slovácko and fermented with wild yeasts.",
       cs: "Z ekologických vinic na Slovácku, kvašeno spontánně.",
@@ -71,6 +76,7 @@ export const CZECH_PRODUCERS: Producer[] = [
   {
     name: "Sektárna Křídlovec",
     country: "CZ",
+    region: "Morava",
     originNote: {
       en: "Riddled by hand in a Moravian sandstone cellar.",
       cs: "Ručně setřásáno v pískovcovém sklepě na jižní Moravě.",
@@ -85,6 +91,7 @@ export const CZECH_PRODUCERS: Producer[] = [
   {
     name: "Vinice Na Čediči",
     country: "CZ",
+    region: "Čechy",
     originNote: {
       en: "From basalt terraces above the Elbe in Bohemia.",
       cs: "Z čedičových teras nad Labem na Litoměřicku.",

@@ -4,6 +4,7 @@ export const FRENCH_PRODUCERS: Producer[] = [
   {
     name: "Champagne Aubrelle-Varnier",
     country: "FR",
+    region: "Champagne",
     originNote: {
       en: "A grower Champagne from the Côte des Blancs.",
       cs: "Šampaňské od malého pěstitele z Côte des Blancs.",
@@ -18,6 +19,7 @@ export const FRENCH_PRODUCERS: Producer[] = [
   {
     name: "Domaine Perrenault",
     country: "FR",
+    region: "Bourgogne",
     originNote: {
       en: "From a family's scattered parcels in Burgundy.",
       cs: "Z drobných rodinných parcel v Burgundsku.",
@@ -35,6 +37,8 @@ export const FRENCH_PRODUCERS: Producer[] = [
   {
     name: "Clos des Sternes Grises",
     country: "FR",
+    region: "Loire",
+    tags: ["organic"],
     originNote: {
       en: "From the banks of the Loire.",
       cs: "Z vinic na březích Loiry.",
@@ -51,6 +55,7 @@ export const FRENCH_PRODUCERS: Producer[] = [
   {
     name: "Vignobles Castéraud",
     country: "FR",
+    region: "Bordeaux",
     originNote: {
       en: "From a third-generation grower in Bordeaux.",
       cs: "Z Bordeaux, od vinaře ve třetí generaci.",
@@ -66,6 +71,7 @@ export const FRENCH_PRODUCERS: Producer[] = [
   {
     name: "Domaine de la Cigalière Haute",
     country: "FR",
+    region: "Rhône",
     originNote: {
       en: "From old vines in the Rhône valley.",
       cs: "Ze starých keřů v údolí Rhôny.",

@@ -4,6 +4,8 @@ export const POLISH_PRODUCERS: Producer[] = [
   {
     name: "Winnica Sowi Jar",
     country: "PL",
+    region: "Małopolska",
+    tags: ["organic"],
     originNote: {
       en: "From Jurassic limestone just north of Kraków.",
       cs: "Z jurských vápenců severně od Krakova.",
@@ -20,6 +22,7 @@ export const POLISH_PRODUCERS: Producer[] = [
   {
     name: "Winnica Lessowy Próg",
     country: "PL",
+    region: "Sandomierz",
     originNote: {
       en: "Grown on loess above the Vistula near Sandomierz.",
       cs: "Ze sprašových svahů nad Vislou u Sandoměře.",
@@ -37,6 +40,7 @@ export const POLISH_PRODUCERS: Producer[] = [
   {
     name: "Folwark Trzy Żurawie",
     country: "PL",
+    region: "Lubuskie",
     originNote: {
       en: "From sandy hills near Zielona Góra in western Poland.",
       cs: "Z písčitých kopců u Zelené Hory v západním Polsku.",

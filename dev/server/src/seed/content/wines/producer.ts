@@ -1,3 +1,4 @@
+import type { WineTag } from "@decivino/validators";
 import type { LocalizedText } from "../localized-text";
 import type { WineStyleName } from "./styles";
 
@@ -8,8 +9,16 @@ export type WineCountry =
 export type Producer = {
   name: string;
   country: WineCountry;
+  region: string;
+  tags?: WineTag[];
   /** Follows the tasting note in the description of each of its wines. */
   originNote: LocalizedText;
   /** `ageYears` is null for a non-vintage wine. */
-  wines: [name: string, style: WineStyleName, ageYears: number | null, eurosPer100Ml: number][];
+  wines: [
+    name: string,
+    style: WineStyleName,
+    ageYears: number | null,
+    eurosPer100Ml: number,
+    details?: { tags?: WineTag[]; blend?: string },
+  ][];
 };

@@ -4,6 +4,7 @@ export const SOUTHERN_EUROPEAN_PRODUCERS: Producer[] = [
   {
     name: "Cascina Nebbiavalle",
     country: "IT",
+    region: "Piemonte",
     originNote: {
       en: "From the Langhe hills in Piedmont.",
       cs: "Z kopců Langhe v Piemontu.",
@@ -19,6 +20,7 @@ export const SOUTHERN_EUROPEAN_PRODUCERS: Producer[] = [
   {
     name: "Podere Lucciolaia Alta",
     country: "IT",
+    region: "Toscana",
     originNote: {
       en: "From a hilltop farm in Tuscany.",
       cs: "Ze statku na toskánských kopcích.",
@@ -34,6 +36,7 @@ export const SOUTHERN_EUROPEAN_PRODUCERS: Producer[] = [
   {
     name: "Ca' Rondinara",
     country: "IT",
+    region: "Veneto",
     originNote: {
       en: "From the foothills of the Alps in north-eastern Italy.",
       cs: "Z podhůří Alp na severovýchodě Itálie.",
@@ -49,6 +52,7 @@ export const SOUTHERN_EUROPEAN_PRODUCERS: Producer[] = [
   {
     name: "Bodegas Peñalumbre",
     country: "ES",
+    region: "Rioja",
     originNote: {
       en: "From high bush vines in Rioja.",
       cs: "Z vysoko položených vinic v Rioje.",
@@ -65,6 +69,7 @@ export const SOUTHERN_EUROPEAN_PRODUCERS: Producer[] = [
   {
     name: "Quinta do Melro Azul",
     country: "PT",
+    region: "Douro",
     originNote: {
       en: "From schist terraces high above the Douro.",
       cs: "Z břidlicových teras vysoko nad řekou Douro.",
@@ -81,6 +86,7 @@ export const SOUTHERN_EUROPEAN_PRODUCERS: Producer[] = [
   {
     name: "Casal da Névoa Branca",
     country: "PT",
+    region: "Minho",
     originNote: {
       en: "From granite soils in the rainy Minho.",
       cs: "Ze žulových půd deštivého kraje Minho.",
@@ -95,6 +101,7 @@ export const SOUTHERN_EUROPEAN_PRODUCERS: Producer[] = [
   {
     name: "Adega Cegonha Velha",
     country: "PT",
+    region: "",
     originNote: {
       en: "From old family plots across central and southern Portugal.",
       cs: "Ze starých rodinných vinic ve středním a jižním Portugalsku.",
