@@ -56,7 +56,7 @@ test.describe("on a phone in another time zone", () => {
     await typeTime(page.getByLabel("End time"), "17");
     await getButton(page, "Publish and notify").click();
     await expect(page.getByText("The end must be after the start.")).toBeVisible();
-    await expect(page.getByText("Times are local to the venue (Europe/Prague)")).toBeVisible();
+    await expect(page.getByText("Times are local to the venue")).toBeVisible();
     await expectAccessiblePage(page);
     await typeTime(page.getByLabel("End time"), "1");
     await getButton(page, "Publish and notify").click();
@@ -76,7 +76,12 @@ test.describe("on a phone in another time zone", () => {
     await getButton(page, "Cancel event").click();
     await getButton(page, "Cancel and notify").click();
     await expect.poll(getNotificationTitle).toBe("Cancelled: Midsummer");
-    await getButton(page, "Plan it again").click();
+    await getButton(page, "Copy or repeat").click();
     await expect(page.getByLabel("Event title")).toHaveValue("Midsummer");
+    await getButton(page, "Doesn’t repeat").click();
+    await page.getByRole("radio", { name: "Weekly, 3 times" }).click();
+    await getButton(page, "Publish and notify").click();
+    await expect.poll(getNotificationTitle).toBe("New weekly event: Midsummer");
+    expect(await getEvent()).toMatchObject({ startsAt: "2040-07-14T17:30:00.000Z" });
   });
 });

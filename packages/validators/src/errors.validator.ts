@@ -21,6 +21,7 @@ export const ERROR_STATUS_BY_CODE = {
   claim_limit_reached: 409,
   claim_already_decided: 409,
   wine_limit_reached: 409,
+  event_limit_reached: 409,
   venue_not_approved: 409,
   event_not_editable: 409,
   payload_too_large: 413,

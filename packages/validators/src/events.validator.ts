@@ -1,11 +1,14 @@
 import { z } from "zod";
+import { radiusQuerySchema } from "./geography.validator";
 import { LIMITS } from "./limits";
 import {
   createMultilineTextSchema,
   createOptionalSchema,
+  createPageSchema,
   createTextSchema,
   describeIssue,
   idSchema,
+  pageQuerySchema,
   timestampInputSchema,
   timestampSchema,
 } from "./primitives.validator";
@@ -21,6 +24,14 @@ export const venueEventSchema = z.object({
   status: z.enum(["scheduled", "cancelled"]),
 });
 export type VenueEvent = z.output<typeof venueEventSchema>;
+export const eventPageSchema = createPageSchema(venueEventSchema);
+
+export const nearbyEventQuerySchema = radiusQuerySchema.extend(pageQuerySchema.shape);
+export type NearbyEventQuery = z.output<typeof nearbyEventQuerySchema>;
+
+const nearbyEventSchema = venueEventSchema.extend({ venue: venueSummarySchema });
+export type NearbyEvent = z.output<typeof nearbyEventSchema>;
+export const nearbyEventPageSchema = createPageSchema(nearbyEventSchema);
 
 export const eventWithVenueSchema = venueEventSchema.extend({
   venue: venueSummarySchema.extend({ phone: z.string().nullable() }),
@@ -38,6 +49,8 @@ export const createEventSchema = eventFieldsSchema
   .extend({
     id: createOptionalSchema(idSchema),
     description: eventFieldsSchema.shape.description.default(""),
+    /** Creates this many events, one a week, at the same time in the venue's time zone. */
+    weekCount: z.int().min(1).max(LIMITS.eventWeekCount).optional(),
   })
   .refine(({ startsAt, endsAt }) => Date.parse(endsAt) > Date.parse(startsAt), {
     path: ["endsAt"],

@@ -24,6 +24,8 @@ export const LIMITS = {
   glassMl: 1000,
   priceMinor: 10_000_000,
   winesPerVenue: 2000,
+  upcomingEventsPerVenue: 500,
+  eventWeekCount: 12,
   openClaimsPerMember: 10,
   venuesPerStatusChange: 1000,
   jsonBodyBytes: 64 * KIBIBYTE,

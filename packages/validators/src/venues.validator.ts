@@ -15,6 +15,7 @@ import {
   describeIssue,
   idSchema,
   searchQuerySchema,
+  timestampSchema,
 } from "./primitives.validator";
 
 export const venueRatingAveragesSchema = z.object({
@@ -31,6 +32,11 @@ export const venueSummarySchema = z.object({
   address: z.string(),
   ...coordinatesSchema.shape,
   ...openingScheduleSchema.shape,
+  /** The first scheduled events by start time. One that has just ended can still be among them. */
+  nextEvents: z
+    .object({ id: idSchema, title: z.string(), startsAt: timestampSchema, endsAt: timestampSchema })
+    .array()
+    .default([]),
   /** Relative to the backend's origin. The list size in a summary, the detail size otherwise. */
   photoUrl: z.string().nullable(),
   ratingAvg: venueRatingAveragesSchema.nullable(),

@@ -15,6 +15,7 @@ import type { StoreDependencies } from "../dependencies";
 import { mergeListEdit } from "../models/list-merge";
 import { getDecidedStatus } from "../models/venue-status.model";
 import { applyVenueChanges, toVenueProfile, toVenueSummary } from "../models/venue.model";
+import { listRecentEvents } from "./events.controller";
 import { saveVenueDecision } from "./venue-status";
 import { getVenue, lockVenue } from "./venues.controller";
 import { saveWineListChanges } from "./wines.controller";
@@ -42,13 +43,14 @@ export async function listOperatedVenues(
 export async function getOperatorVenue(
   repositories: Repositories,
   venueId: string,
+  now: Date,
 ): Promise<OperatorVenue> {
   const venue = await getVenue(repositories, venueId);
   return {
     ...toVenueProfile(venue),
     ...listingStateSchema.parse(venue),
     wines: await repositories.wines.listByVenue(venueId),
-    events: await repositories.events.listByVenues([venueId]),
+    events: await listRecentEvents(repositories, venueId, now),
   };
 }
 
@@ -94,7 +96,7 @@ export function updateVenue(
     } else {
       await transaction.venues.saveVenues([changedVenue]);
     }
-    return getOperatorVenue(transaction, venueId);
+    return getOperatorVenue(transaction, venueId, now);
   });
 }
 
@@ -104,6 +106,6 @@ export function confirmWineList(
 ): Promise<OperatorVenue> {
   return dataStore.runTransaction(async (transaction) => {
     await saveWineListChanges(transaction, await lockVenue(transaction, venueId), [], clock.now());
-    return getOperatorVenue(transaction, venueId);
+    return getOperatorVenue(transaction, venueId, clock.now());
   });
 }

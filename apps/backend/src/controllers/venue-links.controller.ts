@@ -11,7 +11,7 @@ export type VenueListName = "favourites" | "subscriptions";
 
 export async function indexPublicVenues(
   repositories: Repositories,
-  links: VenueLinkRecord[],
+  links: Pick<VenueLinkRecord, "venueId">[],
 ): Promise<Map<string, VenueRecord>> {
   const venues = await repositories.venues.listVenues(links.map((link) => link.venueId));
   return indexById(venues.filter(isPublicVenue));

@@ -1,5 +1,6 @@
 import { setTimeout } from "node:timers/promises";
 import { MILLISECONDS_PER_MINUTE } from "@decivino/common";
+import { refreshNextEvents } from "../controllers/next-events";
 import type { BackendDependencies } from "../dependencies";
 import { RequestError } from "../errors";
 import { waitUntilSettled } from "../promise-timeout";
@@ -104,6 +105,7 @@ export function startJobWorker(
   const tasks = [
     repeatTask(() => dataStore.jobs.enqueueJob({ type: "purge" }), PURGE_INTERVAL_MS),
     repeatTask(() => dataStore.jobs.enqueueJob({ type: "digest" }), DIGEST_CHECK_INTERVAL_MS),
+    repeatTask(() => refreshNextEvents(dependencies), MILLISECONDS_PER_MINUTE),
     ...JOB_TYPES.map((jobType) =>
       repeatTask(() => processDueJobs(dependencies, jobType, signal), pollIntervalMs),
     ),

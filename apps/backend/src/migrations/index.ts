@@ -11,6 +11,7 @@ import * as versionDerivedData from "./009_version_derived_data";
 import * as addWineAttributes from "./010_add_wine_attributes";
 import * as indexWineFilters from "./011_index_wine_filters";
 import * as trackNotifications from "./012_track_notifications";
+import * as addNextEvents from "./013_add_next_events";
 import * as addInputHash from "./014_add_input_hash";
 import * as addRatingFlags from "./015_add_rating_flags";
 import * as addVenueSearchText from "./019_add_venue_search_text";
@@ -32,6 +33,7 @@ export const MIGRATIONS: Record<string, Migration> = {
   "010_add_wine_attributes": addWineAttributes,
   "011_index_wine_filters": indexWineFilters,
   "012_track_notifications": trackNotifications,
+  "013_add_next_events": addNextEvents,
   "014_add_input_hash": addInputHash,
   "015_add_rating_flags": addRatingFlags,
   "019_add_venue_search_text": addVenueSearchText,

@@ -58,6 +58,8 @@ export type VenueRecord = Omit<
     ratingTotals: VenueRatingTotals;
     /** Identifies the spreadsheet row that last wrote the venue. */
     importKey: string | null;
+    /** When the first of `nextEvents` ends. */
+    nextEventsExpireAt: string | null;
   };
 
 export const PHOTO_SIZES = ["list", "detail"] as const;

@@ -75,6 +75,8 @@ const MUTABLE_COLUMNS = [
   "amenities",
   "photoId",
   "ratingTotals",
+  "nextEvents",
+  "nextEventsExpireAt",
   "activeWineCount",
   "wineListConfirmedAt",
   "updatedAt",

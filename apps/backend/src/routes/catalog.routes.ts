@@ -1,5 +1,4 @@
 import { API } from "@decivino/common";
-import { getPublicEvent } from "../controllers/events.controller";
 import { getVenueDetail, listNearestVenues, searchVenues } from "../controllers/venues.controller";
 import { defineRoute } from "./define-route";
 
@@ -16,8 +15,5 @@ export const catalogRoutes = [
   ),
   defineRoute(API.venues.getVenue, (dependencies, { params }) =>
     getVenueDetail(dependencies, params.id),
-  ),
-  defineRoute(API.events.getEvent, (dependencies, { params }) =>
-    getPublicEvent(dependencies, params.id),
   ),
 ];

@@ -7,6 +7,7 @@ import { blockRoutes } from "./blocks.routes";
 import { catalogRoutes } from "./catalog.routes";
 import { claimRoutes } from "./claims.routes";
 import type { Route } from "./define-route";
+import { eventRoutes } from "./events.routes";
 import { feedbackRoutes } from "./feedback.routes";
 import { registerOpenApiRoute } from "./openapi.routes";
 import { operatorRoutes } from "./operator.routes";
@@ -26,6 +27,7 @@ export const ROUTES: Route[] = [
   ...serviceRoutes,
   ...catalogRoutes,
   ...wineRoutes,
+  ...eventRoutes,
   ...photoRoutes,
   ...authRoutes,
   ...accountRoutes,

@@ -1,5 +1,4 @@
 import { API } from "@decivino/common";
-import { cancelEvent, publishEvent, updateEvent } from "../controllers/events.controller";
 import {
   confirmWineList,
   getOperatorVenue,
@@ -14,8 +13,8 @@ export const operatorRoutes = [
   defineRoute(API.operator.listVenues, ({ dataStore }, { session }) =>
     listOperatedVenues(dataStore, session.user),
   ),
-  defineRoute(API.operator.getVenue, ({ dataStore }, { params }) =>
-    getOperatorVenue(dataStore, params.id),
+  defineRoute(API.operator.getVenue, ({ dataStore, clock }, { params }) =>
+    getOperatorVenue(dataStore, params.id, clock.now()),
   ),
   defineRoute(API.operator.getAudience, ({ dataStore }, { params }) =>
     getVenueAudience(dataStore, params.id),
@@ -31,14 +30,5 @@ export const operatorRoutes = [
   ),
   defineRoute(API.operator.updateWine, (dependencies, { params, body }) =>
     updateWine(dependencies, params.id, body),
-  ),
-  defineRoute(API.operator.createEvent, (dependencies, { session, params, body }) =>
-    publishEvent(dependencies, session.user.id, params.id, body),
-  ),
-  defineRoute(API.operator.updateEvent, (dependencies, { params, body }) =>
-    updateEvent(dependencies, params.id, body),
-  ),
-  defineRoute(API.operator.cancelEvent, (dependencies, { params }) =>
-    cancelEvent(dependencies, params.id),
   ),
 ];

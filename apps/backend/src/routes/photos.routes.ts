@@ -35,7 +35,7 @@ export const photoRoutes = [
   defineRoute(API.operator.uploadPhoto, async (dependencies, { context, params }) => {
     const image = new Uint8Array(await context.req.arrayBuffer());
     await replaceVenuePhoto(dependencies, params.id, image);
-    return getOperatorVenue(dependencies.dataStore, params.id);
+    return getOperatorVenue(dependencies.dataStore, params.id, dependencies.clock.now());
   }),
   defineRoute(API.operator.deletePhoto, (dependencies, { params }) =>
     replaceVenuePhoto(dependencies, params.id, null),

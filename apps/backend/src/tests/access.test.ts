@@ -107,6 +107,7 @@ it("opens only the listed routes to guests", () => {
     "GET /account-deletion",
     "GET /event/{id}",
     "GET /event/{id}/calendar.ics",
+    "GET /events",
     "GET /events/{id}",
     "GET /fonts/{fileName}",
     "GET /geocode",

@@ -138,7 +138,6 @@ describe.each(STORES)("events on $storeName", ({ it }) => {
 
     for (const status of ["approved", "hidden", "approved"] as const) {
       await admin.setVenueStatus(venueId, { status });
-      await backend.dataStore.jobs.releaseWithheldJobs([venueId]);
       expect(await deliverPushTitles(backend)).toEqual(["Cancelled: Riesling evening"]);
     }
   });

@@ -1,5 +1,6 @@
 import type { DataStore, Repositories } from "@decivino/backend/data-store/data-store";
 import { createCatalogRepository } from "./catalog-repository";
+import { createEventRepository } from "./event-repository";
 import {
   createIdempotencyKeyRepository,
   createRateLimitRepository,
@@ -26,7 +27,6 @@ import {
   createVenueLinkRepository,
 } from "./user-repositories";
 import {
-  createEventRepository,
   createPhotoRepository,
   createVenueRepository,
   createWineRepository,

@@ -1,6 +1,5 @@
 import type { VenueRecord } from "@decivino/backend/models/records";
 import { getDecidedStatus } from "@decivino/backend/models/venue-status.model";
-import type { EventRepository } from "@decivino/backend/repositories/events.repository";
 import type { PhotoRepository } from "@decivino/backend/repositories/photos.repository";
 import {
   venueNameKeySchema,
@@ -122,19 +121,6 @@ export function createWineRepository(openTable: OpenTable): WineRepository {
     saveWines(records) {
       for (const wine of records) wines.replaceRows({ id: wine.id }, wine);
     },
-  });
-}
-
-export function createEventRepository(openTable: OpenTable): EventRepository {
-  const events = openTable("events");
-
-  return createAsyncRepository({
-    findEvent: (id) => events.findRow({ id }),
-    listByVenues: (venueIds, endsAfter) =>
-      sortRows(events.listRows({ venueId: venueIds }), ({ startsAt, id }) => [startsAt, id]).filter(
-        ({ endsAt }) => !endsAfter || endsAt > endsAfter.toISOString(),
-      ),
-    saveEvent: (event) => events.replaceRows({ id: event.id }, event),
   });
 }
 

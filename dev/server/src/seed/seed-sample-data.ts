@@ -1,3 +1,4 @@
+import { saveNextEvents } from "@decivino/backend/controllers/next-events";
 import type { Repositories } from "@decivino/backend/data-store/data-store";
 import type { StoreDependencies } from "@decivino/backend/dependencies";
 import { buildClaims, buildReports } from "./builders/moderation";
@@ -46,6 +47,11 @@ export async function seedSampleData({ dataStore, clock }: StoreDependencies): P
       await transaction.users.findOrInsertUser(user);
     }
     for (const venue of venues) await saveVenue(transaction, venue, linkCreatedAt);
+    await saveNextEvents(
+      transaction,
+      venues.map(({ venue }) => venue),
+      now,
+    );
     for (const linkType of ["favourites", "subscriptions"] as const) {
       for (const venueName of TEST_MEMBER_VENUES[linkType]) {
         await transaction[linkType].addLink({

@@ -26,7 +26,7 @@ async function readVenues(store) {
     sortById(records).map(async (venue) => ({
       ...venue,
       wines: sortById(await store.wines.listByVenue(venue.id)),
-      events: await store.events.listByVenues([venue.id]),
+      events: await store.events.listByVenues([venue.id], new Date(0)),
       ratings: await readAllPages((cursor) =>
         store.ratings.listPage({ venueId: venue.id }, cursor),
       ),

@@ -20,6 +20,8 @@ export const errors = {
   claim_already_decided: "O této žádosti už bylo rozhodnuto.",
   wine_limit_reached: "Vinný lístek už má nejvyšší možný počet položek.",
   venue_not_approved: "Akce může zveřejňovat a přesouvat jen schválený podnik.",
+  event_limit_reached:
+    "Podnik má příliš mnoho nadcházejících akcí. Další přidejte, až některé proběhnou.",
   event_not_editable: "Tuto akci už nelze změnit.",
   payload_too_large: "Soubor je příliš velký.",
   unsupported_media_type: "Tento formát souboru nepodporujeme.",

@@ -9,6 +9,11 @@ export const event = {
   cancelled: "Podnik tuto akci zrušil.",
   ended: "Tato akce už skončila",
   showUpcoming: "Zobrazit nadcházející akce",
+  day: { today: "Dnes", tomorrow: "Zítra", now: "Právě probíhá" },
+  nearby: {
+    empty: "Do {{radiusKm}} km nejsou žádné akce",
+    emptyHint: "Zkuste jiné místo, nebo si zapněte odběr podniku a dozvíte se o jeho další akci.",
+  },
   list: {
     title: "Akce",
     showAll: "Všechny akce ({{total}})",

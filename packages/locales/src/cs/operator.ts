@@ -61,6 +61,7 @@ export const operator = {
     replace: "Změnit fotku",
     hint: "Nejlépe vypadá fotka na šířku. Zveřejní se, jakmile ji vyberete.",
     saved: "Fotka je zveřejněná.",
+    savedUnlisted: "Fotka je uložená. Hosté ji uvidí po zveřejnění podniku.",
     deletion: {
       action: "Smazat fotku",
       title: "Smazat tuto fotku?",

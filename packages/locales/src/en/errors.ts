@@ -20,6 +20,7 @@ export const errors = {
   claim_already_decided: "This claim has already been decided.",
   wine_limit_reached: "The wine list has reached its maximum size.",
   venue_not_approved: "Only an approved venue can publish or move events.",
+  event_limit_reached: "This venue has too many upcoming events. Add more once some have ended.",
   event_not_editable: "This event can no longer be changed.",
   payload_too_large: "That file is too large.",
   unsupported_media_type: "That file format isn’t supported.",

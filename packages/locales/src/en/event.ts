@@ -9,6 +9,11 @@ export const event = {
   cancelled: "The venue has cancelled this event.",
   ended: "This event has ended",
   showUpcoming: "See upcoming events",
+  day: { today: "Today", tomorrow: "Tomorrow", now: "On now" },
+  nearby: {
+    empty: "No events within {{radiusKm}} km",
+    emptyHint: "Try another place, or subscribe to a venue to hear about its next event.",
+  },
   list: {
     title: "Events",
     showAll: "All events ({{total}})",

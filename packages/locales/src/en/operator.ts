@@ -61,6 +61,7 @@ export const operator = {
     replace: "Change photo",
     hint: "A landscape photo works best. It’s published as soon as you choose it.",
     saved: "Photo published.",
+    savedUnlisted: "Photo saved. Guests will see it once the venue is listed.",
     deletion: {
       action: "Delete photo",
       title: "Delete this photo?",

@@ -20,6 +20,8 @@ export const errors = {
   claim_already_decided: "Ten wniosek został już rozpatrzony.",
   wine_limit_reached: "Karta win ma już maksymalną liczbę pozycji.",
   venue_not_approved: "Tylko zatwierdzony lokal może publikować i przekładać wydarzenia.",
+  event_limit_reached:
+    "Lokal ma zbyt wiele nadchodzących wydarzeń. Dodaj kolejne, gdy część się zakończy.",
   event_not_editable: "Tego wydarzenia nie można już zmienić.",
   payload_too_large: "Ten plik jest za duży.",
   unsupported_media_type: "Ten format pliku nie jest obsługiwany.",

@@ -9,6 +9,12 @@ export const event = {
   cancelled: "Lokal odwołał to wydarzenie.",
   ended: "To wydarzenie już się skończyło",
   showUpcoming: "Zobacz nadchodzące wydarzenia",
+  day: { today: "Dziś", tomorrow: "Jutro", now: "Trwa teraz" },
+  nearby: {
+    empty: "Brak wydarzeń w promieniu {{radiusKm}} km",
+    emptyHint:
+      "Wybierz inne miejsce albo zasubskrybuj lokal, aby dowiedzieć się o jego kolejnym wydarzeniu.",
+  },
   list: {
     title: "Wydarzenia",
     showAll: "Wszystkie wydarzenia ({{total}})",

@@ -3,10 +3,10 @@ export const operatorEvents = {
     title: "Wydarzenia",
     next: "Najbliższe: {{title}}",
     upcoming: "Nadchodzące ({{eventCount}})",
-    past: "Minione ({{eventCount}})",
+    past: "Minione",
     ended: "Zakończone",
     add: "Nowe wydarzenie",
-    repeat: "Zaplanuj ponownie",
+    copy: "Kopiuj lub powtarzaj",
     empty: {
       title: "Brak zaplanowanych wydarzeń",
       message:
@@ -20,9 +20,17 @@ export const operatorEvents = {
     startTime: "Od godziny",
     endDate: "Do dnia",
     endTime: "Do godziny",
-    timeZone: "Obowiązuje czas miejscowy lokalu ({{timeZone}}). Teraz jest tam {{time}}.",
+    timeZone: "Obowiązuje czas miejscowy lokalu. Teraz jest tam {{time}}.",
     descriptionHint: "Wina, cena i sposób rezerwacji.",
+    repetition: {
+      title: "Powtarzanie",
+      once: "Nie powtarza się",
+      weekly: "Co tydzień, {{weekCount}} razy",
+      lastDate: "Ostatni raz: {{date}}",
+    },
     notification: {
+      series:
+        "Subskrybenci dostaną jedno powiadomienie o całej serii. Każdy termin możesz potem osobno zmienić lub odwołać.",
       published: "Subskrybenci dostaną powiadomienie zaraz po publikacji.",
       rescheduled: "Po zapisaniu subskrybenci dostaną powiadomienie o nowym terminie.",
       edited: "Subskrybenci dostaną powiadomienie tylko po zmianie daty lub godziny.",
@@ -33,6 +41,7 @@ export const operatorEvents = {
       edited: "Zapisz",
     },
     published: "Wydarzenie opublikowane.",
+    seriesPublished: "Wydarzenia opublikowane.",
   },
   cancellation: {
     action: "Odwołaj wydarzenie",
@@ -40,6 +49,11 @@ export const operatorEvents = {
     message:
       "Subskrybenci dostaną powiadomienie o odwołaniu wydarzenia „{{title}}”. Nie da się tego cofnąć.",
     confirm: "Odwołaj i powiadom",
+    unlisted: {
+      message:
+        "Lokal nie jest widoczny, więc teraz nikt nie dostanie powiadomienia. Jeśli zostanie przywrócony na czas, subskrybenci dowiedzą się, że wydarzenie „{{title}}” jest odwołane. Tego nie można cofnąć.",
+      confirm: "Tak, odwołaj",
+    },
     keep: "Nie odwołuj",
     done: "Wydarzenie odwołane.",
   },

@@ -61,6 +61,7 @@ export const operator = {
     replace: "Zmień zdjęcie",
     hint: "Najlepiej wygląda zdjęcie poziome. Opublikujemy je od razu po wybraniu.",
     saved: "Zdjęcie opublikowane.",
+    savedUnlisted: "Zdjęcie zapisane. Goście zobaczą je, gdy lokal będzie widoczny.",
     deletion: {
       action: "Usuń zdjęcie",
       title: "Usunąć to zdjęcie?",

@@ -2,6 +2,7 @@ import { readFileSync } from "node:fs";
 import { createTemporaryDatabase } from "@decivino/dev-server/temporary-database";
 import pg from "pg";
 import { beforeAll, describe, expect } from "vitest";
+import { refreshNextEvents } from "../../controllers/next-events";
 import { openPostgresDataStore } from "../../data-store/postgres-data-store";
 import { createLogger } from "../../logger";
 import { it } from "../support/fixtures";
@@ -75,12 +76,14 @@ describe.each(["1.0", "1.1"])("a version %s database", (version) => {
     const operator = backend.createClient({ Authorization: "Bearer operator" });
     const area = { ...PRAGUE, radiusKm: 1 };
 
+    await refreshNextEvents(backend.dependencies);
     const [{ id: venueId, photoUrl }] = (await guest.venues.listNearby(area)).items;
 
     expect(await guest.venues.getVenue(venueId)).toMatchObject({
       name: "U Sudu",
       hours: [{ weekday: 5, opens: "17:00", closes: "02:00" }],
       ratingCount: 1,
+      nextEvents: [{ title: "Riesling evening" }],
       events: [{ title: "Riesling evening", startsAt: "2099-01-01T18:00:00.000Z" }],
     });
     expect(

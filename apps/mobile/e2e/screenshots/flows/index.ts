@@ -1,6 +1,7 @@
 import { ADMIN_FLOWS } from "./admin";
 import { DISCOVERY_FLOWS } from "./discovery";
 import { LAUNCH_FLOWS } from "./launch";
+import { EVENT_FLOWS } from "./events";
 import { MEMBER_FLOWS } from "./member";
 import { OPERATOR_FLOWS } from "./operator";
 import { PUBLIC_PAGE_FLOWS } from "./public-pages";
@@ -12,6 +13,7 @@ export const FLOWS_BY_AREA = {
   discovery: DISCOVERY_FLOWS,
   venue: VENUE_FLOWS,
   wines: WINE_FLOWS,
+  events: EVENT_FLOWS,
   member: MEMBER_FLOWS,
   operator: OPERATOR_FLOWS,
   admin: ADMIN_FLOWS,

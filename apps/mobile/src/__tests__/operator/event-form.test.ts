@@ -96,10 +96,13 @@ describe("createEventFormValues", () => {
     );
   });
 
-  it("repeats a template's text and wall-clock times", () => {
-    expect(createEventFormValues(TIME_ZONE, NOW, EVENT)).toMatchObject({
+  it.each([
+    [NOW, "2030-11-02 20:00", "2030-11-03 02:30"],
+    [new Date("2031-01-04T12:00:00Z"), "2031-01-11 20:00", "2031-01-12 02:30"],
+  ])("at %s, copies a template's text, weekday and wall-clock times", (now, start, end) => {
+    expect(createEventFormValues(TIME_ZONE, now, EVENT)).toMatchObject({
       title: "Harvest night",
-      ...createPeriod("2030-01-12 20:00", "2030-01-13 02:30"),
+      ...createPeriod(start, end),
     });
   });
 });

@@ -1,13 +1,14 @@
-import type { VenueSummary } from "@decivino/validators";
+import type { VenueStatus, VenueSummary } from "@decivino/validators";
 import { Image } from "expo-image";
 import { useState, type ReactElement } from "react";
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 import { useAppRuntime } from "@/hooks/use-app-runtime";
 import { useColors } from "@/hooks/use-colors";
+import { useActiveToken } from "@/stores/session-store";
 import { CoverIllustration } from "./CoverIllustration";
 
 type VenuePhotoProps = {
-  venue: Pick<VenueSummary, "id" | "photoUrl">;
+  venue: Pick<VenueSummary, "id" | "photoUrl"> & { status?: VenueStatus };
   /** Covers the thumbnail once it has loaded, which offline it may not. */
   largePhotoUrl?: string | null;
   style: StyleProp<ViewStyle>;
@@ -15,12 +16,15 @@ type VenuePhotoProps = {
 
 /** Shows an illustration when the venue has no photo or the photo fails to load. */
 export function VenuePhoto({
-  venue: { id, photoUrl },
+  venue: { id, photoUrl, status = "approved" },
   largePhotoUrl,
   style,
 }: VenuePhotoProps): ReactElement {
   const colors = useColors();
   const { backendUrl } = useAppRuntime();
+  const token = useActiveToken();
+  // Only its operators can load the photo of a venue that is not public.
+  const headers = status === "approved" ? undefined : { Authorization: `Bearer ${token}` };
   const [failedPhotoUrl, setFailedPhotoUrl] = useState<string | null>(null);
 
   return (
@@ -31,7 +35,7 @@ export function VenuePhoto({
         </View>
       ) : (
         <Image
-          source={backendUrl + photoUrl}
+          source={{ uri: backendUrl + photoUrl, headers }}
           alt=""
           recyclingKey={id}
           onError={() => setFailedPhotoUrl(photoUrl)}

@@ -4,6 +4,7 @@ import { useCachedRecords } from "@/hooks/use-cached-records";
 import { useSeededQuery } from "@/hooks/use-seeded-query";
 import { PERSISTED_QUERIES } from "@/runtime/query-cache/persisted-queries";
 import type { QueryResult } from "@/runtime/query-cache/query-result";
+import { useCachedEvents } from "./use-cached-events";
 
 export function useEventQuery(eventId: string): QueryResult<EventWithVenue> {
   const { backendClient } = useAppRuntime();
@@ -19,12 +20,17 @@ export function useEventQuery(eventId: string): QueryResult<EventWithVenue> {
     const phone = venues.find(({ data }) => data.id === venue.id)?.data.phone ?? null;
     return { data: { ...event, venue: { ...venue, phone } }, updatedAt };
   });
+  // Any other record is more complete, so this one has the earliest time that counts as data.
+  const catalogEvents = useCachedEvents(({ id }) => id === eventId).map((event) => ({
+    data: { ...event, venue: { ...event.venue, phone: null } },
+    updatedAt: 1,
+  }));
 
   return useSeededQuery(
     {
       queryKey: [...PERSISTED_QUERIES.event.keyPrefix, eventId],
       queryFn: () => backendClient.events.getEvent(eventId),
     },
-    cachedEvents,
+    [...cachedEvents, ...catalogEvents],
   );
 }

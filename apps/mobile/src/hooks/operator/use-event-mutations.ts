@@ -5,13 +5,14 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useAppRuntime } from "@/hooks/use-app-runtime";
 import type { FormSubmission } from "@/lib/form/edited-fields";
+import { compareEventStarts } from "@/runtime/query-cache/event-catalog";
 import { showToast } from "@/stores/toast-store";
 import { updateCachedVenue } from "./use-operator-venue";
 
 function cacheEvent(queryClient: QueryClient, savedEvent: VenueEvent): void {
   updateCachedVenue(queryClient, savedEvent.venueId, ({ events }) => ({
     events: [...events.filter(({ id }) => id !== savedEvent.id), savedEvent].sort(
-      (left, right) => Date.parse(left.startsAt) - Date.parse(right.startsAt),
+      compareEventStarts,
     ),
   }));
 }
@@ -31,9 +32,10 @@ export function useSaveEventMutation(
       eventId === undefined
         ? backendClient.operator.createEvent(venueId, { ...fields, id: newEventId })
         : backendClient.operator.updateEvent(eventId, editedFields),
-    onSuccess(event) {
+    onSuccess(event, { fields: { weekCount } }) {
       cacheEvent(queryClient, event);
-      showToast(t(eventId === undefined ? "operator.eventForm.published" : "common.saved"));
+      const result = weekCount === 1 ? "published" : "seriesPublished";
+      showToast(t(eventId === undefined ? `operator.eventForm.${result}` : "common.saved"));
     },
   });
 }

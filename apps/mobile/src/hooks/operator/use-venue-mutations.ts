@@ -50,7 +50,7 @@ export function useUploadPhotoMutation(venueId: string): UseMutationResult<void,
 
       const venue = await backendClient.operator.uploadPhoto(venueId, await file.readBytes());
       updateCachedVenue(queryClient, venueId, () => venue);
-      showToast(t("operator.photo.saved"));
+      showToast(t(`operator.photo.${venue.status === "approved" ? "saved" : "savedUnlisted"}`));
     },
   });
 }

@@ -1,5 +1,6 @@
 import {
   addDays,
+  getEpochDay,
   getLocalDateTime,
   resolveLocalDateTime,
   type LocalDateTime,
@@ -23,7 +24,11 @@ type TimeFieldName = (typeof TIME_FIELD_NAMES)[number];
 type EventPeriod = Record<TimeFieldName, LocalDateTime>;
 /** `isEndDateChosen` is undefined until the end is first edited. */
 export type EditedPeriod = EventPeriod & { isEndDateChosen?: boolean };
-export type EventFormValues = EventPeriod & { title: string; description: string };
+export type EventFormValues = EventPeriod & {
+  title: string;
+  description: string;
+  weekCount: number;
+};
 
 export function isEventUpcoming(event: VenueEvent, now: Date): boolean {
   return event.status === "scheduled" && !hasEventEnded(event, now);
@@ -71,12 +76,13 @@ export function convertToEventFormValues(event: VenueEvent, timeZone: string): E
   return {
     title: event.title,
     description: event.description,
+    weekCount: 1,
     startsAt: getLocalDateTime(new Date(event.startsAt), timeZone),
     endsAt: getLocalDateTime(new Date(event.endsAt), timeZone),
   };
 }
 
-/** A new event starts tomorrow: in the evening, or with the text and times of `template`. */
+/** A new event starts tomorrow evening. A copy moves to the next future date with its weekday. */
 export function createEventFormValues(
   timeZone: string,
   now: Date,
@@ -87,12 +93,15 @@ export function createEventFormValues(
     return {
       title: "",
       description: "",
+      weekCount: 1,
       startsAt: { date, time: "18:00" },
       endsAt: { date, time: "21:00" },
     };
   }
   const values = convertToEventFormValues(template, timeZone);
-  return { ...values, ...movePeriod(values, { date, time: values.startsAt.time }) };
+  const weekOffset = Math.ceil((getEpochDay(date) - getEpochDay(values.startsAt.date)) / 7);
+  const copyDate = addDays(values.startsAt.date, 7 * Math.max(1, weekOffset));
+  return { ...values, ...movePeriod(values, { ...values.startsAt, date: copyDate }) };
 }
 
 export function createEventFormSchema(

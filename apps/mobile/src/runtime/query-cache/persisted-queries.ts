@@ -6,6 +6,7 @@ import {
   serviceInfoSchema,
   subscriptionListSchema,
   venueDetailSchema,
+  venueEventSchema,
   venueListSchema,
   venueRatingPageSchema,
   wineRatingPageSchema,
@@ -32,6 +33,7 @@ const pagedOwnRatingsSchema = z
 /** The queries that survive a restart. A stored entry is dropped unless it matches its schema. */
 export const PERSISTED_QUERIES = {
   venueCatalog: { keyPrefix: ["venueCatalog"], schema: venueListSchema },
+  eventCatalog: { keyPrefix: ["eventCatalog"], schema: createListSchema(venueEventSchema) },
   venue: { keyPrefix: ["venue"], schema: venueDetailSchema },
   wine: { keyPrefix: ["wine"], schema: wineWithVenueSchema },
   event: { keyPrefix: ["event"], schema: eventWithVenueSchema },

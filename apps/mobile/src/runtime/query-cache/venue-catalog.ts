@@ -13,6 +13,7 @@ import {
   type QueryKey,
 } from "@tanstack/react-query";
 import type { Unsubscribe } from "@/device/device-services";
+import { syncEventCatalog } from "./event-catalog";
 import { PERSISTED_QUERIES } from "./persisted-queries";
 
 // The catalog holds the latest summary of each public venue that the backend has returned, newest
@@ -124,7 +125,7 @@ function extractVenues(
   return [hasSamePhoto ? { ...detail, photoUrl: cachedVenue.photoUrl } : detail];
 }
 
-/** Applies the venues that other persisted queries receive from the backend. */
+/** Applies the venues and events that other persisted queries receive from the backend. */
 export function startVenueCatalogSync(queryClient: QueryClient): Unsubscribe {
   return queryClient.getQueryCache().subscribe((cacheEvent) => {
     if (cacheEvent.type !== "updated") return;
@@ -135,6 +136,7 @@ export function startVenueCatalogSync(queryClient: QueryClient): Unsubscribe {
     if (action.type === "success" && !action.manual) {
       const venues = extractVenues(queryClient, queryKey, action.data);
       if (venues.length > 0) upsertCatalogVenues(queryClient, venues);
+      syncEventCatalog(queryClient, queryKey, action.data);
     }
   });
 }

@@ -1,14 +1,13 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { LocatingSkeleton } from "@/components/discovery/LocatingSkeleton";
-import { Screen } from "@/components/kit/layout/Screen";
+import { SearchAreaScreen } from "@/components/discovery/SearchAreaScreen";
+import { NearbyEvents } from "@/components/event/NearbyEvents";
 
 export default function NearbyEventsScreen(): ReactElement {
   const { t } = useTranslation();
-
   return (
-    <Screen isTabRoot title={t("common.tabs.events")}>
-      <LocatingSkeleton />
-    </Screen>
+    <SearchAreaScreen title={t("common.tabs.events")}>
+      {(center) => <NearbyEvents center={center} />}
+    </SearchAreaScreen>
   );
 }

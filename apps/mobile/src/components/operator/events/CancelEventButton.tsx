@@ -5,17 +5,18 @@ import { WriteButton } from "@/components/kit/controls/WriteButton";
 import { useCancelEventMutation } from "@/hooks/operator/use-event-mutations";
 import { requestConfirmation } from "@/stores/confirmation-store";
 
-type CancelEventButtonProps = { event: VenueEvent };
+type CancelEventButtonProps = { event: VenueEvent; isVenueListed: boolean };
 
-export function CancelEventButton({ event }: CancelEventButtonProps): ReactElement {
+export function CancelEventButton({ event, isVenueListed }: CancelEventButtonProps): ReactElement {
   const { t } = useTranslation();
   const { mutate, isPending } = useCancelEventMutation();
 
   function requestCancellation(): void {
+    const keyPrefix = isVenueListed ? "operator.cancellation" : "operator.cancellation.unlisted";
     requestConfirmation({
       title: t("operator.cancellation.title"),
-      message: t("operator.cancellation.message", { title: event.title }),
-      confirmLabel: t("operator.cancellation.confirm"),
+      message: t(`${keyPrefix}.message`, { title: event.title }),
+      confirmLabel: t(`${keyPrefix}.confirm`),
       cancelLabel: t("operator.cancellation.keep"),
       isDestructive: true,
       onConfirm: () => mutate(event.id),

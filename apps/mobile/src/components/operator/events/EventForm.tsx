@@ -23,6 +23,8 @@ import {
 import { isValidTime } from "@/lib/time/time-of-day";
 import { differsFromDeviceTime } from "@/lib/time/venue-time";
 import { CancelEventButton } from "./CancelEventButton";
+import { NewEventButton } from "./NewEventButton";
+import { RepetitionField } from "./RepetitionField";
 
 type EventFormProps = {
   venue: OperatorVenue;
@@ -60,6 +62,8 @@ export function EventForm({ venue, event, template }: EventFormProps): ReactElem
       ? "rescheduled"
       : "edited";
   });
+  const startDate = useStore(form.store, (state) => state.values.startsAt.date);
+  const isSeries = useStore(form.store, (state) => state.values.weekCount > 1);
   // The start passes through other times while it is typed, so the duration is taken from here.
   const [referencePeriod, setReferencePeriod] = useState<EditedPeriod>(form.state.values);
 
@@ -101,10 +105,15 @@ export function EventForm({ venue, event, template }: EventFormProps): ReactElem
             />
           )}
         </form.AppField>
+        {!event && (
+          <form.AppField name="weekCount">
+            {() => <RepetitionField startDate={startDate} />}
+          </form.AppField>
+        )}
         {differsFromDeviceTime(timeZone, now) && (
           <Notice
             icon="earth"
-            message={t("operator.eventForm.timeZone", { timeZone, time: venueNow.time })}
+            message={t("operator.eventForm.timeZone", { time: venueNow.time })}
           />
         )}
         <form.AppField name="description">
@@ -120,11 +129,16 @@ export function EventForm({ venue, event, template }: EventFormProps): ReactElem
         <Notice
           tone={change === "edited" ? "neutral" : "accent"}
           icon={change === "edited" ? "bell-off-outline" : "bell-ring-outline"}
-          message={t(`operator.eventForm.notification.${change}`)}
+          message={t(`operator.eventForm.notification.${isSeries ? "series" : change}`)}
         >
           {change !== "edited" && <NotifiedCountText venueId={venue.id} />}
         </Notice>
-        {event && <CancelEventButton event={event} />}
+        {event && (
+          <>
+            <NewEventButton venue={venue} templateId={event.id} mode="outlined" />
+            <CancelEventButton event={event} isVenueListed={venue.status === "approved"} />
+          </>
+        )}
       </form.FormBody>
     </form.AppForm>
   );

@@ -1,14 +1,15 @@
 import type { OperatorVenue } from "@decivino/validators";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { EventRow } from "@/components/event/EventRow";
 import { RadioChips } from "@/components/kit/controls/RadioChips";
 import { CardList } from "@/components/kit/layout/CardList";
-import { SurfaceCard } from "@/components/kit/primitives/SurfaceCard";
+import { ScreenFooter } from "@/components/kit/layout/ScreenFooter";
 import { StatusMessage } from "@/components/kit/status/StatusMessage";
 import { useCurrentMinute } from "@/hooks/use-current-minute";
 import { hasEventEnded } from "@/lib/time/venue-time";
-import { NewEventFooter } from "./NewEventFooter";
+import { NewEventButton } from "./NewEventButton";
+import { OperatorEventCard } from "./OperatorEventCard";
+import { PastEventList } from "./PastEventList";
 
 const PERIODS = ["upcoming", "past"] as const;
 
@@ -30,33 +31,30 @@ export function EventManager({ venue }: EventManagerProps): ReactElement {
           label={t("operator.events.title")}
           choices={PERIODS.map((value) => ({
             value,
-            label: t(`operator.events.${value}`, { eventCount: eventsByPeriod[value].length }),
+            label: t(`operator.events.${value}`, { eventCount: eventsByPeriod.upcoming.length }),
           }))}
           selectedValue={period}
           onSelect={setPeriod}
         />
       )}
-      <CardList
-        key={period}
-        data={eventsByPeriod[period]}
-        renderItem={({ item: event }) => (
-          <SurfaceCard isPadded={false}>
-            <EventRow
-              event={event}
-              timeZone={venue.timeZone}
-              href={`/operator/${venue.id}/events/${event.id}`}
+      {period === "past" ? (
+        <PastEventList venue={venue} latestEvents={eventsByPeriod.past} />
+      ) : (
+        <CardList
+          data={eventsByPeriod.upcoming}
+          renderItem={({ item }) => <OperatorEventCard event={item} timeZone={venue.timeZone} />}
+          ListEmptyComponent={
+            <StatusMessage
+              icon="calendar-outline"
+              title={t("operator.events.empty.title")}
+              message={t("operator.events.empty.message")}
             />
-          </SurfaceCard>
-        )}
-        ListEmptyComponent={
-          <StatusMessage
-            icon="calendar-outline"
-            title={t("operator.events.empty.title")}
-            message={t("operator.events.empty.message")}
-          />
-        }
-      />
-      <NewEventFooter venue={venue} />
+          }
+        />
+      )}
+      <ScreenFooter>
+        <NewEventButton venue={venue} />
+      </ScreenFooter>
     </>
   );
 }

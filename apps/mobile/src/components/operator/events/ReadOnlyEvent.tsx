@@ -3,16 +3,17 @@ import type { OperatorVenue, VenueEvent } from "@decivino/validators";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Text } from "react-native-paper";
+import { ScreenFooter } from "@/components/kit/layout/ScreenFooter";
 import { ScrollContent } from "@/components/kit/layout/ScrollContent";
 import { SecondaryText } from "@/components/kit/primitives/SecondaryText";
 import { SurfaceCard } from "@/components/kit/primitives/SurfaceCard";
 import { Tag } from "@/components/kit/status/Tag";
 import { useLanguage } from "@/stores/preferences-store";
-import { NewEventFooter } from "./NewEventFooter";
+import { NewEventButton } from "./NewEventButton";
 
 type ReadOnlyEventProps = { venue: OperatorVenue; event: VenueEvent };
 
-/** A cancelled or past event, which can only be repeated. */
+/** A cancelled or past event, which can only be copied. */
 export function ReadOnlyEvent({ venue, event }: ReadOnlyEventProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
@@ -35,7 +36,9 @@ export function ReadOnlyEvent({ venue, event }: ReadOnlyEventProps): ReactElemen
           {event.description !== "" && <Text variant="bodyLarge">{event.description}</Text>}
         </SurfaceCard>
       </ScrollContent>
-      <NewEventFooter venue={venue} templateId={event.id} />
+      <ScreenFooter>
+        <NewEventButton venue={venue} templateId={event.id} />
+      </ScreenFooter>
     </>
   );
 }

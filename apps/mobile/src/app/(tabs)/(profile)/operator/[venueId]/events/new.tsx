@@ -1,6 +1,7 @@
 import { useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { EventCopyForm } from "@/components/operator/events/EventCopyForm";
 import { EventForm } from "@/components/operator/events/EventForm";
 import { OperatorScreen } from "@/components/operator/OperatorScreen";
 
@@ -10,9 +11,13 @@ export default function EventCreationScreen(): ReactElement {
 
   return (
     <OperatorScreen title={t("operator.events.add")}>
-      {(venue) => (
-        <EventForm venue={venue} template={venue.events.find(({ id }) => id === templateId)} />
-      )}
+      {(venue) =>
+        templateId ? (
+          <EventCopyForm venue={venue} templateId={templateId} />
+        ) : (
+          <EventForm venue={venue} />
+        )
+      }
     </OperatorScreen>
   );
 }

@@ -3,16 +3,16 @@ import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { WriteButton } from "@/components/kit/controls/WriteButton";
-import { ScreenFooter } from "@/components/kit/layout/ScreenFooter";
 import { Notice } from "@/components/kit/status/Notice";
 
-type NewEventFooterProps = {
+type NewEventButtonProps = {
   venue: OperatorVenue;
   /** The ID of the event that prefills the form. */
   templateId?: string;
+  mode?: "outlined";
 };
 
-export function NewEventFooter({ venue, templateId }: NewEventFooterProps): ReactElement {
+export function NewEventButton({ venue, templateId, mode }: NewEventButtonProps): ReactElement {
   const { t } = useTranslation();
   const isApproved = venue.status === "approved";
 
@@ -23,14 +23,15 @@ export function NewEventFooter({ venue, templateId }: NewEventFooterProps): Reac
   }
 
   return (
-    <ScreenFooter>
+    <>
       {!isApproved && <Notice message={t("errors.venue_not_approved")} />}
       <WriteButton
+        mode={mode}
         icon={templateId ? "content-copy" : "plus"}
-        label={t(templateId ? "operator.events.repeat" : "operator.events.add")}
+        label={t(templateId ? "operator.events.copy" : "operator.events.add")}
         disabled={!isApproved}
         onPress={openForm}
       />
-    </ScreenFooter>
+    </>
   );
 }
