@@ -42,6 +42,8 @@ export type BackendConfig = {
   contactEmail: string;
   trustedProxyCount: number;
   phoneApp?: PhoneAppConfig;
+  /** The build of `apps/web`. */
+  consoleDirectory?: string;
 };
 
 /** What most controllers need, and all that a command has. */

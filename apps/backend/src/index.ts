@@ -50,6 +50,7 @@ async function main(): Promise<void> {
       authSecret: environment.AUTH_SECRET,
       contactEmail: environment.CONTACT_EMAIL,
       trustedProxyCount: environment.TRUSTED_PROXY_COUNT,
+      consoleDirectory: join(import.meta.dirname, "../../web/dist"),
       phoneApp: {
         id: environment.APP_ID,
         appleTeamId: environment.APPLE_TEAM_ID,

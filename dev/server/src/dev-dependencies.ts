@@ -1,3 +1,4 @@
+import { join } from "node:path";
 import type { DataStore } from "@decivino/backend/data-store/data-store";
 import { systemClock, type BackendDependencies } from "@decivino/backend/dependencies";
 import { loadCachedGazetteer } from "./cached-gazetteer";
@@ -27,6 +28,7 @@ export function createDevDependencies(dataStore: DataStore, publicUrl: string): 
       authSecret: "development-only-sign-in-code-key",
       contactEmail: "hello@decivino.test",
       trustedProxyCount: 0,
+      consoleDirectory: join(import.meta.dirname, "../../../apps/web/dist"),
     },
   };
 }

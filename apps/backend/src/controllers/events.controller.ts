@@ -13,13 +13,17 @@ export async function getEvent(repositories: Repositories, eventId: string): Pro
   return event;
 }
 
+export function hasEventEnded(event: EventRecord, now: Date): boolean {
+  return event.endsAt <= now.toISOString();
+}
+
 /** An event is not found once it has ended, or while its venue is not public. */
 export async function getPublicEvent(
   { dataStore, clock }: StoreDependencies,
   eventId: string,
 ): Promise<EventRecord & EventWithVenue> {
   const event = await getEvent(dataStore, eventId);
-  const hasEnded = event.endsAt <= clock.now().toISOString();
+  const hasEnded = hasEventEnded(event, clock.now());
   const venue = hasEnded ? undefined : await findPublicVenue(dataStore, event.venueId);
   if (!venue) throw new NotFoundError("event", eventId);
   return { ...event, venue: { ...toVenueSummary(venue), phone: venue.phone } };

@@ -2,6 +2,7 @@ import type { BlockRepository } from "../repositories/blocks.repository";
 import type { CatalogRepository } from "../repositories/catalog.repository";
 import type { ClaimRepository } from "../repositories/claims.repository";
 import type { DigestRepository } from "../repositories/digests.repository";
+import type { DirectoryRepository } from "../repositories/directory.repository";
 import type { EventRepository } from "../repositories/events.repository";
 import type { IdempotencyKeyRepository } from "../repositories/idempotency-keys.repository";
 import type { InvitationRepository } from "../repositories/invitations.repository";
@@ -46,6 +47,7 @@ export type Repositories = {
 
 export type DataStore = Repositories & {
   catalog: CatalogRepository;
+  directory: DirectoryRepository;
   /**
    * Commits when `operation` resolves and rolls back when it rejects. To avoid deadlocks, lock the
    * user first, then venues, then wines, and use no repository other than those of `transaction`.

@@ -5,6 +5,7 @@ import { createBlockRepository } from "../repositories/blocks.repository";
 import { createCatalogRepository } from "../repositories/catalog.repository";
 import { createClaimRepository } from "../repositories/claims.repository";
 import { createDigestRepository } from "../repositories/digests.repository";
+import { createDirectoryRepository } from "../repositories/directory.repository";
 import { createEventRepository } from "../repositories/events.repository";
 import { createIdempotencyKeyRepository } from "../repositories/idempotency-keys.repository";
 import { createInvitationRepository } from "../repositories/invitations.repository";
@@ -77,6 +78,7 @@ export async function openPostgresDataStore(options: ConnectionOptions): Promise
   return {
     ...createRepositories(database, boss),
     catalog: createCatalogRepository(pool),
+    directory: createDirectoryRepository(database),
     runTransaction: (operation) =>
       database
         .transaction()

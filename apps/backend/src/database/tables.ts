@@ -49,8 +49,9 @@ export type Tables = {
   sessions: SessionRecord;
   signInCodes: SignInCodeRecord;
   subscriptions: VenueLinkTable;
+  towns: { townKey: string; venueCount: number };
   users: UserRecord;
-  venues: VenueRecord & DerivedVenueColumns;
+  venues: VenueRecord & DerivedVenueColumns & Nullable<{ townKey?: string; townSource?: string }>;
   venueSummaries: { id: string; summaryJson: string };
   wines: WineRecord & DerivedWineColumns;
   withheldJobs: { id: GeneratedAlways<number>; venueId: string; payload: object };

@@ -6,7 +6,7 @@ import type { RequestError } from "../errors";
 const MIN_COMPRESSED_LENGTH = 1024;
 const GZIP_ENCODING_PATTERN = /\bgzip\b(?!\s*;\s*q=0(\.0*)?\s*(,|$))/i;
 
-const DEFAULT_HEADERS = {
+export const DEFAULT_HEADERS = {
   "Cache-Control": "no-store",
   "Content-Security-Policy": "default-src 'none'; frame-ancestors 'none'",
   "Referrer-Policy": "no-referrer",

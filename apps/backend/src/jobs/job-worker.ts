@@ -1,5 +1,6 @@
 import { setTimeout } from "node:timers/promises";
 import { MILLISECONDS_PER_MINUTE } from "@decivino/common";
+import { assignTowns } from "../controllers/directory.controller";
 import { refreshNextEvents } from "../controllers/next-events";
 import type { BackendDependencies } from "../dependencies";
 import { RequestError } from "../errors";
@@ -13,6 +14,7 @@ import { sendNoticeMail } from "./notice-mail.job";
 import { purgeExpiredRecords } from "./purge.job";
 
 const DEFAULT_POLL_INTERVAL_MS = 500;
+const TOWN_ASSIGNMENT_INTERVAL_MS = 10_000;
 const PURGE_INTERVAL_MS = 60 * MILLISECONDS_PER_MINUTE;
 /** A notification job that takes longer continues beside the next. Its timeout bounds their number. */
 const SLOW_PUSH_JOB_MS = 3000;
@@ -103,6 +105,9 @@ export function startJobWorker(
   }
 
   const tasks = [
+    repeatTask(async () => {
+      while (!signal.aborted && (await assignTowns(dependencies)));
+    }, TOWN_ASSIGNMENT_INTERVAL_MS),
     repeatTask(() => dataStore.jobs.enqueueJob({ type: "purge" }), PURGE_INTERVAL_MS),
     repeatTask(() => dataStore.jobs.enqueueJob({ type: "digest" }), DIGEST_CHECK_INTERVAL_MS),
     repeatTask(() => refreshNextEvents(dependencies), MILLISECONDS_PER_MINUTE),

@@ -18,6 +18,7 @@ import * as addVenueSearchText from "./019_add_venue_search_text";
 import * as addAmenities from "./020_add_amenities";
 import * as addListingState from "./017_add_listing_state";
 import * as createInvitationsAndNotices from "./018_create_invitations_and_notices";
+import * as addVenueTowns from "./021_add_venue_towns";
 
 /** Imported statically so that the bundled build contains them. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -40,4 +41,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   "020_add_amenities": addAmenities,
   "017_add_listing_state": addListingState,
   "018_create_invitations_and_notices": createInvitationsAndNotices,
+  "021_add_venue_towns": addVenueTowns,
 };

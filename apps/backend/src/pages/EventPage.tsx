@@ -53,7 +53,7 @@ export function EventPage({ event, config: { publicUrl, phoneApp } }: EventPageP
           </a>
         )}
       </header>
-      <VenueCard heading={t("pages.event.venue")} venue={venue} phone={venue.phone} />
+      <VenueCard heading={t("pages.event.venue")} venue={venue} />
       <AppInvitation target={{ type: "event", id: event.id }} phoneApp={phoneApp} />
     </PageLayout>
   );

@@ -11,6 +11,7 @@ import { OpenStatusTag } from "./components/OpenStatusTag";
 import { PageLayout } from "./components/PageLayout";
 import { RatingSummary } from "./components/RatingSummary";
 import { VenueActions } from "./components/VenueActions";
+import { VenueAmenities } from "./components/VenueAmenities";
 import { VenueContact } from "./components/VenueContact";
 import { VenueRatings } from "./components/VenueRatings";
 import { WineListPreview } from "./components/WineListPreview";
@@ -24,7 +25,7 @@ export function VenuePage({
   config: { publicUrl, phoneApp },
   now,
 }: VenuePageProps): JSX.Element {
-  const { t } = usePageRequest();
+  const { t, getHref } = usePageRequest();
   const { photoUrl, ratingAvg } = venue;
   const description = `${t("vocabulary.wineCount", { count: venue.activeWineCount })} · ${venue.address}`;
 
@@ -65,9 +66,17 @@ export function VenuePage({
         </section>
       )}
       <OpeningHours schedule={venue} now={now} />
+      <VenueAmenities amenities={venue.amenities} />
       {ratingAvg && <VenueRatings averages={ratingAvg} />}
       <VenueContact venue={venue} />
       <AppInvitation target={{ type: "venue", id: venue.id }} phoneApp={phoneApp} />
+      <a
+        class="link caption centered"
+        href={getHref(`/console/venue/${venue.id}/claim`)}
+        rel="nofollow"
+      >
+        {t("venue.listing.claim")}
+      </a>
     </PageLayout>
   );
 }

@@ -8,7 +8,7 @@ import {
   listPours,
   listWineTraitLabels,
 } from "@decivino/common";
-import type { WineWithVenue } from "@decivino/validators";
+import type { Wine } from "@decivino/validators";
 import type { JSX } from "hono/jsx/jsx-runtime";
 import type { BackendConfig } from "../dependencies";
 import { AppInvitation } from "./components/AppInvitation";
@@ -16,20 +16,18 @@ import { CoverIllustration } from "./components/CoverIllustration";
 import { OpenStatusTag } from "./components/OpenStatusTag";
 import { PageLayout } from "./components/PageLayout";
 import { RatingSummary } from "./components/RatingSummary";
-import { VenueCard } from "./components/VenueCard";
+import { VenueCard, type VenueWithPhone } from "./components/VenueCard";
 import { usePageRequest } from "./page-context";
 import { describeWine } from "./structured-data";
 
 type WinePageProps = {
-  wine: WineWithVenue;
-  venuePhone: string | null;
+  wine: Wine & { venue: VenueWithPhone };
   config: BackendConfig;
   now: Date;
 };
 
 export function WinePage({
   wine,
-  venuePhone,
   config: { publicUrl, phoneApp },
   now,
 }: WinePageProps): JSX.Element {
@@ -81,7 +79,7 @@ export function WinePage({
         </dl>
       </section>
       <AppInvitation target={{ type: "wine", id: wine.id }} phoneApp={phoneApp} />
-      <VenueCard heading={t("pages.wine.venue")} venue={venue} phone={venuePhone}>
+      <VenueCard heading={t("pages.wine.venue")} venue={venue}>
         <p>
           <OpenStatusTag schedule={venue} now={now} />
         </p>

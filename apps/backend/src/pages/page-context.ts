@@ -5,12 +5,16 @@ import { parseAccept } from "hono/utils/accept";
 import type { TFunction } from "i18next";
 import { getTranslator } from "../translator";
 
+export type PageQuery = Record<string, string | number | undefined>;
+
 type PageRequest = {
   path: string;
+  /** The parameters that the route declares, which its canonical and language links keep. */
+  query: PageQuery;
   language: Language;
   t: TFunction;
   /** Pages set no cookie, so links carry the language that the reader selected. */
-  getHref: (path: string) => string;
+  getHref: (path: string, query?: PageQuery) => string;
 };
 
 export const PageContext = createContext<PageRequest | undefined>(undefined);
@@ -20,7 +24,15 @@ function findLanguage(languageTag = ""): Language | undefined {
   return LANGUAGES.find((language) => language === primarySubtag);
 }
 
-export function readPageRequest({ req: request }: Context): PageRequest {
+export function buildHref(path: string, query: PageQuery): string {
+  const parameters = new URLSearchParams();
+  for (const [name, value] of Object.entries(query)) {
+    if (value !== undefined) parameters.set(name, String(value));
+  }
+  return parameters.size === 0 ? path : `${path}?${parameters}`;
+}
+
+export function readPageRequest({ req: request }: Context, query: PageQuery = {}): PageRequest {
   const selectedLanguage = findLanguage(request.query("lang"));
   const [acceptedLanguage] = parseAccept(request.header("Accept-Language") ?? "")
     .filter(({ q }) => q > 0)
@@ -29,9 +41,10 @@ export function readPageRequest({ req: request }: Context): PageRequest {
 
   return {
     path: request.path,
+    query,
     language,
     t: getTranslator(language),
-    getHref: (path) => (selectedLanguage ? `${path}?lang=${selectedLanguage}` : path),
+    getHref: (path, linkQuery) => buildHref(path, { ...linkQuery, lang: selectedLanguage }),
   };
 }
 

@@ -5,34 +5,37 @@ import type { JSX } from "hono/jsx/jsx-runtime";
 import type { RequestError } from "../errors";
 import { createResponse, getErrorResponseOptions, type ResponseOptions } from "../http/responses";
 import { ErrorPage } from "./ErrorPage";
-import { PageContext, readPageRequest } from "./page-context";
+import { PageContext, readPageRequest, type PageQuery } from "./page-context";
 import { STYLESHEET_HASH } from "./styles/stylesheet";
 
-const PAGE_HEADERS = {
-  "Content-Type": "text/html; charset=utf-8",
-  "Content-Security-Policy": [
-    "default-src 'none'",
-    `style-src '${STYLESHEET_HASH}'`,
-    "font-src 'self'",
-    "img-src 'self'",
-    "form-action 'self'",
-    "base-uri 'none'",
-    "frame-ancestors 'none'",
-  ].join("; "),
-  Vary: "Accept-Encoding, Accept-Language",
-};
+const CONTENT_SECURITY_POLICY = [
+  "default-src 'none'",
+  `style-src '${STYLESHEET_HASH}'`,
+  "font-src 'self'",
+  "img-src 'self'",
+  "form-action 'self'",
+  "base-uri 'none'",
+].join("; ");
+
+type PageOptions = ResponseOptions & { query?: PageQuery; canBeFramed?: boolean };
 
 export function createPageResponse(
   context: Context,
   page: JSX.Element,
-  { status, headers }: ResponseOptions = {},
+  { status, headers, query, canBeFramed }: PageOptions = {},
 ): Response {
   const markup = renderToString(
-    <PageContext.Provider value={readPageRequest(context)}>{page}</PageContext.Provider>,
+    <PageContext.Provider value={readPageRequest(context, query)}>{page}</PageContext.Provider>,
   );
   return createResponse(context, `<!doctype html>${markup}`, {
     status,
-    headers: { ...PAGE_HEADERS, ...headers },
+    headers: {
+      "Content-Type": "text/html; charset=utf-8",
+      "Content-Security-Policy":
+        CONTENT_SECURITY_POLICY + (canBeFramed ? "" : "; frame-ancestors 'none'"),
+      Vary: "Accept-Encoding, Accept-Language",
+      ...headers,
+    },
   });
 }
 

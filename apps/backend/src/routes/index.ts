@@ -6,8 +6,10 @@ import { authRoutes } from "./auth.routes";
 import { blockRoutes } from "./blocks.routes";
 import { catalogRoutes } from "./catalog.routes";
 import { claimRoutes } from "./claims.routes";
+import { registerConsoleRoute } from "./console.routes";
 import type { Route } from "./define-route";
 import { eventRoutes } from "./events.routes";
+import { directoryRoutes } from "./directory.routes";
 import { feedbackRoutes } from "./feedback.routes";
 import { registerOpenApiRoute } from "./openapi.routes";
 import { operatorRoutes } from "./operator.routes";
@@ -19,6 +21,7 @@ import { reportRoutes } from "./reports.routes";
 import { serviceRoutes } from "./service.routes";
 import { teamRoutes } from "./teams.routes";
 import { unsubscribeRoutes } from "./unsubscribe.routes";
+import { sitemapRoutes } from "./sitemap.routes";
 import { venueLinkRoutes } from "./venue-links.routes";
 import { wineImportRoutes } from "./wine-import.routes";
 import { wineRoutes } from "./wines.routes";
@@ -42,9 +45,12 @@ export const ROUTES: Route[] = [
   ...adminRoutes,
   ...wineImportRoutes,
   ...pageRoutes,
+  ...directoryRoutes,
+  ...sitemapRoutes,
   ...pageFileRoutes,
   ...accountDeletionRoutes,
   ...unsubscribeRoutes,
   ...appLinkRoutes,
+  registerConsoleRoute,
   registerOpenApiRoute,
 ];

@@ -1,5 +1,4 @@
 /** @jsxImportSource hono/jsx */
-import type { RouteConfig } from "@hono/zod-openapi";
 import { renderToString } from "hono/jsx/dom/server";
 import { z } from "zod";
 import { getPublicEvent } from "../controllers/events.controller";
@@ -8,14 +7,10 @@ import { Logo } from "../pages/components/Logo";
 import { serializeEventCalendar } from "../pages/event-calendar";
 import { readFontFile } from "../pages/fonts";
 import { renderPreviewImage } from "../pages/preview-image";
+import { describeFileResponse } from "./define-page-route";
 import { defineRoute } from "./define-route";
-import { BINARY_SCHEMA } from "./route-documentation";
 
 const ASSET_CACHE_HEADERS = { "Cache-Control": "public, max-age=2592000" };
-
-function describeFileResponse(mediaType: string): RouteConfig["responses"] {
-  return { 200: { description: "Success", content: { [mediaType]: { schema: BINARY_SCHEMA } } } };
-}
 
 export const pageFileRoutes = [
   defineRoute(

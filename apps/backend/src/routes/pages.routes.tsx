@@ -1,41 +1,66 @@
 /** @jsxImportSource hono/jsx */
 import { LEGAL_DOCUMENTS } from "@decivino/common";
+import type { Context } from "hono";
 import QRCode from "qrcode";
 import { z } from "zod";
-import { getPublicEvent } from "../controllers/events.controller";
-import { getPublicVenue, getVenueDetail } from "../controllers/venues.controller";
-import { getPublicWine } from "../controllers/wines.controller";
+import { getEvent, hasEventEnded } from "../controllers/events.controller";
+import { findPublicVenue, getPublicVenue, getVenueDetail } from "../controllers/venues.controller";
+import { getWine } from "../controllers/wines.controller";
+import type { DataStore } from "../data-store/data-store";
+import { NotFoundError } from "../errors";
+import { toVenueSummary } from "../models/venue.model";
+import type { VenueWithPhone } from "../pages/components/VenueCard";
+import { EmbedPage } from "../pages/EmbedPage";
 import { EventPage } from "../pages/EventPage";
-import { HomePage } from "../pages/HomePage";
 import { LegalPage } from "../pages/LegalPage";
 import { MenuPage } from "../pages/MenuPage";
+import { createPageResponse } from "../pages/page-response";
 import { TableCardPage } from "../pages/TableCardPage";
 import { VenuePage } from "../pages/VenuePage";
 import { WinePage } from "../pages/WinePage";
+import { WithdrawnPage } from "../pages/WithdrawnPage";
 import { definePageRoute } from "./define-page-route";
 
+type RecordType = "wine" | "event";
+
+/** A record of a venue that is not listed answers exactly like an unknown one. */
+async function getParentVenue(
+  dataStore: DataStore,
+  type: RecordType,
+  record: { id: string; venueId: string },
+): Promise<VenueWithPhone> {
+  const venue = await findPublicVenue(dataStore, record.venueId);
+  if (!venue) throw new NotFoundError(type, record.id);
+  return { ...toVenueSummary(venue), phone: venue.phone };
+}
+
+function createWithdrawnResponse(
+  context: Context,
+  type: RecordType,
+  venue: VenueWithPhone,
+): Response {
+  return createPageResponse(context, <WithdrawnPage type={type} venue={venue} />, { status: 404 });
+}
+
 export const pageRoutes = [
-  definePageRoute({ path: "/", summary: "Get the home page" }, ({ config }) => (
-    <HomePage config={config} />
-  )),
   definePageRoute(
     {
       path: "/legal/{document}",
       summary: "Get a legal document's page",
       params: z.object({ document: z.enum(LEGAL_DOCUMENTS) }),
     },
-    ({ config }, { document }) => <LegalPage document={document} config={config} />,
+    ({ config }, { params }) => <LegalPage document={params.document} config={config} />,
   ),
   definePageRoute(
     { path: "/venue/{id}", summary: "Get a venue's page" },
-    async ({ dataStore, clock, config }, { id }) => {
+    async ({ dataStore, clock, config }, { params: { id } }) => {
       const venueDetail = await getVenueDetail({ dataStore, clock }, id);
       return <VenuePage venue={venueDetail.parseValue()} config={config} now={clock.now()} />;
     },
   ),
   definePageRoute(
     { path: "/venue/{id}/menu", summary: "Get a venue's printable menu" },
-    async (dependencies, { id }) => {
+    async (dependencies, { params: { id } }) => {
       const venueDetail = await getVenueDetail(dependencies, id);
       return <MenuPage venue={venueDetail.parseValue()} config={dependencies.config} />;
     },
@@ -45,7 +70,7 @@ export const pageRoutes = [
       path: "/venue/{id}/table-card",
       summary: "Get printable cards with the QR code of a venue's menu",
     },
-    async ({ dataStore, config }, { id }) => {
+    async ({ dataStore, config }, { params: { id } }) => {
       const { name } = await getPublicVenue(dataStore, id);
       const menuUrl = `${config.publicUrl}/venue/${id}/menu`;
       // Level Q recovers a quarter of the code, so a stained card still scans.
@@ -54,17 +79,34 @@ export const pageRoutes = [
     },
   ),
   definePageRoute(
+    {
+      path: "/venue/{id}/embed",
+      summary: "Get a venue's menu for a frame on its own website",
+      query: z.object({ theme: z.enum(["light", "dark"]).default("light") }),
+      canBeFramed: true,
+    },
+    async (dependencies, { params, query }) => {
+      const venueDetail = await getVenueDetail(dependencies, params.id);
+      return <EmbedPage venue={venueDetail.parseValue()} theme={query.theme} />;
+    },
+  ),
+  definePageRoute(
     { path: "/wine/{id}", summary: "Get a wine's page" },
-    async ({ dataStore, clock, config }, { id }) => {
-      const wine = await getPublicWine(dataStore, id);
-      const { phone } = await getPublicVenue(dataStore, wine.venueId);
-      return <WinePage wine={wine} venuePhone={phone} config={config} now={clock.now()} />;
+    async ({ dataStore, clock, config }, { context, params }) => {
+      const wine = await getWine(dataStore, params.id);
+      const venue = await getParentVenue(dataStore, "wine", wine);
+      if (!wine.active) return createWithdrawnResponse(context, "wine", venue);
+      return <WinePage wine={{ ...wine, venue }} config={config} now={clock.now()} />;
     },
   ),
   definePageRoute(
     { path: "/event/{id}", summary: "Get an event's page" },
-    async (dependencies, { id }) => (
-      <EventPage event={await getPublicEvent(dependencies, id)} config={dependencies.config} />
-    ),
+    async ({ dataStore, clock, config }, { context, params }) => {
+      const event = await getEvent(dataStore, params.id);
+      const venue = await getParentVenue(dataStore, "event", event);
+      if (hasEventEnded(event, clock.now()))
+        return createWithdrawnResponse(context, "event", venue);
+      return <EventPage event={{ ...event, venue }} config={config} />;
+    },
   ),
 ];

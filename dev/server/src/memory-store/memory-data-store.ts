@@ -1,5 +1,6 @@
 import type { DataStore, Repositories } from "@decivino/backend/data-store/data-store";
 import { createCatalogRepository } from "./catalog-repository";
+import { createDirectoryRepository } from "./directory-repository";
 import { createEventRepository } from "./event-repository";
 import {
   createIdempotencyKeyRepository,
@@ -68,6 +69,7 @@ export function createMemoryDataStore(): DataStore {
   return {
     ...createRepositories(),
     catalog: createCatalogRepository(createTableOpener(rowsByTable)),
+    directory: createDirectoryRepository(createTableOpener(rowsByTable)),
     runTransaction(operation) {
       const undoLog: UndoLog = [];
       const result = previousTransaction.then(() => operation(createRepositories(undoLog)));

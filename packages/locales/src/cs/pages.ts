@@ -2,10 +2,36 @@ export const pages = {
   slogan: "Dobré víno po skleničce",
   homeLink: "Přejít na úvodní stránku",
   serverError: "Na naší straně se něco nepovedlo. Zkuste stránku za chvíli načíst znovu.",
+  previousPage: "Předchozí stránka",
+  nextPage: "Další stránka",
+  search: {
+    title: "Kam na skleničku",
+    label: "Město, čtvrť nebo podnik",
+    submit: "Hledat",
+    notFound: "Místo nenalezeno. Zkontrolujte název nebo zkuste větší město v okolí.",
+    matches: "Nalezené podniky",
+    nearest: "Podniky v okolí",
+    noVenues: "V okolí tohoto místa zatím žádný podnik nemáme.",
+    otherPlaces: "Další místa",
+  },
+  towns: {
+    title: "Města s podniky",
+    showAll: "Všechna města",
+    empty: "Zatím tu není žádný podnik.",
+    events: "Chystané akce",
+    venueCount_one: "{{count}} podnik",
+    venueCount_few: "{{count}} podniky",
+    venueCount_many: "{{count}} podniku",
+    venueCount_other: "{{count}} podniků",
+  },
+  operators: {
+    title: "Naléváte ze systému na uchování vína?",
+    text: "Přidejte svůj podnik a nahrajte lístek, který už máte. Hosté pak uvidí dnešní vína v aplikaci, na vašem webu i po načtení QR kódu na stole.",
+  },
   app: {
     open: "Otevřít v aplikaci",
     rate: "Ohodnotit v aplikaci",
-    requirement: "V telefonu je potřeba mít aplikaci Decivino.",
+    requirement: "Decivino je aplikace pro iPhone a Android.",
     download: "Ještě aplikaci nemáte?",
     invitation: {
       home: "Zjistěte, jaká vína nalévají ve vašem okolí.",
@@ -21,10 +47,18 @@ export const pages = {
     phone: "Telefon",
   },
   wine: {
+    withdrawn: {
+      title: "Toto víno je teď mimo nabídku",
+      message: "Podívejte se, co podnik nalévá dnes.",
+    },
     prices: "Po skleničce",
     venue: "Kde ho nalévají",
   },
   event: {
+    withdrawn: {
+      title: "Tato akce už skončila",
+      message: "Podívejte se, co podnik nalévá a co chystá.",
+    },
     venue: "Kde",
   },
   menu: {

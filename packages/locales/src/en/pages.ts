@@ -2,10 +2,34 @@ export const pages = {
   slogan: "Good wine by the glass",
   homeLink: "Go to the home page",
   serverError: "Something went wrong on our side. Reload the page in a moment.",
+  previousPage: "Previous page",
+  nextPage: "Next page",
+  search: {
+    title: "Find a glass",
+    label: "Town, district or venue",
+    submit: "Search",
+    notFound: "Place not found. Check the spelling, or try a larger town nearby.",
+    matches: "Matching venues",
+    nearest: "Venues nearby",
+    noVenues: "No venue is listed near this place yet.",
+    otherPlaces: "Other places",
+  },
+  towns: {
+    title: "Towns with venues",
+    showAll: "All towns",
+    empty: "No venue is listed yet.",
+    events: "Upcoming events",
+    venueCount_one: "{{count}} venue",
+    venueCount_other: "{{count}} venues",
+  },
+  operators: {
+    title: "Do you pour from a preservation system?",
+    text: "List your venue and import the menu you already have. Guests then see today’s wines in the app, on your own website and from a QR code on the table.",
+  },
   app: {
     open: "Open in the app",
     rate: "Rate it in the app",
-    requirement: "You need Decivino installed on this phone.",
+    requirement: "Decivino is an app for iPhone and Android.",
     download: "Don’t have the app yet?",
     invitation: {
       home: "See who is pouring what near you.",
@@ -21,10 +45,18 @@ export const pages = {
     phone: "Phone",
   },
   wine: {
+    withdrawn: {
+      title: "This wine is off the list for now",
+      message: "See what the venue is pouring today.",
+    },
     prices: "By the glass",
     venue: "Where it is poured",
   },
   event: {
+    withdrawn: {
+      title: "This event has ended",
+      message: "See what the venue is pouring and planning next.",
+    },
     venue: "Where",
   },
   menu: {

@@ -2,10 +2,36 @@ export const pages = {
   slogan: "Dobre wino na kieliszki",
   homeLink: "Przejdź do strony głównej",
   serverError: "Coś poszło nie tak po naszej stronie. Odśwież stronę za chwilę.",
+  previousPage: "Poprzednia strona",
+  nextPage: "Następna strona",
+  search: {
+    title: "Gdzie na kieliszek",
+    label: "Miasto, dzielnica lub lokal",
+    submit: "Szukaj",
+    notFound: "Nie znaleziono miejsca. Sprawdź pisownię albo wpisz większe miasto w pobliżu.",
+    matches: "Pasujące lokale",
+    nearest: "Lokale w pobliżu",
+    noVenues: "W pobliżu tego miejsca nie ma jeszcze żadnego lokalu.",
+    otherPlaces: "Inne miejsca",
+  },
+  towns: {
+    title: "Miasta z lokalami",
+    showAll: "Wszystkie miasta",
+    empty: "Nie ma tu jeszcze żadnego lokalu.",
+    events: "Nadchodzące wydarzenia",
+    venueCount_one: "{{count}} lokal",
+    venueCount_few: "{{count}} lokale",
+    venueCount_many: "{{count}} lokali",
+    venueCount_other: "{{count}} lokalu",
+  },
+  operators: {
+    title: "Nalewasz z systemu konserwacji wina?",
+    text: "Dodaj swój lokal i zaimportuj kartę, którą już masz. Goście zobaczą dzisiejsze wina w aplikacji, na twojej stronie i po zeskanowaniu kodu QR na stoliku.",
+  },
   app: {
     open: "Otwórz w aplikacji",
     rate: "Oceń w aplikacji",
-    requirement: "Potrzebujesz aplikacji Decivino na tym telefonie.",
+    requirement: "Decivino to aplikacja na iPhone’a i Androida.",
     download: "Nie masz jeszcze aplikacji?",
     invitation: {
       home: "Sprawdź, jakie wina podają w Twojej okolicy.",
@@ -21,10 +47,18 @@ export const pages = {
     phone: "Telefon",
   },
   wine: {
+    withdrawn: {
+      title: "To wino jest teraz poza kartą",
+      message: "Zobacz, co lokal nalewa dzisiaj.",
+    },
     prices: "Na kieliszki",
     venue: "Gdzie je podają",
   },
   event: {
+    withdrawn: {
+      title: "To wydarzenie już się zakończyło",
+      message: "Zobacz, co lokal nalewa i co planuje.",
+    },
     venue: "Gdzie",
   },
   menu: {

@@ -20,7 +20,10 @@ export function AppInvitation({ target, phoneApp }: AppInvitationProps): JSX.Ele
   return (
     <section class="card invitation screen-only">
       <h2>{t(`pages.app.invitation.${target?.type ?? "home"}`)}</h2>
-      <a class="button" href={target ? `decivino://${target.type}/${target.id}` : "decivino://"}>
+      <a
+        class="button phone-only"
+        href={target ? `decivino://${target.type}/${target.id}` : "decivino://"}
+      >
         {t(target?.type === "wine" ? "pages.app.rate" : "pages.app.open")}
       </a>
       <p class="caption inline-list">

@@ -5,9 +5,13 @@ import type { JSX } from "hono/jsx/jsx-runtime";
 import { usePageRequest } from "../page-context";
 import { DateBadge } from "./DateBadge";
 
-type EventRowProps = { event: VenueEvent; timeZone: string };
+type EventRowProps = {
+  event: Pick<VenueEvent, "id" | "title" | "status" | "startsAt" | "endsAt">;
+  timeZone: string;
+  venueName?: string;
+};
 
-export function EventRow({ event, timeZone }: EventRowProps): JSX.Element {
+export function EventRow({ event, timeZone, venueName }: EventRowProps): JSX.Element {
   const { t, language, getHref } = usePageRequest();
 
   return (
@@ -18,6 +22,7 @@ export function EventRow({ event, timeZone }: EventRowProps): JSX.Element {
           <h3>{event.title}</h3>
           <p class="caption">
             {capitalizeFirstLetter(formatEventPeriod(event, timeZone, "weekdayDayMonth", language))}
+            {venueName && ` · ${venueName}`}
           </p>
           {event.status === "cancelled" && (
             <span class="tag negative">{t("vocabulary.eventCancelled")}</span>

@@ -4,7 +4,7 @@ import type { JSX } from "hono/jsx/jsx-runtime";
 type LabelledInputProps = JSX.IntrinsicElements["input"] & {
   name: string;
   label: string;
-  errorMessage: string | undefined;
+  errorMessage?: string;
 };
 
 export function LabelledInput({

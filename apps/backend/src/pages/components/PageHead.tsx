@@ -1,8 +1,9 @@
 /** @jsxImportSource hono/jsx */
 import { LOCALE_BY_LANGUAGE, PALETTE } from "@decivino/common";
 import { LANGUAGES } from "@decivino/validators";
+import type { PropsWithChildren } from "hono/jsx";
 import type { JSX } from "hono/jsx/jsx-runtime";
-import { usePageRequest } from "../page-context";
+import { buildHref, usePageRequest } from "../page-context";
 import { serializeStructuredData, type StructuredData } from "../structured-data";
 import { STYLESHEET } from "../styles/stylesheet";
 
@@ -17,8 +18,12 @@ export type PageHeadProps = {
   };
 };
 
-export function PageHead({ title, metadata }: PageHeadProps): JSX.Element {
-  const { path, language, getHref } = usePageRequest();
+export function PageHead({
+  title,
+  metadata,
+  children,
+}: PropsWithChildren<PageHeadProps>): JSX.Element {
+  const { path, query, language, getHref } = usePageRequest();
 
   return (
     <head>
@@ -28,6 +33,7 @@ export function PageHead({ title, metadata }: PageHeadProps): JSX.Element {
       {Object.entries(PALETTE).map(([scheme, { background }]) => (
         <meta name="theme-color" media={`(prefers-color-scheme: ${scheme})`} content={background} />
       ))}
+      {children}
       <link rel="icon" href="/icon.svg" type="image/svg+xml" />
       {metadata ? (
         <>
@@ -37,17 +43,17 @@ export function PageHead({ title, metadata }: PageHeadProps): JSX.Element {
           <meta property="og:locale" content={LOCALE_BY_LANGUAGE[language].replace("-", "_")} />
           <meta property="og:title" content={title} />
           <meta property="og:description" content={metadata.description} />
-          <meta property="og:url" content={metadata.publicUrl + getHref(path)} />
+          <meta property="og:url" content={metadata.publicUrl + getHref(path, query)} />
           <meta
             property="og:image"
             content={metadata.publicUrl + (metadata.photoUrl ?? "/preview.png")}
           />
-          <link rel="canonical" href={metadata.publicUrl + getHref(path)} />
-          {LANGUAGES.map((option) => (
+          <link rel="canonical" href={metadata.publicUrl + getHref(path, query)} />
+          {[...LANGUAGES, undefined].map((lang) => (
             <link
               rel="alternate"
-              hreflang={option}
-              href={`${metadata.publicUrl}${path}?lang=${option}`}
+              hreflang={lang ?? "x-default"}
+              href={metadata.publicUrl + buildHref(path, { ...query, lang })}
             />
           ))}
         </>

@@ -3,7 +3,7 @@ import { LEGAL_DOCUMENTS, NATIVE_NAME_BY_LANGUAGE } from "@decivino/common";
 import { LANGUAGES } from "@decivino/validators";
 import type { PropsWithChildren } from "hono/jsx";
 import type { JSX } from "hono/jsx/jsx-runtime";
-import { usePageRequest } from "../page-context";
+import { buildHref, usePageRequest } from "../page-context";
 import { Logo } from "./Logo";
 import { PageHead, type PageHeadProps } from "./PageHead";
 
@@ -11,7 +11,7 @@ export function PageLayout({
   children,
   ...headProps
 }: PropsWithChildren<PageHeadProps>): JSX.Element {
-  const { t, language, getHref } = usePageRequest();
+  const { t, language, query, getHref } = usePageRequest();
 
   return (
     <html lang={language}>
@@ -25,7 +25,7 @@ export function PageLayout({
           <nav class="languages" aria-label={t("profile.language")}>
             {LANGUAGES.map((option) => (
               <a
-                href={`?lang=${option}`}
+                href={buildHref("", { ...query, lang: option })}
                 lang={option}
                 hreflang={option}
                 aria-label={`${NATIVE_NAME_BY_LANGUAGE[option]} (${option})`}
@@ -43,6 +43,7 @@ export function PageLayout({
             {LEGAL_DOCUMENTS.map((document) => (
               <a href={getHref(`/legal/${document}`)}>{t(`legal.documents.${document}.title`)}</a>
             ))}
+            <a href={getHref("/console")}>{t("profile.operatorConsole")}</a>
             <a href={getHref("/account-deletion")}>{t("profile.deletion.title")}</a>
           </nav>
         </footer>

@@ -5,13 +5,11 @@ import type { JSX } from "hono/jsx/jsx-runtime";
 import { usePageRequest } from "../page-context";
 import { VenueActions } from "./VenueActions";
 
-type VenueCardProps = PropsWithChildren<{
-  heading: string;
-  venue: VenueSummary;
-  phone: string | null;
-}>;
+export type VenueWithPhone = VenueSummary & { phone: string | null };
 
-export function VenueCard({ heading, venue, phone, children }: VenueCardProps): JSX.Element {
+type VenueCardProps = PropsWithChildren<{ heading: string; venue: VenueWithPhone }>;
+
+export function VenueCard({ heading, venue, children }: VenueCardProps): JSX.Element {
   const { t, getHref } = usePageRequest();
 
   return (
@@ -22,7 +20,7 @@ export function VenueCard({ heading, venue, phone, children }: VenueCardProps): 
         <p class="secondary">{venue.address}</p>
       </a>
       {children}
-      <VenueActions position={venue} phone={phone} />
+      <VenueActions position={venue} phone={venue.phone} />
       {venue.activeWineCount > 0 && (
         <a class="button tonal" href={getHref(`/venue/${venue.id}/menu`)}>
           {t("wine.list.showAll", { count: venue.activeWineCount })}

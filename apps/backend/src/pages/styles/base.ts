@@ -2,16 +2,17 @@ import { PALETTE } from "@decivino/common";
 import { FONT_FACE_RULES } from "../fonts";
 import { css } from "./css";
 
-function createSchemeRule(scheme: keyof typeof PALETTE): string {
+function createSchemeRule(selector: string, scheme: keyof typeof PALETTE): string {
   const properties = Object.entries(PALETTE[scheme]).map(([role, color]) => `--${role}: ${color};`);
-  return `:root { color-scheme: ${scheme}; ${properties.join(" ")} }`;
+  return `${selector} { color-scheme: ${scheme}; ${properties.join(" ")} }`;
 }
 
 export const BASE_STYLES = css`
   ${FONT_FACE_RULES}
-  ${createSchemeRule("light")}
+  ${createSchemeRule(":root", "light")}
+  ${createSchemeRule("[data-theme=dark]", "dark")}
   @media screen and (prefers-color-scheme: dark) {
-    ${createSchemeRule("dark")}
+    ${createSchemeRule(":root:not([data-theme])", "dark")}
   }
   * {
     box-sizing: border-box;

@@ -49,6 +49,11 @@ export const CONTROL_STYLES = css`
     background: var(--surface);
     font-size: 0.875rem;
   }
+  .tags {
+    display: flex;
+    flex-wrap: wrap;
+    gap: 0.5rem;
+  }
   .tag,
   .notice {
     background: var(--surfaceVariant);

@@ -39,6 +39,12 @@ export const LAYOUT_STYLES = css`
     align-items: center;
     gap: 0.25rem 1rem;
   }
+  .section-heading {
+    display: flex;
+    align-items: center;
+    justify-content: space-between;
+    gap: 1rem;
+  }
   .actions {
     display: flex;
     flex-wrap: wrap;
@@ -121,8 +127,24 @@ export const LAYOUT_STYLES = css`
     column-gap: 1.25rem;
     margin-top: 0.5rem;
   }
-  .site-footer a {
+  .site-footer nav a {
     padding: 0.75rem 0;
     text-decoration: underline;
+  }
+  .embed main {
+    gap: 1.5rem;
+    padding: 1.5rem 0;
+  }
+  .embed h1 {
+    font-size: 1.75rem;
+  }
+  .embed .brand {
+    flex: none;
+    min-height: 3rem;
+  }
+  @media (min-width: 50rem) and (pointer: fine) {
+    .invitation .phone-only {
+      display: none;
+    }
   }
 `;

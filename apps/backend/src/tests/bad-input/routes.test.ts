@@ -62,10 +62,11 @@ async function expectDocumentedResponse({ responses }: Operation, response: Resp
   expect(validatorsBySchema.get(schema)!.safeParse(await response.json()).error).toBeUndefined();
 }
 
-function expectSecurityHeaders({ headers }: Response) {
+function expectSecurityHeaders({ path }: Operation, { ok, headers }: Response) {
+  const canBeFramed = ok && path === "/venue/{id}/embed";
   expect(Object.fromEntries(headers)).toMatchObject({
     "content-security-policy": expect.stringMatching(
-      /^default-src 'none';.*frame-ancestors 'none'/,
+      canBeFramed ? /^default-src 'none';/ : /^default-src 'none';.*frame-ancestors 'none'/,
     ),
     "referrer-policy": "no-referrer",
     "strict-transport-security": "max-age=31536000",
@@ -88,7 +89,7 @@ it.for(await listOperations())(
         const response = await sendRequest(url, init);
 
         expect(response.status, backend.logLines.at(-2)).toBeLessThan(500);
-        expectSecurityHeaders(response);
+        expectSecurityHeaders(operation, response);
         await expectDocumentedResponse(operation, response);
       }),
       // Routes with the same parameters receive different values.

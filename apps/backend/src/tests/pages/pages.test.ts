@@ -44,6 +44,7 @@ it.for([
     for (const path of [
       `/venue/${venue.id}`,
       `/venue/${venue.id}/menu`,
+      `/venue/${venue.id}/embed`,
       `/venue/${venue.id}/table-card`,
       `/wine/${wine.id}`,
       `/event/${event.id}`,
@@ -57,7 +58,7 @@ it.for([
   },
 );
 
-it("withdraws an inactive wine and an ended event", async ({ backend }) => {
+it("leads from an inactive wine and an ended event to their venue", async ({ backend }) => {
   const { sendRequest } = backend.guest;
   const venue = await backend.createVenue();
   const [activeWine, inactiveWine] = await backend.createWines(venue.id, [{}, { active: false }]);
@@ -68,8 +69,46 @@ it("withdraws an inactive wine and an ended event", async ({ backend }) => {
 
   expect(menu).toContain(activeWine.id);
   expect(menu).not.toContain(inactiveWine.id);
-  expect((await sendRequest(`/wine/${inactiveWine.id}`)).status).toBe(404);
-  expect((await sendRequest(`/event/${event.id}`)).status).toBe(404);
+  for (const path of [`/wine/${inactiveWine.id}`, `/event/${event.id}`]) {
+    const response = await sendRequest(path);
+    const html = await response.text();
+
+    expect(response.status, path).toBe(404);
+    expect(html, path).toContain(`href="/venue/${venue.id}"`);
+    expect(html, path).not.toContain(inactiveWine.name);
+  }
+});
+
+it("answers a hidden venue's inactive wine and ended event like unknown ones", async ({
+  backend,
+}) => {
+  const venue = await backend.createVenue({ status: "hidden" });
+  const wine = await backend.createWine(venue.id, { active: false });
+  const event = await backend.createEvent(venue.id);
+  backend.clock.advanceTime(8 * MILLISECONDS_PER_DAY);
+  const fetchPage = async (path: string) =>
+    (await backend.createClient(BROWSER_HEADERS).sendRequest(path)).text();
+
+  const expectedHtml = await fetchPage(`/wine/${venue.id}`);
+
+  expect(await fetchPage(`/wine/${wine.id}`)).toBe(expectedHtml);
+  expect(await fetchPage(`/event/${event.id}`)).toBe(expectedHtml);
+});
+
+it("allows framing of the embedded menu only", async ({ backend }) => {
+  const { id } = await backend.createVenue();
+  const paths = backend.app.routes
+    .filter(({ method }) => method === "GET")
+    .map(({ path }) => path.replace(/:\w+/g, id));
+  const frameablePaths = [];
+
+  for (const path of new Set(paths)) {
+    const { headers } = await backend.createClient(BROWSER_HEADERS).sendRequest(path);
+    if (!headers.get("Content-Security-Policy")?.includes("frame-ancestors 'none'"))
+      frameablePaths.push(path);
+  }
+
+  expect(frameablePaths).toEqual([`/venue/${id}/embed`]);
 });
 
 it.for([
@@ -160,4 +199,12 @@ it("opens the menu with sparkling wines, and shows each wine's attributes", asyn
     for (const text of ["Pálava pozdní sběr", "Mosel, Germany", "Medium dry", "Organic"])
       expect(html).toContain(text);
   }
+});
+
+it("states a venue's known amenities, and omits unknown ones", async ({ backend }) => {
+  const venue = await backend.createVenue({ amenities: { dogs: false, outdoorSeating: true } });
+
+  const html = await (await backend.guest.sendRequest(`/venue/${venue.id}`)).text();
+
+  expect(html.match(/(?<=<li class="tag[^>]*>)[^<]+/g)).toEqual(["Outdoor seating", "No dogs"]);
 });
