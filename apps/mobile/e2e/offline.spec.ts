@@ -91,7 +91,7 @@ test("a second account sees nothing of the first, which signed out while offline
   const secondMember = await backend.createMember("Second Member");
   await app.openPath("/favourites", { login: firstMember });
   await expect(page.getByTestId("venue-card")).toHaveCount(4);
-  await page.getByRole("button", { name: "Třetí deci" }).click();
+  await page.getByRole("button", { name: "Přístav Ryzlink" }).click();
   await page.getByRole("button", { name: /^(Add|Edit) your rating/ }).click();
   await page.getByRole("textbox", { name: "Comment" }).fill("A private draft");
 

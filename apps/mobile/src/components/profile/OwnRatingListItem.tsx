@@ -1,9 +1,9 @@
-import { translateReason } from "@decivino/locales";
 import type { RatingDetail } from "@decivino/validators";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { ActionButton } from "@/components/kit/controls/ActionButton";
 import { IconAction } from "@/components/kit/controls/IconAction";
 import { Notice } from "@/components/kit/status/Notice";
 import { Tag } from "@/components/kit/status/Tag";
@@ -12,24 +12,22 @@ import { RatingCard } from "@/components/rating/RatingCard";
 import { getRatingTargetId } from "@/hooks/ratings/use-own-rating-query";
 import { useRatingDeletion } from "@/hooks/ratings/use-rating-mutations";
 import { useColors } from "@/hooks/use-colors";
+import { useFindWineNearby } from "@/hooks/wines/use-find-wine-nearby";
 import { formatRatingTarget } from "@/lib/own-ratings";
 import { SPACING } from "@/lib/theme";
 import { useIsOffline } from "@/stores/connectivity-store";
-import { useLanguage } from "@/stores/preferences-store";
 
 type OwnRatingListItemProps = { rating: RatingDetail; onEdit: (rating: RatingDetail) => void };
 
 export function OwnRatingListItem({ rating, onEdit }: OwnRatingListItemProps): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
-  const language = useLanguage();
   const isOffline = useIsOffline();
   const { requestDeletion, isPending } = useRatingDeletion(rating);
+  const findWineNearby = useFindWineNearby();
   const name = formatRatingTarget(rating, t);
   const hiddenMessage = rating.hiddenReason
-    ? t("profile.ratings.hiddenWithReason", {
-        reason: translateReason(rating.hiddenReason, language),
-      })
+    ? t("profile.ratings.hiddenWithReason", { reason: rating.hiddenReason })
     : t("profile.ratings.hidden");
 
   const openButton = (
@@ -55,6 +53,18 @@ export function OwnRatingListItem({ rating, onEdit }: OwnRatingListItemProps): R
         <Tag label={t(`profile.ratings.targetUnavailable.${rating.type}`)} />
       )}
       <View style={styles.actions}>
+        {rating.type === "wine" && (
+          <ActionButton
+            mode="text"
+            icon="map-marker-radius-outline"
+            label={t("profile.ratings.findNearby")}
+            accessibilityLabel={t("profile.ratings.findWineNearby", { name })}
+            onPress={() =>
+              findWineNearby(rating.wineSummary ?? { name: rating.wineName, producer: "" })
+            }
+            style={styles.findButton}
+          />
+        )}
         <IconAction
           icon="pencil-outline"
           color={colors.primary}
@@ -82,4 +92,5 @@ const styles = StyleSheet.create({
     margin: -SPACING.md,
     marginTop: -SPACING.sm,
   },
+  findButton: { flexShrink: 1, marginRight: "auto" },
 });
