@@ -50,7 +50,7 @@ test("each console form keeps what another operator changed in its other fields"
   expect(await saveForm(page)).toMatchObject({ hours, closedDateRanges: [expect.anything()] });
 });
 
-test("the hours form keeps another operator's weekday and closure", async ({
+test("the hours form keeps another operator's weekday and closure, and its input after a conflict", async ({
   app,
   backend,
   page,
@@ -73,39 +73,48 @@ test("the hours form keeps another operator's weekday and closure", async ({
     hours: [{ ...monday, opens: "17:30" }, tuesday],
     closedDateRanges: [expect.anything(), closure],
   });
+
+  await page.goto(`/operator/${id}/hours`);
+  await getButton(page, /^Monday/).click();
+  await typeTime(page.getByLabel("Opens"), "1800");
+  await getButton(page, "Apply").click();
+  await otherOperator.updateVenue(id, { hours: [monday], closedDateRanges: [closure] });
+  expect(await saveForm(page)).toMatchObject({ error: { code: "edit_conflict" } });
+  await expect(page.getByText("Someone else has just saved")).toContainText("Monday · 16:00–23:00");
+  expect(await saveForm(page)).toMatchObject({
+    hours: [{ ...monday, opens: "18:00" }],
+    closedDateRanges: [closure],
+  });
 });
 
-test("the wine form refuses a conflicting pour, also after a refetch, and merges a different one", async ({
+test("after a conflict, the wine form keeps its input and the other operator's pours", async ({
   app,
   backend,
   page,
 }) => {
   const { id, wines } = await backend.getVenueByName("Třetí deci");
   const { operator: otherOperator } = await backend.signIn("admin");
-  const wineId = wines.find(({ name }) => name === "Champagne Brut Tradition")!.id;
-  const wineRow = getButton(page, /^Champagne Brut Tradition/);
+  const wineId = wines[0]!.id;
   const bottle = { glassMl: 750, priceMinor: 90_000 };
-  const repricedBottle = { ...bottle, priceMinor: 92_000 };
   const carafe = { glassMl: 500, priceMinor: 60_000 };
-  await otherOperator.updateWine(wineId, { extraPours: [bottle] });
-  const priceInput = page.getByLabel("Price").nth(1);
+  await otherOperator.updateWine(wineId, { glassMl: 100, extraPours: [bottle] });
+  const priceInputs = page.getByLabel("Price");
 
-  await app.openPath(`/operator/${id}/wines`, { login: "operator" });
-  await wineRow.click();
-  await priceInput.fill("950");
-  await otherOperator.updateWine(wineId, { extraPours: [repricedBottle] });
-  await otherOperator.updateVenue(id, { name: "Čtvrté deci" });
-  await saveForm(page);
-  await expect(page.getByText("Someone else has made a change")).toBeVisible();
-  await expect(page.getByText("Čtvrté deci").last()).toBeVisible();
-  await expect(priceInput).toHaveValue("950");
+  await app.openPath(`/operator/${id}/wines/${wineId}`, { login: "operator" });
+  await priceInputs.nth(0).fill("75");
+  await priceInputs.nth(1).fill("950");
+  await otherOperator.updateWine(wineId, {
+    glassMl: 200,
+    priceMinor: 14_000,
+    extraPours: [{ ...bottle, priceMinor: 92_000 }, carafe],
+  });
   expect(await saveForm(page)).toMatchObject({ error: { code: "edit_conflict" } });
+  await expect(page.getByText("Someone else has just saved")).toContainText(/200\sml · CZK\s140/);
+  await expect(priceInputs.nth(2)).toHaveValue("600");
 
-  await getButton(page, "Back").click();
-  await getButton(page, /^Discard/).click();
-  await wineRow.click();
-  await expect(priceInput).toHaveValue("920");
-  await priceInput.fill("950");
-  await otherOperator.updateWine(wineId, { extraPours: [repricedBottle, carafe] });
-  expect((await saveForm(page)).extraPours).toEqual([{ ...bottle, priceMinor: 95_000 }, carafe]);
+  expect(await saveForm(page)).toMatchObject({
+    glassMl: 100,
+    priceMinor: 7500,
+    extraPours: [{ ...bottle, priceMinor: 95_000 }, carafe],
+  });
 });

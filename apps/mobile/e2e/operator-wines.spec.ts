@@ -3,7 +3,11 @@ import type { Route } from "@playwright/test";
 import { expect, expectAccessiblePage, test } from "./support/fixtures";
 import { getButton } from "./support/locators";
 
-test("a wine is created with an extra pour, and edited", async ({ app, backend, page }) => {
+test("a wine is created with an extra pour, edited, checked for a duplicate and deleted", async ({
+  app,
+  backend,
+  page,
+}) => {
   const { id } = await backend.getVenueByName("Třetí deci");
   const getWine = async () =>
     (await backend.guest.venues.getVenue(id)).wines.find(({ name }) => name === "Žlutý muškát");
@@ -29,8 +33,51 @@ test("a wine is created with an extra pour, and edited", async ({ app, backend, 
   await page.getByRole("searchbox").fill("muskat zluty");
   await getButton(page, "Žlutý muškát").click();
   await page.getByLabel("Vintage", { exact: true }).fill("2024");
+  await page.getByRole("checkbox", { name: "Medium sweet" }).click();
+  await page.getByRole("checkbox", { name: "Organic" }).click();
+  await getButton(page, /^Country/).click();
+  await page.getByRole("radio", { name: "Slovakia" }).click();
   await getButton(page, "Save").click();
   await expect(getButton(page, "Žlutý muškát 2024")).toContainText("12.50");
+  expect(await getWine()).toMatchObject({
+    sweetness: "medium_sweet",
+    tags: ["organic"],
+    country: "SK",
+  });
+
+  await getButton(page, "Add wine").click();
+  await page.getByLabel("Wine name").fill("zluty muskat");
+  await page.getByLabel("Vintage", { exact: true }).fill("2024");
+  await page.getByLabel("Price").fill("0");
+  await getButton(page, "Save").click();
+  await expect(page.getByText("is already on your list")).toContainText("a price of 0");
+  await getButton(page, "Save anyway").click();
+
+  await getButton(page, "Žlutý muškát 2024").click();
+  await getButton(page, "Delete wine").click();
+  await getButton(page, /^Delete$/).click();
+  await expect(page.getByRole("switch")).toHaveCount(1);
+  expect(await getWine()).toBeUndefined();
+});
+
+test("an old inactive wine is found, opened and restored", async ({ app, backend, page }) => {
+  const account = await backend.signIn("operator");
+  const { id } = await backend.getVenueByName("Třetí deci");
+  const fields = { colour: "red", glassMl: 100, priceMinor: 9000, active: false } as const;
+  const { id: wineId } = await account.operator.createWine(id, { ...fields, name: "Archivní" });
+  for (let index = 0; index < 130; index++)
+    await account.operator.createWine(id, { ...fields, name: `Sud ${index}` });
+  await app.openPath(`/operator/${id}/wines`, { login: account });
+  await expect(page.getByRole("radio", { name: "Off the list (130+)" })).toBeVisible();
+
+  await page.getByRole("searchbox").fill("archivni");
+  await getButton(page, "Archivní").click();
+  await expect(page.getByLabel("Wine name")).toHaveValue("Archivní");
+  await getButton(page, "Back").click();
+  await page.getByRole("switch").click();
+
+  await expect.poll(() => account.operatorWines.getWine(wineId)).toMatchObject({ active: true });
+  await expect(page.getByRole("switch")).toBeChecked();
 });
 
 test("a switch in a full list moves before the response, and back when the write fails", async ({

@@ -6,6 +6,7 @@ export * from "./distance";
 export * from "./endpoint";
 export * from "./glass-icon";
 export * from "./legal-documents";
+export * from "./list-merge";
 export * from "./locale";
 export * from "./memoize";
 export * from "./money";

@@ -23,7 +23,10 @@ export const LIMITS = {
   extraPourCount: 3,
   glassMl: 1000,
   priceMinor: 10_000_000,
+  /** Active wines. */
   winesPerVenue: 2000,
+  /** Active and inactive wines, which an import reads to match its rows. */
+  storedWinesPerVenue: 20_000,
   upcomingEventsPerVenue: 500,
   eventWeekCount: 12,
   openClaimsPerMember: 10,

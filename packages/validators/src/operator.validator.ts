@@ -25,8 +25,12 @@ const operatorVenueSummarySchema = venueSummarySchema.extend(listingStateSchema.
 export type OperatorVenueSummary = z.output<typeof operatorVenueSummarySchema>;
 export const operatorVenueListSchema = createListSchema(operatorVenueSummarySchema);
 
-/** Includes inactive wines and past events. */
-export const operatorVenueSchema = venueDetailSchema.extend(listingStateSchema.shape);
+/** Includes the most recent inactive wines and past events. */
+export const operatorVenueSchema = venueDetailSchema.extend({
+  ...listingStateSchema.shape,
+  /** The cursor of the inactive wines that `wines` omits. */
+  olderWinesCursor: z.string().nullable().default(null),
+});
 export type OperatorVenue = z.output<typeof operatorVenueSchema>;
 
 export const venueAudienceSchema = z.object({

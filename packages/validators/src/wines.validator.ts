@@ -6,9 +6,12 @@ import {
   countSchema,
   createMultilineTextSchema,
   createOptionalSchema,
+  createPageSchema,
   createTextSchema,
   describeIssue,
   idSchema,
+  pageQuerySchema,
+  searchQuerySchema,
 } from "./primitives.validator";
 import { venueSummarySchema } from "./venues.validator";
 
@@ -113,8 +116,15 @@ export const createWineSchema = wineFieldsSchema
 export type CreateWineRequest = z.input<typeof createWineSchema>;
 export type CreateWineInput = z.output<typeof createWineSchema>;
 
-/** With `previousExtraPours`, the value that it was edited from, `extraPours` is merged, not replaced. */
+/**
+ * A value that is sent with the `previous` one that it was edited from is merged, not replaced.
+ * `previousPour` is that of `glassMl` and `priceMinor`, which change as one value.
+ */
 export const updateWineSchema = wineFieldsSchema
-  .extend({ previousExtraPours: shape.extraPours })
+  .extend({ previousPour: pourSchema, previousExtraPours: shape.extraPours })
   .partial();
 export type UpdateWineInput = z.output<typeof updateWineSchema>;
+
+export const inactiveWineQuerySchema = pageQuerySchema.extend({ q: searchQuerySchema.optional() });
+export type InactiveWineQuery = z.output<typeof inactiveWineQuerySchema>;
+export const winePageSchema = createPageSchema(wineSchema);

@@ -1,4 +1,4 @@
-import { calculateDistanceKm } from "@decivino/common";
+import { calculateDistanceKm, mergeClosures, mergeHours } from "@decivino/common";
 import {
   closedDateRangesInputSchema,
   listingStateSchema,
@@ -18,7 +18,7 @@ import { applyVenueChanges, toVenueProfile, toVenueSummary } from "../models/ven
 import { listRecentEvents } from "./events.controller";
 import { saveVenueDecision } from "./venue-status";
 import { getVenue, lockVenue } from "./venues.controller";
-import { saveWineListChanges } from "./wines.controller";
+import { listRecentWines, saveWineListChanges } from "./wines.controller";
 
 /** A form that sends a town's position back, rounded, has not placed the pin. */
 const MIN_PIN_MOVE_KM = 0.001;
@@ -49,7 +49,7 @@ export async function getOperatorVenue(
   return {
     ...toVenueProfile(venue),
     ...listingStateSchema.parse(venue),
-    wines: await repositories.wines.listByVenue(venueId),
+    ...(await listRecentWines(repositories, venueId)),
     events: await listRecentEvents(repositories, venueId, now),
   };
 }
@@ -75,7 +75,7 @@ export function updateVenue(
     const hours = mergeListEdit({
       fieldName: "hours",
       schema: openingHoursInputSchema,
-      getKey: ({ weekday }) => `weekday ${weekday}`,
+      mergeItems: mergeHours,
       storedItems: venue.hours,
       submittedItems: changes.hours,
       previousItems: previousHours,
@@ -83,7 +83,7 @@ export function updateVenue(
     const closedDateRanges = mergeListEdit({
       fieldName: "closedDateRanges",
       schema: closedDateRangesInputSchema,
-      getKey: ({ startDate, endDate }) => `${startDate}/${endDate}`,
+      mergeItems: mergeClosures,
       storedItems: venue.closedDateRanges,
       submittedItems: changes.closedDateRanges,
       previousItems: previousClosedDateRanges,

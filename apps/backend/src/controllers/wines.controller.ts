@@ -1,9 +1,8 @@
 import {
-  hasDistinctPourVolumes,
   LIMITS,
-  wineFieldsSchema,
   type CreateWineInput,
   type List,
+  type OperatorVenue,
   type UpdateWineInput,
   type Wine,
   type WineWithVenue,
@@ -11,11 +10,10 @@ import {
 import type { Repositories } from "../data-store/data-store";
 import type { StoreDependencies } from "../dependencies";
 import type { SerializedJson } from "../derived-data/serialized-json";
-import { InvalidFieldError, NotFoundError, RequestError } from "../errors";
-import { mergeListEdit } from "../models/list-merge";
+import { NotFoundError, RequestError } from "../errors";
 import type { VenueRecord, WineRecord } from "../models/records";
 import { toVenueSummary } from "../models/venue.model";
-import { createWineRecord } from "../models/wine.model";
+import { applyWineChanges, createWineRecord } from "../models/wine.model";
 import { createRecordOnce } from "./idempotency";
 import { indexById } from "./index-by-id";
 import { runUserTransaction } from "./user-transaction";
@@ -23,8 +21,9 @@ import { findPublicVenue, lockVenue } from "./venues.controller";
 
 const OFFER_RADIUS_KM = 25;
 const MAX_OFFER_COUNT = 5;
+const RECENT_INACTIVE_WINE_COUNT = 100;
 
-/** Returns an active or inactive wine of a venue of any status. */
+/** Returns an active, inactive or deleted wine of a venue of any status. */
 export async function getWine(repositories: Repositories, wineId: string): Promise<WineRecord> {
   const wine = await repositories.wines.findWine(wineId);
   if (!wine) throw new NotFoundError("wine", wineId);
@@ -67,14 +66,14 @@ export async function saveWineListChanges(
   await transaction.wines.saveWines(
     changedWines.map((wine) => {
       const { ratingSum, ratingCount, ratingAvg } = lockedWines.get(wine.id) ?? wine;
-      return { ...wine, ratingSum, ratingCount, ratingAvg };
+      return { ...wine, ratingSum, ratingCount, ratingAvg, editedAt: now.toISOString() };
     }),
   );
   const { totalCount, activeCount } = await transaction.wines.countByVenue(venue.id);
-  if (totalCount > LIMITS.winesPerVenue) {
+  if (activeCount > LIMITS.winesPerVenue || totalCount > LIMITS.storedWinesPerVenue) {
     throw new RequestError(
       "wine_limit_reached",
-      `a venue has at most ${LIMITS.winesPerVenue} wines; this change would make ${totalCount}`,
+      `a venue has at most ${LIMITS.winesPerVenue} active wines and ${LIMITS.storedWinesPerVenue} in all; this change would make ${activeCount} and ${totalCount}`,
     );
   }
   const updatedVenue = {
@@ -113,25 +112,15 @@ export function createWine(
 async function editWine(
   transaction: Repositories,
   wineId: string,
-  { previousExtraPours, ...changes }: UpdateWineInput,
+  changes: UpdateWineInput,
   now: Date,
 ): Promise<WineRecord> {
   const { venueId } = await getWine(transaction, wineId);
   const venue = await lockVenue(transaction, venueId);
   // Read again: another edit may have committed while this one waited for the lock.
   const storedWine = await getWine(transaction, wineId);
-  const extraPours = mergeListEdit({
-    fieldName: "extraPours",
-    schema: wineFieldsSchema.shape.extraPours,
-    getKey: ({ glassMl }) => `glassMl ${glassMl}`,
-    storedItems: storedWine.extraPours,
-    submittedItems: changes.extraPours,
-    previousItems: previousExtraPours,
-  });
-  const wine = { ...storedWine, ...changes, extraPours };
-  if (!hasDistinctPourVolumes(wine)) {
-    throw new InvalidFieldError("extraPours", "glassMl must differ between all pours of a wine");
-  }
+  if (storedWine.isDeleted) throw new NotFoundError("wine", wineId);
+  const wine = applyWineChanges(storedWine, changes);
   await saveWineListChanges(transaction, venue, [wine], now);
   return wine;
 }
@@ -144,4 +133,39 @@ export function updateWine(
   return dataStore.runTransaction((transaction) =>
     editWine(transaction, wineId, changes, clock.now()),
   );
+}
+
+export async function getOperatorWine(repositories: Repositories, wineId: string): Promise<Wine> {
+  const wine = await getWine(repositories, wineId);
+  if (wine.isDeleted) throw new NotFoundError("wine", wineId);
+  return wine;
+}
+
+export async function listRecentWines(
+  { wines }: Repositories,
+  venueId: string,
+): Promise<Pick<OperatorVenue, "wines" | "olderWinesCursor">> {
+  const activeWines = await wines.listByVenue(venueId, { active: true });
+  const { items, nextCursor } = await wines.listInactivePage(
+    venueId,
+    {},
+    RECENT_INACTIVE_WINE_COUNT,
+  );
+  // A wine that is deactivated between the two reads is in both.
+  return {
+    wines: [...indexById([...activeWines, ...items]).values()],
+    olderWinesCursor: nextCursor,
+  };
+}
+
+/** The record stays, so that members keep their ratings of it. Repeating this changes nothing. */
+export function deleteWine({ dataStore, clock }: StoreDependencies, wineId: string): Promise<void> {
+  return dataStore.runTransaction(async (transaction) => {
+    const venue = await lockVenue(transaction, (await getWine(transaction, wineId)).venueId);
+    const wine = await getWine(transaction, wineId);
+    if (wine.isDeleted) return;
+    const deletedWine = { ...wine, active: false, isDeleted: true };
+    await saveWineListChanges(transaction, venue, [deletedWine], clock.now());
+    await transaction.reports.resolveReports({ targetType: "wine", targetId: wineId });
+  });
 }

@@ -71,7 +71,8 @@ export type PhotoRecord = {
   bytes: Uint8Array<ArrayBuffer>;
 };
 
-export type WineRecord = Wine & { ratingSum: number };
+/** A deleted wine is inactive, and remains only as the subject of its ratings. */
+export type WineRecord = Wine & { ratingSum: number; editedAt: string; isDeleted: boolean };
 
 /** `revision` starts at 0 and increases with each edit and with cancellation. */
 export type EventRecord = VenueEvent & {

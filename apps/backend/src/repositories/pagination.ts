@@ -17,11 +17,15 @@ export function decodeCursor<Key extends SortKey>(cursor: string, keySchema: z.Z
   }
 }
 
-/** `rows` holds more than `PAGE_SIZE` rows exactly when another page follows. */
-export function createPage<Row>(rows: Row[], getSortKey: (row: Row) => SortKey): Page<Row> {
-  const lastRow = rows.length > PAGE_SIZE ? rows[PAGE_SIZE - 1] : undefined;
+/** `rows` holds more than `pageSize` rows exactly when another page follows. */
+export function createPage<Row>(
+  rows: Row[],
+  getSortKey: (row: Row) => SortKey,
+  pageSize = PAGE_SIZE,
+): Page<Row> {
+  const lastRow = rows.length > pageSize ? rows[pageSize - 1] : undefined;
   return {
-    items: rows.slice(0, PAGE_SIZE),
+    items: rows.slice(0, pageSize),
     nextCursor: lastRow
       ? Buffer.from(JSON.stringify(getSortKey(lastRow))).toString("base64url")
       : null,

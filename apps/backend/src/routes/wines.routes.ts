@@ -1,5 +1,10 @@
 import { API } from "@decivino/common";
-import { getPublicWine, listOtherOffers } from "../controllers/wines.controller";
+import {
+  deleteWine,
+  getOperatorWine,
+  getPublicWine,
+  listOtherOffers,
+} from "../controllers/wines.controller";
 import { defineRoute } from "./define-route";
 
 export const wineRoutes = [
@@ -14,5 +19,14 @@ export const wineRoutes = [
   ),
   defineRoute(API.wines.listOtherOffers, (dependencies, { params }) =>
     listOtherOffers(dependencies, params.id),
+  ),
+  defineRoute(API.operatorWines.listInactive, ({ dataStore }, { params, query }) =>
+    dataStore.wines.listInactivePage(params.id, query),
+  ),
+  defineRoute(API.operatorWines.getWine, ({ dataStore }, { params }) =>
+    getOperatorWine(dataStore, params.id),
+  ),
+  defineRoute(API.operatorWines.deleteWine, (dependencies, { params }) =>
+    deleteWine(dependencies, params.id),
   ),
 ];

@@ -84,6 +84,28 @@ describe.each(STORES)("concurrent list edits on $storeName", ({ it }) => {
     ]);
   });
 
+  it("treats the standard glass's volume and price as one value", async ({ backend }) => {
+    const previousPour = buildPour(100, 7000);
+    const venue = await backend.createVenue();
+    const { id } = await backend.createWine(venue.id, previousPour);
+    const { operator } = await backend.createOperator(venue.id);
+    const saveChanges = (changes: object) =>
+      getOutcome(operator.updateWine(id, { ...changes, previousPour }));
+
+    expect(await saveChanges(buildPour(200, 14_000))).toBe("ok");
+    expect(await saveChanges(buildPour(200, 14_000))).toBe("ok");
+    expect(await saveChanges({ priceMinor: 7500 })).toBe("edit_conflict");
+    expect(await saveChanges({ extraPours: [buildPour(200)], previousExtraPours: [] })).toBe(
+      "edit_conflict",
+    );
+    expect(await saveChanges({ ...previousPour, name: "Pálava" })).toBe("ok");
+
+    expect(await backend.guest.wines.getWine(id)).toMatchObject({
+      ...buildPour(200, 14_000),
+      name: "Pálava",
+    });
+  });
+
   it("replaces a list that is sent without its previous value", async ({ backend }) => {
     const { id } = await backend.createVenue({
       hours: [buildInterval(1)],

@@ -15,6 +15,7 @@ type PageOptions<Row> = {
   keySchema: z.ZodType<SortKey>;
   cursor: string | undefined;
   direction?: SortDirection;
+  pageSize?: number;
 };
 
 function compareInDirection(left: SortKey, right: SortKey, direction: SortDirection): number {
@@ -33,13 +34,13 @@ export function sortRows<Row>(
 
 export function paginateRows<Row>(
   rows: Row[],
-  { getSortKey, keySchema, cursor, direction = "asc" }: PageOptions<Row>,
+  { getSortKey, keySchema, cursor, direction = "asc", pageSize }: PageOptions<Row>,
 ): Page<Row> {
   const afterKey = cursor === undefined ? undefined : decodeCursor(cursor, keySchema);
   const remainingRows = rows.filter(
     (row) => !afterKey || compareInDirection(getSortKey(row), afterKey, direction) > 0,
   );
-  return createPage(sortRows(remainingRows, getSortKey, direction), getSortKey);
+  return createPage(sortRows(remainingRows, getSortKey, direction), getSortKey, pageSize);
 }
 
 export function paginateChronologically<Row extends ChronologicalRow>(

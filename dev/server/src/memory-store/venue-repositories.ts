@@ -1,5 +1,6 @@
 import type { VenueRecord } from "@decivino/backend/models/records";
 import { getDecidedStatus } from "@decivino/backend/models/venue-status.model";
+import { chronologicalKeySchema } from "@decivino/backend/repositories/pagination";
 import type { PhotoRepository } from "@decivino/backend/repositories/photos.repository";
 import {
   venueNameKeySchema,
@@ -9,6 +10,7 @@ import type { WineRepository } from "@decivino/backend/repositories/wines.reposi
 import {
   calculateDistanceKm,
   filterByRadius,
+  filterWines,
   normalizeSearchText,
   searchVenueList,
 } from "@decivino/common";
@@ -113,9 +115,24 @@ export function createWineRepository(openTable: OpenTable): WineRepository {
     findWine: (id) => wines.findRow({ id }),
     listWines: (ids) => wines.listRows({ id: ids }),
     lockWines: (ids) => wines.listRows({ id: ids }),
-    listByVenue: (venueId) => sortRows(wines.listRows({ venueId }), ({ name, id }) => [name, id]),
+    listByVenue: (venueId, filter) =>
+      sortRows(wines.listRows({ venueId, isDeleted: false, ...filter }), ({ name, id }) => [
+        name,
+        id,
+      ]),
+    listInactivePage: (venueId, { q, cursor }, pageSize) =>
+      paginateRows(
+        filterWines(wines.listRows({ venueId, isDeleted: false, active: false }), { q }),
+        {
+          getSortKey: ({ editedAt, id }) => [editedAt, id],
+          keySchema: chronologicalKeySchema,
+          direction: "desc",
+          cursor,
+          pageSize,
+        },
+      ),
     countByVenue: (venueId) => ({
-      totalCount: wines.listRows({ venueId }).length,
+      totalCount: wines.listRows({ venueId, isDeleted: false }).length,
       activeCount: wines.listRows({ venueId, active: true }).length,
     }),
     saveWines(records) {

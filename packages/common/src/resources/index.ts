@@ -6,6 +6,7 @@ import { claimsResource } from "./claims";
 import { eventsResource } from "./events";
 import { favouritesResource } from "./favourites";
 import { operatorResource } from "./operator";
+import { operatorWinesResource } from "./operator-wines";
 import { placesResource } from "./places";
 import { reportsResource } from "./reports";
 import { serviceResource } from "./service";
@@ -25,6 +26,7 @@ export const API = {
   events: eventsResource,
   favourites: favouritesResource,
   operator: operatorResource,
+  operatorWines: operatorWinesResource,
   places: placesResource,
   reports: reportsResource,
   service: serviceResource,

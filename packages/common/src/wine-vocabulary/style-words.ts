@@ -5,7 +5,7 @@ import type { WineColour, WineSweetness, WineTag } from "@decivino/validators";
 
 export const COLOUR_NAMES: Record<WineColour, string> = {
   white: `white, bílé, bílá, bílý, bílého, bílých, białe, biele, weiß, Weißwein, blanc, blanco,
-    bianco, branco`,
+    bianco, bianchi, branco`,
   rosé: `rosé, rosés, pink, blush, růžové, różowe, Roséwein, Weißherbst, rosato, rosado, rosat,
     Chiaretto, Cerasuolo`,
   orange: "orange, amber, skin contact, oranžové, oranž, pomarańczowe, bursztynowe, Orangewein",

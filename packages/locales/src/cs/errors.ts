@@ -9,7 +9,7 @@ export const errors = {
   not_found: "Tato položka už není k dispozici.",
   id_conflict: "Uložení se nezdařilo. Otevřete formulář znovu a zkuste to ještě jednou.",
   edit_conflict:
-    "Někdo jiný mezitím uložil změnu, která je v rozporu s tou vaší. Otevřete formulář znovu a své úpravy zopakujte.",
+    "Někdo jiný mezitím uložil změnu, která je v rozporu s tou vaší. Zkontrolujte formulář. Když ho uložíte znovu, bude platit ta vaše.",
   already_operator: "Tento podnik už spravujete.",
   already_team_member: "Tento člověk už v týmu je.",
   venue_in_use:

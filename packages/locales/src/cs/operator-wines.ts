@@ -10,6 +10,7 @@ export const operatorWines = {
     import: "Import",
     noMatch: "Žádné víno neodpovídá",
     showAll: "Zobrazit všechna vína",
+    showOlder: "Zobrazit starší vína",
     empty: {
       title: "Zatím žádná vína",
       message:
@@ -30,6 +31,27 @@ export const operatorWines = {
     currency: "Měna",
     addPour: "Přidat míru",
     removePour: "Odebrat {{number}}. míru",
+    details: "Chuť a původ",
+    detailsHint: "Nepovinné. Hosté podle těchto údajů hledají a filtrují.",
+    designation: "Přívlastek nebo označení",
+    designationExamples: "pozdní sběr, Brut, DOCG",
+    country: "Země",
+    noCountry: "Neuvedeno",
+    region: "Oblast",
+    warningTitle: "Uložit toto víno?",
+    duplicate: "Víno {{name}} od tohoto vinařství už v lístku máte.",
+    inactiveDuplicate:
+      "Víno {{name}} od tohoto vinařství už máte mimo nabídku. Když ho do ní vrátíte, zůstanou mu hodnocení.",
+    zeroPrice: "Jedna z měr má cenu 0, takže ji hosté uvidí jako zdarma.",
+    saveAnyway: "Přesto uložit",
     saved: "Uloženo: {{name}}",
   },
+  wineDeletion: {
+    action: "Smazat víno",
+    title: "Smazat toto víno?",
+    message:
+      "Víno {{name}} nepůjde obnovit a hosté už jeho hodnocení neuvidí. Členům jejich vlastní hodnocení zůstanou. Pokud jen došlo, raději ho vyřaďte z nabídky.",
+    done: "Smazáno: {{name}}",
+  },
+  conflictingValue: "Někdo jiný právě uložil:\n{{value}}",
 } as const;

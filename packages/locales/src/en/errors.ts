@@ -9,7 +9,7 @@ export const errors = {
   not_found: "That is no longer available.",
   id_conflict: "That couldn’t be saved. Reopen the form and try again.",
   edit_conflict:
-    "Someone else has made a change that clashes with yours. Reopen the form to see it, then make your changes again.",
+    "Someone else has made a change that clashes with yours. Check the form, then save again to keep yours.",
   already_operator: "You already run this venue.",
   already_team_member: "This person is already on the team.",
   venue_in_use:

@@ -10,6 +10,7 @@ export const operatorWines = {
     import: "Import",
     noMatch: "No such wines",
     showAll: "Show all wines",
+    showOlder: "Show older wines",
     empty: {
       title: "No wines yet",
       message: "Add what you pour by the glass, or import the spreadsheet you already have.",
@@ -29,6 +30,27 @@ export const operatorWines = {
     currency: "Currency",
     addPour: "Add a pour",
     removePour: "Remove pour {{number}}",
+    details: "Taste and origin",
+    detailsHint: "Optional. Guests search and filter by these.",
+    designation: "Designation",
+    designationExamples: "Brut, DOCG, Reserva",
+    country: "Country",
+    noCountry: "Not stated",
+    region: "Region",
+    warningTitle: "Save this wine?",
+    duplicate: "{{name}} from this producer is already on your list.",
+    inactiveDuplicate:
+      "You already have {{name}} from this producer, off the list. Switch it back on to keep its ratings.",
+    zeroPrice: "A pour has a price of 0, so guests will see it as free.",
+    saveAnyway: "Save anyway",
     saved: "Saved: {{name}}",
   },
+  wineDeletion: {
+    action: "Delete wine",
+    title: "Delete this wine?",
+    message:
+      "{{name}} can’t be restored, and guests won’t see its ratings again. Members keep their own under My ratings. If it has only sold out, take it off the list instead.",
+    done: "Deleted: {{name}}",
+  },
+  conflictingValue: "Someone else has just saved:\n{{value}}",
 } as const;

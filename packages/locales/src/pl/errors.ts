@@ -9,7 +9,7 @@ export const errors = {
   not_found: "Ta pozycja nie jest już dostępna.",
   id_conflict: "Nie udało się zapisać. Otwórz formularz jeszcze raz i spróbuj ponownie.",
   edit_conflict:
-    "W międzyczasie zapisano inną zmianę, która koliduje z Twoją. Otwórz formularz ponownie i wprowadź swoje zmiany jeszcze raz.",
+    "W międzyczasie zapisano inną zmianę, która koliduje z Twoją. Sprawdź formularz i zapisz ponownie, aby zachować swoją.",
   already_operator: "Już zarządzasz tym lokalem.",
   already_team_member: "Ta osoba jest już w zespole.",
   venue_in_use:

@@ -10,6 +10,7 @@ export const operatorWines = {
     import: "Import",
     noMatch: "Brak pasujących win",
     showAll: "Pokaż wszystkie wina",
+    showOlder: "Pokaż starsze wina",
     empty: {
       title: "Nie ma jeszcze win",
       message: "Dodaj wina podawane na kieliszki albo zaimportuj arkusz, który już masz.",
@@ -29,6 +30,27 @@ export const operatorWines = {
     currency: "Waluta",
     addPour: "Dodaj porcję",
     removePour: "Usuń porcję {{number}}",
+    details: "Smak i pochodzenie",
+    detailsHint: "Opcjonalnie. Według tych danych goście szukają i filtrują.",
+    designation: "Oznaczenie",
+    designationExamples: "Brut, DOCG, Reserva",
+    country: "Kraj",
+    noCountry: "Nie podano",
+    region: "Region",
+    warningTitle: "Zapisać to wino?",
+    duplicate: "Wino {{name}} tego producenta jest już w karcie.",
+    inactiveDuplicate:
+      "Wino {{name}} tego producenta masz już poza kartą. Przywróć je, aby zachować jego oceny.",
+    zeroPrice: "Jedna z porcji ma cenę 0, więc goście zobaczą ją jako darmową.",
+    saveAnyway: "Zapisz mimo to",
     saved: "Zapisano: {{name}}",
   },
+  wineDeletion: {
+    action: "Usuń wino",
+    title: "Usunąć to wino?",
+    message:
+      "Wina {{name}} nie da się przywrócić, a goście nie zobaczą już jego ocen. Użytkownicy zachowają własne oceny. Jeśli tylko się skończyło, lepiej zdejmij je z karty.",
+    done: "Usunięto: {{name}}",
+  },
+  conflictingValue: "W międzyczasie zapisano:\n{{value}}",
 } as const;

@@ -11,7 +11,7 @@ const AREA = { center: moveNorth(ROUNDED_CENTER, 0.05), radiusKm: 5 };
 function listDistances(offsetsKm: number[], nextCursor: string | null) {
   const items = offsetsKm.map((offsetKm) => ({
     venue: moveNorth(ROUNDED_CENTER, offsetKm),
-    wines: [],
+    wines: [{ id: offsetKm }],
   }));
   const results = sortLoadedResults(selectResults(items, AREA, undefined), AREA, {
     items,

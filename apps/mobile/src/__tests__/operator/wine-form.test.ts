@@ -11,6 +11,11 @@ const FIELDS = {
   vintage: null,
   colour: "white",
   sparkling: false,
+  sweetness: "dry",
+  designation: "kabinet",
+  country: "CZ",
+  region: "Morava",
+  tags: ["organic"],
   glassMl: 150,
   priceMinor: 1205,
   currency: "EUR",
@@ -36,6 +41,7 @@ describe("wineFormSchema", () => {
     (language) => {
       expect(wineFormSchema.parse(convertToWineFormValues(WINE, language))).toEqual({
         ...FIELDS,
+        previousPour: { glassMl: 150, priceMinor: 1205 },
         previousExtraPours: FIELDS.extraPours,
       });
     },

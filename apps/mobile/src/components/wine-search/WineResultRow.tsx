@@ -1,6 +1,7 @@
 import {
   calculatePricePer100Ml,
   formatMoney,
+  formatRating,
   formatVolume,
   formatWineTitle,
   listPours,
@@ -11,9 +12,10 @@ import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Text, TouchableRipple } from "react-native-paper";
+import { Icon } from "@/components/kit/primitives/Icon";
 import { SecondaryText } from "@/components/kit/primitives/SecondaryText";
-import { RatingSummary } from "@/components/rating/RatingSummary";
 import { WineGlassIcon } from "@/components/wine/WineGlassIcon";
+import { useColors } from "@/hooks/use-colors";
 import { useHasLargeText } from "@/hooks/use-has-large-text";
 import { FONT_FAMILIES } from "@/lib/fonts";
 import { SPACING } from "@/lib/theme";
@@ -31,6 +33,10 @@ export function WineResultRow({ wine, criteria, children }: WineResultRowProps):
   const { t } = useTranslation();
   const language = useLanguage();
   const hasLargeText = useHasLargeText();
+  const colors = useColors();
+  const lineStyle = !hasLargeText && styles.line;
+  const leadingStyle = !hasLargeText && styles.fill;
+  const rating = wine.ratingAvg === null ? null : formatRating(wine.ratingAvg, language);
   const pour = selectDisplayedPour(wine, criteria);
   const unitPriceMinor = Math.min(...listPours(wine).map(calculatePricePer100Ml));
   const attributes = [
@@ -47,34 +53,48 @@ export function WineResultRow({ wine, criteria, children }: WineResultRowProps):
       testID="wine-row"
       onPress={() => router.push(`/wine/${wine.id}`)}
     >
-      <View style={[styles.container, !hasLargeText && styles.row]}>
+      <View style={styles.container}>
         {!hasLargeText && <WineGlassIcon wine={wine} height={28} />}
-        <View style={!hasLargeText && styles.details}>
-          <Text variant="titleSmall" style={styles.title}>
-            {formatWineTitle(wine, t)}
-          </Text>
-          <View style={!hasLargeText && styles.row}>
+        <View style={styles.fill}>
+          <View style={lineStyle}>
+            <Text variant="titleSmall" style={[styles.title, leadingStyle]}>
+              {formatWineTitle(wine, t)}
+            </Text>
+            <Text variant="titleSmall">
+              {formatMoney(pour.priceMinor, wine.currency, language)}
+            </Text>
+          </View>
+          <View style={lineStyle}>
+            {rating !== null && (
+              <View
+                accessible
+                role="img"
+                aria-label={t("vocabulary.ratingOutOfFive", { rating })}
+                style={styles.rating}
+              >
+                <Icon source="star" size={14} color={colors.star} />
+                <Text variant="labelMedium">{rating}</Text>
+              </View>
+            )}
             <SecondaryText
               variant="bodySmall"
               numberOfLines={hasLargeText ? undefined : 1}
-              style={styles.attributes}
+              style={leadingStyle}
             >
               {attributes.filter(Boolean).join(" · ")}
             </SecondaryText>
-            <RatingSummary average={wine.ratingAvg} ratingCount={wine.ratingCount} />
+            <SecondaryText variant="bodySmall">{formatVolume(pour.glassMl)}</SecondaryText>
           </View>
-          {children}
-        </View>
-        <View style={hasLargeText ? styles.priceLine : styles.priceColumn}>
-          <Text variant="titleSmall">{formatMoney(pour.priceMinor, wine.currency, language)}</Text>
-          <SecondaryText variant="bodySmall">{formatVolume(pour.glassMl)}</SecondaryText>
-          {criteria.sort === "price" && unitPriceMinor !== pour.priceMinor && (
-            <SecondaryText variant="bodySmall">
-              {t("wineSearch.pricePer100Ml", {
-                price: formatMoney(unitPriceMinor, wine.currency, language),
-              })}
-            </SecondaryText>
-          )}
+          <View style={lineStyle}>
+            <View style={leadingStyle}>{children}</View>
+            {criteria.sort === "price" && unitPriceMinor !== pour.priceMinor && (
+              <SecondaryText variant="bodySmall">
+                {t("wineSearch.pricePer100Ml", {
+                  price: formatMoney(unitPriceMinor, wine.currency, language),
+                })}
+              </SecondaryText>
+            )}
+          </View>
         </View>
       </View>
     </TouchableRipple>
@@ -82,16 +102,15 @@ export function WineResultRow({ wine, criteria, children }: WineResultRowProps):
 }
 
 const styles = StyleSheet.create({
-  container: { paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm },
-  row: { flexDirection: "row", alignItems: "center", gap: SPACING.sm },
-  details: { flex: 1 },
-  title: { fontFamily: FONT_FAMILIES.display },
-  attributes: { flexShrink: 1 },
-  priceColumn: { alignItems: "flex-end" },
-  priceLine: {
+  container: {
     flexDirection: "row",
-    flexWrap: "wrap",
     alignItems: "center",
-    columnGap: SPACING.sm,
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.sm,
   },
+  fill: { flex: 1 },
+  line: { flexDirection: "row", gap: SPACING.sm },
+  title: { fontFamily: FONT_FAMILIES.display },
+  rating: { flexDirection: "row", alignItems: "center", gap: 2 },
 });

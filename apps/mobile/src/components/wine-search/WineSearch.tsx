@@ -44,6 +44,7 @@ const styles = StyleSheet.create({
     gap: SPACING.xs,
     paddingLeft: SPACING.lg,
     paddingRight: SPACING.sm,
+    paddingBottom: SPACING.xs,
   },
   field: { flex: 1 },
 });

@@ -1,4 +1,3 @@
-import { hasErrorCode } from "@decivino/common";
 import type { OperatorVenue, OperatorVenueSummary } from "@decivino/validators";
 import {
   useQuery,
@@ -41,14 +40,4 @@ export function updateCachedVenue(
     getOperatorVenueQueryKey(venueId),
     (venue) => venue && { ...venue, ...getChanges(venue) },
   );
-}
-
-/** Lets a reopened form start from the other operator's edit. */
-export function refetchVenueOnConflict(
-  queryClient: QueryClient,
-  venueId: string,
-  error: Error,
-): void {
-  if (!hasErrorCode(error, "edit_conflict")) return;
-  void queryClient.invalidateQueries({ queryKey: getOperatorVenueQueryKey(venueId) });
 }

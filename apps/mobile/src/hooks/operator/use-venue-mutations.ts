@@ -3,22 +3,29 @@ import { useMutation, type UseMutationResult } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 import { useAppRuntime } from "@/hooks/use-app-runtime";
 import { showToast } from "@/stores/toast-store";
-import { refetchVenueOnConflict, updateCachedVenue } from "./use-operator-venue";
+import { useMergedEdit } from "./use-merged-edit";
+import { updateCachedVenue } from "./use-operator-venue";
 
 export function useUpdateVenueMutation(
   venueId: string,
 ): UseMutationResult<OperatorVenue, Error, UpdateVenueRequest> {
   const { t } = useTranslation();
   const { backendClient, queryClient } = useAppRuntime();
+  const updateVenue = useMergedEdit(
+    (changes: UpdateVenueRequest) => backendClient.operator.updateVenue(venueId, changes),
+    ({ hours, closedDateRanges }) => ({
+      ...(hours && { previousHours: hours }),
+      ...(closedDateRanges && { previousClosedDateRanges: closedDateRanges }),
+    }),
+  );
 
   return useMutation({
     meta: { hasInlineError: true },
-    mutationFn: (changes) => backendClient.operator.updateVenue(venueId, changes),
+    mutationFn: updateVenue,
     onSuccess(venue) {
       updateCachedVenue(queryClient, venue.id, () => venue);
       showToast(t("common.saved"));
     },
-    onError: (error) => refetchVenueOnConflict(queryClient, venueId, error),
   });
 }
 

@@ -1,4 +1,5 @@
-import type { Wine } from "@decivino/validators";
+import { formatWineTitle } from "@decivino/common";
+import type { UpdateWineInput, Wine } from "@decivino/validators";
 import {
   partialMatchKey,
   useMutation,
@@ -12,11 +13,12 @@ import { useTranslation } from "react-i18next";
 import { useAppRuntime } from "@/hooks/use-app-runtime";
 import type { FormSubmission } from "@/lib/form/edited-fields";
 import type { WineFormOutput } from "@/lib/operator/wine-form";
+import { requestConfirmation } from "@/stores/confirmation-store";
 import { showToast } from "@/stores/toast-store";
+import { useMergedEdit } from "./use-merged-edit";
 import {
   getOperatorVenueQueryKey,
   OPERATOR_KEY_PREFIX,
-  refetchVenueOnConflict,
   updateCachedVenue,
 } from "./use-operator-venue";
 
@@ -44,19 +46,56 @@ export function useSaveWineMutation(
   const { t } = useTranslation();
   const { backendClient, queryClient } = useAppRuntime();
   const [newWineId] = useState(randomUUID);
+  const updateWine = useMergedEdit(
+    (changes: UpdateWineInput) => backendClient.operator.updateWine(wineId ?? newWineId, changes),
+    ({ glassMl, priceMinor = 0, extraPours }) => ({
+      ...(glassMl && { previousPour: { glassMl, priceMinor } }),
+      ...(extraPours && { previousExtraPours: extraPours }),
+    }),
+  );
 
   return useMutation({
     meta: { hasInlineError: true },
     mutationFn: ({ fields, editedFields }) =>
       wineId === undefined
         ? backendClient.operator.createWine(venueId, { ...fields, id: newWineId })
-        : backendClient.operator.updateWine(wineId, editedFields),
+        : updateWine(editedFields),
     onSuccess(wine) {
       cacheWine(queryClient, wine);
       showToast(t("operator.wineForm.saved", { name: wine.name }));
     },
-    onError: (error) => refetchVenueOnConflict(queryClient, venueId, error),
   });
+}
+
+type WineDeletion = {
+  mutation: UseMutationResult<void, Error, Wine>;
+  confirmDeletion: (wine: Wine) => void;
+};
+
+export function useWineDeletion(): WineDeletion {
+  const { t } = useTranslation();
+  const { backendClient, queryClient } = useAppRuntime();
+  const mutation = useMutation({
+    mutationFn: (wine: Wine) => backendClient.operatorWines.deleteWine(wine.id),
+    onSuccess(_result, wine) {
+      updateCachedVenue(queryClient, wine.venueId, ({ wines }) => ({
+        wines: wines.filter(({ id }) => id !== wine.id),
+      }));
+      showToast(t("operator.wineDeletion.done", { name: wine.name }));
+    },
+  });
+
+  return {
+    mutation,
+    confirmDeletion: (wine) =>
+      requestConfirmation({
+        title: t("operator.wineDeletion.title"),
+        message: t("operator.wineDeletion.message", { name: formatWineTitle(wine, t) }),
+        confirmLabel: t("common.delete"),
+        isDestructive: true,
+        onConfirm: () => mutation.mutate(wine),
+      }),
+  };
 }
 
 type WineAvailability = { isActive: boolean; setActive: (active: boolean) => void };

@@ -1,12 +1,22 @@
-import { formatAmount, getDefaultCurrency, parseAmount } from "@decivino/common";
+import {
+  createWineIdentityKey,
+  formatAmount,
+  getDefaultCurrency,
+  listPours,
+  mergeExtraPours,
+  mergeStandardPour,
+  parseAmount,
+} from "@decivino/common";
 import {
   hasDistinctPourVolumes,
   LIMITS,
+  pourSchema,
   wineFieldsSchema,
   type Language,
   type OperatorVenue,
   type Pour,
   type Wine,
+  type WineFields,
 } from "@decivino/validators";
 import { z } from "zod";
 import { createFormIssue } from "@/lib/form/form-issues";
@@ -52,7 +62,8 @@ export const wineFormSchema = wineFieldsSchema
     ...pourFormSchema.shape,
     vintage: vintageTextSchema,
     extraPours: z.array(pourFormSchema),
-    /** A form value, so that a refetch cannot change it once editing starts. */
+    // Form values, so that a refetch cannot change them once editing starts.
+    previousPour: pourSchema.optional(),
     previousExtraPours: wineFieldsSchema.shape.extraPours,
   })
   .refine(hasDistinctPourVolumes, {
@@ -100,7 +111,10 @@ export function createWineFormValues({
   };
 }
 
-export function convertToWineFormValues(wine: Wine, language: Language): WineFormValues {
+export function convertToWineFormValues(
+  wine: Omit<WineFields, "active">,
+  language: Language,
+): WineFormValues {
   const formatPour = ({ glassMl, priceMinor }: Pour): PourFormValues => ({
     glassMl: String(glassMl),
     priceMinor: formatAmount(priceMinor, language),
@@ -110,6 +124,50 @@ export function convertToWineFormValues(wine: Wine, language: Language): WineFor
     ...formatPour(wine),
     vintage: String(wine.vintage ?? ""),
     extraPours: wine.extraPours.map(formatPour),
+    previousPour: { glassMl: wine.glassMl, priceMinor: wine.priceMinor },
     previousExtraPours: wine.extraPours,
   };
+}
+
+/** Returns the form of `storedWine` with the pour edits of `fields` applied, which win a conflict. */
+export function mergeStoredPours(
+  fields: WineFormOutput,
+  storedWine: Wine,
+  language: Language,
+): WineFormValues {
+  const [{ glassMl, priceMinor } = fields] = mergeStandardPour({
+    storedItems: [storedWine],
+    submittedItems: [fields],
+    previousItems: [fields.previousPour ?? storedWine],
+  }).items;
+  const { items: extraPours } = mergeExtraPours({
+    storedItems: storedWine.extraPours,
+    submittedItems: fields.extraPours,
+    previousItems: fields.previousExtraPours,
+  });
+  const { previousPour, previousExtraPours } = convertToWineFormValues(storedWine, language);
+  return {
+    ...convertToWineFormValues({ ...storedWine, glassMl, priceMinor, extraPours }, language),
+    previousPour,
+    previousExtraPours,
+  };
+}
+
+/** Ignores an edit that leaves the identity of `editedWine` unchanged. */
+export function findDuplicateWine(
+  fields: WineFormOutput,
+  editedWine: Wine | undefined,
+  wines: Wine[],
+): Wine | undefined {
+  const identityKey = createWineIdentityKey(fields);
+  const hasIdentity = (wine: Wine): boolean => createWineIdentityKey(wine) === identityKey;
+  return editedWine && hasIdentity(editedWine)
+    ? undefined
+    : wines.find((wine) => wine.id !== editedWine?.id && hasIdentity(wine));
+}
+
+export function hasNewFreePour(fields: WineFormOutput, editedWine: Wine | undefined): boolean {
+  const countFreePours = (wine: Wine | WineFormOutput): number =>
+    listPours(wine).filter(({ priceMinor }) => priceMinor === 0).length;
+  return countFreePours(fields) > (editedWine ? countFreePours(editedWine) : 0);
 }

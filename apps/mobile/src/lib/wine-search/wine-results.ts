@@ -27,11 +27,12 @@ export function selectResults(
   openAt: Date | undefined,
 ): WineResult[] {
   return items
-    .map((item) => ({
-      ...item,
-      id: item.wines[0]?.id ?? item.venue.id,
-      distanceKm: calculateDistanceKm(center, item.venue),
-    }))
+    .flatMap((item) =>
+      // A wine that has left its list is removed from cached results.
+      item.wines[0]
+        ? { ...item, id: item.wines[0].id, distanceKm: calculateDistanceKm(center, item.venue) }
+        : [],
+    )
     .filter(
       ({ venue, distanceKm }) =>
         distanceKm <= radiusKm && (!openAt || getOpenStatus(venue, openAt).state === "open"),

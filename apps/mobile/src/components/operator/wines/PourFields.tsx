@@ -13,7 +13,7 @@ const CURRENCY_CHOICES = CURRENCIES.map((value) => ({ value, label: value }));
 
 export const PourFields = withForm({
   defaultValues: EMPTY_WINE,
-  render: function PourFields({ form }): ReactElement {
+  render: function PourFields({ form, children }): ReactElement {
     const { t } = useTranslation();
     const currency = useStore(form.store, (state) => state.values.currency);
 
@@ -42,6 +42,7 @@ export const PourFields = withForm({
 
     return (
       <Section title={t("operator.wineForm.pours")} description={t("operator.wineForm.poursHint")}>
+        {children}
         <form.Field name="extraPours" mode="array">
           {(field) => (
             <>

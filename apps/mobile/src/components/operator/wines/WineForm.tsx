@@ -1,19 +1,14 @@
-import { LIMITS, WINE_COLOURS, type OperatorVenue, type Wine } from "@decivino/validators";
-import { revalidateLogic } from "@tanstack/react-form";
+import { formatMoney, formatVolume, listPours } from "@decivino/common";
+import type { OperatorVenue, Wine } from "@decivino/validators";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
-import { InputRow } from "@/components/kit/form/InputRow";
-import { useAppForm } from "@/components/kit/form/use-app-form";
-import { useSaveWineMutation } from "@/hooks/operator/use-wine-mutations";
-import { pickEditedFields } from "@/lib/form/edited-fields";
-import {
-  createWineFormValues,
-  convertToWineFormValues,
-  wineFormSchema,
-} from "@/lib/operator/wine-form";
+import { ActionButton } from "@/components/kit/controls/ActionButton";
+import { Notice } from "@/components/kit/status/Notice";
+import { useWineDeletion } from "@/hooks/operator/use-wine-mutations";
+import { useIsOffline } from "@/stores/connectivity-store";
 import { useLanguage } from "@/stores/preferences-store";
-import { PourFields } from "./PourFields";
+import { useWineForm } from "./use-wine-form";
+import { WineFormFields } from "./WineFormFields";
 
 type WineFormProps = {
   venue: OperatorVenue;
@@ -24,73 +19,38 @@ type WineFormProps = {
 export function WineForm({ venue, wine }: WineFormProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
-  const mutation = useSaveWineMutation(venue.id, wine?.id);
-  const form = useAppForm({
-    defaultValues: wine ? convertToWineFormValues(wine, language) : createWineFormValues(venue),
-    validationLogic: revalidateLogic(),
-    validators: { onDynamic: wineFormSchema },
-    onSubmit({ value, formApi }) {
-      const fields = wineFormSchema.parse(value);
-      const editedFields = pickEditedFields(formApi.state, fields, {
-        previousExtraPours: ["extraPours"],
-      });
-      mutation.mutate({ fields, editedFields });
-    },
-  });
-  const colourChoices = WINE_COLOURS.map((value) => ({
-    value,
-    label: t(`vocabulary.colour.${value}`),
-  }));
+  const isOffline = useIsOffline();
+  const { form, mutation, conflictingWine } = useWineForm(venue, wine);
+  const deletion = useWineDeletion();
 
   return (
     <form.AppForm>
-      <form.FormBody mutation={mutation}>
-        <form.AppField name="name">
-          {(field) => <field.TextField label={t("operator.wineForm.name")} autoCorrect={false} />}
-        </form.AppField>
-        <InputRow>
-          <form.AppField name="producer">
-            {(field) => (
-              <field.TextField
-                label={t("operator.wineForm.producer")}
-                autoCapitalize="words"
-                autoCorrect={false}
-                style={styles.producer}
-              />
-            )}
-          </form.AppField>
-          <form.AppField name="vintage">
-            {(field) => (
-              <field.TextField
-                label={t("operator.wineForm.vintage")}
-                placeholder={t("vocabulary.nonVintage")}
-                inputMode="numeric"
-                style={styles.vintage}
-              />
-            )}
-          </form.AppField>
-        </InputRow>
-        <form.AppField name="colour">
-          {(field) => (
-            <field.ChoiceField label={t("operator.wineForm.colour")} choices={colourChoices} />
-          )}
-        </form.AppField>
-        <form.AppField name="sparkling">
-          {(field) => <field.SwitchField label={t("vocabulary.sparkling")} />}
-        </form.AppField>
-        <PourFields form={form} />
-        <form.AppField name="description">
-          {(field) => (
-            <field.TextField
-              label={t("operator.description")}
-              characterLimit={LIMITS.descriptionLength}
-              multiline
+      <form.FormBody mutation={deletion.mutation.isSuccess ? deletion.mutation : mutation}>
+        <WineFormFields form={form}>
+          {conflictingWine && (
+            <Notice
+              message={t("operator.conflictingValue", {
+                value: listPours(conflictingWine)
+                  .map(
+                    ({ glassMl, priceMinor }) =>
+                      `${formatVolume(glassMl)} · ${formatMoney(priceMinor, conflictingWine.currency, language)}`,
+                  )
+                  .join("\n"),
+              })}
             />
           )}
-        </form.AppField>
+        </WineFormFields>
+        {wine && (
+          <ActionButton
+            mode="outlined"
+            isDestructive
+            label={t("operator.wineDeletion.action")}
+            isPending={deletion.mutation.isPending}
+            disabled={isOffline}
+            onPress={() => deletion.confirmDeletion(wine)}
+          />
+        )}
       </form.FormBody>
     </form.AppForm>
   );
 }
-
-const styles = StyleSheet.create({ producer: { flex: 1.8 }, vintage: { flex: 1 } });

@@ -18,7 +18,7 @@ type WineManagerProps = { venue: OperatorVenue };
 export function WineManager({ venue }: WineManagerProps): ReactElement {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
-  const isFull = venue.wines.length >= LIMITS.winesPerVenue;
+  const isFull = venue.activeWineCount >= LIMITS.winesPerVenue;
 
   return (
     <>

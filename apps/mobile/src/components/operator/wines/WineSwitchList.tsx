@@ -1,7 +1,6 @@
-import { filterWines, groupWinesByCategory } from "@decivino/common";
 import type { OperatorVenue, Wine } from "@decivino/validators";
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
-import { useMemo, useRef, useState, type ReactElement } from "react";
+import { useRef, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Divider } from "react-native-paper";
@@ -10,32 +9,22 @@ import { RadioChips } from "@/components/kit/controls/RadioChips";
 import { SearchField } from "@/components/kit/controls/SearchField";
 import { StatusMessage } from "@/components/kit/status/StatusMessage";
 import { useOperatorVenueQuery } from "@/hooks/operator/use-operator-venue";
+import { EMPTY_LIST_FILTER, useOperatorWineList } from "@/hooks/operator/use-operator-wines";
 import { usePullToRefresh } from "@/hooks/use-pull-to-refresh";
 import { SPACING } from "@/lib/theme";
-import { useLanguage } from "@/stores/preferences-store";
 import { ConfirmationStatus } from "./ConfirmationStatus";
+import { OlderWinesButton } from "./OlderWinesButton";
 import { WineSwitchRow } from "./WineSwitchRow";
-
-type WineFilter = { query: string; scope: "all" | "inactive" };
-const EMPTY_FILTER: WineFilter = { query: "", scope: "all" };
 
 type WineSwitchListProps = { venue: OperatorVenue };
 
 export function WineSwitchList({ venue }: WineSwitchListProps): ReactElement {
   const { t } = useTranslation();
-  const language = useLanguage();
   const listRef = useRef<FlashListRef<Wine>>(null);
-  const [filter, setFilter] = useState(EMPTY_FILTER);
+  const { filter, setFilter, scopeChoices, wines, olderWinesQuery } = useOperatorWineList(venue);
   const pullToRefreshProps = usePullToRefresh(useOperatorVenueQuery(venue.id).refetch);
-  // Sorting up to 2,000 names must not repeat on each keystroke.
-  const sortedWines = useMemo(
-    () => groupWinesByCategory(venue.wines, language).flatMap((section) => section.wines),
-    [venue.wines, language],
-  );
-  const matches = filterWines(sortedWines, { q: filter.query });
-  const inactiveMatches = matches.filter((wine) => !wine.active);
 
-  function updateFilter(changes: Partial<WineFilter>): void {
+  function updateFilter(changes: Partial<typeof filter>): void {
     setFilter({ ...filter, ...changes });
     listRef.current?.scrollToTop({ animated: false });
   }
@@ -51,7 +40,7 @@ export function WineSwitchList({ venue }: WineSwitchListProps): ReactElement {
       </View>
       <FlashList
         ref={listRef}
-        data={filter.scope === "inactive" ? inactiveMatches : matches}
+        data={wines}
         keyExtractor={(wine) => wine.id}
         renderItem={({ item }) => <WineSwitchRow wine={item} />}
         ItemSeparatorComponent={RowSeparator}
@@ -61,13 +50,7 @@ export function WineSwitchList({ venue }: WineSwitchListProps): ReactElement {
           <>
             <RadioChips
               label={t("operator.wines.filter")}
-              choices={[
-                { value: "all", label: t("operator.wines.all", { wineCount: matches.length }) },
-                {
-                  value: "inactive",
-                  label: t("operator.wines.inactive", { wineCount: inactiveMatches.length }),
-                },
-              ]}
+              choices={scopeChoices}
               selectedValue={filter.scope}
               onSelect={(scope) => updateFilter({ scope })}
             />
@@ -79,10 +62,11 @@ export function WineSwitchList({ venue }: WineSwitchListProps): ReactElement {
             <ActionButton
               mode="tonal"
               label={t("operator.wines.showAll")}
-              onPress={() => updateFilter(EMPTY_FILTER)}
+              onPress={() => updateFilter(EMPTY_LIST_FILTER)}
             />
           </StatusMessage>
         }
+        ListFooterComponent={<OlderWinesButton query={olderWinesQuery} />}
         {...pullToRefreshProps}
       />
     </>

@@ -1,9 +1,8 @@
 import { useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { NotFoundMessage } from "@/components/kit/status/NotFoundMessage";
 import { OperatorScreen } from "@/components/operator/OperatorScreen";
-import { WineForm } from "@/components/operator/wines/WineForm";
+import { WineEditor } from "@/components/operator/wines/WineEditor";
 
 export default function WineEditorScreen(): ReactElement {
   const { t } = useTranslation();
@@ -11,10 +10,7 @@ export default function WineEditorScreen(): ReactElement {
 
   return (
     <OperatorScreen title={t("operator.wineForm.editTitle")}>
-      {(venue) => {
-        const wine = venue.wines.find(({ id }) => id === wineId);
-        return wine ? <WineForm venue={venue} wine={wine} /> : <NotFoundMessage />;
-      }}
+      {(venue) => <WineEditor venue={venue} wineId={wineId} />}
     </OperatorScreen>
   );
 }
