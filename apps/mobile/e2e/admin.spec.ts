@@ -55,7 +55,7 @@ test("an administrator works through imported venues singly and all at once", as
   const filePath = testInfo.outputPath("venues.csv");
   const rows = Array.from(
     { length: 40 },
-    (_, index) => `Import ${index + 10},Kozí ${index},49.${index + 10},16.6,CZ`,
+    (_, index) => `Import ${index + 10},Kozí ${index + 10},49.${index + 10},16.6,CZ`,
   );
   await writeFile(filePath, ["name,address,lat,lng,country", ...rows].join("\n"));
   await Promise.all([
@@ -95,8 +95,8 @@ test("an administrator works through imported venues singly and all at once", as
   await page.getByRole("radio", { name: "Waiting" }).click();
   await firstCard.getByRole("button", { name: "Approve" }).click();
   await expect(page.getByText("Import 10 is now listed.")).toBeVisible();
-  expect(await backend.getVenueByName("Import 10")).toMatchObject({ address: "Kozí 0" });
-  expect(await backend.getVenueByName("Import 49")).toMatchObject({ address: "Kozí 39" });
+  expect(await backend.getVenueByName("Import 10")).toMatchObject({ address: "Kozí 10" });
+  expect(await backend.getVenueByName("Import 49")).toMatchObject({ address: "Kozí 49" });
 });
 
 test("an administrator removes an operator and opens the venue in the console", async ({
