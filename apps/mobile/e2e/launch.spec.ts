@@ -16,14 +16,14 @@ test("an imported venue is listed once its invited owner pins it, and the owner 
   const rows = [
     "Název;Ulice;Město;E-mail",
     `${NAME};Kozí 3;Brno;${owner.session.user.email}`,
-    "Sklep;Náves 1;Lhota;",
+    "Sklep;Náves 1;Xqzzyv;",
   ];
   await secondApp.pickFile(getButton(adminPage, "Choose a file"), {
     name: "customers.csv",
     mimeType: "text/csv",
     buffer: Buffer.from(rows.join("\n")),
   });
-  await expect(adminPage.getByText("This could be more than one place.")).toBeVisible();
+  await expect(adminPage.getByText("We don’t know this town.")).toBeVisible();
   for (const name of ["Approve the venues", "Invite the owners"]) {
     await adminPage.getByRole("switch", { name }).click();
     await expect(adminPage.getByRole("switch", { name })).toBeChecked();

@@ -25,6 +25,7 @@ const importedRowSchema = z.object({
       "hidden_row",
       "has_operator",
       "has_pending_claim",
+      "doubtful_town",
       "incomplete_hours",
       "missing_email",
       "possible_duplicate",

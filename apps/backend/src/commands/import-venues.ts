@@ -13,9 +13,11 @@ const TEXT_BY_NOTE: Record<ImportedRow["notes"][number], string> = {
   hidden_row: "is hidden in the file",
   has_operator: "has an operator",
   has_pending_claim: "has a pending claim",
+  doubtful_town:
+    "may be in the wrong town until its pin is placed: the name is ambiguous or misspelt",
   incomplete_hours: "gets no opening hours, because the row does not cover all seven days",
   missing_email: "has no e-mail address to invite",
-  possible_duplicate: "may be a duplicate of a nearby venue with the same name",
+  possible_duplicate: "may be a duplicate of a stored venue with the same name",
 };
 
 /** JSON quoting keeps a cell's control characters out of the terminal. */

@@ -3,7 +3,7 @@ import type { Repositories } from "../data-store/data-store";
 import type { StoreDependencies } from "../dependencies";
 import { NotFoundError, RequestError } from "../errors";
 import type { ClaimRecord } from "../models/records";
-import { filterSimilarVenues } from "../models/venue-similarity";
+import { createSimilarVenueSearch } from "../models/venue-similarity";
 import { loadAdminVenues } from "./admin-venues.controller";
 import { assertClaimPending, assertVenueClaimable } from "./claims.controller";
 import { indexById } from "./index-by-id";
@@ -25,15 +25,17 @@ export async function listPendingClaims(
     dataStore,
     venues.filter(({ status }) => status === "pending"),
   );
+  const findSimilarVenues = createSimilarVenueSearch(candidates);
   const items = claims.flatMap((claim) => {
     const venue = venuesById.get(claim.venueId);
     const claimant = usersById.get(claim.userId);
     if (!venue || !claimant) return [];
-    const otherVenues = claim.isVenueProposal ? candidates.filter(({ id }) => id !== venue.id) : [];
-    const similarVenues = filterSimilarVenues(otherVenues, venue).map((similarVenue) => ({
-      ...similarVenue,
-      isListed: similarVenue.status === "approved",
-    }));
+    const similarVenues = (claim.isVenueProposal ? findSimilarVenues(venue) : []).map(
+      (similarVenue) => ({
+        ...similarVenue,
+        isListed: similarVenue.status === "approved",
+      }),
+    );
     const { name: venueName, address: venueAddress } = venue;
     return { ...claim, venue, claimant, similarVenues, venueName, venueAddress };
   });

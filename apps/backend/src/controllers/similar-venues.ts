@@ -1,7 +1,7 @@
 import type { Coordinates, List, SimilarVenueQuery, VenueSummary } from "@decivino/validators";
 import type { Repositories } from "../data-store/data-store";
 import {
-  filterSimilarVenues,
+  createSimilarVenueSearch,
   SIMILAR_VENUE_RADIUS_KM,
   TOWN_RADIUS_KM,
   type VenueLocation,
@@ -37,5 +37,5 @@ export async function listSimilarListedVenues(
   query: SimilarVenueQuery,
 ): Promise<List<VenueSummary>> {
   const candidates = await venues.listNearestApproved(query, LISTED_CANDIDATE_COUNT);
-  return { items: filterSimilarVenues(candidates, query).map(toVenueSummary) };
+  return { items: createSimilarVenueSearch(candidates)(query).map(toVenueSummary) };
 }

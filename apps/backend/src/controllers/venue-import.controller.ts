@@ -3,7 +3,7 @@ import type { Repositories } from "../data-store/data-store";
 import type { BackendDependencies } from "../dependencies";
 import { createInvitationRecord } from "../models/invitation.model";
 import { getCell } from "../spreadsheets/import-report";
-import { mapInBatches } from "../spreadsheets/venues/map-in-batches";
+import { flatMapInBatches, iterateBatches } from "../spreadsheets/venues/batches";
 import { matchVenues, type MatchedVenue } from "../spreadsheets/venues/match-venues";
 import {
   createRowResult,
@@ -37,18 +37,15 @@ async function loadVenueUsage(repositories: Repositories, venueIds: string[]): P
   };
 }
 
-async function planRows(
+function planRows(
   matchedVenues: MatchedVenue[],
   usage: VenueUsage,
   { options, now }: ImportRun,
 ): Promise<PlannedRow[]> {
-  const batches = await mapInBatches(matchedVenues, (batch) =>
-    batch.flatMap((matchedVenue) => {
-      const plan = planVenueRow(matchedVenue, usage, options, now);
-      return plan ? { ...plan, matchedVenue } : [];
-    }),
-  );
-  return batches.flat();
+  return flatMapInBatches(matchedVenues, (matchedVenue) => {
+    const plan = planVenueRow(matchedVenue, usage, options, now);
+    return plan ? { ...plan, matchedVenue } : [];
+  });
 }
 
 /** Locks nothing. */
@@ -66,7 +63,7 @@ async function planImport(
   const candidates = storedVenues.filter(
     (venue) => venue.status !== "hidden" || !isUncheckedProposal(venue, usage),
   );
-  return planRows(matchVenues(list.venues, candidates), usage, run);
+  return planRows(await matchVenues(list.venues, candidates), usage, run);
 }
 
 /** Locks only the stored venues that `rows` write to, and plans those rows again from their locked state. */
@@ -95,7 +92,9 @@ async function lockWrittenVenues(
 async function saveRows(transaction: Repositories, rows: RowPlan[], now: Date): Promise<void> {
   for (const status of ["pending", "approved"] as const) {
     const venues = rows.flatMap(({ write }) => (write?.status === status ? write.venue : []));
-    await mapInBatches(venues, (batch) => saveVenueDecision(transaction, batch, { status }, now));
+    for await (const batch of iterateBatches(venues)) {
+      await saveVenueDecision(transaction, batch, { status }, now);
+    }
   }
   await issueInvitations(
     transaction,

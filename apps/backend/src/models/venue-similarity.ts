@@ -46,25 +46,31 @@ export function listStreetKeys(address: string): string[] {
   return houseNumbers.map((houseNumber) => `${streetName} ${houseNumber}`);
 }
 
-/** Returns the nearby `candidates` with a similar name or in the same house, most similar first. */
-export function filterSimilarVenues<Venue extends VenueLocation>(
+/** Returns a search for the nearby `candidates` with a similar name or in the same house, most similar first. */
+export function createSimilarVenueSearch<Venue extends VenueLocation>(
   candidates: Venue[],
-  venue: SimilarVenueQuery,
-): Venue[] {
-  // An address without a comma can be only a district, such as "Praha 3".
-  const houseKeys = venue.address.includes(",")
-    ? listStreetKeys(venue.address).filter((key) => /\d/.test(key))
-    : [];
-  const keys = new Set([...listNameKeys(venue.name), ...houseKeys]);
-  return candidates
-    .flatMap((candidate) => {
-      const radiusKm = candidate.isPositionApproximate ? TOWN_RADIUS_KM : SIMILAR_VENUE_RADIUS_KM;
-      if (calculateDistanceKm(candidate, venue) > radiusKm) return [];
-      const candidateKeys = [...listNameKeys(candidate.name), ...listStreetKeys(candidate.address)];
-      const sharedKeyCount = candidateKeys.filter((key) => keys.has(key)).length;
-      return sharedKeyCount > 0 ? { candidate, sharedKeyCount } : [];
-    })
-    .sort((left, right) => right.sharedKeyCount - left.sharedKeyCount)
-    .slice(0, MAX_SIMILAR_VENUE_COUNT)
-    .map(({ candidate }) => candidate);
+): (venue: SimilarVenueQuery & { id?: string }) => Venue[] {
+  const entries = candidates.map((candidate) => ({
+    candidate,
+    keys: [...listNameKeys(candidate.name), ...listStreetKeys(candidate.address)],
+    radiusKm: candidate.isPositionApproximate ? TOWN_RADIUS_KM : SIMILAR_VENUE_RADIUS_KM,
+  }));
+
+  return (venue) => {
+    // An address without a comma can be only a district, such as "Praha 3".
+    const houseKeys = venue.address.includes(",")
+      ? listStreetKeys(venue.address).filter((key) => /\d/.test(key))
+      : [];
+    const venueKeys = new Set([...listNameKeys(venue.name), ...houseKeys]);
+    const isSharedKey = (key: string): boolean => venueKeys.has(key);
+    return entries
+      .filter(({ candidate, keys }) => candidate.id !== venue.id && keys.some(isSharedKey))
+      .filter(({ candidate, radiusKm }) => calculateDistanceKm(candidate, venue) <= radiusKm)
+      .sort(
+        (left, right) =>
+          right.keys.filter(isSharedKey).length - left.keys.filter(isSharedKey).length,
+      )
+      .slice(0, MAX_SIMILAR_VENUE_COUNT)
+      .map(({ candidate }) => candidate);
+  };
 }

@@ -182,8 +182,6 @@ it("imports the valid rows only on request, and lists the rest", async ({ backen
     "Zero;Kozí 3;;Brno;0;0;",
     "Abroad;Kozí 4;;Brno;48.2082;16.3738;CZ",
     "Half;Kozí 5;;Brno;49.1962;;CZ",
-    "Namesake;Kozí 6;;Lhota;;;CZ",
-    "Misspelt;Kozí 7;;Olomuoc;;;CZ",
     "Unknown;Kozí 8;;Xqzzyv;;;CZ",
   ];
   expect(await importSheet(backend, sheet)).toMatchObject({ isWritten: false, venues: [] });
@@ -196,9 +194,31 @@ it("imports the valid rows only on request, and lists the rest", async ({ backen
     "4 outside_country",
     "5 outside_country",
     "6 missing_value",
-    "7 ambiguous_town",
-    "8 ambiguous_town",
-    "9 unknown_town",
+    "7 unknown_town",
+  ]);
+});
+
+it("reports a doubtful town, and takes its country only from the other rows", async ({
+  backend,
+}) => {
+  const buildSheet = (...towns: string[]) => [
+    HEADER,
+    ...towns.map((town, index) => `Vinárna ${index};Kozí 3;;${town};`),
+  ];
+
+  const { rows } = await importSheet(
+    backend,
+    buildSheet("Brno", "Praha - Kolovraty", "Kolín", "Olomuoc"),
+  );
+
+  expect(rows.map(({ approximatePlace, notes }) => [approximatePlace, ...notes])).toEqual([
+    ["Brno, CZ"],
+    ["Prague, CZ"],
+    ["Kolín, CZ", "doubtful_town"],
+    ["Olomouc, CZ", "doubtful_town"],
+  ]);
+  expect((await importSheet(backend, buildSheet("Kolín"))).errors).toMatchObject([
+    { code: "ambiguous_town" },
   ]);
 });
 

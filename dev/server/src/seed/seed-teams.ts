@@ -27,6 +27,7 @@ const IMPORTED_VENUES = [
 ];
 
 const FAVOURITE_COUNT = 17;
+const SUBSCRIBER_COUNT = 11;
 
 function buildImportedVenue(fields: NewVenue, now: Date): VenueRecord {
   const venue = {
@@ -77,6 +78,22 @@ export async function seedTeams(
   await transaction.operators.addLink({ userId: sommelier.id, venueId, role: "staff", createdAt });
   for (const { id: userId } of members.slice(0, FAVOURITE_COUNT)) {
     await transaction.favourites.addLink({ userId, venueId, createdAt });
+  }
+  for (const { id: userId } of members.slice(0, SUBSCRIBER_COUNT)) {
+    const tokenHash = createSampleId("session", userId);
+    await transaction.subscriptions.addLink({ userId, venueId, createdAt });
+    await transaction.sessions.insertSession({
+      tokenHash,
+      userId,
+      createdAt,
+      lastUsedAt: createdAt,
+    });
+    await transaction.pushTokens.saveToken({
+      token: userId,
+      platform: "ios",
+      language: null,
+      sessionTokenHash: tokenHash,
+    });
   }
   const operators = venues.flatMap(({ operator }) => operator ?? []);
   await markDigestsSent(transaction, [...operators, sommelier, testUsers.admin], now);

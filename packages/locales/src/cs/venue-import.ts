@@ -10,7 +10,7 @@ export const venueImport = {
       "Použijte Excel nebo CSV se sloupci název, ulice, město a e-mail majitele. Souřadnice nejsou nutné. Nejdřív uvidíte náhled.",
   },
   preview: "Toto je náhled. Zatím se nic neuložilo ani neodeslalo.",
-  done: "Import je hotový. Soubor můžete opravit a importovat znovu, nic se nepřidá ani neodešle dvakrát.",
+  done: "Import je hotový. Když soubor importujete znovu, už načtené řádky se nepřidají ani nepozvou podruhé.",
   ignoredColumns: "Sloupce, které se nenačtou: {{columns}}",
   row: "Řádek {{row}}",
   cellValue: "V souboru",
@@ -47,7 +47,9 @@ export const venueImport = {
     has_pending_claim: "Nejdřív rozhodněte o čekající žádosti.",
     incomplete_hours: "Otevírací doba se nenačte, protože řádek neuvádí všech sedm dní.",
     missing_email: "Chybí e-mail, na který poslat pozvánku.",
-    possible_duplicate: "Poblíž je podnik se stejným názvem. Ověřte, že jde o jinou pobočku.",
+    possible_duplicate: "Podnik se stejným názvem už je uložený. Ověřte, že jde o jinou pobočku.",
+    doubtful_town:
+      "Název obce je nejednoznačný nebo s překlepem, takže se mapa může otevřít jinde. Vyřeší to umístění špendlíku.",
   },
   error: {
     header_not_found: "Žádný řádek nemá názvy sloupců jako Název, Ulice, Město a E-mail.",
@@ -64,8 +66,7 @@ export const venueImport = {
     invalid_value: "Tuto hodnotu nelze načíst. Opravte ji, nebo buňku vymažte.",
     text_too_long: "Text je příliš dlouhý.",
     unknown_town: "Tuto obec neznáme. Zkontrolujte její název, nebo doplňte souřadnice podniku.",
-    ambiguous_town:
-      "Může jít o více míst. Zkontrolujte název a doplňte okres, třeba „Pavlov, Břeclav“, nebo souřadnice podniku.",
+    ambiguous_town: "Může jít o více míst. Doplňte zemi.",
     outside_country: "Poloha leží mimo zemi podniku. Šířka a délka mohou být prohozené.",
     conflicting_rows: "Stejný podnik je už na dřívějším řádku.",
     multiple_matches: "Odpovídá dvěma uloženým podnikům. Duplicitní skryjte nebo smažte.",

@@ -10,7 +10,7 @@ export const venueImport = {
       "Use an Excel or CSV file with columns for the name, street, town and owner’s e-mail. Coordinates are optional. You’ll see a preview first.",
   },
   preview: "This is a preview. Nothing is saved or sent yet.",
-  done: "The import is done. You can correct the file and import it again; nothing is added or sent twice.",
+  done: "The import is done. If you import this file again, the rows that are already in aren’t added or invited twice.",
   ignoredColumns: "Columns that aren’t read: {{columns}}",
   row: "Row {{row}}",
   cellValue: "In the file",
@@ -47,7 +47,9 @@ export const venueImport = {
     has_pending_claim: "Decide its waiting claim first.",
     incomplete_hours: "Opening hours are left out, because the row doesn’t cover all seven days.",
     missing_email: "There is no e-mail address to invite.",
-    possible_duplicate: "A nearby venue has the same name. Check that this is another branch.",
+    possible_duplicate: "A stored venue has the same name. Check that this is another branch.",
+    doubtful_town:
+      "The town’s name is ambiguous or misspelt, so the map may start in the wrong place. Placing the pin settles it.",
   },
   error: {
     header_not_found: "No row has column titles such as Name, Street, Town and E-mail.",
@@ -64,8 +66,7 @@ export const venueImport = {
     invalid_value: "This value can’t be read. Correct it or clear the cell.",
     text_too_long: "This text is too long.",
     unknown_town: "We don’t know this town. Check its spelling, or add the venue’s coordinates.",
-    ambiguous_town:
-      "This could be more than one place. Check its spelling, and add its district, as in “Pavlov, Břeclav”, or the venue’s coordinates.",
+    ambiguous_town: "This could be more than one place. Add its country.",
     outside_country:
       "This position is outside the venue’s country. Latitude and longitude may be swapped.",
     conflicting_rows: "An earlier row lists the same venue.",

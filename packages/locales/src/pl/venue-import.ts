@@ -10,7 +10,7 @@ export const venueImport = {
       "Użyj pliku Excel lub CSV z kolumnami nazwa, ulica, miasto i e-mail właściciela. Współrzędne nie są wymagane. Najpierw zobaczysz podgląd.",
   },
   preview: "To podgląd. Nic jeszcze nie zapisano ani nie wysłano.",
-  done: "Import zakończony. Możesz poprawić plik i zaimportować go ponownie, nic nie zostanie dodane ani wysłane dwa razy.",
+  done: "Import zakończony. Przy ponownym imporcie tego pliku wczytane już wiersze nie zostaną dodane ani zaproszone drugi raz.",
   ignoredColumns: "Pominięte kolumny: {{columns}}",
   row: "Wiersz {{row}}",
   cellValue: "W pliku",
@@ -47,7 +47,9 @@ export const venueImport = {
     has_pending_claim: "Najpierw rozpatrz oczekujący wniosek.",
     incomplete_hours: "Godziny otwarcia pominięto, bo wiersz nie obejmuje wszystkich siedmiu dni.",
     missing_email: "Brak adresu e-mail do zaproszenia.",
-    possible_duplicate: "W pobliżu jest lokal o tej samej nazwie. Sprawdź, czy to inny oddział.",
+    possible_duplicate: "Lokal o tej samej nazwie jest już zapisany. Sprawdź, czy to inny oddział.",
+    doubtful_town:
+      "Nazwa miejscowości jest niejednoznaczna lub ma literówkę, więc mapa może otworzyć się gdzie indziej. Rozstrzygnie to pinezka.",
   },
   error: {
     header_not_found: "Żaden wiersz nie ma nagłówków takich jak Nazwa, Ulica, Miasto i E-mail.",
@@ -64,8 +66,7 @@ export const venueImport = {
     invalid_value: "Nie można odczytać tej wartości. Popraw ją lub wyczyść komórkę.",
     text_too_long: "Tekst jest za długi.",
     unknown_town: "Nie znamy tej miejscowości. Sprawdź pisownię lub dodaj współrzędne lokalu.",
-    ambiguous_town:
-      "Może chodzić o kilka miejsc. Sprawdź pisownię i dopisz po przecinku województwo lub dodaj współrzędne lokalu.",
+    ambiguous_town: "Może chodzić o kilka miejsc. Dodaj kraj.",
     outside_country:
       "To położenie jest poza krajem lokalu. Szerokość i długość mogą być zamienione.",
     conflicting_rows: "Ten sam lokal jest już we wcześniejszym wierszu.",

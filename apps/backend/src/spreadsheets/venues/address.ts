@@ -1,3 +1,4 @@
+import { findCountry } from "../normalization/country";
 import { normalizePhrase } from "../normalization/keywords";
 
 export type AddressParts = Record<
@@ -35,7 +36,7 @@ export function listTownCandidates(address: string): string[] {
     .replace(POSTCODE_PATTERN, ",")
     .split(address.includes(",") ? "," : /,|(?<=\d\w?) (?=\p{Lu})/u)
     .map((part) => part.trim())
-    .filter(Boolean)
+    .filter((part) => part !== "" && !findCountry(part))
     .reverse();
   return [...parts.filter((part) => !/\d/.test(part)), ...parts.filter((part) => /\d/.test(part))];
 }

@@ -3,6 +3,7 @@ import type { VenueRecord } from "../../models/records";
 import { SIMILAR_VENUE_RADIUS_KM, TOWN_RADIUS_KM } from "../../models/venue-similarity";
 import { groupItems } from "../group-items";
 import { preferVisibleItems } from "../hidden-cells";
+import { flatMapInBatches, iterateBatches } from "./batches";
 import type { ListedVenue, VenueFields } from "./parse-venue-row";
 import { VenueIndex } from "./venue-index";
 
@@ -11,30 +12,32 @@ const MAX_NAMESAKE_COUNT = 50;
 
 export type MatchedVenue = ListedVenue & {
   stored: VenueRecord | undefined;
-  /** A nearby venue that no row matches has the same name. */
+  /** A venue that no row matches has the same name, and can be nearby. */
   hasNamesake: boolean;
 };
 
-function isNearby(fields: VenueFields, venue: VenueRecord): boolean {
-  const isApproximate = fields.isPositionApproximate || venue.isPositionApproximate;
-  const radiusKm = isApproximate ? TOWN_RADIUS_KM : SIMILAR_VENUE_RADIUS_KM;
-  return calculateDistanceKm(fields, venue) <= radiusKm;
+/** An approximate position can be that of the wrong town. */
+function canBeNearby(fields: VenueFields, venue: VenueRecord): boolean {
+  const radiusKm = fields.isPositionApproximate ? TOWN_RADIUS_KM : SIMILAR_VENUE_RADIUS_KM;
+  return venue.isPositionApproximate || calculateDistanceKm(fields, venue) <= radiusKm;
 }
 
-function pairWithStoredVenues(
+async function pairWithStoredVenues(
   venues: ListedVenue[],
   storedVenues: VenueRecord[],
-): Omit<MatchedVenue, "hasNamesake">[] {
+): Promise<Omit<MatchedVenue, "hasNamesake">[]> {
   const storedByKey = new Map(storedVenues.map((venue) => [venue.importKey, venue]));
   const listedKeys = new Set<string | null>(venues.map(({ fields }) => fields.importKey));
   const storedIndex = new VenueIndex<VenueRecord>();
-  for (const venue of storedVenues) {
-    if (!listedKeys.has(venue.importKey)) storedIndex.addVenue(venue);
+  for await (const batch of iterateBatches(
+    storedVenues.filter(({ importKey }) => !listedKeys.has(importKey)),
+  )) {
+    for (const venue of batch) storedIndex.addVenue(venue);
   }
   const listedIndex = new VenueIndex<VenueFields & { rowNumber: number }>();
   const rowNumberByIdentity = new Map<string, number>();
 
-  return venues.flatMap((venue) => {
+  return flatMapInBatches(venues, (venue) => {
     const { row, layout, report, fields, isLocated } = venue;
     const cell = { column: layout.name, value: fields.name };
     // The key finds a row's venue even after its owner has renamed or moved it.
@@ -65,18 +68,21 @@ function pairWithStoredVenues(
 }
 
 /** Pairs each row with its stored venue. A row that conflicts with another is an error and is omitted. */
-export function matchVenues(venues: ListedVenue[], storedVenues: VenueRecord[]): MatchedVenue[] {
-  const pairs = pairWithStoredVenues(venues, storedVenues);
+export async function matchVenues(
+  venues: ListedVenue[],
+  storedVenues: VenueRecord[],
+): Promise<MatchedVenue[]> {
+  const pairs = await pairWithStoredVenues(venues, storedVenues);
   const matchedVenues = new Set(pairs.map(({ stored }) => stored));
   const unmatchedByName = groupItems(
     storedVenues.filter((venue) => venue.status !== "hidden" && !matchedVenues.has(venue)),
     ({ name }) => normalizeSearchText(name),
   );
-  return pairs.map((pair) => {
+  return flatMapInBatches(pairs, (pair) => {
     const namesakes = unmatchedByName.get(normalizeSearchText(pair.fields.name)) ?? [];
     const hasNamesake =
       namesakes.length <= MAX_NAMESAKE_COUNT &&
-      namesakes.some((venue) => isNearby(pair.fields, venue));
+      namesakes.some((venue) => canBeNearby(pair.fields, venue));
     return { ...pair, hasNamesake };
   });
 }

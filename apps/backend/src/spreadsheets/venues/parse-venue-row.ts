@@ -6,6 +6,7 @@ import {
   updateVenueSchema,
   type Coordinates,
 } from "@decivino/validators";
+import type { TownLocation } from "../../gazetteer/town-location";
 import type { VenueRecord } from "../../models/records";
 import type { SheetRow } from "../extraction/sheet";
 import { getCell, type ImportReport } from "../import-report";
@@ -17,7 +18,7 @@ import { isEmptyMarker, parseText, parseWithSchema } from "../normalization/text
 import { findPostcode, formatAddress, listTownCandidates, type AddressParts } from "./address";
 import { parseFirstEmail, parseFirstPhone } from "./contact-cells";
 import { WEEKDAY_FIELDS, type VenueField, type VenueLayout } from "./layout";
-import { formatPlace, type TownLocator } from "./locate-town";
+import type { TownLocator } from "./locate-town";
 
 /** An empty optional cell gives an empty value. */
 export type VenueFields = Coordinates &
@@ -41,10 +42,11 @@ export type ListedVenue = RowContext & {
   email: string | null;
   /** False when the row gives only a town, so that its name can stand for several branches. */
   isLocated: boolean;
-  approximatePlace: string | null;
+  /** Set when the position is that of the town. */
+  town: TownLocation | null;
 };
 
-type RowPosition = Coordinates & { country: string; approximatePlace: string | null };
+type RowPosition = Coordinates & { country: string; town: TownLocation | null };
 
 const { shape } = newVenueSchema;
 const addressPartSchema = createTextSchema(LIMITS.addressLength);
@@ -101,13 +103,13 @@ function parsePosition(
     if (isFilled(context, axis === "lat" ? "lng" : "lat")) requireField(context, axis);
     return parseField(context, axis, (text) => parseCoordinate(text, axis));
   });
-  const pin = lat !== undefined && lng !== undefined ? { lat, lng, approximatePlace: null } : null;
+  const pin = lat !== undefined && lng !== undefined ? { lat, lng, town: null } : null;
   if (pin && country) return { ...pin, country };
   if (!townField || context.report.errors.length > 0) return undefined;
 
-  const place = parseField(context, townField, () => {
+  const town = parseField(context, townField, () => {
     const address = formatAddress(parts);
-    const [addressTown = ""] = listTownCandidates(address).filter((text) => !findCountry(text));
+    const [addressTown = ""] = listTownCandidates(address);
     return locateTown({
       town: parts.town || addressTown,
       postcode: parts.postcode || findPostcode(address),
@@ -115,9 +117,7 @@ function parsePosition(
       country: country ?? findCountry(address.slice(address.lastIndexOf(",") + 1).trim()) ?? "",
     });
   });
-  if (!place) return undefined;
-  const townPosition = { lat: place.lat, lng: place.lng, approximatePlace: formatPlace(place) };
-  return { ...(pin ?? townPosition), country: place.country };
+  return town && { ...town, town, ...pin };
 }
 
 /** Returns `undefined` when the row has an error. */
@@ -148,8 +148,8 @@ export function parseVenueRow(
   );
   if (!name || !position || report.errors.length > 0) return undefined;
 
-  const { lat, lng, country, approximatePlace } = position;
-  const isPositionApproximate = approximatePlace !== null;
+  const { lat, lng, country, town } = position;
+  const isPositionApproximate = town !== null;
   const isLocated = !isPositionApproximate || listTownCandidates(address).length > 1;
   const identity = [name, address, isPositionApproximate || [lat, lng], isLocated || email];
   const fields: VenueFields = {
@@ -165,5 +165,5 @@ export function parseVenueRow(
     hours,
     importKey: hash("sha256", normalizePhrase(identity.join(" ")), "base64url"),
   };
-  return { ...context, fields, email, isLocated, approximatePlace };
+  return { ...context, fields, email, isLocated, town };
 }

@@ -63,7 +63,7 @@ export function planVenueRow(
   { approve, invite }: VenueImportOptions,
   now: Date,
 ): RowPlan | undefined {
-  const { row, fields, email, stored, hasNamesake, approximatePlace } = matchedVenue;
+  const { row, fields, email, stored, hasNamesake, town } = matchedVenue;
   const protectedPlan = stored && planProtectedVenue(row.row, stored, usage, approve);
   if (protectedPlan) return protectedPlan;
 
@@ -84,7 +84,9 @@ export function planVenueRow(
   const invitation =
     address && !usage.invitedAddressHashes.has(hashInvitedAddress(address)) ? address : undefined;
 
+  const assumedTown = venue.isPositionApproximate ? town : null;
   const notes: ImportedRow["notes"] = [];
+  if (assumedTown?.isDoubtful) notes.push("doubtful_town");
   if (hasIncompleteHours(fields, stored)) notes.push("incomplete_hours");
   if (invite && !email) notes.push("missing_email");
   if (!stored && hasNamesake) notes.push("possible_duplicate");
@@ -96,7 +98,7 @@ export function planVenueRow(
       address: venue.address,
       outcome: stored ? storedOutcome : "created",
       notes,
-      approximatePlace: venue.isPositionApproximate ? approximatePlace : null,
+      approximatePlace: assumedTown && `${assumedTown.name}, ${assumedTown.country}`,
       invitedEmail: invitation?.email ?? null,
     },
     write:

@@ -2,13 +2,15 @@ import { runDecoder } from "../../decoder/run-decoder";
 import type { Gazetteer } from "../../gazetteer/gazetteer";
 import { fillMergedCells, HEADER_SEARCH_ROW_COUNT, type SheetRow } from "../extraction/sheet";
 import { preferVisibleItems, rejectFilteredRows } from "../hidden-cells";
-import { ImportReport } from "../import-report";
+import { getCell, ImportReport } from "../import-report";
+import { listTownCandidates } from "./address";
+import { flatMapInBatches } from "./batches";
 import { createVenueLayout, isColumnTitle } from "./layout";
 import { createTownLocator } from "./locate-town";
-import { mapInBatches } from "./map-in-batches";
 import { parseVenueRow, type ListedVenue, type RowContext } from "./parse-venue-row";
 
 const MIN_HEADER_TITLE_COUNT = 2;
+const TOWN_SAMPLE_SIZE = 100;
 
 export type VenueList = {
   /** Its errors concern the whole file, of which no row is then read. */
@@ -62,11 +64,13 @@ export async function readVenueList(bytes: Uint8Array, gazetteer: Gazetteer): Pr
   const rows = table.rows
     .filter((row) => row.cells.some((cell, index) => cell !== header.cells[index]))
     .map((row) => ({ row: fillMergedCells(row), layout, report: new ImportReport() }));
-  const locateTown = createTownLocator(gazetteer);
-  const venues = await mapInBatches(rows, (batch) =>
-    batch
-      .filter(({ row, report }) => !row.hiddenBy && report.validateRowShape(row, header))
-      .flatMap((context) => parseVenueRow(context, locateTown) ?? []),
+  const sampleTowns = table.rows
+    .slice(0, TOWN_SAMPLE_SIZE)
+    .flatMap((row) => listTownCandidates(getCell(row, layout.town ?? layout.address)).slice(0, 1));
+  const locateTown = createTownLocator(gazetteer, sampleTowns);
+  const venues = await flatMapInBatches(
+    rows.filter(({ row, report }) => !row.hiddenBy && report.validateRowShape(row, header)),
+    (context) => parseVenueRow(context, locateTown) ?? [],
   );
-  return { fileReport, rows, venues: venues.flat() };
+  return { fileReport, rows, venues };
 }

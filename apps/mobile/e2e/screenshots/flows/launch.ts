@@ -12,6 +12,7 @@ const CUSTOMER_SHEET = {
       "Vinárna U Kalicha;Kozí 3;602 00;Brno;olga.novotna@u-kalicha.example;12345678",
       "Winiarnia Pod Różą;ul. Długa 5;;Kraków;;",
       "Sklep Na Návsi;Náves 1;;Lhota;sklep@na-navsi.example;",
+      "Bistro U Mostu;Mostecká 9;;Praha 1;bistro@;",
     ].join("\n"),
   ),
 };
