@@ -4,7 +4,7 @@ import { ios as permissionTexts } from "./locales/en.json";
 import { version } from "./package.json";
 import type { BuildSettings } from "./src/device/native/build-settings";
 
-// Expo compiles this file alone, so it cannot import the palette; check:native compares the two.
+// Expo compiles this file alone, so it cannot import these values; check:native compares them.
 const COLORS = { primary: "#7A1F3D", lightBackground: "#FAF6F0", darkBackground: "#181214" };
 const NOTIFICATION_CHANNEL_ID = "venue-events";
 /** Android's pattern for a UUID. A path prefix would also capture printable pages and downloads. */
@@ -51,6 +51,8 @@ function readEnvironment(): Environment {
 function listPlugins(environment: Environment): ExpoConfig["plugins"] {
   return [
     "expo-router",
+    // Without the scene life cycle, a build with the iOS 27 SDK crashes at launch.
+    ["expo-build-properties", { ios: { enableSceneSupport: true } }],
     "expo-font",
     "expo-image",
     ["expo-localization", { supportedLocales: ["en", "cs", "pl"] }],
@@ -79,7 +81,8 @@ function listPlugins(environment: Environment): ExpoConfig["plugins"] {
         writeOnlyAccess: true,
         writeOnlyCalendarPermission: permissionTexts.NSCalendarsWriteOnlyAccessUsageDescription,
         calendarPermission: permissionTexts.NSCalendarsUsageDescription,
-        remindersPermission: false,
+        // Never shown, but the library links the reminders API.
+        remindersPermission: permissionTexts.NSRemindersUsageDescription,
       },
     ],
     [
@@ -158,7 +161,6 @@ export default function createAppConfig(): ExpoConfig {
     extra: {
       backendUrl,
       hasAndroidMapsKey: environment.GOOGLE_MAPS_API_KEY !== undefined,
-      notificationChannelId: NOTIFICATION_CHANNEL_ID,
       release: `${APP_ID}@${version}+${BUILD_NUMBER}`,
       sentryDsn: SENTRY_DSN,
     } satisfies Partial<BuildSettings>,

@@ -21,6 +21,7 @@ const TEST_PATTERNS_BY_PLATFORM = {
 
 function createProject(platform) {
   return {
+    displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: TEST_PATTERNS_BY_PLATFORM[platform].map(
       (pattern) => `<rootDir>/src/__tests__/${pattern}`,

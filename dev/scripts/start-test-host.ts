@@ -11,8 +11,9 @@ const shutdownSignal = waitForShutdownSignal();
 const backendPool = await createTestBackendPool().catch(exitIfDatabaseUnreachable);
 try {
   ensureGazetteerIndex();
-  // PREVIEW_URL names a running Metro.
-  const exportDirectory = process.env.PREVIEW_URL ? undefined : await exportPreview("--no-minify");
+  // The layout check uses no browser, and PREVIEW_URL names a running Metro.
+  const needsExport = !process.argv.includes("--backends-only") && !process.env.PREVIEW_URL;
+  const exportDirectory = needsExport ? await exportPreview("--no-minify") : undefined;
   const host = await startTestHost(backendPool, exportDirectory);
   console.log(`Test host: ${host.url}`);
   await shutdownSignal;

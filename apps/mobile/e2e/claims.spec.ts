@@ -26,7 +26,7 @@ test("a member lists a venue with a map pin, corrects it after a rejection and o
   await page.getByLabel("Map for placing the pin").click({ position: { x: 150, y: 150 } });
   await expect(page.getByLabel("Venue entrance")).toBeVisible();
   await submitButton.click();
-  await expect(page.getByText("Check the number.")).toBeVisible();
+  await expect(page.getByText("Check the number.")).toBeInViewport();
   await expectAccessiblePage(page);
 
   await page.getByLabel("Phone").fill("585 222 333");

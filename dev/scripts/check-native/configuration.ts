@@ -1,4 +1,4 @@
-import { PALETTE } from "@decivino/common";
+import { NOTIFICATION_CHANNEL_ID, PALETTE } from "@decivino/common";
 import { LANGUAGES } from "@decivino/validators";
 import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
@@ -26,6 +26,8 @@ const EXPECTED_IOS_USAGE_KEYS = [
   "NSLocationWhenInUseUsageDescription",
   "NSMotionUsageDescription",
   "NSPhotoLibraryUsageDescription",
+  "NSRemindersFullAccessUsageDescription",
+  "NSRemindersUsageDescription",
 ];
 
 type IntentFilter = Partial<ManifestElement> & { data?: ManifestElement[] };
@@ -60,10 +62,19 @@ function checkAndroidManifest({ manifest: { manifest } }: AndroidFiles): void {
   assertSetting("Android permissions", permissions, new Set(EXPECTED_ANDROID_PERMISSIONS));
   assertSetting("Android allowBackup", application.$["android:allowBackup"], "false");
 
-  const mapsKey = application["meta-data"].find(
-    ({ $ }) => $["android:name"] === "com.google.android.geo.API_KEY",
+  const metadata = new Map(
+    application["meta-data"].map(({ $ }) => [$["android:name"], $["android:value"]]),
   );
-  assertSetting("Android maps key", mapsKey?.$["android:value"], "sample-maps-key");
+  assertSetting(
+    "Android maps key",
+    metadata.get("com.google.android.geo.API_KEY"),
+    "sample-maps-key",
+  );
+  assertSetting(
+    "Android notification channel",
+    metadata.get("com.google.firebase.messaging.default_notification_channel_id"),
+    NOTIFICATION_CHANNEL_ID,
+  );
 
   const links = application.activity[0]["intent-filter"].flatMap((filter) =>
     (filter.data ?? []).map(({ $ }) => ({
@@ -93,6 +104,17 @@ function checkBrandColors({ colors, colorsNight }: AndroidFiles): void {
 function checkIosFiles({ infoPlist, entitlements }: IosFiles): void {
   const usageKeys = Object.keys(infoPlist).filter((key) => key.endsWith("UsageDescription"));
   assertSetting("iOS permissions", usageKeys.sort(), EXPECTED_IOS_USAGE_KEYS);
+  assertSetting("iOS scene life cycle", infoPlist.UIApplicationSceneManifest, {
+    UIApplicationSupportsMultipleScenes: false,
+    UISceneConfigurations: {
+      UIWindowSceneSessionRoleApplication: [
+        {
+          UISceneConfigurationName: "Default Configuration",
+          UISceneDelegateClassName: "EXExpoAppSceneDelegate",
+        },
+      ],
+    },
+  });
   assertSetting("iOS background modes", infoPlist.UIBackgroundModes, undefined);
   assertSetting("iOS URL schemes", infoPlist.CFBundleURLTypes, [
     { CFBundleURLSchemes: ["decivino", "app.decivino"] },

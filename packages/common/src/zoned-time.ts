@@ -13,19 +13,42 @@ const OFFSET_RESOLUTION_MINUTES = 15;
 /** A wall-clock reading: `date` is `YYYY-MM-DD` and `time` is `HH:mm`. */
 export type LocalDateTime = { date: string; time: string };
 
+/** Zones that are newer than Android 7's database, each with an older one that has its clock. */
+const OLDER_TIME_ZONES: Record<string, string> = {
+  "America/Ciudad_Juarez": "America/Denver",
+  "America/Coyhaique": "Etc/GMT+3",
+  "America/Nuuk": "America/Godthab",
+  "America/Punta_Arenas": "Etc/GMT+3",
+  "Asia/Atyrau": "Asia/Aqtau",
+  "Asia/Famagusta": "Asia/Nicosia",
+  "Asia/Qostanay": "Asia/Aqtau",
+  "Asia/Yangon": "Asia/Rangoon",
+  "Europe/Kyiv": "Europe/Kiev",
+  "Europe/Saratov": "Europe/Samara",
+  "Pacific/Kanton": "Pacific/Enderbury",
+};
+
 // Hermes on iOS splits parts at punctuation, so only numeric en-US fields are reliable.
-const getFieldFormatter = memoizeFunction(
-  (timeZone: string) =>
-    new Intl.DateTimeFormat("en-US", {
-      timeZone,
-      hourCycle: "h23",
-      year: "numeric",
-      month: "numeric",
-      day: "numeric",
-      hour: "numeric",
-      minute: "numeric",
-    }),
-);
+function createFieldFormatter(timeZone: string | undefined): Intl.DateTimeFormat {
+  return new Intl.DateTimeFormat("en-US", {
+    timeZone,
+    hourCycle: "h23",
+    year: "numeric",
+    month: "numeric",
+    day: "numeric",
+    hour: "numeric",
+    minute: "numeric",
+  });
+}
+
+const getFieldFormatter = memoizeFunction((timeZone: string): Intl.DateTimeFormat => {
+  try {
+    return createFieldFormatter(timeZone);
+  } catch {
+    // Android throws for a zone that the system lacks. Without an older one, the device's applies.
+    return createFieldFormatter(OLDER_TIME_ZONES[timeZone]);
+  }
+});
 
 const computeOffsetMinutes = memoizeFunction((epochMinutes: number, timeZone: string): number => {
   const parts = getFieldFormatter(timeZone).formatToParts(epochMinutes * MILLISECONDS_PER_MINUTE);

@@ -17,9 +17,10 @@ export function createBrowserDriver(app: AppDriver): SceneDriver {
   const { page } = app;
   const pendingRequests = trackPendingRequests(page);
 
-  async function findControl({ role, name }: ControlSelector) {
+  async function findControl({ role, name, radioGroupName }: ControlSelector) {
     const dialog = page.getByRole("dialog").last();
-    const scope = (await dialog.isVisible()) ? dialog : page;
+    const layer = (await dialog.isVisible()) ? dialog : page;
+    const scope = radioGroupName ? layer.getByRole("radiogroup", { name: radioGroupName }) : layer;
     return scope.getByRole(role, { name }).first();
   }
 

@@ -4,7 +4,7 @@ import type { LaunchOptions } from "../support/app-driver";
 
 export type Role = Parameters<Page["getByRole"]>[0];
 /** Selects the first match in the topmost sheet, or on the screen when no sheet is open. */
-export type ControlSelector = { role: Role; name: RegExp };
+export type ControlSelector = { role: Role; name: RegExp; radioGroupName?: RegExp };
 export type TextState = "visible" | "hidden";
 export type SceneFile = { name: string; mimeType: string; buffer: Buffer };
 

@@ -35,6 +35,14 @@ export function pressControl(label: Label, role?: Role): Step {
   return (context) => context.driver.pressControl(createSelector(context, label, role));
 }
 
+export function chooseOption(groupLabel: Label, label: Label): Step {
+  return (context) =>
+    context.driver.pressControl({
+      ...createSelector(context, label, "radio"),
+      radioGroupName: createPattern(groupLabel, context),
+    });
+}
+
 export function fillField(label: Label, text: string, role: Role = "textbox"): Step {
   return (context) => context.driver.fillField(createSelector(context, label, role), text);
 }

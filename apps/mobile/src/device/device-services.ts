@@ -68,8 +68,8 @@ export type PushGateway = {
   requestPermission: (channelName: string) => Promise<PermissionStatus>;
   /** Resolves with `null` when the platform supplies no token in time. */
   getDeviceToken: () => Promise<PushToken | null>;
-  /** Binds `token` to the current session on the backend. */
-  register: (token: PushToken) => Promise<void>;
+  /** Binds `token` to the current session on the backend, after creating the Android channel. */
+  register: (token: PushToken, channelName: string) => Promise<void>;
   /** Stops deliveries to the current token. On Android it rejects without a connection. */
   invalidateDeviceToken: () => Promise<void>;
   subscribeToTokenChanges: (listener: (token: PushToken) => void) => Unsubscribe;
@@ -77,7 +77,7 @@ export type PushGateway = {
   subscribeToTaps: (listener: (eventId: string) => void) => Unsubscribe;
 };
 
-type PushGatewayFactory = (saveToken: (token: PushToken) => Promise<void>) => PushGateway;
+export type SavePushToken = (token: PushToken) => Promise<void>;
 
 export type NetworkMonitor = {
   /** Reports whether the device has a network connection: the current value, then each change. */
@@ -101,7 +101,7 @@ export type DeviceServices = {
   sharing: ShareService;
   haptics: HapticsService;
   filePicker: FilePicker;
-  createPushGateway: PushGatewayFactory;
+  createPushGateway: (saveToken: SavePushToken) => PushGateway;
   network: NetworkMonitor;
   crashReporter: CrashReporter;
 };

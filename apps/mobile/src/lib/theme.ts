@@ -5,6 +5,7 @@ import { FONT_FAMILIES } from "./fonts";
 export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 export const RADIUS = { control: 12, card: 16, sheet: 28, pill: 999 } as const;
 export const TOUCH_TARGET_SIZE = 48;
+export const MAX_DIALOG_WIDTH = 560;
 /** The text scale limit of Paper's inputs, also used for other inputs and for titles that do not scroll. */
 export const LIMITED_FONT_SCALE = 1.5;
 export const FLOATING_SHADOW = "0 2px 10px rgba(24, 18, 20, 0.2)";

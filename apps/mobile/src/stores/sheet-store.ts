@@ -1,17 +1,23 @@
 import { create } from "zustand";
 
+type Sheet = { id: string; hasUnsavedInput: () => boolean; dismiss: () => void };
+
 /** In stacking order. */
-const useSheetStore = create<{ sheetIds: string[] }>(() => ({ sheetIds: [] }));
+const useSheetStore = create<{ sheets: Sheet[] }>(() => ({ sheets: [] }));
 
 /** Returns the function that removes the sheet from the stack. */
-export function pushSheet(sheetId: string): () => void {
-  useSheetStore.setState(({ sheetIds }) => ({ sheetIds: [...sheetIds, sheetId] }));
+export function pushSheet(sheet: Sheet): () => void {
+  useSheetStore.setState(({ sheets }) => ({ sheets: [...sheets, sheet] }));
   return () =>
-    useSheetStore.setState(({ sheetIds }) => ({
-      sheetIds: sheetIds.filter((id) => id !== sheetId),
+    useSheetStore.setState(({ sheets }) => ({
+      sheets: sheets.filter(({ id }) => id !== sheet.id),
     }));
 }
 
+export function listOpenSheets(): Sheet[] {
+  return useSheetStore.getState().sheets;
+}
+
 export function useTopSheetId(): string | undefined {
-  return useSheetStore(({ sheetIds }) => sheetIds.at(-1));
+  return useSheetStore(({ sheets }) => sheets.at(-1)?.id);
 }

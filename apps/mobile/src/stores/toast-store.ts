@@ -2,7 +2,7 @@ import { create } from "zustand";
 
 const MIN_DURATION_MS = 1500;
 
-type ToastAction = { label: string; onPress: () => void };
+export type ToastAction = { label: string; onPress: () => void };
 type ToastState = {
   toastId: number;
   toast: { message: string; action?: ToastAction; shownAtMs: number } | null;

@@ -1,5 +1,5 @@
 import type { PushToken } from "@decivino/validators";
-import type { PushGateway } from "@/device/device-services";
+import type { PushGateway, SavePushToken } from "@/device/device-services";
 import { recordCall, type FakeDevice } from "./fake-device";
 import { createFakePermission } from "./fake-permissions";
 
@@ -8,10 +8,7 @@ function createDeviceToken(): PushToken {
   return { token: `fake-${Math.random().toString(36).slice(2)}`, platform: "android" };
 }
 
-export function createFakePushGateway(
-  device: FakeDevice,
-  saveToken: PushGateway["register"],
-): PushGateway {
+export function createFakePushGateway(device: FakeDevice, saveToken: SavePushToken): PushGateway {
   let deviceToken = createDeviceToken();
 
   return {

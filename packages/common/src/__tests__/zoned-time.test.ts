@@ -1,5 +1,5 @@
 import fc from "fast-check";
-import { describe, expect, it } from "vitest";
+import { describe, expect, it, onTestFinished, vi } from "vitest";
 import {
   addDays,
   getLocalDateTime,
@@ -8,6 +8,27 @@ import {
   resolveLocalMinutes,
 } from "../zoned-time";
 import { createInstant, zonedMinuteArbitrary } from "./offset-transitions";
+
+describe("a time zone that the system lacks", () => {
+  const instant = new Date("2026-07-01T12:00:00Z");
+
+  it("is read under its older name", () => {
+    const { DateTimeFormat } = Intl;
+    const spy = vi.spyOn(Intl, "DateTimeFormat").mockImplementation(function (locale, options) {
+      if (options.timeZone === "Europe/Kyiv") throw new RangeError("Invalid timezone name!");
+      return new DateTimeFormat(locale, options);
+    });
+    onTestFinished(() => spy.mockRestore());
+
+    expect(getLocalDateTime(instant, "Europe/Kyiv")).toEqual({ date: "2026-07-01", time: "15:00" });
+  });
+
+  it("is read as the device's zone when it has no older name", () => {
+    expect(getLocalDateTime(instant, "Europe/Future").time).toBe(
+      instant.toTimeString().slice(0, 5),
+    );
+  });
+});
 
 describe("zoned time", () => {
   it("reads the wall clock on both sides of an offset transition", () => {

@@ -44,7 +44,7 @@ export const legal = {
         },
         moderation: {
           heading: "Moderování",
-          text: "Každý člen může nahlásit hodnocení či odpověď a zablokovat autora. Při porušení těchto podmínek mohou naši administrátoři skrýt hodnocení nebo podnik, odstranit odpověď a pozastavit účtu možnost přispívat. Pokud s rozhodnutím nesouhlasíte, napište nám.",
+          text: "Vůči závadnému obsahu a urážlivému chování uplatňujeme nulovou toleranci: takový obsah odstraníme a jeho autorovi pozastavíme možnost přispívat.\nKaždý člen může nahlásit hodnocení či odpověď a zablokovat autora. Při porušení těchto podmínek mohou naši administrátoři skrýt hodnocení nebo podnik, odstranit odpověď a pozastavit účtu možnost přispívat. Pokud s rozhodnutím nesouhlasíte, napište nám.",
         },
         availability: {
           heading: "Dostupnost a změny",

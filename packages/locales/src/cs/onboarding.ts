@@ -4,7 +4,6 @@ export const onboarding = {
     title: "Zjistěte, co nalévají poblíž",
     message: "Podle vaší polohy ukáže Decivino nejbližší podniky. Bez ní stačí vyhledat místo.",
     privacy: "Polohu používáme, jen když je aplikace otevřená, a na své servery ji neukládáme.",
-    allow: "Povolit",
-    decline: "Teď ne",
+    continue: "Pokračovat",
   },
 } as const;

@@ -11,6 +11,8 @@ export const operatorFeedback = {
     threshold: "Hosté vaše průměry uvidí od {{minimum}} hodnocení.",
     distribution: "Hodnocení podle hvězdiček",
     trend: "Měsíc po měsíci",
+    previousMonth: "Předchozí měsíc",
+    nextMonth: "Další měsíc",
     trendHint: "Průměrné hodnocení za poslední rok. Klepnutím na měsíc zobrazíte čísla.",
     reportHint:
       "Hodnocení posoudí administrátor, do té doby zůstane veřejné. Autor se nedozví, kdo ho nahlásil.",

@@ -44,7 +44,7 @@ export const legal = {
         },
         moderation: {
           heading: "Moderation",
-          text: "Any member can report a rating or a reply, and block an author. Our administrators can hide a rating or a venue, remove a reply and suspend an account from posting if it breaks these terms. If you think we got it wrong, write to us.",
+          text: "We have zero tolerance for objectionable content and abusive users: we remove such content and suspend its author.\nAny member can report a rating or a reply, and block an author. Our administrators can hide a rating or a venue, remove a reply and suspend an account from posting if it breaks these terms. If you think we got it wrong, write to us.",
         },
         availability: {
           heading: "Availability and changes",

@@ -5,7 +5,6 @@ export const onboarding = {
     message:
       "With your location, Decivino shows the closest venues first. Without it, just search for a place.",
     privacy: "Used only while the app is open, and never stored on our servers.",
-    allow: "Allow",
-    decline: "Not now",
+    continue: "Continue",
   },
 } as const;

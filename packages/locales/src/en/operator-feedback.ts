@@ -11,6 +11,8 @@ export const operatorFeedback = {
     threshold: "Guests see your averages once you have {{minimum}} ratings.",
     distribution: "Ratings by stars",
     trend: "Month by month",
+    previousMonth: "Previous month",
+    nextMonth: "Next month",
     trendHint: "Average rating over the last year. Tap a month for its figures.",
     reportHint:
       "An administrator will review it, and it stays public until then. Its author won’t learn who reported it.",

@@ -44,7 +44,7 @@ export const legal = {
         },
         moderation: {
           heading: "Moderacja",
-          text: "Każdy użytkownik może zgłosić ocenę lub odpowiedź oraz zablokować autora. W razie naruszenia regulaminu administratorzy mogą ukryć ocenę lub lokal, usunąć odpowiedź i zawiesić możliwość publikowania. Jeśli nie zgadzasz się z decyzją, napisz do nas.",
+          text: "Stosujemy zasadę zerowej tolerancji wobec niedopuszczalnych treści i obraźliwych zachowań: takie treści usuwamy, a konto autora zawieszamy.\nKażdy użytkownik może zgłosić ocenę lub odpowiedź oraz zablokować autora. W razie naruszenia regulaminu administratorzy mogą ukryć ocenę lub lokal, usunąć odpowiedź i zawiesić możliwość publikowania. Jeśli nie zgadzasz się z decyzją, napisz do nas.",
         },
         availability: {
           heading: "Dostępność i zmiany",

@@ -6,7 +6,6 @@ export const onboarding = {
       "Dzięki lokalizacji Decivino pokaże najbliższe lokale. Bez niej wystarczy wyszukać miejsce.",
     privacy:
       "Używamy lokalizacji tylko wtedy, gdy aplikacja jest otwarta, i nie zapisujemy jej na naszych serwerach.",
-    allow: "Zezwól",
-    decline: "Nie teraz",
+    continue: "Dalej",
   },
 } as const;

@@ -11,6 +11,8 @@ export const operatorFeedback = {
     threshold: "Goście zobaczą średnie po zebraniu {{minimum}} ocen.",
     distribution: "Oceny według gwiazdek",
     trend: "Miesiąc po miesiącu",
+    previousMonth: "Poprzedni miesiąc",
+    nextMonth: "Następny miesiąc",
     trendHint: "Średnia ocena z ostatniego roku. Dotknij miesiąca, aby zobaczyć liczby.",
     reportHint:
       "Ocena pozostanie publiczna, dopóki nie sprawdzi jej administrator. Autor nie dowie się, kto ją zgłosił.",

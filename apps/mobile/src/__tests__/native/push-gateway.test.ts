@@ -21,6 +21,10 @@ const notifications = jest.mocked(Notifications);
 const EVENT_ID = "0b9f6f0e-5d0c-4a55-9a52-3f1d6c1f7a10";
 const DEVICE_TOKEN = { type: Platform.OS, data: "device-token" };
 const PUSH_TOKEN = { platform: Platform.OS, token: "device-token" };
+const EXPECTED_CHANNEL_CALLS = Platform.select({
+  ios: [],
+  android: [["venue-events", { name: "Akce", importance: 6 }]],
+});
 
 const saveToken = jest.fn();
 let emitter;
@@ -31,8 +35,8 @@ function addListener(eventName, listener) {
   return { remove: () => emitter.off(eventName, listener) };
 }
 
-function createResponse(identifier, data = { eventId: EVENT_ID }) {
-  return { notification: { request: { identifier, content: { data } } } };
+function createResponse(identifier, data = { eventId: EVENT_ID }, date = 0) {
+  return { notification: { date, request: { identifier, content: { data } } } };
 }
 
 beforeEach(() => {
@@ -43,7 +47,7 @@ beforeEach(() => {
   notifications.addNotificationResponseReceivedListener.mockImplementation((listener) =>
     addListener("response", listener),
   );
-  gateway = createPushGateway("venue-events", saveToken);
+  gateway = createPushGateway(saveToken);
 });
 
 afterEach(() => jest.useRealTimers());
@@ -75,19 +79,18 @@ describe("permission", () => {
     });
 
     expect(await gateway.requestPermission("Akce")).toBe("granted");
-    expect(channelsAtPrompt).toEqual(
-      Platform.select({ ios: [], android: [["venue-events", { name: "Akce", importance: 6 }]] }),
-    );
+    expect(channelsAtPrompt).toEqual(EXPECTED_CHANNEL_CALLS);
   });
 });
 
 describe("device token", () => {
-  it("is registered with its platform", async () => {
+  it("is registered with its platform, and creates the Android channel without a prompt", async () => {
     notifications.getDevicePushTokenAsync.mockResolvedValue(DEVICE_TOKEN);
 
-    await gateway.register(await gateway.getDeviceToken());
+    await gateway.register(await gateway.getDeviceToken(), "Akce");
 
     expect(saveToken).toHaveBeenCalledWith(PUSH_TOKEN);
+    expect(notifications.setNotificationChannelAsync.mock.calls).toEqual(EXPECTED_CHANNEL_CALLS);
   });
 
   it("is invalidated by the platform, whose failure is reported to the caller", async () => {
@@ -152,10 +155,10 @@ describe("notification", () => {
     const listener = jest.fn();
     const unsubscribe = gateway.subscribeToTaps(listener);
 
-    emitter.emit("response", createResponse("published"));
-    emitter.emit("response", createResponse("rescheduled"));
+    emitter.emit("response", createResponse(EVENT_ID, undefined, 1));
+    emitter.emit("response", createResponse(EVENT_ID, undefined, 2));
     unsubscribe();
-    emitter.emit("response", createResponse("cancelled"));
+    emitter.emit("response", createResponse(EVENT_ID, undefined, 3));
 
     expect(listener.mock.calls).toEqual([[EVENT_ID], [EVENT_ID]]);
   });

@@ -1,6 +1,6 @@
 import { requestCodeSchema } from "@decivino/validators";
 import { revalidateLogic } from "@tanstack/react-form";
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useAppForm } from "@/components/kit/form/use-app-form";
 import { useRequestCodeMutation } from "@/hooks/auth/use-sign-in-mutations";
@@ -13,9 +13,15 @@ type EmailStepProps = {
   defaultEmail: string;
   isExpired: boolean;
   onCodeSent: (email: string) => void;
+  children: ReactNode;
 };
 
-export function EmailStep({ defaultEmail, isExpired, onCodeSent }: EmailStepProps): ReactElement {
+export function EmailStep({
+  defaultEmail,
+  isExpired,
+  onCodeSent,
+  children,
+}: EmailStepProps): ReactElement {
   const { t } = useTranslation();
   const mutation = useRequestCodeMutation();
   const form = useAppForm({
@@ -50,6 +56,7 @@ export function EmailStep({ defaultEmail, isExpired, onCodeSent }: EmailStepProp
             />
           )}
         </form.AppField>
+        {children}
         <LegalConsent />
       </SignInStep>
     </form.AppForm>

@@ -20,19 +20,11 @@ export function LocationStep({ onComplete }: LocationStepProps): ReactElement {
     <OnboardingStep
       illustration={<MapIllustration />}
       footer={
-        <View style={styles.buttons}>
-          <ActionButton
-            mode="tonal"
-            label={t("onboarding.location.decline")}
-            onPress={onComplete}
-            style={styles.button}
-          />
-          <ActionButton
-            label={t("onboarding.location.allow")}
-            onPress={() => void location.requestPermission().finally(onComplete)}
-            style={styles.button}
-          />
-        </View>
+        // App Review requires one neutral button: the user allows or declines in the system prompt.
+        <ActionButton
+          label={t("onboarding.location.continue")}
+          onPress={() => void location.requestPermission().finally(onComplete)}
+        />
       }
     >
       <View style={styles.introduction}>
@@ -46,8 +38,4 @@ export function LocationStep({ onComplete }: LocationStepProps): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
-  introduction: { gap: SPACING.sm },
-  buttons: { flexDirection: "row", gap: SPACING.md },
-  button: { flex: 1 },
-});
+const styles = StyleSheet.create({ introduction: { gap: SPACING.sm } });

@@ -39,7 +39,7 @@ const styles = StyleSheet.create({
   // The shadow fades the illustration into the status bar.
   statusBarArea: { zIndex: 1, boxShadow: `0 0 20px 20px ${ONBOARDING_COLORS.background}` },
   scrollContent: { flexGrow: 1 },
-  illustrationArea: { flexGrow: 1, minHeight: 140 },
+  illustrationArea: { flexGrow: 1, minHeight: 56 },
   illustration: { ...StyleSheet.absoluteFill, bottom: -RADIUS.sheet },
   panel: {
     gap: SPACING.lg,

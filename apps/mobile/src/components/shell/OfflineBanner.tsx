@@ -5,7 +5,7 @@ import { Text } from "react-native-paper";
 import { Icon } from "@/components/kit/primitives/Icon";
 import { useAnnouncement } from "@/hooks/use-announcement";
 import { useColors } from "@/hooks/use-colors";
-import { SPACING } from "@/lib/theme";
+import { LIMITED_FONT_SCALE, SPACING } from "@/lib/theme";
 import { useIsOffline } from "@/stores/connectivity-store";
 
 export function OfflineBanner(): ReactElement | null {
@@ -22,7 +22,11 @@ export function OfflineBanner(): ReactElement | null {
       style={[styles.banner, { backgroundColor: colors.tertiaryContainer }]}
     >
       <Icon source="cloud-off-outline" size={16} color={colors.onTertiaryContainer} />
-      <Text variant="labelMedium" style={[styles.label, { color: colors.onTertiaryContainer }]}>
+      <Text
+        variant="labelMedium"
+        maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+        style={[styles.label, { color: colors.onTertiaryContainer }]}
+      >
         {message}
       </Text>
     </View>

@@ -4,6 +4,7 @@ import { hide as hideSplashScreen } from "expo-splash-screen";
 import { useEffect, useState, type ReactElement, type ReactNode } from "react";
 import { I18nextProvider } from "react-i18next";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { SecondTapGuard } from "@/components/kit/layout/SecondTapGuard";
 import type { DeviceServices } from "@/device/device-services";
 import { AppRuntimeContext } from "@/hooks/use-app-runtime";
 import { FONT_ASSETS } from "@/lib/fonts";
@@ -35,7 +36,10 @@ export function RootProviders({ services, children }: RootProvidersProps): React
       <AppRuntimeContext value={runtime}>
         <QueryClientProvider client={runtime.queryClient}>
           <I18nextProvider i18n={i18n}>
-            <AppThemeProvider>{children}</AppThemeProvider>
+            {/* Outside the theme provider, whose portals it must also cover. */}
+            <SecondTapGuard>
+              <AppThemeProvider>{children}</AppThemeProvider>
+            </SecondTapGuard>
           </I18nextProvider>
         </QueryClientProvider>
       </AppRuntimeContext>

@@ -1,12 +1,13 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { Portal, Snackbar } from "react-native-paper";
 import { useAnnouncement } from "@/hooks/use-announcement";
+import { useHasLimitedHeight } from "@/hooks/use-has-limited-height";
 import { useKeyboardHeight } from "@/hooks/use-keyboard-height";
-import { RADIUS } from "@/lib/theme";
+import { MAX_DIALOG_WIDTH, RADIUS } from "@/lib/theme";
 import { useIsOffline } from "@/stores/connectivity-store";
 import { dismissToast, useToastStore } from "@/stores/toast-store";
+import { ToastContent } from "./ToastContent";
 
 const DURATION_MS = 4000;
 const DURATION_WITH_ACTION_MS = 8000;
@@ -17,8 +18,8 @@ const BOTTOM_OFFSET = 136;
 const OFFLINE_BOTTOM_OFFSET = 192;
 
 export function ToastHost(): ReactElement | null {
-  const { t } = useTranslation();
-  const bottomOffset = useIsOffline() ? OFFLINE_BOTTOM_OFFSET : BOTTOM_OFFSET;
+  const barsHeight = useIsOffline() ? OFFLINE_BOTTOM_OFFSET : BOTTOM_OFFSET;
+  const bottomOffset = useHasLimitedHeight() ? 0 : barsHeight;
   const { toast, toastId } = useToastStore();
   const keyboardHeight = useKeyboardHeight();
   useAnnouncement(toast?.message);
@@ -30,19 +31,20 @@ export function ToastHost(): ReactElement | null {
       <Snackbar
         visible
         role="status"
-        action={toast.action}
         duration={toast.action ? DURATION_WITH_ACTION_MS : DURATION_MS}
         onDismiss={() => dismissToast(toastId)}
-        icon="close"
-        iconAccessibilityLabel={t("common.dismissToast")}
-        onIconPress={() => dismissToast(toastId)}
-        wrapperStyle={{ bottom: bottomOffset + keyboardHeight }}
+        wrapperStyle={[styles.wrapper, { bottom: bottomOffset + keyboardHeight }]}
+        contentStyle={styles.content}
         style={styles.toast}
       >
-        {toast.message}
+        <ToastContent {...toast} onDismiss={() => dismissToast(toastId)} />
       </Snackbar>
     </Portal>
   );
 }
 
-const styles = StyleSheet.create({ toast: { borderRadius: RADIUS.control } });
+const styles = StyleSheet.create({
+  wrapper: { maxWidth: MAX_DIALOG_WIDTH, alignSelf: "center" },
+  toast: { borderRadius: RADIUS.control },
+  content: { marginHorizontal: 0, marginVertical: 0 },
+});

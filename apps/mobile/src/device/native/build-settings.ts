@@ -4,7 +4,6 @@ import { z } from "zod";
 const buildSettingsSchema = z.object({
   backendUrl: z.string("EXPO_PUBLIC_BACKEND_URL was not set when app.config.ts was evaluated"),
   hasAndroidMapsKey: z.boolean(),
-  notificationChannelId: z.string(),
   release: z.string(),
   sentryDsn: z.string().optional(),
 });

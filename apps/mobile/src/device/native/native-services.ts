@@ -28,7 +28,7 @@ export function createNativeServices(): DeviceServices {
     sharing: shareService,
     haptics: hapticsService,
     filePicker,
-    createPushGateway: (saveToken) => createPushGateway(settings.notificationChannelId, saveToken),
+    createPushGateway,
     network: createNetworkMonitor(),
   };
 }

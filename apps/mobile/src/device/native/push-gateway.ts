@@ -1,8 +1,9 @@
+import { NOTIFICATION_CHANNEL_ID } from "@decivino/common";
 import { idSchema, pushTokenSchema, type PushToken } from "@decivino/validators";
 import * as Notifications from "expo-notifications";
 import { Platform } from "react-native";
 import { applyTimeout } from "@/lib/promise-timeout";
-import type { PushGateway } from "../device-services";
+import type { PushGateway, SavePushToken } from "../device-services";
 
 const DEVICE_TOKEN_TIMEOUT_MS = 10_000;
 
@@ -24,10 +25,16 @@ function getDeviceToken(): Promise<PushToken | null> {
   return applyTimeout(deviceToken, DEVICE_TOKEN_TIMEOUT_MS);
 }
 
-export function createPushGateway(
-  channelId: string,
-  saveToken: PushGateway["register"],
-): PushGateway {
+/** A repeated call renames the channel, and keeps the settings that the user gave it. */
+async function createChannel(name: string): Promise<void> {
+  if (Platform.OS !== "android") return;
+  await Notifications.setNotificationChannelAsync(NOTIFICATION_CHANNEL_ID, {
+    name,
+    importance: Notifications.AndroidImportance.HIGH,
+  });
+}
+
+export function createPushGateway(saveToken: SavePushToken): PushGateway {
   const handledNotificationIds = new Set<string>();
   Notifications.setNotificationHandler({
     handleNotification: () => Promise.resolve(FOREGROUND_BEHAVIOR),
@@ -35,8 +42,13 @@ export function createPushGateway(
 
   return {
     getDeviceToken,
-    register: saveToken,
     invalidateDeviceToken: Notifications.unregisterForNotificationsAsync,
+
+    async register(token, channelName) {
+      // Before Android 13 permission is granted at installation, so it is never requested.
+      await createChannel(channelName);
+      await saveToken(token);
+    },
 
     async getPermissionStatus() {
       // From Android 13, `status` is "denied" even before the first request.
@@ -46,12 +58,7 @@ export function createPushGateway(
 
     async requestPermission(channelName) {
       // Android shows the prompt only after a channel exists.
-      if (Platform.OS === "android") {
-        await Notifications.setNotificationChannelAsync(channelId, {
-          name: channelName,
-          importance: Notifications.AndroidImportance.HIGH,
-        });
-      }
+      await createChannel(channelName);
       return (await Notifications.requestPermissionsAsync()).status;
     },
 
@@ -66,9 +73,11 @@ export function createPushGateway(
       function handleResponse({ notification }: Notifications.NotificationResponse): void {
         const { identifier, content } = notification.request;
         Notifications.clearLastNotificationResponse();
+        // On iOS, the notifications of one event share their collapse ID as `identifier`.
+        const notificationId = `${identifier} ${notification.date}`;
         // The tap that starts the app can arrive both as the last response and as an event.
-        if (handledNotificationIds.has(identifier)) return;
-        handledNotificationIds.add(identifier);
+        if (handledNotificationIds.has(notificationId)) return;
+        handledNotificationIds.add(notificationId);
         const eventId = idSchema.safeParse(content.data?.eventId);
         if (eventId.success) listener(eventId.data);
       }

@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import { useEffect } from "react";
 import { useAppRuntime } from "@/hooks/use-app-runtime";
+import { dismissOverlays } from "@/runtime/overlay-dismissal";
 
 /** Opens the event of a tapped notification. The navigator must be mounted. */
 export function usePushNavigation(): void {
@@ -11,7 +12,7 @@ export function usePushNavigation(): void {
       pushGateway.subscribeToTaps((eventId) => {
         // The notification reports a change, so cached copies of the event are outdated.
         void queryClient.invalidateQueries();
-        router.push(`/event/${eventId}`, { withAnchor: true });
+        dismissOverlays(() => router.push(`/event/${eventId}`, { withAnchor: true }));
       }),
     [pushGateway, queryClient],
   );

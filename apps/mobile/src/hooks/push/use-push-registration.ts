@@ -2,6 +2,7 @@ import type { PushToken } from "@decivino/validators";
 import { noop } from "@tanstack/react-query";
 import { useEffect } from "react";
 import { useAppRuntime } from "@/hooks/use-app-runtime";
+import { i18n } from "@/runtime/i18n";
 import { useIsOffline } from "@/stores/connectivity-store";
 import { useLanguage } from "@/stores/preferences-store";
 import { setTokenRegistered, usePushStore } from "@/stores/push-store";
@@ -27,7 +28,9 @@ export function usePushRegistration(): void {
     function registerToken(pushToken: PushToken | null): void {
       if (!pushToken || !getActiveSession()) return;
       setTokenRegistered(true);
-      pushGateway.register({ ...pushToken, language }).catch(noop);
+      pushGateway
+        .register({ ...pushToken, language }, i18n.t("notifications.venueEvents"))
+        .catch(noop);
     }
 
     void pushGateway.getDeviceToken().then(registerToken);

@@ -3,6 +3,7 @@ import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } f
 import { Text, TouchableRipple } from "react-native-paper";
 import { Icon } from "@/components/kit/primitives/Icon";
 import { useColors } from "@/hooks/use-colors";
+import { useHasLargeText } from "@/hooks/use-has-large-text";
 import type { IconName } from "@/lib/icons";
 import { SPACING, TOUCH_TARGET_SIZE } from "@/lib/theme";
 
@@ -10,8 +11,11 @@ export type ActionButtonProps = {
   label: string;
   onPress: () => void;
   mode?: "contained" | "tonal" | "outlined" | "text";
+  /** Omitted when enlarged text needs the width. */
   icon?: IconName;
   isDestructive?: boolean;
+  /** Replaces the primary colour. */
+  accentColor?: string;
   isPending?: boolean;
   disabled?: boolean;
   accessibilityLabel?: string;
@@ -25,13 +29,15 @@ export function ActionButton({
   mode = "contained",
   icon,
   isDestructive,
+  accentColor: customAccentColor,
   isPending,
   disabled,
   accessibilityLabel,
   style,
 }: ActionButtonProps): ReactElement {
   const colors = useColors();
-  const accentColor = isDestructive ? colors.error : colors.primary;
+  const hasLargeText = useHasLargeText();
+  const accentColor = isDestructive ? colors.error : (customAccentColor ?? colors.primary);
   const fillColor = {
     contained: accentColor,
     tonal: isDestructive ? colors.errorContainer : colors.primaryContainer,
@@ -64,7 +70,7 @@ export function ActionButton({
         {isPending ? (
           <ActivityIndicator aria-hidden color={color} />
         ) : (
-          icon && <Icon source={icon} size={20} color={color} />
+          icon && !hasLargeText && <Icon source={icon} size={20} color={color} />
         )}
         <Text variant="labelLarge" style={[styles.label, { color }]}>
           {label}

@@ -1,14 +1,19 @@
 import type { ReactElement, ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
+import { useHasLimitedHeight } from "@/hooks/use-has-limited-height";
 import { SPACING } from "@/lib/theme";
 
 export type ChipRowProps = {
-  /** `scroll` is one line from edge to edge of the screen; the other layouts wrap. */
+  /**
+   * `scroll` is a line of filters from edge to edge of the screen, hidden while the keyboard leaves
+   * little room for the results. The other layouts wrap.
+   */
   layout?: "scroll" | "wrap" | "centered";
   children: ReactNode;
 };
 
 export function ChipRow({ layout = "scroll", children }: ChipRowProps): ReactElement {
+  const display = useHasLimitedHeight() ? "none" : "flex";
   if (layout !== "scroll")
     return <View style={[styles.wrap, layout === "centered" && styles.centered]}>{children}</View>;
 
@@ -17,7 +22,7 @@ export function ChipRow({ layout = "scroll", children }: ChipRowProps): ReactEle
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
-      style={styles.row}
+      style={[styles.row, { display }]}
       contentContainerStyle={styles.content}
     >
       {children}

@@ -44,7 +44,7 @@ export function DateInput({
       />
       {isOpen && (
         <BottomSheet title={buttonProps.label} onDismiss={() => setIsOpen(false)}>
-          <View style={styles.calendar}>
+          <View testID="calendar" style={styles.calendar}>
             <Calendar
               mode="single"
               locale={language}

@@ -1,11 +1,11 @@
 import { useStore } from "@tanstack/react-form";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { ScreenFooter } from "@/components/kit/layout/ScreenFooter";
 import { ScrollContent } from "@/components/kit/layout/ScrollContent";
 import { useFormExit } from "@/hooks/use-form-exit";
 import { useFormContext } from "@/lib/form/form-contexts";
 import { FieldErrorText } from "./FieldErrorText";
+import { FirstErrorScroller } from "./FirstErrorScroller";
 import { SubmitControls, type SubmitControlsProps } from "./SubmitControls";
 
 type FormBodyProps = SubmitControlsProps & { children: ReactNode };
@@ -19,12 +19,16 @@ export function FormBody({ children, ...submitProps }: FormBodyProps): ReactElem
   useFormExit(isDirty, submitProps.mutation.isSuccess);
 
   return (
-    <>
-      <ScrollContent>{children}</ScrollContent>
-      <ScreenFooter>
-        {!isValid && <FieldErrorText text={t("validation.checkFields")} />}
-        <SubmitControls {...submitProps} />
-      </ScreenFooter>
-    </>
+    <ScrollContent
+      footer={
+        <>
+          {!isValid && <FieldErrorText text={t("validation.checkFields")} />}
+          <SubmitControls {...submitProps} />
+        </>
+      }
+    >
+      {children}
+      <FirstErrorScroller form={form} submissionError={submitProps.mutation.error} />
+    </ScrollContent>
   );
 }

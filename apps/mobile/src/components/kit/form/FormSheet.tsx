@@ -2,6 +2,7 @@ import { useStore } from "@tanstack/react-form";
 import { use, type ReactElement, type ReactNode } from "react";
 import { BottomSheet } from "@/components/kit/sheets/BottomSheet";
 import { formContext as FormContext, useFormContext } from "@/lib/form/form-contexts";
+import { FirstErrorScroller } from "./FirstErrorScroller";
 import { SubmitControls, type SubmitControlsProps } from "./SubmitControls";
 
 type FormSheetProps = SubmitControlsProps & {
@@ -17,7 +18,8 @@ export function FormSheet({
   children,
   ...submitProps
 }: FormSheetProps): ReactElement {
-  const isDirty = useStore(useFormContext().store, (state) => !state.isDefaultValue);
+  const form = useFormContext();
+  const isDirty = useStore(form.store, (state) => !state.isDefaultValue);
 
   // The sheet's portal does not forward context.
   const footer = (
@@ -29,6 +31,7 @@ export function FormSheet({
   return (
     <BottomSheet title={title} onDismiss={onDismiss} isDirty={isDirty} footer={footer}>
       {children}
+      <FirstErrorScroller form={form} submissionError={submitProps.mutation.error} />
     </BottomSheet>
   );
 }

@@ -68,7 +68,8 @@ export function TextField({
 
 const styles = StyleSheet.create({
   outline: { borderRadius: RADIUS.control },
-  multilineContent: { minHeight: 104 },
+  // Longer text scrolls inside the input, which keeps the caret above the keyboard.
+  multilineContent: { minHeight: 104, maxHeight: 152 },
   supportingRow: {
     flexDirection: "row",
     gap: SPACING.md,

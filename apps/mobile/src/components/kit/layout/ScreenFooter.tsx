@@ -1,21 +1,34 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useColors } from "@/hooks/use-colors";
+import { useHasLimitedHeight } from "@/hooks/use-has-limited-height";
+import { useIsWideWindow } from "@/hooks/use-is-wide-window";
 import { SPACING } from "@/lib/theme";
 
-type ScreenFooterProps = { children: ReactNode };
+type ScreenFooterProps = { isInSheet?: boolean; children: ReactNode };
 
-/** Holds a screen's main action below its scrolling content and above the keyboard. */
-export function ScreenFooter({ children }: ScreenFooterProps): ReactElement {
+/** Holds the main action below the scrolling content, and above the keyboard where there is room. */
+export function ScreenFooter({ isInSheet, children }: ScreenFooterProps): ReactElement {
   const colors = useColors();
-  return <View style={[styles.footer, { borderColor: colors.outlineVariant }]}>{children}</View>;
+  const isWideWindow = useIsWideWindow();
+  // The children stay mounted, because they can own the sheet whose keyboard is open.
+  const display = useHasLimitedHeight() ? "none" : "flex";
+  if (isInSheet) return <View style={styles.sheetFooter}>{children}</View>;
+
+  return (
+    <View style={[styles.footer, { display, borderColor: colors.outlineVariant }]}>
+      <View style={[styles.actions, isWideWindow && styles.wideWindowActions]}>{children}</View>
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({
   footer: {
-    gap: SPACING.sm,
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
     borderTopWidth: StyleSheet.hairlineWidth,
   },
+  actions: { gap: SPACING.sm },
+  wideWindowActions: { width: 400, maxWidth: "100%", alignSelf: "flex-end" },
+  sheetFooter: { gap: SPACING.sm, padding: SPACING.lg, paddingTop: SPACING.sm },
 });

@@ -5,6 +5,7 @@ import { Text } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { IconAction } from "@/components/kit/controls/IconAction";
 import { SecondaryText } from "@/components/kit/primitives/SecondaryText";
+import { useHasLimitedHeight } from "@/hooks/use-has-limited-height";
 import { navigateBack } from "@/lib/navigation";
 import { LIMITED_FONT_SCALE, SPACING } from "@/lib/theme";
 
@@ -26,6 +27,7 @@ export function TopBar({
 }: TopBarProps): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const hasLimitedHeight = useHasLimitedHeight();
 
   return (
     <View style={[styles.bar, { marginTop: insets.top }, isTabRoot && styles.tabRootBar]}>
@@ -34,12 +36,12 @@ export function TopBar({
         <Text
           role="heading"
           variant={isTabRoot ? "headlineMedium" : "titleLarge"}
-          numberOfLines={2}
+          numberOfLines={hasLimitedHeight ? 1 : 2}
           maxFontSizeMultiplier={LIMITED_FONT_SCALE}
         >
           {title}
         </Text>
-        {subtitle !== undefined && (
+        {subtitle !== undefined && !hasLimitedHeight && (
           <SecondaryText variant="bodySmall" numberOfLines={1}>
             {subtitle}
           </SecondaryText>

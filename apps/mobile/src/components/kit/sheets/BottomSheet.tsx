@@ -1,4 +1,4 @@
-import { useId, useLayoutEffect, type ReactElement, type ReactNode } from "react";
+import { useEffectEvent, useId, useLayoutEffect, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, KeyboardAvoidingView, StyleSheet, View } from "react-native";
 import { Modal, Portal, Text } from "react-native-paper";
@@ -8,7 +8,10 @@ import { IconAction } from "@/components/kit/controls/IconAction";
 import { AccessibilityLayer } from "@/components/kit/layout/AccessibilityLayer";
 import { ScrollContent } from "@/components/kit/layout/ScrollContent";
 import { useColors } from "@/hooks/use-colors";
-import { LIMITED_FONT_SCALE, RADIUS, SPACING } from "@/lib/theme";
+import { useHasLimitedHeight } from "@/hooks/use-has-limited-height";
+import { useIsWideWindow } from "@/hooks/use-is-wide-window";
+import { useKeyboardHeight } from "@/hooks/use-keyboard-height";
+import { LIMITED_FONT_SCALE, MAX_DIALOG_WIDTH, RADIUS, SPACING } from "@/lib/theme";
 import { confirmDiscard } from "@/runtime/discard-confirmation";
 import { pushSheet } from "@/stores/sheet-store";
 import { dismissToast } from "@/stores/toast-store";
@@ -27,12 +30,15 @@ type BottomSheetProps = {
   onDismiss: () => void;
   /** Asks for confirmation before the sheet is dismissed. */
   isDirty?: boolean;
-  /** Stays visible above the keyboard while the children scroll. */
+  /** Stays visible while the children scroll. */
   footer?: ReactNode;
   children: ReactNode;
 };
 
-/** Open while mounted. Its content renders in a portal, outside the screen's route context. */
+/**
+ * Open while mounted, and a centred dialog in a wide window. Its content renders in a portal,
+ * outside the screen's route context.
+ */
 export function BottomSheet({
   title,
   onDismiss,
@@ -44,14 +50,23 @@ export function BottomSheet({
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
+  const hasLimitedHeight = useHasLimitedHeight();
+  const isDialog = useIsWideWindow();
+  const paddingBottom = useKeyboardHeight() > 0 ? 0 : insets.bottom;
   const sheetId = useId();
+  const hasUnsavedInput = useEffectEvent(() => isDirty === true);
+  const dismissSheet = useEffectEvent(onDismiss);
 
   // A layout effect runs before the portal mounts a field with `autoFocus`.
   useLayoutEffect(() => {
     // `KeyboardAvoidingView` ignores a keyboard that opened before it mounted.
     Keyboard.dismiss();
     dismissToast();
-    return pushSheet(sheetId);
+    return pushSheet({
+      id: sheetId,
+      hasUnsavedInput: () => hasUnsavedInput(),
+      dismiss: () => dismissSheet(),
+    });
   }, [sheetId]);
 
   function requestDismissal(): void {
@@ -67,8 +82,12 @@ export function BottomSheet({
             visible
             onDismiss={requestDismissal}
             overlayAccessibilityLabel={t("common.dismissSheet")}
-            style={[styles.modal, { marginTop: insets.top + SPACING.xl }]}
-            contentContainerStyle={styles.container}
+            style={[
+              styles.modal,
+              isDialog && styles.dialogModal,
+              { marginTop: insets.top + SPACING.xl },
+            ]}
+            contentContainerStyle={[styles.container, isDialog && styles.dialogContainer]}
           >
             <Animated.View
               role="dialog"
@@ -76,16 +95,18 @@ export function BottomSheet({
               aria-modal
               style={[
                 styles.sheet,
-                { backgroundColor: colors.background, paddingBottom: insets.bottom },
+                isDialog && styles.dialog,
+                { backgroundColor: colors.background, paddingBottom },
                 // In the dark scheme, the backdrop is almost the colour of the sheet.
                 { boxShadow: `0 -1px 0 ${colors.outlineVariant}` },
-                !isMotionReduced && ENTER_ANIMATION,
+                !isMotionReduced && !isDialog && ENTER_ANIMATION,
               ]}
             >
               <View style={styles.header}>
                 <Text
                   role="heading"
                   variant="titleLarge"
+                  numberOfLines={hasLimitedHeight ? 1 : undefined}
                   maxFontSizeMultiplier={LIMITED_FONT_SCALE}
                   style={styles.title}
                 >
@@ -93,8 +114,9 @@ export function BottomSheet({
                 </Text>
                 <IconAction icon="close" label={t("common.close")} onPress={requestDismissal} />
               </View>
-              <ScrollContent contentContainerStyle={styles.content}>{children}</ScrollContent>
-              {footer !== undefined && <View style={styles.footer}>{footer}</View>}
+              <ScrollContent isInSheet footer={footer} contentContainerStyle={styles.content}>
+                {children}
+              </ScrollContent>
             </Animated.View>
           </Modal>
         </AccessibilityLayer>
@@ -108,6 +130,9 @@ const styles = StyleSheet.create({
   modal: { justifyContent: "flex-end", marginBottom: 0 },
   container: { flexShrink: 1, maxHeight: "100%", borderRadius: RADIUS.sheet },
   sheet: { flexShrink: 1, borderTopLeftRadius: RADIUS.sheet, borderTopRightRadius: RADIUS.sheet },
+  dialogModal: { justifyContent: "center", marginBottom: SPACING.xl },
+  dialogContainer: { width: MAX_DIALOG_WIDTH, alignSelf: "center" },
+  dialog: { borderRadius: RADIUS.sheet, overflow: "hidden" },
   header: {
     flexDirection: "row",
     paddingTop: SPACING.md,
@@ -116,5 +141,4 @@ const styles = StyleSheet.create({
   },
   title: { flex: 1, minWidth: 0, paddingVertical: SPACING.md },
   content: { paddingTop: SPACING.xs, paddingBottom: SPACING.lg },
-  footer: { gap: SPACING.sm, padding: SPACING.lg, paddingTop: SPACING.sm },
 });

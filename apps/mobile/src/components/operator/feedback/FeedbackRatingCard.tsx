@@ -32,5 +32,5 @@ export function FeedbackRatingCard({ rating, onReply }: FeedbackRatingCardProps)
 }
 
 const styles = StyleSheet.create({
-  replyButton: { alignSelf: "flex-end", margin: -SPACING.sm },
+  replyButton: { alignSelf: "flex-end", maxWidth: "100%", margin: -SPACING.sm },
 });

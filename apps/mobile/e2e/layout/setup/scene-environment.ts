@@ -1,0 +1,41 @@
+// Installs the mocks that the router needs.
+import "expo-router/testing-library";
+import { nodeFetch } from "@/__tests__/setup/node-fetch";
+import { getSceneTimeMs, suspendLongTimeouts } from "../../screenshots/scene-clock";
+
+jest.mock("@shopify/flash-list", () => jest.requireActual("./FlashList"));
+jest.mock("expo-crypto", () => jest.requireActual("node:crypto"));
+jest.mock("zustand", () => ({
+  ...jest.requireActual("zustand"),
+  create: jest.requireActual("./resettable-stores").createResettableStore,
+}));
+
+// Each export of react-native is a getter that calls `require`, which is slow under Jest.
+const reactNative = jest.requireActual("react-native");
+for (const [name, { get }] of Object.entries(Object.getOwnPropertyDescriptors(reactNative))) {
+  let value;
+  if (get) Object.defineProperty(reactNative, name, { get: () => (value ??= get()) });
+}
+
+globalThis.fetch = nodeFetch;
+
+// Only the date is fake, because the backend answers in real time.
+jest.useFakeTimers({
+  now: getSceneTimeMs(),
+  advanceTimers: true,
+  doNotFake: [
+    "cancelAnimationFrame",
+    "clearImmediate",
+    "clearInterval",
+    "clearTimeout",
+    "hrtime",
+    "nextTick",
+    "performance",
+    "queueMicrotask",
+    "requestAnimationFrame",
+    "setImmediate",
+    "setInterval",
+    "setTimeout",
+  ],
+});
+suspendLongTimeouts();
