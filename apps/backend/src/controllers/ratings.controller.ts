@@ -64,13 +64,13 @@ function applyRatingEdit(
 }
 
 /** `targetId` is the ID of the wine or the venue that `content` rates. */
-export async function upsertRating(
+export function upsertRating(
   { dataStore, clock }: StoreDependencies,
   userId: string,
   targetId: string,
   content: RatingContent,
 ): Promise<UpsertOutcome> {
-  const outcome = await runUserTransaction(dataStore, userId, async (transaction) => {
+  return runUserTransaction(dataStore, userId, async (transaction) => {
     const { key } = await findOwnRating(transaction, userId, { type: content.type, id: targetId });
     const operatorLinks = await transaction.operators.listByUser(userId);
     if (operatorLinks.some((link) => link.venueId === key.venueId)) {
@@ -90,9 +90,8 @@ export async function upsertRating(
       removed: previousRating && [previousRating],
       added: [rating],
     });
-    return { rating, isCreated: !previousRating };
+    return { rating: await getRatingDetails(transaction, rating), isCreated: !previousRating };
   });
-  return { ...outcome, rating: await getRatingDetails(dataStore, outcome.rating) };
 }
 
 async function findOwnRatingDetail(

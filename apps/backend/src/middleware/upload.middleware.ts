@@ -4,7 +4,7 @@ import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { Readable } from "node:stream";
 import type { MiddlewareHandler } from "hono";
-import pLimit from "p-limit";
+import pLimit, { type LimitFunction } from "p-limit";
 import { RequestError } from "../errors";
 import type { AppContext, AppEnvironment } from "../http/app-context";
 import { assertConnected } from "../http/connection-state";
@@ -13,21 +13,23 @@ import { refuseBodySize } from "./body.middleware";
 const MAX_UPLOADS_PER_USER = 3;
 const IDLE_TIMEOUT_SECONDS = 10;
 
+/** A user's uploads share `limitUserUploads`, so another user waits for at most one of them. */
+type ActiveUpload = { userId: string | undefined; limitUserUploads: LimitFunction };
+
 // Every upload route shares these. An upload is in memory only while its handler runs.
 const limitHandledUploads = pLimit(2);
-const activeUploads = new Set<{ userId: string | undefined }>();
+const activeUploads = new Set<ActiveUpload>();
 
-const limitUploadsPerUser: MiddlewareHandler<AppEnvironment> = async (context, next) => {
-  const upload = { userId: context.var.session?.user.id };
-  const uploadCount = [...activeUploads].filter(({ userId }) => userId === upload.userId).length;
-  if (uploadCount >= MAX_UPLOADS_PER_USER) {
-    throw new RequestError("rate_limited", `${uploadCount} uploads of this user are in progress`, {
-      retryAfterSeconds: IDLE_TIMEOUT_SECONDS,
-    });
+function registerUpload(userId: string | undefined): ActiveUpload {
+  const userUploads = [...activeUploads].filter((upload) => upload.userId === userId);
+  if (userUploads.length >= MAX_UPLOADS_PER_USER) {
+    const message = `${userUploads.length} uploads of this user are in progress`;
+    throw new RequestError("rate_limited", message, { retryAfterSeconds: IDLE_TIMEOUT_SECONDS });
   }
+  const upload = { userId, limitUserUploads: userUploads[0]?.limitUserUploads ?? pLimit(1) };
   activeUploads.add(upload);
-  await next().finally(() => activeUploads.delete(upload));
-};
+  return upload;
+}
 
 async function receiveBody(context: AppContext, file: FileHandle, maxSize: number): Promise<void> {
   const socket = context.env?.incoming.socket;
@@ -43,33 +45,38 @@ async function receiveBody(context: AppContext, file: FileHandle, maxSize: numbe
   socket?.setTimeout(0);
 }
 
+function replaceBody({ req: request }: AppContext, file: FileHandle): void {
+  request.raw = new Request(request.url, {
+    method: request.method,
+    headers: request.raw.headers,
+    body: Readable.toWeb(file.createReadStream({ start: 0, autoClose: false })),
+    duplex: "half",
+  } as RequestInit);
+}
+
 /** Receives the body into a temporary file, so that no upload waits for another's network. */
-export function createUploadMiddleware(maxSize: number): MiddlewareHandler<AppEnvironment>[] {
-  const spoolUpload: MiddlewareHandler<AppEnvironment> = async (context, next) => {
-    const { req: request } = context;
-    if (Number(request.header("Content-Length")) > maxSize) refuseBodySize(maxSize);
+export function createUploadMiddleware(maxSize: number): MiddlewareHandler<AppEnvironment> {
+  return async (context, next) => {
+    if (Number(context.req.header("Content-Length")) > maxSize) refuseBodySize(maxSize);
+    const upload = registerUpload(context.var.session?.user.id);
     context.var.client.releaseSlot();
 
-    const path = join(tmpdir(), `decivino-upload-${randomUUID()}`);
-    const file = await open(path, "ax+", 0o600);
+    let file: FileHandle | undefined;
     try {
+      const path = join(tmpdir(), `decivino-upload-${randomUUID()}`);
+      file = await open(path, "ax+", 0o600);
       // The system frees an unlinked file when it is closed, even if the process is killed.
       await unlink(path);
       await receiveBody(context, file, maxSize);
       assertConnected(context);
-      await limitHandledUploads(() => {
+      replaceBody(context, file);
+      await upload.limitUserUploads(limitHandledUploads, () => {
         assertConnected(context);
-        request.raw = new Request(request.url, {
-          method: request.method,
-          headers: request.raw.headers,
-          body: Readable.toWeb(file.createReadStream({ start: 0, autoClose: false })),
-          duplex: "half",
-        } as RequestInit);
         return next();
       });
     } finally {
-      await file.close();
+      activeUploads.delete(upload);
+      await file?.close();
     }
   };
-  return [limitUploadsPerUser, spoolUpload];
 }

@@ -62,7 +62,7 @@ function createMiddleware(
 ): MiddlewareHandler[] {
   const middleware: MiddlewareHandler[] = [];
   if (access !== "public") middleware.push(createAccessMiddleware(dependencies, access));
-  if (maxUploadBytes) middleware.push(...createUploadMiddleware(maxUploadBytes));
+  if (maxUploadBytes) middleware.push(createUploadMiddleware(maxUploadBytes));
   else if (body) middleware.push(createBodyMiddleware(LIMITS.jsonBodyBytes));
   return middleware;
 }

@@ -51,13 +51,15 @@ export function createTestBackend(
     ...overrides,
   };
   const app = createApp(dependencies);
+  let requestIndex = 0;
+  // More addresses than the pool has connections, so that requests race and can exhaust it.
+  const getNextAddress = () => `198.51.100.${requestIndex++ % 12}`;
 
   function createClient(headers: Record<string, string> = {}) {
-    // Requests from one address would be queued, and could not race or exhaust the pool.
     const sendRequest = async (path: string, init: RequestInit = {}) =>
       app.request(path, {
         ...init,
-        headers: { "X-Forwarded-For": randomUUID(), ...headers, ...init.headers },
+        headers: { "X-Forwarded-For": getNextAddress(), ...headers, ...init.headers },
       });
     return {
       ...createBackendClient(createHttpTransport({ baseUrl: "", fetch: sendRequest })),

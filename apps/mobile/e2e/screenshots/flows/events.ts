@@ -1,5 +1,5 @@
 import type { Flow, Step } from "../flow";
-import { goOffline, pressControl, restartApp } from "../steps";
+import { fillField, goOffline, pressControl, restartApp, waitForText } from "../steps";
 
 const hideVenueAndOpenConsole: Step = async ({ backend, driver }) => {
   const { id } = await backend.getVenueByName("Třetí deci");
@@ -9,7 +9,17 @@ const hideVenueAndOpenConsole: Step = async ({ backend, driver }) => {
 
 export const EVENT_FLOWS: Flow[] = [
   { path: "/events", scenes: { "events-nearby": [], "events-offline": [goOffline, restartApp] } },
-  { path: "/events", position: { lat: 49.4, lng: 15.59 }, scenes: { "events-empty": [] } },
+  {
+    path: "/events",
+    scenes: {
+      "events-empty": [
+        pressControl("wineSearch.changePlace"),
+        fillField("discovery.search.label", "Gorzów Wielkopolski", "searchbox"),
+        waitForText("discovery.search.places"),
+        pressControl(/^Gorzów Wielkopolski/),
+      ],
+    },
+  },
   {
     path: "/operator/:venue/events/:event",
     login: "operator",
@@ -22,7 +32,7 @@ export const EVENT_FLOWS: Flow[] = [
     },
   },
   {
-    path: "/operator/:venue",
+    path: "/profile",
     login: "operator",
     scenes: {
       "hidden-venue-photo": [hideVenueAndOpenConsole],

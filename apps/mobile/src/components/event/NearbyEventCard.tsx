@@ -49,7 +49,7 @@ export function NearbyEventCard({ event, now }: NearbyEventCardProps): ReactElem
             </Text>
             <Text variant="titleMedium">{event.title}</Text>
             <SecondaryText variant="bodySmall">
-              {`${venue.name} · ${formatDistanceLabel(event.distanceKm)}`}
+              {`${venue.name}\n${formatDistanceLabel(event.distanceKm)}`}
             </SecondaryText>
             {start <= now && <Tag tone="positive" label={t("event.day.now")} />}
           </View>

@@ -75,7 +75,8 @@ export function TabBar({
 
 const styles = StyleSheet.create({
   bar: { flexDirection: "row", borderTopWidth: StyleSheet.hairlineWidth },
-  tab: { flex: 1, alignItems: "center", gap: 2, paddingVertical: SPACING.sm },
+  // Five equal widths would cut off the longest label on a narrow phone.
+  tab: { flexGrow: 1, flexShrink: 1, alignItems: "center", gap: 2, paddingVertical: SPACING.sm },
   indicator: {
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.xs,

@@ -24,4 +24,4 @@ export function CenterButton({ center, onPress }: CenterButtonProps): ReactEleme
   );
 }
 
-const styles = StyleSheet.create({ button: { maxWidth: "55%" } });
+const styles = StyleSheet.create({ button: { maxWidth: "100%" } });

@@ -54,6 +54,6 @@ export function TopBar({
 
 const styles = StyleSheet.create({
   bar: { minHeight: 60, flexDirection: "row", alignItems: "center", padding: SPACING.xs },
-  tabRootBar: { paddingLeft: SPACING.md, paddingTop: SPACING.md },
-  titles: { flex: 1, paddingHorizontal: SPACING.xs },
+  tabRootBar: { flexWrap: "wrap", paddingLeft: SPACING.md, paddingTop: SPACING.md },
+  titles: { flexGrow: 1, flexShrink: 1, paddingHorizontal: SPACING.xs },
 });
