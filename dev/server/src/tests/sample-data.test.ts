@@ -19,8 +19,11 @@ async function readAllPages(readPage, cursor) {
   return nextCursor ? [...items, ...(await readAllPages(readPage, nextCursor))] : items;
 }
 
+/** Omits the imported venues, which have no content yet and a test of their own. */
 async function readVenues(store) {
-  const records = await readAllPages((cursor) => store.venues.listPage({ cursor }));
+  const records = (await readAllPages((cursor) => store.venues.listPage({ cursor }))).filter(
+    (venue) => !venue.isPositionApproximate,
+  );
   const sortById = (items) => items.toSorted((left, right) => left.id.localeCompare(right.id));
   return Promise.all(
     sortById(records).map(async (venue) => ({
@@ -125,6 +128,21 @@ describe("seedSampleData", () => {
     expect(listApprovedNames(({ ratings }) => ratings.length === 0)).toEqual([
       "Skład Win Rodzimych",
     ]);
+  });
+
+  it("has two imported venues whose invited owners have yet to place the pin", async () => {
+    const { items } = await dataStore.venues.listPage({ missing: "position" });
+
+    expect(items).toMatchObject([
+      { name: "Malá Dekanterie", status: "pending", website: null },
+      { name: "Vinárna U Sedmé kašny", status: "pending", website: null },
+    ]);
+    expect(
+      await dataStore.invitations.listInvitations(
+        "venueId",
+        items.map(({ id }) => id),
+      ),
+    ).toHaveLength(2);
   });
 
   it("has profiles that the operator's form accepts, with websites on a reserved domain", () => {

@@ -29,13 +29,13 @@ const SCHEMA_DEFINITIONS_SQL = `
   union all select pg_get_triggerdef(oid) from pg_trigger where not tgisinternal
   order by 1`;
 
-async function upgradeFixtureDatabase(version: string) {
+async function upgradeFixtureDatabase(version: string, changeSql = "") {
   const fixtureSql = readFileSync(new URL(`version-${version}.sql`, import.meta.url), "utf8");
   const { databaseUrl, drop } = await createTemporaryDatabase();
   const client = new pg.Client(databaseUrl);
   await client.connect();
   const executeSql = async (text: string) => (await client.query(text)).rows;
-  await executeSql(`${fixtureSql} reset search_path;`);
+  await executeSql(`${fixtureSql} reset search_path; ${changeSql}`);
   const originalRowCounts = await executeSql(ROW_COUNTS_SQL);
   const dataStore = await openPostgresDataStore({ databaseUrl, logger: createLogger("silent") });
   return {
@@ -48,6 +48,24 @@ async function upgradeFixtureDatabase(version: string) {
     },
   };
 }
+
+it("restores a request that was rejected before the upgrade only to pending", async ({
+  onTestFinished,
+}) => {
+  const { backend, close } = await upgradeFixtureDatabase(
+    "1.1",
+    `truncate operators, ratings, events, favourites, subscriptions cascade;
+    update venues set status = 'hidden';
+    update claims set status = 'rejected'`,
+  );
+  onTestFinished(close);
+  const { admin } = await backend.createAdmin();
+  const [{ id }] = (await admin.listVenues()).items;
+
+  expect(await admin.setVenueStatus(id, { status: "approved" })).toMatchObject({
+    status: "pending",
+  });
+});
 
 describe.each(["1.0", "1.1"])("a version %s database", (version) => {
   let upgraded: Awaited<ReturnType<typeof upgradeFixtureDatabase>>;

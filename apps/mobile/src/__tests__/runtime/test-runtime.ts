@@ -36,7 +36,12 @@ export const STORED_QUERIES = Object.entries(storedValues)
     return { ...header, data };
   });
 
-export const SESSION = JSON.parse(storedValues["decivino:session"]).state.session;
+const storedSession = JSON.parse(storedValues["decivino:session"]).state.session;
+/** The stored session with the defaults of the settings that its format lacks. */
+export const SESSION = {
+  ...storedSession,
+  user: { ...storedSession.user, operatorDigestEnabled: true, adminDigestEnabled: true },
+};
 export const OTHER_SESSION = { token: "other-token", user: { ...SESSION.user, id: createId(99) } };
 export const { queryKey: VENUE_KEY, data: VENUE } = STORED_QUERIES.find(
   ({ queryKey }) => queryKey[0] === "venue",
