@@ -33,10 +33,19 @@ function drawPin(fillColor: string, outlineColor: string): Drawing {
   };
 }
 
+function drawDisc(fillColor: string, outlineColor: string): Drawing {
+  return {
+    elements:
+      `<circle cx="50" cy="50" r="46" fill="${fillColor}" stroke="${outlineColor}" stroke-width="7"/>` +
+      drawLogo(outlineColor, 62),
+  };
+}
+
 function listMarkerBitmaps(colorScheme: string, colors: Colors): Bitmap[] {
   const markers = [
-    { name: "pin", width: 44, ...drawPin(colors.primary, colors.onPrimary) },
-    { name: "pin-selected", width: 56, ...drawPin(colors.onPrimary, colors.primary) },
+    { name: "pin", width: 28, ...drawDisc(colors.primary, colors.onPrimary) },
+    { name: "pin-closed", width: 28, ...drawDisc(colors.surface, colors.onSurfaceVariant) },
+    { name: "pin-selected", width: 36, ...drawPin(colors.onSurface, colors.surface) },
   ];
   return markers.flatMap(({ name, width, ...drawing }) =>
     MARKER_PIXEL_DENSITIES.map((density) => ({

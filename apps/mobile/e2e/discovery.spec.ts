@@ -15,6 +15,10 @@ async function submitSearch(page: Page, text: string) {
   await page.keyboard.press("Enter");
 }
 
+function getPin(page: Page, name: string | RegExp) {
+  return page.getByRole("region", { name: "Map of venues" }).getByRole("button", { name });
+}
+
 async function selectRadius(page: Page, radiusKm: number) {
   await getButton(page, "Search radius").click();
   await page.getByRole("radio", { name: new RegExp(`^${radiusKm}\\skm`) }).click();
@@ -34,7 +38,7 @@ test("acceptance check 1: a 5 km radius lists only the venue at 2 km", async ({ 
   const cards = page.getByTestId("venue-card");
   await app.openPath("/", { position: OLOMOUC_CENTER });
 
-  await getButton(page, "Hanácká sklenka").click();
+  await getPin(page, "Hanácká sklenka").click();
   await expect(cards).toHaveText([VENUE_AT_2_KM]);
   await expectAccessiblePage(page);
 
@@ -65,7 +69,7 @@ test("acceptance check 2: with location denied, a searched city centres the map"
   await expect(page.getByRole("searchbox")).toHaveValue("Prague");
 
   await submitSearch(page, "olomouc");
-  await expect(getButton(page, "Hanácká sklenka")).toBeInViewport();
+  await expect(getPin(page, "Hanácká sklenka")).toBeInViewport();
   await getButton(page, "List · 1").click();
   await expect(page.getByTestId("venue-card")).toHaveText([VENUE_AT_2_KM]);
 
@@ -108,7 +112,7 @@ test("offers a typo match, venues by name and recent searches", async ({ app, pa
   await getButton(page, /^Olomouc .*Czechia/)
     .first()
     .click();
-  await expect(getButton(page, "Hanácká sklenka")).toBeVisible();
+  await expect(getPin(page, "Hanácká sklenka")).toBeVisible();
 
   await searchField.click();
   await searchField.fill("merunka a krida");
@@ -150,9 +154,77 @@ test("Open now and Open at… filter by the venue's clock and count what they hi
   await expect(cards.filter({ hasText: "Bar Meruňka" })).toContainText("Open until 04:00");
 });
 
+test("Open at… starts from the place's own date and offers no past time", async ({ app, page }) => {
+  await page.clock.setSystemTime("2030-01-07T23:10:00Z");
+  await app.openPath("/", { position: POSITION_PRESETS.Brno });
+  await submitSearch(page, "Lisbon");
+  await expect(page.getByTestId("venue-card").first()).toContainText("from Lisbon");
+
+  await getButton(page, "Open at…").click();
+  await page.getByRole("radio", { name: /Monday,? 7 January/ }).click();
+  await expect(getButton(page, "Half an hour earlier")).toBeDisabled();
+  await getButton(page, "Show open venues").click();
+  await expect(page.getByText(/7 Jan, 23:30/).first()).toBeVisible();
+
+  await page.clock.setSystemTime("2030-01-07T23:31:00Z");
+  await expect(page.getByRole("checkbox", { name: "Open now" })).toBeChecked();
+});
+
+test("on a small phone the pins fit between the controls, and the cards follow them", async ({
+  app,
+  page,
+}) => {
+  const strip = page.getByTestId("venue-strip");
+  await page.setViewportSize({ width: 320, height: 568 });
+  await app.openPath("/", { position: OLOMOUC_CENTER });
+  await selectRadius(page, 10);
+
+  await getPin(page, "Vyhlídka Na Kopečku").click();
+  await expect(strip.getByText("Vyhlídka Na Kopečku")).toBeInViewport({ ratio: 1 });
+  await strip.hover();
+  await page.mouse.wheel(-300, 0);
+  await expect(getPin(page, "Hanácká sklenka")).toHaveAttribute("aria-pressed", "true");
+
+  await test.step("a wine region sets its radius, and no control covers a pin", async () => {
+    await selectRadius(page, 1);
+    await submitSearch(page, "na Pálavě");
+    await expect(getButton(page, /^Search radius: 10/)).toBeVisible();
+    await getPin(page, "Dvorek Pod Děvínem").click();
+    await getPin(page, "Group of 3 venues").click();
+  });
+});
+
+test("an operator's amenities reach the guests' filters", async ({ app, backend, page }) => {
+  const { id, name } = await backend.getVenueByName("Hanácká sklenka");
+  const selectAnswer = (amenity: string, answer: string) =>
+    page
+      .getByRole("radiogroup", { name: amenity })
+      .getByRole("radio", { name: answer, exact: true })
+      .click();
+  await app.openPath(`/operator/${id}/profile`, { login: "admin", position: OLOMOUC_CENTER });
+  await selectAnswer("Step-free entrance", "Yes");
+  await selectAnswer("Dogs welcome", "No");
+  await getButton(page, /^Save/).click();
+  await expect(page.getByText("Saved", { exact: true })).toBeVisible();
+
+  await page.goto("/");
+  await getButton(page, "Filters").click();
+  await page.getByRole("checkbox", { name: "Step-free entrance" }).click();
+  await expect(getButton(page, "Show 1 venue")).toBeVisible();
+  await page.getByRole("checkbox", { name: "Dogs welcome" }).click();
+  await getButton(page, "No venue matches").click();
+  await expect(page.getByText("matches “Dogs welcome”")).toBeVisible();
+  await getButton(page, "Remove this filter").click();
+  await expect(page.getByRole("checkbox", { checked: true })).toHaveText(["Step-free entrance"]);
+
+  await submitSearch(page, "sklenka");
+  await expect(page.getByRole("heading", { name })).toBeVisible();
+  await expect(page.getByText("No dogs")).toBeVisible();
+});
+
 test("searches the area under a panned map, and My location returns", async ({ app, page }) => {
   await app.openPath("/", { position: OLOMOUC_CENTER });
-  await expect(getButton(page, "Hanácká sklenka")).toBeVisible();
+  await expect(getPin(page, "Hanácká sklenka")).toBeVisible();
   await expect(getButton(page, "Search this area")).toBeHidden();
 
   await page.mouse.move(340, 300);
@@ -160,11 +232,11 @@ test("searches the area under a panned map, and My location returns", async ({ a
   await page.mouse.move(120, 440);
   await page.mouse.up();
   await getButton(page, "Search this area").click();
-  await expect(getButton(page, "Vyhlídka Na Kopečku")).toBeInViewport();
-  await expect(getButton(page, "Hanácká sklenka")).toHaveCount(0);
+  await expect(getPin(page, "Vyhlídka Na Kopečku")).toBeInViewport();
+  await expect(getPin(page, "Hanácká sklenka")).toHaveCount(0);
 
   await getButton(page, "My location").click();
-  await expect(getButton(page, "Hanácká sklenka")).toBeInViewport();
+  await expect(getPin(page, "Hanácká sklenka")).toBeInViewport();
 });
 
 test("starts from the cache and searches it offline, without a venue hidden since", async ({
@@ -205,6 +277,7 @@ test("mounts few markers and rows for 500 venues, and says that more exist", asy
     ...template,
     id: randomUUID(),
     name: `Venue ${index}`,
+    ...(index === 0 && { activeWineCount: 0, ratingAvg: null, hours: [], nextEvents: [] }),
     lat: position.lat + 0.0015 * Math.sqrt(index) * Math.sin(index * 2.4),
     lng: position.lng + 0.0023 * Math.sqrt(index) * Math.cos(index * 2.4),
   }));
@@ -212,11 +285,14 @@ test("mounts few markers and rows for 500 venues, and says that more exist", asy
   await app.openPath("/", { position });
 
   await expect(page.getByText("only the nearest are shown")).toBeVisible();
-  const markers = getButton(page, /^Group of \d+ venues|^Venue \d+/);
+  const markers = getPin(page, /^Group of \d+ venues|^Venue \d+/);
   await expect(markers.first()).toBeVisible();
   expect(await markers.count()).toBeLessThanOrEqual(100);
 
   await getButton(page, "List · 500").click();
   await expect(page.getByText("Venue 0", { exact: true })).toBeInViewport();
+  await expect(page.getByTestId("venue-card").first()).toHaveText(
+    new RegExp(`^Venue 0${template.address}\\d+\\sm from you$`),
+  );
   expect(await page.getByTestId("venue-card").count()).toBeLessThanOrEqual(40);
 });

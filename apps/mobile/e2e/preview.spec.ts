@@ -26,8 +26,8 @@ test.describe("in a wide window", () => {
 });
 
 test("a map pin is selected by a click but not by a drag", async ({ app, page }) => {
-  await app.openPath("/", { position: POSITION_PRESETS.Olomouc });
-  const pin = page.getByRole("region").getByRole("button", { name: "Hanácká sklenka" });
+  await app.openPath("/", { position: POSITION_PRESETS.Brno });
+  const pin = page.getByRole("region").getByRole("button", { name: "Dvacet kohoutků" });
 
   await pin.hover();
   await page.mouse.down();

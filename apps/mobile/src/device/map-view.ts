@@ -9,7 +9,15 @@ export type MapMarker = Coordinates & {
   /** 1 draws a pin; a larger value draws a cluster with that number. */
   venueCount: number;
   isSelected: boolean;
+  /** Draws the marker hollow, unless it is selected. */
+  isClosed?: boolean;
 };
+
+/** The size in points of a cluster and of an unselected pin, which are centred on their position. */
+export const MARKER_DIAMETER = 28;
+
+/** The heights in points that controls cover. */
+export type MapInsets = { top: number; bottom: number };
 
 export type SearchArea = { center: Coordinates; radiusKm: number };
 
@@ -17,6 +25,8 @@ export type SearchArea = { center: Coordinates; radiusKm: number };
 export type MapViewProps = {
   /** The map moves to fit this region at mount and whenever the object's identity changes. */
   camera: MapRegion;
+  /** Every region describes the map between these insets, where its credits also stay. */
+  insets?: MapInsets;
   markers: MapMarker[];
   searchArea?: SearchArea;
   userPosition?: Coordinates;

@@ -23,3 +23,11 @@ export function createMapRegion({ lat, lng }: Coordinates, radiusKm: number): Ma
 export function calculateRegionWidthKm({ lat, lngDelta }: MapRegion): number {
   return lngDelta * calculateKmPerLongitudeDegree(lat);
 }
+
+/** True when `position` is within the central `fraction` of both spans of `region`. */
+export function isInRegion(position: Coordinates, region: MapRegion, fraction: number): boolean {
+  return (
+    Math.abs(position.lat - region.lat) * 2 <= region.latDelta * fraction &&
+    Math.abs(position.lng - region.lng) * 2 <= region.lngDelta * fraction
+  );
+}

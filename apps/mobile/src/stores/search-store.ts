@@ -11,12 +11,18 @@ import { persist } from "zustand/middleware";
 import type { OpenFilter } from "@/lib/discovery/open-filter";
 import {
   createPlaceCenter,
+  findCoveringRadius,
   RADIUS_OPTIONS_KM,
   roundCoordinates,
   searchCenterSchema,
   type RadiusKm,
   type SearchCenter,
 } from "@/lib/discovery/search-area";
+import {
+  FEATURE_FILTERS,
+  type FeatureFilter,
+  type VenueFilter,
+} from "@/lib/discovery/venue-filters";
 import { createPersistOptions } from "./persisted-store";
 
 const MAX_RECENT_COUNT = 5;
@@ -26,6 +32,7 @@ const storedSearchSchema = z.object({
   center: searchCenterSchema.nullable(),
   radiusKm: z.literal(RADIUS_OPTIONS_KM),
   viewMode: z.enum(["map", "list"]),
+  featureFilters: z.array(z.enum(FEATURE_FILTERS)).default([]),
   recentPlaces: z.array(placeSchema),
   recentVenueIds: z.array(z.string()),
 });
@@ -50,6 +57,7 @@ export const useSearchStore = create<SearchState>()(
       center: null,
       radiusKm: DEFAULT_RADIUS_KM,
       viewMode: "map",
+      featureFilters: [],
       recentPlaces: [],
       recentVenueIds: [],
       centerRevision: 0,
@@ -63,11 +71,19 @@ export const useSearchStore = create<SearchState>()(
     {
       ...createPersistOptions<SearchState, StoredSearch>("search", storedSearchSchema),
       // The rounded centre is the only stored trace of the user's position.
-      partialize: ({ center, radiusKm, viewMode, recentPlaces, recentVenueIds }) => ({
+      partialize: ({
+        center,
+        radiusKm,
+        viewMode,
+        featureFilters,
+        recentPlaces,
+        recentVenueIds,
+      }) => ({
         center:
           center?.kind === "place" ? center : center && { ...center, ...roundCoordinates(center) },
         radiusKm,
         viewMode,
+        featureFilters,
         recentPlaces,
         recentVenueIds,
       }),
@@ -123,11 +139,25 @@ export function setOpenFilter(openFilter: OpenFilter | null): void {
   useSearchStore.setState({ openFilter });
 }
 
+export function addFeatureFilter(filter: FeatureFilter): void {
+  useSearchStore.setState(({ featureFilters }) => ({
+    featureFilters: [...new Set([...featureFilters, filter])],
+  }));
+}
+
+export function removeVenueFilters(filters: VenueFilter[]): void {
+  useSearchStore.setState(({ featureFilters, openFilter }) => ({
+    featureFilters: featureFilters.filter((filter) => !filters.includes(filter)),
+    openFilter: openFilter && filters.includes(openFilter) ? null : openFilter,
+  }));
+}
+
 export function setViewMode(viewMode: StoredSearch["viewMode"]): void {
   useSearchStore.setState({ viewMode });
 }
 
 export function selectPlace(place: Place): void {
+  if (place.radiusKm !== undefined) setSearchRadius(findCoveringRadius(place.radiusKm));
   setSearchCenter(createPlaceCenter(place));
   useSearchStore.setState(({ recentPlaces }) => ({
     recentPlaces: [

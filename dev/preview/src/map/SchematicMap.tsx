@@ -37,7 +37,7 @@ export function SchematicMap(props: SchematicMapProps): ReactElement {
             <VenueMarker marker={marker} onPress={() => onMarkerPress?.(marker.id)} />
           </MapOverlay>
         ))}
-      <small className="map-credit" lang="en">
+      <small className="map-credit" lang="en" style={{ marginBottom: props.insets?.bottom }}>
         Schematic map · places © GeoNames
       </small>
     </div>

@@ -45,34 +45,46 @@
   position: absolute;
   display: grid;
   place-items: center;
-  width: 48px;
-  height: 48px;
+  width: 28px;
+  height: 28px;
   padding: 0;
-  border: 0;
+  border: 2px solid;
   border-radius: 50%;
-  background: none;
+  background: var(--primary);
+  box-shadow: 0 1px 3px rgb(40 10 20 / 35%);
   color: var(--onPrimary);
+  font:
+    12px DMSans_700Bold,
+    sans-serif;
+  translate: -50% -50%;
   cursor: pointer;
 }
 
-.map-pin > svg,
-.map-cluster > span {
-  filter: drop-shadow(0 2px 2px rgb(40 10 20 / 35%));
+.map [data-closed="true"] {
+  background: var(--surface);
+  color: var(--onSurfaceVariant);
 }
 
-.map-pin {
-  translate: -50% -46px;
+.map [aria-pressed="true"] {
+  background: var(--onSurface);
+  color: var(--surface);
+}
+
+/* The square corner points at the position. */
+.map-pin[aria-pressed="true"] {
+  width: 36px;
+  height: 36px;
+  border-bottom-right-radius: 0;
+  translate: -50% -43px;
+  rotate: 45deg;
 }
 
 .map-pin > svg {
-  transform-origin: 50% 46px;
+  width: 80%;
 }
 
-.map-pin-body {
-  fill: var(--primary);
-  stroke: var(--surface);
-  stroke-width: 2;
-  stroke-linejoin: round;
+.map-pin[aria-pressed="true"] > svg {
+  rotate: -45deg;
 }
 
 .map-pin-glass {
@@ -81,35 +93,6 @@
   stroke-width: 1.5;
   stroke-linecap: round;
   stroke-linejoin: round;
-}
-
-.map-pin:hover > svg,
-.map-cluster:hover > span {
-  scale: 1.1;
-}
-
-.map-pin[aria-pressed="true"] > svg {
-  color: var(--surface);
-  scale: 1.3;
-}
-
-.map-pin[aria-pressed="true"] .map-pin-body {
-  fill: var(--onSurface);
-}
-
-.map-cluster {
-  translate: -50% -50%;
-}
-
-.map-cluster > span {
-  min-width: 32px;
-  border: 2px solid var(--surface);
-  border-radius: 18px;
-  background: var(--primary);
-  box-shadow: 0 0 0 4px color-mix(in srgb, var(--primary) 24%, transparent);
-  font:
-    14px/32px DMSans_700Bold,
-    sans-serif;
 }
 
 .map-user-position {
@@ -123,11 +106,4 @@
     0 1px 3px rgb(0 0 0 / 35%),
     0 0 0 9px rgb(43 116 217 / 18%);
   translate: -50% -50%;
-}
-
-@media (prefers-reduced-motion: no-preference) {
-  .map-pin > svg,
-  .map-cluster > span {
-    transition: scale 150ms ease-out;
-  }
 }

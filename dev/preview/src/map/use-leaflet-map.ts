@@ -1,8 +1,15 @@
-import { latLngBounds, Map as LeafletMap, type LeafletMouseEvent } from "leaflet";
+import {
+  latLngBounds,
+  Map as LeafletMap,
+  point,
+  type LatLng,
+  type LeafletMouseEvent,
+} from "leaflet";
 import { useEffect, useEffectEvent, useState } from "react";
-import type { MapRegion, MapViewProps } from "@/device/map-view";
+import type { MapInsets, MapRegion, MapViewProps } from "@/device/map-view";
 
 const CAMERA_ANIMATION_SECONDS = 0.4;
+const NO_INSETS = { top: 0, bottom: 0 };
 
 const reducedMotionQuery = window.matchMedia("(prefers-reduced-motion: reduce)");
 
@@ -21,18 +28,26 @@ function createMap(container: HTMLElement): LeafletMap {
   });
 }
 
-function calculateZoom(map: LeafletMap, { lat, lng, latDelta, lngDelta }: MapRegion): number {
-  return map.getBoundsZoom(
-    latLngBounds(
-      [lat - latDelta / 2, lng - lngDelta / 2],
-      [lat + latDelta / 2, lng + lngDelta / 2],
-    ),
+/** Returns the centre and zoom that fit `region` between the insets. */
+function calculateView(
+  map: LeafletMap,
+  { lat, lng, latDelta, lngDelta }: MapRegion,
+  { top, bottom }: MapInsets,
+): [center: LatLng, zoom: number] {
+  const bounds = latLngBounds(
+    [lat - latDelta / 2, lng - lngDelta / 2],
+    [lat + latDelta / 2, lng + lngDelta / 2],
   );
+  const zoom = map.getBoundsZoom(bounds, false, point(0, top + bottom));
+  return [map.unproject(map.project([lat, lng], zoom).add([0, (bottom - top) / 2]), zoom), zoom];
 }
 
-function getRegion(map: LeafletMap): MapRegion {
-  const { lat, lng } = map.getCenter().wrap();
-  const bounds = map.getBounds();
+function getRegion(map: LeafletMap, { top, bottom }: MapInsets): MapRegion {
+  const bounds = latLngBounds(
+    map.containerPointToLatLng([0, top]),
+    map.containerPointToLatLng(map.getSize().subtract([0, bottom])),
+  );
+  const { lat, lng } = bounds.getCenter().wrap();
   return {
     lat,
     lng,
@@ -44,6 +59,7 @@ function getRegion(map: LeafletMap): MapRegion {
 /** Returns the map, `null` until its container has a size, and the container's ref callback. */
 export function useLeafletMap({
   camera,
+  insets = NO_INSETS,
   onMapPress,
   onRegionChange,
 }: MapViewProps): [LeafletMap | null, (container: HTMLElement | null) => void] {
@@ -56,9 +72,11 @@ export function useLeafletMap({
     onMapPress?.({ lat, lng });
   });
   const reportRegion = useEffectEvent((movedMap: LeafletMap) =>
-    onRegionChange?.(getRegion(movedMap)),
+    onRegionChange?.(getRegion(movedMap, insets)),
   );
-  const getCamera = useEffectEvent(() => camera);
+  const calculateCameraView = useEffectEvent((targetMap: LeafletMap) =>
+    calculateView(targetMap, camera, insets),
+  );
 
   useEffect(() => {
     if (!container) return;
@@ -71,7 +89,7 @@ export function useLeafletMap({
         return;
       }
       const newMap = createMap(container);
-      newMap.setView(getCamera(), calculateZoom(newMap, getCamera()));
+      newMap.setView(...calculateCameraView(newMap));
       newMap.on("click", (event) => reportPress(event));
       newMap.on("moveend", () => reportRegion(newMap));
       currentMap = newMap;
@@ -87,9 +105,9 @@ export function useLeafletMap({
 
   useEffect(() => {
     if (!map) return;
-    const zoom = calculateZoom(map, camera);
-    const isMoved = zoom !== map.getZoom() || !map.getCenter().equals(camera);
-    map.flyTo(camera, zoom, {
+    const [center, zoom] = calculateCameraView(map);
+    const isMoved = zoom !== map.getZoom() || !map.getCenter().equals(center);
+    map.flyTo(center, zoom, {
       animate:
         isMoved &&
         !reducedMotionQuery.matches &&

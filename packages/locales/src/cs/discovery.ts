@@ -42,6 +42,13 @@ export const discovery = {
   filters: {
     title: "Filtry",
     clear: "Zrušit filtry",
+    wineList: "S vinným lístkem",
+    amenityHint: "Vybavení uvádějí samy podniky. Ty, které ho neuvedly, se nezobrazí.",
+    showVenues_zero: "Žádný podnik nevyhovuje",
+    showVenues_one: "Zobrazit {{count}} podnik",
+    showVenues_few: "Zobrazit {{count}} podniky",
+    showVenues_many: "Zobrazit {{count}} podniku",
+    showVenues_other: "Zobrazit {{count}} podniků",
   },
   filter: {
     openNow: "Teď otevřeno",
@@ -64,8 +71,8 @@ export const discovery = {
   },
   search: {
     title: "Hledání",
-    label: "Město, čtvrť nebo podnik",
-    hint: "Chystáte se někam? Napište město, čtvrť nebo název podniku.",
+    label: "Místo, adresa nebo podnik",
+    hint: "Chystáte se někam? Napište obec, památku, vinařskou oblast, nebo název či adresu podniku.",
     useMyLocation: "Použít moji polohu",
     recent: "Nedávná hledání",
     clearRecent: "Vymazat nedávná hledání",
@@ -82,9 +89,12 @@ export const discovery = {
       message: "Uvádíme jen podniky, kde víno zůstává svěží i po otevření lahve.",
     },
     filtered: {
-      title: "V tuto dobu je všude zavřeno",
-      message: "Podniky do {{radiusKm}}\u00a0km mají zavřeno, nebo otevírací dobu neuvádějí.",
-      action: "Zobrazit všechny podniky",
+      title: "Žádný podnik nevyhovuje",
+      message: "Do {{radiusKm}}\u00a0km žádný podnik nesplňuje „{{filterNames}}“.",
+      action_one: "Zrušit tento filtr",
+      action_few: "Zrušit tyto filtry",
+      action_many: "Zrušit tyto filtry",
+      action_other: "Zrušit tyto filtry",
     },
     offline: {
       title: "Tuto oblast nemáte uloženou",

@@ -38,6 +38,11 @@ export const discovery = {
   filters: {
     title: "Filters",
     clear: "Clear filters",
+    wineList: "Has a wine list",
+    amenityHint: "Venues state their own amenities. Those that haven’t are left out.",
+    showVenues_zero: "No venue matches",
+    showVenues_one: "Show {{count}} venue",
+    showVenues_other: "Show {{count}} venues",
   },
   filter: {
     openNow: "Open now",
@@ -58,8 +63,8 @@ export const discovery = {
   },
   search: {
     title: "Search",
-    label: "Town, district or venue",
-    hint: "Going somewhere? Type a town, a district or the name of a venue.",
+    label: "Place, address or venue",
+    hint: "Going somewhere? Type a town, a landmark, a wine region, or a venue’s name or address.",
     useMyLocation: "Use my location",
     recent: "Recent searches",
     clearRecent: "Clear recent searches",
@@ -76,9 +81,10 @@ export const discovery = {
       message: "We list only places that keep their open bottles fresh.",
     },
     filtered: {
-      title: "Nothing open at this time",
-      message: "Venues within {{radiusKm}}\u00a0km are closed or haven’t listed their hours.",
-      action: "Show all venues",
+      title: "No venue matches",
+      message: "No venue within {{radiusKm}}\u00a0km matches “{{filterNames}}”.",
+      action_one: "Remove this filter",
+      action_other: "Remove these filters",
     },
     offline: {
       title: "Nothing saved for this area",

@@ -42,6 +42,13 @@ export const discovery = {
   filters: {
     title: "Filtry",
     clear: "Wyczyść filtry",
+    wineList: "Z kartą win",
+    amenityHint: "Udogodnienia podają same lokale. Pomijamy te, które ich nie podały.",
+    showVenues_zero: "Brak pasujących lokali",
+    showVenues_one: "Pokaż {{count}} lokal",
+    showVenues_few: "Pokaż {{count}} lokale",
+    showVenues_many: "Pokaż {{count}} lokali",
+    showVenues_other: "Pokaż {{count}} lokalu",
   },
   filter: {
     openNow: "Otwarte teraz",
@@ -64,8 +71,8 @@ export const discovery = {
   },
   search: {
     title: "Wyszukiwanie",
-    label: "Miasto, dzielnica lub lokal",
-    hint: "Wybierasz się gdzieś? Wpisz miasto, dzielnicę lub nazwę lokalu.",
+    label: "Miejsce, adres lub lokal",
+    hint: "Wybierasz się gdzieś? Wpisz miejscowość, zabytek, region winiarski albo nazwę lub adres lokalu.",
     useMyLocation: "Użyj mojej lokalizacji",
     recent: "Ostatnie wyszukiwania",
     clearRecent: "Wyczyść ostatnie wyszukiwania",
@@ -82,10 +89,12 @@ export const discovery = {
       message: "Pokazujemy tylko lokale, które dbają o świeżość wina po otwarciu butelki.",
     },
     filtered: {
-      title: "O tej porze wszystko jest zamknięte",
-      message:
-        "Lokale w promieniu {{radiusKm}}\u00a0km są zamknięte lub nie podają godzin otwarcia.",
-      action: "Pokaż wszystkie lokale",
+      title: "Brak pasujących lokali",
+      message: "W promieniu {{radiusKm}}\u00a0km żaden lokal nie pasuje do: „{{filterNames}}”.",
+      action_one: "Usuń ten filtr",
+      action_few: "Usuń te filtry",
+      action_many: "Usuń te filtry",
+      action_other: "Usuń te filtry",
     },
     offline: {
       title: "Ten obszar nie jest zapisany",

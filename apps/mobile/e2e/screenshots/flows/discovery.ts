@@ -1,7 +1,10 @@
 import { POSITION_PRESETS } from "@decivino/dev-preview/src/device/position-presets";
+import { AMENITIES, type Amenity } from "@decivino/validators";
 import type { Flow } from "../flow";
 import { closeSheet, fillField, goOffline, pressControl, pressMapPin, waitForText } from "../steps";
 
+const selectAmenities = (amenities: Amenity[]) =>
+  amenities.map((amenity) => pressControl(`venue.amenities.${amenity}.yes`, "checkbox"));
 const searchPlaces = (text: string) => fillField("discovery.search.label", text, "searchbox");
 const searchWines = (text: string) => fillField("wineSearch.label", text, "searchbox");
 
@@ -15,6 +18,7 @@ export const DISCOVERY_FLOWS: Flow[] = [
       "open-at-sheet": [closeSheet, pressControl("discovery.filter.openAt")],
       "place-search": [closeSheet, pressControl("discovery.search.label", "searchbox")],
       "place-suggestions": [searchPlaces("Pra"), waitForText("discovery.search.places")],
+      "venue-suggestions": [searchPlaces("Réva"), waitForText("discovery.search.didYouMean")],
       "place-not-found": [searchPlaces("qqxxzz"), waitForText("discovery.search.notFound")],
       "place-search-offline": [
         goOffline,
@@ -23,7 +27,29 @@ export const DISCOVERY_FLOWS: Flow[] = [
       ],
     },
   },
-  { path: "/", scenes: { "map-selection": [pressMapPin] } },
+  {
+    path: "/",
+    scenes: {
+      "map-selection": [pressMapPin],
+      "venue-filter-sheet": [
+        pressControl("discovery.filters.title"),
+        ...selectAmenities(["stepFree", "dogs"]),
+      ],
+      "map-filtered": [closeSheet],
+    },
+  },
+  {
+    path: "/",
+    position: POSITION_PRESETS.Olomouc,
+    scenes: {
+      "map-filtered-empty": [
+        pressControl("discovery.filters.title"),
+        ...selectAmenities(AMENITIES),
+        closeSheet,
+        waitForText("discovery.empty.filtered.message"),
+      ],
+    },
+  },
   {
     path: "/",
     position: POSITION_PRESETS.Ostrava,

@@ -1,7 +1,7 @@
 import { QueryClient, QueryClientProvider } from "@tanstack/react-query";
-import { fireEvent, render, screen } from "@testing-library/react-native";
+import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { I18nextProvider } from "react-i18next";
-import { Text } from "react-native";
+import { FlatList, Text } from "react-native";
 import { PaperProvider } from "react-native-paper";
 import VenuesScreen from "@/app/(tabs)/(discover)/index";
 import { VenueCard } from "@/components/venue/VenueCard";
@@ -61,13 +61,17 @@ it("shows the list and no map toggle when the platform cannot draw a map", async
   expect(screen.queryByRole("button", { name: "Map" })).toBeNull();
 });
 
-it("zooms into a cluster, and shows the cards of venues that share one point", async () => {
+it("zooms into a cluster, and selects in turn the venues that share one point", async () => {
+  const scrollToOffset = jest.spyOn(FlatList.prototype, "scrollToOffset");
   renderScreen(FakeMapView);
 
   fireEvent.press(await screen.findByText("Group of 3 venues"));
-  expect(getCardNames()).toEqual([]);
   fireEvent.press(screen.getByText("Group of 2 venues"));
-  expect(getCardNames()).toEqual(["Venue 1", "Venue 2"]);
+  fireEvent.press(screen.getByText("Group of 2 venues"));
+  act(() => FakeMapView.mock.lastCall[0].onMapPress(moveNorth(OLOMOUC, 0.22)));
+
+  const pageWidth = screen.getByTestId("venue-strip").props.snapToInterval;
+  expect(scrollToOffset.mock.calls.map(([{ offset }]) => offset / pageWidth)).toEqual([1, 0, 2]);
 });
 
 it.each([

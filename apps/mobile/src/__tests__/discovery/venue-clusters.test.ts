@@ -1,10 +1,10 @@
 import fc from "fast-check";
 import { listClusters } from "@/lib/discovery/venue-clusters";
-import { createMapRegion } from "@/lib/map-region";
+import { calculateRegionWidthKm, createMapRegion } from "@/lib/map-region";
 import { createVenue, moveNorth, OLOMOUC } from "./venue-fixtures";
 
 function getClusterSizes(venues, region) {
-  return listClusters(venues, region)
+  return listClusters(venues, region, 390)
     .map((cluster) => cluster.venues.length)
     .sort();
 }
@@ -28,7 +28,7 @@ it("shows each of 500 visible venues once, in at most 100 markers", () => {
           }),
         );
 
-        const clusters = listClusters(venues, region);
+        const clusters = listClusters(venues, region, 390);
 
         expect(clusters.length).toBeLessThanOrEqual(100);
         expect(clusters.flatMap((cluster) => cluster.venues.map(({ id }) => id)).sort()).toEqual(
@@ -46,6 +46,17 @@ it("separates neighbours on zooming in, but not venues at the same point", () =>
   expect(getClusterSizes(venues, createMapRegion(OLOMOUC, 5))).toEqual([3]);
   expect(getClusterSizes(venues, createMapRegion(OLOMOUC, 0.06))).toEqual([1, 2]);
   expect(getClusterSizes(venues, createMapRegion(OLOMOUC, 0.001))).toEqual([2]);
+});
+
+it.each([
+  [27, [2]],
+  [29, [1, 1]],
+])("draws venues %s points apart as clusters of %j", (distancePoints, expectedSizes) => {
+  const region = createMapRegion(OLOMOUC, 5);
+  const distanceKm = (calculateRegionWidthKm(region) * distancePoints) / 390;
+  const venues = [createVenue(1), createVenue(2, moveNorth(OLOMOUC, distanceKm))];
+
+  expect(getClusterSizes(venues, region)).toEqual(expectedSizes);
 });
 
 it("shows venues on both sides of the antimeridian", () => {

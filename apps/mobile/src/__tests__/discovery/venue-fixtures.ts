@@ -19,6 +19,7 @@ export function createVenue(index, overrides = {}) {
     ratingAvg: null,
     ratingCount: 0,
     activeWineCount: 12,
+    amenities: {},
     ...overrides,
   };
 }

@@ -152,14 +152,14 @@ it("draws a pin with the image prop on Android and a child image on iOS", () => 
   expect(screen.UNSAFE_queryAllByType(Image)).toHaveLength(Platform.OS === "ios" ? 1 : 0);
 });
 
-it("draws the selected pin above the others, with each tip on its coordinate", () => {
+it("draws the selected pin above the others, with its tip on the coordinate", () => {
   render(createMap({ markers: [PIN, { ...PIN, id: "venue-2", isSelected: true }] }));
 
   expect(
     screen.getAllByTestId("marker").map(({ props }) => [props.zIndex, props.centerOffset.y]),
   ).toEqual([
-    [1, -27.5],
-    [2, -35],
+    [1, 0],
+    [2, -22.5],
   ]);
 });
 

@@ -5,8 +5,10 @@ import { VenueCard } from "@/components/venue/VenueCard";
 import { getPlannedInstant } from "@/lib/discovery/open-filter";
 import { useOpenFilter } from "@/stores/search-store";
 
+type NearbyVenueCardProps = WithDistance<VenueSummary> & { isCompact?: boolean };
+
 /** Under "Open at…", the card's status describes the planned time. */
-export function NearbyVenueCard({ item, distanceKm }: WithDistance<VenueSummary>): ReactElement {
+export function NearbyVenueCard({ item, ...cardProps }: NearbyVenueCardProps): ReactElement {
   const statusInstant = getPlannedInstant(useOpenFilter(), item.timeZone);
-  return <VenueCard venue={item} distanceKm={distanceKm} statusInstant={statusInstant} />;
+  return <VenueCard venue={item} statusInstant={statusInstant} {...cardProps} />;
 }

@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { Tag } from "@/components/kit/status/Tag";
 import type { NearbyVenueResults } from "@/hooks/discovery/use-nearby-venues";
 import type { SearchCenter } from "@/lib/discovery/search-area";
-import { formatPlannedTime } from "@/lib/discovery/search-labels";
+import { formatFilterName } from "@/lib/discovery/search-labels";
 import { SPACING } from "@/lib/theme";
 import { useLanguage } from "@/stores/preferences-store";
 import { useOpenFilter, useSearchStore } from "@/stores/search-store";
@@ -17,11 +17,7 @@ export function ResultNotes({ center, results }: ResultNotesProps): ReactElement
   const language = useLanguage();
   const openFilter = useOpenFilter();
   const isPositionOutdated = useSearchStore((state) => state.isPositionOutdated);
-  const filterName =
-    openFilter === "now"
-      ? t("discovery.filter.openNow")
-      : openFilter &&
-        t("discovery.filter.openOn", { dateTime: formatPlannedTime(openFilter, language) });
+  const filterName = openFilter && formatFilterName(openFilter, language, t);
 
   return (
     <View role="status" aria-live="polite" style={styles.notes}>
@@ -29,7 +25,7 @@ export function ResultNotes({ center, results }: ResultNotesProps): ReactElement
         <Tag
           tone="accent"
           icon="eye-off-outline"
-          label={`${filterName} · ${t("discovery.filter.hiddenCount", { count: results.hiddenCount })}`}
+          label={`${filterName} · ${t("discovery.filter.hiddenCount", { count: results.closedCount })}`}
         />
       )}
       {results.isTruncated && (

@@ -7,13 +7,15 @@ import { Notice } from "@/components/kit/status/Notice";
 import { StatusMessage } from "@/components/kit/status/StatusMessage";
 import { useVenueSuggestions } from "@/hooks/discovery/use-venue-suggestions";
 import { usePlaceSearchQuery } from "@/hooks/places/use-place-search-query";
+import { listLeadingVenues } from "@/lib/discovery/search-results";
 import { translateError } from "@/lib/error-messages";
 import { SPACING } from "@/lib/theme";
-import { useSearchStore } from "@/stores/search-store";
+import { useSearchCenter, useSearchStore } from "@/stores/search-store";
 import { SuggestionGroup } from "./SuggestionGroup";
 
-/** Keeps the first venue visible above the keyboard. */
-const MAX_PLACE_COUNT_WITH_VENUES = 5;
+/** Keeps the second group visible above the keyboard. */
+const MAX_LEADING_ROW_COUNT = 5;
+const MAX_VENUE_COUNT = 10;
 
 type SearchSuggestionsProps = { text: string; onSelect: () => void };
 
@@ -21,12 +23,24 @@ export function SearchSuggestions({ text, onSelect }: SearchSuggestionsProps): R
   const { t } = useTranslation();
   const { data, error, isFetching } = usePlaceSearchQuery(text);
   const { venues, isFetching: isFetchingVenues } = useVenueSuggestions(text);
+  const center = useSearchCenter();
   const recentPlaces = useSearchStore((state) => state.recentPlaces);
   const places =
     data ??
     recentPlaces.filter(({ name }) =>
       normalizeSearchText(name).includes(normalizeSearchText(text)),
     );
+  const leadingVenues = listLeadingVenues({ text, center, places, venues });
+  const venueGroup = (
+    <SuggestionGroup
+      title={t("common.tabs.venues")}
+      venues={[...new Set([...leadingVenues, ...venues])].slice(
+        0,
+        leadingVenues.length > 0 && places.length > 0 ? MAX_LEADING_ROW_COUNT : MAX_VENUE_COUNT,
+      )}
+      onSelect={onSelect}
+    />
+  );
 
   if (!error && places.length + venues.length === 0)
     return isFetching || isFetchingVenues ? (
@@ -52,12 +66,13 @@ export function SearchSuggestions({ text, onSelect }: SearchSuggestionsProps): R
           />
         </View>
       )}
+      {leadingVenues.length > 0 && venueGroup}
       <SuggestionGroup
         title={t(`discovery.search.${data?.[0]?.isFuzzyMatch ? "didYouMean" : "places"}`)}
-        places={venues.length > 0 ? places.slice(0, MAX_PLACE_COUNT_WITH_VENUES) : places}
+        places={venues.length > 0 ? places.slice(0, MAX_LEADING_ROW_COUNT) : places}
         onSelect={onSelect}
       />
-      <SuggestionGroup title={t("common.tabs.venues")} venues={venues} onSelect={onSelect} />
+      {leadingVenues.length === 0 && venueGroup}
     </>
   );
 }

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useTheme } from "react-native-paper";
 import type { MapViewProps } from "@/device/map-view";
+import { useMapInsets } from "@/hooks/discovery/use-map-insets";
 import type { NearbyVenueResults } from "@/hooks/discovery/use-nearby-venues";
 import { useVenueMap } from "@/hooks/discovery/use-venue-map";
 import { SPACING } from "@/lib/theme";
@@ -11,7 +12,7 @@ import { setSearchCenter, setViewMode, useUserPosition } from "@/stores/search-s
 import { EmptyResults } from "./EmptyResults";
 import { FloatingButton } from "./FloatingButton";
 import { MapPanel } from "./MapPanel";
-import { NearbyVenueCard } from "./NearbyVenueCard";
+import { VenueStrip } from "./VenueStrip";
 import { ViewControls } from "./ViewControls";
 
 type VenueMapProps = {
@@ -26,7 +27,12 @@ export function VenueMap({ MapView, center, results }: VenueMapProps): ReactElem
   const { dark } = useTheme();
   const userPosition = useUserPosition();
   const { venues, isLoading } = results;
-  const { mapProps, selectedVenues, pannedCenter } = useVenueMap(center, venues);
+  const { insets, onOverlayLayout, onFooterLayout } = useMapInsets();
+  const { mapProps, selectedIndex, selectVenue, pannedCenter } = useVenueMap(
+    center,
+    venues,
+    insets,
+  );
 
   return (
     <>
@@ -38,7 +44,7 @@ export function VenueMap({ MapView, center, results }: VenueMapProps): ReactElem
           accessibilityLabel={t("discovery.mapLabel")}
         />
       </View>
-      <View style={styles.controls}>
+      <View onLayout={onOverlayLayout} style={styles.overlay}>
         {(isLoading || pannedCenter) && (
           <FloatingButton
             icon="magnify"
@@ -48,40 +54,33 @@ export function VenueMap({ MapView, center, results }: VenueMapProps): ReactElem
           />
         )}
         <View style={styles.spacer} />
-        <ViewControls
-          viewToggle={
-            <FloatingButton
-              isPrimary
-              icon="format-list-bulleted"
-              label={t("discovery.showList", { venueCount: isLoading ? "…" : venues.length })}
-              onPress={() => setViewMode("list")}
-            />
-          }
-        />
-        {selectedVenues.length > 0 && (
-          <MapPanel>
-            {selectedVenues.map((venue) => (
-              <NearbyVenueCard key={venue.item.id} {...venue} />
-            ))}
-          </MapPanel>
-        )}
-        {venues.length === 0 && !isLoading && !pannedCenter && (
-          <MapPanel>
-            <EmptyResults center={center} results={results} />
-          </MapPanel>
-        )}
+        <View onLayout={onFooterLayout} style={styles.footer}>
+          <ViewControls
+            viewToggle={
+              <FloatingButton
+                isPrimary
+                icon="format-list-bulleted"
+                label={t("discovery.showList", { venueCount: isLoading ? "…" : venues.length })}
+                onPress={() => setViewMode("list")}
+              />
+            }
+          />
+          {venues.length > 0 && (
+            <VenueStrip venues={venues} selectedIndex={selectedIndex} onSelect={selectVenue} />
+          )}
+          {venues.length === 0 && !isLoading && !pannedCenter && (
+            <MapPanel>
+              <EmptyResults center={center} results={results} />
+            </MapPanel>
+          )}
+        </View>
       </View>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  controls: {
-    flex: 1,
-    gap: SPACING.md,
-    paddingTop: SPACING.xs,
-    paddingBottom: SPACING.xl,
-    pointerEvents: "box-none",
-  },
+  overlay: { flex: 1, paddingTop: SPACING.xs, pointerEvents: "box-none" },
+  footer: { flexShrink: 1, gap: SPACING.sm, paddingBottom: SPACING.md, pointerEvents: "box-none" },
   spacer: { flex: 1, pointerEvents: "none" },
 });

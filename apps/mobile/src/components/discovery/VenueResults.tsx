@@ -1,14 +1,12 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { ChipRow } from "@/components/kit/controls/ChipRow";
 import { useNearbyVenues } from "@/hooks/discovery/use-nearby-venues";
 import { useAppRuntime } from "@/hooks/use-app-runtime";
 import type { SearchCenter } from "@/lib/discovery/search-area";
 import { SPACING } from "@/lib/theme";
 import { useSearchStore } from "@/stores/search-store";
-import { OpenFilterChips } from "./OpenFilterChips";
-import { RadiusChip } from "./RadiusChip";
 import { ResultNotes } from "./ResultNotes";
+import { VenueFilterRow } from "./VenueFilterRow";
 import { VenueList } from "./VenueList";
 import { VenueMap } from "./VenueMap";
 
@@ -22,10 +20,7 @@ export function VenueResults({ center }: VenueResultsProps): ReactElement {
   return (
     <>
       <View style={styles.filters}>
-        <ChipRow>
-          <RadiusChip />
-          <OpenFilterChips />
-        </ChipRow>
+        <VenueFilterRow venueCount={results.venues.length} />
         <ResultNotes center={center} results={results} />
       </View>
       {MapView && viewMode === "map" ? (

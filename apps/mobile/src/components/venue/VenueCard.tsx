@@ -9,6 +9,7 @@ import { SecondaryText } from "@/components/kit/primitives/SecondaryText";
 import { SurfaceCard } from "@/components/kit/primitives/SurfaceCard";
 import { RatingSummary } from "@/components/rating/RatingSummary";
 import { useDistanceLabel } from "@/hooks/discovery/use-distance-label";
+import { useHasLargeText } from "@/hooks/use-has-large-text";
 import { RADIUS, SPACING } from "@/lib/theme";
 import { OpenStatusTag } from "./OpenStatusTag";
 import { VenuePhoto } from "./VenuePhoto";
@@ -18,18 +19,28 @@ type VenueCardProps = Pick<AccessibilityProps, "accessibilityActions" | "onAcces
   distanceKm?: number;
   /** The time that the open status describes. Defaults to the current time. */
   statusInstant?: Date;
+  /** Leaves more of the map visible. */
+  isCompact?: boolean;
   disabled?: boolean;
 };
 
+/** A venue without a wine list shows its address instead of the facts that it lacks. */
 export function VenueCard({
   venue,
   distanceKm,
   statusInstant,
+  isCompact,
   ...pressableProps
 }: VenueCardProps): ReactElement {
   const { t } = useTranslation();
   const formatDistanceLabel = useDistanceLabel();
-  const wineCountText = t("vocabulary.wineCount", { count: venue.activeWineCount });
+  const hasLargeText = useHasLargeText();
+  const hasWineList = venue.activeWineCount > 0;
+  const facts = [
+    distanceKm !== undefined && formatDistanceLabel(distanceKm),
+    hasWineList && t("vocabulary.wineCount", { count: venue.activeWineCount }),
+  ].filter(Boolean);
+  const lineLimit = isCompact ? 1 : undefined;
 
   return (
     <SurfaceCard isPadded={false}>
@@ -40,25 +51,38 @@ export function VenueCard({
         {...pressableProps}
       >
         <View style={styles.content}>
-          <VenuePhoto venue={venue} style={styles.thumbnail} />
+          {!(isCompact && hasLargeText) && (
+            <VenuePhoto
+              venue={venue}
+              style={isCompact ? styles.compactThumbnail : styles.thumbnail}
+            />
+          )}
           <View style={styles.details}>
-            <Text variant="titleMedium" numberOfLines={2}>
+            <Text variant="titleMedium" numberOfLines={lineLimit ?? 2}>
               {venue.name}
             </Text>
-            {distanceKm === undefined && (
-              <SecondaryText variant="bodySmall">{venue.address}</SecondaryText>
+            {(distanceKm === undefined || !hasWineList) && (
+              <SecondaryText variant="bodySmall" numberOfLines={lineLimit}>
+                {venue.address}
+              </SecondaryText>
             )}
-            <SecondaryText variant="bodySmall">
-              {distanceKm === undefined
-                ? wineCountText
-                : `${formatDistanceLabel(distanceKm)} · ${wineCountText}`}
-            </SecondaryText>
-            <RatingSummary
-              average={venue.ratingAvg && calculateOverallRating(venue.ratingAvg)}
-              ratingCount={venue.ratingCount}
-              emptyLabel={t("vocabulary.notEnoughRatings")}
-            />
-            <OpenStatusTag schedule={venue} instant={statusInstant} />
+            {facts.length > 0 && (
+              <SecondaryText variant="bodySmall" numberOfLines={lineLimit}>
+                {facts.join(" · ")}
+              </SecondaryText>
+            )}
+            <View style={isCompact ? styles.compactStatus : styles.status}>
+              <RatingSummary
+                average={venue.ratingAvg && calculateOverallRating(venue.ratingAvg)}
+                ratingCount={venue.ratingCount}
+                emptyLabel={
+                  hasWineList && !isCompact ? t("vocabulary.notEnoughRatings") : undefined
+                }
+              />
+              {(hasWineList || venue.hours.length > 0) && (
+                <OpenStatusTag schedule={venue} instant={statusInstant} />
+              )}
+            </View>
           </View>
         </View>
       </TouchableRipple>
@@ -69,5 +93,8 @@ export function VenueCard({
 const styles = StyleSheet.create({
   content: { flexDirection: "row", gap: SPACING.md, padding: SPACING.md },
   thumbnail: { width: 92, height: 92, borderRadius: RADIUS.control },
+  compactThumbnail: { width: 56, height: 72, borderRadius: RADIUS.control },
   details: { flex: 1, gap: SPACING.xs },
+  status: { gap: SPACING.xs },
+  compactStatus: { flexDirection: "row", alignItems: "center", gap: SPACING.sm },
 });

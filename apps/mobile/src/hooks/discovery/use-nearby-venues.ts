@@ -4,17 +4,17 @@ import { useQuery } from "@tanstack/react-query";
 import { useAppRuntime } from "@/hooks/use-app-runtime";
 import { useCurrentMinute } from "@/hooks/use-current-minute";
 import { useVenueCatalog } from "@/hooks/venues/use-venue-catalog";
-import { filterOpenVenues } from "@/lib/discovery/open-filter";
 import { createRadiusQuery } from "@/lib/discovery/search-area";
+import { applyVenueFilters, type FilteredVenues } from "@/lib/discovery/venue-filters";
 import { replaceCatalogArea } from "@/runtime/query-cache/venue-catalog";
 import { useOpenFilter, useSearchRadius, useSearchStore } from "@/stores/search-store";
 
 const NO_VENUES: WithDistance<VenueSummary>[] = [];
 
-export type NearbyVenueResults = {
-  /** Nearest first, without those that the open filter hides. */
-  venues: WithDistance<VenueSummary>[];
-  hiddenCount: number;
+/** `venues` are nearest first. */
+export type NearbyVenueResults = FilteredVenues & {
+  /** The number of venues that only the open filter hides. */
+  closedCount: number;
   /** The radius holds more venues than the backend returns. */
   isTruncated: boolean;
   /** No response for this area has arrived yet, and no venue in it is cached. */
@@ -29,6 +29,7 @@ export function useNearbyVenues(center: Coordinates): NearbyVenueResults {
   const radiusKm = useSearchRadius();
   const widestRadiusKm = useSearchStore((state) => state.widestRadiusKm);
   const openFilter = useOpenFilter();
+  const featureFilters = useSearchStore((state) => state.featureFilters);
   const currentMinute = useCurrentMinute();
   const query = createRadiusQuery(center, Math.max(radiusKm, widestRadiusKm));
 
@@ -46,13 +47,14 @@ export function useNearbyVenues(center: Coordinates): NearbyVenueResults {
   });
   const venuesInRadius =
     useVenueCatalog((catalog) => filterByRadius(catalog, center, radiusKm)) ?? NO_VENUES;
-  const venues = openFilter
-    ? filterOpenVenues(venuesInRadius, openFilter, currentMinute)
-    : venuesInRadius;
+  const filters = openFilter ? [openFilter, ...featureFilters] : featureFilters;
+  const { venues, blockingFilters } = applyVenueFilters(venuesInRadius, filters, currentMinute);
+  const venuesAtAnyTime = applyVenueFilters(venuesInRadius, featureFilters, currentMinute).venues;
 
   return {
     venues,
-    hiddenCount: venuesInRadius.length - venues.length,
+    blockingFilters,
+    closedCount: venuesAtAnyTime.length - venues.length,
     isTruncated: coveredRadiusKm !== undefined && coveredRadiusKm < radiusKm,
     isLoading: isPending && venuesInRadius.length === 0,
     error,

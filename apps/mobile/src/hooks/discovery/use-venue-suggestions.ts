@@ -1,40 +1,46 @@
-import { normalizeSearchText } from "@decivino/common";
+import { searchVenueList } from "@decivino/common";
 import type { VenueSummary } from "@decivino/validators";
-import { keepPreviousData, useQuery } from "@tanstack/react-query";
+import { keepPreviousData, useQuery, type QueryKey } from "@tanstack/react-query";
 import { useAppRuntime } from "@/hooks/use-app-runtime";
 import { useVenueCatalog } from "@/hooks/venues/use-venue-catalog";
+import { roundCoordinates } from "@/lib/discovery/search-area";
 import { upsertCatalogVenues } from "@/runtime/query-cache/venue-catalog";
 import { useIsOffline } from "@/stores/connectivity-store";
+import { useSearchCenter } from "@/stores/search-store";
 
-const MAX_SUGGESTION_COUNT = 10;
-
+type VenueQueryOptions = { queryKey: QueryKey; queryFn: () => Promise<VenueSummary[]> };
 type VenueSuggestions = { venues: VenueSummary[]; isFetching: boolean };
 
-/** Matches the address too, so that a town's name finds its venues while places cannot be searched. */
-function filterByText(venues: VenueSummary[], text: string): VenueSummary[] {
-  const words = normalizeSearchText(text).split(" ");
-  return venues.filter(({ name, address }) => {
-    const venueText = normalizeSearchText(`${name} ${address}`);
-    return words.every((word) => venueText.includes(word));
-  });
+/** The queries prefer the venues nearest to the search centre. */
+export function useVenueQueryFactory(): (text: string) => VenueQueryOptions {
+  const { backendClient, queryClient } = useAppRuntime();
+  const center = useSearchCenter();
+
+  return (text) => {
+    const query = { q: text.trim(), ...(center && roundCoordinates(center)) };
+    return {
+      queryKey: ["venueSuggestions", query],
+      async queryFn() {
+        const { items } = await backendClient.venues.searchByName(query);
+        upsertCatalogVenues(queryClient, items);
+        return items;
+      },
+    };
+  };
 }
 
-/** Searches venues by name; offline, it searches the cached ones. `text` must not be blank. */
+/** Searches venues by name and address; offline, the cached ones. `text` must not be blank. */
 export function useVenueSuggestions(text: string): VenueSuggestions {
-  const { backendClient, queryClient } = useAppRuntime();
+  const createQueryOptions = useVenueQueryFactory();
+  const center = useSearchCenter();
   const isOffline = useIsOffline();
   const { data, isFetching } = useQuery({
-    queryKey: ["venueSuggestions", text],
-    async queryFn() {
-      const { items } = await backendClient.venues.searchByName({ q: text });
-      upsertCatalogVenues(queryClient, items);
-      return items;
-    },
+    ...createQueryOptions(text),
     placeholderData: keepPreviousData,
   });
   const cachedVenues = useVenueCatalog((catalog) =>
-    isOffline ? filterByText(catalog, text) : null,
+    isOffline ? searchVenueList(catalog, text, center) : null,
   );
 
-  return { venues: (cachedVenues ?? data ?? []).slice(0, MAX_SUGGESTION_COUNT), isFetching };
+  return { venues: cachedVenues ?? data ?? [], isFetching };
 }

@@ -4,7 +4,7 @@ import {
   MILLISECONDS_PER_MINUTE,
   resolveLocalDateTime,
   type LocalDateTime,
-  type WithDistance,
+  type OpenStatus,
 } from "@decivino/common";
 import type { VenueSummary } from "@decivino/validators";
 
@@ -21,16 +21,14 @@ export function getPlannedInstant(
     : resolveLocalDateTime(openFilter, timeZone);
 }
 
-/** A venue with unknown hours does not count as open. */
-export function filterOpenVenues(
-  venues: WithDistance<VenueSummary>[],
-  openFilter: OpenFilter,
+/** Returns the state at the planned time, or without one, at `currentInstant`. */
+export function getOpenState(
+  venue: VenueSummary,
+  openFilter: OpenFilter | null,
   currentInstant: Date,
-): WithDistance<VenueSummary>[] {
-  return venues.filter(({ item }) => {
-    const instant = getPlannedInstant(openFilter, item.timeZone) ?? currentInstant;
-    return getOpenStatus(item, instant).state === "open";
-  });
+): OpenStatus["state"] {
+  return getOpenStatus(venue, getPlannedInstant(openFilter, venue.timeZone) ?? currentInstant)
+    .state;
 }
 
 export function addMinutes(dateTime: LocalDateTime, minuteCount: number): LocalDateTime {

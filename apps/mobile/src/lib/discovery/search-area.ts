@@ -37,6 +37,11 @@ export function createRadiusQuery(center: Coordinates, radiusKm: number): Radius
   return { ...roundCoordinates(center), radiusKm: radiusKm + ROUNDING_MARGIN_KM };
 }
 
+/** Returns the smallest option that covers `radiusKm`, or else the widest. */
+export function findCoveringRadius(radiusKm: number): RadiusKm {
+  return RADIUS_OPTIONS_KM.reduce((best, option) => (best < radiusKm ? option : best));
+}
+
 /** Returns the smallest wider option that reaches `nearestDistanceKm`, or the widest when that is unknown. */
 export function findWiderRadius(
   radiusKm: RadiusKm,

@@ -3,6 +3,7 @@ import type { Language, Place } from "@decivino/validators";
 import type { TFunction } from "i18next";
 import { getCapitalName } from "./capitals";
 import type { SearchCenter } from "./search-area";
+import type { VenueFilter } from "./venue-filters";
 
 export function formatCenterName(center: SearchCenter, language: Language, t: TFunction): string {
   if (center.kind === "place") return center.name;
@@ -16,4 +17,11 @@ export function formatPlaceRegion({ region, countryName }: Place): string {
 
 export function formatPlannedTime({ date, time }: LocalDateTime, language: Language): string {
   return `${formatLocalDate(date, "weekdayDayMonth", language)}, ${time}`;
+}
+
+export function formatFilterName(filter: VenueFilter, language: Language, t: TFunction): string {
+  if (typeof filter === "object")
+    return t("discovery.filter.openOn", { dateTime: formatPlannedTime(filter, language) });
+  if (filter === "now") return t("discovery.filter.openNow");
+  return t(filter === "wineList" ? "discovery.filters.wineList" : `venue.amenities.${filter}.yes`);
 }

@@ -3,11 +3,9 @@ import { memo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { Marker } from "react-native-maps";
 import { Text } from "react-native-paper";
-import type { MapMarker, MapViewProps } from "../../map-view";
+import { MARKER_DIAMETER, type MapMarker, type MapViewProps } from "../../map-view";
 
 type ClusterMarkerProps = MapMarker & Pick<MapViewProps, "colorScheme" | "onMarkerPress">;
-
-const DIAMETER = 44;
 
 export const ClusterMarker = memo(function ClusterMarker({
   id,
@@ -15,10 +13,14 @@ export const ClusterMarker = memo(function ClusterMarker({
   lng,
   accessibilityLabel,
   venueCount,
+  isSelected,
+  isClosed,
   colorScheme,
   onMarkerPress,
 }: ClusterMarkerProps): ReactElement {
-  const { primary, onPrimary } = PALETTE[colorScheme];
+  const { primary, onPrimary, surface, onSurface, onSurfaceVariant } = PALETTE[colorScheme];
+  const unselectedColors = isClosed ? [surface, onSurfaceVariant] : [primary, onPrimary];
+  const [backgroundColor, color] = isSelected ? [onSurface, surface] : unselectedColors;
 
   return (
     <Marker
@@ -32,9 +34,9 @@ export const ClusterMarker = memo(function ClusterMarker({
         collapsable={false}
         accessible
         accessibilityLabel={accessibilityLabel}
-        style={[styles.circle, { backgroundColor: primary, borderColor: onPrimary }]}
+        style={[styles.circle, { backgroundColor, borderColor: color }]}
       >
-        <Text variant="labelLarge" allowFontScaling={false} style={{ color: onPrimary }}>
+        <Text variant="labelSmall" allowFontScaling={false} style={{ color }}>
           {venueCount}
         </Text>
       </View>
@@ -44,10 +46,10 @@ export const ClusterMarker = memo(function ClusterMarker({
 
 const styles = StyleSheet.create({
   circle: {
-    width: DIAMETER,
-    height: DIAMETER,
-    borderRadius: DIAMETER / 2,
-    borderWidth: 2.5,
+    width: MARKER_DIAMETER,
+    height: MARKER_DIAMETER,
+    borderRadius: MARKER_DIAMETER / 2,
+    borderWidth: 2,
     alignItems: "center",
     justifyContent: "center",
   },

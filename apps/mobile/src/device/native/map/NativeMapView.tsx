@@ -27,6 +27,7 @@ function convertFromNativeRegion(region: Region): MapRegion {
 
 export function NativeMapView({
   camera,
+  insets,
   markers,
   searchArea,
   userPosition,
@@ -63,6 +64,7 @@ export function NativeMapView({
       style={StyleSheet.absoluteFill}
       accessibilityLabel={accessibilityLabel}
       initialRegion={convertToNativeRegion(camera)}
+      mapPadding={insets && { ...insets, left: 0, right: 0 }}
       userInterfaceStyle={colorScheme}
       showsUserLocation={userPosition !== undefined}
       showsMyLocationButton={false}
@@ -99,7 +101,7 @@ export function NativeMapView({
       {markers.map((marker) => {
         const MarkerComponent = marker.venueCount > 1 ? ClusterMarker : PinMarker;
         // Native markers keep their first size and bitmap, so a new appearance is a new marker.
-        const key = `${marker.id}:${marker.venueCount}:${marker.isSelected}`;
+        const key = [marker.id, marker.venueCount, marker.isSelected, marker.isClosed].join();
         return (
           <MarkerComponent
             key={key}

@@ -1,19 +1,27 @@
 import { memo, type ReactElement } from "react";
 import { Image, Platform, type ImageRequireSource } from "react-native";
 import { Marker } from "react-native-maps";
-import type { MapMarker, MapViewProps } from "../../map-view";
+import { MARKER_DIAMETER, type MapMarker, type MapViewProps } from "../../map-view";
 
 type PinMarkerProps = MapMarker & Pick<MapViewProps, "colorScheme" | "onMarkerPress">;
 
-const NORMAL_PIN = {
-  size: { width: 44, height: 55 },
+const OPEN_PIN = {
+  size: { width: MARKER_DIAMETER, height: MARKER_DIAMETER },
+  anchorY: 0.5,
   zIndex: 1,
   light: require<ImageRequireSource>("../../../../assets/map/pin-light.png"),
   dark: require<ImageRequireSource>("../../../../assets/map/pin-dark.png"),
 };
 
+const CLOSED_PIN = {
+  ...OPEN_PIN,
+  light: require<ImageRequireSource>("../../../../assets/map/pin-closed-light.png"),
+  dark: require<ImageRequireSource>("../../../../assets/map/pin-closed-dark.png"),
+};
+
 const SELECTED_PIN = {
-  size: { width: 56, height: 70 },
+  size: { width: 36, height: 45 },
+  anchorY: 1,
   zIndex: 2,
   light: require<ImageRequireSource>("../../../../assets/map/pin-selected-light.png"),
   dark: require<ImageRequireSource>("../../../../assets/map/pin-selected-dark.png"),
@@ -25,17 +33,20 @@ export const PinMarker = memo(function PinMarker({
   lng,
   accessibilityLabel,
   isSelected,
+  isClosed,
   colorScheme,
   onMarkerPress,
 }: PinMarkerProps): ReactElement {
-  const pin = isSelected ? SELECTED_PIN : NORMAL_PIN;
+  const unselectedPin = isClosed ? CLOSED_PIN : OPEN_PIN;
+  const pin = isSelected ? SELECTED_PIN : unselectedPin;
 
   // Android rasterises a child before its image loads. iOS loads the `image` prop through
   // RCTBridge, which React Native no longer provides. Each platform gets the form that it can draw.
   return (
     <Marker
       coordinate={{ latitude: lat, longitude: lng }}
-      centerOffset={{ x: 0, y: -pin.size.height / 2 }}
+      anchor={{ x: 0.5, y: pin.anchorY }}
+      centerOffset={{ x: 0, y: pin.size.height * (0.5 - pin.anchorY) }}
       zIndex={pin.zIndex}
       image={Platform.OS === "android" ? pin[colorScheme] : undefined}
       accessibilityLabel={accessibilityLabel}
