@@ -1,8 +1,9 @@
 // Czech and Polish declension, on text without diacritics. The rules overgenerate, because only the
 // forms that are place names have any effect.
 
+/** The last three form the name of a town's surroundings: "Břeclavsko", "Bzenecko". */
 const CASE_ENDINGS = `a e i u y ie iu ia ou ach ech ich ych iach ami emi em im ym iem ej iej
-  eho iho ego iego`.split(/\s+/);
+  eho iho ego iego sko sku ko`.split(/\s+/);
 const NOMINATIVE_ENDINGS = ["", "a", "e", "i", "o", "y", "ia", "ie"];
 const MIN_STEM_LENGTH = 3;
 

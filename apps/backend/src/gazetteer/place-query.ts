@@ -15,13 +15,15 @@ const MAX_WORD_COUNT = 12;
 
 /** Words such as "centre", "street" or "wine bar", which exclude no place. */
 const GENERIC_WORDS = new Set(
-  `centrum centru centre center city downtown mesto miasto okoli okolice okolicy okres okr kraj
+  `centre center city downtown mesto miasto okres okr kraj
    powiat woj wojewodztwo gmina gm region district county oblast podoblast vinarska
    ul ulice ulici ulica ulicy street rynek namesti nam nadrazi dworzec pkp station metro
-   vino vinarna vinarny vinoteka wino winiarnia winiarnie wine bar bars`.split(/\s+/),
+   vino vinarna vinarny vinoteka wino winiarnia winiarnie wine bar bars kam gdzie psc`.split(/\s+/),
 );
+/** With the nouns that govern a case, as in "centrum Brna". */
 const PREPOSITIONS = new Set(
-  "u v ve na k do blizko pobliz kolem w we kolo przy pod obok blisko near in at".split(" "),
+  `u v ve na k do blizko pobliz kolem w we kolo przy pod obok blisko near in at
+   centrum centru okoli okolice okolicy`.split(/\s+/),
 );
 
 /** House numbers, district numbers and unknown postcodes are generic too. */

@@ -12,6 +12,7 @@ export type RankingContext = {
 export type RankedPlace = Coordinates & {
   placeIndex: number;
   distanceKm: number;
+  isInHomeCountry: boolean;
   /** Orders the results. */
   score: number;
   /** How probable it is that the query means this place, wherever in its country the user is. */
@@ -44,7 +45,7 @@ function rankMatch(
   const score = weight - penalty + proximityBonus + (isInHomeCountry ? HOME_COUNTRY_BONUS : 0);
   const stepCount = Number(isInHomeCountry) + Number(isQualified) - Number(!isComplete);
   const confidence = isCorrected ? 0 : weight + stepCount * CONFIDENCE_STEP;
-  return { placeIndex, lat, lng, distanceKm, score, confidence };
+  return { placeIndex, lat, lng, distanceKm, isInHomeCountry, score, confidence };
 }
 
 /** Returns the 10 best distinct places, best first. */
@@ -66,12 +67,7 @@ export function rankPlaces(
   return [...bestPlaces.values()];
 }
 
-/** True when a place elsewhere is within `margin` of both the score and the confidence of `place`. */
-export function hasNamesake(place: RankedPlace, places: RankedPlace[], margin: number): boolean {
-  return places.some(
-    (other) =>
-      other.score > place.score - margin &&
-      other.confidence > place.confidence - margin &&
-      calculateDistanceKm(place, other) > MIN_NAMESAKE_DISTANCE_KM,
-  );
+/** Returns those of `places` that are somewhere other than `place`. */
+export function listNamesakes(place: RankedPlace, places: RankedPlace[]): RankedPlace[] {
+  return places.filter((other) => calculateDistanceKm(place, other) > MIN_NAMESAKE_DISTANCE_KM);
 }

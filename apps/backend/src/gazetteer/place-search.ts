@@ -3,7 +3,7 @@ import { getPlaceArea, getPlaceRecord, type GazetteerIndex } from "./gazetteer-i
 import { findCorrectedMatches, findLiteralMatches } from "./place-matches";
 import { listInterpretations, splitQueryWords } from "./place-query";
 import {
-  hasNamesake,
+  listNamesakes,
   MIN_CONFIDENCE,
   NEARBY_DISTANCE_KM,
   rankPlaces,
@@ -17,6 +17,8 @@ const DEFAULT_HOME_COUNTRIES = Object.values(COUNTRIES_BY_LANGUAGE).flat();
 
 /** A namesake with half the population makes a distant place doubtful. */
 const NAMESAKE_MARGIN = 0.3;
+/** A place abroad must exceed the confidence of a namesake at home by this much. */
+const FOREIGN_PLACE_MARGIN = 1;
 
 function createRankingContext(
   index: GazetteerIndex,
@@ -32,7 +34,12 @@ function createRankingContext(
 
 function isDoubtful(place: RankedPlace, places: RankedPlace[]): boolean {
   if (place.confidence < MIN_CONFIDENCE) return true;
-  return place.distanceKm > NEARBY_DISTANCE_KM && hasNamesake(place, places, NAMESAKE_MARGIN);
+  if (place.distanceKm <= NEARBY_DISTANCE_KM) return false;
+  return listNamesakes(place, places).some(({ isInHomeCountry, confidence, score }) =>
+    isInHomeCountry && !place.isInHomeCountry
+      ? place.confidence - confidence < FOREIGN_PLACE_MARGIN
+      : Math.max(place.confidence - confidence, place.score - score) < NAMESAKE_MARGIN,
+  );
 }
 
 export function searchPlaces(index: GazetteerIndex, query: GeocodeQuery): Place[] {

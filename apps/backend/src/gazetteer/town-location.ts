@@ -2,7 +2,7 @@ import type { Coordinates } from "@decivino/validators";
 import { getPlaceArea, getPlaceRecord, type GazetteerIndex } from "./gazetteer-index";
 import { findCorrectedMatches, findLiteralMatches, type PlaceMatch } from "./place-matches";
 import { listInterpretations, splitQueryWords } from "./place-query";
-import { hasNamesake, NEARBY_DISTANCE_KM, rankPlaces, type RankedPlace } from "./place-ranking";
+import { listNamesakes, NEARBY_DISTANCE_KM, rankPlaces, type RankedPlace } from "./place-ranking";
 
 export type TownAddress = { town?: string; postcode?: string; country?: string };
 
@@ -13,8 +13,13 @@ export type TownLocation = Coordinates & {
   isDoubtful: boolean;
 };
 
-/** A single namesake with a tenth of the population makes a town doubtful. */
-const NAMESAKE_MARGIN = 0.7;
+const MAX_NAMESAKE_POPULATION_RATIO = 1 / 3;
+
+/** Compares the population of `town` with that of all its namesakes together. */
+function isAmbiguous(town: RankedPlace, towns: RankedPlace[]): boolean {
+  const ratios = listNamesakes(town, towns).map(({ score }) => 10 ** (score - town.score));
+  return ratios.reduce((sum, ratio) => sum + ratio, 0) > MAX_NAMESAKE_POPULATION_RATIO;
+}
 
 export function locateTown(
   index: GazetteerIndex,
@@ -43,9 +48,7 @@ export function locateTown(
   if (townInPostalArea) return createLocation(townInPostalArea, false);
   const [bestTown] = towns;
   if (bestTown) {
-    // Many small namesakes are together as probable as a larger one.
-    const margin = NAMESAKE_MARGIN + Math.log10(towns.length);
-    const isDoubtful = postalArea !== undefined || hasNamesake(bestTown, towns, margin);
+    const isDoubtful = postalArea !== undefined || isAmbiguous(bestTown, towns);
     return createLocation(bestTown, isDoubtful);
   }
   if (postalArea) return createLocation(postalArea, false);

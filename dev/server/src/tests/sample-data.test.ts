@@ -12,6 +12,7 @@ import { createTemporaryDatabase } from "../temporary-database";
 const NOW = "2027-03-10T12:00:00.000Z";
 const ONE_YEAR_AGO = "2026-03-10T12:00:00.000Z";
 const OLOMOUC_CENTRE = { lat: 49.59552, lng: 17.25175 };
+const MINIMAL_VENUE_NAME = "Pod Winoroślą";
 const clock = { now: () => new Date(NOW) };
 
 async function readAllPages(readPage, cursor) {
@@ -81,7 +82,7 @@ describe("seedSampleData", () => {
     expect(venues[0]).toMatchObject(await dataStore.venues.findVenue(venues[0].id));
   });
 
-  it("has 47 approved venues with local time zones and currencies", () => {
+  it("has 48 approved venues with local time zones and currencies", () => {
     const cities = [
       "Praha",
       "Brno",
@@ -99,7 +100,7 @@ describe("seedSampleData", () => {
 
     expect(
       cities.map((city) => listApprovedNames(({ address }) => address.includes(city)).length),
-    ).toEqual([15, 5, 3, 1, 2, 6, 6, 5, 4]);
+    ).toEqual([15, 5, 3, 1, 2, 6, 7, 5, 4]);
     expect(new Set(markets)).toEqual(
       new Set(["Europe/Prague CZK", "Europe/Warsaw PLN", "Europe/Vienna EUR", "Europe/Lisbon EUR"]),
     );
@@ -118,14 +119,21 @@ describe("seedSampleData", () => {
     ]);
   });
 
-  it("has one venue for each incomplete state", () => {
+  it("has one venue for each incomplete state, and one with only an address", () => {
     expect(listApprovedNames(({ phone }) => phone === null)).toEqual(["Na Úponku"]);
-    expect(listApprovedNames(({ photoId }) => photoId === null)).toEqual(["Vinotéka U Jeřábu"]);
-    expect(listApprovedNames(({ hours }) => hours.length === 0)).toEqual(["Vývrtka a knihy"]);
+    expect(listApprovedNames(({ photoId }) => photoId === null)).toEqual([
+      MINIMAL_VENUE_NAME,
+      "Vinotéka U Jeřábu",
+    ]);
+    expect(listApprovedNames(({ hours }) => hours.length === 0)).toEqual([
+      MINIMAL_VENUE_NAME,
+      "Vývrtka a knihy",
+    ]);
     expect(listApprovedNames(({ closedDateRanges }) => closedDateRanges.length > 0)).toEqual([
       "Poslední hrozen",
     ]);
     expect(listApprovedNames(({ ratings }) => ratings.length === 0)).toEqual([
+      MINIMAL_VENUE_NAME,
       "Skład Win Rodzimych",
     ]);
   });
@@ -152,7 +160,9 @@ describe("seedSampleData", () => {
   });
 
   it("lists 12 to 40 active wines per venue, in every colour", () => {
-    for (const { wines, activeWineCount } of venues) {
+    for (const { wines, activeWineCount } of venues.filter(
+      ({ name }) => name !== MINIMAL_VENUE_NAME,
+    )) {
       const activeWines = wines.filter(({ active }) => active);
 
       expect(activeWines).toHaveLength(activeWineCount);

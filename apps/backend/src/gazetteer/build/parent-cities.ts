@@ -1,5 +1,5 @@
 import { filterByRadius } from "@decivino/common";
-import { groupPlaces, type SourcePlace } from "./source-place";
+import { estimateRadiusKm, groupPlaces, type SourcePlace } from "./source-place";
 
 const MIN_CITY_POPULATION = 80_000;
 const MAX_SECTION_DISTANCE_KM = 10;
@@ -22,8 +22,13 @@ export function assignParentCities(places: readonly SourcePlace[]): void {
   const citiesByRegion = groupPlaces(unassignedPlaces, ({ isSection, population, regionCode }) =>
     !isSection && population >= MIN_CITY_POPULATION ? [regionCode] : [],
   );
-  for (const section of unassignedPlaces.filter(({ isSection }) => isSection)) {
-    const cities = citiesByRegion.get(section.regionCode) ?? [];
-    section.parentCity = filterByRadius(cities, section, MAX_SECTION_DISTANCE_KM)[0]?.item;
+  for (const place of unassignedPlaces) {
+    if (!place.isSection && place.kind !== "locality") continue;
+    const cities = citiesByRegion.get(place.regionCode) ?? [];
+    const [city] = filterByRadius(cities, place, MAX_SECTION_DISTANCE_KM);
+    // A postal file does not tell a district from a village, so its locality must be inside the city.
+    if (city && (place.isSection || city.distanceKm <= estimateRadiusKm(city.item))) {
+      place.parentCity = city.item;
+    }
   }
 }

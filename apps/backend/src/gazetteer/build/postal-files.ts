@@ -1,12 +1,15 @@
 import { readdirSync, readFileSync } from "node:fs";
 import { join } from "node:path";
+import { calculateDistanceKm } from "@decivino/common";
 import { coordinatesQuerySchema, countrySchema } from "@decivino/validators";
 import { z } from "zod";
-import { createSourcePlace, groupPlaces, type SourcePlace } from "./source-place";
+import { createSourcePlace, estimateRadiusKm, groupPlaces, type SourcePlace } from "./source-place";
 import type { VillageRow } from "./villages";
 
 type PostalRow = VillageRow & { postcode: string };
 type PostalLocality = { row: PostalRow; place: SourcePlace };
+
+const DISTRICT_NUMBER_PATTERN = / [\dIVX]+$/;
 
 const postalRowSchema = coordinatesQuerySchema.extend({
   country: countrySchema,
@@ -37,11 +40,15 @@ export function readPostalFiles(directory: string): PostalRow[] {
   }
   const rows = fileNames.sort().flatMap((fileName) => readPostalFile(join(directory, fileName)));
   const localities = new Set(rows.map(({ postcode, name }) => postcode + name));
-  // The Czech file lists each district twice: "Vinohrady" and "Praha 2-Vinohrady".
-  return rows.filter(
-    ({ postcode, name }) =>
-      !name.includes("-") || !localities.has(postcode + name.replace(/^.*?-/, "")),
-  );
+  // The Czech file names a city only with a district: "Plzeň 3-Valcha", "Perštýn-Liberec IV", or
+  // "Brno-Ponava" beside "Ponava". Such a row stands for the city.
+  return rows.map((row) => {
+    const parts = row.name.split(/ ?- ?/);
+    const cityPart =
+      parts.find((part) => DISTRICT_NUMBER_PATTERN.test(part)) ??
+      (localities.has(row.postcode + parts[1]) ? parts[0] : undefined);
+    return cityPart ? { ...row, name: cityPart.replace(DISTRICT_NUMBER_PATTERN, "") } : row;
+  });
 }
 
 function calculateMean(values: number[]): number {
@@ -60,10 +67,14 @@ export function listPostcodePlaces(localities: PostalLocality[]): SourcePlace[] 
       getTown(member).population > getTown(largest).population ? member : largest,
     );
     const town = getTown(mainLocality);
-    const townRows = members.filter((member) => getTown(member) === town).map(({ row }) => row);
+    // Some rows have the coordinates of their postcode's whole area, far outside the town.
+    const townRows = members
+      .map(({ row }) => row)
+      .filter((row) => calculateDistanceKm(town, row) <= estimateRadiusKm(town));
+    const positions = townRows.length > 0 ? townRows : [town];
     const name = mainLocality.row.postcode;
-    const lat = calculateMean(townRows.map((row) => row.lat));
-    const lng = calculateMean(townRows.map((row) => row.lng));
+    const lat = calculateMean(positions.map((position) => position.lat));
+    const lng = calculateMean(positions.map((position) => position.lng));
     return {
       ...createSourcePlace("postcode", { name, lat, lng }, town),
       aliases: [name.replace(/[ -]/g, "")],

@@ -30,6 +30,7 @@ const ABBREVIATION_RULES: [pattern: RegExp, replacement: string][] = [
   [/\bwielkopolsk[ia]\b/g, "wlkp"],
   [/\bnamesti\b/g, "nam"],
   [/\bhlavni nadrazi\b/g, "hl n"],
+  [/^hlavni (?=nadrazi$)|(?<=^dworzec) glowny$/g, ""],
   [/^(pl|al)(ac|eje) /g, "$1 "],
   [/\b(sv|sw)(at|iet)(y|a|ym|eho) /g, "$1 "],
   [/ (?=nad |pod |am )(\w)\w+ /g, " $1 "],
@@ -88,7 +89,10 @@ export function listSearchKeys(place: SourcePlace): SearchKey[] {
   addKeys([...fullKeys, ...abbreviatedKeys], 0);
   addKeys(place.alternateNames.map(createPlaceKey), ALTERNATE_NAME_PENALTY);
   if (weight >= MIN_PARTIAL_KEY_WEIGHT && place.kind !== "wineRegion") {
-    if (!place.parentCity) addKeys(nameKeys.flatMap(listLeadingWords), LEADING_WORDS_PENALTY);
+    // "Kolín" is a Czech town before it is short for "Kolín nad Rýnem".
+    const penalty =
+      place.country in BONUS_BY_COUNTRY ? LEADING_WORDS_PENALTY : PARTIAL_NAME_PENALTY;
+    if (!place.parentCity) addKeys(nameKeys.flatMap(listLeadingWords), penalty);
     addKeys(nameKeys.flatMap(listPartialKeys), PARTIAL_NAME_PENALTY);
   }
   return [...keysByText.values()];

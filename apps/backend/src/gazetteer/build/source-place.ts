@@ -48,6 +48,11 @@ export function createSourcePlace(
   };
 }
 
+/** About 1 km for a town of 5,000 inhabitants, and 15 km for a city of a million. */
+export function estimateRadiusKm({ population }: SourcePlace): number {
+  return 0.015 * Math.sqrt(population);
+}
+
 export function listSpellings(name: LocalizedName): string[] {
   return typeof name === "string" ? [name] : Object.values(name);
 }

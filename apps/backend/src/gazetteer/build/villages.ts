@@ -2,7 +2,13 @@ import { calculateDistanceKm } from "@decivino/common";
 import type { Coordinates } from "@decivino/validators";
 import { createPlaceKey } from "../place-key";
 import { readJsonRows } from "./geonames";
-import { createSourcePlace, groupPlaces, listSpellings, type SourcePlace } from "./source-place";
+import {
+  createSourcePlace,
+  estimateRadiusKm,
+  groupPlaces,
+  listSpellings,
+  type SourcePlace,
+} from "./source-place";
 
 /** A place from a source without populations. `county` is any text that identifies its county. */
 export type VillageRow = Coordinates & { name: string; country: string; county: string };
@@ -10,6 +16,7 @@ export type VillageRow = Coordinates & { name: string; country: string; county: 
 type PolishPlaceRow = Record<"Name" | "Province" | "District", string> &
   Record<"Latitude" | "Longitude", number>;
 
+const MAX_POSITION_ERROR_KM = 5;
 const MIN_TOWN_POPULATION = 10_000;
 
 /** Poland's State Register of Geographical Names (PRNG), from the package polskie-miejscowosci. */
@@ -23,9 +30,8 @@ export function readPolishVillages(): VillageRow[] {
   }));
 }
 
-/** Sources place a village up to 5 km apart, and a city of a million up to 20 km. */
 function isSamePlace(place: SourcePlace, row: VillageRow): boolean {
-  return calculateDistanceKm(place, row) <= 5 + 0.015 * Math.sqrt(place.population);
+  return calculateDistanceKm(place, row) <= MAX_POSITION_ERROR_KM + estimateRadiusKm(place);
 }
 
 /** Appends the rows that `places` lacks, and returns the place of every row. */

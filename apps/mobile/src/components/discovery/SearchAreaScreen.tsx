@@ -5,6 +5,7 @@ import { CenterButton } from "@/components/wine-search/CenterButton";
 import type { SearchCenter } from "@/lib/discovery/search-area";
 import { useSearchCenter } from "@/stores/search-store";
 import { LocatingSkeleton } from "./LocatingSkeleton";
+import { LocationNote } from "./LocationNote";
 import { PlaceSearch } from "./PlaceSearch";
 
 type SearchAreaScreenProps = { title: string; children: (center: SearchCenter) => ReactNode };
@@ -24,6 +25,7 @@ export function SearchAreaScreen({ title, children }: SearchAreaScreenProps): Re
             center && <CenterButton center={center} onPress={() => setIsPlaceSearchOpen(true)} />
           }
         >
+          <LocationNote />
           {center ? children(center) : <LocatingSkeleton />}
         </Screen>
       </View>

@@ -5,6 +5,7 @@ import { useAppRuntime } from "@/hooks/use-app-runtime";
 import type { SearchCenter } from "@/lib/discovery/search-area";
 import { SPACING } from "@/lib/theme";
 import { useSearchStore } from "@/stores/search-store";
+import { LocationNote } from "./LocationNote";
 import { ResultNotes } from "./ResultNotes";
 import { VenueFilterRow } from "./VenueFilterRow";
 import { VenueList } from "./VenueList";
@@ -21,7 +22,8 @@ export function VenueResults({ center }: VenueResultsProps): ReactElement {
     <>
       <View style={styles.filters}>
         <VenueFilterRow venueCount={results.venues.length} />
-        <ResultNotes center={center} results={results} />
+        <ResultNotes results={results} />
+        <LocationNote />
       </View>
       {MapView && viewMode === "map" ? (
         <VenueMap MapView={MapView} center={center} results={results} />

@@ -3,16 +3,18 @@ import type { VenueSummary } from "@decivino/validators";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View, type AccessibilityProps } from "react-native";
+import { StyleSheet, useWindowDimensions, View, type AccessibilityProps } from "react-native";
 import { Text, TouchableRipple } from "react-native-paper";
+import { NextEventLine } from "@/components/event/NextEventLine";
 import { SecondaryText } from "@/components/kit/primitives/SecondaryText";
 import { SurfaceCard } from "@/components/kit/primitives/SurfaceCard";
 import { RatingSummary } from "@/components/rating/RatingSummary";
 import { useDistanceLabel } from "@/hooks/discovery/use-distance-label";
-import { useHasLargeText } from "@/hooks/use-has-large-text";
 import { RADIUS, SPACING } from "@/lib/theme";
 import { OpenStatusTag } from "./OpenStatusTag";
 import { VenuePhoto } from "./VenuePhoto";
+
+const MIN_COMPACT_PHOTO_WINDOW_WIDTH = 360;
 
 type VenueCardProps = Pick<AccessibilityProps, "accessibilityActions" | "onAccessibilityAction"> & {
   venue: VenueSummary;
@@ -34,7 +36,8 @@ export function VenueCard({
 }: VenueCardProps): ReactElement {
   const { t } = useTranslation();
   const formatDistanceLabel = useDistanceLabel();
-  const hasLargeText = useHasLargeText();
+  const { width, fontScale } = useWindowDimensions();
+  const showsPhoto = !isCompact || width / fontScale >= MIN_COMPACT_PHOTO_WINDOW_WIDTH;
   const hasWineList = venue.activeWineCount > 0;
   const facts = [
     distanceKm !== undefined && formatDistanceLabel(distanceKm),
@@ -51,7 +54,7 @@ export function VenueCard({
         {...pressableProps}
       >
         <View style={styles.content}>
-          {!(isCompact && hasLargeText) && (
+          {showsPhoto && (
             <VenuePhoto
               venue={venue}
               style={isCompact ? styles.compactThumbnail : styles.thumbnail}
@@ -83,6 +86,7 @@ export function VenueCard({
                 <OpenStatusTag schedule={venue} instant={statusInstant} />
               )}
             </View>
+            <NextEventLine venue={venue} />
           </View>
         </View>
       </TouchableRipple>

@@ -17,12 +17,11 @@ function containsWords(text: string, part: string): boolean {
   return listSignificantWords(part).every((word) => words.includes(word));
 }
 
-/** True when `text` has the street of `address` and one of its house numbers, as in "699/30". */
-function namesStreetAddress(text: string, address: string): boolean {
+/** True when `text` has a word of the street and one of its house numbers, as in "699/30". */
+function containsStreetAddress(text: string, address: string): boolean {
   const [street = ""] = address.split(",");
-  const houseNumbers: string[] = street.match(/\d+[a-z]?/gi) ?? [];
-  const streetName = street.replace(/\d+[a-z]?/gi, "");
-  return houseNumbers.some((houseNumber) => containsWords(text, `${streetName} ${houseNumber}`));
+  const sharedWords = listSignificantWords(street).filter((word) => containsWords(text, word));
+  return [/^\d/, /^\D{3}/].every((pattern) => sharedWords.some((word) => pattern.test(word)));
 }
 
 function findConfidentPlace([place]: Place[]): Place | undefined {
@@ -39,7 +38,7 @@ export function listLeadingVenues({ text, center, places, venues }: SearchResult
 
   const namedVenues = venues.filter(
     (venue) =>
-      namesStreetAddress(text, venue.address) ||
+      containsStreetAddress(text, venue.address) ||
       (isNearby(venue) &&
         containsWords(venue.name, text) &&
         (!needsWholeName || containsWords(text, venue.name))),
@@ -55,6 +54,6 @@ export function findSearchTarget(results: SearchResults): SearchTarget | undefin
   if (!venue) return place && { place };
 
   const isOnlyMeaning =
-    namesStreetAddress(text, venue.address) || (!place && containsWords(venue.name, text));
+    containsStreetAddress(text, venue.address) || (!place && containsWords(venue.name, text));
   return isOnlyMeaning && otherVenues.length === 0 ? { venue } : undefined;
 }

@@ -71,5 +71,14 @@ export const WARSAW: CityProfile = {
       coverName: "still-life-terracotta",
       wineList: { wineCount: 17, focus: ["PL"], priceFactor: 0.9 },
     },
+    {
+      name: "Pod Winoroślą",
+      address: "ul. Mickiewicza 27, 01-562 Warszawa",
+      coordinates: [52.2695, 20.9852],
+      description: "",
+      hours: [],
+      coverName: null,
+      wineList: { wineCount: 0, focus: [], priceFactor: 1 },
+    },
   ],
 };
