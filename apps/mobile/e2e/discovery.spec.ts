@@ -152,6 +152,12 @@ test("Open now and Open at… filter by the venue's clock and count what they hi
   await expect(page.getByText(/12 Jan, 22:30 · 1 venue hidden/)).toBeVisible();
   await expect(cards).toHaveCount(4);
   await expect(cards.filter({ hasText: "Bar Meruňka" })).toContainText("Open until 04:00");
+
+  await test.step("after midnight, today's hours continue Saturday's", async () => {
+    await page.clock.setSystemTime("2030-01-13T01:00:00+01:00");
+    await cards.filter({ hasText: "Bar Meruňka" }).click();
+    await expect(page.getByText("Today: until 04:00", { exact: true })).toBeVisible();
+  });
 });
 
 test("Open at… starts from the place's own date and offers no past time", async ({ app, page }) => {
@@ -295,4 +301,12 @@ test("mounts few markers and rows for 500 venues, and says that more exist", asy
     new RegExp(`^Venue 0${template.address}\\d+\\sm from you$`),
   );
   expect(await page.getByTestId("venue-card").count()).toBeLessThanOrEqual(40);
+
+  await test.step("My location returns to the top of the list", async () => {
+    await page.getByText("Venue 1", { exact: true }).hover();
+    await page.mouse.wheel(0, 2000);
+    await expect(page.getByText("Venue 0", { exact: true })).not.toBeInViewport();
+    await getButton(page, "My location").click();
+    await expect(page.getByText("Venue 0", { exact: true })).toBeInViewport();
+  });
 });

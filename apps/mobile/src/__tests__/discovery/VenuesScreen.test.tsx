@@ -68,7 +68,7 @@ it("zooms into a cluster, and selects in turn the venues that share one point", 
   fireEvent.press(await screen.findByText("Group of 3 venues"));
   fireEvent.press(screen.getByText("Group of 2 venues"));
   fireEvent.press(screen.getByText("Group of 2 venues"));
-  act(() => FakeMapView.mock.lastCall[0].onMapPress(moveNorth(OLOMOUC, 0.22)));
+  act(() => FakeMapView.mock.lastCall[0].onMapPress(moveNorth(OLOMOUC, 0.21)));
 
   const pageWidth = screen.getByTestId("venue-strip").props.snapToInterval;
   expect(scrollToOffset.mock.calls.map(([{ offset }]) => offset / pageWidth)).toEqual([1, 0, 2]);

@@ -20,6 +20,7 @@ export function createVenue(index, overrides = {}) {
     ratingCount: 0,
     activeWineCount: 12,
     amenities: {},
+    nextEvents: [],
     ...overrides,
   };
 }
