@@ -53,7 +53,7 @@ export function EventOverview({ event }: EventOverviewProps): ReactElement {
                 title={capitalizeFirstLetter(period)}
                 description={
                   differsFromDeviceTime(timeZone, new Date(event.startsAt))
-                    ? t("venue.localTime", { timeZone })
+                    ? t("venue.localTime")
                     : undefined
                 }
               />
