@@ -14,7 +14,7 @@ export function applyVenueDecision<Venue extends ListingState>(
   venue: Venue,
   { status, reason }: VenueDecision,
 ): Venue {
-  if (status === "hidden") return { ...venue, status, hiddenReason: reason || null };
+  if (status === "hidden") return { ...venue, status, hiddenReason: reason || venue.hiddenReason };
 
   const isEquipmentApproved =
     status === "approved" && (venue.status !== "hidden" || venue.isEquipmentApproved);

@@ -108,6 +108,19 @@ describe.each(STORES)("a sheet without coordinates on $storeName", ({ it }) => {
     expect(await backend.guest.venues.getVenue(venueId)).toMatchObject({ ...PIN, name: "U Lisu" });
   });
 
+  it("keeps a hidden venue hidden, with its reason, when its pin is placed", async ({
+    backend,
+  }) => {
+    const { admin } = await importSheet(backend, SHEET, LAUNCH);
+    const { operator, venueId } = await acceptInvitation(backend, "jana@example.com");
+    await admin.setVenueStatus(venueId, { status: "hidden", reason: "Closed." });
+
+    expect(await operator.updateVenue(venueId, PIN)).toMatchObject({
+      status: "hidden",
+      hiddenReason: "Closed.",
+    });
+  });
+
   it("mails an address once for all its branches, even after it declines", async ({ backend }) => {
     const sheet = [...SHEET, "U Sudu;Kozí 3;;Praha;Jana@example.com", "U Lisu;Kozí 5;;Brno;"];
     await Promise.all([importSheet(backend, sheet, LAUNCH), importSheet(backend, sheet, LAUNCH)]);
