@@ -133,6 +133,13 @@ export default defineConfig(
     ignores: TEST_FILES,
     rules: {
       "no-console": "error",
+      "no-restricted-syntax": [
+        "error",
+        {
+          selector: "JSXOpeningElement[name.name=/Text$/] > JSXAttribute[name.name='aria-live']",
+          message: "React Native ignores aria-live on Text. Put it on a View.",
+        },
+      ],
       "no-restricted-properties": [
         "error",
         ...BUILT_INS_ABSENT_FROM_HERMES.map((builtIn) => ({

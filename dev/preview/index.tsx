@@ -1,4 +1,5 @@
 import "@expo/metro-runtime";
+import { installSecondClickGuard } from "@/lib/double-tap";
 import { registerApp } from "@/register-app";
 import { createBrowserServices } from "./src/browser/browser-services";
 import { readPreviewOptions, restoreFakeDevice } from "./src/browser/preview-storage";
@@ -15,6 +16,7 @@ if (hasPanel && isFrameRequired()) {
   mountPhoneFrame();
 } else {
   const device = restoreFakeDevice();
+  installSecondClickGuard();
   registerApp(createBrowserServices(device, backendUrl));
   if (hasPanel) mountPanel(device, backendUrl);
 }

@@ -11,3 +11,21 @@ export function createControlMatcher<Target extends TapTarget<Target>>(
   return (laterTarget) =>
     (target.contains(laterTarget) || laterTarget.contains(target)) && target.textContent === label;
 }
+
+/**
+ * The counterpart of `SecondTapGuard` that a browser's entry point installs. There a control is
+ * pressed by `click`, whatever the responder is, and `detail` counts consecutive clicks.
+ */
+export function installSecondClickGuard(): void {
+  let isSameControl: ((target: Node) => boolean) | undefined;
+
+  function handleClick(event: MouseEvent): void {
+    const target = event.target as Node;
+    if (event.detail === 1) isSameControl = createControlMatcher(target);
+    if (event.detail < 2 || isSameControl?.(target)) return;
+    event.stopPropagation();
+    event.preventDefault();
+  }
+
+  document.addEventListener("click", handleClick, { capture: true });
+}

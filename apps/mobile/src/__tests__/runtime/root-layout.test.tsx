@@ -52,7 +52,7 @@ it("hides the screen from assistive technology until hardware back closes sign-i
   expect(await promptResult).toBeNull();
 });
 
-it("returns from the code step to the e-mail step on hardware back", async () => {
+it("returns from the code step to the e-mail step, on Android also by hardware back", async () => {
   const addBackListener = jest.spyOn(BackHandler, "addEventListener");
   renderRootLayout(() => <Text>Home</Text>);
   await screen.findByText("Home");
@@ -62,7 +62,8 @@ it("returns from the code step to the e-mail step on hardware back", async () =>
   await screen.findByLabelText(i18n.t("auth.code.label"));
 
   const [, handleBackPress] = addBackListener.mock.lastCall;
-  await act(async () => handleBackPress());
+  if (Platform.OS === "android") await act(async () => handleBackPress());
+  else fireEvent.press(screen.getByRole("button", { name: "Back" }));
 
   expect(screen.getByDisplayValue("jana@example.com")).toBeOnTheScreen();
   act(closeSignInPrompt);

@@ -31,7 +31,7 @@ export function SignInFlow({ onClose, children }: SignInFlowProps): ReactElement
   }, [isComplete, onClose]);
 
   useEffect(() => {
-    if (!canGoBack || Platform.OS === "web") return;
+    if (!canGoBack || Platform.OS !== "android") return;
     const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
       setIsCodeSent(false);
       return true;

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { Portal, Snackbar } from "react-native-paper";
 import { useAnnouncement } from "@/hooks/use-announcement";
-import { useHasLimitedHeight } from "@/hooks/use-has-limited-height";
+import { useAreBarsHidden } from "@/hooks/use-available-height";
 import { useKeyboardHeight } from "@/hooks/use-keyboard-height";
 import { MAX_DIALOG_WIDTH, RADIUS } from "@/lib/theme";
 import { useIsOffline } from "@/stores/connectivity-store";
@@ -19,7 +19,7 @@ const OFFLINE_BOTTOM_OFFSET = 192;
 
 export function ToastHost(): ReactElement | null {
   const barsHeight = useIsOffline() ? OFFLINE_BOTTOM_OFFSET : BOTTOM_OFFSET;
-  const bottomOffset = useHasLimitedHeight() ? 0 : barsHeight;
+  const bottomOffset = useAreBarsHidden() ? 0 : barsHeight;
   const { toast, toastId } = useToastStore();
   const keyboardHeight = useKeyboardHeight();
   useAnnouncement(toast?.message);

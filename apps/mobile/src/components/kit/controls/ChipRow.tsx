@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
-import { useHasLimitedHeight } from "@/hooks/use-has-limited-height";
+import { useAreBarsHidden } from "@/hooks/use-available-height";
 import { SPACING } from "@/lib/theme";
 
 export type ChipRowProps = {
@@ -13,7 +13,7 @@ export type ChipRowProps = {
 };
 
 export function ChipRow({ layout = "scroll", children }: ChipRowProps): ReactElement {
-  const display = useHasLimitedHeight() ? "none" : "flex";
+  const display = useAreBarsHidden() ? "none" : "flex";
   if (layout !== "scroll")
     return <View style={[styles.wrap, layout === "centered" && styles.centered]}>{children}</View>;
 

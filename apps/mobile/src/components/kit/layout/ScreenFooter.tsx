@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useColors } from "@/hooks/use-colors";
-import { useHasLimitedHeight } from "@/hooks/use-has-limited-height";
+import { useAreBarsHidden } from "@/hooks/use-available-height";
 import { useIsWideWindow } from "@/hooks/use-is-wide-window";
 import { SPACING } from "@/lib/theme";
 
@@ -12,7 +12,7 @@ export function ScreenFooter({ isInSheet, children }: ScreenFooterProps): ReactE
   const colors = useColors();
   const isWideWindow = useIsWideWindow();
   // The children stay mounted, because they can own the sheet whose keyboard is open.
-  const display = useHasLimitedHeight() ? "none" : "flex";
+  const display = useAreBarsHidden() ? "none" : "flex";
   if (isInSheet) return <View style={styles.sheetFooter}>{children}</View>;
 
   return (

@@ -1,12 +1,12 @@
 import { useState, type ReactElement, type ReactNode } from "react";
 import { ScrollView, StyleSheet, type ScrollViewProps } from "react-native";
-import { useHasLimitedHeight } from "@/hooks/use-has-limited-height";
+import { useHasLimitedHeight } from "@/hooks/use-available-height";
 import { createFieldScroller, FieldScrollerContext } from "@/lib/form/field-scroller";
 import { SPACING } from "@/lib/theme";
 import { ScreenFooter } from "./ScreenFooter";
 
 type ScrollContentProps = ScrollViewProps & {
-  /** Fixed below the content, or its last item while the keyboard leaves little room. */
+  /** Fixed below the content, or its last item when the height is limited. */
   footer?: ReactNode;
   isInSheet?: boolean;
 };

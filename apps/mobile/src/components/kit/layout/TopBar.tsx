@@ -5,7 +5,7 @@ import { Text } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { IconAction } from "@/components/kit/controls/IconAction";
 import { SecondaryText } from "@/components/kit/primitives/SecondaryText";
-import { useHasLimitedHeight } from "@/hooks/use-has-limited-height";
+import { useAreBarsHidden } from "@/hooks/use-available-height";
 import { navigateBack } from "@/lib/navigation";
 import { LIMITED_FONT_SCALE, SPACING } from "@/lib/theme";
 
@@ -27,27 +27,29 @@ export function TopBar({
 }: TopBarProps): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const hasLimitedHeight = useHasLimitedHeight();
+  const display = useAreBarsHidden() ? "none" : "flex";
 
   return (
-    <View style={[styles.bar, { marginTop: insets.top }, isTabRoot && styles.tabRootBar]}>
-      {!isTabRoot && <IconAction icon="arrow-left" label={t("common.back")} onPress={onBack} />}
-      <View style={styles.titles}>
-        <Text
-          role="heading"
-          variant={isTabRoot ? "headlineMedium" : "titleLarge"}
-          numberOfLines={hasLimitedHeight ? 1 : 2}
-          maxFontSizeMultiplier={LIMITED_FONT_SCALE}
-        >
-          {title}
-        </Text>
-        {subtitle !== undefined && !hasLimitedHeight && (
-          <SecondaryText variant="bodySmall" numberOfLines={1}>
-            {subtitle}
-          </SecondaryText>
-        )}
+    <View style={{ paddingTop: insets.top }}>
+      <View style={[styles.bar, { display }, isTabRoot && styles.tabRootBar]}>
+        {!isTabRoot && <IconAction icon="arrow-left" label={t("common.back")} onPress={onBack} />}
+        <View style={styles.titles}>
+          <Text
+            role="heading"
+            variant={isTabRoot ? "headlineMedium" : "titleLarge"}
+            numberOfLines={2}
+            maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+          >
+            {title}
+          </Text>
+          {subtitle !== undefined && (
+            <SecondaryText variant="bodySmall" numberOfLines={1}>
+              {subtitle}
+            </SecondaryText>
+          )}
+        </View>
+        {actions}
       </View>
-      {actions}
     </View>
   );
 }

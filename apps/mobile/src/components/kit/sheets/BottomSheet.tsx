@@ -8,7 +8,7 @@ import { IconAction } from "@/components/kit/controls/IconAction";
 import { AccessibilityLayer } from "@/components/kit/layout/AccessibilityLayer";
 import { ScrollContent } from "@/components/kit/layout/ScrollContent";
 import { useColors } from "@/hooks/use-colors";
-import { useHasLimitedHeight } from "@/hooks/use-has-limited-height";
+import { useAreBarsHidden } from "@/hooks/use-available-height";
 import { useIsWideWindow } from "@/hooks/use-is-wide-window";
 import { useKeyboardHeight } from "@/hooks/use-keyboard-height";
 import { LIMITED_FONT_SCALE, MAX_DIALOG_WIDTH, RADIUS, SPACING } from "@/lib/theme";
@@ -30,7 +30,7 @@ type BottomSheetProps = {
   onDismiss: () => void;
   /** Asks for confirmation before the sheet is dismissed. */
   isDirty?: boolean;
-  /** Stays visible while the children scroll. */
+  /** Stays visible while the children scroll, where there is room. */
   footer?: ReactNode;
   children: ReactNode;
 };
@@ -50,9 +50,10 @@ export function BottomSheet({
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
-  const hasLimitedHeight = useHasLimitedHeight();
+  const areBarsHidden = useAreBarsHidden();
   const isDialog = useIsWideWindow();
   const paddingBottom = useKeyboardHeight() > 0 ? 0 : insets.bottom;
+  const marginTop = insets.top + (areBarsHidden ? 0 : SPACING.xl);
   const sheetId = useId();
   const hasUnsavedInput = useEffectEvent(() => isDirty === true);
   const dismissSheet = useEffectEvent(onDismiss);
@@ -82,11 +83,7 @@ export function BottomSheet({
             visible
             onDismiss={requestDismissal}
             overlayAccessibilityLabel={t("common.dismissSheet")}
-            style={[
-              styles.modal,
-              isDialog && styles.dialogModal,
-              { marginTop: insets.top + SPACING.xl },
-            ]}
+            style={[styles.modal, isDialog && styles.dialogModal, { marginTop }]}
             contentContainerStyle={[styles.container, isDialog && styles.dialogContainer]}
           >
             <Animated.View
@@ -106,7 +103,7 @@ export function BottomSheet({
                 <Text
                   role="heading"
                   variant="titleLarge"
-                  numberOfLines={hasLimitedHeight ? 1 : undefined}
+                  numberOfLines={areBarsHidden ? 1 : undefined}
                   maxFontSizeMultiplier={LIMITED_FONT_SCALE}
                   style={styles.title}
                 >
