@@ -7,6 +7,7 @@ export * from "./errors.validator";
 export * from "./events.validator";
 export * from "./geography.validator";
 export * from "./limits";
+export * from "./line-breaks";
 export * from "./opening-hours.validator";
 export * from "./operator.validator";
 export * from "./primitives.validator";

@@ -42,11 +42,4 @@ export async function up(database: Kysely<unknown>): Promise<void> {
 
     update reports set resolved = true where "userId" in (select id from users where suspended);
   `.execute(database);
-
-  for (const column of ["note", "comment", "operatorReply"].map((name) => sql.id(name))) {
-    await sql`
-      update ratings set ${column} = regexp_replace(${column}, '[[:space:]]+', ' ', 'g')
-      where regexp_count(${column}, chr(10)) > 25
-    `.execute(database);
-  }
 }

@@ -1,6 +1,6 @@
 /** @jsxImportSource hono/jsx */
 import { capitalizeFirstLetter, formatEventPeriod } from "@decivino/common";
-import type { EventWithVenue } from "@decivino/validators";
+import { limitLineBreaks, type EventWithVenue } from "@decivino/validators";
 import type { JSX } from "hono/jsx/jsx-runtime";
 import type { BackendConfig } from "../dependencies";
 import { AppInvitation } from "./components/AppInvitation";
@@ -46,7 +46,7 @@ export function EventPage({ event, config: { publicUrl, phoneApp } }: EventPageP
           <p class="caption">{t("venue.localTime")}</p>
         </div>
         {event.status === "cancelled" && <p class="notice negative">{t("event.cancelled")}</p>}
-        {event.description && <p class="description">{event.description}</p>}
+        {event.description && <p class="description">{limitLineBreaks(event.description)}</p>}
         {event.status === "scheduled" && (
           <a class="button" href={`/event/${event.id}/calendar.ics`}>
             {t("event.calendar.add")}

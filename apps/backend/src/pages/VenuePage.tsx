@@ -1,6 +1,6 @@
 /** @jsxImportSource hono/jsx */
 import { calculateOverallRating } from "@decivino/common";
-import type { VenueDetail } from "@decivino/validators";
+import { limitLineBreaks, type VenueDetail } from "@decivino/validators";
 import type { JSX } from "hono/jsx/jsx-runtime";
 import type { BackendConfig } from "../dependencies";
 import { AppInvitation } from "./components/AppInvitation";
@@ -51,7 +51,7 @@ export function VenuePage({
             <RatingSummary average={calculateOverallRating(ratingAvg)} count={venue.ratingCount} />
           )}
         </p>
-        {venue.description && <p class="description">{venue.description}</p>}
+        {venue.description && <p class="description">{limitLineBreaks(venue.description)}</p>}
         <VenueActions position={venue} phone={venue.phone} />
       </header>
       <WineListPreview venue={venue} />

@@ -8,7 +8,7 @@ import {
   listPours,
   listWineTraitLabels,
 } from "@decivino/common";
-import type { Wine } from "@decivino/validators";
+import { limitLineBreaks, type Wine } from "@decivino/validators";
 import type { JSX } from "hono/jsx/jsx-runtime";
 import type { BackendConfig } from "../dependencies";
 import { AppInvitation } from "./components/AppInvitation";
@@ -63,7 +63,7 @@ export function WinePage({
             <RatingSummary average={wine.ratingAvg} count={wine.ratingCount} />
           )}
         </p>
-        {wine.description && <p class="description">{wine.description}</p>}
+        {wine.description && <p class="description">{limitLineBreaks(wine.description)}</p>}
       </header>
       <section>
         <h2>{t("pages.wine.prices")}</h2>

@@ -114,6 +114,7 @@ export const admin = {
     restore: "Obnovit",
     openClaim: "Čekající žádost",
     showClaims: "Přejít na žádosti",
+    changeFailed: "Stav podniku se nepodařilo změnit.",
     alreadyChanged: "Stav už mezitím změnil jiný administrátor.",
     openMap: "Ověřit polohu v mapách",
     call: "Zavolat do podniku",

@@ -23,6 +23,7 @@ export const common = {
   showMore: "Zobrazit další",
   clearSearch: "Vymazat hledání",
   loading: "Načítání",
+  changeFailed: "Změnu se nepodařilo uložit: {{name}}.",
   loadFailed: "Nepodařilo se načíst",
   offlineBanner: "Offline – údaje nemusí být aktuální",
   unavailableOffline: "Bude k dispozici, až budete znovu online.",

@@ -113,6 +113,7 @@ export const admin = {
     restore: "Restore",
     openClaim: "Claim waiting",
     showClaims: "Go to claims",
+    changeFailed: "Couldn’t change the venue’s status.",
     alreadyChanged: "Another administrator has already changed this.",
     openMap: "Check the pin in maps",
     call: "Call the venue",

@@ -23,6 +23,7 @@ export const common = {
   showMore: "Show more",
   clearSearch: "Clear search",
   loading: "Loading",
+  changeFailed: "Couldn’t change {{name}}.",
   loadFailed: "This didn’t load",
   offlineBanner: "Offline – data may be outdated",
   unavailableOffline: "Available again when you’re back online.",

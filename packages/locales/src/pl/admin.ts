@@ -114,6 +114,7 @@ export const admin = {
     restore: "Przywróć",
     openClaim: "Oczekujący wniosek",
     showClaims: "Przejdź do wniosków",
+    changeFailed: "Nie udało się zmienić statusu lokalu.",
     alreadyChanged: "Inny administrator zmienił już ten status.",
     openMap: "Sprawdź położenie w mapach",
     call: "Zadzwoń do lokalu",

@@ -23,6 +23,7 @@ export const common = {
   showMore: "Pokaż więcej",
   clearSearch: "Wyczyść wyszukiwanie",
   loading: "Wczytywanie",
+  changeFailed: "Nie udało się zapisać zmiany: {{name}}.",
   loadFailed: "Nie udało się wczytać",
   offlineBanner: "Offline – dane mogą być nieaktualne",
   unavailableOffline: "Dostępne po odzyskaniu połączenia.",

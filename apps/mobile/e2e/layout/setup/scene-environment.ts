@@ -4,7 +4,10 @@ import { nodeFetch } from "@/__tests__/setup/node-fetch";
 import { getSceneTimeMs, suspendLongTimeouts } from "../../screenshots/scene-clock";
 
 jest.mock("@shopify/flash-list", () => jest.requireActual("./FlashList"));
-jest.mock("expo-crypto", () => jest.requireActual("node:crypto"));
+jest.mock("expo-crypto", () => {
+  const { hash, randomUUID } = jest.requireActual("node:crypto");
+  return { ...jest.requireActual("expo-crypto"), randomUUID, digestStringAsync: hash };
+});
 jest.mock("zustand", () => ({
   ...jest.requireActual("zustand"),
   create: jest.requireActual("./resettable-stores").createResettableStore,

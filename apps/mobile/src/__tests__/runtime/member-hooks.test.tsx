@@ -4,6 +4,7 @@ import { act, cleanup, fireEvent, render, renderHook, screen } from "@testing-li
 import { Profiler } from "react";
 import { I18nextProvider } from "react-i18next";
 import { FavouriteButton } from "@/components/favourites/FavouriteButton";
+import { RatingCard } from "@/components/rating/RatingCard";
 import { usePushRegistration } from "@/hooks/push/use-push-registration";
 import { useRatingDeletion } from "@/hooks/ratings/use-rating-mutations";
 import { AppRuntimeContext } from "@/hooks/use-app-runtime";
@@ -223,4 +224,21 @@ it("shows a wine from a venue that is cached after mount, but never again after 
   await flushUpdates(() => resolveResponse(createErrorResponse(404, "not_found")));
   await flushUpdates(result.current.refetch);
   expect(result.current.data).toBeUndefined();
+});
+
+it("bounds the line breaks of a rating and a reply that an earlier release stored", async () => {
+  const createText = (word) => word + "\n".repeat(900) + word;
+  const rating = {
+    ...{ wine: 3, service: 3, ambience: 3, value: 3 },
+    comment: createText("Good"),
+    operatorReply: createText("Thanks"),
+    updatedAt: "2027-01-05T18:00:00Z",
+  };
+
+  render(<RatingCard rating={rating} />, { wrapper: createWrapper(await startTestRuntime()) });
+
+  expect(screen.getAllByText(/^(Good|Thanks)/).map(({ props }) => props.children)).toEqual([
+    "Good\n\nGood",
+    "Thanks\n\nThanks",
+  ]);
 });

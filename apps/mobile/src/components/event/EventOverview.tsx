@@ -1,5 +1,5 @@
 import { capitalizeFirstLetter, formatEventPeriod } from "@decivino/common";
-import type { EventWithVenue } from "@decivino/validators";
+import { limitLineBreaks, type EventWithVenue } from "@decivino/validators";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -61,7 +61,7 @@ export function EventOverview({ event }: EventOverviewProps): ReactElement {
             </RowGroup>
             {event.description !== "" && (
               <Text selectable variant="bodyLarge">
-                {event.description}
+                {limitLineBreaks(event.description)}
               </Text>
             )}
             <View style={styles.actions}>

@@ -1,19 +1,25 @@
 import type { VenueRating, WineRating } from "@decivino/validators";
-import { useState, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ActionMenu } from "@/components/kit/sheets/ActionMenu";
 import type { MenuAction } from "@/lib/menu-action";
 import { runMemberAction } from "@/runtime/member-action";
 import { useCurrentUser } from "@/stores/session-store";
-import { ReportSheet, type ReportSubject } from "./ReportSheet";
+import type { ReportSubject } from "./ReportSheet";
 
-type RatingActionsButtonProps = { rating: WineRating | VenueRating };
+type RatingActionsButtonProps = {
+  rating: WineRating | VenueRating;
+  /** Opens a `ReportSheet` outside the card, which a refetch can remove while the sheet is needed. */
+  onReport: (subject: ReportSubject) => void;
+};
 
 /** Reports a rating or its reply, or blocks its author. Offers nothing against the user's own content. */
-export function RatingActionsButton({ rating }: RatingActionsButtonProps): ReactElement | null {
+export function RatingActionsButton({
+  rating,
+  onReport,
+}: RatingActionsButtonProps): ReactElement | null {
   const { t } = useTranslation();
   const user = useCurrentUser();
-  const [subject, setSubject] = useState<ReportSubject | null>(null);
   const { id: targetId, userId, authorName } = rating;
   const canReportRating = userId !== user?.id;
   const canReportReply =
@@ -24,7 +30,7 @@ export function RatingActionsButton({ rating }: RatingActionsButtonProps): React
 
   function openSheet(targetType: "rating" | "reply", initialAction: "report" | "block"): void {
     const author = targetType === "rating" ? { userId, displayName: authorName } : undefined;
-    runMemberAction(() => setSubject({ targetType, targetId, author, initialAction }));
+    runMemberAction(() => onReport({ targetType, targetId, author, initialAction }));
   }
 
   const createReportAction = (targetType: "rating" | "reply"): MenuAction => ({
@@ -34,23 +40,20 @@ export function RatingActionsButton({ rating }: RatingActionsButtonProps): React
   });
 
   return (
-    <>
-      <ActionMenu
-        label={t("moderation.openActions", { name: authorName ?? t("vocabulary.anonymousAuthor") })}
-        title={t("moderation.actionsTitle")}
-        actions={[
-          canReportRating && createReportAction("rating"),
-          canReportReply && createReportAction("reply"),
-          canReportRating && {
-            icon: "account-cancel-outline",
-            title: t("moderation.block.action"),
-            description: t("moderation.block.hint"),
-            isDestructive: true,
-            onPress: () => openSheet("rating", "block"),
-          },
-        ]}
-      />
-      {subject && <ReportSheet {...subject} onDismiss={() => setSubject(null)} />}
-    </>
+    <ActionMenu
+      label={t("moderation.openActions", { name: authorName ?? t("vocabulary.anonymousAuthor") })}
+      title={t("moderation.actionsTitle")}
+      actions={[
+        canReportRating && createReportAction("rating"),
+        canReportReply && createReportAction("reply"),
+        canReportRating && {
+          icon: "account-cancel-outline",
+          title: t("moderation.block.action"),
+          description: t("moderation.block.hint"),
+          isDestructive: true,
+          onPress: () => openSheet("rating", "block"),
+        },
+      ]}
+    />
   );
 }

@@ -5,13 +5,14 @@ import { IconAction } from "@/components/kit/controls/IconAction";
 import { Notice } from "@/components/kit/status/Notice";
 import { Tag } from "@/components/kit/status/Tag";
 import { RatingActionsButton } from "@/components/moderation/RatingActionsButton";
+import type { ReportSubject } from "@/components/moderation/ReportSheet";
 import { useRatingDeletion } from "@/hooks/ratings/use-rating-mutations";
 import { runMemberAction } from "@/runtime/member-action";
 import { RatingCard } from "./RatingCard";
 
-type OwnRatingCardProps = { rating: RatingDetail };
+type OwnRatingCardProps = { rating: RatingDetail; onReport: (subject: ReportSubject) => void };
 
-export function OwnRatingCard({ rating }: OwnRatingCardProps): ReactElement {
+export function OwnRatingCard({ rating, onReport }: OwnRatingCardProps): ReactElement {
   const { t } = useTranslation();
   const { requestDeletion, isPending } = useRatingDeletion(rating);
 
@@ -27,7 +28,7 @@ export function OwnRatingCard({ rating }: OwnRatingCardProps): ReactElement {
             disabled={isPending}
             onPress={() => runMemberAction(requestDeletion)}
           />
-          <RatingActionsButton rating={rating} />
+          <RatingActionsButton rating={rating} onReport={onReport} />
         </>
       }
     >

@@ -1,5 +1,5 @@
 import { calculateOverallRating } from "@decivino/common";
-import type { VenueRating, WineRating } from "@decivino/validators";
+import { limitLineBreaks, LIMITS, type VenueRating, type WineRating } from "@decivino/validators";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -64,7 +64,9 @@ export function RatingCard({
         </View>
         <View style={styles.action}>{action}</View>
       </View>
-      {text !== null && <Text variant="bodyMedium">{text}</Text>}
+      {text !== null && (
+        <Text variant="bodyMedium">{limitLineBreaks(text, LIMITS.commentLength)}</Text>
+      )}
       {reply !== null && (
         <QuoteBlock
           caption={t(isReplyOutdated ? "rating.outdatedReply" : "vocabulary.operatorReply")}

@@ -1,11 +1,12 @@
 import type { RatingDetail } from "@decivino/validators";
-import type { ReactElement, ReactNode } from "react";
+import { useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View, type ScrollViewProps } from "react-native";
 import { MenuRow } from "@/components/kit/controls/MenuRow";
 import { PagedList } from "@/components/kit/layout/PagedList";
 import { SurfaceCard } from "@/components/kit/primitives/SurfaceCard";
 import { RatingActionsButton } from "@/components/moderation/RatingActionsButton";
+import { ReportSheet, type ReportSubject } from "@/components/moderation/ReportSheet";
 import { useRatings } from "@/hooks/ratings/use-ratings";
 import { useRecordRefresh } from "@/hooks/use-record-refresh";
 import { SPACING } from "@/lib/theme";
@@ -33,6 +34,7 @@ export function RatingList({
   const { t } = useTranslation();
   const { ownRating, ratingsQuery } = useRatings(type, targetId);
   const pullToRefreshProps = useRecordRefresh(targetId);
+  const [reportSubject, setReportSubject] = useState<ReportSubject | null>(null);
   const hasHiddenRatings = useCurrentUser() !== null && ratingCount > 0;
 
   return (
@@ -43,11 +45,17 @@ export function RatingList({
       ListHeaderComponent={
         <View style={styles.header}>
           {children}
-          {ownRating && <OwnRatingCard rating={ownRating} />}
+          {ownRating && <OwnRatingCard rating={ownRating} onReport={setReportSubject} />}
+          {reportSubject && (
+            <ReportSheet {...reportSubject} onDismiss={() => setReportSubject(null)} />
+          )}
         </View>
       }
       renderItem={({ item }) => (
-        <RatingCard rating={item} action={<RatingActionsButton rating={item} />} />
+        <RatingCard
+          rating={item}
+          action={<RatingActionsButton rating={item} onReport={setReportSubject} />}
+        />
       )}
       emptyMessage={
         ownRating ? (

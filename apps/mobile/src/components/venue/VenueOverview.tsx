@@ -1,4 +1,4 @@
-import type { VenueDetail, VenueSummary } from "@decivino/validators";
+import { limitLineBreaks, type VenueDetail, type VenueSummary } from "@decivino/validators";
 import type { UseQueryResult } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -65,7 +65,9 @@ export function VenueOverview({ venue, detailQuery }: VenueOverviewProps): React
           >
             {(detail) => (
               <>
-                {detail.description !== "" && <Text variant="bodyLarge">{detail.description}</Text>}
+                {detail.description !== "" && (
+                  <Text variant="bodyLarge">{limitLineBreaks(detail.description)}</Text>
+                )}
                 <VenueWinesSection venue={detail} />
                 <VenueEventsSection venue={detail} />
               </>

@@ -1,10 +1,11 @@
 import type { VenueSummary } from "@decivino/validators";
 import { router } from "expo-router";
-import type { ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ActionButton } from "@/components/kit/controls/ActionButton";
 import { Section } from "@/components/kit/layout/Section";
 import { RatingActionsButton } from "@/components/moderation/RatingActionsButton";
+import { ReportSheet, type ReportSubject } from "@/components/moderation/ReportSheet";
 import { OwnRatingCard } from "@/components/rating/OwnRatingCard";
 import { RateVenueButton } from "@/components/rating/RateVenueButton";
 import { RatingCard } from "@/components/rating/RatingCard";
@@ -18,11 +19,12 @@ type VenueRatingsSectionProps = { venue: VenueSummary };
 export function VenueRatingsSection({ venue }: VenueRatingsSectionProps): ReactElement {
   const { t } = useTranslation();
   const { ownRating, ratingsQuery } = useRatings("venue", venue.id);
+  const [reportSubject, setReportSubject] = useState<ReportSubject | null>(null);
 
   return (
     <Section title={t("rating.title")} description={t("rating.verificationNote")}>
       <VenueAveragesCard venue={venue} />
-      {ownRating && <OwnRatingCard rating={ownRating} />}
+      {ownRating && <OwnRatingCard rating={ownRating} onReport={setReportSubject} />}
       <RateVenueButton venueId={venue.id} mode="tonal" />
       {ratingsQuery.data
         ?.filter((rating) => "comment" in rating && rating.comment !== null)
@@ -31,7 +33,7 @@ export function VenueRatingsSection({ venue }: VenueRatingsSectionProps): ReactE
           <RatingCard
             key={rating.id}
             rating={rating}
-            action={<RatingActionsButton rating={rating} />}
+            action={<RatingActionsButton rating={rating} onReport={setReportSubject} />}
           />
         ))}
       {venue.ratingCount > 0 && (
@@ -41,6 +43,7 @@ export function VenueRatingsSection({ venue }: VenueRatingsSectionProps): ReactE
           onPress={() => router.push(`/venue/${venue.id}/ratings`)}
         />
       )}
+      {reportSubject && <ReportSheet {...reportSubject} onDismiss={() => setReportSubject(null)} />}
     </Section>
   );
 }

@@ -4,7 +4,7 @@ import {
   formatWineTitle,
   listWineTraitLabels,
 } from "@decivino/common";
-import type { WineWithVenue } from "@decivino/validators";
+import { limitLineBreaks, type WineWithVenue } from "@decivino/validators";
 import { router } from "expo-router";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -48,7 +48,9 @@ export function WineInformation({ wine, cover }: WineInformationProps): ReactEle
         </View>
       </View>
       <PourPrices wine={wine} />
-      {wine.description !== "" && <Text variant="bodyLarge">{wine.description}</Text>}
+      {wine.description !== "" && (
+        <Text variant="bodyLarge">{limitLineBreaks(wine.description)}</Text>
+      )}
       <RowGroup>
         <VenueLinkRow venue={wine.venue} />
         <MenuRow

@@ -75,7 +75,7 @@ function useStatusMutation<Change extends VenueStatusChange>(
   const { backendClient, queryClient } = useAppRuntime();
 
   return useMutation({
-    meta,
+    meta: { ...meta, describeFailure: () => t("admin.venues.changeFailed") },
     mutationKey: STATUS_MUTATION_KEY,
     // Two changes to one venue must reach the backend in order.
     scope: { id: "venueStatus" },

@@ -24,7 +24,7 @@ import {
 
 const AVAILABILITY_MUTATION_KEY = [...OPERATOR_KEY_PREFIX, "wineAvailability"];
 
-type AvailabilityChange = { wineId: string; active: boolean };
+type AvailabilityChange = { wineId: string; name: string; active: boolean };
 
 function cacheWine(queryClient: QueryClient, savedWine: Wine): void {
   updateCachedVenue(queryClient, savedWine.venueId, (venue) => {
@@ -102,6 +102,7 @@ type WineAvailability = { isActive: boolean; setActive: (active: boolean) => voi
 
 /** A pending change is applied on read, so the switch moves at once and a failure moves it back. */
 export function useWineAvailability(wine: Wine): WineAvailability {
+  const { t } = useTranslation();
   const { backendClient, queryClient, haptics } = useAppRuntime();
   const mutationKey = [...AVAILABILITY_MUTATION_KEY, wine.id];
   const pendingChanges = useMutationState({
@@ -112,7 +113,10 @@ export function useWineAvailability(wine: Wine): WineAvailability {
     mutationKey,
     // Quick successive taps must reach the backend in order.
     scope: { id: "wineAvailability" },
-    meta: { hasOwnInvalidation: true },
+    meta: {
+      hasOwnInvalidation: true,
+      describeFailure: ({ name }: AvailabilityChange) => t("common.changeFailed", { name }),
+    },
     mutationFn: ({ wineId, active }: AvailabilityChange) =>
       backendClient.operator.updateWine(wineId, { active }),
     onSuccess(savedWine) {
@@ -130,7 +134,7 @@ export function useWineAvailability(wine: Wine): WineAvailability {
     isActive: pendingChanges.at(-1)?.active ?? wine.active,
     setActive(active) {
       haptics.playSelection();
-      mutate({ wineId: wine.id, active });
+      mutate({ wineId: wine.id, name: formatWineTitle(wine, t), active });
     },
   };
 }

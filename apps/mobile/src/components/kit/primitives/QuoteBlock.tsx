@@ -1,3 +1,4 @@
+import { limitLineBreaks } from "@decivino/validators";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
@@ -14,7 +15,7 @@ export function QuoteBlock({ caption, text }: QuoteBlockProps): ReactElement {
     <View style={[styles.block, { backgroundColor: colors.surfaceVariant }]}>
       <SecondaryText variant="labelSmall">{caption}</SecondaryText>
       <Text selectable variant="bodyMedium">
-        {text}
+        {limitLineBreaks(text)}
       </Text>
     </View>
   );

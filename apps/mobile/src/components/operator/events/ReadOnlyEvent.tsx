@@ -1,5 +1,5 @@
 import { capitalizeFirstLetter, formatEventPeriod } from "@decivino/common";
-import type { OperatorVenue, VenueEvent } from "@decivino/validators";
+import { limitLineBreaks, type OperatorVenue, type VenueEvent } from "@decivino/validators";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Text } from "react-native-paper";
@@ -33,7 +33,9 @@ export function ReadOnlyEvent({ venue, event }: ReadOnlyEventProps): ReactElemen
           <SecondaryText>
             {capitalizeFirstLetter(formatEventPeriod(event, venue.timeZone, "full", language))}
           </SecondaryText>
-          {event.description !== "" && <Text variant="bodyLarge">{event.description}</Text>}
+          {event.description !== "" && (
+            <Text variant="bodyLarge">{limitLineBreaks(event.description)}</Text>
+          )}
         </SurfaceCard>
       </ScrollContent>
       <ScreenFooter>
