@@ -31,22 +31,14 @@ test("an operator imports a file, and a guest sees the new prices with the old r
     ]),
   );
 
-  await expect(page.getByTestId("import-count")).toHaveText([
-    "1Changed",
-    "1New",
-    `${missingCount}Missing`,
-    "0Unchanged",
-  ]);
-  await expect(page.getByTestId("import-wine").filter({ hasText: "→" })).toContainText(
+  await expect(page.getByTestId("import-row").filter({ hasText: "→" })).toContainText(
     `CZK ${wine.priceMinor / 100} → CZK 777`,
   );
   await expectAccessiblePage(page);
   expect(await backend.guest.wines.getWine(wine.id)).toMatchObject({ priceMinor: wine.priceMinor });
 
-  await page
-    .getByRole("switch", { name: `Take ${missingCount} missing wines off the list` })
-    .click();
-  await page.getByRole("button", { name: `Save ${missingCount + 2} changes` }).click();
+  await page.getByRole("button", { name: "Take them all off the list" }).click();
+  await page.getByRole("button", { name: `Publish ${missingCount + 2} changes` }).click();
   await expect(page.getByText("Your wine list is up to date.")).toBeVisible();
 
   await secondApp.openPath(`/venue/${venue.id}/wines`);
@@ -57,29 +49,60 @@ test("an operator imports a file, and a guest sees the new prices with the old r
   await expect(wineRows.filter({ hasText: wine.name })).toContainText(wine.ratingAvg!.toFixed(1));
 });
 
-test("an error in pasted cells is explained in the operator's language and can be corrected", async ({
+test("a pasted menu of 40 wines without sizes takes two answers, which survive leaving and a conflict", async ({
   app,
   backend,
   page,
 }) => {
   const venue = await backend.getVenueByName(VENUE_NAME);
-  const cells = "Nazwa\tKolor\t125 ml\nSolaris\tbiałe\t1.250";
-  const cellsField = page.getByRole("textbox", { name: "Skopiowane komórki" });
-  await app.openPath(`/operator/${venue.id}/wines/import`, { login: "operator", language: "pl" });
+  const listItems = (name: string, count: number) =>
+    Array.from(
+      { length: count },
+      (_, index) =>
+        `${name} ${2000 + index}\nVoní po kdoulích a lipovém květu.\n${60 + index} / 390 Kč`,
+    );
+  const menu = [
+    "Bílá vína",
+    ...listItems("Alfa", 18),
+    "Červená vína",
+    ...listItems("Beta", 18),
+    "Šumivá vína",
+    ...listItems("Gama", 4),
+  ];
+  const pressButton = (name: string) => page.getByRole("button", { name }).click();
+  await app.openPath(`/operator/${venue.id}/wines`, { login: "operator" });
 
-  await page.getByRole("button", { name: "Wklej komórki" }).click();
-  await cellsField.fill(cells);
-  await page.getByRole("button", { name: "Pokaż podgląd" }).click();
-
-  await expect(page.getByText("Wiersz 2 · Kolumna „125 ml”")).toBeVisible();
-  await expect(page.getByText("Cenę „1.250” można odczytać na dwa sposoby.")).toBeVisible();
+  await pressButton("Import");
+  await pressButton("Paste text");
+  await page.getByRole("textbox", { name: "Your menu" }).fill(menu.join("\n"));
+  await pressButton("Find the wines");
+  await expect(page.getByText("One answer for 40 wines.")).toBeVisible();
   await expectAccessiblePage(page);
+  await pressButton("150 ml");
 
-  await page.getByRole("button", { name: "Edytuj wklejone komórki" }).click();
-  await expect(cellsField).toHaveValue(cells);
-  await cellsField.fill(cells.replace("1.250", "125"));
-  await page.getByRole("button", { name: "Pokaż podgląd" }).click();
-  await expect(page.getByRole("button", { name: "Zapisz 1 zmianę" })).toBeVisible();
+  await pressButton("Back");
+  await pressButton("Import");
+  await page.getByRole("button", { name: "White", exact: true }).click();
+  await page.getByRole("switch", { name: "Include Alfa 2001" }).click();
+  await pressButton("Edit Alfa 2000");
+  await page.getByRole("textbox", { name: "Producer" }).fill("Sonberk");
+  await pressButton("Done");
+
+  await (
+    await backend.signIn("operator")
+  ).operator.updateWine(venue.wines[0]!.id, { priceMinor: 100 });
+  await pressButton("Publish 39 changes");
+  await expect(page.getByText("Your list changed in the meantime.")).toBeVisible();
+  await pressButton("Publish 39 changes");
+  await expect(page.getByText("Your wine list is up to date.")).toBeVisible();
+
+  const { wines } = await backend.guest.venues.getVenue(venue.id);
+  expect(wines).toHaveLength(venue.wines.length + 39);
+  expect(wines.filter(({ vintage }) => vintage === 2000)).toMatchObject([
+    { name: "Alfa", producer: "Sonberk", colour: "white", glassMl: 150, priceMinor: 6000 },
+    { name: "Beta", colour: "red" },
+    { name: "Gama", colour: "white", sparkling: true },
+  ]);
 });
 
 test("an oversized file is refused, and a long export previews as unchanged with few rows mounted", async ({
@@ -102,16 +125,13 @@ test("an oversized file is refused, and a long export previews as unchanged with
   const download = await downloadEvent;
   const file = { name: download.suggestedFilename(), mimeType: "text/csv" };
 
-  await app.pickFile(pickButton, { ...file, buffer: Buffer.alloc(LIMITS.spreadsheetBytes + 1) });
+  await app.pickFile(pickButton, { ...file, buffer: Buffer.alloc(LIMITS.menuBytes + 1) });
   await expect(page.getByText("That file is too large.")).toBeVisible();
   await app.pickFile(pickButton, { ...file, buffer: await readFile(await download.path()) });
 
-  await expect(page.getByTestId("import-count")).toHaveText([
-    "0Changed",
-    "0New",
-    "0Missing",
-    `${venue.wines.length + rows.length}Unchanged`,
-  ]);
-  await expect(page.getByTestId("import-wine").first()).toBeVisible();
-  expect(await page.getByTestId("import-wine").count()).toBeLessThanOrEqual(40);
+  await expect(
+    page.getByRole("heading", { name: `Unchanged (${venue.wines.length + rows.length})` }),
+  ).toBeVisible();
+  await expect(page.getByTestId("import-row").first()).toBeVisible();
+  expect(await page.getByTestId("import-row").count()).toBeLessThanOrEqual(40);
 });

@@ -23,6 +23,7 @@ export * from "./time-text";
 export * from "./transport";
 export * from "./venue-search";
 export * from "./wine-identity";
+export * from "./wine-import-draft";
 export * from "./wine-labels";
 export * from "./wine-list";
 export * from "./wine-search/wine-filter";

@@ -26,6 +26,7 @@ export const ERROR_STATUS_BY_CODE = {
   event_not_editable: 409,
   payload_too_large: 413,
   unsupported_media_type: 415,
+  file_without_text: 415,
   rate_limited: 429,
   internal_error: 500,
   mail_unavailable: 503,

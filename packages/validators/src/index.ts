@@ -19,6 +19,7 @@ export * from "./users.validator";
 export * from "./venue-details.validator";
 export * from "./venue-import.validator";
 export * from "./venues.validator";
+export * from "./wine-import-draft.validator";
 export * from "./wine-import.validator";
 export * from "./wine-search.validator";
 export * from "./wines.validator";

@@ -35,6 +35,10 @@ export const LIMITS = {
   spreadsheetBytes: 5 * MEBIBYTE,
   spreadsheetUnpackedBytes: 50 * MEBIBYTE,
   spreadsheetRowCount: 10_000,
+  /** A PDF or a DOCX, whose pictures can be most of it. */
+  menuBytes: 15 * MEBIBYTE,
+  wineReviewBytes: 8 * MEBIBYTE,
+  importColumnCount: 100,
   photoBytes: 15 * MEBIBYTE,
   photoPixelCount: 60_000_000,
 } as const;

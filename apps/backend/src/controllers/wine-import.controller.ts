@@ -1,41 +1,125 @@
-import { getDefaultCurrency, groupWinesByCategory } from "@decivino/common";
+import { randomUUID } from "node:crypto";
+import { getDefaultCurrency, groupWinesByCategory, parseColumnAssignments } from "@decivino/common";
 import {
   LIMITS,
+  storedWineSchema,
+  type AppliedReview,
   type Language,
+  type StoredWine,
+  type WineDraft,
   type WineImportQuery,
   type WineImportResult,
+  type WineReview,
 } from "@decivino/validators";
 import type { Repositories } from "../data-store/data-store";
+import { runDecoder } from "../decoder/run-decoder";
 import type { StoreDependencies } from "../dependencies";
 import { RequestError } from "../errors";
+import {
+  EMPTY_IMPORT_HISTORY,
+  recordReview,
+  type ImportHistory,
+} from "../models/import-history.model";
 import type { VenueRecord } from "../models/records";
 import { createWineRecord } from "../models/wine.model";
-import { exportWineList } from "../spreadsheets/wines/export-wine-list";
-import { planWineImport } from "../spreadsheets/wines/plan-wine-import";
-import { readWineList, type WineList } from "../spreadsheets/wines/read-wine-list";
-import { writeWineListTemplate } from "../spreadsheets/wines/template";
+import { calculateListVersion, createDraft } from "../spreadsheets/wines/draft/create-draft";
+import { planOneStepImport } from "../spreadsheets/wines/draft/one-step-import";
+import { planChanges } from "../spreadsheets/wines/draft/plan-changes";
+import { hashValue } from "../spreadsheets/wines/draft/source-key";
+import { exportWineList } from "../spreadsheets/wines/export/export-wine-list";
+import { writeWineListTemplate } from "../spreadsheets/wines/export/template";
 import { getVenue, lockVenue } from "./venues.controller";
 import { saveWineListChanges } from "./wines.controller";
 
-async function compareWithStoredWines(
+type VenueList = { venue: VenueRecord; storedWines: StoredWine[]; history: ImportHistory };
+
+async function getHistory(repositories: Repositories, venueId: string): Promise<ImportHistory> {
+  return (await repositories.importHistories.findByVenue(venueId))?.history ?? EMPTY_IMPORT_HISTORY;
+}
+
+async function loadVenueList(repositories: Repositories, venue: VenueRecord): Promise<VenueList> {
+  const records = await repositories.wines.listByVenue(venue.id);
+  const storedWines = records.map((record) => storedWineSchema.parse(record));
+  return { venue, storedWines, history: await getHistory(repositories, venue.id) };
+}
+
+/** Decodes the file, and returns a function that drafts it against the venue's list at that time. */
+async function readFile(
   repositories: Repositories,
   venue: VenueRecord,
-  list: WineList,
-  deactivateMissing: boolean,
-): Promise<WineImportResult> {
-  const storedWines = await repositories.wines.listByVenue(venue.id);
-  const result = planWineImport(list, storedWines, {
-    defaultCurrency: getDefaultCurrency(venue.country),
-    deactivateMissing,
+  bytes: Uint8Array,
+  columns = "",
+): Promise<(list: VenueList) => ReturnType<typeof createDraft>> {
+  const currency = getDefaultCurrency(venue.country);
+  const assignments = {
+    ...(await getHistory(repositories, venue.id)).columns,
+    ...parseColumnAssignments(columns),
+  };
+  const wineList = await runDecoder("readWineList", bytes, currency, assignments);
+  return ({ storedWines, history }) => createDraft(wineList, storedWines, history, currency);
+}
+
+async function saveReview(
+  transaction: Repositories,
+  { venue, storedWines, history }: VenueList,
+  review: WineReview,
+  now: Date,
+): Promise<AppliedReview> {
+  const { created, updated, deactivated } = planChanges(review, storedWines);
+  const wines = review.wines.map((wine) => ({ ...wine, wineId: wine.wineId ?? randomUUID() }));
+  const newWineIds = wines
+    .filter((_, index) => review.wines[index]?.wineId === null)
+    .map(({ wineId }) => wineId);
+  const records = [
+    ...created.map((wine, index) => ({ ...wine, id: newWineIds[index] })),
+    ...updated.map(({ previous, ...wine }) => wine),
+    ...deactivated,
+  ].map((wine) => createWineRecord(venue, wine));
+  await saveWineListChanges(transaction, venue, records, now);
+
+  const result = {
+    createdCount: created.length,
+    updatedCount: updated.length,
+    deactivatedCount: deactivated.length,
+  };
+  await transaction.importHistories.saveHistory({
+    venueId: venue.id,
+    history: {
+      ...recordReview(history, { ...review, wines }),
+      lastReview: { requestHash: hashValue(review), result },
+    },
   });
-  const totalCount = storedWines.length + result.created.length;
-  if (totalCount > LIMITS.winesPerVenue) {
-    throw new RequestError(
-      "wine_limit_reached",
-      `the import would make ${totalCount} wines; the limit is ${LIMITS.winesPerVenue}`,
-    );
-  }
   return result;
+}
+
+export async function createWineDraft(
+  { dataStore }: StoreDependencies,
+  venueId: string,
+  bytes: Uint8Array,
+  columns: string,
+): Promise<WineDraft> {
+  const venue = await getVenue(dataStore, venueId);
+  const draftFile = await readFile(dataStore, venue, bytes, columns);
+  return draftFile(await loadVenueList(dataStore, venue));
+}
+
+export function applyWineReview(
+  { dataStore, clock }: StoreDependencies,
+  venueId: string,
+  review: WineReview,
+): Promise<AppliedReview> {
+  return dataStore.runTransaction(async (transaction) => {
+    const list = await loadVenueList(transaction, await lockVenue(transaction, venueId));
+    if (review.listVersion === calculateListVersion(list.storedWines)) {
+      return saveReview(transaction, list, review, clock.now());
+    }
+    const { lastReview } = list.history;
+    if (lastReview?.requestHash === hashValue(review)) return lastReview.result;
+    throw new RequestError(
+      "edit_conflict",
+      "the wine list has changed since listVersion; create the draft again",
+    );
+  });
 }
 
 export async function importWines(
@@ -45,21 +129,26 @@ export async function importWines(
   { dryRun, deactivateMissing }: WineImportQuery,
 ): Promise<WineImportResult> {
   const venue = await getVenue(dataStore, venueId);
-  const list = await readWineList(bytes);
-  if (dryRun) return compareWithStoredWines(dataStore, venue, list, deactivateMissing);
+  const draftFile = await readFile(dataStore, venue, bytes);
+  const planImport = (list: VenueList): ReturnType<typeof planOneStepImport> =>
+    planOneStepImport(draftFile(list), list.storedWines, deactivateMissing);
 
+  if (dryRun) {
+    const { result } = planImport(await loadVenueList(dataStore, venue));
+    const { created, updated, unchanged, missing, deactivated } = result;
+    const activeCount =
+      [...created, ...updated, ...unchanged, ...missing].filter(({ active }) => active).length -
+      deactivated.length;
+    if (activeCount <= LIMITS.winesPerVenue) return result;
+    throw new RequestError(
+      "wine_limit_reached",
+      `the import would make ${activeCount} active wines; the limit is ${LIMITS.winesPerVenue}`,
+    );
+  }
   return dataStore.runTransaction(async (transaction) => {
-    const lockedVenue = await lockVenue(transaction, venueId);
-    const result = await compareWithStoredWines(transaction, lockedVenue, list, deactivateMissing);
-    if (result.errorCount > 0) return result;
-
-    // Saving never overwrites the rating totals of an existing wine.
-    const records = [
-      ...result.created,
-      ...result.updated.map(({ previous, ...wine }) => wine),
-      ...result.deactivated,
-    ].map((wine) => createWineRecord(lockedVenue, wine));
-    await saveWineListChanges(transaction, lockedVenue, records, clock.now());
+    const list = await loadVenueList(transaction, await lockVenue(transaction, venueId));
+    const { result, review } = planImport(list);
+    if (review) await saveReview(transaction, list, review, clock.now());
     return result;
   });
 }

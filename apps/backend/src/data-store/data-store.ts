@@ -5,6 +5,7 @@ import type { DigestRepository } from "../repositories/digests.repository";
 import type { DirectoryRepository } from "../repositories/directory.repository";
 import type { EventRepository } from "../repositories/events.repository";
 import type { IdempotencyKeyRepository } from "../repositories/idempotency-keys.repository";
+import type { ImportHistoryRepository } from "../repositories/import-histories.repository";
 import type { InvitationRepository } from "../repositories/invitations.repository";
 import type { JobRepository } from "../repositories/jobs.repository";
 import type { NoticeRepository } from "../repositories/notices.repository";
@@ -28,6 +29,7 @@ export type Repositories = {
   events: EventRepository;
   favourites: VenueLinkRepository;
   idempotencyKeys: IdempotencyKeyRepository;
+  importHistories: ImportHistoryRepository;
   invitations: InvitationRepository;
   jobs: JobRepository;
   notices: NoticeRepository;

@@ -8,6 +8,7 @@ import { createDigestRepository } from "../repositories/digests.repository";
 import { createDirectoryRepository } from "../repositories/directory.repository";
 import { createEventRepository } from "../repositories/events.repository";
 import { createIdempotencyKeyRepository } from "../repositories/idempotency-keys.repository";
+import { createImportHistoryRepository } from "../repositories/import-histories.repository";
 import { createInvitationRepository } from "../repositories/invitations.repository";
 import { createJobRepository, JOB_MAINTENANCE_OPTIONS } from "../repositories/jobs.repository";
 import { createNoticeRepository } from "../repositories/notices.repository";
@@ -36,6 +37,7 @@ function createRepositories(database: Database, boss: PgBoss): Repositories {
     events: createEventRepository(database),
     favourites: createVenueLinkRepository(database, "favourites"),
     idempotencyKeys: createIdempotencyKeyRepository(database),
+    importHistories: createImportHistoryRepository(database),
     invitations: createInvitationRepository(database),
     jobs: createJobRepository(database, boss),
     notices: createNoticeRepository(database),

@@ -2,6 +2,7 @@ import type { UpsertVenueRatingInput, UpsertWineRatingInput } from "@decivino/va
 import type { GeneratedAlways, Kysely, Nullable } from "kysely";
 import type { DerivedVenueColumns } from "../derived-data/venue-columns";
 import type { DerivedWineColumns } from "../derived-data/wine-columns";
+import type { ImportHistoryRecord } from "../models/import-history.model";
 import type { InvitationRecord, InvitedAddressRecord } from "../models/invitation.model";
 import type { DigestRecord, NoticeRecord } from "../models/notice.model";
 import type {
@@ -34,6 +35,7 @@ export type Tables = {
   events: EventRecord;
   favourites: VenueLinkTable;
   idempotencyKeys: IdempotencyKeyRecord;
+  importHistories: ImportHistoryRecord;
   invitations: InvitationRecord;
   invitedAddresses: InvitedAddressRecord;
   notices: NoticeRecord;

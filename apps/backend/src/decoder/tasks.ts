@@ -8,6 +8,8 @@ export const TASK_LOADERS = {
   encodePhoto: async () => (await import("../images/encode-photo")).encodePhoto,
   readSpreadsheet: async () =>
     (await import("../spreadsheets/extraction/read-spreadsheet")).readSpreadsheet,
+  readWineList: async () =>
+    (await import("../spreadsheets/wines/reading/read-wine-list")).readWineList,
 } satisfies Record<string, () => Promise<(...args: never[]) => unknown>>;
 
 export type TaskName = keyof typeof TASK_LOADERS;

@@ -19,6 +19,7 @@ import * as addAmenities from "./020_add_amenities";
 import * as addListingState from "./017_add_listing_state";
 import * as createInvitationsAndNotices from "./018_create_invitations_and_notices";
 import * as addVenueTowns from "./021_add_venue_towns";
+import * as createImportHistories from "./016_create_import_histories";
 
 /** Imported statically so that the bundled build contains them. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -42,4 +43,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   "017_add_listing_state": addListingState,
   "018_create_invitations_and_notices": createInvitationsAndNotices,
   "021_add_venue_towns": addVenueTowns,
+  "016_create_import_histories": createImportHistories,
 };

@@ -1,5 +1,7 @@
 import { API } from "@decivino/common";
 import {
+  applyWineReview,
+  createWineDraft,
   exportWines,
   getWineListTemplate,
   importWines,
@@ -24,6 +26,17 @@ function defineCsvRoute(
 }
 
 export const wineImportRoutes = [
+  defineRoute(API.wineImport.createDraft, async (dependencies, { context, params, query }) =>
+    createWineDraft(
+      dependencies,
+      params.id,
+      new Uint8Array(await context.req.arrayBuffer()),
+      query.columns,
+    ),
+  ),
+  defineRoute(API.wineImport.applyReview, (dependencies, { params, body }) =>
+    applyWineReview(dependencies, params.id, body),
+  ),
   defineRoute(API.wineImport.importWines, async (dependencies, { context, params, query }) => {
     const bytes = new Uint8Array(await context.req.arrayBuffer());
     const result = await importWines(dependencies, params.id, bytes, query);

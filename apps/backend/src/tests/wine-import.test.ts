@@ -155,7 +155,7 @@ it("exports the active wines in the user's language, and the template in a reque
   await backend.createWines(venueId, [{ name: "Pálava" }, { name: "Kerner", active: false }]);
 
   expect(Buffer.from(await operator.wineImport.exportWines(venueId)).toString()).toBe(
-    "\ufeffNázev;Vinařství;Ročník;Barva;Šumivé;Sklenička (ml);Cena;Měna;Popis\r\nPálava;;NV;Bílé;ne;100;95;CZK;\r\n",
+    "\ufeffNázev;Vinařství;Ročník;Barva;Šumivé;Sklenička (ml);Cena;Měna;Popis;Přívlastek;Sladkost;Země;Oblast;Štítky\r\nPálava;;NV;Bílé;ne;100;95;CZK;;;;;;\r\n",
   );
   expect(
     Buffer.from(await operator.wineImport.getTemplate(venueId, { language: "en" })).toString(),

@@ -70,6 +70,7 @@ export { default as "heart-outline" } from "@iconify-icons/mdi/heart-outline";
 export { default as "history" } from "@iconify-icons/mdi/history";
 export { default as "information-outline" } from "@iconify-icons/mdi/information-outline";
 export { default as "license" } from "@iconify-icons/mdi/license";
+export { default as "link-variant" } from "@iconify-icons/mdi/link-variant";
 export { default as "lock-outline" } from "@iconify-icons/mdi/lock-outline";
 export { default as "logout" } from "@iconify-icons/mdi/logout";
 export { default as "magnify" } from "@iconify-icons/mdi/magnify";

@@ -12,6 +12,7 @@ import { usePushStore } from "@/stores/push-store";
 import { useRevocationStore } from "@/stores/revocation-store";
 import { clearRecentSearches, useSearchStore } from "@/stores/search-store";
 import { useSessionStore } from "@/stores/session-store";
+import { useWineImportStore } from "@/stores/wine-import-store";
 import { finishAccountDeletion } from "./account-deletion";
 import { createAppTransport } from "./app-transport";
 import { startConnectivityMonitor } from "./connectivity-monitor";
@@ -43,6 +44,7 @@ function resetStoresOnSignOut(dependencies: LocationDependencies): Unsubscribe {
     useCalendarStore.setState(useCalendarStore.getInitialState());
     useOperatorStore.setState(useOperatorStore.getInitialState());
     useSearchStore.setState(useSearchStore.getInitialState());
+    useWineImportStore.setState(useWineImportStore.getInitialState());
     void centerOnUser(dependencies);
   });
 }

@@ -32,6 +32,7 @@ import {
   createVenueRepository,
   createWineRepository,
 } from "./venue-repositories";
+import { createImportHistoryRepository } from "./wine-import-repositories";
 
 /** A store that needs no database. Transactions run one at a time, so it needs no row locks. */
 export function createMemoryDataStore(): DataStore {
@@ -48,6 +49,7 @@ export function createMemoryDataStore(): DataStore {
       events: createEventRepository(openTable),
       favourites: createVenueLinkRepository(openTable, "favourites"),
       idempotencyKeys: createIdempotencyKeyRepository(openTable),
+      importHistories: createImportHistoryRepository(openTable),
       invitations: createInvitationRepository(openTable),
       jobs: createJobRepository(openTable),
       notices: createNoticeRepository(openTable),

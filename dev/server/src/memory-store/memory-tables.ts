@@ -1,3 +1,4 @@
+import type { ImportHistoryRecord } from "@decivino/backend/models/import-history.model";
 import type {
   InvitationRecord,
   InvitedAddressRecord,
@@ -30,6 +31,7 @@ type RowByTable = {
   events: EventRecord;
   favourites: VenueLinkRecord;
   idempotencyKeys: IdempotencyKeyRecord;
+  importHistories: ImportHistoryRecord;
   invitations: InvitationRecord;
   invitedAddresses: InvitedAddressRecord;
   jobs: { id: string; payload: Job; startTime: number; state: string };

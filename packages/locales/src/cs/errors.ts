@@ -24,6 +24,8 @@ export const errors = {
     "Podnik má příliš mnoho nadcházejících akcí. Další přidejte, až některé proběhnou.",
   event_not_editable: "Tuto akci už nelze změnit.",
   payload_too_large: "Soubor je příliš velký.",
+  file_without_text:
+    "Tohle je fotka nebo sken, takže z něj text nepřečteme. Otevřete ho v telefonu, zkopírujte text pomocí Živého textu nebo Google Lens a vložte ho sem.",
   unsupported_media_type: "Tento formát souboru nepodporujeme.",
   rate_limited: "Příliš mnoho pokusů. Zkuste to později.",
   internal_error: "Něco se nepovedlo. Zkuste to znovu.",

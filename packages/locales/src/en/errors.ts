@@ -23,6 +23,8 @@ export const errors = {
   event_limit_reached: "This venue has too many upcoming events. Add more once some have ended.",
   event_not_editable: "This event can no longer be changed.",
   payload_too_large: "That file is too large.",
+  file_without_text:
+    "That’s a photo or a scan, so it has no text we can read. Open it on your phone, copy its text with Live Text or Google Lens, and paste it here.",
   unsupported_media_type: "That file format isn’t supported.",
   rate_limited: "Too many attempts. Try again later.",
   internal_error: "Something went wrong. Try again.",

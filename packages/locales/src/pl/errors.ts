@@ -24,6 +24,8 @@ export const errors = {
     "Lokal ma zbyt wiele nadchodzących wydarzeń. Dodaj kolejne, gdy część się zakończy.",
   event_not_editable: "Tego wydarzenia nie można już zmienić.",
   payload_too_large: "Ten plik jest za duży.",
+  file_without_text:
+    "To zdjęcie lub skan, więc nie odczytamy z niego tekstu. Otwórz go w telefonie, skopiuj tekst funkcją Tekst na żywo lub Obiektywem Google i wklej go tutaj.",
   unsupported_media_type: "Ten format pliku nie jest obsługiwany.",
   rate_limited: "Zbyt wiele prób. Spróbuj później.",
   internal_error: "Coś poszło nie tak. Spróbuj ponownie.",

@@ -21,11 +21,11 @@ const READ_OPTIONS = {
 };
 
 /** Returns the exact number, with the currency or the unit that its number format shows. */
-function formatNumber(value: number, { w: shownText, z: format }: CellObject): string {
+function formatNumber(value: number, { w: shownText = "", z: format }: CellObject): string {
   // The library has no text for a format that it cannot apply.
-  const text = shownText ?? /(?:"|\[\$)([^"\]-]+)/.exec(String(format))?.[1] ?? "";
+  const text = `${shownText} ${/(?:"|\[\$)([^"\]-]+)/.exec(String(format))?.[1] ?? ""}`;
   const unit = /[\p{L}\p{Sc}%]+/u.exec(text.replace(/E[-+]\d+/, ""))?.[0];
-  if (unit === "%") return text;
+  if (unit === "%") return shownText;
   const number = String(Number(value.toPrecision(SIGNIFICANT_DIGIT_COUNT)));
   return unit ? `${number} ${unit}` : number;
 }

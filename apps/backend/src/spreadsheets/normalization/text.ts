@@ -40,9 +40,13 @@ export function parseWithSchema<Value>(value: unknown, schema: z.ZodType<Value>)
 }
 
 export function parseText(text: string, schema: z.ZodType<string>): string {
-  if (FORMULA_ERROR_PATTERN.test(text)) {
+  if (isFormulaError(text)) {
     throw new CellError("invalid_value", "cell holds a formula error instead of text");
   }
   const isEscaped = text.startsWith("'") && ESCAPED_TEXT_PATTERN.test(text);
   return parseWithSchema(isEscaped ? text.slice(1) : text, schema);
+}
+
+export function isFormulaError(text: string): boolean {
+  return FORMULA_ERROR_PATTERN.test(text);
 }

@@ -54,7 +54,7 @@ it("gives merged prices to a list of bare names", async () => {
 });
 
 it.each([
-  ["a description", ["Pálava;55", "Vůně růží a liči;"], ["B2:B3"], [3]],
+  ["a description", ["Pálava;55", "Vůně růží a liči;"], ["B2:B3"], []],
   ["a taste", ["Riesling;55", "Bone dry;"], ["B2:B3"], [3]],
   [
     "a line under every wine",
@@ -63,7 +63,8 @@ it.each([
     [3, 5],
   ],
 ])("does not make a wine of %s under a merged price", async (_, lines, ranges, rowNumbers) => {
-  const { errors } = await planMergedImport(["Název;0,1 l", ...lines], ranges);
+  const { errors, created } = await planMergedImport(["Název;0,1 l", ...lines], ranges);
 
-  expect(errors).toMatchObject(rowNumbers.map((row) => ({ row, code: "ambiguous_merged_price" })));
+  expect(created).toHaveLength(rowNumbers.length === 0 ? 1 : 0);
+  expect(errors).toMatchObject(rowNumbers.map((row) => ({ row, code: "uncertain_wine" })));
 });

@@ -1,3 +1,4 @@
+import { WINE_COUNTRIES } from "@decivino/common";
 import {
   CURRENCIES,
   LANGUAGES,
@@ -6,13 +7,15 @@ import {
   MIN_GLASS_ML,
   MIN_VINTAGE,
   WINE_COLOURS,
+  WINE_SWEETNESS_LEVELS,
+  WINE_TAGS,
   wineFieldsSchema,
 } from "@decivino/validators";
 import fc from "fast-check";
 import { expect, it } from "vitest";
-import { exportWineList } from "../../spreadsheets/wines/export-wine-list";
-import { writeWineListTemplate } from "../../spreadsheets/wines/template";
-import { writeWineList } from "../../spreadsheets/wines/write-wine-list";
+import { exportWineList } from "../../spreadsheets/wines/export/export-wine-list";
+import { writeWineListTemplate } from "../../spreadsheets/wines/export/template";
+import { writeWineList } from "../../spreadsheets/wines/export/write-wine-list";
 import { planImport } from "./plan-import";
 
 /** Text that means something to CSV, to Excel or to the importer. */
@@ -31,7 +34,9 @@ const SPECIAL_TOKENS = [
   "🍷",
 ];
 
-function createTextArbitrary(field: "name" | "producer" | "description") {
+function createTextArbitrary(
+  field: "name" | "producer" | "designation" | "region" | "description",
+) {
   const schema = wineFieldsSchema.shape[field];
   return fc
     .oneof(
@@ -57,6 +62,11 @@ const wineArbitrary = fc
     vintage: fc.option(fc.integer({ min: MIN_VINTAGE, max: MAX_VINTAGE })),
     colour: fc.constantFrom(...WINE_COLOURS),
     sparkling: fc.boolean(),
+    sweetness: fc.option(fc.constantFrom(...WINE_SWEETNESS_LEVELS)),
+    designation: createTextArbitrary("designation"),
+    country: fc.option(fc.constantFrom(...WINE_COUNTRIES, "MT")),
+    region: createTextArbitrary("region"),
+    tags: fc.subarray([...WINE_TAGS]),
     currency: fc.constantFrom(...CURRENCIES),
     description: createTextArbitrary("description"),
     pours: fc.uniqueArray(pourArbitrary, {
@@ -132,8 +142,8 @@ it("writes text that starts like a formula with an apostrophe", async () => {
   ]);
 
   expect(writeWineList(created, "cs")).toBe(
-    "\ufeffNázev;Vinařství;Ročník;Barva;Šumivé;Sklenička (ml);Cena;Měna;Popis\r\n" +
-      `"'=1+1";"'@home";NV;Červené;ne;150;89,50;CZK;"'-10 %"\r\n`,
+    "\ufeffNázev;Vinařství;Ročník;Barva;Šumivé;Sklenička (ml);Cena;Měna;Popis;Přívlastek;Sladkost;Země;Oblast;Štítky\r\n" +
+      `"'=1+1";"'@home";NV;Červené;ne;150;89,50;CZK;"'-10 %";;;;;\r\n`,
   );
 });
 

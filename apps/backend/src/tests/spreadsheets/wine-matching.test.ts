@@ -1,6 +1,6 @@
 import { expect, it } from "vitest";
-import type { StoredWine } from "../../spreadsheets/wines/match-wines";
-import { planImport } from "./plan-import";
+import type { StoredWine } from "@decivino/validators";
+import { draftSource, planImport } from "./plan-import";
 
 const RIESLING: StoredWine = {
   id: "riesling",
@@ -9,6 +9,11 @@ const RIESLING: StoredWine = {
   vintage: 2022,
   colour: "white",
   sparkling: false,
+  sweetness: null,
+  designation: "",
+  country: null,
+  region: "",
+  tags: [],
   glassMl: 150,
   priceMinor: 400,
   currency: "EUR",
@@ -41,10 +46,10 @@ it("clears a description and a pour whose cells are empty", async () => {
   expect(updated).toMatchObject([{ extraPours: [], description: "" }]);
 });
 
-it("drops the extra pour that becomes the standard glass", async () => {
-  const { updated } = await planImport(["Name;50 ml", "Ryzlink rýnský;2"], [RIESLING]);
+it("replaces the stored pours with those of the file", async () => {
+  const { updated } = await planImport(["Name;150 ml", "Ryzlink rýnský;2"], [RIESLING]);
 
-  expect(updated).toMatchObject([{ glassMl: 50, priceMinor: 200, extraPours: [] }]);
+  expect(updated).toMatchObject([{ glassMl: 150, priceMinor: 200, extraPours: [] }]);
 });
 
 it("treats another vintage as a new wine and the old one as missing", async () => {
@@ -66,7 +71,7 @@ it("reports a row that matches several wines", async () => {
     [RIESLING, { ...RIESLING, id: "older", vintage: 2021 }],
   );
 
-  expect(errors).toMatchObject([{ row: 2, column: "Name", code: "multiple_matches" }]);
+  expect(errors[0]).toMatchObject({ row: 2, code: "multiple_matches" });
 });
 
 it("ignores a deactivated duplicate of an active wine", async () => {
@@ -88,4 +93,57 @@ it("tells a still wine from its sparkling namesake by their sections", async () 
     { id: "riesling", priceMinor: 500 },
     { id: "sekt", priceMinor: 700 },
   ]);
+});
+
+it("proposes a link to a wine that was added without its producer and vintage", async () => {
+  const { rows } = await draftSource(
+    ["Name;Producer;Vintage;150 ml", "Ryzlink rýnský;Sklep U Řeky;2022;4"],
+    [{ ...RIESLING, producer: "", vintage: null }],
+  );
+
+  expect(rows).toMatchObject([
+    { wineId: "riesling", vintage: 2022, questions: [{ field: "wineId", code: "possible_match" }] },
+  ]);
+});
+
+it("matches a vintage and a designation whether or not they are part of the name", async () => {
+  const { unchanged } = await planImport(
+    ["Name;Price", "Ryzlink rýnský 2022, pozdní sběr;4"],
+    [{ ...RIESLING, designation: "pozdní sběr" }],
+  );
+
+  expect(unchanged).toMatchObject([{ id: "riesling" }]);
+});
+
+it.each([
+  ["Přívlastek", "pozdní sběr", "ledové víno", { designation: "ledové víno" }],
+  ["Smak", "wytrawne", "słodkie", { sweetness: "sweet" }],
+] as const)("keeps the ratings of namesakes apart by %s", async (title, first, second, fields) => {
+  const lines = [`Name;${title};150 ml`, `Ryzlink rýnský;${first};4`, `Ryzlink rýnský;${second};9`];
+
+  expect((await draftSource(lines, [{ ...RIESLING, ...fields }])).rows).toMatchObject([
+    { wineId: null, questions: [] },
+    { wineId: "riesling", questions: [] },
+  ]);
+  expect((await draftSource(lines, [RIESLING])).rows).toMatchObject([
+    { questions: [{ code: "possible_match" }] },
+    { wineId: null },
+  ]);
+  expect((await draftSource([lines[0]!, lines[2]!], [RIESLING])).rows).toMatchObject([
+    { wineId: "riesling", ...fields, questions: [] },
+  ]);
+});
+
+it.each([
+  [["Name;150 ml", "Ryzlink rýnský;vyprodáno"]],
+  [["Name;150 ml;Skladem", "Ryzlink rýnský;4;ne"]],
+  [["Name;150 ml;Skladem", "Ryzlink rýnský;4;0"]],
+  [["Name;150 ml;Vyprodáno", "Ryzlink rýnský;4;x"]],
+  [["Name;150 ml;Poznámka", "Ryzlink rýnský;4;vyprodáno"]],
+  [["Name;150 ml;V nabídce", "Ryzlink rýnský;4;", "Merlot;5;x"]],
+])("takes a sold-out wine off the list: %j", async (lines) => {
+  expect(await planImport(lines, [RIESLING])).toMatchObject({
+    updated: [{ ...RIESLING, active: false }],
+    missing: [],
+  });
 });

@@ -7,6 +7,7 @@ import { OPERATOR_FLOWS } from "./operator";
 import { PUBLIC_PAGE_FLOWS } from "./public-pages";
 import { REQUEST_STATE_FLOWS } from "./request-states";
 import { VENUE_FLOWS } from "./venue";
+import { WINE_IMPORT_FLOWS } from "./wine-import";
 import { WINE_FLOWS } from "./wines";
 
 export const FLOWS_BY_AREA = {
@@ -16,6 +17,7 @@ export const FLOWS_BY_AREA = {
   events: EVENT_FLOWS,
   member: MEMBER_FLOWS,
   operator: OPERATOR_FLOWS,
+  import: WINE_IMPORT_FLOWS,
   admin: ADMIN_FLOWS,
   launch: LAUNCH_FLOWS,
   pages: PUBLIC_PAGE_FLOWS,

@@ -1,15 +1,6 @@
 import { createNewOperator, NEW_VENUE_NAME } from "../accounts";
 import type { Flow } from "../flow";
-import { closeSheet, fillField, goBack, pressControl } from "../steps";
-
-function pasteCells(price: string) {
-  const cells = [
-    "Name\tProducer\tColour\t100 ml",
-    "Barolo\tCascina Nebbiavalle\tred\t395",
-    `Pálava Brut\tVinařství Na Výsluní\tsparkling white\t${price}`,
-  ].join("\n");
-  return [fillField("wineImport.paste.label", cells), pressControl("wineImport.paste.submit")];
-}
+import { closeSheet, goBack, pressControl } from "../steps";
 
 export const OPERATOR_FLOWS: Flow[] = [
   {
@@ -61,10 +52,6 @@ export const OPERATOR_FLOWS: Flow[] = [
       "operator-wines": [],
       "new-wine-form": [pressControl("operator.wines.add")],
       "new-wine-invalid": [pressControl("common.save")],
-      import: [goBack, pressControl("operator.wines.import")],
-      "import-paste-sheet": [pressControl("wineImport.paste.title")],
-      "import-invalid": pasteCells("1.250"),
-      "import-preview": [pressControl("wineImport.errors.editCells"), ...pasteCells("125")],
     },
   },
   { path: "/operator/:venue/wines/:wine", login: "operator", scenes: { "wine-form": [] } },

@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
 import { SecondaryText } from "@/components/kit/primitives/SecondaryText";
 import { SPACING } from "@/lib/theme";
-import type { FieldChange } from "@/lib/wine-import-labels";
+import type { FieldChange } from "@/lib/wine-import/labels";
 
 export function FieldChangeLine({ label, previous, next }: FieldChange): ReactElement {
   const { t } = useTranslation();

@@ -1,4 +1,3 @@
-import type { UseMutationResult } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Text } from "react-native-paper";
@@ -10,19 +9,22 @@ import { RowGroup } from "@/components/kit/primitives/RowGroup";
 import { SecondaryText } from "@/components/kit/primitives/SecondaryText";
 import { SurfaceCard } from "@/components/kit/primitives/SurfaceCard";
 import { Notice } from "@/components/kit/status/Notice";
-import { translateFileError } from "@/lib/wine-import-labels";
-import { ExampleTable } from "./ExampleTable";
+import type { WineImport } from "@/hooks/wine-import/use-wine-import";
+import { translateFileError } from "@/lib/wine-import/labels";
 import { ShareWineListRow } from "./ShareWineListRow";
 
 type ImportSourcePickerProps = {
   venueId: string;
-  filePreview: UseMutationResult<void, Error, void>;
+  fileDraft: WineImport["fileDraft"];
+  /** The last source had nothing that looks like a wine. */
+  hasNoRows: boolean;
   onPaste: () => void;
 };
 
 export function ImportSourcePicker({
   venueId,
-  filePreview,
+  fileDraft,
+  hasNoRows,
   onPaste,
 }: ImportSourcePickerProps): ReactElement {
   const { t } = useTranslation();
@@ -31,29 +33,32 @@ export function ImportSourcePicker({
     <ScrollContent>
       <SurfaceCard>
         <Text variant="bodyLarge">{t("wineImport.introduction")}</Text>
-        <ExampleTable />
-        <SecondaryText variant="bodySmall">{t("wineImport.requirements")}</SecondaryText>
-        {filePreview.error && (
-          <Notice tone="negative" message={translateFileError(filePreview.error, t)} />
+        <SecondaryText variant="bodySmall">{t("wineImport.formats")}</SecondaryText>
+        {fileDraft.error && (
+          <Notice tone="negative" message={translateFileError(fileDraft.error, t)} />
+        )}
+        {hasNoRows && !fileDraft.error && (
+          <Notice tone="negative" message={t("wineImport.fileError.noWines")} />
         )}
         <WriteButton
-          icon="file-table-outline"
+          icon="file-document-outline"
           label={t("wineImport.pickFile")}
-          isPending={filePreview.isPending}
-          onPress={filePreview.mutate}
+          isPending={fileDraft.isPending}
+          onPress={() => fileDraft.mutate(undefined)}
         />
         <ActionButton
           mode="tonal"
           icon="content-paste"
           label={t("wineImport.paste.title")}
-          disabled={filePreview.isPending}
+          disabled={fileDraft.isPending}
           onPress={onPaste}
         />
       </SurfaceCard>
+      <Notice icon="camera-outline" message={t("wineImport.photoHint")} />
       <Section title={t("wineImport.downloads")}>
         <RowGroup>
           <ShareWineListRow venueId={venueId} file="export" icon="file-export-outline" />
-          <ShareWineListRow venueId={venueId} file="template" icon="file-document-outline" />
+          <ShareWineListRow venueId={venueId} file="template" icon="file-table-outline" />
         </RowGroup>
       </Section>
     </ScrollContent>

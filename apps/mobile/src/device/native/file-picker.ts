@@ -12,7 +12,10 @@ const SPREADSHEET_MIME_TYPES = [
   "text/*",
   "application/csv",
   "application/octet-stream",
+  "application/pdf",
   "application/vnd.ms-excel",
+  "application/vnd.oasis.opendocument.spreadsheet",
+  "application/vnd.openxmlformats-officedocument.wordprocessingml.document",
   "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet",
 ];
 

@@ -1,36 +1,36 @@
-import { BackendError } from "@decivino/common";
-import { ERROR_STATUS_BY_CODE, LIMITS, type WineImportResult } from "@decivino/validators";
+import { BackendError, formatColumnAssignments, hasErrorCode } from "@decivino/common";
+import { ERROR_STATUS_BY_CODE, LIMITS, type ColumnAssignments } from "@decivino/validators";
 import { useMutation, type UseMutationResult } from "@tanstack/react-query";
-import { useState } from "react";
+import { useIsFocused } from "expo-router";
+import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
-import type { PickedFile } from "@/device/device-services";
 import { useAppRuntime } from "@/hooks/use-app-runtime";
+import { createWineReview, rebaseEdits } from "@/lib/wine-import/review";
 import { showToast } from "@/stores/toast-store";
+import {
+  getImportSession,
+  setImportSession,
+  useWineImportStore,
+  type ImportSession,
+  type ImportSource,
+} from "@/stores/wine-import-store";
 
-type ImportSource = {
-  /** `null` for pasted cells. */
-  fileName: string | null;
-  bytes: Uint8Array<ArrayBuffer>;
+export type WineImport = {
+  session: ImportSession | undefined;
+  /** Without a file, it opens the file picker. */
+  fileDraft: UseMutationResult<void, Error, ImportSource | undefined>;
+  textDraft: UseMutationResult<void, Error, string>;
+  columnChange: UseMutationResult<void, Error, ColumnAssignments>;
+  publication: UseMutationResult<void, Error, ImportSession>;
 };
-type Preview = ImportSource & { result: WineImportResult };
-type ConfirmationRequest = { source: ImportSource; deactivateMissing: boolean };
 
-type WineImport = {
-  preview: Preview | undefined;
-  closePreview: () => void;
-  /** Opens the file picker and previews the chosen file. */
-  filePreview: UseMutationResult<void, Error, void>;
-  textPreview: UseMutationResult<void, Error, string>;
-  confirmation: UseMutationResult<WineImportResult, Error, ConfirmationRequest>;
-};
-
-/** A dry run changes nothing, so no query needs to be invalidated. */
-const PREVIEW_META = { hasInlineError: true, hasOwnInvalidation: true };
+/** A draft changes nothing, so no query needs to be invalidated. */
+const DRAFT_META = { hasInlineError: true, hasOwnInvalidation: true };
 
 /** Fails as the backend would, without reading or uploading the file. */
-function assertWithinSizeLimit({ byteCount }: PickedFile): void {
-  if (byteCount <= LIMITS.spreadsheetBytes) return;
-  throw new BackendError("http", `byteCount ${byteCount} exceeds ${LIMITS.spreadsheetBytes}`, {
+function assertWithinSizeLimit(byteCount: number): void {
+  if (byteCount <= LIMITS.menuBytes) return;
+  throw new BackendError("http", `byteCount ${byteCount} exceeds ${LIMITS.menuBytes}`, {
     status: ERROR_STATUS_BY_CODE.payload_too_large,
     code: "payload_too_large",
   });
@@ -39,50 +39,82 @@ function assertWithinSizeLimit({ byteCount }: PickedFile): void {
 export function useWineImport(venueId: string): WineImport {
   const { t } = useTranslation();
   const { backendClient, filePicker, haptics } = useAppRuntime();
-  const { importWines } = backendClient.wineImport;
-  const [preview, setPreview] = useState<Preview>();
+  const { createDraft, applyReview } = backendClient.wineImport;
+  const isFocused = useIsFocused();
+  const session = useWineImportStore((state) => state.sessionsByVenueId[venueId]);
+  const pendingFile = useWineImportStore((state) => state.pendingFile);
 
-  const confirmation = useMutation({
-    mutationFn: ({ source, deactivateMissing }: ConfirmationRequest) =>
-      importWines(venueId, source.bytes, { deactivateMissing }),
+  async function startReview(source: ImportSource): Promise<void> {
+    assertWithinSizeLimit(source.bytes.length);
+    const draft = await createDraft(venueId, source.bytes);
+    setImportSession(venueId, { source, draft, columns: {}, editsBySourceKey: {}, keptWines: {} });
+  }
+
+  async function refreshDraft(changedColumns: ColumnAssignments = {}): Promise<void> {
+    const { source, columns: previousColumns } = getImportSession(venueId) ?? {};
+    if (!source) return;
+    const columns = { ...previousColumns, ...changedColumns };
+    const draft = await createDraft(venueId, source.bytes, {
+      columns: formatColumnAssignments(columns),
+    });
+    const latestSession = getImportSession(venueId);
+    if (latestSession?.source !== source) return;
+    setImportSession(venueId, {
+      ...latestSession,
+      draft,
+      columns,
+      editsBySourceKey: rebaseEdits(latestSession, draft),
+    });
+  }
+
+  const publication = useMutation({
+    async mutationFn(reviewedSession: ImportSession) {
+      await applyReview(venueId, createWineReview(reviewedSession)).catch(async (error: Error) => {
+        if (hasErrorCode(error, "edit_conflict")) await refreshDraft();
+        throw error;
+      });
+    },
     meta: { hasInlineError: true },
-    onSuccess(result, { source }) {
-      // Another edit since the preview can make a row invalid.
-      if (result.errorCount > 0) {
-        setPreview({ ...source, result });
-        return;
-      }
+    onSuccess() {
+      setImportSession(venueId, undefined);
       haptics.playSuccess();
       showToast(t("wineImport.imported"));
     },
   });
 
-  function closePreview(): void {
-    setPreview(undefined);
-    confirmation.reset();
-  }
-
-  async function loadPreview(source: ImportSource): Promise<void> {
-    setPreview({ ...source, result: await importWines(venueId, source.bytes, { dryRun: true }) });
-  }
-
-  const filePreview = useMutation({
-    async mutationFn() {
+  const fileDraft = useMutation({
+    async mutationFn(source: ImportSource | undefined) {
+      if (source) return startReview(source);
       const file = await filePicker.pickSpreadsheet();
       if (!file) return;
-      closePreview();
-      assertWithinSizeLimit(file);
-      await loadPreview({ fileName: file.name, bytes: await file.readBytes() });
+      assertWithinSizeLimit(file.byteCount);
+      await startReview({ name: file.name, bytes: await file.readBytes() });
     },
-    meta: PREVIEW_META,
+    meta: DRAFT_META,
+    onMutate: () => publication.reset(),
   });
 
-  const textPreview = useMutation({
+  const textDraft = useMutation({
     mutationFn: (text: string) =>
-      loadPreview({ fileName: null, bytes: new TextEncoder().encode(text) }),
-    meta: PREVIEW_META,
-    onSuccess: () => filePreview.reset(),
+      startReview({ name: null, bytes: new TextEncoder().encode(text) }),
+    meta: DRAFT_META,
+    onMutate() {
+      fileDraft.reset();
+      publication.reset();
+    },
   });
 
-  return { preview, closePreview, filePreview, textPreview, confirmation };
+  const columnChange = useMutation({
+    mutationFn: (columns: ColumnAssignments) => refreshDraft(columns),
+    meta: DRAFT_META,
+  });
+
+  const draftFile = fileDraft.mutate;
+  useEffect(() => {
+    if (!pendingFile || !isFocused) return;
+    useWineImportStore.getState().setPendingFile(undefined);
+    draftFile(pendingFile);
+  }, [pendingFile, isFocused, draftFile]);
+
+  return { session, fileDraft, textDraft, columnChange, publication };
 }

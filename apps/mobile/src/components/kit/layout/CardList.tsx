@@ -1,5 +1,5 @@
-import { FlashList, type FlashListProps } from "@shopify/flash-list";
-import type { ReactElement } from "react";
+import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
+import type { ReactElement, Ref } from "react";
 import { StyleSheet, View } from "react-native";
 import { SPACING } from "@/lib/theme";
 
@@ -13,7 +13,7 @@ function getItemId({ id }: { id: string }): string {
 
 /** A virtualized list with the screen's edge padding and a gap between cards. */
 export function CardList<Item extends { id: string }>(
-  listProps: FlashListProps<Item>,
+  listProps: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> },
 ): ReactElement {
   return (
     <FlashList

@@ -1,61 +1,72 @@
 import { useLocalSearchParams } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { IconAction } from "@/components/kit/controls/IconAction";
 import { Screen } from "@/components/kit/layout/Screen";
-import { ImportErrorList } from "@/components/wine-import/ImportErrorList";
+import { DraftReview } from "@/components/wine-import/DraftReview";
 import { ImportSourcePicker } from "@/components/wine-import/ImportSourcePicker";
-import { PasteCellsSheet } from "@/components/wine-import/PasteCellsSheet";
-import { WineImportPreview } from "@/components/wine-import/WineImportPreview";
+import { PasteMenuSheet } from "@/components/wine-import/PasteMenuSheet";
 import { useOperatorVenueQuery } from "@/hooks/operator/use-operator-venue";
-import { useBackAction } from "@/hooks/use-back-action";
 import { useFormExit } from "@/hooks/use-form-exit";
 import { useWineImport } from "@/hooks/wine-import/use-wine-import";
+import { requestConfirmation } from "@/stores/confirmation-store";
+import { setImportSession } from "@/stores/wine-import-store";
 
 export default function WineImportScreen(): ReactElement {
   const { t } = useTranslation();
   const { venueId } = useLocalSearchParams<{ venueId: string }>();
   const { data: venue } = useOperatorVenueQuery(venueId);
-  const { preview, closePreview, filePreview, textPreview, confirmation } = useWineImport(venueId);
+  const { session, fileDraft, textDraft, columnChange, publication } = useWineImport(venueId);
   const [isPasteSheetOpen, setIsPasteSheetOpen] = useState(false);
-  const sourceName = preview && (preview.fileName ?? t("wineImport.paste.sourceName"));
-  const hasUnsavedInput = preview !== undefined || textPreview.variables !== undefined;
+  const hasNoRows = session?.draft.rows.length === 0;
+  // The published review stays visible while the screen closes.
+  const review = publication.isSuccess ? publication.variables : session;
+  const isReviewing = review !== undefined && !hasNoRows;
+  const sourceName = isReviewing && (review.source.name ?? t("wineImport.paste.sourceName"));
 
-  useFormExit(hasUnsavedInput, confirmation.data?.errorCount === 0);
-  useBackAction(preview !== undefined, closePreview);
+  useFormExit(false, publication.isSuccess);
+
+  function confirmRestart(): void {
+    requestConfirmation({
+      title: t("wineImport.restart.title"),
+      message: t("wineImport.restart.message"),
+      confirmLabel: t("wineImport.restart.action"),
+      isDestructive: true,
+      onConfirm: () => setImportSession(venueId, undefined),
+    });
+  }
 
   return (
     <Screen
-      title={t(preview ? "wineImport.preview.title" : "wineImport.title")}
+      title={t(isReviewing ? "wineImport.review.title" : "wineImport.title")}
       subtitle={[venue?.name, sourceName].filter(Boolean).join(" · ")}
-      onBack={preview && closePreview}
+      actions={
+        isReviewing && (
+          <IconAction
+            icon="trash-can-outline"
+            label={t("wineImport.restart.label")}
+            onPress={confirmRestart}
+          />
+        )
+      }
     >
-      {!preview && (
+      {isReviewing ? (
+        <DraftReview
+          venueId={venueId}
+          session={review}
+          columnChange={columnChange}
+          publication={publication}
+        />
+      ) : (
         <ImportSourcePicker
           venueId={venueId}
-          filePreview={filePreview}
+          fileDraft={fileDraft}
+          hasNoRows={hasNoRows}
           onPaste={() => setIsPasteSheetOpen(true)}
         />
       )}
-      {preview?.result.errorCount === 0 && (
-        <WineImportPreview
-          result={preview.result}
-          confirmation={confirmation}
-          onConfirm={(deactivateMissing) =>
-            confirmation.mutate({ source: preview, deactivateMissing })
-          }
-        />
-      )}
-      {preview && preview.result.errorCount > 0 && (
-        <ImportErrorList
-          result={preview.result}
-          retryLabel={t(
-            preview.fileName ? "wineImport.errors.pickAgain" : "wineImport.errors.editCells",
-          )}
-          onRetry={preview.fileName ? filePreview.mutate : () => setIsPasteSheetOpen(true)}
-        />
-      )}
       {isPasteSheetOpen && (
-        <PasteCellsSheet mutation={textPreview} onDismiss={() => setIsPasteSheetOpen(false)} />
+        <PasteMenuSheet mutation={textDraft} onDismiss={() => setIsPasteSheetOpen(false)} />
       )}
     </Screen>
   );

@@ -1,0 +1,96 @@
+import { getDocumentProxy } from "unpdf";
+import { assertWithinLimit } from "./sheet-limits";
+
+/** Coordinates are in points from the top left corner; `y` is the baseline. */
+type TextItem = { text: string; x: number; y: number; width: number; height: number };
+
+const MAX_PAGE_COUNT = 200;
+/** In font sizes. */
+const [WORD_GAP, CELL_GAP, LINE_TOLERANCE, PARAGRAPH_GAP] = [0.12, 1, 0.45, 1.9];
+const COLUMN_TOLERANCE_POINTS = 3;
+const MIN_COLUMN_PRICE_COUNT = 2;
+
+const PRICE_END_PATTERN = /(?:\d|\d[.,][-–]|\d ?(?:kč|zł|\p{Sc}|czk|pln|eur))$/iu;
+const YEAR_END_PATTERN = /\b(?:19|20)\d\d$/;
+
+function groupLines(items: TextItem[]): TextItem[][] {
+  const lines: TextItem[][] = [];
+  for (const item of [...items].sort((upper, lower) => upper.y - lower.y)) {
+    const first = lines.at(-1)?.[0];
+    if (first && item.y - first.y < LINE_TOLERANCE * Math.max(item.height, first.height))
+      lines.at(-1)?.push(item);
+    else lines.push([item]);
+  }
+  return lines.map((line) => line.sort((left, right) => left.x - right.x));
+}
+
+function hasNamesAndPrices(items: TextItem[]): boolean {
+  const priceCount = items.filter(
+    ({ text }) => PRICE_END_PATTERN.test(text) && !YEAR_END_PATTERN.test(text),
+  ).length;
+  const nameCount = items.filter(({ text }) => /\p{Lu}.*\p{L}{4}/u.test(text.slice(0, 80))).length;
+  return (
+    priceCount >= MIN_COLUMN_PRICE_COUNT &&
+    nameCount >= Math.max(MIN_COLUMN_PRICE_COUNT, priceCount / 4)
+  );
+}
+
+/** Splits a page at the first vertical gap that is followed by words and has a whole list on each side. */
+function splitColumns(items: TextItem[]): TextItem[][] {
+  const wordStarts = items
+    .filter(({ text }) => /^(?:\d{4} )?\p{Lu}\p{L}{2}/u.test(text))
+    .map(({ x }) => Math.floor(x) - COLUMN_TOLERANCE_POINTS);
+  for (const gapX of [...new Set(wordStarts)].sort((left, right) => left - right)) {
+    const leftItems = items.filter(({ x }) => x < gapX);
+    // A title can span the columns.
+    if (
+      leftItems.filter(({ x, width }) => x + width > gapX).length > Math.max(1, items.length / 25)
+    )
+      continue;
+    const rightItems = items.filter(({ x }) => x >= gapX);
+    if (hasNamesAndPrices(leftItems) && hasNamesAndPrices(rightItems))
+      return [leftItems, ...splitColumns(rightItems)];
+  }
+  return [items];
+}
+
+/** A wide gap becomes a tab, and a gap between paragraphs an empty line. */
+function formatLines(lines: TextItem[][]): string[] {
+  return lines.flatMap((line, lineIndex) => {
+    const text = line
+      .map((item, index) => {
+        const previous = line[index - 1];
+        const gap = previous ? (item.x - previous.x - previous.width) / item.height : 0;
+        if (gap > CELL_GAP) return `\t${item.text}`;
+        return gap > WORD_GAP ? ` ${item.text}` : item.text;
+      })
+      .join("");
+    const [first, above] = [line[0], lines[lineIndex - 1]?.[0]];
+    return first && above && first.y - above.y < PARAGRAPH_GAP * first.height ? text : ["", text];
+  });
+}
+
+/** Orders the text by its position, because a PDF can store a price apart from its name. */
+export async function readPdfLines(bytes: Uint8Array): Promise<string[]> {
+  const document = await getDocumentProxy(new Uint8Array(bytes), { verbosity: 0 });
+  try {
+    assertWithinLimit(document.numPages, MAX_PAGE_COUNT, "pages");
+    const pages: string[][] = [];
+    for (let pageNumber = 1; pageNumber <= document.numPages; pageNumber++) {
+      const page = await document.getPage(pageNumber);
+      const viewport = page.getViewport({ scale: 1 });
+      const items = (await page.getTextContent()).items.flatMap((item) => {
+        if (!("str" in item) || item.str.trim() === "") return [];
+        const [x, y] = viewport.convertToViewportPoint(
+          Number(item.transform[4]),
+          Number(item.transform[5]),
+        ) as [number, number];
+        return { text: item.str, x, y, width: item.width, height: item.height || 1 };
+      });
+      pages.push(splitColumns(items).flatMap((column) => formatLines(groupLines(column))));
+    }
+    return pages.flat();
+  } finally {
+    await document.loadingTask.destroy();
+  }
+}

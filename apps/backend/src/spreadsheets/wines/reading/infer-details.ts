@@ -1,0 +1,82 @@
+import type { WineTerm } from "@decivino/common";
+import { WINE_TAGS, type WineColour } from "@decivino/validators";
+import type { Entry, WineDetails } from "./entry";
+import { findCommonValue } from "./sections";
+import { analyseText, isProse } from "./text-analysis";
+
+const ZERO_ALCOHOL_PATTERN = /(?<![\d.,])0(?:[.,]0)? ?%/;
+
+function findColour(terms: WineTerm[], isSparkling: boolean): WineColour | undefined {
+  const [wordColour, appellationColour, grapeColour] = (
+    ["colour", "appellation", "grape"] as const
+  ).map((kind) =>
+    findCommonValue(
+      terms.filter((term) => term.kind === kind),
+      "colour",
+    ),
+  );
+  // `Veltlín červený` is white, and a sparkling Pinot Noir can have any colour.
+  if (grapeColour === "white" && wordColour === "red") return "white";
+  return (
+    wordColour ??
+    appellationColour ??
+    (isSparkling && grapeColour === "red" ? undefined : grapeColour)
+  );
+}
+
+type Inference = {
+  /** What the section's headings state. */
+  stated: WineDetails;
+  /** What the grapes, appellations and other terms imply. It never overrides a stored wine. */
+  implied: WineDetails;
+  hasColourConflict: boolean;
+};
+
+export function inferDetails({ details, hints, section }: Entry): Inference {
+  const name = details.name ?? "";
+  const nameTerms = analyseText(name).terms;
+  const hintTexts = hints.filter((text) => !isProse(text));
+  const terms = [...nameTerms, ...hintTexts.flatMap((text) => analyseText(text).terms)];
+  const isSparkling =
+    details.sparkling ?? section.sparkling ?? terms.some(({ sparkling }) => sparkling);
+
+  const isClaret = /\bklaret|\bblanc de noir/.test(analyseText(name).phrase);
+  const nameColour = isClaret ? section.colour : findColour(nameTerms, isSparkling);
+  // Any grape can make a rosé or an orange wine.
+  const isTinted = (colour: WineColour | undefined): boolean =>
+    colour === "rosé" || colour === "orange";
+  const isNamedColour = nameTerms.some(
+    ({ kind, colour }) => kind === "colour" && colour === nameColour,
+  );
+  const differs =
+    Boolean(nameColour && section.colour) &&
+    nameColour !== section.colour &&
+    (isNamedColour || !isTinted(section.colour));
+  const tags = WINE_TAGS.filter(
+    (tag) =>
+      terms.some((term) => term.tag === tag) ||
+      (tag === "alcohol_free" &&
+        [name, ...hintTexts].some((text) => ZERO_ALCOHOL_PATTERN.test(text))),
+  );
+  const country =
+    findCommonValue(
+      terms.filter(({ kind }) => kind === "country"),
+      "country",
+    ) ?? findCommonValue(terms, "country");
+  return {
+    stated: {
+      colour: differs ? undefined : section.colour,
+      sparkling: section.sparkling,
+      producer: section.producer,
+    },
+    implied: {
+      colour: nameColour ?? (isClaret ? undefined : findColour(terms, isSparkling)),
+      sparkling: isSparkling,
+      sweetness: findCommonValue(terms, "sweetness"),
+      country,
+      region: terms.find((term) => term.region && term.country === country)?.region,
+      tags,
+    },
+    hasColourConflict: differs && !details.colour && !isTinted(nameColour),
+  };
+}

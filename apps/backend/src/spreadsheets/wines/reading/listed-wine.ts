@@ -1,0 +1,144 @@
+import { LIMITS, wineFieldsSchema, type Currency, type DraftPour } from "@decivino/validators";
+import type { Entry, Question, WineDetails } from "./entry";
+import { inferDetails } from "./infer-details";
+import { OTHER_DRINK_PATTERN } from "./menu-words";
+import { estimateBottleThreshold, selectGlassOffers, type GlassOffer } from "./prices/offers";
+import type { Section } from "./sections";
+import { analyseText, hasVariety, hasWineEvidence } from "./text-analysis";
+
+/** A wine as the source lists it, before it is compared with the stored wines. */
+export type ListedWine = Omit<Entry, "hints" | "offers" | "section" | "isTableRow"> & {
+  impliedDetails: WineDetails;
+  pours: DraftPour[];
+  /** `null` for an unsupported currency. */
+  currency: Currency | null | undefined;
+};
+
+/** Under an unknown heading, this share of recognized wines makes the other items wines too. */
+const MIN_WINE_SHARE = 0.4;
+
+/** Omits the undefined fields, and normalizes text as the API does. Text that it refuses is a question. */
+function validateDetails(details: WineDetails, questions: Question[]): WineDetails {
+  for (const field of ["name", "producer", "designation", "region", "description"] as const) {
+    const value = details[field];
+    if (!value) continue;
+    const result = wineFieldsSchema.shape[field].safeParse(value);
+    if (result.success) details[field] = result.data;
+    else
+      questions.push({
+        field,
+        code: result.error.issues[0]?.code === "too_big" ? "text_too_long" : "invalid_value",
+        value,
+      });
+  }
+  return Object.fromEntries(Object.entries(details).filter(([, value]) => value !== undefined));
+}
+
+function listPours(offers: GlassOffer[], isTableRow: boolean, questions: Question[]): DraftPour[] {
+  const pours = [
+    ...new Map(
+      offers.map(({ glassMl, priceMinor }) => [
+        `${glassMl} ${priceMinor}`,
+        { glassMl, priceMinor },
+      ]),
+    ).values(),
+  ];
+  if (pours.length > LIMITS.extraPourCount + 1)
+    questions.push({ field: "priceMinor", code: "too_many_pours" });
+  pours.splice(LIMITS.extraPourCount + 1);
+  const isInconsistent = pours.some((left) =>
+    pours.some(
+      (right) =>
+        left !== right &&
+        left.glassMl &&
+        (left.glassMl === right.glassMl ||
+          (!isTableRow &&
+            left.glassMl < (right.glassMl ?? 0) &&
+            (left.priceMinor ?? 0) > (right.priceMinor ?? Infinity))),
+    ),
+  );
+  if (isInconsistent) questions.push({ field: "priceMinor", code: "uncertain_price" });
+  return pours;
+}
+
+function convertEntry(entry: Entry, bottleThreshold: number): ListedWine {
+  const { hints, offers, section, isTableRow, questions, ...fields } = entry;
+  const { stated, implied, hasColourConflict } = inferDetails(entry);
+  if (hasColourConflict) questions.push({ field: "colour", code: "uncertain_colour" });
+
+  const hasBottleSize = offers?.some(({ candidateSizes = [] }) => candidateSizes.length > 1);
+  const glassOffers = selectGlassOffers(
+    offers ?? [],
+    isTableRow && !hasBottleSize ? Infinity : bottleThreshold,
+  );
+  if (glassOffers.some(({ isUncertain }) => isUncertain))
+    questions.push({ field: "isIncluded", code: "uncertain_glass" });
+
+  const currencies = [...new Set(offers?.flatMap(({ currency }) => currency ?? []))];
+  const [currency] = currencies;
+  if (currencies.length > 1)
+    questions.push({
+      field: "currency",
+      code: "conflicting_currency",
+      value: currencies.join(", "),
+    });
+  return {
+    ...fields,
+    details: {
+      ...validateDetails(stated, questions),
+      ...validateDetails(entry.details, questions),
+    },
+    impliedDetails: validateDetails(implied, questions),
+    pours: listPours(glassOffers, isTableRow, questions),
+    currency: currency === "unsupported" ? null : currency,
+    exclusionReason:
+      entry.exclusionReason ?? (offers && glassOffers.length === 0 ? "no_glass" : undefined),
+    questions: [
+      ...new Map(questions.map((question) => [question.field + question.code, question])).values(),
+    ],
+  };
+}
+
+/** Excludes beer, cocktails and food, and asks about an item that its name and its section disagree on. */
+function excludeOtherItems(entries: Entry[]): void {
+  const recognizedEntries = new Set(
+    entries.filter(({ details, hints }) => hasWineEvidence(details.name ?? "", hints)),
+  );
+  const balanceBySection = new Map<Section, number>();
+  for (const entry of entries) {
+    const balance = balanceBySection.get(entry.section) ?? 0;
+    balanceBySection.set(
+      entry.section,
+      balance + Number(recognizedEntries.has(entry)) - MIN_WINE_SHARE,
+    );
+  }
+
+  for (const entry of entries) {
+    const {
+      details: { name = "", colour },
+      section,
+      isTableRow,
+    } = entry;
+    if (isTableRow && colour) continue;
+    const isWineSection = section.subject
+      ? section.subject === "wine"
+      : isTableRow || recognizedEntries.size === 0 || (balanceBySection.get(section) ?? 0) >= 0;
+    const isOtherDrink = OTHER_DRINK_PATTERN.test(analyseText(name).phrase);
+    const isWine = isOtherDrink
+      ? isWineSection && hasVariety(name)
+      : isWineSection || recognizedEntries.has(entry);
+    if (!isWine) entry.exclusionReason ??= "not_wine";
+    else if (isOtherDrink || (section.subject === "other" && !hasVariety(name))) {
+      entry.questions.push({ field: "isIncluded", code: "uncertain_wine" });
+    }
+  }
+}
+
+export function listWines(entries: Entry[], defaultCurrency: Currency): ListedWine[] {
+  excludeOtherItems(entries);
+  const offersByWine = entries
+    .filter(({ exclusionReason }) => !exclusionReason)
+    .map(({ offers = [] }) => offers);
+  const bottleThreshold = estimateBottleThreshold(offersByWine, defaultCurrency);
+  return entries.map((entry) => convertEntry(entry, bottleThreshold));
+}

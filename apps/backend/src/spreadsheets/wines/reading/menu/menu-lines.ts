@@ -1,0 +1,47 @@
+import type { SheetRow } from "../../../extraction/sheet";
+import { SOLD_OUT_PATTERN } from "../menu-words";
+import { parsePriceTexts } from "../prices/price-text";
+import { analyseText } from "../text-analysis";
+import { dropFalseHeadings, dropNavigation, markHeadings } from "./line-headings";
+import { attachDetachedPrices, dropFalsePrices, movePricesAfterNames } from "./line-prices";
+import { hasPrice, type MenuLine } from "./menu-line";
+
+/** Places the nth lines of the row's cells side by side, as they are displayed. */
+function splitRow({ cells }: SheetRow): string[] {
+  const lines: string[][] = [];
+  for (const cell of cells.filter(Boolean)) {
+    cell.split(/\s*\n/).forEach((text, index) => (lines[index] ??= []).push(text));
+  }
+  return lines.map((texts) => texts.join("\t"));
+}
+
+function parseRow(row: SheetRow, previousRow: SheetRow | undefined): MenuLine[] {
+  return splitRow(row).flatMap((sourceText, index) =>
+    parsePriceTexts(sourceText.normalize()).map((priceText) => ({
+      ...priceText,
+      row,
+      sourceText,
+      isAfterBlankLine: index === 0 && row.row > (previousRow?.row ?? 0) + 1,
+      isSoldOut: SOLD_OUT_PATTERN.test(analyseText(priceText.text).phrase),
+    })),
+  );
+}
+
+export function listMenuLines(rows: SheetRow[]): MenuLine[] {
+  const lines = rows.flatMap((row, index) => parseRow(row, rows[index - 1]));
+  dropFalsePrices(lines);
+  for (const line of lines) {
+    // An item's number, or a mark such as `V` for vegan.
+    if (!/\p{L}.*\p{L}|\d{4}/u.test(line.text)) line.text = "";
+  }
+  const hasContent = (line: MenuLine): boolean =>
+    line.text !== "" || line.sizes.length > 0 || hasPrice(line);
+  const contentLines = lines.filter(hasContent);
+  markHeadings(contentLines);
+  dropNavigation(contentLines);
+  attachDetachedPrices(contentLines);
+  const menuLines = contentLines.filter(hasContent);
+  movePricesAfterNames(menuLines);
+  dropFalseHeadings(menuLines);
+  return menuLines;
+}

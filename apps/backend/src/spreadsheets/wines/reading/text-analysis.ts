@@ -1,0 +1,119 @@
+import { findWineTerms, memoizeFunction, type WineTerm } from "@decivino/common";
+import { splitWords } from "../../normalization/keywords";
+import { ATTRIBUTE_WORDS, NOTE_WORDS, PRODUCER_WORDS, TASTE_WORDS, WINE_WORDS } from "./menu-words";
+
+/** The start of a longer text is enough to classify it. */
+const MAX_ANALYSED_LENGTH = 240;
+
+export const VINTAGE_PATTERN = /(?<![\p{L}\d])(?:19[5-9]|20[0-4])\d(?:er)?(?![\p{L}\d])/u;
+
+export type TextAnalysis = {
+  /** The normalized words, joined with spaces. */
+  phrase: string;
+  words: string[];
+  terms: WineTerm[];
+  /** The term with which the text starts. */
+  firstTerm: WineTerm | undefined;
+  /** The words, as written, that are neither numbers nor part of a term. */
+  otherWords: string[];
+};
+
+export const analyseText = memoizeFunction((fullText: string): TextAnalysis => {
+  const text = fullText.slice(0, MAX_ANALYSED_LENGTH);
+  const matches = findWineTerms(text);
+  const otherText = [...matches, { start: text.length }]
+    .map(({ start }, index) => text.slice(matches[index - 1]?.end ?? 0, start))
+    .join(" ");
+  const words = splitWords(text);
+  return {
+    phrase: words.join(" "),
+    words,
+    terms: matches.map(({ term }) => term),
+    firstTerm: matches[0]?.start === 0 ? matches[0].term : undefined,
+    otherWords: otherText.match(/(?<![\p{L}\d])\p{L}[\p{L}\p{M}]*(?![\p{L}\d])/gu) ?? [],
+  };
+}, 1000);
+
+export function hasAnyWord(text: string, keywords: ReadonlySet<string>): boolean {
+  return analyseText(text).words.some((word) => keywords.has(word));
+}
+
+export function listUnknownWords(
+  text: string,
+  ...keywordSets: Pick<ReadonlySet<string>, "has">[]
+): string[] {
+  return splitWords(analyseText(text).otherWords.join(" ")).filter(
+    (word) => !keywordSets.some((keywords) => keywords.has(word)),
+  );
+}
+
+export function hasTerm(text: string, ...kinds: WineTerm["kind"][]): boolean {
+  return analyseText(text).terms.some(({ kind }) => kinds.includes(kind));
+}
+
+export function hasVariety(text: string): boolean {
+  return hasTerm(text, "grape", "appellation");
+}
+
+/** True for text that only states properties, such as `bílé, suché` or `Oblast Morava`. */
+export function isAttributeText(text: string): boolean {
+  return (
+    text.length <= MAX_ANALYSED_LENGTH &&
+    !hasVariety(text) &&
+    listUnknownWords(text, ATTRIBUTE_WORDS).length === 0
+  );
+}
+
+/** True for a sentence or a tasting note. */
+export function isProse(text: string): boolean {
+  const { words, otherWords } = analyseText(text);
+  const lowerCaseCount = otherWords.filter((word) => /^\p{Ll}.{3}/u.test(word)).length;
+  const isSentence = text.endsWith(".") && words.length > 3;
+  return isSentence || lowerCaseCount + 2 * Number(hasAnyWord(text, TASTE_WORDS)) >= 3;
+}
+
+export function isProducerText(text: string): boolean {
+  return hasAnyWord(text, PRODUCER_WORDS) && !hasTerm(text, "grape") && !isProse(text);
+}
+
+export function isNote(text: string): boolean {
+  return hasAnyWord(text, NOTE_WORDS);
+}
+
+/** True if an item's own text shows that it is a wine. */
+export function hasWineEvidence(name: string, details: string[]): boolean {
+  const texts = [name, ...details.slice(0, 2).filter((text) => !isProse(text))];
+  const kinds = new Set(texts.flatMap((text) => analyseText(text).terms.map(({ kind }) => kind)));
+  return (
+    kinds.has("grape") ||
+    hasTerm(name, "appellation") ||
+    hasAnyWord(name, WINE_WORDS) ||
+    analyseText(name).terms.some(({ sparkling }) => sparkling) ||
+    texts.some(isProducerText) ||
+    kinds.size + Number(VINTAGE_PATTERN.test(name)) >= 2
+  );
+}
+
+/** Positive for text that looks like the name of an item, negative for its details. */
+export function calculateNameScore(text: string): number {
+  if (!/\p{L}{2}/u.test(text)) return -9;
+  const { firstTerm, words } = analyseText(text);
+  const startsWithAttribute =
+    firstTerm?.kind === "country" ||
+    firstTerm?.kind === "sweetness" ||
+    /^(?:\(|[\d.,]+ ?%|[\p{L} ]{3,16}: )/u.test(text);
+  const features: [isPresent: boolean, weight: number][] = [
+    [hasVariety(text), 1],
+    [VINTAGE_PATTERN.test(text), 0.7],
+    [/^[^\p{Ll}]{5}/u.test(text.replace(/^[\d. ]+/, "")), 1],
+    [/^\p{Ll}/u.test(text), -2],
+    [isProse(text), -3],
+    [words.length > 10, -1],
+    [text.endsWith("!"), -2],
+    [startsWithAttribute, -2],
+    [hasTerm(text, "country"), -1],
+    [isAttributeText(text) && !hasAnyWord(text, WINE_WORDS), -2],
+    [isProducerText(text), -0.5],
+  ];
+  return features.reduce((score, [isPresent, weight]) => score + (isPresent ? weight : 0), 0);
+}

@@ -1,0 +1,180 @@
+import { expect, it } from "vitest";
+import { draftSource, summarizeDraft } from "./plan-import";
+
+/** `⏎` separates the lines of each menu. */
+it.each([
+  [
+    "a description before a glued size and price",
+    "Bílá vína⏎Alfa 2021 – suché⏎Oblast Morava.⏎Voní po kdoulích a lipovém květu.⏎0,2 l65 Kč⏎Beta⏎Lehké víno pro každý den.⏎0,75 l325 Kč",
+    ["Alfa | white | 200=65", "(Beta: no_glass)"],
+  ],
+  [
+    "a size in the heading, wrapped names, allergens and a line after the price",
+    "Víno rozlévané (0,2 l)⏎Kerner,⏎polosuché A12⏎⏎73⏎⏎Jan Novák, Velké Pavlovice⏎⏎Merlot, suché A12⏎⏎75⏎⏎Veneto, Itálie⏎⏎Aperitivy⏎0,1 l Fuoco⏎81",
+    ["Kerner | white | 200=73", "Merlot | red | 200=75", "(Fuoco: not_wine)"],
+  ],
+  [
+    "producers beside the prices and a size in the footer",
+    "Hrabal66,–⏎Hibernal · suché⏎Hrabal 77,–⏎Frankovka · suché⏎Všechny ceny platí za 0,1 l.",
+    ["Hrabal Hibernal | white | 100=66", "Hrabal Frankovka | red | 100=77"],
+  ],
+  [
+    "one price above several names",
+    "Rozlévaná vína⏎0,2 l⏎70 Kč⏎0,5 l⏎160 Kč⏎Sauvignon⏎12 % | suché⏎Syrah⏎13 % | suché",
+    ["Sauvignon | white | 200=70 | detached_price", "Syrah | red | 200=70 | detached_price"],
+  ],
+  [
+    "a column of names, then a column of prices",
+    "White 125 ml⏎Alfa⏎Beta⏎Red 175 ml⏎Gamma⏎90⏎80⏎95",
+    [
+      "Alfa | white | 125=90 | detached_price",
+      "Beta | white | 125=80 | detached_price",
+      "Gamma | red | 175=95 | detached_price",
+    ],
+  ],
+  [
+    "prices before their names",
+    "White wines 125 ml⏎90 Kč⏎Alfa⏎80 Kč⏎Beta",
+    ["Alfa | white | 125=90", "Beta | white | 125=80"],
+  ],
+  [
+    "numbers of additives, a spritzer and beer",
+    "WEISSWEINE⏎Silvaner 16⏎Trocken · 0,25 l⏎5,30 €⏎Weinschorle 16⏎0,25 l / 0,5 l⏎3,50 € / 5,50 €⏎BIER⏎Helles⏎0,3 l⏎4,00 €",
+    ["Silvaner | white | 250=5.3", "(Weinschorle: not_wine)", "(Helles: not_wine)"],
+  ],
+  [
+    "the glass on the description's line",
+    "Rotwein⏎Morenda IGT Fl. 0,75l 22,00⏎Trocken / Italien Glas 0,15l 6,80⏎Burlita Fl. 0,75l 21,20⏎Trocken / Italien",
+    ["Morenda IGT | red | 150=6.8", "(Burlita: no_glass)"],
+  ],
+  [
+    "dot leaders, and namesakes of two colours",
+    "GATE – BIAŁE, WYTRAWNE 13.0%........ 150 ml 17,00 zł 750 ml 78,00 zł⏎GATE – CZERWONE 12,5%........ 150 ml 19,00 zł 750 ml 88,00 zł",
+    ["GATE | white | 150=17", "GATE | red | 150=19"],
+  ],
+  [
+    "columns of which a wine can lack one",
+    "WINO BIAŁE     125 ml   750 ml⏎ALFA      15      73⏎Hiszpania / Verdejo⏎BETA              109⏎Francja / Viognier⏎GAMA⏎     16      91⏎Włochy / Fiano",
+    ["ALFA | white | 125=15", "(BETA: no_glass)", "GAMA | white | 125=16"],
+  ],
+  [
+    "one cell on each line",
+    "CZERWONE⏎kieliszek⏎butelka⏎ALFA⏎Chile · Merlot⏎17⏎87⏎BETA⏎Chile · Malbec⏎-⏎148",
+    ["ALFA | red | ?=17 | missing_volume", "(BETA: no_glass)"],
+  ],
+  [
+    "bottles after the glasses, without a word about either size",
+    "WINES BY THE GLASS⏎RED⏎Alfa (Malta) Syrah 5⏎Beta (Chile) Merlot 6⏎WHITE⏎Gamma (Malta) Viognier 22⏎Delta (Chile) Semillon 41",
+    [
+      "Alfa | red | ?=5 | missing_volume",
+      "Beta | red | ?=6 | missing_volume",
+      "(Gamma: no_glass)",
+      "(Delta: no_glass)",
+    ],
+  ],
+  [
+    "several sizes after their prices, and two wines on a line",
+    "Bin 65 Shiraz €6 / 125 ml, €8 / 175 ml, €30 / bottle⏎Merlot 0,1 l 55 Kč Kerner 0,1 l 50 Kč",
+    ["Bin 65 Shiraz | red | 125=6 175=8", "Merlot | red | 100=55", "Kerner | white | 100=50"],
+  ],
+  [
+    "house wines, a sold-out wine and opening hours",
+    "Víno a sekty⏎Bílé víno⏎2dcl⏎40 Kč⏎Červené víno⏎2dcl⏎45 Kč⏎Pálava – vyprodáno⏎2dcl⏎60 Kč⏎OTEVŘENO 11.30-22.00",
+    ["Bílé víno | white | 200=40", "Červené víno | red | 200=45", "(Pálava: unavailable)"],
+  ],
+  [
+    "spaced letters, and a carafe between a glass and a bottle",
+    "W HI T E 175ml 250ml bottle⏎A l f a E s t a t e  5.95 7.95 22.90⏎Rozlévaná vína⏎Merlot 16 / 36.5 / 70",
+    ["Alfa Estate | white | 175=5.95 250=7.95", "Merlot | red | ?=16 | missing_volume"],
+  ],
+  [
+    "the links of a web page, and prices glued to the names",
+    "WHITE⏎RED⏎SPARKLING⏎White wines 125 ml⏎Alfa Estate9⏎Beta Estate 202110",
+    ["Alfa Estate | white | 125=9", "Beta Estate | white | 125=10"],
+  ],
+  [
+    "an unknown heading, and a grape that contradicts its section",
+    "Název;0,1 l⏎ČERVENÁ VÍNA⏎Alfa;55⏎Kerner;50⏎NOVINKY!⏎Chardonnay;60⏎Beta;65",
+    [
+      "Alfa | red | 100=55",
+      "Kerner | white | 100=50 | uncertain_colour",
+      "Chardonnay | white | 100=60",
+      "Beta | ? | 100=65 | missing_colour",
+    ],
+  ],
+  [
+    "mixed headings and subregions",
+    "Název;0,1 l⏎RŮŽOVÁ A KLARETY⏎Zweigelt;50⏎BÍLÁ VÍNA⏎Mikulovská podoblast⏎Alfa;55⏎Znojemská podoblast⏎Beta;50⏎ŠUMIVÁ VÍNA⏎Bohemia Sekt;55",
+    [
+      "Zweigelt | rosé | 100=50",
+      "Alfa | white | 100=55",
+      "Beta | white | 100=50",
+      "Bohemia Sekt | ? sparkling | 100=55 | missing_colour",
+    ],
+  ],
+  [
+    "initials of colours, and a name that is a colour",
+    "Název;Barva;Objem;Cena⏎Alfa Brut;B;1 dcl;50⏎Beta;Č;1 dcl;55⏎Gama;R;1 dcl;60⏎Bílé víno;;2 dcl;45",
+    [
+      "Alfa Brut | white sparkling | 100=50",
+      "Beta | red | 100=55",
+      "Gama | rosé | 100=60",
+      "Bílé víno | white | 200=45",
+    ],
+  ],
+  [
+    "a lone price under two sizes",
+    "Název;0,15 l / 0,75 l⏎Pálava;60 / 300⏎Kerner;450⏎Merlot;70⏎Syrah;150",
+    [
+      "Pálava | white | 150=60",
+      "(Kerner: no_glass)",
+      "Merlot | red | 150=70",
+      "Syrah | red | 150=150 | uncertain_glass",
+    ],
+  ],
+  [
+    "a blank beside both yes and no",
+    "Název;0,1 l;Skladem⏎Pálava;55;ano⏎Kerner;50;ne⏎Merlot;60;",
+    [
+      "Pálava | white | 100=55",
+      "(Kerner: unavailable)",
+      "Merlot | red | 100=60 | uncertain_availability",
+    ],
+  ],
+])("reads %s", async (_, menu, expected) => {
+  expect(await summarizeDraft(menu.split("⏎"))).toEqual(expected);
+});
+
+it("divides an item's text among the fields, and leaves the others null", async () => {
+  const lines = [
+    "Ryzlink vlašský 2022 pozdní sběr – suché, bio  0,1 l 75 Kč",
+    "Vinařství Pod Kaplí, Mikulovská podoblast",
+    "Voní po kdoulích a lipovém květu.",
+    "Alfa  0,1 l 60 Kč",
+  ];
+
+  const { rows } = await draftSource(lines);
+
+  expect(rows).toMatchObject([
+    {
+      sourceText: lines.slice(0, 3).join("\n"),
+      name: "Ryzlink vlašský",
+      producer: "Vinařství Pod Kaplí",
+      vintage: 2022,
+      designation: "pozdní sběr",
+      sweetness: "dry",
+      country: "CZ",
+      region: "Mikulovská",
+      tags: ["organic"],
+      description: "Voní po kdoulích a lipovém květu.",
+    },
+    {
+      name: "Alfa",
+      producer: null,
+      vintage: null,
+      colour: null,
+      sweetness: null,
+      description: null,
+    },
+  ]);
+});
