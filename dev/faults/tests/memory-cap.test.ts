@@ -1,6 +1,8 @@
 import { execFileSync } from "node:child_process";
 import { readdirSync, readFileSync } from "node:fs";
+import { constants, deflateRawSync } from "node:zlib";
 import { MAX_XML_BYTES } from "@decivino/backend/spreadsheets/extraction/archive";
+import { createPdfFromStream } from "@decivino/backend/tests/spreadsheets/create-document";
 import { createWorkbook } from "@decivino/backend/tests/spreadsheets/create-workbook";
 import {
   buildEventFields,
@@ -23,8 +25,20 @@ const MEMORY_CAP_KIB = 512 * 1024;
  */
 const COMMAND_PREFIX = ["prlimit", `--data=${MEMORY_CAP_KIB * 1024}`];
 
+/** A PDF of 2 MB whose page expands to 2 GB in a buffer, which the heap limit does not count. */
+function createExpandingPdf() {
+  const block = deflateRawSync(Buffer.alloc(1024 * 1024, " "), {
+    finishFlush: constants.Z_FULL_FLUSH,
+  });
+  const zlibHeader = Buffer.from([0x78, 0x9c]);
+  return createPdfFromStream(
+    Buffer.concat([zlibHeader, ...Array(2048).fill(block)]),
+    "/Filter/FlateDecode",
+  );
+}
+
 /** Returns 0 for a process that has exited. */
-function readStatusValue(pid: number, name: "PPid" | "VmRSS" | "VmData") {
+function readStatusValue(pid: number, name: "PPid" | "VmRSS" | "RssAnon" | "VmData") {
   try {
     return Number(
       new RegExp(`${name}:\\s+(\\d+)`).exec(readFileSync(`/proc/${pid}/status`, "utf8"))![1],
@@ -49,7 +63,9 @@ const it = baseTest.extend<{ backend: BackendProcess; getPeakResidentKib: () => 
     expect(peakKib).toBeGreaterThan(0);
     const timer = setInterval(() => {
       if (readStatusValue(decoderPid, "VmRSS") === 0) decoderPid = findDecoderPid(backend) ?? 0;
-      const totalKib = readStatusValue(backend.pid, "VmRSS") + readStatusValue(decoderPid, "VmRSS");
+      // The decoder's mapped files are those of the server: Node and libvips.
+      const totalKib =
+        readStatusValue(backend.pid, "VmRSS") + readStatusValue(decoderPid, "RssAnon");
       peakKib = Math.max(peakKib, totalKib);
     }, 25);
     await provide(() => peakKib);
@@ -95,6 +111,7 @@ describe.runIf(process.platform === "linux")("under a 512 MiB memory cap", () =>
         413,
         "10001 rows",
       ],
+      [wineImport.importWines, createExpandingPdf(), 413, "bytes of memory"],
       [
         wineImport.importWines,
         uploads.createWineCsv(LIMITS.spreadsheetRowCount + 1),

@@ -1,4 +1,4 @@
-import type { ImportError, RowLocation, SkippedRow } from "@decivino/validators";
+import type { ImportError, RowLocation } from "@decivino/validators";
 import type { SheetRow } from "./extraction/sheet";
 import { CellError, type RowErrorCode } from "./normalization/cell-error";
 
@@ -9,7 +9,7 @@ export type Column = { index: number; title: string };
 
 type ErrorDetails = { code: RowErrorCode; message: string; column?: Column; value?: string };
 
-function createExcerpt(text: string): string {
+export function createExcerpt(text: string): string {
   return text.length > MAX_EXCERPT_LENGTH ? `${text.slice(0, MAX_EXCERPT_LENGTH)}…` : text;
 }
 
@@ -28,7 +28,6 @@ export class ImportReport {
   /** The first errors of `errorCount`. */
   readonly errors: ImportError[] = [];
   errorCount = 0;
-  readonly skippedRows: SkippedRow[] = [];
   readonly ignoredColumns = new Set<string>();
 
   addError({ sheet, row }: RowLocation, { code, message, column, value = "" }: ErrorDetails): void {
@@ -42,10 +41,6 @@ export class ImportReport {
       value: createExcerpt(value),
       message,
     });
-  }
-
-  addSkippedRow({ sheet, row }: RowLocation, value: string): void {
-    this.skippedRows.push({ sheet, row, value: createExcerpt(value) });
   }
 
   addIgnoredColumn({ title }: Column): void {

@@ -34,7 +34,7 @@ async function readText(bytes: Uint8Array): Promise<SourceSheet> {
   const delimitedLineCount = lines.filter((line) =>
     /\t|;(?! \p{L})|(?<!\d),(?! |$)/u.test(line),
   ).length;
-  const isDelimited = delimitedLineCount > rows.length / 2;
+  const isDelimited = delimitedLineCount > lines.filter((line) => /\d/.test(line)).length / 2;
   return {
     name: "",
     rows,

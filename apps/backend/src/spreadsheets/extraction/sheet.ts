@@ -36,13 +36,9 @@ export function getSingleValue(cells: string[] = []): string | undefined {
 }
 
 /** Call it only for a row of data: in a header or a heading, the repeated values would mislead. */
-export function fillMergedCells(row: SheetRow, excludedIndexes: number[] = []): SheetRow {
+export function fillMergedCells(row: SheetRow): SheetRow {
   const { cells, mergedCells } = row;
-  if (!mergedCells) return row;
-  return {
-    ...row,
-    cells: cells.map((cell, index) =>
-      excludedIndexes.includes(index) ? cell : (mergedCells.get(index) ?? cell),
-    ),
-  };
+  return mergedCells
+    ? { ...row, cells: cells.map((cell, index) => mergedCells.get(index) ?? cell) }
+    : row;
 }

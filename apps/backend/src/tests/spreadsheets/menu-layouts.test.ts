@@ -93,6 +93,15 @@ it.each([
     ["Alfa Estate | white | 125=9", "Beta Estate | white | 125=10"],
   ],
   [
+    "dishes and cocktails that are made with wine",
+    "Bílá vína⏎Kerner 0,1 l 50 Kč⏎Koktejly⏎Caipisecco 120 Kč⏎Prosecco, Limetka⏎Hlavní jídla⏎Risotto Barolo 95 Kč",
+    [
+      "Kerner | white | 100=50",
+      "(Caipisecco: not_wine)",
+      "Risotto Barolo | red | ?=95 | uncertain_wine | uncertain_glass | missing_volume",
+    ],
+  ],
+  [
     "an unknown heading, and a grape that contradicts its section",
     "Název;0,1 l⏎ČERVENÁ VÍNA⏎Alfa;55⏎Kerner;50⏎NOVINKY!⏎Chardonnay;60⏎Beta;65",
     [

@@ -14,6 +14,8 @@ const ROWS = [
 function writeWorkbook(bookType: "xlsx" | "xls" | "ods", numberFormat = "General"): Buffer {
   const worksheet = utils.aoa_to_sheet(ROWS);
   worksheet.B2.z = numberFormat;
+  // Stores the displayed text in the cell, where an ODS keeps it.
+  utils.format_cell(worksheet.B2);
   return write(utils.book_new(worksheet, "Wines"), { bookType, type: "buffer" });
 }
 

@@ -25,7 +25,7 @@ export const WINE_IMPORT_FLOWS: Flow[] = [
         pressControl("wineImport.paste.title"),
         fillField("wineImport.paste.label", MENU),
       ],
-      "import-size-question": [
+      "import-preview": [
         pressControl("wineImport.paste.submit"),
         waitForText("wineImport.answer.otherSize"),
       ],

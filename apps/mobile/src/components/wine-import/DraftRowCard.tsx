@@ -1,12 +1,13 @@
 import { EXCLUSION_REASONS } from "@decivino/validators";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
 import { IconAction } from "@/components/kit/controls/IconAction";
 import { SecondaryText } from "@/components/kit/primitives/SecondaryText";
 import { SurfaceCard } from "@/components/kit/primitives/SurfaceCard";
 import { Tag } from "@/components/kit/status/Tag";
+import { useIsWideWindow } from "@/hooks/use-is-wide-window";
 import type { Tone } from "@/hooks/use-tone-colors";
 import { SPACING } from "@/lib/theme";
 import {
@@ -22,8 +23,6 @@ import { editDraftRows } from "@/stores/wine-import-store";
 import { FieldChangeLine } from "./FieldChangeLine";
 import { SourceText } from "./SourceText";
 import { WineSwitch } from "./WineSwitch";
-
-const MIN_SIDE_BY_SIDE_WIDTH = 900;
 
 const TONE_BY_STATUS: Record<RowStatus, Tone> = {
   question: "warning",
@@ -44,7 +43,7 @@ type DraftRowCardProps = {
 export function DraftRowCard({ venueId, row, onEdit, onLink }: DraftRowCardProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
-  const isWide = useWindowDimensions().width >= MIN_SIDE_BY_SIDE_WIDTH;
+  const isWide = useIsWideWindow();
   const name = formatDraftTitle(row, t);
   const status = getRowStatus(row);
   const reason = EXCLUSION_REASONS.find((value) => value === row.exclusionReason);

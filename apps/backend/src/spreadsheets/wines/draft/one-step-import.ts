@@ -6,11 +6,9 @@ import type {
   WineImportResult,
   WineReview,
 } from "@decivino/validators";
+import { createExcerpt, MAX_REPORTED_ERROR_COUNT } from "../../import-report";
 import type { DetailedDraft, DetailedDraftRow } from "./create-draft";
 import { planChanges } from "./plan-changes";
-
-const MAX_REPORTED_ERROR_COUNT = 100;
-const MAX_EXCERPT_LENGTH = 80;
 
 /** Apps of version 1.1 have advice only for the codes on the right. */
 const ERROR_CODE_BY_QUESTION: Partial<Record<QuestionCode, string>> = {
@@ -28,11 +26,6 @@ const NO_WINES_ERROR: ImportError = {
   value: "",
   message: "the file has no wine with a glass price",
 };
-
-function createExcerpt(text: string): string {
-  const line = text.replace(/\s+/g, " ");
-  return line.length > MAX_EXCERPT_LENGTH ? `${line.slice(0, MAX_EXCERPT_LENGTH)}…` : line;
-}
 
 function listErrors({ sheet, row, name, sourceText, questions }: DetailedDraftRow): ImportError[] {
   return questions.map(({ field, code, column = null, value = name ?? sourceText }) => ({
@@ -111,7 +104,7 @@ export function planOneStepImport(
       skippedRows: excludedRows.map(({ sheet, row, sourceText }) => ({
         sheet,
         row,
-        value: createExcerpt(sourceText),
+        value: createExcerpt(sourceText.replace(/\s+/g, " ")),
       })),
       ...report,
     },

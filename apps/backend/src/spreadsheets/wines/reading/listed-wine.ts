@@ -1,10 +1,8 @@
 import { LIMITS, wineFieldsSchema, type Currency, type DraftPour } from "@decivino/validators";
 import type { Entry, Question, WineDetails } from "./entry";
 import { inferDetails } from "./infer-details";
-import { OTHER_DRINK_PATTERN } from "./menu-words";
+import { excludeOtherItems } from "./other-items";
 import { estimateBottleThreshold, selectGlassOffers, type GlassOffer } from "./prices/offers";
-import type { Section } from "./sections";
-import { analyseText, hasVariety, hasWineEvidence } from "./text-analysis";
 
 /** A wine as the source lists it, before it is compared with the stored wines. */
 export type ListedWine = Omit<Entry, "hints" | "offers" | "section" | "isTableRow"> & {
@@ -13,9 +11,6 @@ export type ListedWine = Omit<Entry, "hints" | "offers" | "section" | "isTableRo
   /** `null` for an unsupported currency. */
   currency: Currency | null | undefined;
 };
-
-/** Under an unknown heading, this share of recognized wines makes the other items wines too. */
-const MIN_WINE_SHARE = 0.4;
 
 /** Omits the undefined fields, and normalizes text as the API does. Text that it refuses is a question. */
 function validateDetails(details: WineDetails, questions: Question[]): WineDetails {
@@ -97,41 +92,6 @@ function convertEntry(entry: Entry, bottleThreshold: number): ListedWine {
       ...new Map(questions.map((question) => [question.field + question.code, question])).values(),
     ],
   };
-}
-
-/** Excludes beer, cocktails and food, and asks about an item that its name and its section disagree on. */
-function excludeOtherItems(entries: Entry[]): void {
-  const recognizedEntries = new Set(
-    entries.filter(({ details, hints }) => hasWineEvidence(details.name ?? "", hints)),
-  );
-  const balanceBySection = new Map<Section, number>();
-  for (const entry of entries) {
-    const balance = balanceBySection.get(entry.section) ?? 0;
-    balanceBySection.set(
-      entry.section,
-      balance + Number(recognizedEntries.has(entry)) - MIN_WINE_SHARE,
-    );
-  }
-
-  for (const entry of entries) {
-    const {
-      details: { name = "", colour },
-      section,
-      isTableRow,
-    } = entry;
-    if (isTableRow && colour) continue;
-    const isWineSection = section.subject
-      ? section.subject === "wine"
-      : isTableRow || recognizedEntries.size === 0 || (balanceBySection.get(section) ?? 0) >= 0;
-    const isOtherDrink = OTHER_DRINK_PATTERN.test(analyseText(name).phrase);
-    const isWine = isOtherDrink
-      ? isWineSection && hasVariety(name)
-      : isWineSection || recognizedEntries.has(entry);
-    if (!isWine) entry.exclusionReason ??= "not_wine";
-    else if (isOtherDrink || (section.subject === "other" && !hasVariety(name))) {
-      entry.questions.push({ field: "isIncluded", code: "uncertain_wine" });
-    }
-  }
 }
 
 export function listWines(entries: Entry[], defaultCurrency: Currency): ListedWine[] {

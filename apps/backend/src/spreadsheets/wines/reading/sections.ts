@@ -143,7 +143,11 @@ export class SectionTracker {
       this.openSection(heading);
     } else if (isProducerText(text)) {
       const style = this.isGroupedByProducer ? this.sheetSection : this.section;
-      this.section = { ...style, subject: "wine", producer: text.replace(/:$/, "") };
+      this.section = {
+        ...style,
+        subject: style.subject === "wine" ? "wine" : undefined,
+        producer: text.replace(/:$/, ""),
+      };
       this.isEmpty = true;
     } else if (
       !this.isEmpty &&

@@ -14,8 +14,10 @@ export type TextAnalysis = {
   terms: WineTerm[];
   /** The term with which the text starts. */
   firstTerm: WineTerm | undefined;
-  /** The words, as written, that are neither numbers nor part of a term. */
+  /** The words that are neither numbers nor part of a term. */
   otherWords: string[];
+  /** Of the other words that have at least four letters. */
+  lowerCaseWordCount: number;
 };
 
 export const analyseText = memoizeFunction((fullText: string): TextAnalysis => {
@@ -25,14 +27,16 @@ export const analyseText = memoizeFunction((fullText: string): TextAnalysis => {
     .map(({ start }, index) => text.slice(matches[index - 1]?.end ?? 0, start))
     .join(" ");
   const words = splitWords(text);
+  const otherWords = otherText.match(/(?<![\p{L}\d])\p{L}[\p{L}\p{M}]*(?![\p{L}\d])/gu) ?? [];
   return {
     phrase: words.join(" "),
     words,
     terms: matches.map(({ term }) => term),
     firstTerm: matches[0]?.start === 0 ? matches[0].term : undefined,
-    otherWords: otherText.match(/(?<![\p{L}\d])\p{L}[\p{L}\p{M}]*(?![\p{L}\d])/gu) ?? [],
+    otherWords: splitWords(otherWords.join(" ")),
+    lowerCaseWordCount: otherWords.filter((word) => /^\p{Ll}.{3}/u.test(word)).length,
   };
-}, 1000);
+}, 10_000);
 
 export function hasAnyWord(text: string, keywords: ReadonlySet<string>): boolean {
   return analyseText(text).words.some((word) => keywords.has(word));
@@ -42,7 +46,7 @@ export function listUnknownWords(
   text: string,
   ...keywordSets: Pick<ReadonlySet<string>, "has">[]
 ): string[] {
-  return splitWords(analyseText(text).otherWords.join(" ")).filter(
+  return analyseText(text).otherWords.filter(
     (word) => !keywordSets.some((keywords) => keywords.has(word)),
   );
 }
@@ -66,10 +70,9 @@ export function isAttributeText(text: string): boolean {
 
 /** True for a sentence or a tasting note. */
 export function isProse(text: string): boolean {
-  const { words, otherWords } = analyseText(text);
-  const lowerCaseCount = otherWords.filter((word) => /^\p{Ll}.{3}/u.test(word)).length;
+  const { words, lowerCaseWordCount } = analyseText(text);
   const isSentence = text.endsWith(".") && words.length > 3;
-  return isSentence || lowerCaseCount + 2 * Number(hasAnyWord(text, TASTE_WORDS)) >= 3;
+  return isSentence || lowerCaseWordCount + 2 * Number(hasAnyWord(text, TASTE_WORDS)) >= 3;
 }
 
 export function isProducerText(text: string): boolean {
@@ -78,20 +81,6 @@ export function isProducerText(text: string): boolean {
 
 export function isNote(text: string): boolean {
   return hasAnyWord(text, NOTE_WORDS);
-}
-
-/** True if an item's own text shows that it is a wine. */
-export function hasWineEvidence(name: string, details: string[]): boolean {
-  const texts = [name, ...details.slice(0, 2).filter((text) => !isProse(text))];
-  const kinds = new Set(texts.flatMap((text) => analyseText(text).terms.map(({ kind }) => kind)));
-  return (
-    kinds.has("grape") ||
-    hasTerm(name, "appellation") ||
-    hasAnyWord(name, WINE_WORDS) ||
-    analyseText(name).terms.some(({ sparkling }) => sparkling) ||
-    texts.some(isProducerText) ||
-    kinds.size + Number(VINTAGE_PATTERN.test(name)) >= 2
-  );
 }
 
 /** Positive for text that looks like the name of an item, negative for its details. */

@@ -65,6 +65,7 @@ function completeSizes(tokens: Token[]): void {
       Object.assign(token, { kind: "size", volumeMl: convertToMl(1, token.unit), unit: undefined });
     } else if (
       token?.kind === "number" &&
+      /^\d+(?:[.,]5)?$/.test(token.text) &&
       !token.currency &&
       next?.unit &&
       /[/|]/.test(next.separator)
