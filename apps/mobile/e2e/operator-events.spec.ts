@@ -13,7 +13,9 @@ test("acceptance check 7: a subscriber's notification opens the event that the o
   const memberPage = secondApp.page;
   await secondApp.openPath(`/venue/${id}`, { login: member });
   await getButton(memberPage, "Subscribe to events").click();
-  await expect.poll(() => secondApp.getCalls("registerPushToken")).not.toEqual([]);
+  await expect
+    .poll(() => secondApp.getCalls("registerPushToken"))
+    .toMatchObject([{ language: "en" }]);
   await expect.poll(member.subscriptions.listVenues).toMatchObject({ items: [{ id }] });
 
   await app.openPath(`/operator/${id}/events`, { login: "operator" });

@@ -1,4 +1,4 @@
-import { LANGUAGES } from "@decivino/validators";
+import { LANGUAGES, normalizeUnicode } from "@decivino/validators";
 import { getCountries } from "libphonenumber-js";
 import { CellError } from "./cell-error";
 import { createKeywordMap, normalizePhrase } from "./keywords";
@@ -24,7 +24,7 @@ const COUNTRY_BY_NAME = new Map<string, string>([
 /** Returns the ISO 3166 alpha-2 code for a code or a Czech, Polish or English name. */
 export function findCountry(text: string): string | undefined {
   // Without its diacritic, the Czech abbreviation is the code of Costa Rica.
-  if (text.normalize().toUpperCase() === "ČR") return "CZ";
+  if (normalizeUnicode(text).toUpperCase() === "ČR") return "CZ";
   return COUNTRY_BY_NAME.get(normalizePhrase(text));
 }
 
