@@ -40,6 +40,11 @@ export const DISCOVERY_FLOWS: Flow[] = [
   },
   {
     path: "/",
+    position: { lat: 52.268, lng: 20.987 },
+    scenes: { "map-minimal-venue": [waitForText(/Mickiewicza/)] },
+  },
+  {
+    path: "/",
     position: POSITION_PRESETS.Olomouc,
     scenes: {
       "map-filtered-empty": [

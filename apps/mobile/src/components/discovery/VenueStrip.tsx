@@ -66,7 +66,7 @@ export function VenueStrip({ venues, selectedIndex, onSelect }: VenueStripProps)
 
 const styles = StyleSheet.create({
   strip: { flexGrow: 0, flexShrink: 0, marginVertical: -SPACING.sm },
-  page: { justifyContent: "flex-end", paddingLeft: SPACING.lg, paddingVertical: SPACING.sm },
+  page: { paddingLeft: SPACING.lg, paddingVertical: SPACING.sm },
   card: { marginRight: -SPACING.sm, borderRadius: RADIUS.card, boxShadow: FLOATING_SHADOW },
   footer: { width: TRAILING_WIDTH },
 });

@@ -15,7 +15,7 @@ export function formatPlaceRegion({ region, countryName }: Place): string {
   return region === null ? countryName : `${region}, ${countryName}`;
 }
 
-export function formatPlannedTime({ date, time }: LocalDateTime, language: Language): string {
+function formatPlannedTime({ date, time }: LocalDateTime, language: Language): string {
   return `${formatLocalDate(date, "weekdayDayMonth", language)}, ${time}`;
 }
 
