@@ -147,3 +147,29 @@ test("a report of a wine or a venue reaches the administrator, and the operator 
   await expect(adminPage.getByRole("tab", { name: "Reports, 0 open" })).toBeVisible();
   await expect(backend.guest.venues.getVenue(venue.id)).rejects.toMatchObject({ status: 404 });
 });
+
+test("a double tap on Approve leaves the card that moves under the finger", async ({
+  app,
+  backend,
+  page,
+}) => {
+  const { admin } = await backend.signIn("admin");
+  const position = { address: "Kozí 3, Brno", lat: 49.2, lng: 16.6, country: "CZ" };
+  for (const name of ["Twin A", "Twin B"])
+    await admin.createVenue({ ...position, name, status: "pending" });
+  await app.openPath("/admin", { login: "admin" });
+  await page.getByRole("tab", { name: /^Venues, \d+ waiting/ }).click();
+  await page.getByRole("searchbox").fill("twin");
+  await expect(page.getByRole("article")).toHaveCount(2);
+
+  await page.getByRole("button", { name: "Approve", exact: true }).first().click();
+  await expect(page.getByRole("article")).toHaveCount(1);
+  await page.mouse.down({ clickCount: 2 });
+  await page.mouse.up({ clickCount: 2 });
+
+  await page.getByRole("button", { name: "Undo" }).click();
+  await expect(page.getByRole("article")).toHaveCount(2);
+  await expect
+    .poll(() => admin.listVenues({ q: "twin" }))
+    .toMatchObject({ items: [{ status: "pending" }, { status: "pending" }] });
+});

@@ -52,6 +52,11 @@ test("My ratings edits and deletes a sold-out wine's rating, and says why it was
   await expect(page.getByRole("img", { name: "Rated 2.0 out of 5" })).toBeVisible();
   await expect(page.getByText(/^Edited /)).toBeVisible();
 
+  await page.getByRole("button", { name: "Find nearby" }).click();
+  await expect(page).toHaveURL(/\/wines$/);
+  expect(await page.getByRole("searchbox").inputValue()).toContain(wine.name);
+  await page.getByRole("tab", { name: "Profile" }).click();
+
   await page.getByRole("button", { name: "Delete your rating" }).click();
   await page.getByRole("button", { name: "Delete", exact: true }).click();
   await expect(page.getByText("You haven’t rated anything yet")).toBeVisible();

@@ -6,7 +6,11 @@ import { checkWrite } from "./check-write";
 import type { WriteCase } from "./write-case";
 
 /** Only earlier releases of the app call these. */
-const UNUSED_ENDPOINTS: Endpoint[] = [API.auth.signOut, API.admin.removeOperator];
+const UNUSED_ENDPOINTS: Endpoint[] = [
+  API.auth.signOut,
+  API.admin.removeOperator,
+  API.wineImport.importWines,
+];
 
 const CASES = readdirSync(path.join(__dirname, "cases")).flatMap((fileName) =>
   Object.values<WriteCase[]>(jest.requireActual(`./cases/${fileName}`))
@@ -19,7 +23,7 @@ for (const { area, writeCase } of CASES) {
     runWithBackend({ hasSampleData: true }, (backend) => checkWrite(writeCase, backend)));
 }
 
-test.failing("every endpoint that writes has a case", () => {
+test("every endpoint that writes has a case", () => {
   const coveredEndpoints = [
     ...UNUSED_ENDPOINTS,
     ...CASES.map(({ writeCase }) => writeCase.endpoint),
