@@ -9,6 +9,8 @@ export const MAX_DIALOG_WIDTH = 560;
 /** The text scale limit of Paper's inputs, also used for other inputs and for titles that do not scroll. */
 export const LIMITED_FONT_SCALE = 1.5;
 export const FLOATING_SHADOW = "0 2px 10px rgba(24, 18, 20, 0.2)";
+/** Fills a line of a wrapping row. Yoga gives the only child that grows and shrinks a basis of 0. */
+export const WRAPPING_ROW_FILL = { flexGrow: 1, maxWidth: "100%" } as const;
 
 type ColorScheme = keyof typeof PALETTE;
 type TypeStyle = MD3Theme["fonts"]["bodyMedium"];

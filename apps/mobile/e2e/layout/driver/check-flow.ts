@@ -1,4 +1,5 @@
 import { languageSchema } from "@decivino/validators";
+import { BottomSheet } from "@/components/kit/sheets/BottomSheet";
 import { visitScenes, type Flow } from "../../screenshots/flow";
 import { connectTestBackend, type TestBackend } from "../../support/test-backend";
 import { findLayoutFaults } from "../engine/layout-faults";
@@ -38,18 +39,20 @@ async function checkScene(sceneName: string, driver: NativeDriver) {
   return [...linesByFault.values()];
 }
 
-/** Replays `flow`. Returns its layout faults, and the route segments of each of its scenes. */
+/** Replays `flow`. Returns its layout faults, and the routes and sheets that its scenes show. */
 export async function checkFlow(flow: Flow, backend: TestBackend) {
   const driver = createNativeDriver(backend);
   const faults: string[] = [];
   const segmentLists: string[][] = [];
+  const sheetOwnerNames: string[] = [];
   try {
     for await (const sceneName of visitScenes(flow, { backend, driver, language: LANGUAGE })) {
       faults.push(...(await checkScene(sceneName, driver)));
       segmentLists.push(driver.getApp().state.segments);
+      sheetOwnerNames.push(...driver.getApp().window.listAncestorNames(BottomSheet));
     }
   } finally {
     await driver.getApp()?.stop();
   }
-  return { faults, segmentLists };
+  return { faults, segmentLists, sheetOwnerNames };
 }

@@ -1,7 +1,7 @@
 import { setTimeout as waitForDelay } from "node:timers/promises";
-import { Component, createRef, type ReactElement } from "react";
+import { Component, createRef, type ElementType, type ReactElement } from "react";
 import { DeviceEventEmitter, Dimensions, Keyboard, Platform, View } from "react-native";
-import { create as createRenderer } from "react-test-renderer";
+import { create as createRenderer, type ReactTestInstance } from "react-test-renderer";
 import { getCommitCount } from "../setup/commit-counter";
 import { createHostTree, listNodes, type HostNode } from "./host-tree";
 import { VARIANTS, type Variant } from "./variants";
@@ -10,8 +10,6 @@ import { calculateLayout } from "./yoga-layout";
 /** An update can pass through a store's timeout and React's scheduler before it is rendered. */
 const STABLE_TURN_COUNT = 3;
 const MAX_LAYOUT_PASS_COUNT = 10;
-
-export type SimulatedWindow = ReturnType<typeof createSimulatedWindow>;
 
 /** Without a boundary, React reports a render error where Jest does not show it. */
 class ErrorBoundary extends Component<{ children: ReactElement }> {
@@ -105,5 +103,12 @@ export function createSimulatedWindow(element: ReactElement) {
     throw new Error(`layout in ${variant.name} changes after ${MAX_LAYOUT_PASS_COUNT} passes`);
   }
 
-  return { readTree, layOutTree, unmount: () => renderer.unmount() };
+  /** Returns the name of each component that has a mounted `type` among its descendants. */
+  function listAncestorNames(type: ElementType) {
+    const listNames = ({ parent }: ReactTestInstance): string[] =>
+      parent ? [parent.type.name, ...listNames(parent)] : [];
+    return renderer.root.findAllByType(type).flatMap(listNames);
+  }
+
+  return { readTree, layOutTree, listAncestorNames, unmount: () => renderer.unmount() };
 }

@@ -2,15 +2,17 @@
 import "expo-router/testing-library";
 import { nodeFetch } from "@/__tests__/setup/node-fetch";
 import { getSceneTimeMs, suspendLongTimeouts } from "../../screenshots/scene-clock";
+import { FlashList as mockFlashList } from "./FlashList";
+import { createResettableStore as mockCreateStore } from "./resettable-stores";
 
-jest.mock("@shopify/flash-list", () => jest.requireActual("./FlashList"));
+jest.mock("@shopify/flash-list", () => ({ FlashList: mockFlashList }));
 jest.mock("expo-crypto", () => {
   const { hash, randomUUID } = jest.requireActual("node:crypto");
   return { ...jest.requireActual("expo-crypto"), randomUUID, digestStringAsync: hash };
 });
 jest.mock("zustand", () => ({
   ...jest.requireActual("zustand"),
-  create: jest.requireActual("./resettable-stores").createResettableStore,
+  create: mockCreateStore,
 }));
 
 // Each export of react-native is a getter that calls `require`, which is slow under Jest.

@@ -5,24 +5,26 @@ import { Text } from "react-native-paper";
 import { ActionButton } from "@/components/kit/controls/ActionButton";
 import { IconAction } from "@/components/kit/controls/IconAction";
 import { useColors } from "@/hooks/use-colors";
-import { useHasLargeText } from "@/hooks/use-has-large-text";
-import { LIMITED_FONT_SCALE, SPACING } from "@/lib/theme";
+import { LIMITED_FONT_SCALE, SPACING, WRAPPING_ROW_FILL } from "@/lib/theme";
 import type { ToastAction } from "@/stores/toast-store";
 
 type ToastContentProps = { message: string; action?: ToastAction; onDismiss: () => void };
 
-/** The buttons move below a message that they would leave too narrow. */
+/** An action moves below a message that does not fit beside it on one line. */
 export function ToastContent({ message, action, onDismiss }: ToastContentProps): ReactElement {
   const { t } = useTranslation();
   const { inverseOnSurface, inversePrimary } = useColors();
-  const minMessageWidth = useHasLargeText() ? 200 : 150;
 
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, action && styles.wrappingRow]}>
       <Text
         variant="bodyMedium"
         maxFontSizeMultiplier={LIMITED_FONT_SCALE}
-        style={[styles.message, { color: inverseOnSurface, flexBasis: minMessageWidth }]}
+        style={[
+          styles.message,
+          action ? WRAPPING_ROW_FILL : styles.fill,
+          { color: inverseOnSurface },
+        ]}
       >
         {message}
       </Text>
@@ -51,8 +53,10 @@ export function ToastContent({ message, action, onDismiss }: ToastContentProps):
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", justifyContent: "flex-end" },
-  message: { flexGrow: 1, padding: SPACING.md, paddingLeft: SPACING.lg, paddingRight: SPACING.xs },
+  row: { flexDirection: "row", alignItems: "center", justifyContent: "flex-end" },
+  wrappingRow: { flexWrap: "wrap" },
+  fill: { flex: 1 },
+  message: { padding: SPACING.md, paddingLeft: SPACING.lg, paddingRight: SPACING.xs },
   buttons: { flexDirection: "row", alignItems: "center", maxWidth: "100%" },
   action: { flexShrink: 1 },
 });

@@ -7,7 +7,7 @@ import { IconAction } from "@/components/kit/controls/IconAction";
 import { SecondaryText } from "@/components/kit/primitives/SecondaryText";
 import { useAreBarsHidden } from "@/hooks/use-available-height";
 import { navigateBack } from "@/lib/navigation";
-import { LIMITED_FONT_SCALE, SPACING } from "@/lib/theme";
+import { LIMITED_FONT_SCALE, SPACING, WRAPPING_ROW_FILL } from "@/lib/theme";
 
 export type TopBarProps = {
   title: string;
@@ -33,7 +33,7 @@ export function TopBar({
     <View style={{ paddingTop: insets.top }}>
       <View style={[styles.bar, { display }, isTabRoot && styles.tabRootBar]}>
         {!isTabRoot && <IconAction icon="arrow-left" label={t("common.back")} onPress={onBack} />}
-        <View style={styles.titles}>
+        <View style={[styles.titles, isTabRoot ? WRAPPING_ROW_FILL : styles.fill]}>
           <Text
             role="heading"
             variant={isTabRoot ? "headlineMedium" : "titleLarge"}
@@ -57,5 +57,6 @@ export function TopBar({
 const styles = StyleSheet.create({
   bar: { minHeight: 60, flexDirection: "row", alignItems: "center", padding: SPACING.xs },
   tabRootBar: { flexWrap: "wrap", paddingLeft: SPACING.md, paddingTop: SPACING.md },
-  titles: { flexGrow: 1, flexShrink: 1, paddingHorizontal: SPACING.xs },
+  fill: { flex: 1 },
+  titles: { paddingHorizontal: SPACING.xs },
 });
