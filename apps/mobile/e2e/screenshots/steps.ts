@@ -1,4 +1,4 @@
-import type { FakeDeviceState, NetworkMode } from "@decivino/dev-preview/src/device/fake-device";
+import type { NetworkMode } from "@decivino/dev-preview/src/device/fake-device";
 import { APP_RESOURCES } from "@decivino/locales";
 import { createInstance } from "i18next";
 import type { Step, StepContext } from "./flow";
@@ -55,12 +55,8 @@ export function waitForText(label: Label, state: TextState = "visible"): Step {
   return (context) => context.driver.waitForText(createPattern(label, context), state);
 }
 
-export function updateDevice(changes: Partial<FakeDeviceState>): Step {
-  return ({ driver }) => driver.updateDevice(changes);
-}
-
 export function setNetworkMode(networkMode: NetworkMode): Step {
-  return updateDevice({ networkMode });
+  return ({ driver }) => driver.updateDevice({ networkMode });
 }
 
 export function restartAppAt(path: string): Step {

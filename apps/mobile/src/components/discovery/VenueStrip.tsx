@@ -1,7 +1,7 @@
 import type { WithDistance } from "@decivino/common";
 import type { VenueSummary } from "@decivino/validators";
 import { useEffect, useRef, type ReactElement } from "react";
-import { FlatList, StyleSheet, useWindowDimensions, View } from "react-native";
+import { FlatList, ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import { FLOATING_SHADOW, RADIUS, SPACING } from "@/lib/theme";
 import { NearbyVenueCard } from "./NearbyVenueCard";
 
@@ -35,37 +35,43 @@ export function VenueStrip({ venues, selectedIndex, onSelect }: VenueStripProps)
     onSelect(venue.item);
   }
 
+  // With enlarged text, a card can be taller than the space below the map's controls.
   return (
-    <FlatList
-      ref={listRef}
-      testID="venue-strip"
-      horizontal
-      pagingEnabled
-      snapToInterval={pageWidth}
-      disableIntervalMomentum
-      decelerationRate="fast"
-      showsHorizontalScrollIndicator={false}
-      initialNumToRender={2}
-      windowSize={3}
-      data={venues}
-      keyExtractor={({ item }) => item.id}
-      getItemLayout={(_venues, index) => ({ index, length: pageWidth, offset: index * pageWidth })}
-      renderItem={({ item: venue }) => (
-        <View style={[styles.page, { width: pageWidth }]}>
-          <View style={styles.card}>
-            <NearbyVenueCard {...venue} isCompact />
+    <ScrollView alwaysBounceVertical={false} style={styles.strip}>
+      <FlatList
+        ref={listRef}
+        testID="venue-strip"
+        horizontal
+        pagingEnabled
+        snapToInterval={pageWidth}
+        disableIntervalMomentum
+        decelerationRate="fast"
+        showsHorizontalScrollIndicator={false}
+        initialNumToRender={2}
+        windowSize={3}
+        data={venues}
+        keyExtractor={({ item }) => item.id}
+        getItemLayout={(_venues, index) => ({
+          index,
+          length: pageWidth,
+          offset: index * pageWidth,
+        })}
+        renderItem={({ item: venue }) => (
+          <View style={[styles.page, { width: pageWidth }]}>
+            <View style={styles.card}>
+              <NearbyVenueCard {...venue} isCompact />
+            </View>
           </View>
-        </View>
-      )}
-      ListFooterComponent={<View style={styles.footer} />}
-      onScroll={({ nativeEvent }) => selectVisibleVenue(nativeEvent.contentOffset.x)}
-      style={styles.strip}
-    />
+        )}
+        ListFooterComponent={<View style={styles.footer} />}
+        onScroll={({ nativeEvent }) => selectVisibleVenue(nativeEvent.contentOffset.x)}
+      />
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  strip: { flexGrow: 0, flexShrink: 0, marginVertical: -SPACING.sm },
+  strip: { flexGrow: 0, marginVertical: -SPACING.sm },
   page: { paddingLeft: SPACING.lg, paddingVertical: SPACING.sm },
   card: { marginRight: -SPACING.sm, borderRadius: RADIUS.card, boxShadow: FLOATING_SHADOW },
   footer: { width: TRAILING_WIDTH },

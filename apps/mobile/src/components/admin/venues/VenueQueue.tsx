@@ -10,6 +10,7 @@ import { RadioChips } from "@/components/kit/controls/RadioChips";
 import { SearchField } from "@/components/kit/controls/SearchField";
 import { StatusMessage } from "@/components/kit/status/StatusMessage";
 import { useAdminVenuesQuery } from "@/hooks/admin/use-admin-venues";
+import { useHasLimitedHeight } from "@/hooks/use-available-height";
 import { useDebouncedValue } from "@/hooks/use-debounced-value";
 import { SPACING } from "@/lib/theme";
 import { AdminVenueCard } from "./AdminVenueCard";
@@ -37,6 +38,8 @@ export function VenueQueue({ initialFilter, onShowClaims }: VenueQueueProps): Re
   const queryText = useDebouncedValue(searchText.trim());
   const venuesQuery = useAdminVenuesQuery({ ...QUERY_BY_FILTER[filter], q: queryText });
   const [sheetRequest, setSheetRequest] = useState<VenueSheetRequest | null>(null);
+  const hasLimitedHeight = useHasLimitedHeight();
+  const bulkApproval = filter === "pending" && <BulkApprovalFooter searchText={queryText} />;
 
   return (
     <>
@@ -63,17 +66,20 @@ export function VenueQueue({ initialFilter, onShowClaims }: VenueQueueProps): Re
           <AdminVenueCard venue={venue} onShowClaims={onShowClaims} onOpenSheet={setSheetRequest} />
         )}
         ListHeaderComponent={
-          <DecisionButtons
-            secondary={{
-              label: t("admin.newVenue.title"),
-              onPress: () => router.push("/admin/new-venue"),
-            }}
-            primary={{
-              mode: "outlined",
-              label: t("venueImport.action"),
-              onPress: () => router.push("/admin/import"),
-            }}
-          />
+          <>
+            <DecisionButtons
+              secondary={{
+                label: t("admin.newVenue.title"),
+                onPress: () => router.push("/admin/new-venue"),
+              }}
+              primary={{
+                mode: "outlined",
+                label: t("venueImport.action"),
+                onPress: () => router.push("/admin/import"),
+              }}
+            />
+            {hasLimitedHeight && bulkApproval}
+          </>
         }
         ListHeaderComponentStyle={styles.listHeader}
         emptyMessage={
@@ -92,7 +98,7 @@ export function VenueQueue({ initialFilter, onShowClaims }: VenueQueueProps): Re
           </StatusMessage>
         }
       />
-      {filter === "pending" && <BulkApprovalFooter searchText={queryText} />}
+      {!hasLimitedHeight && bulkApproval}
       {sheetRequest && (
         <VenueSheet request={sheetRequest} onDismiss={() => setSheetRequest(null)} />
       )}
