@@ -11,7 +11,7 @@ type StateContext = {
   venue: VenueDetail;
 };
 
-/** A form or an action that writes. Each export of a file in `cases` is a list of these. */
+/** A form or an action that writes. */
 export type WriteCase = Omit<Flow, "scenes" | "isPublicPage"> & {
   name: string;
   endpoint: Endpoint;
