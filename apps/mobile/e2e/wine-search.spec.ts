@@ -72,6 +72,19 @@ test("groups the glasses that suit two tastes and a budget by venue", async ({ a
   await expect(page.getByRole("heading", { name: "Sparkling wines" })).toBeVisible();
 });
 
+test("opens the same wine at another venue", async ({ app, backend, page }) => {
+  const { wines } = await backend.getVenueByName("Třetí deci");
+  const { id } = wines.find(({ name }) => name === "Champagne Brut Tradition")!;
+  const [offer] = (await backend.guest.wines.listOtherOffers(id)).items;
+  await app.openPath(`/wine/${id}`);
+
+  const row = page.getByRole("button", { name: offer.venue.name });
+  await expect(row).toContainText(formatMoney(offer.priceMinor, "CZK", "en"));
+  await row.click();
+
+  await expect(page).toHaveURL(new RegExp(offer.id));
+});
+
 test("sorts by price per 100 ml and shares its place with the Venues tab", async ({
   app,
   backend,
@@ -85,7 +98,7 @@ test("sorts by price per 100 ml and shares its place with the Venues tab", async
   await app.openPath("/wines");
 
   await page.getByRole("button", { name: "Near you, change place" }).click();
-  await page.getByRole("searchbox", { name: "Town" }).fill("Olomouc");
+  await page.getByRole("searchbox", { name: "Place" }).fill("Olomouc");
   await page.keyboard.press("Enter");
   await expect(page.getByTestId("wine-group")).toHaveText([/Hanácká sklenka2\.0\skm.*Open/]);
 
@@ -96,7 +109,7 @@ test("sorts by price per 100 ml and shares its place with the Venues tab", async
     .toEqual(lowestPrices.map((price) => expect.stringContaining(formatMoney(price, "CZK", "en"))));
 
   await page.getByRole("tab", { name: "Venues" }).click();
-  await expect(page.getByRole("searchbox", { name: "Town" })).toHaveValue("Olomouc");
+  await expect(page.getByRole("searchbox", { name: "Place" })).toHaveValue("Olomouc");
 });
 
 test("offline, searches a cached wine list with the backend's results", async ({

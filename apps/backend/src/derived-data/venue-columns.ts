@@ -3,7 +3,7 @@ import { venueDetailSchema, venueSummarySchema } from "@decivino/validators";
 import type { VenueRecord } from "../models/records";
 import { toVenueProfile, toVenueSummary } from "../models/venue.model";
 import { truncateIndexedText } from "./indexed-text";
-import { serializeProperties } from "./serialized-json";
+import { serializeAsciiJson, serializeProperties } from "./serialized-json";
 import { DERIVED_DATA_VERSION } from "./version";
 
 export type DerivedVenueColumns = {
@@ -36,5 +36,5 @@ export function deriveVenueColumns(venue: VenueRecord): DerivedVenueColumns {
 }
 
 export function deriveSummaryJson(venue: VenueRecord): string {
-  return JSON.stringify(venueSummarySchema.parse(toVenueSummary(venue)));
+  return serializeAsciiJson(venueSummarySchema.parse(toVenueSummary(venue)));
 }

@@ -90,7 +90,6 @@ function getPhotoUrl({ photoId }: VenueRecord, size: PhotoSize): string | null {
   return photoId === null ? null : `/photos/${photoId}/${size}`;
 }
 
-/** The result is stored in `venueSummaries`: a change to its shape needs a data migration. */
 export function toVenueSummary(venue: VenueRecord): VenueSummary {
   const { id, name, address, lat, lng, timeZone, hours, closedDateRanges, ratingTotals } = venue;
   const hasEnoughRatings = ratingTotals.count >= MIN_VENUE_RATING_COUNT;
@@ -112,7 +111,6 @@ export function toVenueSummary(venue: VenueRecord): VenueSummary {
   };
 }
 
-/** The result is stored in `venues.profileProperties`, with the same consequence. */
 export function toVenueProfile(venue: VenueRecord): Omit<VenueDetail, "wines" | "events"> {
   return {
     ...toVenueSummary(venue),

@@ -6,7 +6,7 @@ import {
   type VenueDetail,
 } from "@decivino/validators";
 import type { ConnectionPool } from "../database/connection-pool";
-import { SerializedJson } from "../derived-data/serialized-json";
+import { serializeAsciiJson, SerializedJson, serializeList } from "../derived-data/serialized-json";
 import type { EventRecord } from "../models/records";
 import { NEARBY_VENUES_STATEMENT, VENUE_DETAIL_STATEMENT } from "./catalog.statements";
 import { createWineSearchRepository, type WineSearchRepository } from "./wine-search.repository";
@@ -29,9 +29,7 @@ export function createCatalogRepository(pool: ConnectionPool): CatalogRepository
         radiusKm,
       ]);
       const items = rows.slice(0, LIMITS.nearbyVenueCount).map((row) => row.summaryJson);
-      return new SerializedJson(
-        `{"items":[${items.join()}],"truncated":${rows.length > items.length}}`,
-      );
+      return serializeList(items, { truncated: rows.length > items.length });
     },
 
     async findVenueDetail(venueId, now) {
@@ -47,7 +45,7 @@ export function createCatalogRepository(pool: ConnectionPool): CatalogRepository
           endsAt: new Date(event.endsAt).toISOString(),
         }),
       );
-      return new SerializedJson(`{${rows[0].properties},"events":${JSON.stringify(events)}}`);
+      return new SerializedJson(`{${rows[0].properties},"events":${serializeAsciiJson(events)}}`);
     },
   };
 }

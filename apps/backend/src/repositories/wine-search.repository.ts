@@ -8,7 +8,6 @@ import {
 import {
   CURRENCIES,
   idSchema,
-  wineFieldsSchema,
   type List,
   type Page,
   type RadiusQuery,
@@ -16,22 +15,22 @@ import {
   type VenueMatchesQuery,
   type VenueSummary,
   type Wine,
-  type WineFilter,
   type WineSearchQuery,
   type WineWithVenue,
 } from "@decivino/validators";
 import { z } from "zod";
 import type { ConnectionPool } from "../database/connection-pool";
-import { SerializedJson } from "../derived-data/serialized-json";
+import { serializeList, type SerializedJson } from "../derived-data/serialized-json";
 import { hashWineIdentity } from "../derived-data/wine-columns";
 import type { Statement } from "./catalog.statements";
 import { escapeLikePattern } from "./conditions";
-import { createPage, decodeCursor } from "./pagination";
+import { createPage, decodeCursor, PAGE_SIZE } from "./pagination";
 import {
   createVenueMatchesStatement,
   createWineSearchStatement,
   NEARBY_SUMMARIES_STATEMENT,
   SAME_WINE_STATEMENT,
+  type SearchShape,
 } from "./wine-search.statements";
 
 /** Covers the active wines of approved venues. */
@@ -49,14 +48,14 @@ export type WineSearchRepository = {
 
 /**
  * Distance of the currency's nearest match and the currency (both constant unless sorted by
- * price), the sorted value, the venue's distance, and the wine's name and ID.
+ * price), the sorted value, the venue's distance, and the wine's sort name and ID.
  */
 export const wineSortKeySchema = z.tuple([
   z.number(),
   z.enum([...CURRENCIES, ""]),
   z.number(),
   z.number(),
-  wineFieldsSchema.shape.name,
+  z.string().regex(/^[^\p{Cc}\p{Cs}]*$/u),
   idSchema,
 ]);
 
@@ -65,12 +64,28 @@ export const venueDistanceKeySchema = z.tuple([z.number(), idSchema]);
 /** Other requests run between batches of this many schedules. */
 const SCHEDULE_BATCH_SIZE = 200;
 
-function toLikePatterns(substrings: string[]): string[] {
+const PRICE_SAMPLE_RADIUS_KM = 10;
+
+type ResultRow = { itemJson: string; sortKeyJson: string };
+type SearchFunction = (
+  createStatement: (shape: SearchShape) => Statement,
+  parameters: unknown[],
+) => Promise<ResultRow[]>;
+
+export function toLikePatterns(substrings: string[]): string[] {
   return substrings.map((text) => `%${escapeLikePattern(text)}%`);
 }
 
-export function createConditionParameters(filter: WineFilter): string[][] {
-  return listWineConditions(filter).map(toLikePatterns);
+function getSortKey(row: ResultRow): SortKey {
+  return JSON.parse(row.sortKeyJson) as SortKey;
+}
+
+function serializePage<Item>(rows: ResultRow[]): SerializedJson<Page<Item>> {
+  const { items, nextCursor } = createPage(rows, getSortKey);
+  return serializeList(
+    items.map((row) => row.itemJson),
+    { nextCursor },
+  );
 }
 
 export function createWineSearchRepository(pool: ConnectionPool): WineSearchRepository {
@@ -88,52 +103,62 @@ export function createWineSearchRepository(pool: ConnectionPool): WineSearchRepo
     return venueIds;
   }
 
-  async function createLeadingParameters(query: VenueMatchesQuery): Promise<unknown[]> {
-    const area = [query.lat, query.lng, query.radiusKm];
-    const openVenueIds = query.openAt && (await listOpenVenueIds(area, new Date(query.openAt)));
-    return [...area, openVenueIds, query.currency, query.maxPriceMinor];
+  /** Returns a function that runs a statement with the parameters of `query` around its own. */
+  async function prepareSearch(query: VenueMatchesQuery): Promise<SearchFunction> {
+    const { lat, lng, radiusKm, openAt, currency, maxPriceMinor } = query;
+    const area = [lat, lng, radiusKm];
+    const openVenueIds = openAt && (await listOpenVenueIds(area, new Date(openAt)));
+    const conditions = listWineConditions(query);
+    const shape = {
+      substringCounts: conditions.map(({ length }) => length),
+      hasPriceFilter: currency !== undefined,
+    };
+    const filters = [...(currency ? [currency, maxPriceMinor] : []), ...conditions.flat()];
+    return async (createStatement, parameters) => {
+      const values = [...area, openVenueIds, ...parameters, ...filters];
+      return (await pool.query<ResultRow>(createStatement(shape), values)).rows;
+    };
   }
 
-  async function selectPage<Item>(
-    statement: Statement,
-    parameters: unknown[],
-  ): Promise<SerializedJson<Page<Item>>> {
-    const { rows } = await pool.query<{ itemJson: string; sortKeyJson: string }>(
-      statement,
-      parameters,
-    );
-    const { items, nextCursor } = createPage(rows, (row) => JSON.parse(row.sortKeyJson) as SortKey);
-    return new SerializedJson(
-      `{"items":[${items.map((row) => row.itemJson).join()}],"nextCursor":${JSON.stringify(nextCursor)}}`,
+  /** A full page of one currency near the centre limits the prices that a wide search must read. */
+  async function findPriceBound(
+    query: WineSearchQuery,
+    afterKey: SortKey | undefined,
+  ): Promise<SortKey | undefined> {
+    if (query.sort !== "price" || query.radiusKm <= 2 * PRICE_SAMPLE_RADIUS_KM) return undefined;
+    const rows = await selectWineRows({ ...query, radiusKm: PRICE_SAMPLE_RADIUS_KM });
+    const keys = rows.map(getSortKey);
+    const lastKey = keys[PAGE_SIZE];
+    const [, currency] = afterKey ?? keys[0] ?? [];
+    return lastKey?.[1] === currency ? lastKey?.slice(0, 3) : undefined;
+  }
+
+  async function selectWineRows(query: WineSearchQuery): Promise<ResultRow[]> {
+    const afterKey = query.cursor ? decodeCursor(query.cursor, wineSortKeySchema) : undefined;
+    const bound = await findPriceBound(query, afterKey);
+    const runSearch = await prepareSearch(query);
+    return runSearch(
+      (shape) => createWineSearchStatement(bound ? "boundedPrice" : query.sort, shape),
+      [...(afterKey ?? Array<null>(6).fill(null)), ...(bound ?? [])],
     );
   }
 
   return {
-    async searchWines({ sort, cursor, ...query }) {
-      const conditions = createConditionParameters(query);
-      const sortKey = cursor ? decodeCursor(cursor, wineSortKeySchema) : Array<null>(6).fill(null);
-      return selectPage(createWineSearchStatement(sort, conditions.length), [
-        ...(await createLeadingParameters(query)),
-        ...sortKey,
-        ...conditions,
-      ]);
-    },
+    searchWines: async (query) => serializePage(await selectWineRows(query)),
 
     async searchWinesByVenue({ cursor, ...query }) {
-      const conditions = createConditionParameters(query);
-      const sortKey = cursor ? decodeCursor(cursor, venueDistanceKeySchema) : [null, null];
-      return selectPage(createVenueMatchesStatement(conditions.length), [
-        ...(await createLeadingParameters(query)),
-        ...sortKey,
-        toLikePatterns(listTastePatterns(query)),
-        ...conditions,
-      ]);
+      const afterKey = cursor ? decodeCursor(cursor, venueDistanceKeySchema) : [null, null];
+      const tastePatterns = toLikePatterns(listTastePatterns(query));
+      const runSearch = await prepareSearch(query);
+      return serializePage(
+        await runSearch(createVenueMatchesStatement, [...afterKey, tastePatterns]),
+      );
     },
 
     async listSameWines(wine, { lat, lng, radiusKm }, limit) {
       const parameters = [lat, lng, radiusKm, hashWineIdentity(wine), wine.venueId, limit];
       const { rows } = await pool.query<{ itemJson: string }>(SAME_WINE_STATEMENT, parameters);
-      return new SerializedJson(`{"items":[${rows.map((row) => row.itemJson).join()}]}`);
+      return serializeList(rows.map((row) => row.itemJson));
     },
   };
 }

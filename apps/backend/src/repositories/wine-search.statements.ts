@@ -1,4 +1,4 @@
-import { BEST_MATCH_COUNT } from "@decivino/common";
+import { BEST_MATCH_COUNT, SORT_NAME_LENGTH } from "@decivino/common";
 import { CURRENCIES, WINE_COLOURS, type WineSortOrder } from "@decivino/validators";
 import { SELECT_NEARBY_VENUE_IDS, type Statement } from "./catalog.statements";
 import { PAGE_SIZE } from "./pagination";
@@ -6,7 +6,7 @@ import { PAGE_SIZE } from "./pagination";
 // Every statement takes lat, lng and radiusKm as $1 to $3.
 
 /** Each connection keeps the plan of every prepared statement, so long queries are not prepared. */
-const MAX_PREPARED_CONDITION_COUNT = 4;
+const MAX_PREPARED_SUBSTRING_COUNT = 4;
 
 function selectSummaryJson(venueIdColumn: string): string {
   return `(select "summaryJson" from "venueSummaries" where id = ${venueIdColumn})`;
@@ -36,29 +36,48 @@ export const SAME_WINE_STATEMENT: Statement = {
     order by distance limit $6`,
 };
 
-// In a search, $4 is the IDs of the open venues, $5 the currency and $6 the maximum price; the
-// cursor's sort key follows. Each filters nothing when null. The last parameters are the `like`
-// patterns of each condition.
+/** What a search's statement depends on, besides its order. */
+export type SearchShape = {
+  /** The number of substrings in each condition. */
+  substringCounts: number[];
+  hasPriceFilter: boolean;
+};
 
+/** $4 is the IDs of the open venues. Like a cursor's sort key, it filters nothing when null. */
 const SELECT_SEARCHED_VENUES = `
   select * from (${SELECT_NEARBY_VENUE_IDS}) nearby
-  where coalesce($4::uuid[] is null or id in (select unnest($4)), true)`;
+  where coalesce($4::uuid[] is null or id in (select unnest($4)))`;
 
-/** Reads only the columns of `wines_search_idx`. */
-function matchWines(conditionCount: number, firstParameter: number): string {
-  const conditions = Array.from(
-    { length: conditionCount },
-    (_, index) => ` and "searchText" like any($${firstParameter + index})`,
-  );
-  return `"venueId" = nearby.id and active
-    and coalesce(currency = $5 and "minPriceMinor" <= $6${conditions.join("")}, true)`;
+/**
+ * Takes the currency and the maximum price, if `hasPriceFilter`, and then each substring. It reads
+ * only indexed columns, and `coalesce` keeps the plan independent of the values.
+ */
+function matchWines(
+  { substringCounts, hasPriceFilter }: SearchShape,
+  firstParameter: number,
+): string {
+  let parameter = firstParameter;
+  const conditions = [
+    hasPriceFilter ? `currency = $${parameter++} and "minPriceMinor" <= $${parameter++}` : "true",
+    ...substringCounts.map((length) =>
+      Array.from({ length }, () => `strpos("searchText", $${parameter++}) > 0`).join(" or "),
+    ),
+  ];
+  return `"venueId" = nearby.id and active and coalesce((${conditions.join(") and (")}), true)`;
 }
 
-function createSearchStatement(name: string, conditionCount: number, text: string): Statement {
-  const isPrepared = conditionCount <= MAX_PREPARED_CONDITION_COUNT;
-  return { name: isPrepared ? `wines_by_${name}_${conditionCount}` : undefined, text };
+function createSearchStatement(
+  name: string,
+  { substringCounts, hasPriceFilter }: SearchShape,
+  text: string,
+): Statement {
+  const substringCount = substringCounts.reduce((sum, count) => sum + count, 0);
+  return substringCount > MAX_PREPARED_SUBSTRING_COUNT
+    ? { text }
+    : { text, name: ["wines_by", name, hasPriceFilter, ...substringCounts].join("_") };
 }
 
+const SORT_NAME = `left("searchText", ${SORT_NAME_LENGTH})`;
 const SORT_KEY_COLUMNS = `"groupDistance", "groupCurrency", "sortValue", distance, name, id`;
 
 const FIRST_ROWS_CLAUSE = `order by ${SORT_KEY_COLUMNS} limit ${PAGE_SIZE + 1}`;
@@ -71,55 +90,94 @@ const CURRENCY_DISTANCE = `case currency ${CURRENCIES.map(
     over (order by distance rows unbounded preceding)`,
 ).join(" ")} end`;
 
-/** The expressions of the first three `SORT_KEY_COLUMNS`. */
-const LEADING_SORT_KEYS: Record<WineSortOrder, string> = {
-  distance: `0::float8, '', 0::float8`,
-  rating: `0::float8, '', -"ratingScore"`,
-  price: `${CURRENCY_DISTANCE}, currency, "minPricePerMl"`,
+/** `leadingKeys` are the expressions of the first three `SORT_KEY_COLUMNS`. */
+type ResultRange = { leadingKeys: string; condition: string; orderClause: string };
+
+/** `boundedPrice` takes the first three values of a sort key, which bounds the page, as $11 to $13. */
+export type SearchOrder = WineSortOrder | "boundedPrice";
+
+/** Consecutive ranges of the results. A range is read only if the earlier ones leave the page short. */
+const RESULT_RANGES: Record<SearchOrder, ResultRange[]> = {
+  distance: [
+    {
+      leadingKeys: `0::float8, '', 0::float8`,
+      condition: "true",
+      orderClause: NEAREST_ROWS_CLAUSE,
+    },
+  ],
+  rating: [
+    {
+      leadingKeys: `0::float8, '', -"ratingScore"`,
+      condition: `"ratingScore" > 0`,
+      orderClause: FIRST_ROWS_CLAUSE,
+    },
+    {
+      leadingKeys: `0::float8, '', 0::float8`,
+      condition: `coalesce("ratingScore" = 0)`,
+      orderClause: NEAREST_ROWS_CLAUSE,
+    },
+  ],
+  price: [
+    {
+      leadingKeys: `${CURRENCY_DISTANCE}, currency, "minPricePerMl"`,
+      condition: "true",
+      orderClause: FIRST_ROWS_CLAUSE,
+    },
+  ],
+  boundedPrice: [
+    {
+      leadingKeys: `$11::float8, currency, "minPricePerMl"`,
+      condition: `coalesce(currency = $12) and "minPricePerMl" <= $13`,
+      orderClause: FIRST_ROWS_CLAUSE,
+    },
+  ],
 };
 
-/** $7 to $12 are the cursor's sort key. */
-export function createWineSearchStatement(sort: WineSortOrder, conditionCount: number): Statement {
+/** $5 to $10 are the cursor's sort key. */
+export function createWineSearchStatement(sort: SearchOrder, shape: SearchShape): Statement {
+  const ranges = RESULT_RANGES[sort].map(
+    ({ leadingKeys, condition, orderClause }) => `(select * from (
+      select * from (
+        select ${leadingKeys}, nearby.distance, ${SORT_NAME}, wines.id
+        from (${SELECT_SEARCHED_VENUES}) nearby
+        join wines on ${condition} and ${matchWines(shape, sort === "boundedPrice" ? 14 : 11)}
+      ) matches (${SORT_KEY_COLUMNS})
+      where coalesce((${SORT_KEY_COLUMNS}) > ($5, $6, $7, $8, $9, $10), true)
+      ${orderClause}
+    ) candidates ${FIRST_ROWS_CLAUSE})`,
+  );
   return createSearchStatement(
     sort,
-    conditionCount,
-    `with matches (${SORT_KEY_COLUMNS}) as (
-      select ${LEADING_SORT_KEYS[sort]}, nearby.distance, wines.name, wines.id
-      from (${SELECT_SEARCHED_VENUES}) nearby join wines on ${matchWines(conditionCount, 13)}
-    ), page as (
-      select * from matches
-      where coalesce((${SORT_KEY_COLUMNS}) > ($7, $8, $9, $10, $11, $12), true)
-      ${sort === "distance" ? NEAREST_ROWS_CLAUSE : FIRST_ROWS_CLAUSE}
-    )
-    select json_build_array(${SORT_KEY_COLUMNS})::text as "sortKeyJson",
+    shape,
+    `select json_build_array(${SORT_KEY_COLUMNS})::text as "sortKeyJson",
       ${selectWineJson("page.id")} as "itemJson"
-    from page
+    from (select * from (${ranges.join(" union all ")}) ranges limit ${PAGE_SIZE + 1}) page
     ${FIRST_ROWS_CLAUSE}`,
   );
 }
 
-const BEST_FIRST_ORDER = `"ratingScore" desc, name, id`;
+const BEST_FIRST_ORDER = `"ratingScore" desc, ${SORT_NAME}, id`;
 const TASTE_COLUMNS = WINE_COLOURS.map(
-  (_, index) => `"searchText" like ($9::text[])[${index + 1}]`,
+  (_, index) => `"searchText" like ($7::text[])[${index + 1}]`,
 );
 
-/** $7 and $8 are the cursor's sort key, and $9 is the `like` pattern of each taste. */
-export function createVenueMatchesStatement(conditionCount: number): Statement {
+/** $5 and $6 are the cursor's sort key, and $7 is the `like` pattern of each taste. */
+export function createVenueMatchesStatement(shape: SearchShape): Statement {
   return createSearchStatement(
     "venue",
-    conditionCount,
+    shape,
     `with page as (
       select * from (${SELECT_SEARCHED_VENUES}) nearby, lateral (
         select count(*) as "matchCount",
           (array_agg(id order by "tasteRank", ${BEST_FIRST_ORDER}))[:${BEST_MATCH_COUNT}] as "wineIds"
         from (
-          select id, name, "ratingScore",
+          select id, "searchText", "ratingScore",
             row_number() over (partition by ${TASTE_COLUMNS.join()} order by ${BEST_FIRST_ORDER})
               as "tasteRank"
-          from wines where ${matchWines(conditionCount, 10)}
+          from wines where ${matchWines(shape, 8)}
         ) matches
       ) best
-      where "matchCount" > 0 and coalesce((distance, id) > ($7, $8), true)
+      where "matchCount" > 0 and coalesce((distance, id) > ($5, $6), true)
       ${NEAREST_ROWS_CLAUSE}
     )
     select json_build_array(distance, id)::text as "sortKeyJson", concat(

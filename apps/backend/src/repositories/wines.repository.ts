@@ -1,3 +1,4 @@
+import { listWineConditions } from "@decivino/common";
 import { wineSchema, type InactiveWineQuery, type Page } from "@decivino/validators";
 import { sql, type SelectQueryBuilder } from "kysely";
 import type { Database, Tables } from "../database/tables";
@@ -6,7 +7,7 @@ import { DERIVED_WINE_COLUMNS, deriveWineColumns } from "../derived-data/wine-co
 import type { WineRecord } from "../models/records";
 import { matchAnyValue } from "./conditions";
 import { chronologicalKeySchema, createPage, decodeCursor, PAGE_SIZE } from "./pagination";
-import { createConditionParameters } from "./wine-search.repository";
+import { toLikePatterns } from "./wine-search.repository";
 
 export type WineRepository = {
   findWine: (wineId: string) => Promise<WineRecord | undefined>;
@@ -25,6 +26,9 @@ export type WineRepository = {
   /** Inserts or replaces whole records, so lock an existing wine before deriving its replacement. */
   saveWines: (wines: WineRecord[]) => Promise<void>;
 };
+
+/** Other requests run between the batches of a large import. */
+const SAVE_BATCH_SIZE = 200;
 
 const KEY_COLUMNS = ["id", "venueId"] as const;
 const MUTABLE_COLUMNS = [
@@ -57,7 +61,7 @@ export function createWineRepository(database: Database): WineRepository {
       let query = selectWines().where((builder) =>
         builder.and({ venueId, isDeleted: false, active: false }),
       );
-      for (const patterns of createConditionParameters({ q }))
+      for (const patterns of listWineConditions({ q }).map(toLikePatterns))
         query = query.where(sql<boolean>`"searchText" like any(${patterns})`);
       if (cursor !== undefined) {
         const sortKey = sql.join(decodeCursor(cursor, chronologicalKeySchema));
@@ -82,11 +86,15 @@ export function createWineRepository(database: Database): WineRepository {
         .where("isDeleted", "=", false)
         .executeTakeFirstOrThrow(),
 
-    saveWines: (wines) =>
-      upsertRows(database, "wines", {
-        rows: wines.map((wine) => ({ ...wine, ...deriveWineColumns(wine) })),
-        insertOnlyColumns: KEY_COLUMNS,
-        updatedColumns: [...MUTABLE_COLUMNS, ...DERIVED_WINE_COLUMNS],
-      }),
+    async saveWines(wines) {
+      for (let offset = 0; offset < wines.length; offset += SAVE_BATCH_SIZE) {
+        const batch = wines.slice(offset, offset + SAVE_BATCH_SIZE);
+        await upsertRows(database, "wines", {
+          rows: batch.map((wine) => ({ ...wine, ...deriveWineColumns(wine) })),
+          insertOnlyColumns: KEY_COLUMNS,
+          updatedColumns: [...MUTABLE_COLUMNS, ...DERIVED_WINE_COLUMNS],
+        });
+      }
+    },
   };
 }

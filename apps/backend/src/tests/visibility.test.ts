@@ -97,10 +97,10 @@ describe.each(STORES)("visibility on $storeName", ({ it }) => {
       };
 
       await admin.setVenueStatus(venueId, { status });
-      expect(await countListItems()).toEqual([0, 0, 0, 0, 0, 0, 0]);
+      expect(await countListItems()).toEqual([0, 0, 0, 0, 0, 0, 0, 0]);
 
       await admin.setVenueStatus(venueId, { status: "approved" });
-      expect(await countListItems()).toEqual([1, 1, 1, 1, 1, 1, 1]);
+      expect(await countListItems()).toEqual([1, 1, 1, 1, 1, 1, 1, 1]);
     },
   );
 

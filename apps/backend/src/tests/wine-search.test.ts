@@ -82,9 +82,9 @@ describe.each(STORES)("wine search on $storeName", ({ it }) => {
     const venue = await backend.createVenue();
     await backend.createWines(venue.id, [
       { name: "unrated" },
-      { name: "one of 5", ratingSum: 5, ratingCount: 1 },
-      { name: "two of 2", ratingSum: 4, ratingCount: 2 },
-      { name: "forty of 4.8", ratingSum: 192, ratingCount: 40 },
+      { name: "one of 5", ratingSum: 5, ratingCount: 1, ratingAvg: 5 },
+      { name: "two of 2", ratingSum: 4, ratingCount: 2, ratingAvg: 2 },
+      { name: "forty of 4.8", ratingSum: 192, ratingCount: 40, ratingAvg: 4.8 },
     ]);
 
     expect(listNames(await searchWines(backend, { sort: "rating" }))).toEqual([
@@ -92,6 +92,23 @@ describe.each(STORES)("wine search on $storeName", ({ it }) => {
       "one of 5",
       "two of 2",
       "unrated",
+    ]);
+  });
+
+  it("pages from the rated wines into the unrated ones", async ({ backend }) => {
+    const unratedWines = await backend.createWines(
+      (await backend.createVenue()).id,
+      Array(45).fill({}),
+    );
+    const distantVenue = await backend.createVenue(getPointNorthOfPrague(2));
+    const ratedWines = await backend.createWines(
+      distantVenue.id,
+      Array(20).fill({ ratingSum: 1, ratingCount: 1, ratingAvg: 1 }),
+    );
+
+    expect(listIds(await searchWines(backend, { sort: "rating" }))).toEqual([
+      ...listIds(ratedWines).sort(),
+      ...listIds(unratedWines).sort(),
     ]);
   });
 
@@ -116,26 +133,27 @@ describe.each(STORES)("wine search on $storeName", ({ it }) => {
     expect(listNames(nearCzechVenue)).toEqual(["CZK 25", "PLN 20", "PLN 30"]);
   });
 
-  it("pages by price through three currencies, in the order of their nearest matches", async ({
-    backend,
-  }) => {
-    const expectedIds = [];
-    const distantVenue = await backend.createVenue(getPointNorthOfPrague(4));
-    for (const [distanceKm, currency] of (["PLN", "CZK", "EUR"] as const).entries()) {
-      const venue = await backend.createVenue(getPointNorthOfPrague(distanceKm));
-      await backend.createWine(venue.id, { currency: "EUR", colour: "red" });
-      const cheapestWine = await backend.createWine(distantVenue.id, { currency, priceMinor: 1 });
-      const wines = await backend.createWines(
-        venue.id,
-        Array.from({ length: 22 }, (_, index) => ({ currency, priceMinor: 100 + index })),
-      );
-      expectedIds.push(cheapestWine.id, ...listIds(wines));
-    }
+  it.for([5, 25])(
+    "pages by price through three currencies within %i km, in the order of their nearest matches",
+    async (radiusKm, { backend }) => {
+      const expectedIds = [];
+      const distantVenue = await backend.createVenue(getPointNorthOfPrague(radiusKm - 1));
+      for (const [distanceKm, currency] of (["PLN", "CZK", "EUR"] as const).entries()) {
+        const venue = await backend.createVenue(getPointNorthOfPrague(distanceKm));
+        await backend.createWine(venue.id, { currency: "EUR", colour: "red" });
+        const cheapestWine = await backend.createWine(distantVenue.id, { currency, priceMinor: 1 });
+        const wines = await backend.createWines(
+          venue.id,
+          Array.from({ length: 65 }, (_, index) => ({ currency, priceMinor: 100 + index })),
+        );
+        expectedIds.push(cheapestWine.id, ...listIds(wines));
+      }
 
-    expect(listIds(await searchWines(backend, { sort: "price", colour: ["white"] }))).toEqual(
-      expectedIds,
-    );
-  });
+      expect(
+        listIds(await searchWines(backend, { sort: "price", colour: ["white"], radiusKm })),
+      ).toEqual(expectedIds);
+    },
+  );
 
   it("returns a wine as edited and rated, under its new grape variety", async ({ backend }) => {
     const venue = await backend.createVenue();

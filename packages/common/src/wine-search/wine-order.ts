@@ -12,6 +12,13 @@ import { createKeyPattern } from "./wine-search-text";
 
 export const BEST_MATCH_COUNT = 3;
 
+/** Ties are ordered by the start of the search text, which is the name without diacritics. */
+export const SORT_NAME_LENGTH = 32;
+
+function getSortName(wine: Wine): string {
+  return [...getWineSearchText(wine)].slice(0, SORT_NAME_LENGTH).join("");
+}
+
 type WineWithDistance = Wine & { distanceKm: number };
 
 /** By price, each currency forms a group, and the group with the nearest of `wines` comes first. */
@@ -28,7 +35,7 @@ export function createWineSortKeyGetter(
 
   return (wine) => {
     const { currency } = wine;
-    const trailingKey = [wine.distanceKm, wine.name, wine.id];
+    const trailingKey = [wine.distanceKm, getSortName(wine), wine.id];
     if (sortOrder === "price")
       return [
         minDistanceByCurrency[currency] ?? 0,
@@ -52,7 +59,11 @@ export function selectBestMatches<Item extends Wine>(
   matches: readonly Item[],
   filter: WineFilter,
 ): Item[] {
-  const getSortKey = (wine: Wine): SortKey => [-calculateRatingScore(wine), wine.name, wine.id];
+  const getSortKey = (wine: Wine): SortKey => [
+    -calculateRatingScore(wine),
+    getSortName(wine),
+    wine.id,
+  ];
   const patterns = listTastePatterns(filter);
   const countsByTaste = new Map<string | undefined, number>();
   return [...matches]

@@ -21,6 +21,7 @@ type Interpretation = { key: string; isComplete: boolean; rank: SortKey };
 const MIN_PREFIX_LENGTH = 3;
 
 const MIN_CORRECTED_LENGTH = 7;
+const MAX_CACHED_QUERY_COUNT = 200;
 
 /** German compounds end in it: Winzersekt, Rieslingsekt. */
 const COMPOUND_SUFFIX = "sekt";
@@ -106,7 +107,7 @@ function correctSpelling(word: Word): Word {
  * Returns one condition per word: the terms that fit it best, or the word itself. A word that
  * completes a term must be whole, so that `port` does not find Modrý Portugal.
  */
-export function parseWineQuery(query: string): WineCondition[] {
+export const parseWineQuery = memoizeFunction((query: string): WineCondition[] => {
   const typedWords = [...new Map(listWords(query).map((word) => [word.text, word])).values()];
   const queryWords = typedWords.map(correctSpelling);
   const names = queryWords.flatMap(
@@ -131,4 +132,4 @@ export function parseWineQuery(query: string): WineCondition[] {
     if (text === COMPOUND_SUFFIX) patterns.push(createSuffixPattern(text));
     return [[...new Set(patterns)]];
   });
-}
+}, MAX_CACHED_QUERY_COUNT);

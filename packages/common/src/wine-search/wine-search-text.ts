@@ -1,13 +1,39 @@
 import type { WineFields } from "@decivino/validators";
-import { findWineTerms, type WineTerm, type WineTermMatch } from "../wine-vocabulary/wine-terms";
+import { memoizeFunction } from "../memoize";
+import {
+  findWineTerms,
+  listWineTerms,
+  type WineTerm,
+  type WineTermMatch,
+} from "../wine-vocabulary/wine-terms";
 import { concatenateWords, listWords } from "../wine-vocabulary/words";
 
-// A search text is a wine's words, then the keys of its vocabulary terms:
-//   " tramin+ cerveny+ barrique 2021 #white#still#dry#CZ#gewurztraminer#"
-// "+" marks a word of a longer term, so that `červený` does not find this white wine.
+// A search text is a wine's words, as in " tramin+ cerveny+ barrique 2021 ", then one character for
+// each of its vocabulary terms. "+" marks a word of a longer term, so that `červený` does not find
+// this white wine.
 
+const COMPOUND_PATTERN = /[\p{L}\p{N}][^\p{L}\p{N}]+[\p{L}\p{N}]/u;
+const PRIVATE_USE_START = 0xe000;
+const PRIVATE_USE_COUNT = 6400;
+
+/** A hash, unlike an index, survives additions, so two releases can read each other's texts. */
+const getCharactersByKey = memoizeFunction(() => {
+  const usedOffsets = new Set<number>();
+  const entries = listWineTerms().map(({ key }): [string, string] => {
+    let offset = [...key].reduce(
+      (hash, letter) => (hash * 31 + letter.charCodeAt(0)) % PRIVATE_USE_COUNT,
+      0,
+    );
+    while (usedOffsets.has(offset)) offset++;
+    usedOffsets.add(offset);
+    return [key, String.fromCharCode(PRIVATE_USE_START + offset)];
+  });
+  return new Map(entries);
+});
+
+/** A country outside the vocabulary has no character. */
 export function createKeyPattern(key: string): string {
-  return `#${key}#`;
+  return getCharactersByKey().get(key) ?? "";
 }
 
 export function createWordPattern(word: string): string {
@@ -30,7 +56,8 @@ export function getEffervescenceKey(isSparkling: boolean): string {
 export function listCompoundWords(text: string): string[] {
   return text
     .split(" ")
-    .flatMap((part) => (listWords(part).length > 1 ? concatenateWords(part) : []));
+    .filter((part) => COMPOUND_PATTERN.test(part))
+    .map(concatenateWords);
 }
 
 function isGrape(term: WineTerm): boolean {
@@ -55,14 +82,11 @@ function listTermKeys(wine: WineFields, terms: WineTerm[]): Set<string> {
     sweetness: wine.sweetness,
     country: wine.country,
   };
-  const inferredTerms = terms
-    .flatMap((term) => [term, ...term.impliedTerms])
-    .filter((term) => !isGrape(term) && !keysByKind[term.kind]);
-  return new Set([
-    ...Object.values(keysByKind).flatMap((key) => key ?? []),
-    ...wine.tags,
-    ...[...inferredTerms, ...listGrapes(wine, terms)].map(({ key }) => key),
-  ]);
+  const keys = new Set([...Object.values(keysByKind).filter((key) => key !== null), ...wine.tags]);
+  for (const term of terms.concat(...terms.map(({ impliedTerms }) => impliedTerms)))
+    if (!isGrape(term) && !keysByKind[term.kind]) keys.add(term.key);
+  for (const { key } of listGrapes(wine, terms)) keys.add(key);
+  return keys;
 }
 
 function markPhraseWords(text: string, matches: WineTermMatch[]): string[] {
@@ -74,7 +98,7 @@ function markPhraseWords(text: string, matches: WineTermMatch[]): string[] {
 
 /** Normalization can expand one character to 18, and a database index entry has a size limit. */
 const MAX_WORDS_LENGTH = 400;
-const MAX_KEY_COUNT = 24;
+const MAX_KEY_COUNT = 100;
 
 export function buildWineSearchText(wine: WineFields): string {
   const label = `${wine.name} ${wine.designation}`;
@@ -95,5 +119,5 @@ export function buildWineSearchText(wine: WineFields): string {
     ...listCompoundWords(`${label} ${otherText}`),
   ]);
   const wordsText = [...[...words].join(" ")].slice(0, MAX_WORDS_LENGTH).join("");
-  return ` ${wordsText} #${[...keys].slice(0, MAX_KEY_COUNT).join("#")}#`;
+  return ` ${wordsText} ${[...keys].slice(0, MAX_KEY_COUNT).map(createKeyPattern).join("")}`;
 }

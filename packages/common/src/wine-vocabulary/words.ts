@@ -25,10 +25,13 @@ const normalizeWord = memoizeFunction((word: string) => {
 
 /** Splits at white space and punctuation. */
 export function listWords(text: string): Word[] {
-  return Array.from(text.matchAll(WORD_PATTERN), ({ 0: word, index: start }) => {
-    const { text, stem } = normalizeWord(word);
-    return { text, stem, start, end: start + word.length };
-  }).filter((word) => word.text !== "");
+  const words: Word[] = [];
+  for (let match; (match = WORD_PATTERN.exec(text));) {
+    const word = normalizeWord(match[0]);
+    const end = WORD_PATTERN.lastIndex;
+    if (word.text !== "") words.push({ text: word.text, stem: word.stem, start: match.index, end });
+  }
+  return words;
 }
 
 /** Equal for spellings that differ only in case, diacritics, spacing and punctuation. */

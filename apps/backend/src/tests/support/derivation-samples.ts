@@ -17,6 +17,8 @@ export function buildDerivationSamples(wineNames: string[]) {
     website: "https://venue.example",
     hours: [{ weekday: 5, opens: "17:00", closes: "02:00", closed: false }],
     closedDateRanges: [{ startDate: "2099-01-01", endDate: "2099-01-02" }],
+    amenities: { dogs: true, stepFree: false },
+    nextEvents: [{ id: ID, title: "Košt", startsAt: TIMESTAMP, endsAt: TIMESTAMP }],
     photoId: ID,
     activeWineCount: 12,
     wineListConfirmedAt: TIMESTAMP,

@@ -36,6 +36,8 @@ export function useCachedWineSearch(area: SearchArea, criteria: WineCriteria): W
     wines.map((wine) => ({ ...wine, venue, distanceKm })),
   );
   const getSortKey = createWineSortKeyGetter(matches, criteria.sort);
-  matches.sort((left, right) => compareSortKeys(getSortKey(left), getSortKey(right)));
-  return selectResults(matches.map(toSingleMatch), area, openAt);
+  const items = matches
+    .map((wine) => ({ ...toSingleMatch(wine), sortKey: getSortKey(wine) }))
+    .sort((left, right) => compareSortKeys(left.sortKey, right.sortKey));
+  return selectResults(items, area, openAt);
 }
