@@ -75,6 +75,7 @@ export function TrendChart({ months }: TrendChartProps): ReactElement {
       <View style={styles.plot} onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
         {width > 0 && <TrendPlot months={months} selectedIndex={selectedIndex} width={width} />}
         <View
+          testID="trend-columns"
           onStartShouldSetResponder={() => true}
           onResponderRelease={selectTappedMonth}
           style={styles.columns}
