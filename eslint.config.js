@@ -2,12 +2,7 @@ import expoConfig from "eslint-config-expo/flat.js";
 import { defineConfig, globalIgnores } from "eslint/config";
 import typescriptEslint from "typescript-eslint";
 
-const TEST_FILES = [
-  "**/tests/**",
-  "**/__tests__/**",
-  "**/e2e/**",
-  "apps/mobile/playwright*.config.ts",
-];
+const TEST_FILES = ["**/tests/**", "**/__tests__/**", "**/e2e/**", "apps/*/playwright*.config.ts"];
 
 const PHONE_ONLY_MODULES = [
   "@react-native-community/netinfo",
@@ -81,7 +76,7 @@ export default defineConfig(
       "import/cache": { lifetime: 600 },
       "import/resolver": {
         typescript: {
-          project: ["tsconfig.json", "apps/mobile/tsconfig.json", "dev/preview/tsconfig.json"],
+          project: ["tsconfig.json", "apps/*/tsconfig.json", "dev/preview/tsconfig.json"],
           noWarnOnMultipleProjects: true,
         },
       },
@@ -121,8 +116,9 @@ export default defineConfig(
               from: "apps/mobile/src/components",
               except: ["kit"],
             },
-            { target: "apps/mobile", from: "apps/backend" },
-            { target: "apps/backend", from: "apps/mobile" },
+            { target: "apps/web", from: "apps/backend" },
+            { target: "apps/mobile", from: ["apps/backend", "apps/web"] },
+            { target: "apps/backend", from: ["apps/mobile", "apps/web"] },
           ],
         },
       ],

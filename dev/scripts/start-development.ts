@@ -1,4 +1,5 @@
 // Starts the development server and Metro, for the browser preview or (--phone) a development build.
+import { exec } from "node:child_process";
 import { networkInterfaces } from "node:os";
 import { parseArgs } from "node:util";
 import { exitIfDatabaseUnreachable, openDevDataStore } from "@decivino/dev-server/dev-data-store";
@@ -48,10 +49,14 @@ const metro = spawnExpo(
   { EXPO_PUBLIC_BACKEND_URL: server.url },
 );
 void waitForShutdownSignal().then(metro.stop);
+exec("npm run build --workspace @decivino/web", (error) =>
+  console.log(error?.message ?? `The console is built: ${server.url}/console`),
+);
 
 console.log(`
   ${options.phone ? "Metro:  " : "Preview:"}      ${metroUrl}
   Backend:      ${server.url} (${options.memory ? "in memory" : "PostgreSQL"})
+  Console:      ${server.url}/console (once its build ends)
   Test logins:  ${Object.values(TEST_LOGINS).join(", ")}
 
   Sign-in codes are printed here. Ctrl-C stops everything.

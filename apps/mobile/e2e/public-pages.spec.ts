@@ -36,6 +36,8 @@ test("each public page is accessible, fits 320 points and loads only from its or
       "/unknown",
     ],
     dark: [
+      "/town/cz/brno",
+      `/venue/${id}/embed`,
       `/venue/${id}`,
       `/venue/${id}/table-card`,
       `/event/${cancelledEvent.id}`,
@@ -84,12 +86,16 @@ test.describe("without JavaScript", () => {
     );
   });
 
-  test("a shared venue offers a call, directions and an event's calendar file", async ({
+  test("a venue found from the home page offers a call, directions and an event's calendar file", async ({
     backend,
     page,
   }) => {
-    const { id, phone, lat, lng, photoUrl, events } = await backend.getVenueByName("Třetí deci");
-    await page.goto(`${backend.url}/venue/${id}?lang=en`);
+    const { phone, lat, lng, photoUrl, events } = await backend.getVenueByName("Třetí deci");
+    await page.goto(`${backend.url}/?lang=en`);
+    await page.getByRole("searchbox").fill("Vinohrady");
+    await page.getByRole("button", { name: "Search" }).click();
+    await page.getByRole("link", { name: "Prague: venues and events" }).click();
+    await page.getByRole("heading", { name: "Třetí deci" }).click();
 
     await expect(page.locator('[property="og:image"]')).toHaveAttribute(
       "content",

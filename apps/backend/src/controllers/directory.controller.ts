@@ -31,6 +31,8 @@ export type TownListing = {
 export type SearchResults = {
   places: Place[];
   selectedPlace?: Place;
+  /** The town of `selectedPlace`, if it has a page. */
+  town?: Town;
   nearestVenues: (VenueSummary & { distanceKm: number })[];
   matchingVenues: VenueSummary[];
 };
@@ -121,6 +123,7 @@ export async function searchDirectory(
   dependencies: DirectoryDependencies,
   { q, language, placeIndex }: { q: string; language: Language; placeIndex?: number },
 ): Promise<SearchResults> {
+  await assignTowns(dependencies);
   const places = dependencies.gazetteer.searchPlaces({ q, language });
   const place = places[placeIndex ?? 0];
   const { items } = await searchVenues(dependencies, { q, lat: place?.lat, lng: place?.lng });
@@ -129,7 +132,10 @@ export async function searchDirectory(
 
   const nearestVenues = await listVenuesNear(dependencies, place);
   const matchingVenues = items.filter(({ id }) => nearestVenues.every((venue) => venue.id !== id));
-  return { places, selectedPlace: place, nearestVenues, matchingVenues };
+  const town = dependencies.gazetteer.findTownAt(place);
+  const hasPage =
+    town && (await dependencies.dataStore.directory.countVenues(getTownKey(town))) > 0;
+  return { places, selectedPlace: place, nearestVenues, matchingVenues, ...(hasPage && { town }) };
 }
 
 export async function countSitemapFiles({ dataStore }: DirectoryDependencies): Promise<number> {

@@ -1,7 +1,7 @@
 /** @jsxImportSource hono/jsx */
 import type { Place } from "@decivino/validators";
 import type { JSX } from "hono/jsx/jsx-runtime";
-import type { SearchResults } from "../controllers/directory.controller";
+import { getTownKey, type SearchResults } from "../controllers/directory.controller";
 import { PageLayout } from "./components/PageLayout";
 import { SearchForm } from "./components/SearchForm";
 import { VenueRow } from "./components/VenueRow";
@@ -17,11 +17,12 @@ export function SearchPage({
   q,
   places,
   selectedPlace,
+  town,
   nearestVenues,
   matchingVenues,
   now,
 }: SearchPageProps): JSX.Element {
-  const { t, getHref } = usePageRequest();
+  const { t, language, getHref } = usePageRequest();
 
   return (
     <PageLayout title={q || t("pages.search.title")}>
@@ -55,12 +56,17 @@ export function SearchPage({
               <VenueRow venue={venue} distanceKm={venue.distanceKm} now={now} />
             ))}
           </ul>
+          {town && (
+            <a class="button" href={getHref(`/town/${getTownKey(town)}`)}>
+              {t("pages.search.townLink", { town: town.name[language] })}
+            </a>
+          )}
         </section>
       )}
       {places.some((place) => place !== selectedPlace) && (
         <section>
           <h2>{t("pages.search.otherPlaces")}</h2>
-          <ul class="tiles">
+          <ul class="tiles wide">
             {places.map(
               (place, index) =>
                 place !== selectedPlace && (

@@ -36,7 +36,7 @@ export type DirectoryRepository = {
 const TOWN_SOURCE = sql<string>`to_town_source(status, "derivedDataVersion", country, lat, lng)`;
 
 export function createDirectoryRepository(database: Database): DirectoryRepository {
-  const approvedVenues = database.selectFrom("venues").where("venues.status", "=", "approved");
+  const approvedVenues = database.selectFrom("venues").where("status", "=", "approved");
   const selectVenues = (townKey?: string): typeof approvedVenues =>
     townKey === undefined ? approvedVenues : approvedVenues.where("townKey", "=", townKey);
 
@@ -91,23 +91,22 @@ export function createDirectoryRepository(database: Database): DirectoryReposito
       return venueCount;
     },
 
-    listEvents: (townKey, now, limit) =>
-      database
-        .selectFrom(
-          selectVenues(townKey)
-            .innerJoin("events", "events.venueId", "venues.id")
-            .select(["events.id", "venueId", "title", "events.status", "startsAt", "endsAt"])
-            .where("events.status", "=", "scheduled")
-            .where("endsAt", ">", now.toISOString())
-            .orderBy(sql`"startsAt", events.id`)
-            .limit(limit)
-            .as("upcoming"),
-        )
-        // Joined after the limit, so that the town's other venues are read from the index alone.
-        .innerJoin("venues", "venues.id", "upcoming.venueId")
-        .selectAll("upcoming")
-        .select(["venues.name as venueName", "timeZone"])
-        .orderBy(sql`"startsAt", upcoming.id`)
-        .execute(),
+    async listEvents(townKey, now, limit) {
+      // The inner limit keeps the planner from scanning the events of every town.
+      const { rows } = await sql<TownEvent>`
+        select upcoming.*, venues.name as "venueName", "timeZone"
+        from (
+          select events.* from venues, lateral (
+            select id, "venueId", title, status, "startsAt", "endsAt" from events
+            where "venueId" = venues.id and status = 'scheduled' and "endsAt" > ${now.toISOString()}
+            order by "startsAt", id limit ${limit}
+          ) events
+          where venues.status = 'approved' and "townKey" = ${townKey}
+          order by "startsAt", events.id limit ${limit}
+        ) upcoming
+        join venues on venues.id = "venueId"
+        order by "startsAt", upcoming.id`.execute(database);
+      return rows;
+    },
   };
 }

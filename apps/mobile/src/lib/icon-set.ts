@@ -79,6 +79,7 @@ export { default as "map-marker-outline" } from "@iconify-icons/mdi/map-marker-o
 export { default as "map-marker-question-outline" } from "@iconify-icons/mdi/map-marker-question-outline";
 export { default as "map-marker-radius-outline" } from "@iconify-icons/mdi/map-marker-radius-outline";
 export { default as "map-outline" } from "@iconify-icons/mdi/map-outline";
+export { default as "menu" } from "@iconify-icons/mdi/menu";
 export { default as "message-alert-outline" } from "@iconify-icons/mdi/message-alert-outline";
 export { default as "message-off-outline" } from "@iconify-icons/mdi/message-off-outline";
 export { default as "minus" } from "@iconify-icons/mdi/minus";

@@ -1,13 +1,9 @@
-import { PALETTE } from "@decivino/common";
+import { setPaletteVariables } from "@decivino/web/src/browser/palette-variables";
 import { loadAsync } from "expo-font";
 import { FONT_ASSETS } from "@/lib/fonts";
 
-/** Gives the preview's stylesheets the app's fonts and a CSS variable for each palette role. */
+/** Gives the preview's stylesheets the app's fonts and colours. */
 export function applyPreviewTheme(): void {
-  const { style } = document.documentElement;
-  style.colorScheme = "light dark";
-  for (const role of Object.keys(PALETTE.light) as (keyof typeof PALETTE.light)[]) {
-    style.setProperty(`--${role}`, `light-dark(${PALETTE.light[role]}, ${PALETTE.dark[role]})`);
-  }
+  setPaletteVariables();
   void loadAsync(FONT_ASSETS);
 }

@@ -20,6 +20,7 @@ export const claim = {
     positionUnavailable: "Vaši polohu se nepodařilo zjistit. Zadejte souřadnice.",
     coordinates: "Souřadnice nebo odkaz",
     coordinatesHint: "Vložte je z Mapy.com, Map Google nebo Apple Map.",
+    checkPin: "Zkontrolovat na mapě",
     linkPosition: "Poloha v odkazu: {{coordinates}}",
   },
   form: {

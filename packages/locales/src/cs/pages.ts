@@ -12,6 +12,7 @@ export const pages = {
     matches: "Nalezené podniky",
     nearest: "Podniky v okolí",
     noVenues: "V okolí tohoto místa zatím žádný podnik nemáme.",
+    townLink: "{{town}}: podniky a akce",
     otherPlaces: "Další místa",
   },
   towns: {

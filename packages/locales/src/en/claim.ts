@@ -20,6 +20,7 @@ export const claim = {
     positionUnavailable: "Your position isn’t available. Enter the coordinates instead.",
     coordinates: "Coordinates or map link",
     coordinatesHint: "Paste them from Google Maps, Apple Maps or Mapy.com.",
+    checkPin: "Check the pin on a map",
     linkPosition: "Position in the link: {{coordinates}}",
   },
   form: {

@@ -12,6 +12,7 @@ export const pages = {
     matches: "Matching venues",
     nearest: "Venues nearby",
     noVenues: "No venue is listed near this place yet.",
+    townLink: "{{town}}: venues and events",
     otherPlaces: "Other places",
   },
   towns: {

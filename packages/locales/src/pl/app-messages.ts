@@ -1,6 +1,7 @@
 import { about } from "./about";
 import { admin } from "./admin";
 import { auth } from "./auth";
+import { browser } from "./browser";
 import { claim } from "./claim";
 import { common } from "./common";
 import { discovery } from "./discovery";
@@ -29,6 +30,7 @@ export const appMessages = {
   about,
   admin,
   auth,
+  browser,
   claim,
   common,
   discovery,

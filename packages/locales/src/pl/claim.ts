@@ -20,6 +20,7 @@ export const claim = {
     positionUnavailable: "Nie udało się ustalić Twojej lokalizacji. Wpisz współrzędne.",
     coordinates: "Współrzędne lub link",
     coordinatesHint: "Wklej je z Map Google, Map Apple lub Mapy.com.",
+    checkPin: "Sprawdź na mapie",
     linkPosition: "Położenie w linku: {{coordinates}}",
   },
   form: {

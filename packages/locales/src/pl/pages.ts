@@ -12,6 +12,7 @@ export const pages = {
     matches: "Pasujące lokale",
     nearest: "Lokale w pobliżu",
     noVenues: "W pobliżu tego miejsca nie ma jeszcze żadnego lokalu.",
+    townLink: "{{town}}: lokale i wydarzenia",
     otherPlaces: "Inne miejsca",
   },
   towns: {
@@ -26,7 +27,7 @@ export const pages = {
   },
   operators: {
     title: "Nalewasz z systemu konserwacji wina?",
-    text: "Dodaj swój lokal i zaimportuj kartę, którą już masz. Goście zobaczą dzisiejsze wina w aplikacji, na twojej stronie i po zeskanowaniu kodu QR na stoliku.",
+    text: "Dodaj swój lokal i zaimportuj kartę, którą już masz. Goście zobaczą dzisiejsze wina w aplikacji, na Twojej stronie i po zeskanowaniu kodu QR na stoliku.",
   },
   app: {
     open: "Otwórz w aplikacji",

@@ -3,11 +3,15 @@ import { css } from "./css";
 export const DIRECTORY_STYLES = css`
   .search {
     grid-template-columns: 1fr auto;
-    align-items: end;
     gap: 0.5rem;
   }
+  .search .field {
+    display: contents;
+  }
+  .search label {
+    grid-column: 1 / -1;
+  }
   .search .button {
-    min-height: 3.175rem;
     border-radius: 1.6rem;
   }
   .tiles {
@@ -16,6 +20,9 @@ export const DIRECTORY_STYLES = css`
     gap: 0.5rem;
     margin: 0.25rem 0;
     list-style: none;
+  }
+  .tiles.wide {
+    grid-template-columns: repeat(auto-fill, minmax(16rem, 1fr));
   }
   .tiles a {
     display: block;

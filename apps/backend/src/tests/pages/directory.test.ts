@@ -117,13 +117,15 @@ describe.each(STORES)("on $storeName", ({ it }) => {
       { ...BRNO, name: "Šalina" },
       { ...OLOMOUC, name: "Tvarůžky bar" },
     ]);
-    const search = (q: string) => fetchText(backend, `/search?${new URLSearchParams({ q })}`);
+    const fetchResults = (q: string) => fetchText(backend, `/search?${new URLSearchParams({ q })}`);
 
-    expect(listRowTitles(await search("Olomouc"))).toEqual(["Tvarůžky bar", "Šalina"]);
-    expect(listRowTitles(await search("tvaruzky bar"))[0]).toBe("Tvarůžky bar");
-    expect(await search("qqqqxxxx")).toContain("Place not found");
-    expect(await search('"><script>')).not.toContain("<script>");
-    expect(listRowTitles(await search(" "))).toEqual([]);
+    expect(listRowTitles(await fetchResults("Olomouc"))).toEqual(["Tvarůžky bar", "Šalina"]);
+    expect(listRowTitles(await fetchResults("tvaruzky bar"))[0]).toBe("Tvarůžky bar");
+    expect(await fetchResults("Olomouc")).toContain('href="/town/cz/olomouc"');
+    expect(await fetchResults("Ostrava")).not.toContain('href="/town/');
+    expect(await fetchResults("qqqqxxxx")).toContain("Place not found");
+    expect(await fetchResults('"><script>')).not.toContain("<script>");
+    expect(listRowTitles(await fetchResults(" "))).toEqual([]);
   });
 });
 

@@ -4,7 +4,10 @@ import type { Flow } from "../flow";
 import { enterMailedCode, fillField, pressControl } from "../steps";
 
 const PATHS_BY_NAME = {
+  towns: "/towns",
+  town: "/town/cz/brno",
   venue: "/venue/:venue",
+  embed: "/venue/:venue/embed",
   menu: "/venue/:venue/menu",
   "table-card": "/venue/:venue/table-card",
   wine: "/wine/:wine",
@@ -20,6 +23,10 @@ export const PUBLIC_PAGE_FLOWS: Flow[] = [
     isPublicPage: true,
     scenes: {
       "page-home": [],
+      "page-search": [
+        fillField("pages.search.label", "Mikulov"),
+        pressControl("pages.search.submit"),
+      ],
       "page-deletion": [pressControl("profile.deletion.title", "link")],
       "page-deletion-code": [
         fillField("auth.email.label", TEST_LOGINS.member),

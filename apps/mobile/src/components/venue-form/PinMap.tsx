@@ -8,6 +8,7 @@ import { Tag } from "@/components/kit/status/Tag";
 import type { MapRegion } from "@/device/map-view";
 import { useAppRuntime } from "@/hooks/use-app-runtime";
 import { SPACING } from "@/lib/theme";
+import { PinCheckButton } from "./PinCheckButton";
 
 type PinMapProps = {
   camera: MapRegion;
@@ -15,12 +16,12 @@ type PinMapProps = {
   onPress: (coordinates: Coordinates) => void;
 };
 
-/** Renders nothing on a device that cannot draw a map. */
+/** On a device that cannot draw a map, it links to one. */
 export function PinMap({ camera, pin, onPress }: PinMapProps): ReactElement | null {
   const { t } = useTranslation();
   const { dark } = useTheme();
   const { MapView } = useAppRuntime();
-  if (!MapView) return null;
+  if (!MapView) return pin ? <PinCheckButton pin={pin} /> : null;
 
   const marker = {
     id: "pin",

@@ -4,6 +4,7 @@ import { Text, TouchableRipple } from "react-native-paper";
 import { Icon } from "@/components/kit/primitives/Icon";
 import { useColors } from "@/hooks/use-colors";
 import { useHasLargeText } from "@/hooks/use-has-large-text";
+import { useScreenFrame } from "@/hooks/use-screen-frame";
 import type { IconName } from "@/lib/icons";
 import { SPACING, TOUCH_TARGET_SIZE } from "@/lib/theme";
 
@@ -36,6 +37,7 @@ export function ActionButton({
   style,
 }: ActionButtonProps): ReactElement {
   const colors = useColors();
+  const { isWide } = useScreenFrame();
   const hasLargeText = useHasLargeText();
   const accentColor = isDestructive ? colors.error : (customAccentColor ?? colors.primary);
   const fillColor = {
@@ -57,6 +59,7 @@ export function ActionButton({
       onPress={() => onPress()}
       style={[
         styles.button,
+        isWide && styles.wideFrameButton,
         mode === "text" && styles.textButton,
         mode === "outlined" && {
           borderWidth: 1,
@@ -88,6 +91,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm,
     borderRadius: TOUCH_TARGET_SIZE / 2,
   },
+  wideFrameButton: { maxWidth: 280 },
   textButton: { paddingHorizontal: SPACING.md },
   content: {
     flexDirection: "row",

@@ -29,6 +29,6 @@ const styles = StyleSheet.create({
     borderTopWidth: StyleSheet.hairlineWidth,
   },
   actions: { gap: SPACING.sm },
-  wideWindowActions: { width: 400, maxWidth: "100%", alignSelf: "flex-end" },
+  wideWindowActions: { width: 400, maxWidth: "100%" },
   sheetFooter: { gap: SPACING.sm, padding: SPACING.lg, paddingTop: SPACING.sm },
 });

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { IconAction } from "@/components/kit/controls/IconAction";
 import { SecondaryText } from "@/components/kit/primitives/SecondaryText";
 import { useAreBarsHidden } from "@/hooks/use-available-height";
+import { useScreenFrame } from "@/hooks/use-screen-frame";
 import { navigateBack } from "@/lib/navigation";
 import { LIMITED_FONT_SCALE, SPACING, WRAPPING_ROW_FILL } from "@/lib/theme";
 
@@ -27,16 +28,17 @@ export function TopBar({
 }: TopBarProps): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const isRoot = useScreenFrame().resetScreen !== undefined || isTabRoot;
   const display = useAreBarsHidden() ? "none" : "flex";
 
   return (
     <View style={{ paddingTop: insets.top }}>
-      <View style={[styles.bar, { display }, isTabRoot && styles.tabRootBar]}>
-        {!isTabRoot && <IconAction icon="arrow-left" label={t("common.back")} onPress={onBack} />}
-        <View style={[styles.titles, isTabRoot ? WRAPPING_ROW_FILL : styles.fill]}>
+      <View style={[styles.bar, { display }, isRoot && styles.tabRootBar]}>
+        {!isRoot && <IconAction icon="arrow-left" label={t("common.back")} onPress={onBack} />}
+        <View style={[styles.titles, isRoot ? WRAPPING_ROW_FILL : styles.fill]}>
           <Text
             role="heading"
-            variant={isTabRoot ? "headlineMedium" : "titleLarge"}
+            variant={isRoot ? "headlineMedium" : "titleLarge"}
             numberOfLines={2}
             maxFontSizeMultiplier={LIMITED_FONT_SCALE}
           >

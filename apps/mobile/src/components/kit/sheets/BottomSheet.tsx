@@ -11,6 +11,7 @@ import { useColors } from "@/hooks/use-colors";
 import { useAreBarsHidden } from "@/hooks/use-available-height";
 import { useIsWideWindow } from "@/hooks/use-is-wide-window";
 import { useKeyboardHeight } from "@/hooks/use-keyboard-height";
+import { useUnsavedInput } from "@/hooks/use-unsaved-input";
 import { LIMITED_FONT_SCALE, MAX_DIALOG_WIDTH, RADIUS, SPACING } from "@/lib/theme";
 import { confirmDiscard } from "@/runtime/discard-confirmation";
 import { pushSheet } from "@/stores/sheet-store";
@@ -55,6 +56,7 @@ export function BottomSheet({
   const paddingBottom = useKeyboardHeight() > 0 ? 0 : insets.bottom;
   const marginTop = insets.top + (areBarsHidden ? 0 : SPACING.xl);
   const sheetId = useId();
+  useUnsavedInput(isDirty === true);
   const hasUnsavedInput = useEffectEvent(() => isDirty === true);
   const dismissSheet = useEffectEvent(onDismiss);
 

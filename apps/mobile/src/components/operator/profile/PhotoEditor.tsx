@@ -62,7 +62,7 @@ export function PhotoEditor({ venue }: PhotoEditorProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  editor: { gap: SPACING.sm },
+  editor: { maxWidth: 400, gap: SPACING.sm },
   photo: { aspectRatio: 16 / 10, borderRadius: RADIUS.card },
   deleteButton: { position: "absolute", top: SPACING.sm, right: SPACING.sm },
 });

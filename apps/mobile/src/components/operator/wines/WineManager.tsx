@@ -13,9 +13,9 @@ import { SPACING } from "@/lib/theme";
 import { useIsOffline } from "@/stores/connectivity-store";
 import { WineSwitchList } from "./WineSwitchList";
 
-type WineManagerProps = { venue: OperatorVenue };
+type WineManagerProps = { venue: OperatorVenue; List?: typeof WineSwitchList };
 
-export function WineManager({ venue }: WineManagerProps): ReactElement {
+export function WineManager({ venue, List = WineSwitchList }: WineManagerProps): ReactElement {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
   const isFull = venue.activeWineCount >= LIMITS.winesPerVenue;
@@ -23,7 +23,7 @@ export function WineManager({ venue }: WineManagerProps): ReactElement {
   return (
     <>
       {venue.wines.length > 0 ? (
-        <WineSwitchList venue={venue} />
+        <List venue={venue} />
       ) : (
         <ScrollContent>
           <StatusMessage

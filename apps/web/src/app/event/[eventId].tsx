@@ -1,0 +1,1 @@
+export { PublicPageRedirect as default } from "~/components/shell/PublicPageRedirect";

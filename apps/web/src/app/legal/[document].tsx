@@ -1,0 +1,1 @@
+export { default } from "@/app/(tabs)/(discover,wines,events,favourites,profile)/legal/[document]";

@@ -1,0 +1,1 @@
+export { default } from "@/app/(tabs)/(profile)/operator/[venueId]/team";

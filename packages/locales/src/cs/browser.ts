@@ -1,0 +1,36 @@
+export const browser = {
+  menu: "Nabídka",
+  overview: "Přehled",
+  linkCopied: "Odkaz je zkopírovaný.",
+  copyFailed: "Prohlížeč kopírování nepovolil.",
+  signIn: {
+    headline: "Váš vinný lístek, vždy aktuální",
+    message: "Změňte cenu, stáhněte láhev z nabídky nebo oznamte degustaci. Hosté to uvidí hned.",
+    remember: "Zůstat na tomto zařízení přihlášeni",
+  },
+  embed: {
+    title: "Na vašem webu",
+    description: "Tento kód stačí na web vložit jednou. Lístek se tam pak mění s vaší nabídkou.",
+    copy: "Kopírovat kód pro vložení",
+    copied: "Kód pro vložení je zkopírovaný.",
+  },
+  fileDrop: {
+    title: "Pusťte soubor a načteme z něj vína",
+    message: "Než se cokoli uloží, vše si zkontrolujete.",
+    unreadable: "Tohle se nepodařilo načíst. Přetáhněte jeden soubor, ne složku.",
+  },
+  wines: {
+    wine: "Víno",
+    style: "Druh",
+    isActive: "V nabídce",
+    price: "Cena: {{name}}, {{volume}}",
+    conflict: "Tuto cenu právě někdo změnil. Enter uloží vaši, Escape ukáže tu novou.",
+    select: "Vybrat: {{name}}",
+    selectAll: "Vybrat všechna zobrazená vína",
+    selectedCount: "Vybráno: {{wineCount}}",
+    activate: "Vrátit do nabídky",
+    deactivate: "Stáhnout z nabídky",
+    clearSelection: "Zrušit výběr",
+    hint: "Cenu změníte přepsáním. Lístek načtete přetažením souboru sem.",
+  },
+} as const;
