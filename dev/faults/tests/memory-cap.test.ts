@@ -63,7 +63,7 @@ const it = baseTest.extend<{ backend: BackendProcess; getPeakResidentKib: () => 
     expect(peakKib).toBeGreaterThan(0);
     const timer = setInterval(() => {
       if (readStatusValue(decoderPid, "VmRSS") === 0) decoderPid = findDecoderPid(backend) ?? 0;
-      // The decoder's mapped files are those of the server: Node and libvips.
+      // Most of the decoder's mapped files are the Node binary, which the server's figure includes.
       const totalKib =
         readStatusValue(backend.pid, "VmRSS") + readStatusValue(decoderPid, "RssAnon");
       peakKib = Math.max(peakKib, totalKib);

@@ -1,14 +1,17 @@
+import { readSync } from "node:fs";
 import { Worker } from "node:worker_threads";
 import { RequestError } from "../errors";
 import { DECODER_RESIDENT_BYTES, RESIDENT_LIMIT_SIGNAL } from "./decoder-limits";
 import { TASK_LOADERS, type DecoderRequest, type DecoderResponse } from "./tasks";
 
+/** Using `process.stdin` would make it non-blocking. */
+const STANDARD_INPUT_DESCRIPTOR = 0;
 /** More than the largest permitted image needs. */
 const PROBE_BYTES = 160 * 1024 * 1024;
 
 /** Runs on its own thread, because a parser blocks the main one. */
 const MEMORY_MONITOR_SOURCE = `setInterval(() => {
-  if (process.memoryUsage.rss() > ${DECODER_RESIDENT_BYTES}) process.kill(process.pid, "${RESIDENT_LIMIT_SIGNAL}");
+  if (process.memoryUsage.rss() > ${process.memoryUsage.rss() + DECODER_RESIDENT_BYTES}) process.kill(process.pid, "${RESIDENT_LIMIT_SIGNAL}");
 }, 20)`;
 
 /** Libraries report a failed allocation as corrupt input. Throws if memory is in fact exhausted. */
@@ -17,10 +20,21 @@ function assertMemoryAvailable(): void {
   globalThis.gc?.();
 }
 
-async function runTask({ name, args }: DecoderRequest): Promise<DecoderResponse> {
+function readInput(byteCount: number): Buffer {
+  const bytes = Buffer.alloc(byteCount);
+  for (let offset = 0; offset < byteCount;) {
+    const readCount = readSync(STANDARD_INPUT_DESCRIPTOR, bytes, { offset });
+    if (readCount === 0) throw new Error(`standard input ended at ${offset} of ${byteCount} bytes`);
+    offset += readCount;
+  }
+  return bytes;
+}
+
+async function runTask({ name, byteCount, args }: DecoderRequest): Promise<DecoderResponse> {
+  const bytes = readInput(byteCount);
   const task = (await TASK_LOADERS[name]()) as (...args: unknown[]) => unknown;
   try {
-    return { result: await task(...args) };
+    return { result: await task(bytes, ...args) };
   } catch (error) {
     if (!(error instanceof RequestError)) return { error: error as Error };
     if (error.cause) assertMemoryAvailable();

@@ -1,5 +1,6 @@
 import { fork, type ChildProcess } from "node:child_process";
 import { once } from "node:events";
+import type { Socket } from "node:net";
 import { extname, join } from "node:path";
 import pLimit from "p-limit";
 import { RequestError } from "../errors";
@@ -34,8 +35,10 @@ function startProcess(): ChildProcess {
     // The parsers of untrusted files get none of the server's secrets.
     env: {},
     serialization: "advanced",
-    stdio: ["ignore", "ignore", "inherit", "ipc"],
+    stdio: ["pipe", "ignore", "inherit", "ipc"],
   });
+  // A failed write is followed by the exit.
+  (child.stdin as Socket | null)?.on("error", () => undefined).unref();
   child.unref();
   child.channel?.unref();
   return child;
@@ -45,13 +48,14 @@ function startProcess(): ChildProcess {
 async function sendRequest(
   child: ChildProcess,
   request: DecoderRequest,
+  bytes: Uint8Array,
 ): Promise<DecoderResponse | undefined> {
   const controller = new AbortController();
   const { signal } = controller;
   const timer = setTimeout(() => controller.abort(), DECODER_TIMEOUT_MS);
   try {
-    // The callback ignores a failed send, which the exit follows.
     child.send(request, () => undefined);
+    child.stdin?.write(bytes);
     return await Promise.race([
       once(child, "message", { signal }).then(([response]) => response as DecoderResponse),
       once(child, "exit", { signal }).then(() => undefined),
@@ -82,13 +86,13 @@ function takeIdleProcess(): ChildProcess | undefined {
   return child?.connected ? child : undefined;
 }
 
-async function runTask(request: DecoderRequest): Promise<unknown> {
+async function runTask(request: DecoderRequest, bytes: Uint8Array): Promise<unknown> {
   const reusedProcess = takeIdleProcess();
   const child = reusedProcess ?? startProcess();
-  const response = await sendRequest(child, request);
+  const response = await sendRequest(child, request, bytes);
   if (!response) {
     // Earlier tasks can have left memory allocated, so only a new process gives a reliable result.
-    if (reusedProcess) return runTask(request);
+    if (reusedProcess) return runTask(request, bytes);
     throw createExitError(child);
   }
 
@@ -101,7 +105,10 @@ async function runTask(request: DecoderRequest): Promise<unknown> {
 /** Runs one task at a time in a child process that has a memory limit and a timeout. */
 export function runDecoder<Name extends TaskName>(
   name: Name,
-  ...args: Parameters<Task<Name>>
+  ...parameters: Parameters<Task<Name>>
 ): Promise<Awaited<ReturnType<Task<Name>>>> {
-  return limitTasks(runTask, { name, args }) as Promise<Awaited<ReturnType<Task<Name>>>>;
+  const [bytes, ...args] = parameters as [Uint8Array, ...unknown[]];
+  return limitTasks(runTask, { name, byteCount: bytes.length, args }, bytes) as Promise<
+    Awaited<ReturnType<Task<Name>>>
+  >;
 }

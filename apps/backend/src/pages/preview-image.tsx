@@ -2,7 +2,7 @@
 import { getGlassIconPaths, PALETTE, WINE_TINTS } from "@decivino/common";
 import { renderToString } from "hono/jsx/dom/server";
 import type { JSX } from "hono/jsx/jsx-runtime";
-import sharp from "sharp";
+import { runDecoder } from "../decoder/run-decoder";
 import { DEFAULT_GLASSES } from "./components/CoverIllustration";
 
 const colors = PALETTE.light;
@@ -41,8 +41,11 @@ let pngPromise: Promise<Buffer> | undefined;
 
 /** Returns a PNG, because link previews do not show SVG. */
 export async function renderPreviewImage(): Promise<Uint8Array<ArrayBuffer>> {
-  pngPromise ??= sharp(Buffer.from(renderToString(<PreviewImage />)))
-    .png()
-    .toBuffer();
+  pngPromise ??= runDecoder("renderSvg", Buffer.from(renderToString(<PreviewImage />))).catch(
+    (error) => {
+      pngPromise = undefined;
+      throw error;
+    },
+  );
   return new Uint8Array(await pngPromise);
 }

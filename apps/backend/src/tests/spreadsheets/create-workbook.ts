@@ -1,7 +1,10 @@
 import { strToU8, zipSync } from "fflate";
 
 const CONTENT_TYPES_XML =
-  '<Types xmlns="http://schemas.openxmlformats.org/package/2006/content-types"><Override PartName="/xl/workbook.xml" ContentType="application/vnd.openxmlformats-officedocument.spreadsheetml.sheet.main+xml"/></Types>';
+  '<Types xmlns="http://schemas.openxmlformats.org/package/2006/content-types"><Override PartName="/xl/workbook.xml" ContentType="application/vnd.openxmlformats-officedocument.spreadsheetml.sheet.main+xml"/><Override PartName="/xl/styles.xml" ContentType="application/vnd.openxmlformats-officedocument.spreadsheetml.styles+xml"/></Types>';
+/** Style 2 is struck through. */
+const STYLES_XML =
+  '<styleSheet><fonts><font></font><font><strike/></font></fonts><fills><fill><patternFill patternType="none"/></fill></fills><cellXfs><xf fontId="0" fillId="0"/><xf fontId="0" fillId="0"/><xf fontId="1" fillId="0"/></cellXfs></styleSheet>';
 
 type Cell = string | number | boolean | null;
 
@@ -47,6 +50,7 @@ export function createWorkbook(
     zipSync({
       ...Object.fromEntries(worksheets),
       "[Content_Types].xml": strToU8(CONTENT_TYPES_XML),
+      "xl/styles.xml": strToU8(STYLES_XML),
       "xl/workbook.xml": strToU8(
         `<workbook xmlns="http://schemas.openxmlformats.org/spreadsheetml/2006/main" xmlns:r="${relationshipType}"><sheets>${sheets.join("")}</sheets></workbook>`,
       ),

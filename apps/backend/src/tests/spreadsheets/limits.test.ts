@@ -84,3 +84,14 @@ it.each([
 ])("refuses %s as unsupported", async (_, bytes) => {
   await expect(countRows(bytes)).rejects.toMatchObject({ code: "unsupported_media_type" });
 });
+
+it("refuses a table with more prices than its wines can have", async () => {
+  const bytes = Buffer.from(
+    `Name${";100 ml".repeat(28)}\n${`Pálava${";?".repeat(28)}\n`.repeat(1500)}`,
+  );
+
+  await expect(runDecoder("readWineList", bytes, "CZK", {})).rejects.toMatchObject({
+    ...TOO_LARGE,
+    message: expect.stringContaining("40000 glass prices"),
+  });
+});

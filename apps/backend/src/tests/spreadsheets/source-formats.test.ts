@@ -37,13 +37,7 @@ it.each([
 
 it("leaves out a struck-through row of an XLSX", async () => {
   const workbook = editWorkbook(createWorkbook({ Wines: ROWS }), [
-    {
-      path: "xl/styles.xml",
-      search: "",
-      replacement:
-        '<styleSheet><fonts><font/><font><strike/></font></fonts><cellXfs><xf fontId="0"/><xf fontId="1"/></cellXfs></styleSheet>',
-    },
-    { path: "xl/worksheets/sheet0.xml", search: 'r="A2"', replacement: 'r="A2" s="1"' },
+    { path: "xl/worksheets/sheet0.xml", search: 'r="A2"', replacement: 'r="A2" s="2"' },
   ]);
 
   expect(await summarizeDraft(workbook)).toEqual(["(Pálava: unavailable)", "André | red | 100=7"]);

@@ -22,7 +22,7 @@ import { MissingWineRow } from "./MissingWineRow";
 import { QuestionCard } from "./QuestionCard";
 import { listReviewItems, listRowGroups, type ReviewItem } from "./review-items";
 
-type DraftReviewProps = Pick<WineImport, "columnChange" | "publication"> & {
+type DraftReviewProps = Pick<WineImport, "fileDraft" | "columnChange" | "publication"> & {
   venueId: string;
   session: ImportSession;
 };
@@ -30,6 +30,7 @@ type DraftReviewProps = Pick<WineImport, "columnChange" | "publication"> & {
 export function DraftReview({
   venueId,
   session,
+  fileDraft,
   columnChange,
   publication,
 }: DraftReviewProps): ReactElement {
@@ -37,6 +38,8 @@ export function DraftReview({
   const listRef = useRef<FlashListRef<ReviewItem>>(null);
   const [editedRow, setEditedRow] = useState<ReviewRow>();
   const [linkedRow, setLinkedRow] = useState<ReviewRow>();
+  // A file can be dropped on an open review.
+  const error = publication.error ?? fileDraft.error;
   const { draft } = session;
   const rowGroups = listRowGroups(draft);
   const rows = listReviewRows(session);
@@ -109,9 +112,7 @@ export function DraftReview({
         }
       />
       <ScreenFooter>
-        {publication.error && (
-          <Notice tone="negative" message={translateFileError(publication.error, t)} />
-        )}
+        {error && <Notice tone="negative" message={translateFileError(error, t)} />}
         {questions.length > 0 ? (
           <ActionButton
             mode="tonal"

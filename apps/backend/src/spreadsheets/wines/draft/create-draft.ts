@@ -64,6 +64,8 @@ function createRow(
 
   function isAnswered({ field }: Question): boolean {
     if (field === "isIncluded") return hasSameStatus;
+    if (field === "colour" && storedWine && storedWine.colour === wine.impliedDetails.colour)
+      return true;
     const isPriceField = field === "priceMinor" || field === "currency";
     return isPriceField
       ? previousWine !== undefined && parts?.prices === previousParts?.prices

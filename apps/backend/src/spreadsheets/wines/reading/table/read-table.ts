@@ -5,6 +5,7 @@ import {
   listFilledCells,
   type SheetRow,
 } from "../../../extraction/sheet";
+import { assertWithinLimit } from "../../../extraction/sheet-limits";
 import { MAX_LABEL_LENGTH, normalizePhrase } from "../../../normalization/keywords";
 import { isDittoMark } from "../../../normalization/text";
 import type { Entry } from "../entry";
@@ -17,6 +18,8 @@ import { listColumns, parseTableHeader, type TableHeader } from "./table-header"
 import { getCell } from "./table-offers";
 import { createRowReader } from "./table-row";
 
+const MAX_PRICE_COUNT = 40_000;
+
 type Table = { header: TableHeader; rows: SheetRow[] };
 
 /** Splits `rows` at each repeated header, which can have other sizes. */
@@ -27,8 +30,11 @@ function splitTables(
 ): Table[] {
   let table: Table = { header: firstHeader, rows: [] };
   const tables = [table];
+  let priceCount = 0;
   for (let index = firstHeader.rowCount, row = rows[index]; row; row = rows[index]) {
     const { cells } = row;
+    priceCount += listColumns(table.header, "price").filter((column) => cells[column.index]).length;
+    assertWithinLimit(priceCount, MAX_PRICE_COUNT, "glass prices");
     const hasTitle = listColumns(table.header, "price").some(({ title, index: columnIndex }) => {
       const text = cells[columnIndex] ?? "";
       // A bare number is a title only beside the previous title of the name column, or a heading.

@@ -21,7 +21,7 @@ export default function WineImportScreen(): ReactElement {
   const hasNoRows = session?.draft.rows.length === 0;
   // The published review stays visible while the screen closes.
   const review = publication.isSuccess ? publication.variables : session;
-  const isReviewing = review !== undefined && !hasNoRows;
+  const isReviewing = review !== undefined && !hasNoRows && !fileDraft.isPending;
   const sourceName = isReviewing && (review.source.name ?? t("wineImport.paste.sourceName"));
 
   useFormExit(false, publication.isSuccess);
@@ -54,6 +54,7 @@ export default function WineImportScreen(): ReactElement {
         <DraftReview
           venueId={venueId}
           session={review}
+          fileDraft={fileDraft}
           columnChange={columnChange}
           publication={publication}
         />
