@@ -143,6 +143,11 @@ describe.runIf(process.platform === "linux")("under a 512 MiB memory cap", () =>
     const client = backend.createClient((await data.createUser({ isAdmin: true })).token);
     const member = backend.createClient((await data.createUser()).token);
     const email = "anna@example.com";
+    let previousEvent: Promise<unknown> = Promise.resolve();
+    const createEventInSequence = () =>
+      (previousEvent = previousEvent.then(() =>
+        client.operator.createEvent(id, buildEventFields()),
+      ));
     const rateWine = (length: number) =>
       client.wines.upsertRating(wine.id, { stars: 4, note: "🍷".repeat(length) });
     const rateVenue = (length: number) =>
@@ -155,7 +160,7 @@ describe.runIf(process.platform === "linux")("under a 512 MiB memory cap", () =>
       claims: await repeatRequest(11, () =>
         client.claims.createClaim({ venue: VENUE_FIELDS, message: "My bar" }),
       ),
-      events: await repeatRequest(31, () => client.operator.createEvent(id, buildEventFields())),
+      events: await repeatRequest(31, createEventInSequence),
       codeRequests: await repeatRequest(6, () => client.auth.requestCode({ email })),
       verifications: await repeatRequest(6, () =>
         client.auth.verifyCode({ email, code: "000000" }),

@@ -5,6 +5,8 @@ import { extname, join } from "node:path";
 import pLimit from "p-limit";
 import { RequestError } from "../errors";
 import {
+  CPU_LIMIT_SIGNAL,
+  DECODER_CPU_TIME_MS,
   DECODER_HEAP_MEBIBYTES,
   DECODER_RESIDENT_BYTES,
   DECODER_TIMEOUT_MS,
@@ -13,6 +15,8 @@ import {
 import type { DecoderRequest, DecoderResponse, Task, TaskName } from "./tasks";
 
 const IDLE_TIMEOUT_MS = 60_000;
+/** A larger file starts a new process, so that its memory does not add to what earlier tasks left. */
+const MAX_REUSED_PROCESS_FILE_BYTES = 2 * 1024 * 1024;
 /** V8 aborts at its heap limit. */
 const MEMORY_LIMIT_SIGNALS = ["SIGABRT", RESIDENT_LIMIT_SIGNAL];
 
@@ -75,6 +79,10 @@ function createExitError({ exitCode, signalCode }: ChildProcess): RequestError {
     const message = `decoding the file must take at most ${DECODER_RESIDENT_BYTES} bytes of memory`;
     return new RequestError("payload_too_large", message);
   }
+  if (signalCode === CPU_LIMIT_SIGNAL) {
+    const message = `decoding the file must take at most ${DECODER_CPU_TIME_MS} ms of CPU time`;
+    return new RequestError("payload_too_large", message);
+  }
   const message = `the decoder process exited with ${signalCode ?? exitCode}`;
   return new RequestError("service_unavailable", message);
 }
@@ -87,12 +95,13 @@ function takeIdleProcess(): ChildProcess | undefined {
 }
 
 async function runTask(request: DecoderRequest, bytes: Uint8Array): Promise<unknown> {
+  if (bytes.length > MAX_REUSED_PROCESS_FILE_BYTES) takeIdleProcess()?.disconnect();
   const reusedProcess = takeIdleProcess();
   const child = reusedProcess ?? startProcess();
   const response = await sendRequest(child, request, bytes);
   if (!response) {
     // Earlier tasks can have left memory allocated, so only a new process gives a reliable result.
-    if (reusedProcess) return runTask(request, bytes);
+    if (reusedProcess && child.signalCode !== CPU_LIMIT_SIGNAL) return runTask(request, bytes);
     throw createExitError(child);
   }
 
@@ -102,7 +111,7 @@ async function runTask(request: DecoderRequest, bytes: Uint8Array): Promise<unkn
   throw response.code ? new RequestError(response.code, response.error.message) : response.error;
 }
 
-/** Runs one task at a time in a child process that has a memory limit and a timeout. */
+/** Runs one task at a time in a child process that has limits on its memory and time. */
 export function runDecoder<Name extends TaskName>(
   name: Name,
   ...parameters: Parameters<Task<Name>>

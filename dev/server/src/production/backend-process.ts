@@ -41,6 +41,7 @@ export function spawnBackend({
   const [command, ...args] = [
     ...commandPrefix,
     process.execPath,
+    "--max-old-space-size=512",
     join(BUILD_DIRECTORY, "index.js"),
   ];
   const child = spawn(command, args, {

@@ -1,6 +1,6 @@
 import { LIMITS } from "@decivino/validators";
 import { zipSync } from "fflate";
-import { expect, it } from "vitest";
+import { expect, it, onTestFinished, vi } from "vitest";
 import { runDecoder } from "../../decoder/run-decoder";
 import { createWorkbook } from "./create-workbook";
 
@@ -94,4 +94,16 @@ it("refuses a table with more prices than its wines can have", async () => {
     ...TOO_LARGE,
     message: expect.stringContaining("40000 glass prices"),
   });
+});
+
+it("ends a task at the timeout without blaming the file, then runs the next one", async () => {
+  vi.useFakeTimers({ toFake: ["setTimeout", "clearTimeout"], shouldClearNativeTimers: true });
+  onTestFinished(() => void vi.useRealTimers());
+  const result = countRows(Buffer.from("a")).catch((error: unknown) => error);
+  while (vi.getTimerCount() === 0) await Promise.resolve();
+  vi.runOnlyPendingTimers();
+  vi.useRealTimers();
+
+  expect(await result).toMatchObject({ code: "service_unavailable" });
+  expect(await countRows(Buffer.from("a"))).toBe(1);
 });

@@ -15,7 +15,7 @@ import {
   type WineReview,
 } from "@decivino/validators";
 
-export type RowEdit = { values: Partial<DraftRow>; answeredFields: string[] };
+type RowEdit = { values: Partial<DraftRow>; answeredFields: string[] };
 
 /** The edits are kept apart from the draft, so that they also apply to a newer draft of the source. */
 export type ReviewState = {
