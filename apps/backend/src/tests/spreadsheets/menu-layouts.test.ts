@@ -142,6 +142,11 @@ it.each([
     ],
   ],
   [
+    "a till's export with a category of bottles and a hidden item",
+    "Category;Item;Price;Hidden⏎Wines by the glass;Merlot;55;no⏎Wines by the bottle;Syrah;390;no⏎Wines by the glass;Kerner;50;yes",
+    ["Merlot | red | ?=55 | missing_volume", "(Syrah: no_glass)", "(Kerner: unavailable)"],
+  ],
+  [
     "a blank beside both yes and no",
     "Název;0,1 l;Skladem⏎Pálava;55;ano⏎Kerner;50;ne⏎Merlot;60;",
     [

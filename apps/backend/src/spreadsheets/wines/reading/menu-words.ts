@@ -170,7 +170,7 @@ export const ROLE_BY_TITLE = createKeywordMap<
   available: `active, available, availability, in stock, stock, by the glass, aktivni, v nabidce,
     skladem, na sklade, dostupne, dostupnost, v ponuke, aktywne, aktywny, dostepne, dostepnosc,
     w ofercie, na stanie, verfugbar, vorratig`,
-  soldOut: "sold out, vyprodano, vypredane, wyprzedane, ausverkauft",
+  soldOut: "sold out, hidden, skryto, ukryte, vyprodano, vypredane, wyprzedane, ausverkauft",
   id: "decivino id, id decivino",
 });
 

@@ -4,6 +4,7 @@ import type { Entry, Question, WineDetails } from "../entry";
 import { SOLD_OUT_PATTERN } from "../menu-words";
 import { parseAttributes } from "../menu/item-text";
 import { parsePriceText } from "../prices/price-text";
+import { isGlassSize } from "../prices/volume";
 import { getRowStatus } from "../row-status";
 import { parseHeading, type Section } from "../sections";
 import { analyseText, hasTerm } from "../text-analysis";
@@ -126,6 +127,10 @@ export function createRowReader(
       exclusionReason ??= "unavailable";
     if (!details.colour && hints.some((text) => parseHeading(text)?.subject === "other"))
       exclusionReason ??= "not_wine";
+
+    const isBottleCategory = hints.some((text) => parseHeading(text)?.container === "bottle");
+    if (isBottleCategory && !offers.some(({ size }) => isGlassSize(size)))
+      exclusionReason ??= "no_glass";
 
     const isUnpriced = [
       ...priceCells,
