@@ -22,7 +22,12 @@ for (const [name, { get }] of Object.entries(Object.getOwnPropertyDescriptors(re
   if (get) Object.defineProperty(reactNative, name, { get: () => (value ??= get()) });
 }
 
-globalThis.fetch = nodeFetch;
+// Loading a module can block this process until the server has closed a kept-alive connection.
+globalThis.fetch = (url, init) => {
+  const headers = new Headers(init?.headers);
+  headers.set("Connection", "close");
+  return nodeFetch(url, { ...init, headers });
+};
 
 // Only the date is fake, because the backend answers in real time.
 jest.useFakeTimers({
