@@ -43,7 +43,7 @@ test("the Events tab follows a cancellation and the clock, also after a cold sta
   await app.setNetworkMode("offline");
   await page.clock.setSystemTime(formatTime(32));
   await page.reload();
-  await expect(cards).toHaveText([/Flight 3.*On now/, /Flight 4/]);
+  await expect(cards).toHaveText([/Flight 3.*On now/s, /Flight 4/]);
   await getButton(page, "Flight 4").click();
   await expect(page.getByText("Wines of flight 4.")).toBeVisible();
 });

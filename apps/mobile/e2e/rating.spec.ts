@@ -1,5 +1,5 @@
 import { TEST_LOGINS } from "@decivino/dev-server/seed/test-logins";
-import type { Page, Route } from "@playwright/test";
+import type { Page } from "@playwright/test";
 import { expect, expectAccessiblePage, test } from "./support/fixtures";
 import { completeSignIn } from "./support/sign-in";
 import type { TestBackend } from "./support/test-backend";
@@ -15,15 +15,18 @@ async function createUnratedWine(backend: TestBackend) {
   });
 }
 
-/** Rates a new wine, and holds the app's request for that rating until `releaseRequest` is called. */
+/** Rates a new wine, and holds the app's requests for that rating until `releaseRequests` is called. */
 async function createDelayedRating(backend: TestBackend, page: Page) {
   const wine = await createUnratedWine(backend);
   const member = await backend.signIn("member");
   await member.wines.upsertRating(wine.id, { stars: 3, note: "Better when colder" });
-  const route = new Promise<Route>((resolve) =>
-    page.route(`${backend.url}/wines/${wine.id}/rating`, resolve, { times: 1 }),
-  );
-  return { wine, member, releaseRequest: async () => (await route).continue() };
+  let releaseRequests!: () => void;
+  const release = new Promise<void>((resolve) => (releaseRequests = resolve));
+  await page.route(`${backend.url}/{me/ratings,wines/${wine.id}/rating}`, async (route) => {
+    if (route.request().method() === "GET") await release;
+    await route.continue();
+  });
+  return { wine, member, releaseRequests };
 }
 
 function selectStars(page: Page, groupName: string, stars: number) {
@@ -67,12 +70,12 @@ test("a note that loads after the stars were chosen is filled in, and the rating
   backend,
   page,
 }) => {
-  const { wine, member, releaseRequest } = await createDelayedRating(backend, page);
+  const { wine, member, releaseRequests } = await createDelayedRating(backend, page);
   await app.openPath(`/wine/${wine.id}`, { login: member });
 
   await page.getByRole("button", { name: "Rate now" }).click();
   await selectStars(page, "Your rating", 5);
-  await releaseRequest();
+  await releaseRequests();
 
   await expect(page.getByRole("textbox", { name: "Note" })).toHaveValue("Better when colder");
   await expect(page.getByRole("radio", { name: "5 stars" })).toBeChecked();
@@ -87,7 +90,7 @@ test("stars saved just after sign-in keep a note that has not loaded yet", async
   backend,
   page,
 }) => {
-  const { wine, member, releaseRequest } = await createDelayedRating(backend, page);
+  const { wine, member, releaseRequests } = await createDelayedRating(backend, page);
   await app.openPath(`/wine/${wine.id}`);
 
   await page.getByRole("button", { name: "Rate now" }).click();
@@ -95,7 +98,7 @@ test("stars saved just after sign-in keep a note that has not loaded yet", async
   await selectStars(page, "Your rating", 5);
   await expect(page.getByRole("textbox", { name: "Note" })).not.toBeEditable();
   await page.getByRole("button", { name: "Save" }).click();
-  await releaseRequest();
+  await releaseRequests();
 
   await expect(page.getByRole("dialog")).toBeHidden();
   expect(await member.wines.getOwnRating(wine.id)).toMatchObject({
