@@ -35,6 +35,8 @@ export const LIMITS = {
   spreadsheetBytes: 5 * MEBIBYTE,
   spreadsheetUnpackedBytes: 50 * MEBIBYTE,
   spreadsheetRowCount: 10_000,
+  /** Bounds the memory of an import in the server. The command line has its own process. */
+  uploadedVenueCount: 2000,
   /** A PDF or a DOCX, whose pictures can be most of it. */
   menuBytes: 15 * MEBIBYTE,
   wineReviewBytes: 8 * MEBIBYTE,

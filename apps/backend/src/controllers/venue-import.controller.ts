@@ -133,8 +133,9 @@ export async function importVenues(
   { dataStore, clock, gazetteer }: Pick<BackendDependencies, "dataStore" | "clock" | "gazetteer">,
   bytes: Uint8Array,
   options: VenueImportOptions,
+  maxRowCount = Infinity,
 ): Promise<VenueImportResult> {
-  const list = await readVenueList(bytes, gazetteer);
+  const list = await readVenueList(bytes, gazetteer, maxRowCount);
   const run = { options, now: clock.now() };
   if (options.dryRun) return createResult(list, await planImport(dataStore, list, run), false);
 

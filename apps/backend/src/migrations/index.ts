@@ -14,12 +14,12 @@ import * as trackNotifications from "./012_track_notifications";
 import * as addNextEvents from "./013_add_next_events";
 import * as addInputHash from "./014_add_input_hash";
 import * as addRatingFlags from "./015_add_rating_flags";
-import * as addVenueSearchText from "./019_add_venue_search_text";
-import * as addAmenities from "./020_add_amenities";
+import * as createImportHistories from "./016_create_import_histories";
 import * as addListingState from "./017_add_listing_state";
 import * as createInvitationsAndNotices from "./018_create_invitations_and_notices";
+import * as addVenueSearchText from "./019_add_venue_search_text";
+import * as addAmenities from "./020_add_amenities";
 import * as addVenueTowns from "./021_add_venue_towns";
-import * as createImportHistories from "./016_create_import_histories";
 
 /** Imported statically so that the bundled build contains them. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -38,10 +38,10 @@ export const MIGRATIONS: Record<string, Migration> = {
   "013_add_next_events": addNextEvents,
   "014_add_input_hash": addInputHash,
   "015_add_rating_flags": addRatingFlags,
-  "019_add_venue_search_text": addVenueSearchText,
-  "020_add_amenities": addAmenities,
+  "016_create_import_histories": createImportHistories,
   "017_add_listing_state": addListingState,
   "018_create_invitations_and_notices": createInvitationsAndNotices,
+  "019_add_venue_search_text": addVenueSearchText,
+  "020_add_amenities": addAmenities,
   "021_add_venue_towns": addVenueTowns,
-  "016_create_import_histories": createImportHistories,
 };

@@ -17,12 +17,22 @@ export function matchVenueText(text: string): RawBuilder<boolean> {
   return matchTerms(text, "");
 }
 
-/** The order of `searchVenueList`; among equals, names that start with `text` come first. */
-export function orderVenueMatches(text: string, center: Coordinates | null): RawBuilder<unknown> {
-  return sql.join([
-    sql`${matchTerms(text, `${VENUE_ADDRESS_SEPARATOR}%`)} desc`,
-    ...(center ? [sql`"unitVector" <-> to_unit_vector(${center.lat}, ${center.lng})`] : []),
-    sql`starts_with("searchName", ${toSearchName(text)}) desc`,
-    sql`"searchName"`,
-  ]);
+/**
+ * Returns one query for each rank of `searchVenueList`, best first. Each is ordered as an index is,
+ * so a common word stops at the limit, and a rare one uses the trigram index.
+ */
+export function listVenueSearchRanks(
+  text: string,
+  center: Coordinates | null,
+): { condition: RawBuilder<boolean>; order: RawBuilder<unknown> }[] {
+  const nameMatch = matchTerms(text, `${VENUE_ADDRESS_SEPARATOR}%`);
+  const prefixPattern = `${escapeLikePattern(toSearchName(text))}%`;
+  const prefixMatch = sql<boolean>`${nameMatch} and "searchName" like ${prefixPattern}`;
+  const order = center
+    ? sql`"unitVector" <-> (select to_unit_vector(${center.lat}, ${center.lng}))`
+    : sql`"searchName"`;
+  return [...(center ? [] : [prefixMatch]), nameMatch, matchVenueText(text)].map((condition) => ({
+    condition,
+    order,
+  }));
 }

@@ -20,7 +20,7 @@ import type { VenueRecord } from "../models/records";
 import type { VenueLocation } from "../models/venue-similarity";
 import { matchAnyValue } from "./conditions";
 import { createPage, decodeCursor, PAGE_SIZE } from "./pagination";
-import { matchVenueText, orderVenueMatches } from "./venue-search";
+import { listVenueSearchRanks, matchVenueText } from "./venue-search";
 
 type NeighbourQuery = { status: "approved" | "pending"; radiusKm: number; limit: number };
 
@@ -143,12 +143,20 @@ export function createVenueRepository(database: Database): VenueRepository {
         .limit(limit)
         .execute(),
 
-    searchApproved: (text, center, limit) =>
-      selectApproved()
-        .where(matchVenueText(text))
-        .orderBy(orderVenueMatches(text, center))
-        .limit(limit)
-        .execute(),
+    async searchApproved(text, center, limit) {
+      const venues: VenueRecord[] = [];
+      for (const { condition, order } of listVenueSearchRanks(text, center)) {
+        if (venues.length === limit) break;
+        const matches = await selectApproved()
+          .where(condition)
+          .where(sql<boolean>`id <> all(${venues.map(({ id }) => id)})`)
+          .orderBy(order)
+          .limit(limit - venues.length)
+          .execute();
+        venues.push(...matches);
+      }
+      return venues;
+    },
 
     listNeighbours(centers, { status, radiusKm, limit }) {
       const neighbourIds = sql<string>`(

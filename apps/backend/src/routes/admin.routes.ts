@@ -34,7 +34,12 @@ export const adminRoutes = [
     createVenue(dependencies, session.user.id, body),
   ),
   defineRoute(API.admin.importVenues, async (dependencies, { context, query }) =>
-    importVenues(dependencies, new Uint8Array(await context.req.arrayBuffer()), query),
+    importVenues(
+      dependencies,
+      new Uint8Array(await context.req.arrayBuffer()),
+      query,
+      LIMITS.uploadedVenueCount,
+    ),
   ),
   defineRoute(API.admin.deleteVenue, (dependencies, { params }) =>
     deleteVenue(dependencies, params.id),

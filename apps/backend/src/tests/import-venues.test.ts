@@ -245,3 +245,14 @@ it("names a missing required column", async ({ backend }) => {
 
   expect(lines[0]).toBe("line 1: column lng is required");
 });
+
+it("refuses an administrator's upload of more than 2,000 rows", async ({ backend }) => {
+  const { admin } = await backend.createAdmin();
+  const bytes = Buffer.from(`name,street,town\n${"U Lisu,Kozí 3,Brno\n".repeat(2001)}`);
+
+  expect(await admin.importVenues(bytes, { skipInvalid: true })).toMatchObject({
+    errors: [{ code: "too_many_rows" }],
+    rows: [],
+    isWritten: false,
+  });
+});

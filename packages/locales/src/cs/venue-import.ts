@@ -58,6 +58,7 @@ export const venueImport = {
     missing_column:
       "Soubor musí mít sloupec s názvem a s adresou nebo městem. Šířka a délka patří k sobě.",
     no_data_rows: "Pod názvy sloupců není žádný podnik.",
+    too_many_rows: "Soubor má víc než 2 000 podniků. Rozdělte ho na menší.",
     filtered_rows: "Filtr skrývá některé řádky. Zrušte ho.",
     hidden_column: "Sloupec je skrytý. Zobrazte ho, nebo ho smažte.",
     malformed_quotes: "Uvozovky nejsou uzavřené.",

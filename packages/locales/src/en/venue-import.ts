@@ -58,6 +58,7 @@ export const venueImport = {
     missing_column:
       "The file needs a name column and an address or town column. Latitude and longitude go together.",
     no_data_rows: "No venue follows the column titles.",
+    too_many_rows: "The file has more than 2,000 venues. Split it into smaller ones.",
     filtered_rows: "A filter hides some rows. Clear it.",
     hidden_column: "This column is hidden. Unhide or delete it.",
     malformed_quotes: "A quotation mark isn’t closed.",

@@ -58,6 +58,7 @@ export const venueImport = {
     missing_column:
       "Plik musi mieć kolumnę z nazwą oraz z adresem lub miastem. Szerokość i długość podaje się razem.",
     no_data_rows: "Pod nagłówkami nie ma żadnego lokalu.",
+    too_many_rows: "Plik ma ponad 2000 lokali. Podziel go na mniejsze.",
     filtered_rows: "Filtr ukrywa część wierszy. Wyłącz go.",
     hidden_column: "Kolumna jest ukryta. Odkryj ją lub usuń.",
     malformed_quotes: "Cudzysłów nie jest zamknięty.",

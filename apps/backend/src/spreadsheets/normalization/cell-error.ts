@@ -4,6 +4,7 @@ export type RowErrorCode =
   | "duplicate_column"
   | "missing_column"
   | "no_data_rows"
+  | "too_many_rows"
   | "filtered_rows"
   | "hidden_column"
   | "malformed_quotes"

@@ -36,6 +36,7 @@ async function readVenueTables(bytes: Uint8Array): Promise<VenueTable[]> {
 
 function selectVenueTable(
   [table, otherTable]: VenueTable[],
+  maxRowCount: number,
   report: ImportReport,
 ): VenueTable | undefined {
   if (!table) {
@@ -48,13 +49,20 @@ function selectVenueTable(
     });
   } else if (table.rows.length === 0) {
     report.addError(table.header, { code: "no_data_rows", message: "no venue follows the header" });
+  } else if (table.rows.length > maxRowCount) {
+    const message = `the file must have at most ${maxRowCount} rows, received ${table.rows.length}`;
+    report.addError(table.header, { code: "too_many_rows", message });
   }
   return table;
 }
 
-export async function readVenueList(bytes: Uint8Array, gazetteer: Gazetteer): Promise<VenueList> {
+export async function readVenueList(
+  bytes: Uint8Array,
+  gazetteer: Gazetteer,
+  maxRowCount: number,
+): Promise<VenueList> {
   const fileReport = new ImportReport();
-  const table = selectVenueTable(await readVenueTables(bytes), fileReport);
+  const table = selectVenueTable(await readVenueTables(bytes), maxRowCount, fileReport);
   if (!table) return { fileReport, rows: [], venues: [] };
   const { header } = table;
   const layout = createVenueLayout(header, table.rows, fileReport);
