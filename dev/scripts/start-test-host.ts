@@ -13,7 +13,9 @@ try {
   ensureGazetteerIndex();
   // The layout check uses no browser, and PREVIEW_URL names a running Metro.
   const needsExport = !process.argv.includes("--backends-only") && !process.env.PREVIEW_URL;
-  const exportDirectory = needsExport ? await exportPreview("--no-minify") : undefined;
+  const exportDirectory = needsExport
+    ? await exportPreview("--no-minify", "--source-maps")
+    : undefined;
   const host = await startTestHost(backendPool, exportDirectory);
   console.log(`Test host: ${host.url}`);
   await shutdownSignal;

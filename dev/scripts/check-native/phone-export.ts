@@ -5,7 +5,7 @@ import { ROOT_DIRECTORY, runReleaseCommand } from "./release-command";
 const EXPORT_DIRECTORY = path.join(ROOT_DIRECTORY, "apps/mobile/dist");
 
 /** The budget for bytecode plus assets. */
-export const MAX_ANDROID_MEGABYTES = 10;
+export const MAX_ANDROID_MEGABYTES = 9;
 /** React Native ships its Linux Hermes compiler for x64 only. */
 export const HAS_HERMES_COMPILER = process.platform !== "linux" || process.arch === "x64";
 

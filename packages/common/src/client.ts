@@ -6,6 +6,7 @@ import {
   type PathParameterNames,
   type Resource,
 } from "./endpoint";
+import { memoizeFunction } from "./memoize";
 import { API } from "./resources";
 import { noContentSchema, type BackendRequest, type Transport } from "./transport";
 
@@ -52,16 +53,21 @@ function createRequest(endpoint: Endpoint, values: unknown[]): BackendRequest<un
   } as BackendRequest<unknown>;
 }
 
-function mapValues<Value>(
+/** Reads and maps each value on its first access. */
+function mapValuesLazily<Value>(
   record: Record<string, Value>,
   mapValue: (value: Value) => unknown,
 ): unknown {
-  return Object.fromEntries(Object.entries(record).map(([key, value]) => [key, mapValue(value)]));
+  const getMappedValue = memoizeFunction((key: string) => mapValue(record[key] as Value));
+  const result = {};
+  for (const key of Object.keys(record))
+    Object.defineProperty(result, key, { enumerable: true, get: () => getMappedValue(key) });
+  return result;
 }
 
 export function createBackendClient(sendRequest: Transport): BackendClient {
-  return mapValues<Resource>(API, (resource) =>
-    mapValues(
+  return mapValuesLazily<Resource>(API, (resource) =>
+    mapValuesLazily(
       resource,
       (endpoint) =>
         (...values: unknown[]) =>

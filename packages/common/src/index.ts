@@ -23,10 +23,18 @@ export * from "./time-text";
 export * from "./transport";
 export * from "./venue-search";
 export * from "./wine-identity";
-export * from "./wine-import-draft";
 export * from "./wine-labels";
 export * from "./wine-list";
 export * from "./wine-search/wine-filter";
 export * from "./wine-search/wine-order";
 export * from "./wine-vocabulary/wine-terms";
 export * from "./zoned-time";
+
+// `export *` evaluates a module at once, so the app would evaluate this one at a guest's start.
+export {
+  completePours,
+  convertDraftRow,
+  formatColumnAssignments,
+  listMissingValues,
+  parseColumnAssignments,
+} from "./wine-import-draft";

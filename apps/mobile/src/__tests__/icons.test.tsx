@@ -3,7 +3,8 @@ import { I18nextProvider } from "react-i18next";
 import { DateInput } from "@/components/kit/form/DateInput";
 import { Icon } from "@/components/kit/primitives/Icon";
 import { AppThemeProvider } from "@/components/shell/AppThemeProvider";
-import { createIconSvg } from "@/lib/icons";
+import * as iconSet from "@/lib/icon-set";
+import { getIconPath } from "@/lib/icons";
 import { i18n } from "@/runtime/i18n";
 
 jest.useFakeTimers();
@@ -18,7 +19,12 @@ function listDrawnIcons() {
 }
 
 it("rejects a name that is not in the icon set", () => {
-  expect(() => createIconSvg("beer")).toThrow('name "beer" is not exported by lib/icon-set.ts');
+  expect(() => getIconPath("beer")).toThrow('name "beer" is not exported by lib/icon-set.ts');
+});
+
+it("extracts the whole shape of every icon", () => {
+  for (const [name, { body }] of Object.entries(iconSet))
+    expect(`<path fill="currentColor" d=${JSON.stringify(getIconPath(name))}/>`).toBe(body);
 });
 
 it("draws the calendar's icons, also while a year is chosen", () => {

@@ -1,5 +1,5 @@
 import { PALETTE } from "@decivino/common";
-import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from "react-native-paper";
+import { configureFonts, DefaultTheme, type MD3Theme } from "react-native-paper";
 import { FONT_FAMILIES } from "./fonts";
 
 export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
@@ -54,7 +54,10 @@ export function createAppTheme(colorScheme: ColorScheme, isMotionReduced: boolea
   const raisedSurface = isDark ? palette.surfaceVariant : palette.surface;
 
   return {
-    ...(isDark ? MD3DarkTheme : MD3LightTheme),
+    // Paper's Babel plugin does not map `MD3DarkTheme`, so importing it would bundle all of Paper.
+    ...DefaultTheme,
+    dark: isDark,
+    mode: "adaptive",
     fonts,
     animation: { scale: isMotionReduced ? 0 : 1 },
     colors: {

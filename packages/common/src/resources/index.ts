@@ -16,23 +16,36 @@ import { venuesResource } from "./venues";
 import { wineImportResource } from "./wine-import";
 import { winesResource } from "./wines";
 
-/** The backend's handlers, its OpenAPI document and the client are derived from these. */
+/**
+ * The backend's handlers, its OpenAPI document and the client are derived from these.
+ * A getter keeps its module out of the app's start.
+ */
 export const API = {
   account: accountResource,
-  admin: adminResource,
+  get admin() {
+    return adminResource;
+  },
   auth: authResource,
   blocks: blocksResource,
   claims: claimsResource,
   events: eventsResource,
   favourites: favouritesResource,
-  operator: operatorResource,
-  operatorWines: operatorWinesResource,
+  get operator() {
+    return operatorResource;
+  },
+  get operatorWines() {
+    return operatorWinesResource;
+  },
   places: placesResource,
   reports: reportsResource,
   service: serviceResource,
   subscriptions: subscriptionsResource,
-  teams: teamsResource,
+  get teams() {
+    return teamsResource;
+  },
   venues: venuesResource,
-  wineImport: wineImportResource,
+  get wineImport() {
+    return wineImportResource;
+  },
   wines: winesResource,
 };

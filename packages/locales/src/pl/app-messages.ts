@@ -26,9 +26,12 @@ import { wine } from "./wine";
 import { wineImport } from "./wine-import";
 import { wineSearch } from "./wine-search";
 
+/** A getter keeps its module out of the app's start. */
 export const appMessages = {
   about,
-  admin,
+  get admin() {
+    return admin;
+  },
   auth,
   browser,
   claim,
@@ -41,17 +44,25 @@ export const appMessages = {
   moderation,
   notifications,
   onboarding,
-  operator,
+  get operator() {
+    return operator;
+  },
   profile,
   rating,
   reasons,
   subscriptions,
-  team,
+  get team() {
+    return team;
+  },
   validation,
   venue,
-  venueImport,
+  get venueImport() {
+    return venueImport;
+  },
   vocabulary,
   wine,
-  wineImport,
+  get wineImport() {
+    return wineImport;
+  },
   wineSearch,
 };

@@ -7,6 +7,7 @@ import { Text } from "react-native-paper";
 import { FavouriteButton } from "@/components/favourites/FavouriteButton";
 import { IconAction } from "@/components/kit/controls/IconAction";
 import { CoverScreen } from "@/components/kit/layout/CoverScreen";
+import { DeferredContent } from "@/components/kit/layout/DeferredContent";
 import { ScrollContent } from "@/components/kit/layout/ScrollContent";
 import { LoadingSkeleton } from "@/components/kit/status/LoadingSkeleton";
 import { QueryBoundary } from "@/components/kit/status/QueryBoundary";
@@ -59,22 +60,24 @@ export function VenueOverview({ venue, detailQuery }: VenueOverviewProps): React
           />
           <VenueInformation venue={venue} />
           <AmenityTags amenities={venue.amenities} />
-          <QueryBoundary
-            query={detailQuery}
-            skeleton={<LoadingSkeleton rowCount={3} isPadded={false} />}
-          >
-            {(detail) => (
-              <>
-                {detail.description !== "" && (
-                  <Text variant="bodyLarge">{limitLineBreaks(detail.description)}</Text>
-                )}
-                <VenueWinesSection venue={detail} />
-                <VenueEventsSection venue={detail} />
-              </>
-            )}
-          </QueryBoundary>
-          <VenueRatingsSection venue={venue} />
-          <VenueListingSection venueId={venue.id} />
+          <DeferredContent>
+            <QueryBoundary
+              query={detailQuery}
+              skeleton={<LoadingSkeleton rowCount={3} isPadded={false} />}
+            >
+              {(detail) => (
+                <>
+                  {detail.description !== "" && (
+                    <Text variant="bodyLarge">{limitLineBreaks(detail.description)}</Text>
+                  )}
+                  <VenueWinesSection venue={detail} />
+                  <VenueEventsSection venue={detail} />
+                </>
+              )}
+            </QueryBoundary>
+            <VenueRatingsSection venue={venue} />
+            <VenueListingSection venueId={venue.id} />
+          </DeferredContent>
         </ScrollContent>
       )}
     </CoverScreen>

@@ -11,6 +11,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
 import { MenuRow } from "@/components/kit/controls/MenuRow";
+import { DeferredContent } from "@/components/kit/layout/DeferredContent";
 import { Section } from "@/components/kit/layout/Section";
 import { RowGroup } from "@/components/kit/primitives/RowGroup";
 import { SecondaryText } from "@/components/kit/primitives/SecondaryText";
@@ -51,21 +52,23 @@ export function WineInformation({ wine, cover }: WineInformationProps): ReactEle
       {wine.description !== "" && (
         <Text variant="bodyLarge">{limitLineBreaks(wine.description)}</Text>
       )}
-      <RowGroup>
-        <VenueLinkRow venue={wine.venue} />
-        <MenuRow
-          icon="glass-wine"
-          title={t("vocabulary.wineCount", { count: wine.venue.activeWineCount })}
-          onPress={() => router.push(`/venue/${wine.venue.id}/wines`)}
-        />
-        <ReportRow targetType="wine" targetId={wine.id} />
-      </RowGroup>
-      <OtherOffers wine={wine} />
-      <Section title={t("rating.title")} description={t("rating.verificationNote")}>
-        {wine.ratingAvg !== null && (
-          <AverageRating average={wine.ratingAvg} ratingCount={wine.ratingCount} />
-        )}
-      </Section>
+      <DeferredContent>
+        <RowGroup>
+          <VenueLinkRow venue={wine.venue} />
+          <MenuRow
+            icon="glass-wine"
+            title={t("vocabulary.wineCount", { count: wine.venue.activeWineCount })}
+            onPress={() => router.push(`/venue/${wine.venue.id}/wines`)}
+          />
+          <ReportRow targetType="wine" targetId={wine.id} />
+        </RowGroup>
+        <OtherOffers wine={wine} />
+        <Section title={t("rating.title")} description={t("rating.verificationNote")}>
+          {wine.ratingAvg !== null && (
+            <AverageRating average={wine.ratingAvg} ratingCount={wine.ratingCount} />
+          )}
+        </Section>
+      </DeferredContent>
     </View>
   );
 }

@@ -1,0 +1,1 @@
+module.exports = { extends: "@decivino/mobile/babel.config.js" };
