@@ -9,14 +9,17 @@ async function listEvaluatedModules(page: Page) {
   const scripts = await page.coverage.stopJSCoverage();
   const { url, source, functions } = scripts.find((script) => script.url.includes("/_expo/"))!;
   const sourceMap = new SourceMap(await (await page.request.get(`${url}.map`)).json());
-  const endOffsets = functions
-    .flatMap(({ ranges: [range] }) => (range?.count ? range.endOffset : []))
+  // A module's wrapper has no mapping, so each function is located by its middle offset.
+  const offsets = functions
+    .map(({ ranges }) => ranges[0]!)
+    .filter(({ count, startOffset }) => count > 0 && startOffset > 0)
+    .map(({ startOffset, endOffset }) => Math.floor((startOffset + endOffset) / 2))
     .sort((left, right) => left - right);
 
   let lineIndex = 0;
-  const modulePaths = endOffsets.map((offset, index) => {
-    lineIndex += source!.slice(endOffsets[index - 1], offset).split("\n").length - 1;
-    return (sourceMap.findEntry(lineIndex, 0) as SourceMapping).originalSource;
+  const modulePaths = offsets.flatMap((offset, index) => {
+    lineIndex += source!.slice(offsets[index - 1], offset).split("\n").length - 1;
+    return (sourceMap.findEntry(lineIndex, 0) as Partial<SourceMapping>).originalSource ?? [];
   });
   return [...new Set(modulePaths)].sort();
 }
@@ -30,6 +33,8 @@ test("a guest's start evaluates no operator or administrator feature", async ({ 
   await expect(page.getByText(/venues, nearest first/)).toBeVisible();
   const modulePaths = await listEvaluatedModules(page);
 
+  // A module without functions shows that evaluation alone is detected.
+  expect(modulePaths).toContain("/packages/locales/src/en/venue.ts");
   const managementModulePaths = modulePaths.filter(
     (path) => !path.includes("node_modules") && MANAGEMENT_MODULE_PATTERN.test(path),
   );
