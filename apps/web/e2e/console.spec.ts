@@ -50,11 +50,15 @@ test("a session follows the open tabs, and outlasts them only by choice", async 
   await expect(getHeading(remainingTabs[1], "Admin Queue")).toBeVisible();
 });
 
-test("Back, the sidebar and a reload ask before they lose an edit", async ({ backend, page }) => {
+test("Back, the sidebar, a reload and an expired session lose no edit unasked", async ({
+  backend,
+  page,
+}) => {
   const { id } = await backend.getVenueByName(VENUE_NAME);
   const venuePath = `/console/operator/${id}`;
   const description = page.getByRole("textbox", { name: "Description" });
-  await openConsole(page, await backend.signIn("operator"), `/operator/${id}`);
+  const operator = await backend.signIn("operator");
+  await openConsole(page, operator, `/operator/${id}`);
   await getMenuLink(page, "Profile and photo").click();
   await description.fill("Unsaved");
 
@@ -78,7 +82,9 @@ test("Back, the sidebar and a reload ask before they lose an edit", async ({ bac
   await expect(getHeading(page, "Overview")).toBeVisible();
   await page.goForward();
   await description.fill("Saved");
+  await operator.auth.signOut();
   await getButton(page, "Save").click();
+  await completeSignIn(page, backend, TEST_LOGINS.operator);
   await expect(page.getByRole("status")).toHaveText("Saved");
   await expect(page).toHaveURL(`${venuePath}/profile`);
 
@@ -207,4 +213,16 @@ test("a dropped menu is reviewed beside its source, published and exported", asy
   await page.getByRole("button", { name: "Export the current list" }).click();
   expect((await download).suggestedFilename()).toBe("wine-list.csv");
   expect(readFileSync(await (await download).path(), "utf8")).toContain("Kerner");
+});
+
+test("the operator of a hidden venue sees its photo", async ({ backend, page }) => {
+  const { id } = await backend.getVenueByName(VENUE_NAME);
+  await (await backend.signIn("admin")).admin.setVenueStatus(id, { status: "hidden" });
+
+  await openConsole(page, await backend.signIn("operator"), `/operator/${id}`);
+
+  const photo = page.locator('img[src^="blob:"]');
+  await expect
+    .poll(() => photo.evaluate((image: HTMLImageElement) => image.naturalWidth))
+    .toBeGreaterThan(0);
 });

@@ -3,11 +3,14 @@ import type { Page } from "@playwright/test";
 import { expect, expectAccessiblePage, openConsole, test } from "./fixtures";
 
 const SCREENSHOT_DIRECTORY = path.resolve(__dirname, "../../../screenshots/console");
-const VARIANTS = [
-  { colorScheme: "light", width: 1280, isChecked: true },
-  { colorScheme: "dark", width: 1280, isChecked: false },
-  { colorScheme: "dark", width: 320, isChecked: true },
-  { colorScheme: "light", width: 390, isChecked: false },
+const CHECKED_VARIANTS = [
+  { colorScheme: "light", width: 1280 },
+  { colorScheme: "dark", width: 320 },
+] as const;
+const SCREENSHOT_VARIANTS = [
+  ...CHECKED_VARIANTS,
+  { colorScheme: "dark", width: 1280 },
+  { colorScheme: "light", width: 390 },
 ] as const;
 
 const PATHS_BY_LOGIN = {
@@ -19,61 +22,53 @@ const PATHS_BY_LOGIN = {
   member: ["/profile", "/invitations", "/claims", "/claims/new", "/venue/:venue/claim"],
 };
 
-test.use({ locale: "pl-PL" });
+const savesScreenshots = Boolean(process.env.CONSOLE_SCREENSHOTS);
 
-/** The app follows a new colour scheme one frame later, and its buttons then change gradually. */
-function waitUntilRendered(page: Page) {
-  return page.evaluate(async () => {
-    await new Promise((resolve) => requestAnimationFrame(() => requestIdleCallback(resolve)));
-    await Promise.allSettled(document.getAnimations().map((animation) => animation.finished));
-  });
-}
+for (const { colorScheme, width } of savesScreenshots ? SCREENSHOT_VARIANTS : CHECKED_VARIANTS) {
+  test.describe(`${colorScheme}-${width}`, () => {
+    test.use({ colorScheme, locale: "pl-PL", viewport: { width, height: 800 } });
 
-async function checkScreen(page: Page, name: string) {
-  await expect(page.getByRole("heading").last()).toBeVisible();
-  await expect(page.getByRole("progressbar")).toHaveCount(0);
-  for (const { colorScheme, width, isChecked } of VARIANTS) {
-    if (!isChecked && !process.env.CONSOLE_SCREENSHOTS) continue;
-    await page.setViewportSize({ width, height: 800 });
-    await page.emulateMedia({ colorScheme });
-    await waitUntilRendered(page);
-    if (isChecked) await expectAccessiblePage(page);
-    expect(await page.evaluate(() => document.body.scrollWidth), name).toBe(width);
-    if (!process.env.CONSOLE_SCREENSHOTS) continue;
-    await page.screenshot({
-      path: path.join(SCREENSHOT_DIRECTORY, `${colorScheme}-${width}/${name}.png`),
-    });
-  }
-}
-
-test("sign-in is accessible and fits", async ({ page }) => {
-  await page.goto("/console");
-  await checkScreen(page, "sign-in");
-});
-
-for (const login of ["operator", "admin", "member"] as const) {
-  test(`each screen of the ${login} opens from its URL, is accessible and fits`, async ({
-    backend,
-    page,
-  }) => {
-    test.slow();
-    const { id, wines, events } = await backend.getVenueByName("Třetí deci");
-    const ids: Record<string, string> = { venue: id, wine: wines[0].id, event: events[0].id };
-
-    for (const [index, pattern] of PATHS_BY_LOGIN[login].entries()) {
-      const screenPath = pattern.replace(/:(\w+)/g, (_, name) => ids[name]);
-      await test.step(pattern, async () => {
-        if (index === 0) await openConsole(page, await backend.signIn(login), screenPath);
-        else await page.goto(`/console${screenPath}`);
-        await checkScreen(page, pattern.slice(1).replace(/\W+/g, "-"));
-        await expect(page).toHaveURL(`/console${screenPath}`);
-      });
+    async function checkScreen(page: Page, name: string) {
+      await expect(page.getByRole("heading").last()).toBeVisible();
+      await expect(page.getByRole("progressbar")).toHaveCount(0);
+      await expectAccessiblePage(page);
+      expect(await page.evaluate(() => document.body.scrollWidth), name).toBe(width);
+      const filePath = path.join(SCREENSHOT_DIRECTORY, `${colorScheme}-${width}/${name}.png`);
+      if (savesScreenshots) await page.screenshot({ path: filePath });
     }
 
-    await page.getByRole("button", { name: "Menu", exact: true }).click();
-    await checkScreen(page, `menu-${login}`);
-    await page.getByRole("dialog").getByRole("link", { name: "Zaproszenia" }).click();
-    await expect(page).toHaveURL("/console/invitations");
-    await expect(page.getByRole("dialog")).toBeHidden();
+    test("sign-in is accessible and fits", async ({ page }) => {
+      await page.goto("/console");
+      await checkScreen(page, "sign-in");
+    });
+
+    for (const login of ["operator", "admin", "member"] as const) {
+      test(`each screen of the ${login} opens from its URL, is accessible and fits`, async ({
+        backend,
+        page,
+      }) => {
+        test.slow();
+        const { id, wines, events } = await backend.getVenueByName("Třetí deci");
+        const ids: Record<string, string> = { venue: id, wine: wines[0].id, event: events[0].id };
+
+        for (const [index, pattern] of PATHS_BY_LOGIN[login].entries()) {
+          const screenPath = pattern.replace(/:(\w+)/g, (_, name) => ids[name]);
+          await test.step(pattern, async () => {
+            if (index === 0) await openConsole(page, await backend.signIn(login), screenPath);
+            else await page.goto(`/console${screenPath}`);
+            await checkScreen(page, pattern.slice(1).replace(/\W+/g, "-"));
+            await expect(page).toHaveURL(`/console${screenPath}`);
+          });
+        }
+
+        if (width < 1280) {
+          await page.getByRole("button", { name: "Menu", exact: true }).click();
+          await checkScreen(page, `menu-${login}`);
+        }
+        await page.getByRole("link", { name: "Zaproszenia" }).click();
+        await expect(page).toHaveURL("/console/invitations");
+        await expect(page.getByRole("dialog")).toBeHidden();
+      });
+    }
   });
 }

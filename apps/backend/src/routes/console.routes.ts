@@ -17,7 +17,8 @@ const CONSOLE_HEADERS = {
     "style-src 'self' 'unsafe-inline'",
     "connect-src 'self'",
     "font-src 'self'",
-    "img-src 'self'",
+    // An unlisted venue's photo is fetched with the session token and shown from a blob.
+    "img-src 'self' blob:",
     "form-action 'none'",
     "base-uri 'none'",
     "frame-ancestors 'none'",

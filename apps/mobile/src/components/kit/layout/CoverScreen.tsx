@@ -12,6 +12,7 @@ import { navigateBack } from "@/lib/navigation";
 import { LIMITED_FONT_SCALE, RADIUS, SPACING, TOUCH_TARGET_SIZE } from "@/lib/theme";
 
 const COVER_ASPECT_RATIO = 16 / 10;
+const MAX_COVER_HEIGHT = 400;
 const BAR_HEIGHT = TOUCH_TARGET_SIZE + 2 * SPACING.sm;
 
 const FADE_TRANSITION = {
@@ -42,7 +43,10 @@ export function CoverScreen({
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
-  const pictureHeight = useWindowDimensions().width / COVER_ASPECT_RATIO;
+  const pictureHeight = Math.min(
+    useWindowDimensions().width / COVER_ASPECT_RATIO,
+    MAX_COVER_HEIGHT,
+  );
   const [isCoverVisible, setIsCoverVisible] = useState(true);
   const background = { backgroundColor: colors.background };
 
