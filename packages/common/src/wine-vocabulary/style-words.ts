@@ -14,7 +14,7 @@ export const COLOUR_NAMES: Record<WineColour, string> = {
 
 export const EFFERVESCENCE_NAMES = {
   sparkling: `sparkling, bubbles, fizz, fizzy, šumivé, perlivé, bublinky, bubliny, sekt, sekty,
-    šampaňské, šampus, musujące, półmusujące, bąbelki, szampan, Schaumwein, Perlwein, spumante,
+    šampaňské, šampus, musujące, półmusujące, bąbelki, szampan, Schaumwein, Perlwein, Champagner, spumante,
     espumante, bollicine`,
   still: "still, non-sparkling, tiché, nešumivé, spokojne, ciche, niemusujące, Stillwein",
 };

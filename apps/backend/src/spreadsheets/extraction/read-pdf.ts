@@ -9,9 +9,18 @@ const MAX_PAGE_COUNT = 200;
 const [WORD_GAP, CELL_GAP, LINE_TOLERANCE, PARAGRAPH_GAP] = [0.12, 1, 0.45, 1.9];
 const COLUMN_TOLERANCE_POINTS = 3;
 const MIN_COLUMN_PRICE_COUNT = 2;
+const MAX_ITEM_PRICE_LINE_COUNT = 4;
 
 const PRICE_END_PATTERN = /(?:\d|\d[.,][-–]|\d ?(?:kč|zł|\p{Sc}|czk|pln|eur))$/iu;
 const YEAR_END_PATTERN = /\b(?:19|20)\d\d$/;
+
+/** A shadow or an outline draws the same text twice. */
+function omitDuplicateItems(line: TextItem[]): TextItem[] {
+  return line.filter(({ text, x }, index) => {
+    const previous = line[index - 1];
+    return text !== previous?.text || x - previous.x >= previous.width / 2;
+  });
+}
 
 function groupLines(items: TextItem[]): TextItem[][] {
   const lines: TextItem[][] = [];
@@ -21,14 +30,30 @@ function groupLines(items: TextItem[]): TextItem[][] {
       lines.at(-1)?.push(item);
     else lines.push([item]);
   }
-  return lines.map((line) => line.sort((left, right) => left.x - right.x));
+  return lines.map((line) => omitDuplicateItems(line.sort((left, right) => left.x - right.x)));
+}
+
+function isPrice({ text }: TextItem): boolean {
+  return PRICE_END_PATTERN.test(text) && !YEAR_END_PATTERN.test(text);
+}
+
+function isName({ text }: TextItem): boolean {
+  return /\p{Lu}.*\p{L}{4}/u.test(text.slice(0, 80));
+}
+
+/** True if more lines of prices follow one another than one item has sizes. */
+function hasUnnamedPrices(items: TextItem[]): boolean {
+  let lineCount = 0;
+  return groupLines(items).some((line) => {
+    const hasWord = line.some(({ text }) => /\p{L}{3}/u.test(text));
+    lineCount = hasWord ? 0 : lineCount + Number(line.some(isPrice));
+    return lineCount > MAX_ITEM_PRICE_LINE_COUNT;
+  });
 }
 
 function hasNamesAndPrices(items: TextItem[]): boolean {
-  const priceCount = items.filter(
-    ({ text }) => PRICE_END_PATTERN.test(text) && !YEAR_END_PATTERN.test(text),
-  ).length;
-  const nameCount = items.filter(({ text }) => /\p{Lu}.*\p{L}{4}/u.test(text.slice(0, 80))).length;
+  const priceCount = items.filter(isPrice).length;
+  const nameCount = items.filter(isName).length;
   return (
     priceCount >= MIN_COLUMN_PRICE_COUNT &&
     nameCount >= Math.max(MIN_COLUMN_PRICE_COUNT, priceCount / 4)
@@ -48,7 +73,11 @@ function splitColumns(items: TextItem[]): TextItem[][] {
     )
       continue;
     const rightItems = items.filter(({ x }) => x >= gapX);
-    if (hasNamesAndPrices(leftItems) && hasNamesAndPrices(rightItems))
+    if (
+      hasNamesAndPrices(leftItems) &&
+      hasNamesAndPrices(rightItems) &&
+      !hasUnnamedPrices(rightItems)
+    )
       return [leftItems, ...splitColumns(rightItems)];
   }
   return [items];

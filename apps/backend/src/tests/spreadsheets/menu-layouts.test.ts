@@ -155,8 +155,92 @@ it.each([
       "Merlot | red | 100=60 | uncertain_availability",
     ],
   ],
+  [
+    "names that look like headings",
+    "Vína 0,1 l⏎11. Kerner⏎Morava, Novák⏎50 Kč⏎12. Cuvée rosé⏎Josef Dvořák⏎55 Kč⏎Prosecco⏎suché, Veneto⏎60 Kč",
+    [
+      "Kerner | white | 100=50",
+      "Cuvée rosé | rosé | 100=55",
+      "Prosecco | white sparkling | 100=60",
+    ],
+  ],
+  [
+    "a section of spritzers that are named after colours",
+    "Weißweine 0,2 l⏎Kerner 90 Kč⏎Weinschorle⏎Weiß 60 Kč⏎Rosé 60 Kč",
+    ["Kerner | white | 200=90", "(Weiß: not_wine)", "(Rosé: not_wine)"],
+  ],
+  [
+    "one spritzer with a description among the wines",
+    "Weißweine 0,2 l⏎Weinschorle⏎süß oder sauer⏎60 Kč⏎Alfa⏎trocken⏎90 Kč",
+    ["(Weinschorle: not_wine)", "Alfa | white | 200=90"],
+  ],
+  [
+    "a producer and a region instead of a name",
+    "White wines 125 ml⏎Alfa Winery, Baden 90 Kč⏎Floral scent with gentle spice, light body⏎Beta Winery, Pfalz 95 Kč⏎Kerner, with ripe pears and gentle spice",
+    ["Alfa Winery | white | 125=90", "Kerner | white | 125=95"],
+  ],
+  [
+    "a column of 200 ml beside a column of bottles",
+    "Sparkling wines⏎200ml\tBottle⏎Prosecco Alfa\t145\t490",
+    ["Prosecco Alfa | white sparkling | 200=145"],
+  ],
+  [
+    "names that consist of a sparkling wine's properties",
+    "Vína⏎Prosecco 0,2 l 90 Kč⏎Sekt Rosé Demi sec 0,1 l 50 Kč⏎Sekt (white wine) 0,1 l 45 Kč⏎Šumivé: Cava 0,1 l 60 Kč",
+    [
+      "Prosecco | white sparkling | 200=90",
+      "Sekt Rosé Demi sec | rosé sparkling | 100=50",
+      "Sekt | white sparkling | 100=45",
+      "Cava | white sparkling | 100=60",
+    ],
+  ],
+  [
+    "a name that continues in the next column",
+    "Vína 0,2 l⏎Domácí víno\thruška\t50 Kč⏎Domácí víno\tmalina\t55 Kč",
+    [
+      "Domácí víno hruška | ? | 200=50 | missing_colour",
+      "Domácí víno malina | ? | 200=55 | missing_colour",
+    ],
+  ],
+  [
+    "footnote marks, and a spirit that is named after an appellation",
+    "Rotweineᴸ⏎Alfa¹,⁵ 0,2 l 90 Kč⏎Beta Amarone 2 cl 80 Kč",
+    ["Alfa | red | 200=90", "Beta Amarone | red | 20=80 | uncertain_wine"],
+  ],
+  [
+    "alternative sizes, and a heading in lower case",
+    "Red wines⏎Alfa⏎175ml glass or bottle⏎90 Kč/350 Kč⏎sekt & champagner⏎Beta 0,1 l 80 Kč",
+    ["Alfa | red | 175=90", "Beta | ? sparkling | 100=80 | missing_colour"],
+  ],
+  [
+    "an item's number and an additive's number before the price",
+    "Weißweine⏎136⏎Alfa⏎lieblich · Zusatzstoffe: 6⏎0,25 l⏎5,00 €⏎137⏎Beta⏎trocken · Zusatzstoffe: 6⏎0,25 l⏎5,50 €",
+    ["Alfa | white | 250=5", "Beta | white | 250=5.5"],
+  ],
+  [
+    "one word that starts the list of bottles",
+    "Reds by the glass⏎Merlot 90⏎Syrah 95⏎Bottles⏎Malbec 240",
+    [
+      "Merlot | red | ?=90 | missing_volume",
+      "Syrah | red | ?=95 | missing_volume",
+      "(Malbec: no_glass)",
+    ],
+  ],
 ])("reads %s", async (_, menu, expected) => {
   expect(await summarizeDraft(menu.split("⏎"))).toEqual(expected);
+});
+
+it.each([
+  ["Prosecco Alfa, King Valley", null, null],
+  ["Prosecco Alfa, Australia", "AU", null],
+  ["Prosecco Alfa, Friuli", "IT", "Friuli"],
+  ["Chablis Alfa", null, null],
+  ["Bohemia Sekt", null, null],
+  ["Furmint, Tokaj, Slovensko", "SK", "Tokaj"],
+])("gives %s only the origin that it states", async (text, country, region) => {
+  const { rows } = await draftSource([`${text} 0,1 l 90 Kč`]);
+
+  expect(rows).toMatchObject([{ country, region }]);
 });
 
 it("divides an item's text among the fields, and leaves the others null", async () => {

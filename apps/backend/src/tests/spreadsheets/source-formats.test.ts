@@ -1,6 +1,6 @@
 import { utils, write } from "@e965/xlsx";
 import { expect, it } from "vitest";
-import { createDocx, createPdf } from "./create-document";
+import { createDocx, createPdf, type PdfText } from "./create-document";
 import { createWorkbook } from "./create-workbook";
 import { editWorkbook } from "./edit-workbook";
 import { draftSource, summarizeDraft } from "./plan-import";
@@ -103,6 +103,35 @@ it("reads a two-column PDF whose prices are stored after all the names", async (
     "Gamma Estate | red | 150=75",
     "Delta Estate | red | 150=80",
   ]);
+});
+
+it("keeps the prices with their names when only a part of a PDF page has two columns", async () => {
+  const names = ["Kerner", "Riesling", "Viognier", "Chardonnay", "Solaris"];
+  const pdf = createPdf([
+    [40, 780, "White wines 0,1 l"],
+    ...names.flatMap((name, index): PdfText[] => [
+      [40, 760 - 15 * index, name],
+      [530, 760 - 15 * index, `${50 + index}`],
+    ]),
+    ...[600, 585].flatMap((y): PdfText[] => [
+      [40, y, "Espresso 40"],
+      [320, y, "Tonic 45"],
+    ]),
+  ]);
+
+  expect((await summarizeDraft(pdf)).slice(0, names.length)).toEqual(
+    names.map((name, index) => `${name} | white | 100=${50 + index}`),
+  );
+});
+
+it("reads text with a shadow in a PDF once", async () => {
+  const pdf = createPdf([
+    [40, 760, "Kerner"],
+    [41, 759, "Kerner"],
+    [250, 760, "0,1 l 55"],
+  ]);
+
+  expect(await summarizeDraft(pdf)).toEqual(["Kerner | white | 100=55"]);
 });
 
 it("reads the paragraphs, tables and struck-through lines of a DOCX", async () => {

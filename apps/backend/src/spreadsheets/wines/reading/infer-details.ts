@@ -58,11 +58,13 @@ export function inferDetails({ details, hints, section }: Entry): Inference {
       (tag === "alcohol_free" &&
         [name, ...hintTexts].some((text) => ZERO_ALCOHOL_PATTERN.test(text))),
   );
-  const country =
-    findCommonValue(
-      terms.filter(({ kind }) => kind === "country"),
-      "country",
-    ) ?? findCommonValue(terms, "country");
+  // An appellation does not state an origin: Prosecco is also made in Australia.
+  const countryTerms = terms.filter(({ kind }) => kind === "country");
+  // In `Bohemia Sekt` the region is part of a brand.
+  const regionTerms = terms.filter(
+    ({ kind }, index) => kind === "region" && terms[index + 1]?.kind !== "effervescence",
+  );
+  const country = findCommonValue(countryTerms.length > 0 ? countryTerms : regionTerms, "country");
   return {
     stated: {
       colour: differs ? undefined : section.colour,
@@ -74,7 +76,7 @@ export function inferDetails({ details, hints, section }: Entry): Inference {
       sparkling: isSparkling,
       sweetness: findCommonValue(terms, "sweetness"),
       country,
-      region: terms.find((term) => term.region && term.country === country)?.region,
+      region: regionTerms.find((term) => (term.country ?? country) === country)?.region,
       tags,
     },
     hasColourConflict: differs && !details.colour && !isTinted(nameColour),

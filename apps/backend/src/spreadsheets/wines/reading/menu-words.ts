@@ -34,7 +34,7 @@ export const CONTAINER_BY_WORD = createKeywordMap({
 
 /** Can stand between a size and its price. */
 export const CONNECTOR_WORDS = createKeywordSet(
-  "per, by, the, za, na, po, pro, price, cena, preis, small, large",
+  "per, by, the, za, na, po, pro, price, cena, preis, small, large, or, nebo, alebo, lub, oder",
 );
 
 export const WINE_WORDS = createKeywordSet(`
@@ -56,7 +56,8 @@ export const HOUSE_WORDS = createKeywordSet("house, domaci, domowe, domu, della,
 /** Can accompany an origin or a style without making the text a name. */
 export const ATTRIBUTE_WORDS = createKeywordSet(`
   oblast, podoblast, vinarska, region, zeme, puvod, puvodu, kraj, country, valley, new, old, world,
-  svet, swiat, alc, alk, vol, obj, abv, nv, vegan, and, a, i, und, wine, vino, wino, wein`);
+  svet, swiat, alc, alk, vol, obj, abv, nv, vegan, and, a, i, und, wine, vino, wino, wein, allergens,
+  alergeny, allergene`);
 
 /** Omits `château` and `domaine`, with which the names of wines also begin. */
 export const PRODUCER_WORDS = createKeywordSet(
@@ -89,14 +90,21 @@ const OTHER_DRINK_KINDS = String.raw`
   lemoniad[ay], juices?, dzusy?, soki?, \w*safte?, water, vod[ay], wod[ay], \w*wasser, coffee, kava,
   kawa, kaffee, teas?, caje?, herbat[ay], tee`;
 
+const WINE_DRINK_KINDS = String.raw`
+  \w*spritzers?, ge?spritzte?r?, \w*schorlen?, strik, strek, mulled, svarak, svarene, varene, grzane,
+  grzaniec, gluhwein`;
+
+/** Matches a drink made of wine, which can be one item or the heading of its grapes and colours. */
+export const WINE_DRINK_PATTERN = createWordPattern(WINE_DRINK_KINDS);
+
 /** Matches the name of something other than a glass of wine. */
 export const OTHER_DRINK_PATTERN = createWordPattern(
   OTHER_DRINK_KINDS,
+  WINE_DRINK_KINDS,
   String.raw`
   lager, ale, ipa, lezi?ak, radler, pils\w*, aperol, campari, hugo, mimosa, bellini, kir, lillet,
-  martini, cinzano, sangria, \w*spritz(?:ers?)?, ge?spritzte?r?, \w*schorlen?, strik, strek, mulled,
-  svarak, svarene, varene, grzane, grzaniec, gluhwein, medovina, slivovice, cola, kofola, tonic, soda,
-  lemonade, most, espresso`,
+  martini, cinzano, sangria, \w*spritz, medovina, slivovice, cola, kofola, tonic, soda, lemonade,
+  most, espresso`,
 );
 
 /** Matches the heading of such items. */

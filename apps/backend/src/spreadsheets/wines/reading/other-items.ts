@@ -13,6 +13,7 @@ import {
 
 /** Under an unknown heading, this share of recognized wines makes the other items wines too. */
 const MIN_WINE_SHARE = 0.4;
+const MAX_SPIRIT_ML = 40;
 
 /** True if an item's own text shows that it is a wine. */
 function hasWineEvidence(name: string, details: string[]): boolean {
@@ -30,6 +31,15 @@ function hasWineEvidence(name: string, details: string[]): boolean {
 
 function hasSize({ offers = [] }: Entry): boolean {
   return offers.some(({ size }) => size.volumeMl ?? size.container);
+}
+
+/** A spirit can be named after a grape or an appellation, but is sold in smaller sizes. */
+function hasSpiritSizes({ offers = [], isTableRow }: Entry): boolean {
+  return (
+    !isTableRow &&
+    offers.length > 0 &&
+    offers.every(({ size }) => (size.volumeMl ?? Infinity) <= MAX_SPIRIT_ML)
+  );
 }
 
 /** Excludes beer, cocktails and food, and asks about an item that its name and its section disagree on. */
@@ -69,7 +79,11 @@ export function excludeOtherItems(entries: Entry[]): void {
       ? isWineSection && hasVariety(name)
       : isWineSection || recognizedEntries.has(entry);
     if (!isWine) entry.exclusionReason ??= "not_wine";
-    else if (isOtherDrink || !(isWineSection || (hasVariety(name) && hasSize(entry)))) {
+    else if (
+      isOtherDrink ||
+      hasSpiritSizes(entry) ||
+      !(isWineSection || (hasVariety(name) && hasSize(entry)))
+    ) {
       entry.questions.push({ field: "isIncluded", code: "uncertain_wine" });
     }
   }

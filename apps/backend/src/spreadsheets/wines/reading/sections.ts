@@ -9,6 +9,7 @@ import {
   OTHER_SECTION_PATTERN,
   PLURAL_WINE_PATTERN,
   TASTE_WORDS,
+  WINE_DRINK_PATTERN,
   WINE_WORDS,
 } from "./menu-words";
 import type { Size } from "./prices/volume";
@@ -38,6 +39,7 @@ export type Heading = Section & {
   isCertain: boolean;
 };
 
+const CONJUNCTION_PATTERN = /[&,+]| (?:and|a|i|und) /i;
 const MAX_QUALIFIER_COUNT = 3;
 const MAX_OTHER_HEADING_WORD_COUNT = 5;
 
@@ -94,7 +96,7 @@ export function parseHeading(text: string, precedesSizes = false): Heading | und
     const isMixed =
       sparkling &&
       text
-        .split(/[&,+]| (?:and|a|i|und) /i)
+        .split(CONJUNCTION_PATTERN)
         .some((part) => !analyseText(part).terms.some((term) => term.sparkling));
     return {
       subject: namesWine || isSweet ? "wine" : undefined,
@@ -108,7 +110,12 @@ export function parseHeading(text: string, precedesSizes = false): Heading | und
     .split(",")
     .every((part) => OTHER_SECTION_PATTERN.test(analyseText(part).phrase));
   const isLabel = words.length <= MAX_OTHER_HEADING_WORD_COUNT && !isProse(text);
-  return isOther && isLabel ? { subject: "other", isCertain: true } : undefined;
+  const isWineDrink =
+    qualifierCount === 1 &&
+    text
+      .split(CONJUNCTION_PATTERN)
+      .every((part) => WINE_DRINK_PATTERN.test(analyseText(part).phrase));
+  return isLabel && (isOther || isWineDrink) ? { subject: "other", isCertain: isOther } : undefined;
 }
 
 /** True for `Morava`, `Light & crisp` or `Chardonnay`, which divide a section without ending it. */

@@ -7,6 +7,8 @@ const MAX_ANALYSED_LENGTH = 240;
 
 export const VINTAGE_PATTERN = /(?<![\p{L}\d])(?:19[5-9]|20[0-4])\d(?:er)?(?![\p{L}\d])/u;
 
+export const ITEM_NUMBER_PATTERN = /^(?:N[oOrR]\. ?)?(?:\d{1,3}[.)\t]\s?|\d{3} )(?=\p{L})/u;
+
 export type TextAnalysis = {
   /** The normalized words, joined with spaces. */
   phrase: string;
@@ -68,10 +70,19 @@ export function isAttributeText(text: string): boolean {
   );
 }
 
+/** True for `Bílé víno` and `Sekt Rosé`, which state only properties but can name a wine. */
+export function isGenericName(text: string): boolean {
+  return (
+    hasAnyWord(text, WINE_WORDS) ||
+    (hasTerm(text, "effervescence") && /^\p{Lu}[\p{L} ]+$/u.test(text))
+  );
+}
+
 /** True for a sentence or a tasting note. */
 export function isProse(text: string): boolean {
   const { words, lowerCaseWordCount } = analyseText(text);
-  const isSentence = text.endsWith(".") && words.length > 3;
+  // `D.O.C.` does not end a sentence.
+  const isSentence = /(?<!\.\p{L})\.$/u.test(text) && words.length > 3;
   return isSentence || lowerCaseWordCount + 2 * Number(hasAnyWord(text, TASTE_WORDS)) >= 3;
 }
 
@@ -101,8 +112,13 @@ export function calculateNameScore(text: string): number {
     [text.endsWith("!"), -2],
     [startsWithAttribute, -2],
     [hasTerm(text, "country"), -1],
-    [isAttributeText(text) && !hasAnyWord(text, WINE_WORDS), -2],
+    [isAttributeText(text) && !isGenericName(text), -2],
     [isProducerText(text), -0.5],
   ];
   return features.reduce((score, [isPresent, weight]) => score + (isPresent ? weight : 0), 0);
+}
+
+export function canBeName(text: string): boolean {
+  const namesWine = hasAnyWord(text, WINE_WORDS) && !isAttributeText(text);
+  return namesWine || hasVariety(text) || calculateNameScore(text) >= -1;
 }

@@ -9,16 +9,18 @@ import {
   hasAnyWord,
   hasTerm,
   isAttributeText,
+  isGenericName,
   isProducerText,
   isProse,
+  ITEM_NUMBER_PATTERN,
   VINTAGE_PATTERN,
 } from "../text-analysis";
 
 /** Captures the separator. */
 const SEGMENT_PATTERN = /( ?[\t|·•()] ?| [-–—/] ?|[-–—/] |[,;:] )/;
-/** An item's number, a strength other than zero, and the numbers of allergens. */
+/** A strength other than zero, and the numbers of allergens. */
 const NAME_NOISE_PATTERN =
-  /^(?:\d{1,3}[.)] ?|\d{3} )(?=\p{L})|(?<![\d.,])[1-9]\d?(?:[.,]\d\d?)? ?%(?: ?vol\.?)?|\bA ?\d{1,2}(?:, ?\d{1,2})*$|\bN\.?V\b\.?|[¹²³⁰⁴-⁹*]/gu;
+  /(?<![\d.,])[1-9]\d?(?:[.,]\d\d?)? ?%(?: ?vol\.?)?|\bA ?\d{1,2}(?:, ?\d{1,2})*$|\bN\.?V\b\.?|\*/gu;
 /** A further segment would make the name too long for a list. */
 const MAX_COMPOSED_NAME_LENGTH = 70;
 
@@ -80,6 +82,7 @@ export function parseItemText(
   const cleanLine = (line: string): string =>
     line
       .replace(vintageText ?? "", "")
+      .replace(ITEM_NUMBER_PATTERN, "")
       .replace(NAME_NOISE_PATTERN, "")
       .replace(/ {2,}/g, " ");
   const attributes: string[] = [];
@@ -90,13 +93,22 @@ export function parseItemText(
   const nameSegments = splitSegments(cleanLine(nameLine)).filter(
     ({ text }) => !/^\d{1,3}$/.test(text),
   );
-  for (const { separator, text } of nameSegments) {
+  for (const [index, { separator, text }] of nameSegments.entries()) {
     const isFirst = name === "";
-    // `Bílé víno` and `Rioja Crianza` are names, but `Bílé: Pálava` starts with an attribute.
-    const isGenericName = isFirst && (hasAnyWord(text, WINE_WORDS) || hasTerm(text, "region"));
-    if (isAttributeText(text) && !isGenericName) attributes.push(text);
+    // `Bílé víno` and `Rioja` are names, but not the attributes in `Bílé: Pálava` or `Weingut Alfa, Baden`.
+    const isLabel =
+      /[:\t]/.test(nameSegments[index + 1]?.separator ?? "") && !hasAnyWord(text, WINE_WORDS);
+    const isName =
+      isFirst &&
+      ((isGenericName(text) && !isLabel) ||
+        (hasTerm(text, "region") && (!producer || hasTerm(text, "designation"))));
+    // The next column completes `Ovocné víno`.
+    const isQualifier =
+      separator === "\t" && WINE_WORDS.has(analyseText(name).words.at(-1) ?? "") && !isProse(text);
+    if (isAttributeText(text) && !isName) attributes.push(text);
     else if (!producer && isProducerText(text)) producer = text;
     else if (!isFirst && SOLD_OUT_PATTERN.test(analyseText(text).phrase)) continue;
+    else if (isQualifier) name += ` ${text}`;
     else if (
       !isFirst &&
       (remarks.length > 0 ||
@@ -114,7 +126,11 @@ export function parseItemText(
   }
 
   const descriptionLines = detailLines.filter((line, index) => {
-    if (isProse(line) && !(index === 0 && (isNameIncomplete || name === ""))) {
+    const startsWithName =
+      index === 0 &&
+      (isNameIncomplete || name === "") &&
+      analyseText(splitSegments(line)[0]?.text ?? "").lowerCaseWordCount === 0;
+    if (isProse(line) && !startsWithName) {
       attributes.push(
         ...splitSegments(line)
           .slice(0, 2)

@@ -1,6 +1,9 @@
 import { parseHeading } from "../sections";
-import { hasVariety, isNote, isProse } from "../text-analysis";
+import { canBeName, hasVariety, isNote, isProse, ITEM_NUMBER_PATTERN } from "../text-analysis";
 import { hasPrice, isPriceOnly, type MenuLine } from "./menu-line";
+
+/** The number of lines after a heading in which the first item's name is looked for. */
+const NAME_SEARCH_LINE_COUNT = 4;
 
 export function markHeadings(lines: MenuLine[]): void {
   lines.forEach((line, index) => {
@@ -33,7 +36,19 @@ export function dropNavigation(lines: MenuLine[]): void {
   }
 }
 
-/** `White` is not a heading before its own price, or in a menu that states each wine's colour. */
+/** True if only details and sizes stand between the line at `index` and the next price. */
+function precedesUnnamedPrice(lines: MenuLine[], index: number): boolean {
+  return isPriceOnly(
+    lines
+      .slice(index + 1, index + 1 + NAME_SEARCH_LINE_COUNT)
+      .find((line) => hasPrice(line) || canBeName(line.text)),
+  );
+}
+
+/**
+ * `White` is not a heading if it has an item's number or its own price, or in a menu that states each
+ * wine's colour.
+ */
 export function dropFalseHeadings(lines: MenuLine[]): void {
   const items = lines.filter(
     (line, index) =>
@@ -47,8 +62,12 @@ export function dropFalseHeadings(lines: MenuLine[]): void {
     const next = lines
       .slice(index + 1, index + 3)
       .find(({ text, prices }) => text !== "" || prices.length > 0);
-    const isDetail =
-      !line.heading?.isCertain && (repeatedColourCount >= 2 || /^\p{Ll}.*[ ,]|, /u.test(line.text));
-    if (isPriceOnly(next) || isDetail) line.heading = undefined;
+    const isPartOfItem =
+      line.heading?.isCertain === false &&
+      (repeatedColourCount >= 2 ||
+        (/^\p{Ll}.*[ ,]|, /u.test(line.text) && !line.text.includes("&")) ||
+        ITEM_NUMBER_PATTERN.test(line.text) ||
+        precedesUnnamedPrice(lines, index));
+    if (isPriceOnly(next) || isPartOfItem) line.heading = undefined;
   });
 }

@@ -2,23 +2,24 @@ import { calculateNameScore, isNote, isProse } from "../text-analysis";
 import { hasPrice, isPriceOnly, type MenuLine } from "./menu-line";
 
 /** The number of lines after a name in which its price is looked for. */
-const PRICE_SEARCH_LINE_COUNT = 3;
+const PRICE_SEARCH_LINE_COUNT = 4;
 const MIN_DETACHED_PRICE_COUNT = 3;
 
-/** Drops the `16` of `Silvaner 16 ⏎ 5,30 €`, and the number with which a note ends. */
+/** Drops an item's number, the `16` of `Silvaner 16 ⏎ 5,30 €`, and the number with which a note ends. */
 export function dropFalsePrices(lines: MenuLine[]): void {
   const isBare = ({ prices, sizes }: MenuLine): boolean =>
     prices.length === 1 && sizes.length === 0 && Boolean(prices[0]?.isBare);
   const hasMarkedPrices =
     lines.filter(({ prices }) => prices.some((price) => !price.isBare)).length >
     2 * lines.filter(isBare).length;
-  lines.forEach((line, index) => {
-    if (!isBare(line)) return;
+  // In reverse order, because one item can have several such numbers before its price.
+  for (const [index, line] of [...lines.entries()].reverse()) {
+    if (!isBare(line)) continue;
     const next = lines.slice(index + 1, index + 1 + PRICE_SEARCH_LINE_COUNT).find(hasPrice);
     const hasLaterPrice = isPriceOnly(next) && next?.prices.some(({ currency }) => currency);
     if (hasLaterPrice || (hasMarkedPrices && (isNote(line.text) || isProse(line.text))))
       line.prices = [];
-  });
+  }
 }
 
 /** Text that is copied from a page with right-floated prices has each price before its name. */

@@ -43,6 +43,15 @@ function isContinuation(block: PriceBlock, textLines: MenuLine[], line: MenuLine
   return hasNewSize && texts.every((text) => calculateNameScore(text) < -1);
 }
 
+/** True for `Bottles` after items that state no size, which is not the size of the last one. */
+function isContainerHeading({ sizes }: MenuLine, earlierBlock: PriceBlock | undefined): boolean {
+  return (
+    earlierBlock !== undefined &&
+    countValues(earlierBlock.priceLines, "sizes") === 0 &&
+    sizes.every(({ volumeMl }) => !volumeMl)
+  );
+}
+
 function splitPriceBlocks(
   lines: MenuLine[],
 ): Omit<SectionItems, "items"> & { blocks: PriceBlock[] } {
@@ -72,6 +81,7 @@ function splitPriceBlocks(
       block &&
       !headerSizes &&
       textLines.length < 2 &&
+      !isContainerHeading(line, blocks.at(-2)) &&
       countValues([...block.priceLines, line], "sizes") <= countValues(block.priceLines, "prices")
     ) {
       block.priceLines.push(line);
@@ -162,8 +172,11 @@ export function listMenuItems(lines: MenuLine[]): SectionItems {
     ...blocks.map(({ textLines }, index) => textLines.slice(0, nameIndexes[index])),
     remainingLines,
   ];
+  const gapLengths = gaps.slice(1).map(({ length }) => length);
   const usualCount = Math.min(
-    calculateMedian(gaps.slice(1).map(({ length }) => length)) ?? 0,
+    calculateMedian(gapLengths) ?? 0,
+    // The last gap can include the page's footer.
+    calculateMedian(gapLengths.slice(0, -1)) ?? Infinity,
     blocks.length > 1 ? MAX_NAME_DISTANCE : 1,
   );
   const detailCounts = gaps.map((gap, index) => {

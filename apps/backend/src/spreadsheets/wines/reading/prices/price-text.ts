@@ -27,6 +27,9 @@ const USUAL_VOLUMES_ML = new Set([50, 100, 125, 150, 175, 200, 250, 375, 500]);
 const [MIN_PRICE_RATIO, MAX_PRICE_RATIO] = [1.15, 9];
 const SMALL_BOTTLE_VOLUMES_ML = [187, 200];
 
+/** Superscript digits and letters, which refer to allergens and additives. */
+const FOOTNOTE_MARK_PATTERN = /[¹²³⁰⁴-⁹ᴬ-ᵡᶜᶠʰˡ]+(?:[,˒][¹²³⁰⁴-⁹ᴬ-ᵡᶜᶠʰˡ]+)*/gu;
+
 /** Text that is copied from a PDF can have a space after every letter. */
 function removeLetterSpacing(line: string): string {
   return line.replace(/(?<!\S)(?:\p{L} ){3}(?:\S (?=\S(?!\S)))*\S(?!\S)/gu, (text) =>
@@ -137,6 +140,9 @@ function listSizes(tokens: Token[]): Size[] {
     if (kind === "size") groups.at(-1)?.push(volumeMl ? { volumeMl } : { container });
     else groups.push([]);
   }
+  // `200 ml` and `Bottle` in separate cells, with no price, are the titles of two columns.
+  const areTitles =
+    groups.length === 1 && tokens.slice(1).some(({ separator }) => separator === "\t");
   return groups.flatMap((sizes) =>
     sizes.filter((size, index) => {
       if (size.volumeMl) return true;
@@ -145,7 +151,8 @@ function listSizes(tokens: Token[]): Size[] {
         .find((other, rank) => {
           if (!other?.volumeMl || other.container) return false;
           const isSmallContainer =
-            size.container === "carafe" || SMALL_BOTTLE_VOLUMES_ML.includes(other.volumeMl);
+            !areTitles &&
+            (size.container === "carafe" || SMALL_BOTTLE_VOLUMES_ML.includes(other.volumeMl));
           return (
             isGlassSize(other) === isGlassSize(size) ||
             (isSmallContainer && (rank === 0 || sizes.length === 2))
@@ -174,7 +181,7 @@ function convertToPrice(token: Token): Price | [] {
 
 /** Splits a line before each name that follows a price and has one itself, as on a two-column page. */
 export function parsePriceTexts(rawLine: string): [PriceText, ...PriceText[]] {
-  const line = normalizeSpacing(rawLine);
+  const line = normalizeSpacing(rawLine.replace(FOOTNOTE_MARK_PATTERN, ""));
   let part: PriceText = { text: "", sizes: [], prices: [] };
   const parts: [PriceText, ...PriceText[]] = [part];
   let offset = 0;
