@@ -20,7 +20,9 @@ export function CachedWineResults({ area, criteria }: CachedWineResultsProps): R
       key={results[0]?.id}
       data={results}
       keyboardDismissMode="on-drag"
-      renderItem={({ item }) => <WineResultItem result={item} criteria={criteria} />}
+      renderItem={({ item }) => (
+        <WineResultItem result={item} sort={criteria.sort} maxPriceMinor={criteria.maxPriceMinor} />
+      )}
       ListHeaderComponent={results.length > 0 ? <ListNote message={message} /> : null}
       ListEmptyComponent={
         <StatusMessage

@@ -2,17 +2,17 @@ import { formatDistance } from "@decivino/common";
 import type { ReactElement } from "react";
 import { SurfaceCard } from "@/components/kit/primitives/SurfaceCard";
 import { VenueStatusLine } from "@/components/wine/VenueStatusLine";
-import type { WineCriteria, WineResult } from "@/lib/wine-search/wine-results";
+import type { RowCriteria, WineResult } from "@/lib/wine-search/wine-results";
 import { useLanguage } from "@/stores/preferences-store";
 import { VenueGroupHeading } from "./VenueGroupHeading";
 import { WineResultRow } from "./WineResultRow";
 
-type WineResultItemProps = { result: WineResult; criteria: WineCriteria };
+type WineResultItemProps = RowCriteria & { result: WineResult };
 
-export function WineResultItem({ result, criteria }: WineResultItemProps): ReactElement {
+export function WineResultItem({ result, sort, maxPriceMinor }: WineResultItemProps): ReactElement {
   const { venue, wines, distanceKm } = result;
   const distance = formatDistance(distanceKm, useLanguage());
-  const isGroup = criteria.sort === "distance";
+  const isGroup = sort === "distance";
 
   return (
     <SurfaceCard isPadded={false}>
@@ -23,7 +23,7 @@ export function WineResultItem({ result, criteria }: WineResultItemProps): React
       )}
       {wines.map((wine, index) => (
         // The list recycles items, and an index lets it reuse their rows.
-        <WineResultRow key={index} wine={wine} criteria={criteria}>
+        <WineResultRow key={index} wine={wine} sort={sort} maxPriceMinor={maxPriceMinor}>
           {!isGroup && <VenueStatusLine venue={venue} label={`${venue.name} · ${distance}`} />}
         </WineResultRow>
       ))}

@@ -19,17 +19,21 @@ import { useColors } from "@/hooks/use-colors";
 import { useHasLargeText } from "@/hooks/use-has-large-text";
 import { FONT_FAMILIES } from "@/lib/fonts";
 import { SPACING } from "@/lib/theme";
-import { selectDisplayedPour, type WineCriteria } from "@/lib/wine-search/wine-results";
+import { selectDisplayedPour, type RowCriteria } from "@/lib/wine-search/wine-results";
 import { useLanguage } from "@/stores/preferences-store";
 
-type WineResultRowProps = {
+type WineResultRowProps = RowCriteria & {
   wine: Wine;
-  criteria: WineCriteria;
   /** A third line, which names the venue. */
   children?: ReactNode;
 };
 
-export function WineResultRow({ wine, criteria, children }: WineResultRowProps): ReactElement {
+export function WineResultRow({
+  wine,
+  sort,
+  maxPriceMinor,
+  children,
+}: WineResultRowProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const hasLargeText = useHasLargeText();
@@ -37,7 +41,7 @@ export function WineResultRow({ wine, criteria, children }: WineResultRowProps):
   const lineStyle = !hasLargeText && styles.line;
   const leadingStyle = !hasLargeText && styles.fill;
   const rating = wine.ratingAvg === null ? null : formatRating(wine.ratingAvg, language);
-  const pour = selectDisplayedPour(wine, criteria);
+  const pour = selectDisplayedPour(wine, { sort, maxPriceMinor });
   const unitPriceMinor = Math.min(...listPours(wine).map(calculatePricePer100Ml));
   const attributes = [
     t(`vocabulary.colour.${wine.colour}`),
@@ -87,7 +91,7 @@ export function WineResultRow({ wine, criteria, children }: WineResultRowProps):
           </View>
           <View style={lineStyle}>
             <View style={leadingStyle}>{children}</View>
-            {criteria.sort === "price" && unitPriceMinor !== pour.priceMinor && (
+            {sort === "price" && unitPriceMinor !== pour.priceMinor && (
               <SecondaryText variant="bodySmall">
                 {t("wineSearch.pricePer100Ml", {
                   price: formatMoney(unitPriceMinor, wine.currency, language),

@@ -54,7 +54,9 @@ export function WineResults({ center, criteria }: WineResultsProps): ReactElemen
         key={`${centerRevision}/${query.data?.[0]?.id}`}
         query={query}
         keyboardDismissMode="on-drag"
-        renderItem={({ item }) => <WineResultItem result={item} criteria={criteria} />}
+        renderItem={({ item }) => (
+          <WineResultItem result={item} sort={sort} maxPriceMinor={filter.maxPriceMinor} />
+        )}
         ListHeaderComponent={
           sort === "price" && currencyCount > 1 ? (
             <ListNote message={t("wineSearch.mixedCurrencies")} />

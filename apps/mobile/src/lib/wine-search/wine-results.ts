@@ -12,6 +12,8 @@ import type { SearchArea } from "@/device/map-view";
 import { roundCoordinates } from "@/lib/discovery/search-area";
 
 export type WineCriteria = WineFilter & { sort: WineSortOrder };
+/** What a row's content depends on. */
+export type RowCriteria = Pick<WineCriteria, "sort" | "maxPriceMinor">;
 
 /** A venue's best matches when sorted by distance, and otherwise one wine. */
 export type WineResult = VenueMatches & { id: string; distanceKm: number };
@@ -62,7 +64,7 @@ export function sortLoadedResults(
 /** The standard glass, unless another pour is what meets the price limit or ranks the wine. */
 export function selectDisplayedPour(
   wine: Wine,
-  { sort, maxPriceMinor = Infinity }: Partial<WineCriteria>,
+  { sort, maxPriceMinor = Infinity }: Partial<RowCriteria>,
 ): Pour {
   const extraPours = [...wine.extraPours].sort((left, right) => right.glassMl - left.glassMl);
   const pours = [wine, ...extraPours].filter(({ priceMinor }) => priceMinor <= maxPriceMinor);
