@@ -27,9 +27,8 @@ test("a Saturday in another city is planned across the Venues, Wines and Favouri
 
   await page.getByRole("tab", { name: "Wines" }).click();
   await expect(getButton(page, "Sat 19:00")).toBeVisible();
-  await getButton(page, new RegExp(`${venue.name}.*Open until 01:00`))
-    .first()
-    .click();
+  await expect(getButton(page, new RegExp(`${venue.name}.*Open until 01:00`))).toBeVisible();
+  await page.getByTestId("wine-row").first().click();
   await getButton(page, `${venue.activeWineCount} wines by the glass`).click();
   await expect(page).toHaveURL(new RegExp(`/venue/${venue.id}/wines`));
   await getButton(page, /^Back$/).click();
