@@ -6,6 +6,7 @@ import {
   type VenueDetail,
 } from "@decivino/validators";
 import type { ConnectionPool } from "../database/connection-pool";
+import { selectRows } from "../database/select-rows";
 import { serializeAsciiJson, SerializedJson, serializeList } from "../derived-data/serialized-json";
 import type { EventRecord } from "../models/records";
 import { NEARBY_VENUES_STATEMENT, VENUE_DETAIL_STATEMENT } from "./catalog.statements";
@@ -23,7 +24,7 @@ export function createCatalogRepository(pool: ConnectionPool): CatalogRepository
     ...createWineSearchRepository(pool),
 
     async listNearbyVenues({ lat, lng, radiusKm }) {
-      const { rows } = await pool.query<{ summaryJson: string }>(NEARBY_VENUES_STATEMENT, [
+      const rows = await selectRows<{ summaryJson: string }>(pool, NEARBY_VENUES_STATEMENT, [
         lat,
         lng,
         radiusKm,
@@ -33,7 +34,8 @@ export function createCatalogRepository(pool: ConnectionPool): CatalogRepository
     },
 
     async findVenueDetail(venueId, now) {
-      const { rows } = await pool.query<{ properties: string; events: EventRecord[] }>(
+      const rows = await selectRows<{ properties: string; events: EventRecord[] }>(
+        pool,
         VENUE_DETAIL_STATEMENT,
         [venueId, now.toISOString()],
       );

@@ -20,6 +20,7 @@ import {
 } from "@decivino/validators";
 import { z } from "zod";
 import type { ConnectionPool } from "../database/connection-pool";
+import { selectRows } from "../database/select-rows";
 import { serializeList, type SerializedJson } from "../derived-data/serialized-json";
 import { hashWineIdentity } from "../derived-data/wine-columns";
 import type { Statement } from "./catalog.statements";
@@ -90,7 +91,8 @@ function serializePage<Item>(rows: ResultRow[]): SerializedJson<Page<Item>> {
 
 export function createWineSearchRepository(pool: ConnectionPool): WineSearchRepository {
   async function listOpenVenueIds(areaParameters: number[], instant: Date): Promise<string[]> {
-    const { rows } = await pool.query<{ summaryJson: string }>(
+    const rows = await selectRows<{ summaryJson: string }>(
+      pool,
       NEARBY_SUMMARIES_STATEMENT,
       areaParameters,
     );
@@ -114,9 +116,9 @@ export function createWineSearchRepository(pool: ConnectionPool): WineSearchRepo
       hasPriceFilter: currency !== undefined,
     };
     const filters = [...(currency ? [currency, maxPriceMinor] : []), ...conditions.flat()];
-    return async (createStatement, parameters) => {
+    return (createStatement, parameters) => {
       const values = [...area, openVenueIds, ...parameters, ...filters];
-      return (await pool.query<ResultRow>(createStatement(shape), values)).rows;
+      return selectRows<ResultRow>(pool, createStatement(shape), values);
     };
   }
 
@@ -157,7 +159,7 @@ export function createWineSearchRepository(pool: ConnectionPool): WineSearchRepo
 
     async listSameWines(wine, { lat, lng, radiusKm }, limit) {
       const parameters = [lat, lng, radiusKm, hashWineIdentity(wine), wine.venueId, limit];
-      const { rows } = await pool.query<{ itemJson: string }>(SAME_WINE_STATEMENT, parameters);
+      const rows = await selectRows<{ itemJson: string }>(pool, SAME_WINE_STATEMENT, parameters);
       return serializeList(rows.map((row) => row.itemJson));
     },
   };
