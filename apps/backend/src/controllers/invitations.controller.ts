@@ -9,7 +9,7 @@ import {
   type InvitationRecord,
   type InvitedAddress,
 } from "../models/invitation.model";
-import { groupItems } from "../spreadsheets/group-items";
+import { groupItems } from "../group-items";
 import { assertVenueOwner } from "./authorization";
 import { indexById } from "./index-by-id";
 import { grantOperatorAccess } from "./operator-access";

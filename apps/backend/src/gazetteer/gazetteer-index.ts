@@ -75,6 +75,10 @@ export function localizeName(name: LocalizedName, language: Language): string {
   return typeof name === "string" ? name : name[language];
 }
 
+export function listSpellings(name: LocalizedName): string[] {
+  return typeof name === "string" ? [name] : Object.values(name);
+}
+
 export function getPlaceArea({ areas, places }: GazetteerIndex, placeIndex: number): Area {
   const area = areas[places.areaIndexes[placeIndex] ?? -1];
   if (!area) {

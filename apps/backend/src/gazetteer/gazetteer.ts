@@ -1,8 +1,8 @@
-import type { Coordinates, GeocodeQuery, Place } from "@decivino/validators";
+import type { GeocodeQuery, Place } from "@decivino/validators";
 import { readGazetteerIndex, type GazetteerIndex } from "./gazetteer-index";
 import { searchPlaces } from "./place-search";
 import { locateTown, type TownAddress, type TownLocation } from "./town-location";
-import { findTown, findTownAt, type Town } from "./towns";
+import { findTown, findTownAt, type AddressedPosition, type Town } from "./towns";
 
 export type { Town };
 
@@ -11,8 +11,8 @@ export type Gazetteer = {
   searchPlaces(query: GeocodeQuery): Place[];
   /** Returns the position of the town in a postal address. */
   locateTown(address: TownAddress): TownLocation | undefined;
-  /** Returns the town or village that a position belongs to. A district belongs to its city. */
-  findTownAt(position: Coordinates & { country: string }): Town | undefined;
+  /** Returns the nearby town that `address` names, or else the nearest. A district belongs to its city. */
+  findTownAt(position: AddressedPosition): Town | undefined;
   findTown(country: string, slug: string): Town | undefined;
 };
 

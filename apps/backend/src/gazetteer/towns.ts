@@ -4,6 +4,7 @@ import {
   createLocalizedName,
   getPlaceArea,
   getPlaceCoordinates,
+  listSpellings,
   localizeName,
   type GazetteerIndex,
 } from "./gazetteer-index";
@@ -19,7 +20,10 @@ export type Town = Coordinates & {
   radiusKm: number;
 };
 
+export type AddressedPosition = Coordinates & { country: string; address?: string };
+
 const TOWN_RADIUS_KM = 20;
+const MAX_POSITION_ERROR_KM = 5;
 /** A cell is at least `TOWN_RADIUS_KM` high, and as wide up to a latitude of 63°. */
 const CELL_DEGREES = { lat: 0.2, lng: 0.4 };
 const CELLS_PER_ROW = 1000;
@@ -35,10 +39,21 @@ export function getGridCell({ lat, lng }: Coordinates): number {
   return Math.floor(lat / CELL_DEGREES.lat) * CELLS_PER_ROW + Math.floor(lng / CELL_DEGREES.lng);
 }
 
+/** About 1 km for a town of 5,000 inhabitants, and 15 km for a city of a million. */
+export function estimateRadiusKm(population: number): number {
+  return 0.015 * Math.sqrt(population);
+}
+
+/** True if a position at `distanceKm` from the centre of a place can belong to it. */
+export function canBeInPlace(distanceKm: number, population: number): boolean {
+  return distanceKm <= estimateRadiusKm(population) + MAX_POSITION_ERROR_KM;
+}
+
 /** Returns the town of the nearest place, where a place's extent grows with its population. */
 export function findTownIndex(
   index: GazetteerIndex,
-  position: Coordinates & { country?: string },
+  position: Coordinates,
+  isCandidate: (townIndex: number, distanceKm: number) => boolean = () => true,
 ): number | undefined {
   const { populations, townIndexes } = index.places;
   let nearestTownIndex: number | undefined;
@@ -52,8 +67,7 @@ export function findTownIndex(
 
       const townIndex = townIndexes[placeIndex] ?? placeIndex;
       const townDistanceKm = calculateDistanceKm(position, getPlaceCoordinates(index, townIndex));
-      const { country } = getPlaceArea(index, townIndex);
-      if (townDistanceKm > TOWN_RADIUS_KM || country !== (position.country ?? country)) continue;
+      if (townDistanceKm > TOWN_RADIUS_KM || !isCandidate(townIndex, townDistanceKm)) continue;
       nearestTownIndex = townIndex;
       minRelativeDistance = relativeDistance;
     }
@@ -94,11 +108,19 @@ function createTown(index: GazetteerIndex, townIndex: number): Town | undefined 
   return { country, slug, name, lat, lng, radiusKm: TOWN_RADIUS_KM };
 }
 
-export function findTownAt(
-  index: GazetteerIndex,
-  position: Coordinates & { country: string },
-): Town | undefined {
-  const townIndex = findTownIndex(index, position);
+export function findTownAt(index: GazetteerIndex, location: AddressedPosition): Town | undefined {
+  const { names, populations } = index.places;
+  const addressKey = ` ${createPlaceKey(location.address ?? "")} `;
+  const isInCountry = (townIndex: number): boolean =>
+    getPlaceArea(index, townIndex).country === location.country;
+  const isInAddress = (townIndex: number, distanceKm: number): boolean =>
+    isInCountry(townIndex) &&
+    canBeInPlace(distanceKm, populations[townIndex] ?? 0) &&
+    listSpellings(names[townIndex] ?? "").some((name) =>
+      addressKey.includes(` ${createPlaceKey(name)} `),
+    );
+  const townIndex =
+    findTownIndex(index, location, isInAddress) ?? findTownIndex(index, location, isInCountry);
   return townIndex === undefined ? undefined : createTown(index, townIndex);
 }
 

@@ -11,7 +11,7 @@ type DirectoryEntry = { id: string; townKey?: string | null };
 type TownSource = { townSource: string | null };
 export type TownAssignment = DirectoryEntry & TownSource;
 
-type UnassignedVenue = Pick<VenueRecord, "id" | "lat" | "lng" | "country"> & TownSource;
+type UnassignedVenue = Pick<VenueRecord, "id" | "address" | "lat" | "lng" | "country"> & TownSource;
 
 export type TownEvent = Pick<VenueEvent, "id" | "title" | "status" | "startsAt" | "endsAt"> & {
   venueName: string;
@@ -44,7 +44,7 @@ export function createDirectoryRepository(database: Database): DirectoryReposito
     listUnassignedVenues: (limit) =>
       database
         .selectFrom("venues")
-        .select(["id", "lat", "lng", "country", TOWN_SOURCE.as("townSource")])
+        .select(["id", "address", "lat", "lng", "country", TOWN_SOURCE.as("townSource")])
         .where("townSource", "is distinct from", TOWN_SOURCE)
         // Selects the partial index, although the planner expects every row to match.
         .orderBy("id")

@@ -171,6 +171,18 @@ describe("towns", () => {
     expect(gazetteer.findTown(position.country, slug)).toEqual(town);
   });
 
+  it.each([
+    ["Hlavní 1", "roztoky"],
+    ["Hlavní 1, 165 00 Praha 6", "praha"],
+    ["Hlavní 1, Prague-Suchdol", "praha"],
+    ["Hlavní 1, Roztoky, Praha-západ", "roztoky"],
+    ["Pražská 1, Kralupy nad Vltavou", "roztoky"],
+  ])("assigns the address %s on the edge of Prague to %s", (address, slug) => {
+    const position = { country: "CZ", lat: 50.15, lng: 14.39, address };
+
+    expect(gazetteer.findTownAt(position)?.slug).toBe(slug);
+  });
+
   it("gives every town a slug that finds it among its namesakes", () => {
     const offsetArbitrary = fc.noBias(fc.integer({ min: 0, max: 2000 }));
     fc.assert(

@@ -1,12 +1,14 @@
+import { groupItems } from "../../group-items";
 import {
   createLocalizedName,
+  listSpellings,
   localizeName,
   type Area,
   type LocalizedName,
 } from "../gazetteer-index";
 import { createPlaceKey } from "../place-key";
 import { readDivisionNames } from "./geonames";
-import { groupPlaces, listSpellings, type SourcePlace } from "./source-place";
+import type { SourcePlace } from "./source-place";
 import { readRegionNames, type RegionNames } from "./supplement";
 
 /** Country names that `Intl.DisplayNames` does not return. */
@@ -60,8 +62,8 @@ export function buildAreas(places: readonly SourcePlace[]): {
   const regionNamesByCode = readRegionNames();
   const countries = new Set(places.map(({ country }) => country));
   const namesByCountry = new Map([...countries].map((code) => [code, getCountryNames(code)]));
-  const namesakesByKey = groupPlaces(places, (place) => [getRegionNameKey(place)]);
-  const townsByCounty = groupPlaces(places, (place) =>
+  const namesakesByKey = groupItems(places, getRegionNameKey);
+  const townsByCounty = groupItems(places, (place) =>
     isQualifyingTown(place) ? [place.countyCode] : [],
   );
 

@@ -1,3 +1,4 @@
+import { groupItems } from "../../group-items";
 import { COORDINATE_SCALE, type GazetteerIndex } from "../gazetteer-index";
 import { selectBestCompletions } from "../key-completions";
 import { buildKeyTrie } from "../key-trie";
@@ -7,7 +8,7 @@ import { readGeoNamesPlaces } from "./geonames";
 import { assignParentCities } from "./parent-cities";
 import { listPostcodePlaces, readPostalFiles } from "./postal-files";
 import { listSearchKeys } from "./search-keys";
-import { groupPlaces, type SourcePlace } from "./source-place";
+import type { SourcePlace } from "./source-place";
 import { applySupplement } from "./supplement";
 import { addVillages, readPolishVillages } from "./villages";
 
@@ -56,7 +57,7 @@ export function buildGazetteerIndex(places: SourcePlace[]): GazetteerIndex {
     radiusKmByPlaceIndex: new Map(
       places.flatMap(({ radiusKm }, placeIndex) => (radiusKm ? [[placeIndex, radiusKm]] : [])),
     ),
-    townGrid: groupPlaces(places.keys(), (placeIndex) => {
+    townGrid: groupItems(places.keys(), (placeIndex) => {
       const place = places[placeIndex];
       return place?.kind === "settlement" ? [getGridCell(place)] : [];
     }),

@@ -1,5 +1,7 @@
 import { filterByRadius } from "@decivino/common";
-import { estimateRadiusKm, groupPlaces, type SourcePlace } from "./source-place";
+import { groupItems } from "../../group-items";
+import { estimateRadiusKm } from "../towns";
+import type { SourcePlace } from "./source-place";
 
 const MIN_CITY_POPULATION = 80_000;
 const MAX_SECTION_DISTANCE_KM = 10;
@@ -10,7 +12,7 @@ const CITY_DIVISION_PATTERN =
 
 /** Sets `parentCity` on each district that lacks one. `places` must be sorted by descending population. */
 export function assignParentCities(places: readonly SourcePlace[]): void {
-  const placesByCityDivision = groupPlaces(
+  const placesByCityDivision = groupItems(
     places,
     ({ countyCode }) => CITY_DIVISION_PATTERN.exec(countyCode)?.slice(0, 1) ?? [],
   );
@@ -19,7 +21,7 @@ export function assignParentCities(places: readonly SourcePlace[]): void {
   }
 
   const unassignedPlaces = places.filter(({ parentCity }) => !parentCity);
-  const citiesByRegion = groupPlaces(unassignedPlaces, ({ isSection, population, regionCode }) =>
+  const citiesByRegion = groupItems(unassignedPlaces, ({ isSection, population, regionCode }) =>
     !isSection && population >= MIN_CITY_POPULATION ? [regionCode] : [],
   );
   for (const place of unassignedPlaces) {
@@ -27,7 +29,7 @@ export function assignParentCities(places: readonly SourcePlace[]): void {
     const cities = citiesByRegion.get(place.regionCode) ?? [];
     const [city] = filterByRadius(cities, place, MAX_SECTION_DISTANCE_KM);
     // A postal file does not tell a district from a village, so its locality must be inside the city.
-    if (city && (place.isSection || city.distanceKm <= estimateRadiusKm(city.item))) {
+    if (city && (place.isSection || city.distanceKm <= estimateRadiusKm(city.item.population))) {
       place.parentCity = city.item;
     }
   }

@@ -3,7 +3,9 @@ import { join } from "node:path";
 import { calculateDistanceKm } from "@decivino/common";
 import { coordinatesQuerySchema, countrySchema } from "@decivino/validators";
 import { z } from "zod";
-import { createSourcePlace, estimateRadiusKm, groupPlaces, type SourcePlace } from "./source-place";
+import { groupItems } from "../../group-items";
+import { estimateRadiusKm } from "../towns";
+import { createSourcePlace, type SourcePlace } from "./source-place";
 import type { VillageRow } from "./villages";
 
 type PostalRow = VillageRow & { postcode: string };
@@ -61,7 +63,7 @@ function getTown({ place }: PostalLocality): SourcePlace {
 
 /** Places each postcode in the largest town that uses it. */
 export function listPostcodePlaces(localities: PostalLocality[]): SourcePlace[] {
-  const localitiesByPostcode = groupPlaces(localities, ({ row }) => [row.country + row.postcode]);
+  const localitiesByPostcode = groupItems(localities, ({ row }) => row.country + row.postcode);
   return [...localitiesByPostcode.values()].map((members) => {
     const mainLocality = members.reduce((largest, member) =>
       getTown(member).population > getTown(largest).population ? member : largest,
@@ -70,7 +72,7 @@ export function listPostcodePlaces(localities: PostalLocality[]): SourcePlace[] 
     // Some rows have the coordinates of their postcode's whole area, far outside the town.
     const townRows = members
       .map(({ row }) => row)
-      .filter((row) => calculateDistanceKm(town, row) <= estimateRadiusKm(town));
+      .filter((row) => calculateDistanceKm(town, row) <= estimateRadiusKm(town.population));
     const positions = townRows.length > 0 ? townRows : [town];
     const name = mainLocality.row.postcode;
     const lat = calculateMean(positions.map((position) => position.lat));

@@ -1,8 +1,9 @@
+import { listSpellings } from "../gazetteer-index";
 import { createPlaceKey } from "../place-key";
 import { MIN_CONFIDENCE } from "../place-ranking";
 import { MIN_ASSUMED_POPULATION } from "../towns";
 import { EUROPEAN_COUNTRIES } from "./geonames";
-import { listSpellings, type SourcePlace } from "./source-place";
+import type { SourcePlace } from "./source-place";
 
 type SearchKey = { text: string; weight: number };
 

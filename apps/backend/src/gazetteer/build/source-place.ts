@@ -47,27 +47,3 @@ export function createSourcePlace(
     isFeatured: false,
   };
 }
-
-/** About 1 km for a town of 5,000 inhabitants, and 15 km for a city of a million. */
-export function estimateRadiusKm({ population }: SourcePlace): number {
-  return 0.015 * Math.sqrt(population);
-}
-
-export function listSpellings(name: LocalizedName): string[] {
-  return typeof name === "string" ? [name] : Object.values(name);
-}
-
-export function groupPlaces<Place, Key>(
-  places: Iterable<Place>,
-  getGroupKeys: (place: Place) => Key[],
-): Map<Key, Place[]> {
-  const placesByKey = new Map<Key, Place[]>();
-  for (const place of places) {
-    for (const key of getGroupKeys(place)) {
-      const group = placesByKey.get(key);
-      if (group) group.push(place);
-      else placesByKey.set(key, [place]);
-    }
-  }
-  return placesByKey;
-}

@@ -3,8 +3,9 @@ import { filterByRadius } from "@decivino/common";
 import { coordinatesQuerySchema, countrySchema, type Coordinates } from "@decivino/validators";
 import Papa from "papaparse";
 import { z } from "zod";
-import type { LocalizedName } from "../gazetteer-index";
-import { createSourcePlace, groupPlaces, listSpellings, type SourcePlace } from "./source-place";
+import { groupItems } from "../../group-items";
+import { listSpellings, type LocalizedName } from "../gazetteer-index";
+import { createSourcePlace, type SourcePlace } from "./source-place";
 
 export type RegionNames = { name: LocalizedName; aliases: string[] };
 
@@ -53,7 +54,7 @@ function hasName(place: SourcePlace, name: string): boolean {
  * and returns the landmarks and wine regions.
  */
 export function applySupplement(places: SourcePlace[]): SourcePlace[] {
-  const placesByCountry = groupPlaces(places, ({ country }) => [country]);
+  const placesByCountry = groupItems(places, ({ country }) => [country]);
 
   function getCity(country: string, name: string): SourcePlace {
     const city = placesByCountry.get(country)?.find((place) => hasName(place, name));

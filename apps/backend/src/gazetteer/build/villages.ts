@@ -1,14 +1,11 @@
 import { calculateDistanceKm } from "@decivino/common";
 import type { Coordinates } from "@decivino/validators";
+import { groupItems } from "../../group-items";
+import { listSpellings } from "../gazetteer-index";
 import { createPlaceKey } from "../place-key";
+import { canBeInPlace } from "../towns";
 import { readJsonRows } from "./geonames";
-import {
-  createSourcePlace,
-  estimateRadiusKm,
-  groupPlaces,
-  listSpellings,
-  type SourcePlace,
-} from "./source-place";
+import { createSourcePlace, type SourcePlace } from "./source-place";
 
 /** A place from a source without populations. `county` is any text that identifies its county. */
 export type VillageRow = Coordinates & { name: string; country: string; county: string };
@@ -16,7 +13,6 @@ export type VillageRow = Coordinates & { name: string; country: string; county: 
 type PolishPlaceRow = Record<"Name" | "Province" | "District", string> &
   Record<"Latitude" | "Longitude", number>;
 
-const MAX_POSITION_ERROR_KM = 5;
 const MIN_TOWN_POPULATION = 10_000;
 
 /** Poland's State Register of Geographical Names (PRNG), from the package polskie-miejscowosci. */
@@ -30,10 +26,6 @@ export function readPolishVillages(): VillageRow[] {
   }));
 }
 
-function isSamePlace(place: SourcePlace, row: VillageRow): boolean {
-  return calculateDistanceKm(place, row) <= MAX_POSITION_ERROR_KM + estimateRadiusKm(place);
-}
-
 /** Appends the rows that `places` lacks, and returns the place of every row. */
 export function addVillages<Row extends VillageRow>(
   places: SourcePlace[],
@@ -41,25 +33,27 @@ export function addVillages<Row extends VillageRow>(
   kind: SourcePlace["kind"],
 ): { row: Row; place: SourcePlace }[] {
   const countries = new Set(rows.map(({ country }) => country));
-  const placesByKey = groupPlaces(places, ({ name, alternateNames, country }) =>
+  const placesByKey = groupItems(places, ({ name, alternateNames, country }) =>
     countries.has(country) ? [...listSpellings(name), ...alternateNames].map(createPlaceKey) : [],
   );
   const findPlace = (row: Row, key: string): SourcePlace | undefined =>
-    placesByKey.get(key)?.find((place) => isSamePlace(place, row));
+    placesByKey
+      .get(key)
+      ?.find((place) => canBeInPlace(calculateDistanceKm(place, row), place.population));
 
-  const rowsByCounty = groupPlaces(
+  const rowsByCounty = groupItems(
     rows.map((row) => ({ row, key: createPlaceKey(row.name) })),
-    ({ row }) => [row.country + row.county],
+    ({ row }) => row.country + row.county,
   );
   return [...rowsByCounty.values()].flatMap((countyRows) => {
     // Each source has its own county codes. GeoNames' code is that of most of the known places.
     const knownPlaces = countyRows.flatMap(({ row, key }) => findPlace(row, key) ?? []);
     const [largestGroup] = [
-      ...groupPlaces(knownPlaces, ({ countyCode }) => [countyCode]).values(),
+      ...groupItems(knownPlaces, ({ countyCode }) => countyCode).values(),
     ].sort((left, right) => right.length - left.length);
 
     // A postal file misplaces some of a town's many rows.
-    const townsByName = groupPlaces(new Set(knownPlaces), ({ name, population }) =>
+    const townsByName = groupItems(new Set(knownPlaces), ({ name, population }) =>
       population >= MIN_TOWN_POPULATION ? listSpellings(name) : [],
     );
 

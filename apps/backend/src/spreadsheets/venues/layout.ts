@@ -1,5 +1,5 @@
 import type { SheetRow } from "../extraction/sheet";
-import { groupItems } from "../group-items";
+import { groupItems } from "../../group-items";
 import { isColumnHidden } from "../hidden-cells";
 import { getCell, type Column, type ImportReport } from "../import-report";
 import { findCountry } from "../normalization/country";

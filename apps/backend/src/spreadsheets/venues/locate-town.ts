@@ -2,7 +2,7 @@ import { memoizeFunction } from "@decivino/common";
 import { LIMITS } from "@decivino/validators";
 import type { Gazetteer } from "../../gazetteer/gazetteer";
 import type { TownLocation } from "../../gazetteer/town-location";
-import { groupItems } from "../group-items";
+import { groupItems } from "../../group-items";
 import { CellError } from "../normalization/cell-error";
 
 /** An unknown part is empty. */

@@ -1,7 +1,7 @@
 import { calculateDistanceKm, normalizeSearchText } from "@decivino/common";
 import type { VenueRecord } from "../../models/records";
 import { SIMILAR_VENUE_RADIUS_KM, TOWN_RADIUS_KM } from "../../models/venue-similarity";
-import { groupItems } from "../group-items";
+import { groupItems } from "../../group-items";
 import { preferVisibleItems } from "../hidden-cells";
 import { flatMapInBatches, iterateBatches } from "./batches";
 import type { ListedVenue, VenueFields } from "./parse-venue-row";

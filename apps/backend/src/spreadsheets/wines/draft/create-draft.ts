@@ -1,7 +1,7 @@
 import { completePours, listMissingValues, WINE_IDENTITY_FIELDS } from "@decivino/common";
 import type { Currency, DraftRow, StoredWine, WineDraft } from "@decivino/validators";
 import type { ImportHistory, RowDecision } from "../../../models/import-history.model";
-import { groupItems } from "../../group-items";
+import { groupItems } from "../../../group-items";
 import type { Question } from "../reading/entry";
 import type { WineList } from "../reading/read-wine-list";
 import { StoredWineIndex, type WineMatch } from "./match-wines";

@@ -1,7 +1,7 @@
 import { isDeepStrictEqual } from "node:util";
 import { createWineIdentityKey, findWineTerms } from "@decivino/common";
 import type { QuestionCode, StoredWine } from "@decivino/validators";
-import { groupItems } from "../../group-items";
+import { groupItems } from "../../../group-items";
 import type { WineDetails } from "../reading/entry";
 import type { ListedWine } from "../reading/listed-wine";
 

@@ -1,6 +1,6 @@
 import { createWineIdentityKey } from "@decivino/common";
 import type { Language, StoredWine } from "@decivino/validators";
-import { groupItems } from "../../group-items";
+import { groupItems } from "../../../group-items";
 import { writeWineList } from "./write-wine-list";
 
 /** Returns the active wines as CSV. Only a wine with a duplicate, active or not, has its ID in it. */
