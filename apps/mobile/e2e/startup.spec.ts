@@ -38,11 +38,6 @@ test("a guest's start evaluates no operator or administrator feature", async ({ 
   const managementModulePaths = modulePaths.filter(
     (path) => !path.includes("node_modules") && MANAGEMENT_MODULE_PATTERN.test(path),
   );
-  expect(managementModulePaths).toEqual([
-    // expo-router evaluates every layout; this one holds only the access guard.
-    "/apps/mobile/src/app/(tabs)/(profile)/operator/_layout.tsx",
-    // One stored ID, which is restored with the other stores.
-    "/apps/mobile/src/stores/operator-store.ts",
-  ]);
+  expect(managementModulePaths).toEqual([]);
   expect(modulePaths.filter((path) => /paper-dates|tanstack\/\w+-form/.test(path))).toEqual([]);
 });

@@ -11,7 +11,7 @@ import { usePreferencesStore } from "@/stores/preferences-store";
 import { usePushStore } from "@/stores/push-store";
 import { useRevocationStore } from "@/stores/revocation-store";
 import { clearRecentSearches, useSearchStore } from "@/stores/search-store";
-import { useSessionStore } from "@/stores/session-store";
+import { getActiveSession, useSessionStore } from "@/stores/session-store";
 import { useWineImportStore } from "@/stores/wine-import-store";
 import { finishAccountDeletion } from "./account-deletion";
 import { createAppTransport } from "./app-transport";
@@ -20,7 +20,6 @@ import { startSessionRevocation } from "./session-revocation";
 
 const PERSISTED_STORES = [
   useCalendarStore,
-  useOperatorStore,
   usePreferencesStore,
   usePushStore,
   useRevocationStore,
@@ -63,7 +62,11 @@ export async function startAppRuntime(services: DeviceServices): Promise<AppRunt
   const stopVenueCatalogSync = startVenueCatalogSync(queryClient);
   const stopConnectivityMonitor = startConnectivityMonitor(services.network, backendClient);
   const stopSessionRevocation = startSessionRevocation(backendClient);
-  await persistence.restored;
+  await Promise.all([
+    persistence.restored,
+    // A guest has no selected venue, so their start does not evaluate that store.
+    getActiveSession() && useOperatorStore.persist.rehydrate(),
+  ]);
 
   return {
     ...services,

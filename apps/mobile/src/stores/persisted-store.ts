@@ -23,8 +23,8 @@ function createRowStorage(): StateStorage {
 }
 
 /**
- * `startAppRuntime` hydrates the store. Stored state that fails `schema` is ignored. When a write
- * fails, the state stays in memory.
+ * A call to `persist.rehydrate` hydrates the store. Stored state that fails `schema` is ignored.
+ * When a write fails, the state stays in memory.
  */
 export function createPersistOptions<State extends Stored, Stored>(
   name: string,

@@ -1,7 +1,9 @@
 import { BackendError } from "@decivino/common";
+import { replaceCatalogEventsInArea } from "@/runtime/query-cache/event-catalog";
 import { PERSISTED_QUERIES } from "@/runtime/query-cache/persisted-queries";
 import { createQueryClient } from "@/runtime/query-cache/query-client";
 import { replaceCatalogArea, startVenueCatalogSync } from "@/runtime/query-cache/venue-catalog";
+import { createId } from "../runtime/test-runtime";
 import { createVenue, moveNorth, OLOMOUC } from "./venue-fixtures";
 
 const CATALOG_KEY = PERSISTED_QUERIES.venueCatalog.keyPrefix;
@@ -73,6 +75,35 @@ it.each([
       { ...ratedVenue, photoUrl: expectedUrl },
       venueAt1Km,
       venueAt8Km,
+    ]);
+  },
+);
+
+it.each([
+  ["the last page", null, ["listed"]],
+  ["an earlier page", "cursor", ["listed", "later"]],
+])(
+  "removes from a venue's card the events that %s of a search omits",
+  (_page, nextCursor, expectedTitles) => {
+    const nextEvents = ["cancelled", "listed", "later"].map((title, index) => ({
+      id: createId(index),
+      title,
+      startsAt: `2099-01-0${index + 1}T18:00:00.000Z`,
+      endsAt: `2099-01-0${index + 1}T20:00:00.000Z`,
+    }));
+    applySearch(
+      10,
+      [venueAt1Km, venueAt8Km].map((venue) => ({ ...venue, nextEvents })),
+    );
+    const items = [
+      { ...nextEvents[1], venueId: venueAt1Km.id, description: "", status: "scheduled" },
+    ];
+
+    replaceCatalogEventsInArea(queryClient, { ...OLOMOUC, radiusKm: 5 }, { items, nextCursor });
+
+    expect(getCatalog().map((venue) => venue.nextEvents.map(({ title }) => title))).toEqual([
+      expectedTitles,
+      ["cancelled", "listed", "later"],
     ]);
   },
 );

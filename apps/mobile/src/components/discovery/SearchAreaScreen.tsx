@@ -1,9 +1,9 @@
 import { useState, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Screen } from "@/components/kit/layout/Screen";
-import { CenterButton } from "@/components/wine-search/CenterButton";
 import type { SearchCenter } from "@/lib/discovery/search-area";
 import { useSearchCenter } from "@/stores/search-store";
+import { CenterButton } from "./CenterButton";
 import { LocatingSkeleton } from "./LocatingSkeleton";
 import { LocationNote } from "./LocationNote";
 import { PlaceSearch } from "./PlaceSearch";

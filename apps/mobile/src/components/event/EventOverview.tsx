@@ -1,5 +1,5 @@
 import { capitalizeFirstLetter, formatEventPeriod } from "@decivino/common";
-import { limitLineBreaks, type EventWithVenue } from "@decivino/validators";
+import type { EventWithVenue } from "@decivino/validators";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -9,6 +9,7 @@ import { MenuRow } from "@/components/kit/controls/MenuRow";
 import { CoverScreen } from "@/components/kit/layout/CoverScreen";
 import { ScrollContent } from "@/components/kit/layout/ScrollContent";
 import { RowGroup } from "@/components/kit/primitives/RowGroup";
+import { UserText } from "@/components/kit/primitives/UserText";
 import { Tag } from "@/components/kit/status/Tag";
 import { VenueCover } from "@/components/venue/VenueCover";
 import { VenueLinkRow } from "@/components/venue/VenueLinkRow";
@@ -59,11 +60,7 @@ export function EventOverview({ event }: EventOverviewProps): ReactElement {
               />
               <VenueLinkRow venue={event.venue} />
             </RowGroup>
-            {event.description !== "" && (
-              <Text selectable variant="bodyLarge">
-                {limitLineBreaks(event.description)}
-              </Text>
-            )}
+            <UserText selectable text={event.description} />
             <View style={styles.actions}>
               {phone !== null && !isCancelled && (
                 <ActionButton

@@ -7,16 +7,16 @@ import {
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
-import { Text, TouchableRipple } from "react-native-paper";
+import { StyleSheet } from "react-native";
+import { Text } from "react-native-paper";
+import { PressableCard } from "@/components/kit/controls/PressableCard";
 import { SecondaryText } from "@/components/kit/primitives/SecondaryText";
-import { SurfaceCard } from "@/components/kit/primitives/SurfaceCard";
 import { Tag } from "@/components/kit/status/Tag";
 import { VenuePhoto } from "@/components/venue/VenuePhoto";
 import { useDistanceLabel } from "@/hooks/discovery/use-distance-label";
 import type { EventInArea } from "@/hooks/events/use-nearby-events";
 import { useColors } from "@/hooks/use-colors";
-import { RADIUS, SPACING } from "@/lib/theme";
+import { RADIUS } from "@/lib/theme";
 import { useLanguage } from "@/stores/preferences-store";
 
 type NearbyEventCardProps = { event: EventInArea; now: Date };
@@ -35,32 +35,23 @@ export function NearbyEventCard({ event, now }: NearbyEventCardProps): ReactElem
       : formatEventPeriod(event, venue.timeZone, "weekdayDayMonth", language);
 
   return (
-    <SurfaceCard isPadded={false}>
-      <TouchableRipple
-        role="button"
-        testID="event-card"
-        onPress={() => router.push(`/event/${event.id}`)}
-      >
-        <View style={styles.content}>
-          <VenuePhoto venue={venue} style={styles.thumbnail} />
-          <View style={styles.details}>
-            <Text variant="labelLarge" style={{ color: colors.primary }}>
-              {capitalizeFirstLetter(period)}
-            </Text>
-            <Text variant="titleMedium">{event.title}</Text>
-            <SecondaryText variant="bodySmall">
-              {`${venue.name}\n${formatDistanceLabel(event.distanceKm)}`}
-            </SecondaryText>
-            {start <= now && <Tag tone="positive" label={t("event.day.now")} />}
-          </View>
-        </View>
-      </TouchableRipple>
-    </SurfaceCard>
+    <PressableCard
+      testID="event-card"
+      onPress={() => router.push(`/event/${event.id}`)}
+      thumbnail={<VenuePhoto venue={venue} style={styles.thumbnail} />}
+    >
+      <Text variant="labelLarge" style={{ color: colors.primary }}>
+        {capitalizeFirstLetter(period)}
+      </Text>
+      <Text variant="titleMedium">{event.title}</Text>
+      <SecondaryText variant="bodySmall">
+        {`${venue.name}\n${formatDistanceLabel(event.distanceKm)}`}
+      </SecondaryText>
+      {start <= now && <Tag tone="positive" label={t("event.day.now")} />}
+    </PressableCard>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { flexDirection: "row", gap: SPACING.md, padding: SPACING.md },
   thumbnail: { width: 72, height: 72, borderRadius: RADIUS.control },
-  details: { flex: 1, gap: SPACING.xs },
 });

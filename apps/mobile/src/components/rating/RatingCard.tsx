@@ -1,5 +1,5 @@
 import { calculateOverallRating } from "@decivino/common";
-import { limitLineBreaks, LIMITS, type VenueRating, type WineRating } from "@decivino/validators";
+import { LIMITS, type VenueRating, type WineRating } from "@decivino/validators";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -7,6 +7,7 @@ import { Text } from "react-native-paper";
 import { QuoteBlock } from "@/components/kit/primitives/QuoteBlock";
 import { SecondaryText } from "@/components/kit/primitives/SecondaryText";
 import { SurfaceCard } from "@/components/kit/primitives/SurfaceCard";
+import { UserText } from "@/components/kit/primitives/UserText";
 import { SPACING } from "@/lib/theme";
 import { formatTimestampDate } from "@/lib/time/device-time";
 import { useLanguage } from "@/stores/preferences-store";
@@ -65,7 +66,7 @@ export function RatingCard({
         <View style={styles.action}>{action}</View>
       </View>
       {text !== null && (
-        <Text variant="bodyMedium">{limitLineBreaks(text, LIMITS.commentLength)}</Text>
+        <UserText variant="bodyMedium" text={text} maxLength={LIMITS.commentLength} />
       )}
       {reply !== null && (
         <QuoteBlock

@@ -4,10 +4,10 @@ import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View, type AccessibilityProps } from "react-native";
-import { Text, TouchableRipple } from "react-native-paper";
+import { Text } from "react-native-paper";
 import { NextEventLine } from "@/components/event/NextEventLine";
+import { PressableCard } from "@/components/kit/controls/PressableCard";
 import { SecondaryText } from "@/components/kit/primitives/SecondaryText";
-import { SurfaceCard } from "@/components/kit/primitives/SurfaceCard";
 import { RatingSummary } from "@/components/rating/RatingSummary";
 import { useDistanceLabel } from "@/hooks/discovery/use-distance-label";
 import { RADIUS, SPACING } from "@/lib/theme";
@@ -46,59 +46,50 @@ export function VenueCard({
   const lineLimit = isCompact ? 1 : undefined;
 
   return (
-    <SurfaceCard isPadded={false}>
-      <TouchableRipple
-        role="button"
-        testID="venue-card"
-        onPress={() => router.push(`/venue/${venue.id}`)}
-        {...pressableProps}
-      >
-        <View style={styles.content}>
-          {showsPhoto && (
-            <VenuePhoto
-              venue={venue}
-              style={isCompact ? styles.compactThumbnail : styles.thumbnail}
-            />
-          )}
-          <View style={styles.details}>
-            <Text variant="titleMedium" numberOfLines={lineLimit ?? 2}>
-              {venue.name}
-            </Text>
-            {(distanceKm === undefined || !hasWineList) && (
-              <SecondaryText variant="bodySmall" numberOfLines={lineLimit}>
-                {venue.address}
-              </SecondaryText>
-            )}
-            {facts.length > 0 && (
-              <SecondaryText variant="bodySmall" numberOfLines={lineLimit}>
-                {facts.join(" · ")}
-              </SecondaryText>
-            )}
-            <View style={isCompact ? styles.compactStatus : styles.status}>
-              <RatingSummary
-                average={venue.ratingAvg && calculateOverallRating(venue.ratingAvg)}
-                ratingCount={venue.ratingCount}
-                emptyLabel={
-                  hasWineList && !isCompact ? t("vocabulary.notEnoughRatings") : undefined
-                }
-              />
-              {(hasWineList || venue.hours.length > 0) && (
-                <OpenStatusTag schedule={venue} instant={statusInstant} />
-              )}
-            </View>
-            <NextEventLine venue={venue} />
-          </View>
-        </View>
-      </TouchableRipple>
-    </SurfaceCard>
+    <PressableCard
+      testID="venue-card"
+      onPress={() => router.push(`/venue/${venue.id}`)}
+      {...pressableProps}
+      thumbnail={
+        showsPhoto && (
+          <VenuePhoto
+            venue={venue}
+            style={isCompact ? styles.compactThumbnail : styles.thumbnail}
+          />
+        )
+      }
+    >
+      <Text variant="titleMedium" numberOfLines={lineLimit ?? 2}>
+        {venue.name}
+      </Text>
+      {(distanceKm === undefined || !hasWineList) && (
+        <SecondaryText variant="bodySmall" numberOfLines={lineLimit}>
+          {venue.address}
+        </SecondaryText>
+      )}
+      {facts.length > 0 && (
+        <SecondaryText variant="bodySmall" numberOfLines={lineLimit}>
+          {facts.join(" · ")}
+        </SecondaryText>
+      )}
+      <View style={isCompact ? styles.compactStatus : styles.status}>
+        <RatingSummary
+          average={venue.ratingAvg && calculateOverallRating(venue.ratingAvg)}
+          ratingCount={venue.ratingCount}
+          emptyLabel={hasWineList && !isCompact ? t("vocabulary.notEnoughRatings") : undefined}
+        />
+        {(hasWineList || venue.hours.length > 0) && (
+          <OpenStatusTag schedule={venue} instant={statusInstant} />
+        )}
+      </View>
+      <NextEventLine venue={venue} />
+    </PressableCard>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { flexDirection: "row", gap: SPACING.md, padding: SPACING.md },
   thumbnail: { width: 92, height: 92, borderRadius: RADIUS.control },
   compactThumbnail: { width: 56, height: 72, borderRadius: RADIUS.control },
-  details: { flex: 1, gap: SPACING.xs },
   status: { gap: SPACING.xs },
   compactStatus: { flexDirection: "row", alignItems: "center", gap: SPACING.sm },
 });

@@ -1,14 +1,14 @@
-import { limitLineBreaks, type VenueDetail, type VenueSummary } from "@decivino/validators";
+import type { VenueDetail, VenueSummary } from "@decivino/validators";
 import type { UseQueryResult } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { RefreshControl } from "react-native";
-import { Text } from "react-native-paper";
 import { FavouriteButton } from "@/components/favourites/FavouriteButton";
 import { IconAction } from "@/components/kit/controls/IconAction";
 import { CoverScreen } from "@/components/kit/layout/CoverScreen";
 import { DeferredContent } from "@/components/kit/layout/DeferredContent";
 import { ScrollContent } from "@/components/kit/layout/ScrollContent";
+import { UserText } from "@/components/kit/primitives/UserText";
 import { LoadingSkeleton } from "@/components/kit/status/LoadingSkeleton";
 import { QueryBoundary } from "@/components/kit/status/QueryBoundary";
 import { useRecordRefresh } from "@/hooks/use-record-refresh";
@@ -67,9 +67,7 @@ export function VenueOverview({ venue, detailQuery }: VenueOverviewProps): React
             >
               {(detail) => (
                 <>
-                  {detail.description !== "" && (
-                    <Text variant="bodyLarge">{limitLineBreaks(detail.description)}</Text>
-                  )}
+                  <UserText text={detail.description} />
                   <VenueWinesSection venue={detail} />
                   <VenueEventsSection venue={detail} />
                 </>

@@ -4,7 +4,7 @@ import {
   formatWineTitle,
   listWineTraitLabels,
 } from "@decivino/common";
-import { limitLineBreaks, type WineWithVenue } from "@decivino/validators";
+import type { WineWithVenue } from "@decivino/validators";
 import { router } from "expo-router";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -15,6 +15,7 @@ import { DeferredContent } from "@/components/kit/layout/DeferredContent";
 import { Section } from "@/components/kit/layout/Section";
 import { RowGroup } from "@/components/kit/primitives/RowGroup";
 import { SecondaryText } from "@/components/kit/primitives/SecondaryText";
+import { UserText } from "@/components/kit/primitives/UserText";
 import { Tag } from "@/components/kit/status/Tag";
 import { AverageRating } from "@/components/rating/AverageRating";
 import { RatingSummary } from "@/components/rating/RatingSummary";
@@ -49,9 +50,7 @@ export function WineInformation({ wine, cover }: WineInformationProps): ReactEle
         </View>
       </View>
       <PourPrices wine={wine} />
-      {wine.description !== "" && (
-        <Text variant="bodyLarge">{limitLineBreaks(wine.description)}</Text>
-      )}
+      <UserText text={wine.description} />
       <DeferredContent>
         <RowGroup>
           <VenueLinkRow venue={wine.venue} />

@@ -47,7 +47,10 @@ function updateCatalog(
   queryClient.setQueryData(eventCatalog.keyPrefix, { items });
 }
 
-/** Replaces the area's scheduled events that start in the period which `page` lists completely. */
+/**
+ * Replaces the area's scheduled events that start in the period which `page` lists completely. An
+ * event that `page` omits also leaves its venue's `nextEvents`.
+ */
 export function replaceCatalogEventsInArea(
   queryClient: QueryClient,
   query: NearbyEventQuery,
@@ -57,15 +60,31 @@ export function replaceCatalogEventsInArea(
   const venueIds = new Set(
     filterByRadius(venues, query, query.radiusKm).map(({ item }) => item.id),
   );
+
+  function isOmitted(
+    { id, startsAt }: Pick<VenueEvent, "id" | "startsAt">,
+    venueId: string,
+  ): boolean {
+    return (
+      venueIds.has(venueId) &&
+      !items.some((item) => item.id === id) &&
+      (!query.cursor || items.some((item) => item.startsAt < startsAt)) &&
+      (!nextCursor || items.some((item) => item.startsAt > startsAt))
+    );
+  }
+
   updateCatalog(
     queryClient,
     items,
-    ({ venueId, status, startsAt }) =>
-      venueIds.has(venueId) &&
-      status === "scheduled" &&
-      (!query.cursor || items.some((item) => item.startsAt < startsAt)) &&
-      (!nextCursor || items.some((item) => item.startsAt > startsAt)),
+    (cachedEvent) =>
+      cachedEvent.status === "scheduled" && isOmitted(cachedEvent, cachedEvent.venueId),
   );
+  const updatedVenues = venues.map((summary) => {
+    const nextEvents = summary.nextEvents.filter((nextEvent) => !isOmitted(nextEvent, summary.id));
+    return nextEvents.length < summary.nextEvents.length ? { ...summary, nextEvents } : summary;
+  });
+  if (updatedVenues.some((summary, index) => summary !== venues[index]))
+    queryClient.setQueryData(venueCatalog.keyPrefix, { items: updatedVenues });
 }
 
 /** Applies the events that the query with `queryKey` has received from the backend. */

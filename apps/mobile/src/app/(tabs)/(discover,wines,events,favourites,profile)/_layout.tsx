@@ -1,6 +1,7 @@
 import { Stack } from "expo-router";
 import type { ReactElement } from "react";
-import { MemberScreenScope } from "@/components/profile/MemberScreenScope";
+import { AccessGuard } from "@/components/kit/layout/AccessGuard";
+import { MemberScreenScope } from "@/components/shell/MemberScreenScope";
 
 /** Gives a screen that a link opens a back stack within its tab. */
 export const unstable_settings = {
@@ -15,7 +16,16 @@ export default function TabStackLayout(): ReactElement {
   return (
     <Stack
       screenOptions={{ headerShown: false }}
-      screenLayout={({ children }) => <MemberScreenScope>{children}</MemberScreenScope>}
+      screenLayout={({ route, children }) => (
+        <MemberScreenScope>
+          {/* expo-router would evaluate a layout in `operator/` at every start. */}
+          {route.name.startsWith("operator/") ? (
+            <AccessGuard minimumRole="operator">{children}</AccessGuard>
+          ) : (
+            children
+          )}
+        </MemberScreenScope>
+      )}
     />
   );
 }

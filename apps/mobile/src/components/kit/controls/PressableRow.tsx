@@ -9,6 +9,7 @@ type PressableRowProps = {
   children: ReactNode;
   trailing?: ReactNode;
   style?: StyleProp<ViewStyle>;
+  testID?: string;
   onPress: () => void;
 };
 
@@ -17,10 +18,11 @@ export function PressableRow({
   children,
   trailing,
   style,
+  testID,
   onPress,
 }: PressableRowProps): ReactElement {
   return (
-    <TouchableRipple role="button" onPress={() => onPress()}>
+    <TouchableRipple role="button" testID={testID} onPress={() => onPress()}>
       <View style={[styles.row, style]}>
         {leading}
         <View style={styles.content}>{children}</View>

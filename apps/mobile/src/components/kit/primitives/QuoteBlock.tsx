@@ -1,10 +1,9 @@
-import { limitLineBreaks } from "@decivino/validators";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { Text } from "react-native-paper";
 import { useColors } from "@/hooks/use-colors";
 import { RADIUS, SPACING } from "@/lib/theme";
 import { SecondaryText } from "./SecondaryText";
+import { UserText } from "./UserText";
 
 type QuoteBlockProps = { caption: string; text: string };
 
@@ -14,9 +13,7 @@ export function QuoteBlock({ caption, text }: QuoteBlockProps): ReactElement {
   return (
     <View style={[styles.block, { backgroundColor: colors.surfaceVariant }]}>
       <SecondaryText variant="labelSmall">{caption}</SecondaryText>
-      <Text selectable variant="bodyMedium">
-        {limitLineBreaks(text)}
-      </Text>
+      <UserText selectable variant="bodyMedium" text={text} />
     </View>
   );
 }

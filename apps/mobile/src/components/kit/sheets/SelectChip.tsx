@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from "react";
-import { BottomSheet } from "./BottomSheet";
-import { RadioList, type Choice } from "@/components/kit/controls/RadioList";
+import type { Choice } from "@/components/kit/controls/RadioList";
 import { ToggleChip } from "@/components/kit/controls/ToggleChip";
 import type { IconName } from "@/lib/icons";
+import { ChoiceSheet } from "./ChoiceSheet";
 
 type SelectChipProps<Value> = {
   title: string;
@@ -34,17 +34,13 @@ export function SelectChip<Value extends string | number>({
         onPress={() => setIsSheetOpen(true)}
       />
       {isSheetOpen && (
-        <BottomSheet title={title} onDismiss={() => setIsSheetOpen(false)}>
-          <RadioList
-            label={title}
-            choices={choices}
-            selectedValue={selectedValue}
-            onSelect={(value) => {
-              setIsSheetOpen(false);
-              onSelect(value);
-            }}
-          />
-        </BottomSheet>
+        <ChoiceSheet
+          title={title}
+          choices={choices}
+          selectedValue={selectedValue}
+          onSelect={onSelect}
+          onDismiss={() => setIsSheetOpen(false)}
+        />
       )}
     </>
   );

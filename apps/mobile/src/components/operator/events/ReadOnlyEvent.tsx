@@ -1,5 +1,5 @@
 import { capitalizeFirstLetter, formatEventPeriod } from "@decivino/common";
-import { limitLineBreaks, type OperatorVenue, type VenueEvent } from "@decivino/validators";
+import type { OperatorVenue, VenueEvent } from "@decivino/validators";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Text } from "react-native-paper";
@@ -7,6 +7,7 @@ import { ScreenFooter } from "@/components/kit/layout/ScreenFooter";
 import { ScrollContent } from "@/components/kit/layout/ScrollContent";
 import { SecondaryText } from "@/components/kit/primitives/SecondaryText";
 import { SurfaceCard } from "@/components/kit/primitives/SurfaceCard";
+import { UserText } from "@/components/kit/primitives/UserText";
 import { Tag } from "@/components/kit/status/Tag";
 import { useLanguage } from "@/stores/preferences-store";
 import { NewEventButton } from "./NewEventButton";
@@ -33,9 +34,7 @@ export function ReadOnlyEvent({ venue, event }: ReadOnlyEventProps): ReactElemen
           <SecondaryText>
             {capitalizeFirstLetter(formatEventPeriod(event, venue.timeZone, "full", language))}
           </SecondaryText>
-          {event.description !== "" && (
-            <Text variant="bodyLarge">{limitLineBreaks(event.description)}</Text>
-          )}
+          <UserText text={event.description} />
         </SurfaceCard>
       </ScrollContent>
       <ScreenFooter>
