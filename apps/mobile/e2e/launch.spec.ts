@@ -111,7 +111,7 @@ test("a duplicate is offered to the member, withdrawn, and merged by an administ
 test("choosing another district asks for the pin", async ({ app, backend, page }) => {
   const { id, lat, lng } = await backend.getVenueByName("Třetí deci");
   await app.openPath(`/operator/${id}/profile`, { login: "operator" });
-  await getButton(page, "Find the town or district").click();
+  await getButton(page, "Choose another town").click();
   await page.getByRole("searchbox").fill("smichov");
   await getButton(page, /^Smíchov/)
     .first()

@@ -49,7 +49,7 @@ test("an operator imports a file, and a guest sees the new prices with the old r
   await expect(wineRows.filter({ hasText: wine.name })).toContainText(wine.ratingAvg!.toFixed(1));
 });
 
-test("a pasted menu of 40 wines without sizes takes two answers, which survive leaving and a conflict", async ({
+test("a pasted menu of 40 wines without sizes takes two answers, which survive leaving, a restart and a conflict", async ({
   app,
   backend,
   page,
@@ -87,6 +87,8 @@ test("a pasted menu of 40 wines without sizes takes two answers, which survive l
   await pressButton("Edit Alfa 2000");
   await page.getByRole("textbox", { name: "Producer" }).fill("Sonberk");
   await pressButton("Done");
+  await expect(page.getByText("Sonberk")).toBeVisible();
+  await page.reload();
 
   await (
     await backend.signIn("operator")

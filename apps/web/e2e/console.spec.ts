@@ -180,7 +180,7 @@ test("an invited owner sets the pin and embeds the menu", async ({ backend, cont
   await expect(website.frameLocator("iframe").getByRole("link", { name: "Barolo" })).toBeVisible();
 });
 
-test("a dropped menu is reviewed beside its source, published and exported", async ({
+test("a dropped menu is reviewed beside its source, survives a reload, and is published and exported", async ({
   backend,
   page,
 }) => {
@@ -201,6 +201,11 @@ test("a dropped menu is reviewed beside its source, published and exported", asy
   await expect(getHeading(page, "Check the import")).toBeVisible();
   await dropMenu("Kerner 0,1 l 55 Kč");
   await getButton(page, "Discard").click();
+  await expect(page.getByText("Kerner 0,1 l 55 Kč")).toBeVisible();
+  page.once("dialog", (dialog) => void dialog.accept());
+  await page.reload();
+  expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain("Kerner");
+
   const sourceBox = (await page.getByText("Kerner 0,1 l 55 Kč").boundingBox())!;
   const resultBox = (await page.getByText("Kerner", { exact: true }).boundingBox())!;
   expect(sourceBox.x + sourceBox.width).toBeLessThanOrEqual(resultBox.x);

@@ -22,18 +22,25 @@ const PATHS_BY_LOGIN = {
   member: ["/profile", "/invitations", "/claims", "/claims/new", "/venue/:venue/claim"],
 };
 
+/** Polish has the longest texts. */
+const LANGUAGE = process.env.CONSOLE_LANGUAGE ?? "pl";
+
 const savesScreenshots = Boolean(process.env.CONSOLE_SCREENSHOTS);
 
 for (const { colorScheme, width } of savesScreenshots ? SCREENSHOT_VARIANTS : CHECKED_VARIANTS) {
   test.describe(`${colorScheme}-${width}`, () => {
-    test.use({ colorScheme, locale: "pl-PL", viewport: { width, height: 800 } });
+    test.use({ colorScheme, locale: LANGUAGE, viewport: { width, height: 800 } });
 
     async function checkScreen(page: Page, name: string) {
       await expect(page.getByRole("heading").last()).toBeVisible();
       await expect(page.getByRole("progressbar")).toHaveCount(0);
       await expectAccessiblePage(page);
       expect(await page.evaluate(() => document.body.scrollWidth), name).toBe(width);
-      const filePath = path.join(SCREENSHOT_DIRECTORY, `${colorScheme}-${width}/${name}.png`);
+      const filePath = path.join(
+        SCREENSHOT_DIRECTORY,
+        LANGUAGE,
+        `${colorScheme}-${width}/${name}.png`,
+      );
       if (savesScreenshots) await page.screenshot({ path: filePath });
     }
 
@@ -65,7 +72,7 @@ for (const { colorScheme, width } of savesScreenshots ? SCREENSHOT_VARIANTS : CH
           await page.getByRole("button", { name: "Menu", exact: true }).click();
           await checkScreen(page, `menu-${login}`);
         }
-        await page.getByRole("link", { name: "Zaproszenia" }).click();
+        await page.getByRole("navigation").locator("[href$=invitations]").click();
         await expect(page).toHaveURL("/console/invitations");
         await expect(page.getByRole("dialog")).toBeHidden();
       });

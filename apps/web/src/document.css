@@ -35,12 +35,9 @@ body {
   outline: none;
 }
 
-.visually-hidden {
-  position: absolute;
-  width: 1px;
-  height: 1px;
-  overflow: hidden;
-  clip-path: inset(50%);
+/* Grows with its text, as on a phone. */
+textarea {
+  field-sizing: content;
 }
 
 .truncated {

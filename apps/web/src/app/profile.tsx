@@ -31,7 +31,6 @@ export default function AccountScreen(): ReactElement {
           <VenueManagementSection user={user} />
           <MailSettings />
           <Section title={t("profile.sections.account")}>
-            {" "}
             <RowGroup>
               <LanguageRow />
               <ExportDataRow title={t("profile.exportData")} />

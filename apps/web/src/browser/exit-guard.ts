@@ -29,8 +29,8 @@ export function startExitGuard(): void {
   });
 
   addEventListener("beforeunload", (event) => {
-    // An import under review survives navigation, but not a reload.
-    const hasImport = Object.values(useWineImportStore.getState().sessionsByVenueId).some(Boolean);
+    // An import under review ends with its tab, and this event cannot tell closing from a reload.
+    const hasImport = Object.keys(useWineImportStore.getState().sessionsByVenueId).length > 0;
     if (hasUnsavedInput() || hasImport) event.preventDefault();
   });
 

@@ -7,6 +7,7 @@ import {
   startSession,
   useSessionStore,
 } from "@/stores/session-store";
+import { useWineImportStore } from "@/stores/wine-import-store";
 
 type TabMessage = "request" | { session: Session | null; isRemembered: boolean };
 
@@ -62,4 +63,6 @@ function shareSessionBetweenTabs(): void {
 export function startSessionPersistence(): void {
   useSessionStore.persist.setOptions({ storage: createJSONStorage(() => browserStorage) });
   useSessionStore.persist.onFinishHydration(shareSessionBetweenTabs);
+  // An import ends with its tab, so that the next person at this computer cannot read it.
+  useWineImportStore.persist.setOptions({ storage: createJSONStorage(() => sessionStorage) });
 }

@@ -19,7 +19,7 @@ export const admin = {
     approval: {
       title: "Má podnik systém na uchování vína?",
       message:
-        "Schválením potvrzujete, že podnik {{name}} používá profesionální systém na uchování vína. Jeho provozovatelem se stane {{email}}.",
+        "Schválením potvrzujete, že podnik {{name}} používá profesionální systém na uchování vína. Účet {{email}} ho bude spravovat jako majitel.",
     },
     rejection: {
       action: "Zamítnout žádost",
@@ -61,7 +61,6 @@ export const admin = {
   },
   ratings: {
     title: "Hodnocení",
-    tabLabel: "Hodnocení, za posledních 7 dní: {{itemCount}}",
     views: {
       recent: {
         filter: "Nejnovější",
@@ -76,7 +75,7 @@ export const admin = {
       suspended: {
         filter: "Pozastavené účty",
         empty: "Žádné pozastavené účty",
-        emptyHint: "Účet pozastavíte v nabídce u kteréhokoli jeho hodnocení.",
+        emptyHint: "Účet pozastavíte v menu u kteréhokoli jeho hodnocení.",
       },
     },
     hide: "Skrýt hodnocení",

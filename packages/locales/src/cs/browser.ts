@@ -1,12 +1,12 @@
 export const browser = {
-  menu: "Nabídka",
+  menu: "Menu",
   overview: "Přehled",
   linkCopied: "Odkaz je zkopírovaný.",
   copyFailed: "Prohlížeč kopírování nepovolil.",
   signIn: {
     headline: "Váš vinný lístek, vždy aktuální",
-    message: "Změňte cenu, stáhněte láhev z nabídky nebo oznamte degustaci. Hosté to uvidí hned.",
-    remember: "Zůstat na tomto zařízení přihlášeni",
+    message: "Změňte cenu, stáhněte lahev z nabídky nebo oznamte degustaci. Hosté to uvidí hned.",
+    remember: "Na tomto zařízení mě neodhlašovat",
   },
   embed: {
     title: "Na vašem webu",

@@ -10,6 +10,7 @@ export const claim = {
   location: {
     title: "Poloha na mapě",
     search: "Najít obec nebo čtvrť",
+    changePlace: "Vybrat jinou obec",
     sheetTitle: "Kde podnik je?",
     notFound: "Místo nenalezeno. Zkuste nejbližší město.",
     searchHint: "Nejdřív vyberte obec, potom označte vchod.",
@@ -19,7 +20,7 @@ export const claim = {
     usePosition: "Jsem právě v podniku",
     positionUnavailable: "Vaši polohu se nepodařilo zjistit. Zadejte souřadnice.",
     coordinates: "Souřadnice nebo odkaz",
-    coordinatesHint: "Vložte je z Mapy.com, Map Google nebo Apple Map.",
+    coordinatesHint: "Vložte je z Mapy.com, Map Google nebo Map Apple.",
     checkPin: "Zkontrolovat na mapě",
     linkPosition: "Poloha v odkazu: {{coordinates}}",
   },
@@ -55,9 +56,9 @@ export const claim = {
     none: "Ne, můj podnik je jiný",
   },
   withdrawal: {
-    action: "Stáhnout",
-    title: "Stáhnout žádost?",
-    message: "Žádost o podnik {{name}} se smaže i se zadanými údaji.",
-    done: "Žádost je stažená.",
+    action: "Vzít zpět",
+    title: "Vzít žádost zpět?",
+    message: "Žádost o správu podniku {{name}} se smaže i se zadanými údaji.",
+    done: "Žádost jste vzali zpět.",
   },
 } as const;

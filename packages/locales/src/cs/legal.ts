@@ -75,7 +75,7 @@ export const legal = {
         },
         browser: {
           heading: "Ve vašem prohlížeči",
-          text: "V prohlížeči ukládá Správa podniku vaše přihlášení, jazyk a naposledy otevřený podnik do úložiště prohlížeče. Přihlášení se smaže, jakmile zavřete její poslední kartu, pokud nezvolíte, že chcete zůstat přihlášeni. Než prohlížeč předá vaši polohu, zeptá se; poloha slouží jen k umístění špendlíku podniku.\nVeřejné stránky do prohlížeče nic neukládají. Správa podniku ani veřejné stránky nepoužívají cookies a nic nenačítají od jiných společností; z prohlížeče se neodesílají hlášení o pádech.",
+          text: "V prohlížeči ukládá Správa podniku vaše přihlášení, jazyk a naposledy otevřený podnik do úložiště prohlížeče. Přihlášení se smaže, jakmile zavřete její poslední kartu, pokud nezvolíte, že chcete zůstat přihlášeni. Nedokončený import vín zůstává uložený, dokud nezavřete jeho kartu nebo se neodhlásíte. Než prohlížeč předá vaši polohu, zeptá se; poloha slouží jen k umístění špendlíku podniku.\nVeřejné stránky do prohlížeče nic neukládají. Správa podniku ani veřejné stránky nepoužívají cookies a nic nenačítají od jiných společností; z prohlížeče se neodesílají hlášení o pádech.",
         },
         invitations: {
           heading: "Pozvánky",

@@ -50,7 +50,7 @@ export const operatorEvents = {
     confirm: "Zrušit a oznámit",
     unlisted: {
       message:
-        "Podnik není zveřejněný, takže teď oznámení nikdo nedostane. Pokud bude včas obnoven, odběratelé se dozvědí, že akce „{{title}}“ je zrušená. Nelze to vrátit zpět.",
+        "Podnik není zveřejněný, takže teď oznámení nikdo nedostane. Pokud bude včas obnoven, odběratelé se dozvědí, že akce „{{title}}“ je zrušená. Zrušení nelze vzít zpět.",
       confirm: "Ano, zrušit",
     },
     keep: "Ponechat",

@@ -3,7 +3,7 @@ export const operatorFeedback = {
     title: "Zpětná vazba",
     tabs: {
       overview: "Přehled",
-      reviews: "Hodnocení",
+      ratings: "Hodnocení",
       wines: "Vína",
     },
     emptyHint:
@@ -13,11 +13,11 @@ export const operatorFeedback = {
     trend: "Měsíc po měsíci",
     previousMonth: "Předchozí měsíc",
     nextMonth: "Další měsíc",
-    trendHint: "Průměrné hodnocení za poslední rok. Klepnutím na měsíc zobrazíte čísla.",
+    trendHint: "Průměrné hodnocení za poslední rok.",
     reportHint:
       "Hodnocení posoudí administrátor, do té doby zůstane veřejné. Autor se nedozví, kdo ho nahlásil.",
     recentComments: "Nejnovější komentáře",
-    allReviews: "Všechna hodnocení ({{ratingCount}})",
+    allRatings: "Všechna hodnocení ({{ratingCount}})",
     bestWines: "Nejlépe hodnocená",
     worstWines: "Nejhůře hodnocená",
     recentWineRatings: "Nejnovější hodnocení",

@@ -13,8 +13,7 @@ export const operatorWines = {
     showOlder: "Zobrazit starší vína",
     empty: {
       title: "Zatím žádná vína",
-      message:
-        "Přidejte vína, která naléváte po skleničce, nebo importujte tabulku, kterou už máte.",
+      message: "Přidejte vína, která naléváte po skleničce, nebo importujte lístek, který už máte.",
     },
   },
   wineForm: {
@@ -42,7 +41,7 @@ export const operatorWines = {
     duplicate: "Víno {{name}} od tohoto vinařství už v lístku máte.",
     inactiveDuplicate:
       "Víno {{name}} od tohoto vinařství už máte mimo nabídku. Když ho do ní vrátíte, zůstanou mu hodnocení.",
-    zeroPrice: "Jedna z měr má cenu 0, takže ji hosté uvidí jako zdarma.",
+    zeroPrice: "Jedna z měr má cenu 0, takže hosté uvidí, že je zdarma.",
     saveAnyway: "Přesto uložit",
     saved: "Uloženo: {{name}}",
   },
@@ -50,7 +49,7 @@ export const operatorWines = {
     action: "Smazat víno",
     title: "Smazat toto víno?",
     message:
-      "Víno {{name}} nepůjde obnovit a hosté už jeho hodnocení neuvidí. Členům jejich vlastní hodnocení zůstanou. Pokud jen došlo, raději ho vyřaďte z nabídky.",
+      "Víno {{name}} nepůjde obnovit a hosté už jeho hodnocení neuvidí. Pokud jen došlo, raději ho stáhněte z nabídky.",
     done: "Smazáno: {{name}}",
   },
   conflictingValue: "Někdo jiný právě uložil:\n{{value}}",

@@ -70,7 +70,7 @@ export const operator = {
   },
   hours: {
     title: "Otevírací doba",
-    hint: "Klepnutím na den nastavíte časy nebo je zkopírujete.",
+    hint: "Vyberte den a nastavte nebo zkopírujte jeho časy.",
     notSet: "Nezadáno",
     isOpen: "V tento den otevřeno",
     opens: "Otevírá",

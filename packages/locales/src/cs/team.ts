@@ -40,7 +40,7 @@ export const team = {
     declined: "Pozvánka je odmítnutá.",
     empty: "Žádné platné pozvánky",
     emptyHint:
-      "Jste přihlášeni jako {{email}}. Pokud pozvánku čekáte, přihlaste se pozvanou adresou nebo požádejte o novou.",
+      "Jste přihlášeni jako {{email}}. Pokud pozvánku čekáte, přihlaste se adresou, na kterou přišla, nebo požádejte o novou.",
   },
   removal: {
     action: "Odebrat z týmu",

@@ -10,7 +10,7 @@ export const venueImport = {
       "Použijte Excel nebo CSV se sloupci název, ulice, město a e-mail majitele. Souřadnice nejsou nutné. Nejdřív uvidíte náhled.",
   },
   preview: "Toto je náhled. Zatím se nic neuložilo ani neodeslalo.",
-  done: "Import je hotový. Když soubor importujete znovu, už načtené řádky se nepřidají ani nepozvou podruhé.",
+  done: "Import je hotový. Opakovaný import tohoto souboru nezdvojí podniky ani pozvánky.",
   ignoredColumns: "Sloupce, které se nenačtou: {{columns}}",
   row: "Řádek {{row}}",
   cellValue: "V souboru",

@@ -11,7 +11,6 @@ export const wineImport = {
     label: "Váš lístek",
     hint: "Vložte i nadpisy a ceny. Lahve a ostatní nápoje vynecháme.",
     submit: "Najít vína",
-    sourceName: "Vložený text",
   },
   downloads: "Soubory ke stažení",
   export: {
@@ -40,7 +39,13 @@ export const wineImport = {
     listChanged:
       "Lístek se mezitím změnil. Vaše odpovědi zůstaly, zkontrolujte ho a zveřejněte znovu.",
   },
-  restart: {
+  reopening: {
+    title: "Vyberte soubor znovu",
+    message:
+      "Abychom mohli pokračovat, potřebujeme soubor „{{name}}“ načíst znovu. Vaše odpovědi zůstanou.",
+    otherFile: "To je jiný soubor. Vyberte „{{name}}“.",
+  },
+  discard: {
     label: "Zahodit tento import",
     title: "Zahodit tento import?",
     message: "O své odpovědi přijdete. Vinný lístek zůstane beze změny.",
@@ -48,7 +53,7 @@ export const wineImport = {
   },
   question: {
     multiple_sheets: "Patří list „{{sheet}}“ k aktuální nabídce?",
-    filtered_rows: "Tento řádek skrývá filtr. Máte víno v nabídce?",
+    filtered_rows: "Tento řádek je skrytý filtrem. Máte víno v nabídce?",
     uncertain_wine: "Je „{{name}}“ víno, které naléváte po skleničce?",
     uncertain_glass: "Je {{price}} cena za skleničku?",
     uncertain_availability: "Máte „{{name}}“ skladem?",

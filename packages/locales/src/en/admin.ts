@@ -19,7 +19,7 @@ export const admin = {
     approval: {
       title: "Does it have a preservation system?",
       message:
-        "By approving, you confirm that {{name}} keeps open bottles in a professional system. {{email}} becomes its operator.",
+        "By approving, you confirm that {{name}} keeps open bottles in a professional system. {{email}} will manage it as an owner.",
     },
     rejection: {
       action: "Reject claim",
@@ -60,7 +60,6 @@ export const admin = {
   },
   ratings: {
     title: "Ratings",
-    tabLabel: "Ratings, {{itemCount}} in the last 7 days",
     views: {
       recent: {
         filter: "Newest",
@@ -134,7 +133,7 @@ export const admin = {
     },
     empty: "No venues here",
     emptyHint: "Try another part of the name. Imported and requested venues appear here.",
-    emptyFilterHint: "No venue with this status was found.",
+    emptyFilterHint: "No venue matches this filter.",
     clearFilter: "Look in all venues",
     invited: "Invitation: {{email}}",
     hideHint: "We send the reason to the operators of {{name}}.",

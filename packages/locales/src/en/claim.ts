@@ -10,6 +10,7 @@ export const claim = {
   location: {
     title: "Position on the map",
     search: "Find the town or district",
+    changePlace: "Choose another town",
     sheetTitle: "Where is the venue?",
     notFound: "Place not found. Try the nearest town.",
     searchHint: "Start with the town, then mark the entrance.",

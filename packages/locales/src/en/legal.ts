@@ -75,7 +75,7 @@ export const legal = {
         },
         browser: {
           heading: "In your browser",
-          text: "In a browser, the console keeps your session, your language and the venue you last opened in that browser’s storage. The session is erased when you close the console’s last tab, unless you choose to stay signed in. The browser asks before it shares your position, which is used only to set a venue’s pin.\nThe public pages store nothing in your browser. Neither sets cookies or loads anything from another company, and the console sends no crash reports.",
+          text: "In a browser, the console keeps your session, your language and the venue you last opened in that browser’s storage. The session is erased when you close the console’s last tab, unless you choose to stay signed in. An unfinished wine import is kept until you close its tab or sign out. The browser asks before it shares your position, which is used only to set a venue’s pin.\nThe public pages store nothing in your browser. Neither sets cookies or loads anything from another company, and the console sends no crash reports.",
         },
         invitations: {
           heading: "Invitations",

@@ -3,7 +3,7 @@ export const operatorFeedback = {
     title: "Feedback",
     tabs: {
       overview: "Overview",
-      reviews: "Ratings",
+      ratings: "Ratings",
       wines: "Wines",
     },
     emptyHint:
@@ -13,11 +13,11 @@ export const operatorFeedback = {
     trend: "Month by month",
     previousMonth: "Previous month",
     nextMonth: "Next month",
-    trendHint: "Average rating over the last year. Tap a month for its figures.",
+    trendHint: "Average rating over the last year.",
     reportHint:
       "An administrator will review it, and it stays public until then. Its author won’t learn who reported it.",
     recentComments: "Recent comments",
-    allReviews: "All ratings ({{ratingCount}})",
+    allRatings: "All ratings ({{ratingCount}})",
     bestWines: "Best rated",
     worstWines: "Lowest rated",
     recentWineRatings: "Recent ratings",

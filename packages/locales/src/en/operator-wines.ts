@@ -13,7 +13,7 @@ export const operatorWines = {
     showOlder: "Show older wines",
     empty: {
       title: "No wines yet",
-      message: "Add what you pour by the glass, or import the spreadsheet you already have.",
+      message: "Add what you pour by the glass, or import the menu you already have.",
     },
   },
   wineForm: {
@@ -49,7 +49,7 @@ export const operatorWines = {
     action: "Delete wine",
     title: "Delete this wine?",
     message:
-      "{{name}} can’t be restored, and guests won’t see its ratings again. Members keep their own under My ratings. If it has only sold out, take it off the list instead.",
+      "{{name}} can’t be restored, and guests won’t see its ratings again. If it has only sold out, take it off the list instead.",
     done: "Deleted: {{name}}",
   },
   conflictingValue: "Someone else has just saved:\n{{value}}",

@@ -70,7 +70,7 @@ export const operator = {
   },
   hours: {
     title: "Opening hours",
-    hint: "Tap a day to set its hours or copy them to others.",
+    hint: "Choose a day to set its hours or copy them to others.",
     notSet: "Not set",
     isOpen: "Open on this day",
     opens: "Opens",
@@ -99,8 +99,8 @@ export const operator = {
   },
   audience: {
     title: "Your followers",
-    favouriteCount: "Keep it as a favourite",
-    subscriberCount: "Subscribe to its events",
+    favouriteCount: "Saved as a favourite",
+    subscriberCount: "Subscribed to events",
     allNotified: "People who will be notified: {{notifiedCount}}",
     someNotified:
       "People who will be notified: {{notifiedCount}} of {{subscriberCount}}. The others have notifications off.",

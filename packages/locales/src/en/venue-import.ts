@@ -10,7 +10,7 @@ export const venueImport = {
       "Use an Excel or CSV file with columns for the name, street, town and owner’s e-mail. Coordinates are optional. You’ll see a preview first.",
   },
   preview: "This is a preview. Nothing is saved or sent yet.",
-  done: "The import is done. If you import this file again, the rows that are already in aren’t added or invited twice.",
+  done: "The import is done. Importing this file again repeats no venue or invitation.",
   ignoredColumns: "Columns that aren’t read: {{columns}}",
   row: "Row {{row}}",
   cellValue: "In the file",

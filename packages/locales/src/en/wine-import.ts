@@ -10,7 +10,6 @@ export const wineImport = {
     label: "Your menu",
     hint: "Include the headings and prices. We’ll leave out bottles and other drinks.",
     submit: "Find the wines",
-    sourceName: "Pasted text",
   },
   downloads: "Downloads",
   export: {
@@ -35,7 +34,12 @@ export const wineImport = {
     listChanged:
       "Your list changed in the meantime. We’ve kept your answers, so check it and publish again.",
   },
-  restart: {
+  reopening: {
+    title: "Choose the file again",
+    message: "To continue, we need to read “{{name}}” again. Your answers are kept.",
+    otherFile: "That’s a different file. Choose “{{name}}”.",
+  },
+  discard: {
     label: "Discard this import",
     title: "Discard this import?",
     message: "Your answers will be lost. Your wine list stays as it is.",

@@ -19,7 +19,7 @@ export const admin = {
     approval: {
       title: "Czy lokal ma system konserwacji wina?",
       message:
-        "Zatwierdzając, potwierdzasz, że lokal {{name}} przechowuje otwarte butelki w profesjonalnym systemie. Konto {{email}} uzyska dostęp do jego panelu.",
+        "Zatwierdzając, potwierdzasz, że lokal {{name}} przechowuje otwarte butelki w profesjonalnym systemie. Konto {{email}} będzie nim zarządzać jako właściciel.",
     },
     rejection: {
       action: "Odrzuć wniosek",
@@ -61,7 +61,6 @@ export const admin = {
   },
   ratings: {
     title: "Oceny",
-    tabLabel: "Oceny, z ostatnich 7 dni: {{itemCount}}",
     views: {
       recent: {
         filter: "Najnowsze",
@@ -116,7 +115,7 @@ export const admin = {
     showClaims: "Przejdź do wniosków",
     changeFailed: "Nie udało się zmienić statusu lokalu.",
     alreadyChanged: "Inny administrator zmienił już ten status.",
-    openMap: "Sprawdź położenie w mapach",
+    openMap: "Sprawdź położenie na mapie",
     call: "Zadzwoń do lokalu",
     openWebsite: "Otwórz stronę WWW",
     changed: {
@@ -135,7 +134,7 @@ export const admin = {
     },
     empty: "Brak lokali",
     emptyHint: "Wpisz inny fragment nazwy. Znajdziesz tu lokale z importu i z wniosków.",
-    emptyFilterHint: "Nie znaleziono lokalu o tym statusie.",
+    emptyFilterHint: "Żaden lokal nie pasuje do tego filtra.",
     clearFilter: "Szukaj we wszystkich",
     invited: "Zaproszenie: {{email}}",
     hideHint: "Powód wyślemy zespołowi lokalu {{name}}.",
@@ -144,14 +143,14 @@ export const admin = {
     summary: {
       author: "Autor: {{email}}",
       replyAuthor: "Odpowiedź: {{email}}",
-      operator: "Właściciel: {{email}}",
+      operator: "Zespół: {{email}}",
       claimant: "Wnioskodawca: {{email}}",
       reporter: "Zgłoszenie od: {{email}}",
     },
     suspend: {
       author: "Zawieś konto autora",
       replyAuthor: "Zawieś konto autora odpowiedzi",
-      operator: "Zawieś konto właściciela",
+      operator: "Zawieś konto osoby z zespołu",
       claimant: "Zawieś konto wnioskodawcy",
       reporter: "Zawieś konto osoby zgłaszającej",
     },

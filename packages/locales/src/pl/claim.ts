@@ -10,6 +10,7 @@ export const claim = {
   location: {
     title: "Położenie na mapie",
     search: "Znajdź miejscowość",
+    changePlace: "Zmień miejscowość",
     sheetTitle: "Gdzie jest lokal?",
     notFound: "Nie znaleziono miejsca. Wpisz najbliższe miasto.",
     searchHint: "Najpierw wybierz miejscowość, potem zaznacz wejście.",

@@ -75,7 +75,7 @@ export const legal = {
         },
         browser: {
           heading: "W Twojej przeglądarce",
-          text: "W przeglądarce Panel lokalu zapisuje Twoją sesję, język i ostatnio otwarty lokal w pamięci przeglądarki. Sesja jest usuwana po zamknięciu ostatniej karty panelu, chyba że wybierzesz opcję „Nie wylogowuj mnie”. Przeglądarka pyta, zanim udostępni Twoją lokalizację, która służy tylko do ustawienia pinezki lokalu.\nStrony publiczne niczego nie zapisują w przeglądarce. Ani panel, ani strony nie używają plików cookie i niczego nie pobierają od innych firm, a z przeglądarki nie są wysyłane raporty o awariach.",
+          text: "W przeglądarce Panel lokalu zapisuje Twoją sesję, język i ostatnio otwarty lokal w pamięci przeglądarki. Sesja jest usuwana po zamknięciu ostatniej karty panelu, chyba że wybierzesz opcję „Nie wylogowuj mnie”. Niedokończony import win jest przechowywany do zamknięcia karty przeglądarki lub wylogowania. Przeglądarka pyta, zanim udostępni Twoją lokalizację, która służy tylko do ustawienia pinezki lokalu.\nStrony publiczne niczego nie zapisują w przeglądarce. Ani panel, ani strony nie używają plików cookie i niczego nie pobierają od innych firm, a z przeglądarki nie są wysyłane raporty o awariach.",
         },
         invitations: {
           heading: "Zaproszenia",

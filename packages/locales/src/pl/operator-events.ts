@@ -6,7 +6,7 @@ export const operatorEvents = {
     past: "Minione",
     ended: "Zakończone",
     add: "Nowe wydarzenie",
-    copy: "Kopiuj lub powtarzaj",
+    copy: "Kopiuj lub powtórz",
     empty: {
       title: "Brak zaplanowanych wydarzeń",
       message:
@@ -51,7 +51,7 @@ export const operatorEvents = {
     confirm: "Odwołaj i powiadom",
     unlisted: {
       message:
-        "Lokal nie jest widoczny, więc teraz nikt nie dostanie powiadomienia. Jeśli zostanie przywrócony na czas, subskrybenci dowiedzą się, że wydarzenie „{{title}}” jest odwołane. Tego nie można cofnąć.",
+        "Lokal nie jest widoczny, więc teraz nikt nie dostanie powiadomienia. Jeśli zostanie przywrócony na czas, subskrybenci dowiedzą się, że wydarzenie „{{title}}” jest odwołane. Nie da się tego cofnąć.",
       confirm: "Tak, odwołaj",
     },
     keep: "Nie odwołuj",

@@ -3,7 +3,7 @@ export const operatorFeedback = {
     title: "Opinie gości",
     tabs: {
       overview: "Przegląd",
-      reviews: "Oceny",
+      ratings: "Oceny",
       wines: "Wina",
     },
     emptyHint:
@@ -13,11 +13,11 @@ export const operatorFeedback = {
     trend: "Miesiąc po miesiącu",
     previousMonth: "Poprzedni miesiąc",
     nextMonth: "Następny miesiąc",
-    trendHint: "Średnia ocena z ostatniego roku. Dotknij miesiąca, aby zobaczyć liczby.",
+    trendHint: "Średnia ocena z ostatniego roku.",
     reportHint:
       "Ocena pozostanie publiczna, dopóki nie sprawdzi jej administrator. Autor nie dowie się, kto ją zgłosił.",
     recentComments: "Najnowsze komentarze",
-    allReviews: "Wszystkie oceny ({{ratingCount}})",
+    allRatings: "Wszystkie oceny ({{ratingCount}})",
     bestWines: "Najwyżej oceniane",
     worstWines: "Najniżej oceniane",
     recentWineRatings: "Najnowsze oceny",
@@ -62,7 +62,7 @@ export const operatorFeedback = {
     resolved: "Zgłoszenie rozwiązane.",
     wineDeactivated: "Wino zdjęte z karty. Przywrócisz je w sekcji Karta win.",
     empty: {
-      title: "Nie ma nic do poprawy",
+      title: "Nie ma nic do poprawienia",
       message: "Gdy gość zgłosi brak wina lub błędne godziny, zobaczysz to tutaj.",
     },
   },

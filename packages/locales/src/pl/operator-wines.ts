@@ -13,7 +13,7 @@ export const operatorWines = {
     showOlder: "Pokaż starsze wina",
     empty: {
       title: "Nie ma jeszcze win",
-      message: "Dodaj wina podawane na kieliszki albo zaimportuj arkusz, który już masz.",
+      message: "Dodaj wina podawane na kieliszki albo zaimportuj kartę, którą już masz.",
     },
   },
   wineForm: {
@@ -49,7 +49,7 @@ export const operatorWines = {
     action: "Usuń wino",
     title: "Usunąć to wino?",
     message:
-      "Wina {{name}} nie da się przywrócić, a goście nie zobaczą już jego ocen. Użytkownicy zachowają własne oceny. Jeśli tylko się skończyło, lepiej zdejmij je z karty.",
+      "Wina {{name}} nie da się przywrócić, a goście nie zobaczą już jego ocen. Jeśli tylko się skończyło, lepiej zdejmij je z karty.",
     done: "Usunięto: {{name}}",
   },
   conflictingValue: "W międzyczasie zapisano:\n{{value}}",

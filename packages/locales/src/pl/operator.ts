@@ -70,7 +70,7 @@ export const operator = {
   },
   hours: {
     title: "Godziny otwarcia",
-    hint: "Dotknij dnia, aby ustawić lub skopiować godziny.",
+    hint: "Wybierz dzień, aby ustawić lub skopiować godziny.",
     notSet: "Nie podano",
     isOpen: "Otwarte w tym dniu",
     opens: "Otwarcie",

@@ -38,9 +38,9 @@ export const team = {
     declineTitle: "Odrzucić zaproszenie?",
     declineMessage: "Do zarządzania lokalem {{name}} potrzebne będzie nowe zaproszenie.",
     declined: "Zaproszenie odrzucone.",
-    empty: "Brak ważnych zaproszeń",
+    empty: "Brak aktywnych zaproszeń",
     emptyHint:
-      "Korzystasz z konta {{email}}. Jeśli czekasz na zaproszenie, zaloguj się zaproszonym adresem lub poproś o nowe.",
+      "Korzystasz z konta {{email}}. Jeśli czekasz na zaproszenie, zaloguj się adresem, na który je wysłano, lub poproś o nowe.",
   },
   removal: {
     action: "Usuń z zespołu",

@@ -10,7 +10,7 @@ export const venueImport = {
       "Użyj pliku Excel lub CSV z kolumnami nazwa, ulica, miasto i e-mail właściciela. Współrzędne nie są wymagane. Najpierw zobaczysz podgląd.",
   },
   preview: "To podgląd. Nic jeszcze nie zapisano ani nie wysłano.",
-  done: "Import zakończony. Przy ponownym imporcie tego pliku wczytane już wiersze nie zostaną dodane ani zaproszone drugi raz.",
+  done: "Import zakończony. Ponowny import tego pliku nie powieli lokali ani zaproszeń.",
   ignoredColumns: "Pominięte kolumny: {{columns}}",
   row: "Wiersz {{row}}",
   cellValue: "W pliku",
@@ -43,7 +43,7 @@ export const venueImport = {
   note: {
     hidden_venue: "Ten lokal jest ukryty.",
     hidden_row: "Wiersz jest ukryty w pliku.",
-    has_operator: "Danymi zarządza właściciel, więc plik ich nie zmienia.",
+    has_operator: "Danymi zarządza zespół lokalu, więc plik ich nie zmienia.",
     has_pending_claim: "Najpierw rozpatrz oczekujący wniosek.",
     incomplete_hours: "Godziny otwarcia pominięto, bo wiersz nie obejmuje wszystkich siedmiu dni.",
     missing_email: "Brak adresu e-mail do zaproszenia.",

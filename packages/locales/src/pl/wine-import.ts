@@ -10,7 +10,6 @@ export const wineImport = {
     label: "Twoja karta",
     hint: "Wklej też nagłówki i ceny. Butelki i inne napoje pominiemy.",
     submit: "Znajdź wina",
-    sourceName: "Wklejony tekst",
   },
   downloads: "Pliki do pobrania",
   export: {
@@ -39,7 +38,13 @@ export const wineImport = {
     listChanged:
       "Karta w międzyczasie się zmieniła. Odpowiedzi zostały zachowane, sprawdź ją i opublikuj ponownie.",
   },
-  restart: {
+  reopening: {
+    title: "Wybierz plik ponownie",
+    message:
+      "Aby kontynuować, musimy ponownie odczytać plik „{{name}}”. Twoje odpowiedzi zostaną zachowane.",
+    otherFile: "To inny plik. Wybierz „{{name}}”.",
+  },
+  discard: {
     label: "Odrzuć ten import",
     title: "Odrzucić ten import?",
     message: "Twoje odpowiedzi przepadną. Karta win się nie zmieni.",
@@ -47,7 +52,7 @@ export const wineImport = {
   },
   question: {
     multiple_sheets: "Czy arkusz „{{sheet}}” należy do aktualnej karty?",
-    filtered_rows: "Ten wiersz ukrywa filtr. Czy masz to wino w ofercie?",
+    filtered_rows: "Filtr ukrywa ten wiersz. Czy masz to wino w ofercie?",
     uncertain_wine: "Czy „{{name}}” to wino podawane na kieliszki?",
     uncertain_glass: "Czy {{price}} to cena za kieliszek?",
     uncertain_availability: "Czy „{{name}}” jest dostępne?",
@@ -59,9 +64,9 @@ export const wineImport = {
     conflicting_currency: "W wierszu są dwie waluty. Która jest właściwa?",
     missing_colour: "Jaki kolor ma „{{name}}”?",
     uncertain_colour: "Kolor wina „{{name}}” nie jest jasny. Jakie ono jest?",
-    detached_price: "Cena nie stoi przy nazwie. Czy „{{name}}” kosztuje {{price}}?",
+    detached_price: "Ceny nie ma przy nazwie. Czy „{{name}}” kosztuje {{price}}?",
     missing_price: "Ile kosztuje kieliszek wina „{{name}}”?",
-    invalid_price: "Nie umiemy odczytać tej ceny. Ile wynosi?",
+    invalid_price: "Nie możemy odczytać tej ceny. Ile wynosi?",
     ambiguous_price: "Tę cenę można odczytać na dwa sposoby. Ile wynosi?",
     uncertain_price: "Porcje i ceny do siebie nie pasują. Czy są poprawne?",
     unexpected_cell: "W wierszu jest dodatkowa komórka. Czy cena to {{price}}?",
@@ -69,7 +74,7 @@ export const wineImport = {
     missing_value: "Jak nazywa się to wino?",
     uncertain_name: "Czy to wino nazywa się „{{name}}”?",
     malformed_quotes: "Niezamknięty cudzysłów połączył kilka wierszy. Popraw plik albo to wino.",
-    invalid_vintage: "Nie umiemy odczytać rocznika. Dodać wino bez niego?",
+    invalid_vintage: "Nie możemy odczytać rocznika. Dodać wino bez niego?",
     text_too_long: "Któryś tekst przy tym winie jest za długi.",
     invalid_value: "W tym wierszu trzeba coś poprawić.",
   },
@@ -124,7 +129,7 @@ export const wineImport = {
   row: {
     location: "Wiersz {{row}}",
     unnamed: "Bez nazwy",
-    unknownSize: "Brak pojemności",
+    unknownSize: "Nie podano porcji",
     include: "Dodaj: {{name}}",
     edit: "Edytuj: {{name}}",
     editTitle: "Popraw wino",
@@ -155,7 +160,7 @@ export const wineImport = {
     designation: "Oznaczenie",
     colour: "Kolor",
     sparkling: "Musujące",
-    sweetness: "Smak",
+    sweetness: "Słodycz",
     category: "Rodzaj",
     country: "Kraj",
     region: "Region",
@@ -176,7 +181,7 @@ export const wineImport = {
     noWines: "Nie znaleźliśmy tam żadnych win. Spróbuj użyć karty z nazwami i cenami.",
     tooLarge: "Ten plik jest za duży. Skopiuj z niego samą kartę win i wklej ją jako tekst.",
     unsupported:
-      "Nie umiemy odczytać tego pliku. Zapisz go bez hasła jako PDF, DOCX lub XLSX albo wklej jego tekst.",
+      "Nie możemy odczytać tego pliku. Zapisz go bez hasła jako PDF, DOCX lub XLSX albo wklej jego tekst.",
     tooManyWines: "Lokal może mieć w karcie najwyżej {{limit}} win.",
   },
 } as const;

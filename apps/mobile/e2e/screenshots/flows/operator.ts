@@ -1,6 +1,27 @@
-import { createNewOperator, NEW_VENUE_NAME } from "../accounts";
+import type { TestBackend } from "../../support/test-backend";
+import { createNewMember, createNewOperator, NEW_VENUE_NAME } from "../accounts";
 import type { Flow } from "../flow";
-import { closeSheet, goBack, pressControl } from "../steps";
+import { closeSheet, goBack, pressControl, waitForText } from "../steps";
+
+/** The rejected request repeats a listed venue. */
+async function createDuplicateClaimant(backend: TestBackend) {
+  const member = await createNewMember(backend);
+  const { admin } = await backend.signIn("admin");
+  const { address, lat, lng, country } = await backend.getVenueByName("Hanácká sklenka");
+  const { id } = await member.claims.createClaim({
+    venue: { name: "Vinárna Hanácká", address, lat, lng, country },
+    message: "Máme dávkovač s argonem.",
+  });
+  await admin.rejectClaim(id, { reason: "This venue is already listed." });
+  return member;
+}
+
+async function signInToHiddenVenue(backend: TestBackend) {
+  const { admin } = await backend.signIn("admin");
+  const { id } = await backend.getVenueByName("Réva & sůl");
+  await admin.setVenueStatus(id, { status: "hidden", reason: "The venue has closed for good." });
+  return backend.signIn("operator");
+}
 
 export const OPERATOR_FLOWS: Flow[] = [
   {
@@ -29,7 +50,7 @@ export const OPERATOR_FLOWS: Flow[] = [
       "operator-reports": [closeSheet, goBack, pressControl("operator.reports.title")],
       feedback: [goBack, pressControl("operator.feedback.title")],
       "feedback-wines": [pressControl("operator.feedback.tabs.wines", "radio")],
-      "feedback-ratings": [pressControl("operator.feedback.tabs.reviews", "radio")],
+      "feedback-ratings": [pressControl("operator.feedback.tabs.ratings", "radio")],
       "reply-sheet": [pressControl("operator.reply.edit")],
       "reply-deletion-sheet": [pressControl("operator.reply.deletion.action")],
     },
@@ -85,6 +106,22 @@ export const OPERATOR_FLOWS: Flow[] = [
       "operator-events-empty": [goBack, pressControl("operator.events.title")],
       "operator-reports-empty": [goBack, pressControl("operator.reports.title")],
       "feedback-empty": [goBack, pressControl("operator.feedback.title")],
+    },
+  },
+  {
+    path: "/operator",
+    login: signInToHiddenVenue,
+    scenes: { "console-hidden-reason": [pressControl(/^Réva/, "radio")] },
+  },
+  {
+    path: "/claims",
+    login: createDuplicateClaimant,
+    scenes: {
+      "claim-similar-venues": [pressControl("claim.resubmit"), waitForText("claim.similar.title")],
+      "claim-withdrawal-sheet": [
+        pressControl("claim.form.submit"),
+        pressControl("claim.withdrawal.action"),
+      ],
     },
   },
 ];

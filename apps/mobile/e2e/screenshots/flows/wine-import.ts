@@ -1,5 +1,5 @@
 import type { Flow } from "../flow";
-import { closeSheet, fillField, pickFile, pressControl, waitForText } from "../steps";
+import { closeSheet, fillField, pickFile, pressControl, restartApp, waitForText } from "../steps";
 
 const MENU = `BÍLÁ VÍNA
 Ryzlink vlašský 2023, pozdní sběr – suché ........ 85 / 420 Kč
@@ -34,9 +34,9 @@ export const WINE_IMPORT_FLOWS: Flow[] = [
       "import-review": [pressControl("vocabulary.colour.red")],
       "import-link-sheet": [pressControl(/^(Link|Propojit|Połącz) .*Ryzlink/)],
       "import-row-sheet": [closeSheet, pressControl(/^(Edit|Upravit|Edytuj):? Ryzlink/)],
-      "import-discard-dialog": [closeSheet, pressControl("wineImport.restart.label")],
+      "import-discard-sheet": [closeSheet, pressControl("wineImport.discard.label")],
       "import-table": [
-        pressControl("wineImport.restart.action"),
+        pressControl("wineImport.discard.action"),
         pickFile("wineImport.pickFile", {
           name: "vina.csv",
           mimeType: "text/csv",
@@ -46,6 +46,12 @@ export const WINE_IMPORT_FLOWS: Flow[] = [
       ],
       "import-columns-sheet": [pressControl("wineImport.columns.title")],
       "import-column-field-sheet": [pressControl(/^Dodavatel/)],
+      "import-reopening-sheet": [
+        restartApp,
+        pressControl("wineImport.columns.title"),
+        pressControl(/^Dodavatel/),
+        pressControl("wineImport.field.producer", "radio"),
+      ],
     },
   },
 ];

@@ -22,7 +22,7 @@ export function AdminQueue(): ReactElement {
   const queues = {
     claims: { count: counts?.pendingClaimCount, content: <ClaimQueue /> },
     reports: { count: counts?.openReportCount, content: <ReportQueue /> },
-    ratings: { count: counts?.recentRatingCount, content: <RatingQueue /> },
+    ratings: { count: undefined, content: <RatingQueue /> },
     venues: {
       count: counts?.pendingVenueCount,
       content: (

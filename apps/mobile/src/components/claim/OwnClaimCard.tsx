@@ -2,13 +2,12 @@ import type { Claim } from "@decivino/validators";
 import { router } from "expo-router";
 import type { ComponentProps, ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
-import { Text } from "react-native-paper";
 import { ActionButton } from "@/components/kit/controls/ActionButton";
 import { SecondaryText } from "@/components/kit/primitives/SecondaryText";
 import { SurfaceCard } from "@/components/kit/primitives/SurfaceCard";
 import { Notice } from "@/components/kit/status/Notice";
 import { Tag } from "@/components/kit/status/Tag";
+import { CardHeader } from "@/components/operator/CardHeader";
 import { formatTimestampDate } from "@/lib/time/device-time";
 import { useLanguage } from "@/stores/preferences-store";
 import { useIsVenueOperator } from "@/stores/session-store";
@@ -32,15 +31,13 @@ export function OwnClaimCard({ claim, canResubmit }: OwnClaimCardProps): ReactEl
   return (
     <SurfaceCard>
       <Tag {...TAG_PROPS_BY_STATUS[status]} label={t(`claim.status.${status}`)} />
-      <View>
-        <Text role="heading" variant="titleMedium">
-          {venueName}
-        </Text>
-        <SecondaryText variant="bodySmall">{venueAddress}</SecondaryText>
-        <SecondaryText variant="bodySmall">
-          {t("claim.sentOn", { date: formatTimestampDate(createdAt, language) })}
-        </SecondaryText>
-      </View>
+      <CardHeader
+        title={venueName}
+        details={[
+          venueAddress,
+          t("claim.sentOn", { date: formatTimestampDate(createdAt, language) }),
+        ]}
+      />
       {status === "pending" && <PendingClaimActions claim={claim} />}
       {reason !== null && <Notice message={t("claim.reason", { reason })} />}
       {canResubmit && (

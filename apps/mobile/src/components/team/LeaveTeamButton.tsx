@@ -23,7 +23,7 @@ export function LeaveTeamButton({ venueId, isLastOwner }: LeaveTeamButtonProps):
   return (
     <WriteButton
       isDestructive
-      mode="text"
+      mode="outlined"
       icon="logout"
       label={t("team.leave.action")}
       isPending={isPending}

@@ -1,12 +1,11 @@
 import type { ReceivedInvitation } from "@decivino/validators";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
-import { Text } from "react-native-paper";
 import { DecisionButtons } from "@/components/kit/controls/DecisionButtons";
 import { SecondaryText } from "@/components/kit/primitives/SecondaryText";
 import { SurfaceCard } from "@/components/kit/primitives/SurfaceCard";
 import { Tag } from "@/components/kit/status/Tag";
+import { CardHeader } from "@/components/operator/CardHeader";
 import { useInvitationAnswers } from "@/hooks/teams/use-received-invitations";
 import { formatTimestampDate } from "@/lib/time/device-time";
 import { requestConfirmation } from "@/stores/confirmation-store";
@@ -33,15 +32,10 @@ export function ReceivedInvitationCard({ invitation }: ReceivedInvitationCardPro
   return (
     <SurfaceCard>
       <Tag tone="accent" icon="email-outline" label={t(`team.received.tag.${role}`)} />
-      <View>
-        <Text role="heading" variant="titleMedium">
-          {venueName}
-        </Text>
-        <SecondaryText variant="bodySmall">{venueAddress}</SecondaryText>
-        <SecondaryText variant="bodySmall">
-          {t("team.invitation.validUntil", { date })}
-        </SecondaryText>
-      </View>
+      <CardHeader
+        title={venueName}
+        details={[venueAddress, t("team.invitation.validUntil", { date })]}
+      />
       <SecondaryText>{t(`team.roleHint.${role}`)}</SecondaryText>
       <DecisionButtons
         secondary={{

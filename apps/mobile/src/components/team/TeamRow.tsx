@@ -1,12 +1,12 @@
 import type { ComponentProps, ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { QueueCardHeader } from "@/components/admin/QueueCardHeader";
+import { CardHeader } from "@/components/operator/CardHeader";
 import { SPACING } from "@/lib/theme";
 
-export function TeamRow(headerProps: ComponentProps<typeof QueueCardHeader>): ReactElement {
+export function TeamRow(headerProps: ComponentProps<typeof CardHeader>): ReactElement {
   return (
     <View style={styles.row}>
-      <QueueCardHeader {...headerProps} titleVariant="titleSmall" />
+      <CardHeader {...headerProps} titleVariant="titleSmall" />
     </View>
   );
 }

@@ -23,7 +23,9 @@ export function PlaceField(): ReactElement {
       <SurfaceCard isPadded={false}>
         <MenuRow
           icon={namedPlace ? "map-marker-outline" : "magnify"}
-          title={namedPlace?.name ?? t("claim.location.search")}
+          title={
+            namedPlace?.name ?? t(value ? "claim.location.changePlace" : "claim.location.search")
+          }
           description={namedPlace && formatPlaceRegion(namedPlace)}
           onPress={() => setIsSheetOpen(true)}
         />

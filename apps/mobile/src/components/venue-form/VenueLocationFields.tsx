@@ -16,7 +16,10 @@ export const VenueLocationFields = withFieldGroup({
     const place = useStore(group.store, (state) => state.values.place);
 
     return (
-      <Section title={t("claim.location.title")} description={t("claim.location.searchHint")}>
+      <Section
+        title={t("claim.location.title")}
+        description={place ? undefined : t("claim.location.searchHint")}
+      >
         <group.AppField
           name="place"
           listeners={{ onChange: () => group.setFieldValue("coordinates", "") }}

@@ -2,21 +2,21 @@ import { COLUMN_FIELDS, type DraftColumn } from "@decivino/validators";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { MenuRow } from "@/components/kit/controls/MenuRow";
-import { RadioList } from "@/components/kit/controls/RadioList";
 import { RowGroup } from "@/components/kit/primitives/RowGroup";
 import { BottomSheet } from "@/components/kit/sheets/BottomSheet";
+import { ChoiceSheet } from "@/components/kit/sheets/ChoiceSheet";
 import { Notice } from "@/components/kit/status/Notice";
 import type { WineImport } from "@/hooks/wine-import/use-wine-import";
 import { translateFileError } from "@/lib/wine-import/labels";
 
-type ColumnsRowProps = { columns: DraftColumn[]; mutation: WineImport["columnChange"] };
+type ColumnsRowProps = { columns: DraftColumn[]; redraft: WineImport["redraft"] };
 
 function getField(column: DraftColumn): (typeof COLUMN_FIELDS)[number] {
   return COLUMN_FIELDS.find((field) => field === column.field) ?? "ignored";
 }
 
 /** Names the columns that are not imported, and opens a sheet that assigns a field to any column. */
-export function ColumnsRow({ columns, mutation }: ColumnsRowProps): ReactElement {
+export function ColumnsRow({ columns, redraft }: ColumnsRowProps): ReactElement {
   const { t } = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const [selectedColumn, setSelectedColumn] = useState<DraftColumn>();
@@ -39,8 +39,8 @@ export function ColumnsRow({ columns, mutation }: ColumnsRowProps): ReactElement
       </RowGroup>
       {isSheetOpen && (
         <BottomSheet title={t("wineImport.columns.title")} onDismiss={() => setIsSheetOpen(false)}>
-          {mutation.error && (
-            <Notice tone="negative" message={translateFileError(mutation.error, t)} />
+          {redraft.error && (
+            <Notice tone="negative" message={translateFileError(redraft.error, t)} />
           )}
           <RowGroup>
             {columns.map((column) => (
@@ -48,7 +48,7 @@ export function ColumnsRow({ columns, mutation }: ColumnsRowProps): ReactElement
                 key={column.key}
                 title={`${formatTitle(column)} → ${t(`wineImport.field.${getField(column)}`)}`}
                 description={column.example}
-                disabled={mutation.isPending}
+                disabled={redraft.isPending}
                 onPress={() => setSelectedColumn(column)}
               />
             ))}
@@ -56,23 +56,13 @@ export function ColumnsRow({ columns, mutation }: ColumnsRowProps): ReactElement
         </BottomSheet>
       )}
       {selectedColumn && (
-        <BottomSheet
+        <ChoiceSheet
           title={formatTitle(selectedColumn)}
+          choices={COLUMN_FIELDS.map((value) => ({ value, label: t(`wineImport.field.${value}`) }))}
+          selectedValue={getField(selectedColumn)}
+          onSelect={(field) => redraft.request({ [selectedColumn.key]: field })}
           onDismiss={() => setSelectedColumn(undefined)}
-        >
-          <RadioList
-            label={formatTitle(selectedColumn)}
-            choices={COLUMN_FIELDS.map((value) => ({
-              value,
-              label: t(`wineImport.field.${value}`),
-            }))}
-            selectedValue={getField(selectedColumn)}
-            onSelect={(field) => {
-              setSelectedColumn(undefined);
-              mutation.mutate({ [selectedColumn.key]: field });
-            }}
-          />
-        </BottomSheet>
+        />
       )}
     </>
   );

@@ -10,9 +10,15 @@ import { Section } from "@/components/kit/layout/Section";
 import { Notice } from "@/components/kit/status/Notice";
 import type { WineImport } from "@/hooks/wine-import/use-wine-import";
 import { SPACING } from "@/lib/theme";
-import { getRowStatus, translateFileError } from "@/lib/wine-import/labels";
+import { translateFileError } from "@/lib/wine-import/labels";
 import { listSharedQuestions } from "@/lib/wine-import/questions";
-import { listMissingWines, listReviewRows, type ReviewRow } from "@/lib/wine-import/review";
+import {
+  getRowStatus,
+  listMissingWines,
+  listReviewRows,
+  type ReviewRow,
+} from "@/lib/wine-import/review";
+import { listReviewItems, listRowGroups, type ReviewItem } from "@/lib/wine-import/review-items";
 import { setWinesKept, type ImportSession } from "@/stores/wine-import-store";
 import { ColumnsRow } from "./ColumnsRow";
 import { DraftRowCard } from "./DraftRowCard";
@@ -20,9 +26,8 @@ import { DraftRowSheet } from "./DraftRowSheet";
 import { LinkSheet } from "./LinkSheet";
 import { MissingWineRow } from "./MissingWineRow";
 import { QuestionCard } from "./QuestionCard";
-import { listReviewItems, listRowGroups, type ReviewItem } from "./review-items";
 
-type DraftReviewProps = Pick<WineImport, "fileDraft" | "columnChange" | "publication"> & {
+type DraftReviewProps = Pick<WineImport, "redraft" | "publication"> & {
   venueId: string;
   session: ImportSession;
 };
@@ -30,16 +35,14 @@ type DraftReviewProps = Pick<WineImport, "fileDraft" | "columnChange" | "publica
 export function DraftReview({
   venueId,
   session,
-  fileDraft,
-  columnChange,
+  redraft,
   publication,
 }: DraftReviewProps): ReactElement {
   const { t } = useTranslation();
   const listRef = useRef<FlashListRef<ReviewItem>>(null);
   const [editedRow, setEditedRow] = useState<ReviewRow>();
   const [linkedRow, setLinkedRow] = useState<ReviewRow>();
-  // A file can be dropped on an open review.
-  const error = publication.error ?? fileDraft.error;
+  const error = redraft.error ?? publication.error;
   const { draft } = session;
   const rowGroups = listRowGroups(draft);
   const rows = listReviewRows(session);
@@ -96,9 +99,7 @@ export function DraftReview({
         ListHeaderComponentStyle={styles.header}
         ListHeaderComponent={
           <>
-            {draft.columns.length > 0 && (
-              <ColumnsRow columns={draft.columns} mutation={columnChange} />
-            )}
+            {draft.columns.length > 0 && <ColumnsRow columns={draft.columns} redraft={redraft} />}
             {questions[0] && (
               <QuestionCard
                 venueId={venueId}
@@ -128,7 +129,7 @@ export function DraftReview({
                 : t("wineImport.review.confirmUnchanged")
             }
             isPending={publication.isPending}
-            disabled={columnChange.isPending}
+            disabled={redraft.isPending}
             onPress={() => publication.mutate(session)}
           />
         )}

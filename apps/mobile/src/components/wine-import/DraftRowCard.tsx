@@ -7,22 +7,16 @@ import { IconAction } from "@/components/kit/controls/IconAction";
 import { SecondaryText } from "@/components/kit/primitives/SecondaryText";
 import { SurfaceCard } from "@/components/kit/primitives/SurfaceCard";
 import { Tag } from "@/components/kit/status/Tag";
+import { WineSwitch } from "@/components/operator/wines/WineSwitch";
 import { useIsWideWindow } from "@/hooks/use-is-wide-window";
 import type { Tone } from "@/hooks/use-tone-colors";
 import { SPACING } from "@/lib/theme";
-import {
-  formatDraftStyle,
-  formatDraftTitle,
-  getRowStatus,
-  listFieldChanges,
-  type RowStatus,
-} from "@/lib/wine-import/labels";
-import type { ReviewRow } from "@/lib/wine-import/review";
+import { formatDraftStyle, formatDraftTitle, listFieldChanges } from "@/lib/wine-import/labels";
+import { getRowStatus, type ReviewRow, type RowStatus } from "@/lib/wine-import/review";
 import { useLanguage } from "@/stores/preferences-store";
 import { editDraftRows } from "@/stores/wine-import-store";
 import { FieldChangeLine } from "./FieldChangeLine";
 import { SourceText } from "./SourceText";
-import { WineSwitch } from "./WineSwitch";
 
 const TONE_BY_STATUS: Record<RowStatus, Tone> = {
   question: "warning",
@@ -108,5 +102,10 @@ const styles = StyleSheet.create({
   wideColumn: { width: "50%", paddingTop: SPACING.md },
   result: { gap: 2, paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
   footer: { flexDirection: "row", flexWrap: "wrap", alignItems: "center" },
-  actions: { flexGrow: 1, flexDirection: "row", justifyContent: "flex-end" },
+  actions: {
+    flexGrow: 1,
+    flexDirection: "row",
+    justifyContent: "flex-end",
+    marginRight: -SPACING.lg,
+  },
 });

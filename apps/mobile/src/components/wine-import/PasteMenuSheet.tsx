@@ -2,7 +2,6 @@ import { revalidateLogic } from "@tanstack/react-form";
 import type { UseMutationResult } from "@tanstack/react-query";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 import { z } from "zod";
 import { useAppForm } from "@/components/kit/form/use-app-form";
 
@@ -42,7 +41,6 @@ export function PasteMenuSheet({ mutation, onDismiss }: PasteMenuSheetProps): Re
               autoFocus
               autoCapitalize="none"
               autoCorrect={false}
-              contentStyle={styles.input}
             />
           )}
         </form.AppField>
@@ -50,5 +48,3 @@ export function PasteMenuSheet({ mutation, onDismiss }: PasteMenuSheetProps): Re
     </form.AppForm>
   );
 }
-
-const styles = StyleSheet.create({ input: { height: 180 } });

@@ -14,6 +14,7 @@ import { useAppRuntime } from "@/hooks/use-app-runtime";
 import type { FormSubmission } from "@/lib/form/edited-fields";
 import type { WineFormOutput } from "@/lib/operator/wine-form";
 import { requestConfirmation } from "@/stores/confirmation-store";
+import { useIsOffline } from "@/stores/connectivity-store";
 import { showToast } from "@/stores/toast-store";
 import { useMergedEdit } from "./use-merged-edit";
 import {
@@ -98,12 +99,19 @@ export function useWineDeletion(): WineDeletion {
   };
 }
 
-type WineAvailability = { isActive: boolean; setActive: (active: boolean) => void };
+type AvailabilitySwitchProps = {
+  label: string;
+  isChecked: boolean;
+  disabled: boolean;
+  onChange: (active: boolean) => void;
+};
 
 /** A pending change is applied on read, so the switch moves at once and a failure moves it back. */
-export function useWineAvailability(wine: Wine): WineAvailability {
+export function useAvailabilitySwitch(wine: Wine): AvailabilitySwitchProps {
   const { t } = useTranslation();
   const { backendClient, queryClient, haptics } = useAppRuntime();
+  const isOffline = useIsOffline();
+  const name = formatWineTitle(wine, t);
   const mutationKey = [...AVAILABILITY_MUTATION_KEY, wine.id];
   const pendingChanges = useMutationState({
     filters: { mutationKey, status: "pending" },
@@ -115,7 +123,8 @@ export function useWineAvailability(wine: Wine): WineAvailability {
     scope: { id: "wineAvailability" },
     meta: {
       hasOwnInvalidation: true,
-      describeFailure: ({ name }: AvailabilityChange) => t("common.changeFailed", { name }),
+      describeFailure: (change: AvailabilityChange) =>
+        t("common.changeFailed", { name: change.name }),
     },
     mutationFn: ({ wineId, active }: AvailabilityChange) =>
       backendClient.operator.updateWine(wineId, { active }),
@@ -131,10 +140,12 @@ export function useWineAvailability(wine: Wine): WineAvailability {
   });
 
   return {
-    isActive: pendingChanges.at(-1)?.active ?? wine.active,
-    setActive(active) {
+    label: t("operator.wines.availability", { name }),
+    isChecked: pendingChanges.at(-1)?.active ?? wine.active,
+    disabled: isOffline,
+    onChange(active) {
       haptics.playSelection();
-      mutate({ wineId: wine.id, name: formatWineTitle(wine, t), active });
+      mutate({ wineId: wine.id, name, active });
     },
   };
 }

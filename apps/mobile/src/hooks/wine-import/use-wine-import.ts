@@ -6,21 +6,32 @@ import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { useAppRuntime } from "@/hooks/use-app-runtime";
 import { createWineReview, rebaseEdits } from "@/lib/wine-import/review";
+import { requestConfirmation } from "@/stores/confirmation-store";
+import { useCurrentUser } from "@/stores/session-store";
 import { showToast } from "@/stores/toast-store";
 import {
   getImportSession,
+  restoreImportSessions,
   setImportSession,
   useWineImportStore,
+  type ImportFile,
   type ImportSession,
   type ImportSource,
 } from "@/stores/wine-import-store";
 
 export type WineImport = {
+  /** False until the stored sessions have been read. */
+  isRestored: boolean;
   session: ImportSession | undefined;
   /** Without a file, it opens the file picker. */
-  fileDraft: UseMutationResult<void, Error, ImportSource | undefined>;
+  fileDraft: UseMutationResult<void, Error, ImportFile | undefined>;
   textDraft: UseMutationResult<void, Error, string>;
-  columnChange: UseMutationResult<void, Error, ColumnAssignments>;
+  /** Drafts the session's source again, and keeps the answers. */
+  redraft: {
+    isPending: boolean;
+    error: Error | null;
+    request: (changedColumns: ColumnAssignments) => void;
+  };
   publication: UseMutationResult<void, Error, ImportSession>;
 };
 
@@ -36,45 +47,80 @@ function assertWithinSizeLimit(byteCount: number): void {
   });
 }
 
+function getSourceBytes({ text, bytes }: ImportSource): ImportFile["bytes"] | undefined {
+  return text === undefined ? bytes : new TextEncoder().encode(text);
+}
+
 export function useWineImport(venueId: string): WineImport {
   const { t } = useTranslation();
   const { backendClient, filePicker, haptics } = useAppRuntime();
   const { createDraft, applyReview } = backendClient.wineImport;
   const isFocused = useIsFocused();
-  const session = useWineImportStore((state) => state.sessionsByVenueId[venueId]);
+  const userId = useCurrentUser()?.id;
+  const isRestored = useWineImportStore((state) => state.userId === userId);
+  const session = useWineImportStore((state) =>
+    isRestored ? state.sessionsByVenueId[venueId] : undefined,
+  );
   const pendingFile = useWineImportStore((state) => state.pendingFile);
 
-  async function startReview(source: ImportSource): Promise<void> {
-    assertWithinSizeLimit(source.bytes.length);
-    const draft = await createDraft(venueId, source.bytes);
+  async function pickFile(): Promise<ImportFile | undefined> {
+    const file = await filePicker.pickSpreadsheet();
+    if (!file) return undefined;
+    assertWithinSizeLimit(file.byteCount);
+    return { name: file.name, bytes: await file.readBytes() };
+  }
+
+  async function startReview(source: ImportSource, bytes: ImportFile["bytes"]): Promise<void> {
+    assertWithinSizeLimit(bytes.length);
+    const draft = await createDraft(venueId, bytes);
     setImportSession(venueId, { source, draft, columns: {}, editsBySourceKey: {}, keptWines: {} });
   }
 
-  async function refreshDraft(changedColumns: ColumnAssignments = {}): Promise<void> {
-    const { source, columns: previousColumns } = getImportSession(venueId) ?? {};
-    if (!source) return;
-    const columns = { ...previousColumns, ...changedColumns };
-    const draft = await createDraft(venueId, source.bytes, {
-      columns: formatColumnAssignments(columns),
-    });
-    const latestSession = getImportSession(venueId);
-    if (latestSession?.source !== source) return;
-    setImportSession(venueId, {
-      ...latestSession,
-      draft,
-      columns,
-      editsBySourceKey: rebaseEdits(latestSession, draft),
+  const redraft = useMutation({
+    async mutationFn(changedColumns: ColumnAssignments) {
+      const previousSession = getImportSession(venueId);
+      if (!previousSession) return;
+      const { name } = previousSession.source;
+      const source = getSourceBytes(previousSession.source)
+        ? previousSession.source
+        : await pickFile();
+      const bytes = source && getSourceBytes(source);
+      if (!source || !bytes) return;
+      if (source.name !== name)
+        return showToast(t("wineImport.reopening.otherFile", { name: name ?? "" }));
+
+      const columns = { ...previousSession.columns, ...changedColumns };
+      const draft = await createDraft(venueId, bytes, {
+        columns: formatColumnAssignments(columns),
+      });
+      const latestSession = getImportSession(venueId);
+      if (latestSession?.source !== previousSession.source) return;
+      const editsBySourceKey = rebaseEdits(latestSession, draft);
+      setImportSession(venueId, { ...latestSession, source, draft, columns, editsBySourceKey });
+    },
+    meta: DRAFT_META,
+  });
+
+  function requestRedraft(changedColumns: ColumnAssignments): void {
+    const source = getImportSession(venueId)?.source;
+    if (source?.name === undefined || source.bytes) return redraft.mutate(changedColumns);
+    requestConfirmation({
+      title: t("wineImport.reopening.title"),
+      message: t("wineImport.reopening.message", { name: source.name }),
+      confirmLabel: t("wineImport.pickFile"),
+      onConfirm: () => redraft.mutate(changedColumns),
     });
   }
 
   const publication = useMutation({
     async mutationFn(reviewedSession: ImportSession) {
-      await applyReview(venueId, createWineReview(reviewedSession)).catch(async (error: Error) => {
-        if (hasErrorCode(error, "edit_conflict")) await refreshDraft();
-        throw error;
-      });
+      await applyReview(venueId, createWineReview(reviewedSession));
     },
     meta: { hasInlineError: true },
+    onMutate: () => redraft.reset(),
+    onError(error) {
+      if (hasErrorCode(error, "edit_conflict")) requestRedraft({});
+    },
     onSuccess() {
       setImportSession(venueId, undefined);
       haptics.playSuccess();
@@ -82,39 +128,44 @@ export function useWineImport(venueId: string): WineImport {
     },
   });
 
+  function resetReviewErrors(): void {
+    redraft.reset();
+    publication.reset();
+  }
+
   const fileDraft = useMutation({
-    async mutationFn(source: ImportSource | undefined) {
-      if (source) return startReview(source);
-      const file = await filePicker.pickSpreadsheet();
-      if (!file) return;
-      assertWithinSizeLimit(file.byteCount);
-      await startReview({ name: file.name, bytes: await file.readBytes() });
+    async mutationFn(droppedFile: ImportFile | undefined) {
+      const file = droppedFile ?? (await pickFile());
+      if (file) await startReview(file, file.bytes);
     },
     meta: DRAFT_META,
-    onMutate: () => publication.reset(),
+    onMutate: resetReviewErrors,
   });
 
   const textDraft = useMutation({
-    mutationFn: (text: string) =>
-      startReview({ name: null, bytes: new TextEncoder().encode(text) }),
+    mutationFn: (text: string) => startReview({ text }, new TextEncoder().encode(text)),
     meta: DRAFT_META,
     onMutate() {
       fileDraft.reset();
-      publication.reset();
+      resetReviewErrors();
     },
   });
 
-  const columnChange = useMutation({
-    mutationFn: (columns: ColumnAssignments) => refreshDraft(columns),
-    meta: DRAFT_META,
-  });
+  useEffect(() => void restoreImportSessions(), [userId]);
 
   const draftFile = fileDraft.mutate;
   useEffect(() => {
-    if (!pendingFile || !isFocused) return;
-    useWineImportStore.getState().setPendingFile(undefined);
+    if (!pendingFile || !isFocused || !isRestored) return;
+    useWineImportStore.setState({ pendingFile: undefined });
     draftFile(pendingFile);
-  }, [pendingFile, isFocused, draftFile]);
+  }, [pendingFile, isFocused, isRestored, draftFile]);
 
-  return { session, fileDraft, textDraft, columnChange, publication };
+  return {
+    isRestored,
+    session,
+    fileDraft,
+    textDraft,
+    redraft: { ...redraft, request: requestRedraft },
+    publication,
+  };
 }

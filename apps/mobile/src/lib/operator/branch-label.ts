@@ -4,12 +4,12 @@ function getStreet({ address }: Branch): string {
   return address.replace(/,.*/, "");
 }
 
-/** Adds as much of the address as tells `venue` from its namesakes among `venues`. */
+/** Adds as much of the address as distinguishes `venue` from the `venues` with the same name. */
 export function formatBranchLabel(venue: Branch, venues: Branch[]): string {
-  const namesakes = venues.filter(
+  const sameNameVenues = venues.filter(
     ({ id, name }) => id !== venue.id && name.toLowerCase() === venue.name.toLowerCase(),
   );
-  if (namesakes.length === 0) return venue.name;
-  const isStreetShared = namesakes.some((namesake) => getStreet(namesake) === getStreet(venue));
+  if (sameNameVenues.length === 0) return venue.name;
+  const isStreetShared = sameNameVenues.some((other) => getStreet(other) === getStreet(venue));
   return `${venue.name} · ${isStreetShared ? venue.address : getStreet(venue)}`;
 }

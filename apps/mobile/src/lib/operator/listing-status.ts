@@ -20,10 +20,10 @@ export function getChecklist(venue: OperatorVenue): ChecklistItem[] {
 }
 
 export function isConfirmationDue(
-  venue: Pick<OperatorVenue, "activeWineCount" | "wineListConfirmedAt">,
+  venue: Pick<OperatorVenue, "status" | "activeWineCount" | "wineListConfirmedAt">,
   now: Date,
 ): boolean {
-  if (venue.activeWineCount === 0) return false;
+  if (venue.status !== "approved" || venue.activeWineCount === 0) return false;
   if (venue.wineListConfirmedAt === null) return true;
   const ageMs = now.getTime() - Date.parse(venue.wineListConfirmedAt);
   return ageMs >= CONFIRMATION_PERIOD_DAYS * MILLISECONDS_PER_DAY;

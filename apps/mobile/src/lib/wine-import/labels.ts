@@ -1,5 +1,4 @@
 import {
-  convertDraftRow,
   formatAmount,
   formatMoney,
   formatVolume,
@@ -22,22 +21,7 @@ import type { ReviewRow } from "./review";
 /** A value that was added has no `previous`, and one that was removed has no `next`. */
 export type FieldChange = { label: string; previous?: string; next?: string };
 
-export type RowStatus =
-  "question" | "created" | "reactivated" | "updated" | "unchanged" | "excluded";
-
 type DescribedWine = DraftRow | StoredWine;
-
-export function getRowStatus(row: ReviewRow): RowStatus {
-  const { isIncluded, questions, storedWine } = row;
-  if (!isIncluded) return "excluded";
-  if (questions.length > 0) return "question";
-  if (!storedWine) return "created";
-  if (!storedWine.active) return "reactivated";
-  const { sourceKey, wineId, ...fields } = convertDraftRow(row) ?? {};
-  return JSON.stringify({ ...storedWine, ...fields }) === JSON.stringify(storedWine)
-    ? "unchanged"
-    : "updated";
-}
 
 export function formatDraftTitle(
   { name, designation, vintage }: DescribedWine,

@@ -5,26 +5,34 @@ import {
   listMissingValues,
 } from "@decivino/common";
 import {
+  COLUMN_FIELDS,
   hasDistinctPourVolumes,
   LIMITS,
+  wineDraftSchema,
   wineFieldsSchema,
-  type ColumnAssignments,
   type DraftRow,
   type StoredWine,
   type WineDraft,
   type WineReview,
 } from "@decivino/validators";
+import { z } from "zod";
 
-type RowEdit = { values: Partial<DraftRow>; answeredFields: string[] };
+const rowEditSchema = z.object({
+  // Not the row's schema, whose defaults would become edits.
+  values: z.custom<Partial<DraftRow>>((values) => typeof values === "object"),
+  answeredFields: z.array(z.string()),
+});
+type RowEdit = z.output<typeof rowEditSchema>;
 
 /** The edits are kept apart from the draft, so that they also apply to a newer draft of the source. */
-export type ReviewState = {
-  draft: WineDraft;
-  columns: ColumnAssignments;
-  editsBySourceKey: Record<string, RowEdit>;
+export const reviewStateSchema = z.object({
+  draft: wineDraftSchema,
+  columns: z.record(z.string(), z.enum(COLUMN_FIELDS)),
+  editsBySourceKey: z.record(z.string(), rowEditSchema),
   /** By wine ID, whether a wine that has no included row stays on the list. */
-  keptWines: Record<string, boolean>;
-};
+  keptWines: z.record(z.string(), z.boolean()),
+});
+export type ReviewState = z.output<typeof reviewStateSchema>;
 
 /** `questions` are those that are still open. */
 export type ReviewRow = DraftRow & { storedWine: StoredWine | undefined };
@@ -45,12 +53,14 @@ function completeRow(row: DraftRow, storedWine: StoredWine): DraftRow {
 }
 
 function listOpenQuestions(row: DraftRow, { answeredFields }: RowEdit): DraftRow["questions"] {
-  const doubts = row.questions.filter(
+  const unansweredQuestions = row.questions.filter(
     ({ field, code }) => !answeredFields.includes(field) && !code.startsWith("missing_"),
   );
   const questions = [
-    ...doubts,
-    ...listMissingValues(row).filter(({ field }) => !doubts.some((doubt) => doubt.field === field)),
+    ...unansweredQuestions,
+    ...listMissingValues(row).filter(
+      ({ field }) => !unansweredQuestions.some((question) => question.field === field),
+    ),
   ];
   const wine = questions.length === 0 ? convertDraftRow(row) : undefined;
   const isInvalid =
@@ -81,6 +91,21 @@ export function listReviewRows({ draft, editsBySourceKey }: ReviewState): Review
     if (storedWine) linkedWines.add(storedWine);
     return { ...row, questions };
   });
+}
+
+export type RowStatus =
+  "question" | "created" | "reactivated" | "updated" | "unchanged" | "excluded";
+
+export function getRowStatus(row: ReviewRow): RowStatus {
+  const { isIncluded, questions, storedWine } = row;
+  if (!isIncluded) return "excluded";
+  if (questions.length > 0) return "question";
+  if (!storedWine) return "created";
+  if (!storedWine.active) return "reactivated";
+  const { sourceKey, wineId, ...fields } = convertDraftRow(row) ?? {};
+  return JSON.stringify({ ...storedWine, ...fields }) === JSON.stringify(storedWine)
+    ? "unchanged"
+    : "updated";
 }
 
 /** A wine stays on the list by default, unless the source marks it as sold out. */

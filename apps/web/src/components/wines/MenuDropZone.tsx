@@ -3,9 +3,13 @@ import { router, usePathname } from "expo-router";
 import { useEffect, useEffectEvent, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StatusMessage } from "@/components/kit/status/StatusMessage";
-import { requestConfirmation } from "@/stores/confirmation-store";
+import { useImportDiscard } from "@/hooks/wine-import/use-import-discard";
 import { showToast } from "@/stores/toast-store";
-import { getImportSession, setImportSession, useWineImportStore } from "@/stores/wine-import-store";
+import {
+  getImportSession,
+  restoreImportSessions,
+  useWineImportStore,
+} from "@/stores/wine-import-store";
 
 const DROP_PATH_PATTERN = /^\/operator\/([^/]+)(\/wines(\/import)?)?$/;
 
@@ -16,6 +20,7 @@ export function MenuDropZone({ disabled }: MenuDropZoneProps): ReactElement | nu
   const { t } = useTranslation();
   const pathname = usePathname();
   const venueId = disabled ? undefined : DROP_PATH_PATTERN.exec(pathname)?.[1];
+  const requestDiscard = useImportDiscard();
   const [isDragging, setIsDragging] = useState(false);
 
   const importFile = useEffectEvent(async (file: File) => {
@@ -24,19 +29,13 @@ export function MenuDropZone({ disabled }: MenuDropZoneProps): ReactElement | nu
     const bytes = new Uint8Array(await file.slice(0, LIMITS.menuBytes + 1).arrayBuffer());
     const importPath = `/operator/${venueId}/wines/import`;
     const startImport = (): void => {
-      setImportSession(venueId, undefined);
-      useWineImportStore.getState().setPendingFile({ name: file.name, bytes });
+      useWineImportStore.setState({ pendingFile: { name: file.name, bytes } });
       if (pathname !== importPath) router.push(importPath);
     };
 
-    if (!getImportSession(venueId)?.draft.rows.length) return startImport();
-    requestConfirmation({
-      title: t("wineImport.restart.title"),
-      message: t("wineImport.restart.message"),
-      confirmLabel: t("wineImport.restart.action"),
-      isDestructive: true,
-      onConfirm: startImport,
-    });
+    await restoreImportSessions();
+    if (getImportSession(venueId)?.draft.rows.length) requestDiscard(venueId, startImport);
+    else startImport();
   });
 
   const handleDrag = useEffectEvent((event: DragEvent) => {

@@ -7,9 +7,9 @@ import {
 import type { OperatorVenue, Wine } from "@decivino/validators";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { WineAvailabilitySwitch } from "@/components/operator/wines/WineAvailabilitySwitch";
+import { WineSwitch } from "@/components/operator/wines/WineSwitch";
 import { WineGlassIcon } from "@/components/wine/WineGlassIcon";
-import { useWineAvailability } from "@/hooks/operator/use-wine-mutations";
+import { useAvailabilitySwitch } from "@/hooks/operator/use-wine-mutations";
 import { useLanguage } from "@/stores/preferences-store";
 import { ScreenLink } from "~/components/shell/ScreenLink";
 import { PriceInput } from "./PriceInput";
@@ -24,11 +24,11 @@ type WineRowProps = {
 export function WineRow({ venue, wine, isSelected, onToggle }: WineRowProps): ReactElement {
   const { t } = useTranslation();
   const origin = formatWineOrigin(wine, useLanguage());
-  const availability = useWineAvailability(wine);
+  const switchProps = useAvailabilitySwitch(wine);
   const title = formatWineTitle(wine, t);
 
   return (
-    <tr className={availability.isActive ? undefined : "inactive"}>
+    <tr className={switchProps.isChecked ? undefined : "inactive"}>
       <td>
         <label>
           <input
@@ -66,7 +66,7 @@ export function WineRow({ venue, wine, isSelected, onToggle }: WineRowProps): Re
         </div>
       </td>
       <td>
-        <WineAvailabilitySwitch wine={wine} {...availability} />
+        <WineSwitch {...switchProps} />
       </td>
     </tr>
   );

@@ -82,10 +82,6 @@
   margin: 0;
 }
 
-.wine-table [role="switch"] {
-  min-height: 48px;
-}
-
 .wine-table th a {
   display: flex;
   align-items: center;

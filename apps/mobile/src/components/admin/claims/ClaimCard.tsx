@@ -2,12 +2,12 @@ import type { AdminClaim, SubmittedVenue } from "@decivino/validators";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { QueueCardHeader } from "@/components/admin/QueueCardHeader";
 import { UserSummary } from "@/components/admin/UserSummary";
 import { DecisionButtons } from "@/components/kit/controls/DecisionButtons";
 import { QuoteBlock } from "@/components/kit/primitives/QuoteBlock";
 import { SurfaceCard } from "@/components/kit/primitives/SurfaceCard";
 import { Tag } from "@/components/kit/status/Tag";
+import { CardHeader } from "@/components/operator/CardHeader";
 import { useClaimApproval } from "@/hooks/admin/use-claim-decisions";
 import { useSuspensionAction } from "@/hooks/admin/use-suspension-action";
 import { useVenueActions } from "@/hooks/admin/use-venue-actions";
@@ -47,7 +47,7 @@ export function ClaimCard({ claim, onReject }: ClaimCardProps): ReactElement {
 
   return (
     <SurfaceCard>
-      <QueueCardHeader
+      <CardHeader
         title={venue.name}
         details={[venue.address, venue.formattedPhone, venue.website]}
         actions={[...venueActions, createSuspensionAction(claimant, "claimant")]}

@@ -1,11 +1,9 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
-import { Text } from "react-native-paper";
 import { QueueList } from "@/components/admin/QueueList";
 import { WriteButton } from "@/components/kit/controls/WriteButton";
-import { SecondaryText } from "@/components/kit/primitives/SecondaryText";
 import { SurfaceCard } from "@/components/kit/primitives/SurfaceCard";
+import { CardHeader } from "@/components/operator/CardHeader";
 import { useSuspendedUsersQuery } from "@/hooks/admin/use-admin-queries";
 import { useToggleSuspensionMutation } from "@/hooks/admin/use-suspension-action";
 
@@ -21,10 +19,11 @@ export function SuspendedUserList({ emptyMessage }: SuspendedUserListProps): Rea
       query={usersQuery}
       renderCard={(user) => (
         <SurfaceCard>
-          <View>
-            <Text variant="titleSmall">{user.displayName ?? t("vocabulary.anonymousAuthor")}</Text>
-            <SecondaryText variant="bodySmall">{user.email}</SecondaryText>
-          </View>
+          <CardHeader
+            title={user.displayName ?? t("vocabulary.anonymousAuthor")}
+            titleVariant="titleSmall"
+            details={[user.email]}
+          />
           <WriteButton
             mode="tonal"
             label={t("admin.users.reinstate")}

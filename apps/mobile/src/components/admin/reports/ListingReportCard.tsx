@@ -3,8 +3,8 @@ import type { AdminReport } from "@decivino/validators";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { QueueCardHeader } from "@/components/admin/QueueCardHeader";
 import { SurfaceCard } from "@/components/kit/primitives/SurfaceCard";
+import { CardHeader } from "@/components/operator/CardHeader";
 import { useResolveReportMutation } from "@/hooks/admin/use-resolve-report-mutation";
 import { requestConfirmation } from "@/stores/confirmation-store";
 import { ReportDecision } from "./ReportDecision";
@@ -33,7 +33,7 @@ export function ListingReportCard({ report }: ListingReportCardProps): ReactElem
 
   return (
     <SurfaceCard>
-      <QueueCardHeader
+      <CardHeader
         title={wine ? formatWineTitle(wine, t) : venueName}
         details={wine ? [wine.producer, venueName] : []}
         actions={[

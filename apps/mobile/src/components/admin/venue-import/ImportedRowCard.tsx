@@ -1,9 +1,9 @@
 import type { ImportedRow } from "@decivino/validators";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { QueueCardHeader } from "@/components/admin/QueueCardHeader";
 import { SurfaceCard } from "@/components/kit/primitives/SurfaceCard";
 import { Notice } from "@/components/kit/status/Notice";
+import { CardHeader } from "@/components/operator/CardHeader";
 
 type ImportedRowCardProps = { row: ImportedRow };
 
@@ -13,7 +13,7 @@ export function ImportedRowCard({ row }: ImportedRowCardProps): ReactElement {
 
   return (
     <SurfaceCard>
-      <QueueCardHeader
+      <CardHeader
         title={row.name}
         details={[
           `${t("venueImport.row", { row: row.row })} · ${t(`venueImport.outcome.${outcome}`)}`,
@@ -21,7 +21,6 @@ export function ImportedRowCard({ row }: ImportedRowCardProps): ReactElement {
           place && t("venueImport.approximatePlace", { place }),
           email && t("admin.venues.invited", { email }),
         ]}
-        actions={[]}
       />
       {row.notes.map((note) => (
         <Notice key={note} tone="warning" message={t(`venueImport.note.${note}`)} />

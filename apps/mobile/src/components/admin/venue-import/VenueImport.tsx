@@ -35,25 +35,27 @@ export function VenueImport(): ReactElement {
           message={t("venueImport.introduction.message")}
         />
       )}
-      <ScreenFooter>
-        {error && <Notice tone="negative" message={translateError(error, t)} />}
-        {canImport ? (
-          <WriteButton
-            label={t(
-              run.result.invalidRowCount > 0 ? "venueImport.importValid" : "venueImport.action",
-            )}
-            isPending={isPending}
-            onPress={() => mutate({ dryRun: false })}
-          />
-        ) : (
-          <WriteButton
-            mode={run ? "tonal" : "contained"}
-            label={t(run ? "venueImport.pickAnother" : "venueImport.pickFile")}
-            isPending={isPending}
-            onPress={() => mutate(undefined)}
-          />
-        )}
-      </ScreenFooter>
+      {(!run || canImport || error) && (
+        <ScreenFooter>
+          {error && <Notice tone="negative" message={translateError(error, t)} />}
+          {canImport && (
+            <WriteButton
+              label={t(
+                run.result.invalidRowCount > 0 ? "venueImport.importValid" : "venueImport.action",
+              )}
+              isPending={isPending}
+              onPress={() => mutate({ dryRun: false })}
+            />
+          )}
+          {!run && (
+            <WriteButton
+              label={t("venueImport.pickFile")}
+              isPending={isPending}
+              onPress={() => mutate(undefined)}
+            />
+          )}
+        </ScreenFooter>
+      )}
     </>
   );
 }

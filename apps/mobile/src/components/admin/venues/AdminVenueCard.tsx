@@ -3,11 +3,11 @@ import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { QueueCardHeader } from "@/components/admin/QueueCardHeader";
 import { UserSummary } from "@/components/admin/UserSummary";
 import { ActionButton } from "@/components/kit/controls/ActionButton";
 import { SurfaceCard } from "@/components/kit/primitives/SurfaceCard";
 import { Tag } from "@/components/kit/status/Tag";
+import { CardHeader } from "@/components/operator/CardHeader";
 import { useVenueDecision } from "@/hooks/admin/use-admin-venues";
 import { useSuspensionAction } from "@/hooks/admin/use-suspension-action";
 import { useVenueActions } from "@/hooks/admin/use-venue-actions";
@@ -82,7 +82,7 @@ export function AdminVenueCard({
 
   return (
     <SurfaceCard style={styles.card}>
-      <QueueCardHeader
+      <CardHeader
         title={name}
         details={[
           address,
@@ -138,7 +138,7 @@ export function AdminVenueCard({
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.xs, paddingBottom: SPACING.md },
-  footer: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: SPACING.xs },
+  footer: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: SPACING.sm },
   buttons: {
     flexDirection: "row",
     flexWrap: "wrap",

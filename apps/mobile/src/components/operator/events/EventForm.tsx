@@ -6,7 +6,6 @@ import { useTranslation } from "react-i18next";
 import { DateTimeField } from "@/components/kit/form/DateTimeField";
 import { useAppForm } from "@/components/kit/form/use-app-form";
 import { Notice } from "@/components/kit/status/Notice";
-import { NotifiedCountText } from "@/components/operator/console/NotifiedCountText";
 import { useSaveEventMutation } from "@/hooks/operator/use-event-mutations";
 import { useCurrentMinute } from "@/hooks/use-current-minute";
 import { hasEditedField, pickEditedFields } from "@/lib/form/edited-fields";
@@ -24,6 +23,7 @@ import { isValidTime } from "@/lib/time/time-of-day";
 import { differsFromDeviceTime } from "@/lib/time/venue-time";
 import { CancelEventButton } from "./CancelEventButton";
 import { NewEventButton } from "./NewEventButton";
+import { NotifiedCountText } from "./NotifiedCountText";
 import { RepetitionField } from "./RepetitionField";
 
 type EventFormProps = {

@@ -1,11 +1,9 @@
 import { addDays, formatLocalDate } from "@decivino/common";
 import { LIMITS } from "@decivino/validators";
-import { useState, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { RadioList, type Choice } from "@/components/kit/controls/RadioList";
-import { InputRow } from "@/components/kit/form/InputRow";
-import { PickerButton } from "@/components/kit/form/PickerButton";
-import { BottomSheet } from "@/components/kit/sheets/BottomSheet";
+import type { Choice } from "@/components/kit/controls/RadioList";
+import { SelectInput } from "@/components/operator/SelectInput";
 import { useBoundField } from "@/hooks/use-bound-field";
 import { useLanguage } from "@/stores/preferences-store";
 
@@ -17,8 +15,6 @@ export function RepetitionField({ startDate }: RepetitionFieldProps): ReactEleme
   const { t } = useTranslation();
   const language = useLanguage();
   const { value, setValue } = useBoundField<number>();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const title = t("operator.eventForm.repetition.title");
 
   function createChoice(weekCount: number): Choice<number> {
     if (weekCount === 1) return { value: 1, label: t("operator.eventForm.repetition.once") };
@@ -33,27 +29,11 @@ export function RepetitionField({ startDate }: RepetitionFieldProps): ReactEleme
   }
 
   return (
-    <>
-      <InputRow>
-        <PickerButton
-          label={title}
-          valueText={createChoice(value).label}
-          onPress={() => setIsSheetOpen(true)}
-        />
-      </InputRow>
-      {isSheetOpen && (
-        <BottomSheet title={title} onDismiss={() => setIsSheetOpen(false)}>
-          <RadioList
-            label={title}
-            choices={WEEK_COUNTS.map(createChoice)}
-            selectedValue={value}
-            onSelect={(weekCount) => {
-              setIsSheetOpen(false);
-              setValue(weekCount);
-            }}
-          />
-        </BottomSheet>
-      )}
-    </>
+    <SelectInput
+      label={t("operator.eventForm.repetition.title")}
+      choices={WEEK_COUNTS.map(createChoice)}
+      selectedValue={value}
+      onSelect={setValue}
+    />
   );
 }

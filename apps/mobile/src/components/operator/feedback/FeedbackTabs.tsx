@@ -16,7 +16,7 @@ import { ReplySheet } from "./ReplySheet";
 import { VenueFeedbackSummary } from "./VenueFeedbackSummary";
 import { WineFeedbackList } from "./WineFeedbackList";
 
-const TAB_NAMES = ["overview", "reviews", "wines"] as const;
+const TAB_NAMES = ["overview", "ratings", "wines"] as const;
 
 type FeedbackTabsProps = { venueId: string };
 
@@ -36,7 +36,7 @@ export function FeedbackTabs({ venueId }: FeedbackTabsProps): ReactElement {
         selectedValue={tabName}
         onSelect={setTabName}
       />
-      {tabName === "reviews" ? (
+      {tabName === "ratings" ? (
         <PagedList
           query={ratingsQuery}
           renderItem={({ item }) => (
@@ -52,7 +52,7 @@ export function FeedbackTabs({ venueId }: FeedbackTabsProps): ReactElement {
                 <VenueFeedbackSummary
                   feedback={feedback}
                   onReply={setSelectedRating}
-                  onShowAll={() => setTabName("reviews")}
+                  onShowAll={() => setTabName("ratings")}
                 />
               </ScrollContent>
             ) : (

@@ -53,7 +53,7 @@ export function VenueFeedbackSummary({
       )}
       <ActionButton
         mode="outlined"
-        label={t("operator.feedback.allReviews", { ratingCount })}
+        label={t("operator.feedback.allRatings", { ratingCount })}
         onPress={onShowAll}
       />
     </>

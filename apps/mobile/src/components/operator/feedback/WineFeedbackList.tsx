@@ -31,11 +31,9 @@ export function WineFeedbackList({ feedback, ratingsQuery }: WineFeedbackListPro
         <Section key={name} title={t(`operator.feedback.${name}`)}>
           <RowGroup>
             {feedback[name].map((wine) => (
-              <EditableWineRow
-                key={wine.id}
-                wine={wine}
-                trailing={<RatingSummary average={wine.ratingAvg} ratingCount={wine.ratingCount} />}
-              />
+              <EditableWineRow key={wine.id} wine={wine}>
+                <RatingSummary average={wine.ratingAvg} ratingCount={wine.ratingCount} />
+              </EditableWineRow>
             ))}
           </RowGroup>
         </Section>

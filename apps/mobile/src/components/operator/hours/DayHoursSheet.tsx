@@ -34,7 +34,7 @@ export function DayHoursSheet({
 }: DayHoursSheetProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
-  const [editedRanges, setRanges] = useState<TimeRange[] | null>(null);
+  const [editedRanges, setEditedRanges] = useState<TimeRange[] | null>(null);
   const [targetWeekdays, setTargetWeekdays] = useState<number[]>([]);
   const [showsTimeErrors, setShowsTimeErrors] = useState(false);
   const ranges = editedRanges ?? getInitialRanges(hours, weekday);
@@ -52,7 +52,7 @@ export function DayHoursSheet({
   }
 
   function addRange(): void {
-    if (validateRanges()) setRanges(addSuggestedRange(ranges));
+    if (validateRanges()) setEditedRanges(addSuggestedRange(ranges));
   }
 
   function applyDraft(): void {
@@ -72,7 +72,7 @@ export function DayHoursSheet({
         <SwitchRow
           title={t("operator.hours.isOpen")}
           isChecked={isOpen}
-          onChange={() => (isOpen ? setRanges([]) : addRange())}
+          onChange={() => (isOpen ? setEditedRanges([]) : addRange())}
         />
       </SurfaceCard>
       {intervals.map((interval, index) => (
@@ -82,9 +82,9 @@ export function DayHoursSheet({
           interval={interval}
           showsTimeErrors={showsTimeErrors}
           onChange={(range) =>
-            setRanges(intervals.map((other) => (other === interval ? range : other)))
+            setEditedRanges(intervals.map((other) => (other === interval ? range : other)))
           }
-          onRemove={() => setRanges(intervals.filter((other) => other !== interval))}
+          onRemove={() => setEditedRanges(intervals.filter((other) => other !== interval))}
         />
       ))}
       {isOpen && ranges.length < MAX_INTERVALS_PER_DAY && (

@@ -7,10 +7,10 @@ import { Section } from "@/components/kit/layout/Section";
 import { PinReminder } from "@/components/operator/console/PinReminder";
 import { VenueContactFields } from "@/components/venue-form/VenueContactFields";
 import { VenueLocationFields } from "@/components/venue-form/VenueLocationFields";
-import { AmenitiesField } from "@/components/venue/AmenitiesField";
 import { useUpdateVenueMutation } from "@/hooks/operator/use-venue-mutations";
 import { pickEditedFields } from "@/lib/form/edited-fields";
 import { createVenueContactValues, venueContactSchema } from "@/lib/venue-form/venue-contact";
+import { AmenitiesField } from "./AmenitiesField";
 import { PhotoEditor } from "./PhotoEditor";
 
 const profileFormSchema = updateVenueSchema

@@ -3,13 +3,12 @@ import type { OpenReport } from "@decivino/validators";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import { Text } from "react-native-paper";
 import { DecisionButtons } from "@/components/kit/controls/DecisionButtons";
-import { SecondaryText } from "@/components/kit/primitives/SecondaryText";
 import { SurfaceCard } from "@/components/kit/primitives/SurfaceCard";
 import { Notice } from "@/components/kit/status/Notice";
 import { Tag } from "@/components/kit/status/Tag";
+import { CardHeader } from "@/components/operator/CardHeader";
 import { useResolveVenueReportMutation } from "@/hooks/operator/use-reports";
 import { formatTimestampDate } from "@/lib/time/device-time";
 import { useLanguage } from "@/stores/preferences-store";
@@ -25,7 +24,7 @@ type VenueReportCardProps = { report: OpenReport };
 
 export function VenueReportCard({ report }: VenueReportCardProps): ReactElement {
   const { t } = useTranslation();
-  const language = useLanguage();
+  const date = formatTimestampDate(report.createdAt, useLanguage());
   const { mutate, isPending, variables } = useResolveVenueReportMutation(report);
   const wine = report.wineSummary;
   const topic = TOPIC_BY_REASON.get(report.reason);
@@ -42,18 +41,10 @@ export function VenueReportCard({ report }: VenueReportCardProps): ReactElement 
       ) : (
         <Notice tone="warning" icon="flag-outline" message={report.reason} />
       )}
-      <View>
-        <Text role="heading" variant="titleMedium">
-          {wine ? formatWineTitle(wine, t) : report.venueName}
-        </Text>
-        {wine && wine.producer !== "" && <SecondaryText>{wine.producer}</SecondaryText>}
-        <SecondaryText variant="bodySmall">
-          {t("operator.reports.count", {
-            count: report.reportCount,
-            date: formatTimestampDate(report.createdAt, language),
-          })}
-        </SecondaryText>
-      </View>
+      <CardHeader
+        title={wine ? formatWineTitle(wine, t) : report.venueName}
+        details={[wine?.producer, t("operator.reports.count", { count: report.reportCount, date })]}
+      />
       {topic === "closure" && (
         <Text variant="bodyMedium">{t("operator.reports.closure.hint")}</Text>
       )}

@@ -6,17 +6,24 @@ import { SPACING, TOUCH_TARGET_SIZE } from "@/lib/theme";
 type WineSwitchProps = {
   label: string;
   isChecked: boolean;
+  disabled?: boolean;
   onChange: (isChecked: boolean) => void;
 };
 
-export function WineSwitch({ label, isChecked, onChange }: WineSwitchProps): ReactElement {
+export function WineSwitch({
+  label,
+  isChecked,
+  disabled,
+  onChange,
+}: WineSwitchProps): ReactElement {
   return (
     <Pressable
       role="switch"
       aria-label={label}
       aria-checked={isChecked}
+      disabled={disabled}
       onPress={() => onChange(!isChecked)}
-      style={({ pressed }) => [styles.target, pressed && styles.pressed]}
+      style={({ pressed }) => [styles.target, (pressed || disabled) && styles.dimmed]}
     >
       <SwitchIndicator isChecked={isChecked} />
     </Pressable>
@@ -24,6 +31,6 @@ export function WineSwitch({ label, isChecked, onChange }: WineSwitchProps): Rea
 }
 
 const styles = StyleSheet.create({
-  target: { minHeight: TOUCH_TARGET_SIZE, justifyContent: "center", paddingLeft: SPACING.sm },
-  pressed: { opacity: 0.5 },
+  target: { minHeight: TOUCH_TARGET_SIZE, justifyContent: "center", paddingHorizontal: SPACING.lg },
+  dimmed: { opacity: 0.5 },
 });

@@ -1,6 +1,5 @@
-import { getRowStatus } from "@/lib/wine-import/labels";
-import { listReviewRows, type MissingWine, type ReviewRow } from "@/lib/wine-import/review";
 import type { WineDraft } from "@decivino/validators";
+import { getRowStatus, listReviewRows, type MissingWine, type ReviewRow } from "./review";
 
 /** The unchanged wines come last, because they need no review. */
 const REVIEW_GROUPS = ["reactivated", "listed", "missing", "excluded", "unchanged"] as const;

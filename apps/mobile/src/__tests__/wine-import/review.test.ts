@@ -1,8 +1,9 @@
 import type { DraftRow, StoredWine } from "@decivino/validators";
-import { getRowStatus, listFieldChanges } from "@/lib/wine-import/labels";
+import { listFieldChanges } from "@/lib/wine-import/labels";
 import { listSharedQuestions } from "@/lib/wine-import/questions";
 import {
   createWineReview,
+  getRowStatus,
   listReviewRows,
   rebaseEdits,
   type ReviewState,

@@ -7,19 +7,20 @@ import { ActionMenu } from "@/components/kit/sheets/ActionMenu";
 import type { MenuAction } from "@/lib/menu-action";
 import { SPACING } from "@/lib/theme";
 
-type QueueCardHeaderProps = {
+type CardHeaderProps = {
   title: string;
   titleVariant?: "titleMedium" | "titleSmall";
-  details: (string | null)[];
-  actions: (MenuAction | false)[];
+  /** Empty ones are omitted. */
+  details: (string | null | undefined)[];
+  actions?: (MenuAction | false)[];
 };
 
-export function QueueCardHeader({
+export function CardHeader({
   title,
   titleVariant = "titleMedium",
   details,
-  actions,
-}: QueueCardHeaderProps): ReactElement {
+  actions = [],
+}: CardHeaderProps): ReactElement {
   const { t } = useTranslation();
 
   return (
