@@ -3,7 +3,9 @@ import fc from "fast-check";
 import { describe, expect, it } from "vitest";
 import { filterWines } from "../wine-search/wine-filter";
 import { parseWineQuery } from "../wine-search/wine-query";
+import { QUALIFIER_WORDS } from "../wine-vocabulary/query-words";
 import { findWineTerms, listWineTerms } from "../wine-vocabulary/wine-terms";
+import { listWords } from "../wine-vocabulary/words";
 
 const WINE = createWineSchema.parse({
   name: "Cuvée",
@@ -64,6 +66,9 @@ describe("wine query", () => {
     ["rulanda", [...PINOT_NOIRS, ...PINOT_GRIS]],
     ["Cab. Sauvignon", ["Cabernet Sauvignon"]],
     ["savignon blanc", SAUVIGNON_BLANCS],
+    ["reisling", RIESLINGS],
+    ["pinotnoir", PINOT_NOIRS],
+    ["cab sav", ["Cabernet Sauvignon"]],
     ["r_esling", []],
     ["riesling furmint", []],
   ])("selects the wines that %j names", (query, expectedNames) => {
@@ -97,6 +102,24 @@ describe("wine query", () => {
     ["nero davola", "Nero d'Avola", {}, true],
     ["nero d'avola", "Nero Davola", {}, true],
     ["docg", "Cuvée", { designation: "D.O.C.G." }, true],
+    ["portugal", "Cuvée", { country: "PT" }, true],
+    ["portugal", "Modrý Portugal", {}, true],
+    ["from Portugal", "Cuvée", { country: "PT" }, true],
+    ["from Portugal", "Modrý Portugal", {}, false],
+    ["od Anežky Vrbasové", "Cuvée", { producer: "Anežka Vrbasová" }, true],
+    ["z vinařství Dudka", "Cuvée", { producer: "Dvůr Dudek" }, true],
+    ["torres", "Torrontés", {}, false],
+    ["bordeux", "Pauillac", {}, true],
+    ["wytrawen", "Cuvée", { sweetness: "dry" }, true],
+    ["chanti", "Chianti", {}, true],
+    ["gruber", "Grüner Veltliner", {}, false],
+    ["piemontské", "Barolo", {}, true],
+    ["wiedeńskie", "Cuvée", { region: "Wien" }, true],
+    ["dobrá vinice", "Cuvée", { producer: "Dobrá vinice" }, true],
+    ["dobrá vinice", "Cuvée", { producer: "Vinice Na Čediči" }, false],
+    ["porto 30", "Porto 10 Anos", {}, false],
+    ["riesling 0%", "Riesling", {}, false],
+    ["riesling do 2019", "Riesling", {}, false],
   ])("answers whether %j finds %j with %j: %s", (query, name, fields, isFound) => {
     expect(matchesWine(query, name, fields)).toBe(isFound);
   });
@@ -112,6 +135,25 @@ describe("wine query", () => {
 
   it("has no condition for punctuation or filler words", () => {
     expect(parseWineQuery(" %_ ' víno ")).toEqual([]);
+  });
+
+  it.each([
+    ["chci lehkou frankovku ke steaku", "frankovku"],
+    ["oaked chardonnay", "chardonnay"],
+    ["cabernet do 150 Kč", "cabernet"],
+    ["białe do ryby 29,90zł", "białe"],
+    ["full-bodied red under €8", "red"],
+    ["100% merlot", "merlot"],
+    ["pinot near me", "pinot"],
+  ])("reads %j as %j", (query, reducedQuery) => {
+    expect(parseWineQuery(query)).toEqual(parseWineQuery(reducedQuery));
+  });
+
+  it("has no qualifier that is a word of a term's name", () => {
+    const names = listWineTerms().flatMap((term) => term.names);
+    const nameStems = new Set(names.flatMap(listWords).map(({ stem }) => stem));
+
+    expect(listWords(QUALIFIER_WORDS).filter(({ stem }) => nameStems.has(stem))).toEqual([]);
   });
 
   it("finds each name of a variety by every other name", () => {

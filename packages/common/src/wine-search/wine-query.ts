@@ -1,8 +1,18 @@
 import { memoizeFunction } from "../memoize";
 import { compareSortKeys, type SortKey } from "../sort-key";
-import { FILLER_WORDS } from "../wine-vocabulary/style-words";
-import { listWineTerms, type WineTerm } from "../wine-vocabulary/wine-terms";
-import { listWords, type Word } from "../wine-vocabulary/words";
+import {
+  FILLER_WORDS,
+  QUALIFIER_WORDS,
+  QUANTITY_PATTERN,
+  SOURCE_PREPOSITIONS,
+} from "../wine-vocabulary/query-words";
+import { findWineTerms, listWineTerms, type WineTerm } from "../wine-vocabulary/wine-terms";
+import {
+  isAdjectiveOf,
+  listNominativePrefixes,
+  listWords,
+  type Word,
+} from "../wine-vocabulary/words";
 import {
   createKeyPattern,
   createPrefixPattern,
@@ -15,11 +25,12 @@ import {
 export type WineCondition = string[];
 
 type TermName = { term: WineTerm; words: Word[] };
-type Interpretation = { key: string; isComplete: boolean; rank: SortKey };
+type Interpretation = { term: WineTerm; isComplete: boolean; rank: SortKey };
 
 /** A shorter word suggests a term only as its whole name, or together with another word. */
 const MIN_PREFIX_LENGTH = 3;
 
+/** Of the longer spelling. Shorter words are too alike: the producer Gruber is not Grüner. */
 const MIN_CORRECTED_LENGTH = 7;
 const MAX_CACHED_QUERY_COUNT = 200;
 
@@ -36,16 +47,19 @@ const getNameIndex = memoizeFunction(() => {
     for (const prefix of name.words.map(getIndexedPrefix))
       namesByPrefix.set(prefix, [...(namesByPrefix.get(prefix) ?? []), name]);
   }
-  const longWords = names
-    .flatMap(({ term, words }) =>
-      term.kind === "grape" || term.kind === "appellation" ? words : [],
-    )
-    .filter(({ text }) => text.length >= MIN_CORRECTED_LENGTH);
-  return { namesByPrefix, longWords };
+  return { namesByPrefix, nameWords: names.flatMap(({ words }) => words) };
 });
+
+const getQualifierStems = memoizeFunction(
+  () => new Set(listWords(QUALIFIER_WORDS).map(({ stem }) => stem)),
+);
 
 function getIndexedPrefix({ text }: Word): string {
   return text.slice(0, MIN_PREFIX_LENGTH);
+}
+
+function listCandidateNames(word: Word): TermName[] {
+  return getNameIndex().namesByPrefix.get(getIndexedPrefix(word)) ?? [];
 }
 
 function isSameWord(queryWord: Word, nameWord: Word): boolean {
@@ -64,6 +78,7 @@ function interpretWord(
   word: Word,
   queryWords: Word[],
   { term, words }: TermName,
+  isSource: boolean,
 ): Interpretation[] {
   if (!words.some((nameWord) => startsWord(word, nameWord))) return [];
   const hasEveryWord = (matchesWord: typeof startsWord): boolean =>
@@ -77,30 +92,53 @@ function interpretWord(
     words.some((nameWord) => startsWord(queryWord, nameWord)),
   );
   const isWholeWord = words.some((nameWord) => isSameWord(word, nameWord));
-  const rank = [usedWords.length, isComplete, isWholeWord, isStarted, isGrape].map(Number);
-  return [{ key: term.key, isComplete, rank }];
+  // `frank` is Frankovka, `from Portugal` is the country, and `portugal` is also Modrý Portugal.
+  const isPreferred = isSource ? !isGrape : isGrape || isComplete;
+  const rank = [usedWords.length, isComplete, isWholeWord, isStarted, isPreferred].map(Number);
+  return [{ term, isComplete, rank }];
 }
 
-/** Ignores doubled letters and one other wrong, missing or extra letter. */
+/** Ignores doubled letters and one other wrong, missing, extra or transposed letter. */
 function isMisspelling(text: string, name: string): boolean {
+  if (text[0] !== name[0] || Math.max(text.length, name.length) < MIN_CORRECTED_LENGTH)
+    return false;
   const [left = "", right = ""] = [text, name].map((word) => word.replace(/(.)\1/g, "$1"));
   const index = [...`${left} `].findIndex((letter, offset) => letter !== right[offset]);
   return (
     left.slice(index + 1) === right.slice(index + 1) ||
     left.slice(index + 1) === right.slice(index) ||
-    left.slice(index) === right.slice(index + 1)
+    left.slice(index) === right.slice(index + 1) ||
+    left.charAt(index + 1) + left.charAt(index) + left.slice(index + 2) === right.slice(index)
   );
 }
 
-/** Replaces a word that the vocabulary lacks by the grape or appellation that it resembles. */
-function correctSpelling(word: Word): Word {
-  const { namesByPrefix, longWords } = getNameIndex();
-  const names = namesByPrefix.get(getIndexedPrefix(word)) ?? [];
-  const isKnown = names.some(({ words }) => words.some((other) => startsWord(word, other)));
-  if (isKnown || word.text.length < MIN_CORRECTED_LENGTH) return word;
-  return (
-    longWords.find(({ text }) => text[0] === word.text[0] && isMisspelling(word.text, text)) ?? word
+function isVocabularyWord(word: Word): boolean {
+  return listCandidateNames(word).some(({ words }) =>
+    words.some((nameWord) => startsWord(word, nameWord)),
   );
+}
+
+/** Replaces a misspelling, or an adjective such as `piemontské`, by the vocabulary's word. */
+function resolveWord(word: Word): Word {
+  if (FILLER_WORDS.has(word.text) || isVocabularyWord(word)) return word;
+  const nameWord = getNameIndex().nameWords.find(
+    (candidate) => isMisspelling(word.text, candidate.text) || isAdjectiveOf(word, candidate),
+  );
+  return nameWord ?? word;
+}
+
+/**
+ * Reduces `light red under €8` to `red`. A query that names no term stays whole, because its words
+ * may be a producer's: Dobrá vinice.
+ */
+function listSearchableWords(query: string): Word[] {
+  const words = listWords(query.replace(QUANTITY_PATTERN, " ")).filter(
+    ({ stem }) => !getQualifierStems().has(stem),
+  );
+  const hasTerm = words.some(
+    (word) => !FILLER_WORDS.has(word.text) && isVocabularyWord(resolveWord(word)),
+  );
+  return hasTerm ? words : listWords(query);
 }
 
 /**
@@ -108,25 +146,33 @@ function correctSpelling(word: Word): Word {
  * completes a term must be whole, so that `port` does not find Modrý Portugal.
  */
 export const parseWineQuery = memoizeFunction((query: string): WineCondition[] => {
-  const typedWords = [...new Map(listWords(query).map((word) => [word.text, word])).values()];
-  const queryWords = typedWords.map(correctSpelling);
-  const names = queryWords.flatMap(
-    (word) => getNameIndex().namesByPrefix.get(getIndexedPrefix(word)) ?? [],
-  );
+  const typedWords = [
+    ...new Map(listSearchableWords(query).map((word) => [word.text, word])).values(),
+  ];
+  const queryWords = typedWords.map(resolveWord);
+  const names = queryWords.flatMap(listCandidateNames);
   const compoundWords = listCompoundWords(query);
 
   return queryWords.flatMap((word, index) => {
     const { text } = typedWords[index] ?? word;
     if (FILLER_WORDS.has(text)) return [];
+    const isSource = typedWords
+      .slice(0, index)
+      .some((previousWord) => SOURCE_PREPOSITIONS.has(previousWord.text));
     const interpretations = names
-      .flatMap((name) => interpretWord(word, queryWords, name))
+      .flatMap((name) => interpretWord(word, queryWords, name, isSource))
       .sort((left, right) => compareSortKeys(right.rank, left.rank));
     const [best] = interpretations;
+    // `findWineTerms` also reads a name without its spaces: `icewine`.
+    const matches = best
+      ? interpretations.filter(({ rank }) => compareSortKeys(rank, best.rank) === 0)
+      : findWineTerms(text);
+    const prefixes = isSource ? listNominativePrefixes(text) : [text];
     const patterns = [
-      ...interpretations
-        .filter(({ rank }) => best && compareSortKeys(rank, best.rank) === 0)
-        .map(({ key }) => createKeyPattern(key)),
-      best?.isComplete && text === word.text ? createWordPattern(text) : createPrefixPattern(text),
+      ...matches.map(({ term }) => createKeyPattern(term.key)),
+      ...(best?.isComplete && text === word.text
+        ? [createWordPattern(text)]
+        : prefixes.map(createPrefixPattern)),
       ...compoundWords.filter((compound) => compound.includes(text)).map(createPrefixPattern),
     ];
     if (text === COMPOUND_SUFFIX) patterns.push(createSuffixPattern(text));

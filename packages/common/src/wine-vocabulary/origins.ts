@@ -38,7 +38,8 @@ export const COUNTRY_NAMES: Record<string, string> = {
 // earlier. An implied grape applies only to wines of its colour.
 
 export const REGIONS: Record<string, string> = {
-  "Morava, Moravian, moravské, jižní Morava, Morawy, Moraw, morawskie, Mähren": "Czechia",
+  "Morava, Moravian, moravské, jižní Morava, jihomoravské, Morawy, Moraw, morawskie, Mähren":
+    "Czechia",
   "Čechy, Čech, Bohemia, Mělnická, Litoměřická": "Czechia",
   "Mikulovská, Mikulov": "Morava",
   "Znojemská, Znojmo": "Morava",
@@ -57,7 +58,7 @@ export const REGIONS: Record<string, string> = {
   Weinviertel: "Niederösterreich",
   Burgenland: "Austria",
   "Steiermark, Südsteiermark, Styria, Štýrsko": "Austria",
-  "Wien, Wiener, Vienna, Vídeň, Wiedeń": "Austria",
+  "Wien, Wiener, Vienna, Viennese, Vídeň, Wiedeń": "Austria",
   "Mosel, Mosela, Moselle, moselské, Mozela, mozelskie": "Germany",
   Rheingau: "Germany",
   "Rheinhessen, Rýnské Hesensko, Hesja Nadreńska": "Germany",
@@ -66,7 +67,7 @@ export const REGIONS: Record<string, string> = {
   Württemberg: "Germany",
   Baden: "Germany",
   Franken: "Germany",
-  "Tokaj, Tokaji, tokajské": "",
+  "Tokaj, Tokaji, Tokay, tokajské": "",
   "Eger, Egri": "Hungary",
   Villány: "Hungary",
   "Bordeaux, Bordó": "France, Merlot, Cabernet Sauvignon, Sauvignon Blanc, Sémillon",

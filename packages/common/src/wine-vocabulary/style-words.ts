@@ -6,16 +6,16 @@ import type { WineColour, WineSweetness, WineTag } from "@decivino/validators";
 export const COLOUR_NAMES: Record<WineColour, string> = {
   white: `white, bílé, bílá, bílý, bílého, bílých, białe, biele, weiß, Weißwein, blanc, blanco,
     bianco, bianchi, branco`,
-  rosé: `rosé, rosés, pink, blush, růžové, różowe, Roséwein, Weißherbst, rosato, rosado, rosat,
-    Chiaretto, Cerasuolo`,
+  rosé: `rosé, rosés, pink, blush, růžové, růžovka, różowe, Roséwein, Weißherbst, rosato, rosado,
+    rosat, Chiaretto, Cerasuolo`,
   orange: "orange, amber, skin contact, oranžové, oranž, pomarańczowe, bursztynowe, Orangewein",
   red: "red, reds, červené, czerwone, rot, Rotwein, rouge, rosso, tinto",
 };
 
 export const EFFERVESCENCE_NAMES = {
   sparkling: `sparkling, bubbles, fizz, fizzy, šumivé, perlivé, bublinky, bubliny, sekt, sekty,
-    šampaňské, šampus, musujące, półmusujące, bąbelki, szampan, Schaumwein, Perlwein, Champagner, spumante,
-    espumante, bollicine`,
+    šampaňské, šampáňo, šampus, musujące, półmusujące, bąbelki, szampan, Schaumwein, Perlwein,
+    Champagner, spumante, espumante, bollicine`,
   still: "still, non-sparkling, tiché, nešumivé, spokojne, ciche, niemusujące, Stillwein",
 };
 
@@ -43,7 +43,7 @@ export const DESIGNATIONS: Record<string, string> = {
   "výběr z hroznů, Auslese": "",
   "výběr z bobulí, bobuľový výber, Beerenauslese": "",
   "výběr z cibéb, cibébový výber, Trockenbeerenauslese": "sweet",
-  "ledové víno, ledové, ľadové víno, wino lodowe, lodowe, ice wine, Eiswein": "sweet",
+  "ledové víno, ledové, ledovka, ľadové víno, wino lodowe, lodowe, ice wine, Eiswein": "sweet",
   "slámové víno, slámové, wino słomkowe, straw wine, Strohwein, passito": "sweet",
   Aszú: "sweet",
   "zemské víno, zemské, moravské zemské víno, české zemské víno, MZV, Landwein": "",
@@ -67,9 +67,3 @@ export const DESIGNATIONS: Record<string, string> = {
 /** Designations with one name that imply nothing. */
 export const PLAIN_DESIGNATIONS = `Grand Cru, Crianza, Superiore, Smaragd, Federspiel, Steinfeder,
   VOC, DOC, DOCG, DOCa, DOP, IGT, IGP, AOC, AOP, DAC, DSC, QbA`;
-
-/** Words of a query that select nothing, without case or diacritics. */
-export const FILLER_WORDS = new Set(
-  `a an and by from glass in of some something the with wine wines i neco s se sklenicka sklenicku
-  sklenka sklenku v vina vino z ze cos kieliszek w wina wino aus wein`.split(/\s+/),
-);

@@ -18,6 +18,17 @@ function getWordStem(word: string): string {
   return stem.length < MIN_BARE_STEM_LENGTH ? `${stem}-` : stem;
 }
 
+/** Returns how the word can start in the nominative: `vrbasov` for `vrbasove`, `dudek` for `dudka`. */
+export function listNominativePrefixes(word: string): string[] {
+  const stem = INFLECTED_WORD_PATTERN.exec(word)?.[1] ?? word;
+  return [stem, stem.replace(/([^aeiouy])([ck])$/, "$1e$2")];
+}
+
+/** Czech and Polish form a place's adjective with -sk-: `vídeňské`, `wiedeńskie`. */
+export function isAdjectiveOf(word: Word, noun: Word): boolean {
+  return word.stem.endsWith("sk") && word.stem.slice(0, -2) === noun.stem.replace("-", "");
+}
+
 const normalizeWord = memoizeFunction((word: string) => {
   const text = normalizeSearchText(word).replace(/[^\p{L}\p{N}]/gu, "");
   return { text, stem: getWordStem(text) };
