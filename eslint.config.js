@@ -96,11 +96,9 @@ export default defineConfig(
   {
     files: ["**/*.{ts,tsx}"],
     ignores: TEST_FILES,
-    languageOptions: {
-      parserOptions: { projectService: true, tsconfigRootDir: import.meta.dirname },
-    },
     rules: {
-      ...typescriptEslint.configs.recommendedTypeChecked.at(-1).rules,
+      // The rules that need types are in .oxlintrc.jsonc.
+      ...typescriptEslint.configs.recommended.at(-1).rules,
       "@typescript-eslint/consistent-type-definitions": ["error", "type"],
       "@typescript-eslint/explicit-function-return-type": ["error", { allowExpressions: true }],
       "@typescript-eslint/no-non-null-assertion": "error",

@@ -26,12 +26,7 @@ function createProject(platform) {
     testMatch: TEST_PATTERNS_BY_PLATFORM[platform].map(
       (pattern) => `<rootDir>/src/__tests__/${pattern}`,
     ),
-    transform: {
-      "\\.[jt]sx?$": [
-        "babel-jest",
-        { presets: ["babel-preset-expo"], caller: { name: "metro", bundler: "jest", platform } },
-      ],
-    },
+    transform: { "\\.[jt]sx?$": ["<rootDir>/jest.transformer.js", { platform }] },
     transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGE_PREFIXES.join("|")})`],
     moduleNameMapper: { "^@/(.*)$": "<rootDir>/src/$1" },
     resolver: "react-native-worklets/jest/resolver",
@@ -46,6 +41,8 @@ function createProject(platform) {
 
 module.exports = {
   projects: ["ios", "android"].map(createProject),
+  // Each further worker would transform the same modules again.
+  maxWorkers: 1,
   // React Native loads modules lazily, so the first render on a cold cache includes their transform.
   testTimeout: 120_000,
 };

@@ -14,7 +14,7 @@ try {
   // The layout check uses no browser, and PREVIEW_URL names a running Metro.
   const needsExport = !process.argv.includes("--backends-only") && !process.env.PREVIEW_URL;
   const exportDirectory = needsExport
-    ? await exportPreview("--no-minify", "--source-maps")
+    ? await exportPreview("--no-minify", "--source-maps", "--max-workers=2")
     : undefined;
   const host = await startTestHost(backendPool, exportDirectory);
   console.log(`Test host: ${host.url}`);
