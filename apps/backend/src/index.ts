@@ -2,6 +2,7 @@ import { once } from "node:events";
 import { createServer } from "node:http";
 import { join } from "node:path";
 import { getRequestListener } from "@hono/node-server";
+import { destination } from "pino";
 import { createRelayPushSender } from "./adapters/relay-push-sender";
 import { createSmtpMailSender } from "./adapters/smtp-mail-sender";
 import { createApp } from "./app";
@@ -23,9 +24,12 @@ const HTTP_SERVER_OPTIONS = {
   connectionsCheckingInterval: 5000,
 };
 
+/** Saves a write for each request. pino also flushes the buffer when the process exits. */
+const LOG_BUFFER_OPTIONS = { sync: false, minLength: 4096, periodicFlush: 200 };
+
 async function main(): Promise<void> {
   const environment = parseEnvironment(serverEnvironmentSchema, process.env);
-  const logger = createLogger(environment.LOG_LEVEL);
+  const logger = createLogger(environment.LOG_LEVEL, destination(LOG_BUFFER_OPTIONS));
   const gazetteer = loadGazetteer(join(import.meta.dirname, GAZETTEER_FILE_NAME));
   const dataStore = await openPostgresDataStore({ databaseUrl: environment.DATABASE_URL, logger });
   const mailSender = createSmtpMailSender({

@@ -21,9 +21,13 @@ const IDLE_TIME_RATIO = 0.1;
 export type ReleaseSlot = () => void;
 
 type AddressQueue = {
-  runExclusively: LimitFunction;
+  address: string;
+  /** Created when a request has to wait, which most never do. */
+  runExclusively?: LimitFunction;
   /** Each resolves when its slot is released. */
   slots: Set<Promise<void>>;
+  /** Kept until the event loop iteration in which it is released ends. */
+  lastSlot?: Promise<void>;
   lastGrantTime: number;
   wasLastRequestFast: boolean;
   /** Queued and running requests. */
@@ -54,32 +58,32 @@ export function createRequestScheduler(): (address: string) => Promise<ReleaseSl
     // The event loop must read new requests, also after a handler that does no I/O.
     if (queue.wasLastRequestFast && !isContended) return setImmediate();
 
-    await waitUntilSettled(slot, TIME_SLICE_MS);
+    const remainingMs = queue.lastGrantTime + TIME_SLICE_MS - performance.now();
+    if (remainingMs > 0) await waitUntilSettled(slot, remainingMs);
+    else if (queue.slots.has(slot)) return;
     const durationMs = performance.now() - queue.lastGrantTime;
     await setImmediate();
-    if (queue.runExclusively.pendingCount === 0) return;
     const idlePeriod = durationMs > SLOW_REQUEST_MS && setTimeout(durationMs * IDLE_TIME_RATIO);
     await waitUntilSettled(Promise.all([idlePeriod, ...allSlots]), durationMs);
   }
 
-  /** Resolves once the slot has been released. */
-  async function grantSlot(
-    queue: AddressQueue,
-    startRequest: (releaseSlot: ReleaseSlot) => void,
-  ): Promise<void> {
-    const { slot } = await queue.runExclusively(async () => {
-      if (queue.slots.size >= MAX_SLOTS_PER_ADDRESS) await waitForFreeSlot(queue);
-      const grantTime = performance.now();
-      const newSlot = new Promise<void>(startRequest).then(() => {
-        queue.wasLastRequestFast = performance.now() - grantTime <= SLOW_REQUEST_MS;
-        for (const slots of [queue.slots, allSlots]) slots.delete(newSlot);
-      });
-      for (const slots of [queue.slots, allSlots]) slots.add(newSlot);
-      queue.lastGrantTime = grantTime;
-      await yieldToOtherAddresses(queue, newSlot);
-      return { slot: newSlot };
+  function removeRequest(queue: AddressQueue): void {
+    if (--queue.requestCount === 0) queuesByAddress.delete(queue.address);
+  }
+
+  function grantSlot(queue: AddressQueue, startRequest: (releaseSlot: ReleaseSlot) => void): void {
+    const grantTime = performance.now();
+    const slot = new Promise<void>(startRequest);
+    for (const slots of [queue.slots, allSlots]) slots.add(slot);
+    queue.lastSlot = slot;
+    queue.lastGrantTime = grantTime;
+    void slot.then(async () => {
+      queue.wasLastRequestFast = performance.now() - grantTime <= SLOW_REQUEST_MS;
+      for (const slots of [queue.slots, allSlots]) slots.delete(slot);
+      await setImmediate();
+      if (queue.lastSlot === slot) queue.lastSlot = undefined;
+      removeRequest(queue);
     });
-    await slot;
   }
 
   return (address) =>
@@ -87,8 +91,8 @@ export function createRequestScheduler(): (address: string) => Promise<ReleaseSl
       if (address !== (lastAddress ?? address)) lastContentionTime = performance.now();
       lastAddress = address;
 
-      const queue = queuesByAddress.get(address) ?? {
-        runExclusively: pLimit(1),
+      const queue: AddressQueue = queuesByAddress.get(address) ?? {
+        address,
         slots: new Set(),
         lastGrantTime: 0,
         wasLastRequestFast: false,
@@ -99,9 +103,18 @@ export function createRequestScheduler(): (address: string) => Promise<ReleaseSl
         throw new RequestError("rate_limited", message, { retryAfterSeconds: RETRY_AFTER_SECONDS });
       }
       queuesByAddress.set(address, queue);
-      queue.requestCount++;
-      grantSlot(queue, resolve)
-        .finally(() => --queue.requestCount === 0 && queuesByAddress.delete(address))
-        .catch(reject);
+      if (++queue.requestCount === 1) return grantSlot(queue, resolve);
+
+      queue.runExclusively ??= pLimit(1);
+      queue
+        .runExclusively(async () => {
+          if (queue.lastSlot) await yieldToOtherAddresses(queue, queue.lastSlot);
+          if (queue.slots.size >= MAX_SLOTS_PER_ADDRESS) await waitForFreeSlot(queue);
+          grantSlot(queue, resolve);
+        })
+        .catch((error: Error) => {
+          removeRequest(queue);
+          reject(error);
+        });
     });
 }
