@@ -8,12 +8,14 @@ import {
 } from "@decivino/common";
 import { wineSchema, type Wine } from "@decivino/validators";
 import type { WineRecord } from "../models/records";
+import { calculateSearchMask } from "./search-mask";
 import { serializeProperties } from "./serialized-json";
 import { DERIVED_DATA_VERSION } from "./version";
 
 export type DerivedWineColumns = {
   derivedDataVersion: number;
   searchText: string;
+  searchMask: number;
   identityHash: number;
   ratingScore: number;
   minPriceMinor: number;
@@ -24,6 +26,7 @@ export type DerivedWineColumns = {
 export const DERIVED_WINE_COLUMNS: (keyof DerivedWineColumns)[] = [
   "derivedDataVersion",
   "searchText",
+  "searchMask",
   "identityHash",
   "ratingScore",
   "minPriceMinor",
@@ -39,9 +42,11 @@ export function hashWineIdentity(wine: Wine): number {
 }
 
 export function deriveWineColumns(wine: WineRecord): DerivedWineColumns {
+  const searchText = getWineSearchText(wine);
   return {
     derivedDataVersion: DERIVED_DATA_VERSION,
-    searchText: getWineSearchText(wine),
+    searchText,
+    searchMask: calculateSearchMask(searchText),
     identityHash: hashWineIdentity(wine),
     ratingScore: calculateRatingScore(wine),
     minPriceMinor: getMinPriceMinor(wine),

@@ -9,6 +9,10 @@ export const PAGE_SIZE = 30;
 export type SortDirection = "asc" | "desc";
 
 /** A cursor encodes the sort key of a page's last row. */
+export function encodeCursor(sortKey: SortKey): string {
+  return Buffer.from(JSON.stringify(sortKey)).toString("base64url");
+}
+
 export function decodeCursor<Key extends SortKey>(cursor: string, keySchema: z.ZodType<Key>): Key {
   try {
     return keySchema.parse(JSON.parse(Buffer.from(cursor, "base64url").toString()));
@@ -26,9 +30,7 @@ export function createPage<Row>(
   const lastRow = rows.length > pageSize ? rows[pageSize - 1] : undefined;
   return {
     items: rows.slice(0, pageSize),
-    nextCursor: lastRow
-      ? Buffer.from(JSON.stringify(getSortKey(lastRow))).toString("base64url")
-      : null,
+    nextCursor: lastRow ? encodeCursor(getSortKey(lastRow)) : null,
   };
 }
 

@@ -21,11 +21,12 @@ import {
 import { z } from "zod";
 import type { ConnectionPool } from "../database/connection-pool";
 import { selectRows } from "../database/select-rows";
+import { calculateSearchMask } from "../derived-data/search-mask";
 import { serializeList, type SerializedJson } from "../derived-data/serialized-json";
 import { hashWineIdentity } from "../derived-data/wine-columns";
 import type { Statement } from "./catalog.statements";
 import { escapeLikePattern } from "./conditions";
-import { createPage, decodeCursor, PAGE_SIZE } from "./pagination";
+import { decodeCursor, encodeCursor } from "./pagination";
 import {
   createVenueMatchesStatement,
   createWineSearchStatement,
@@ -65,28 +66,38 @@ export const venueDistanceKeySchema = z.tuple([z.number(), idSchema]);
 /** Other requests run between batches of this many schedules. */
 const SCHEDULE_BATCH_SIZE = 200;
 
-const PRICE_SAMPLE_RADIUS_KM = 10;
+const SAMPLE_RADIUS_KM = 10;
 
-type ResultRow = { itemJson: string; sortKeyJson: string };
-type SearchFunction = (
-  createStatement: (shape: SearchShape) => Statement,
-  parameters: unknown[],
-) => Promise<ResultRow[]>;
+type PageRow = { itemsJson: string | null; sortKeys: SortKey[] | null };
+/** A short page has no `lastKey`, and the last page no `nextPageKey`. */
+type ResultPage = { itemsJson: string } & Partial<
+  Record<"firstKey" | "lastKey" | "nextPageKey", SortKey>
+>;
 
 export function toLikePatterns(substrings: string[]): string[] {
   return substrings.map((text) => `%${escapeLikePattern(text)}%`);
 }
 
-function getSortKey(row: ResultRow): SortKey {
-  return JSON.parse(row.sortKeyJson) as SortKey;
+function serializePage<Item>({
+  itemsJson,
+  lastKey,
+  nextPageKey,
+}: ResultPage): SerializedJson<Page<Item>> {
+  return serializeList([itemsJson], {
+    nextCursor: lastKey && nextPageKey ? encodeCursor(lastKey) : null,
+  });
 }
 
-function serializePage<Item>(rows: ResultRow[]): SerializedJson<Page<Item>> {
-  const { items, nextCursor } = createPage(rows, getSortKey);
-  return serializeList(
-    items.map((row) => row.itemJson),
-    { nextCursor },
-  );
+/** A page that ends near the centre spares a wide search the schedules of all further venues. */
+async function selectNearestPage<Query extends VenueMatchesQuery>(
+  query: Query,
+  selectPage: (query: Query) => Promise<ResultPage>,
+): Promise<ResultPage> {
+  if (query.openAt && query.radiusKm > 2 * SAMPLE_RADIUS_KM) {
+    const page = await selectPage({ ...query, radiusKm: SAMPLE_RADIUS_KM });
+    if (page.nextPageKey) return page;
+  }
+  return selectPage(query);
 }
 
 export function createWineSearchRepository(pool: ConnectionPool): WineSearchRepository {
@@ -105,21 +116,29 @@ export function createWineSearchRepository(pool: ConnectionPool): WineSearchRepo
     return venueIds;
   }
 
-  /** Returns a function that runs a statement with the parameters of `query` around its own. */
-  async function prepareSearch(query: VenueMatchesQuery): Promise<SearchFunction> {
+  /** Runs a statement with the parameters of `query` around its own. */
+  async function selectPage(
+    query: VenueMatchesQuery,
+    createStatement: (shape: SearchShape) => Statement,
+    parameters: unknown[],
+  ): Promise<ResultPage> {
     const { lat, lng, radiusKm, openAt, currency, maxPriceMinor } = query;
     const area = [lat, lng, radiusKm];
     const openVenueIds = openAt && (await listOpenVenueIds(area, new Date(openAt)));
     const conditions = listWineConditions(query);
-    const shape = {
+    const statement = createStatement({
       substringCounts: conditions.map(({ length }) => length),
       hasPriceFilter: currency !== undefined,
-    };
-    const filters = [...(currency ? [currency, maxPriceMinor] : []), ...conditions.flat()];
-    return (createStatement, parameters) => {
-      const values = [...area, openVenueIds, ...parameters, ...filters];
-      return selectRows<ResultRow>(pool, createStatement(shape), values);
-    };
+    });
+    const [row] = await selectRows<PageRow>(pool, statement, [
+      ...area,
+      openVenueIds,
+      ...parameters,
+      ...(currency ? [currency, maxPriceMinor] : []),
+      ...conditions.flat().flatMap((substring) => [calculateSearchMask(substring), substring]),
+    ]);
+    const [firstKey, lastKey, nextPageKey] = row?.sortKeys ?? [];
+    return { itemsJson: row?.itemsJson ?? "", firstKey, lastKey, nextPageKey };
   }
 
   /** A full page of one currency near the centre limits the prices that a wide search must read. */
@@ -127,35 +146,39 @@ export function createWineSearchRepository(pool: ConnectionPool): WineSearchRepo
     query: WineSearchQuery,
     afterKey: SortKey | undefined,
   ): Promise<SortKey | undefined> {
-    if (query.sort !== "price" || query.radiusKm <= 2 * PRICE_SAMPLE_RADIUS_KM) return undefined;
-    const rows = await selectWineRows({ ...query, radiusKm: PRICE_SAMPLE_RADIUS_KM });
-    const keys = rows.map(getSortKey);
-    const lastKey = keys[PAGE_SIZE];
-    const [, currency] = afterKey ?? keys[0] ?? [];
-    return lastKey?.[1] === currency ? lastKey?.slice(0, 3) : undefined;
+    if (query.sort !== "price" || query.radiusKm <= 2 * SAMPLE_RADIUS_KM) return undefined;
+    const { firstKey, nextPageKey } = await selectWines({ ...query, radiusKm: SAMPLE_RADIUS_KM });
+    const [, currency] = afterKey ?? firstKey ?? [];
+    return nextPageKey?.[1] === currency ? nextPageKey?.slice(0, 3) : undefined;
   }
 
-  async function selectWineRows(query: WineSearchQuery): Promise<ResultRow[]> {
+  async function selectWines(query: WineSearchQuery): Promise<ResultPage> {
     const afterKey = query.cursor ? decodeCursor(query.cursor, wineSortKeySchema) : undefined;
     const bound = await findPriceBound(query, afterKey);
-    const runSearch = await prepareSearch(query);
-    return runSearch(
+    return selectPage(
+      query,
       (shape) => createWineSearchStatement(bound ? "boundedPrice" : query.sort, shape),
       [...(afterKey ?? Array<null>(6).fill(null)), ...(bound ?? [])],
     );
   }
 
-  return {
-    searchWines: async (query) => serializePage(await selectWineRows(query)),
+  function selectVenues(query: VenueMatchesQuery): Promise<ResultPage> {
+    const { cursor } = query;
+    const afterKey = cursor ? decodeCursor(cursor, venueDistanceKeySchema) : [null, null];
+    const tastePatterns = toLikePatterns(listTastePatterns(query));
+    return selectPage(query, createVenueMatchesStatement, [...afterKey, tastePatterns]);
+  }
 
-    async searchWinesByVenue({ cursor, ...query }) {
-      const afterKey = cursor ? decodeCursor(cursor, venueDistanceKeySchema) : [null, null];
-      const tastePatterns = toLikePatterns(listTastePatterns(query));
-      const runSearch = await prepareSearch(query);
+  return {
+    async searchWines(query) {
+      const isNearestFirst = query.sort === "distance";
       return serializePage(
-        await runSearch(createVenueMatchesStatement, [...afterKey, tastePatterns]),
+        await (isNearestFirst ? selectNearestPage(query, selectWines) : selectWines(query)),
       );
     },
+
+    searchWinesByVenue: async (query) =>
+      serializePage(await selectNearestPage(query, selectVenues)),
 
     async listSameWines(wine, { lat, lng, radiusKm }, limit) {
       const parameters = [lat, lng, radiusKm, hashWineIdentity(wine), wine.venueId, limit];

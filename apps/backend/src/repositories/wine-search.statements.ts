@@ -49,19 +49,19 @@ const SELECT_SEARCHED_VENUES = `
   where coalesce($4::uuid[] is null or id in (select unnest($4)))`;
 
 /**
- * Takes the currency and the maximum price, if `hasPriceFilter`, and then each substring. It reads
- * only indexed columns, and `coalesce` keeps the plan independent of the values.
+ * Takes the currency and the maximum price, if `hasPriceFilter`, and then each substring after its
+ * mask. It reads only indexed columns, and `coalesce` keeps the plan independent of the values.
  */
 function matchWines(
   { substringCounts, hasPriceFilter }: SearchShape,
   firstParameter: number,
 ): string {
   let parameter = firstParameter;
+  const matchSubstring = (): string =>
+    `"searchMask" & $${parameter} = $${parameter++} and strpos("searchText", $${parameter++}) > 0`;
   const conditions = [
     hasPriceFilter ? `currency = $${parameter++} and "minPriceMinor" <= $${parameter++}` : "true",
-    ...substringCounts.map((length) =>
-      Array.from({ length }, () => `strpos("searchText", $${parameter++}) > 0`).join(" or "),
-    ),
+    ...substringCounts.map((length) => Array.from({ length }, matchSubstring).join(" or ")),
   ];
   return `"venueId" = nearby.id and active and coalesce((${conditions.join(") and (")}), true)`;
 }
@@ -75,6 +75,18 @@ function createSearchStatement(
   return substringCount > MAX_PREPARED_SUBSTRING_COUNT
     ? { text }
     : { text, name: ["wines_by", name, hasPriceFilter, ...substringCounts].join("_") };
+}
+
+/** Returns one row, whose `sortKeys` are those of the first row and of rows `PAGE_SIZE` and above. */
+function aggregatePage(selectRows: string, sortKeyColumns: string, itemJson: string): string {
+  return `
+    select string_agg(${itemJson}, ',') filter (where "rowNumber" <= ${PAGE_SIZE}) as "itemsJson",
+      json_agg(json_build_array(${sortKeyColumns}))
+        filter (where "rowNumber" = 1 or "rowNumber" >= ${PAGE_SIZE}) as "sortKeys"
+    from (
+      select *, row_number() over (order by ${sortKeyColumns} rows current row) as "rowNumber"
+      from (${selectRows}) page
+    ) page`;
 }
 
 const SORT_NAME = `left("searchText", ${SORT_NAME_LENGTH})`;
@@ -146,14 +158,9 @@ export function createWineSearchStatement(sort: SearchOrder, shape: SearchShape)
       ${orderClause}
     ) candidates ${FIRST_ROWS_CLAUSE})`,
   );
-  return createSearchStatement(
-    sort,
-    shape,
-    `select json_build_array(${SORT_KEY_COLUMNS})::text as "sortKeyJson",
-      ${selectWineJson("page.id")} as "itemJson"
-    from (select * from (${ranges.join(" union all ")}) ranges limit ${PAGE_SIZE + 1}) page
-    ${FIRST_ROWS_CLAUSE}`,
-  );
+  const selectWines = `select * from (${ranges.join(" union all ")}) ranges limit ${PAGE_SIZE + 1}`;
+  const text = aggregatePage(selectWines, SORT_KEY_COLUMNS, selectWineJson("page.id"));
+  return createSearchStatement(sort, shape, text);
 }
 
 const BEST_FIRST_ORDER = `"ratingScore" desc, ${SORT_NAME}, id`;
@@ -163,30 +170,28 @@ const TASTE_COLUMNS = WINE_COLOURS.map(
 
 /** $5 and $6 are the cursor's sort key, and $7 is the `like` pattern of each taste. */
 export function createVenueMatchesStatement(shape: SearchShape): Statement {
+  const selectVenues = `
+    select * from (${SELECT_SEARCHED_VENUES}) nearby, lateral (
+      select count(*) as "matchCount",
+        (array_agg(id order by "tasteRank", ${BEST_FIRST_ORDER}))[:${BEST_MATCH_COUNT}] as "wineIds"
+      from (
+        select id, "searchText", "ratingScore",
+          row_number() over (partition by ${TASTE_COLUMNS.join()} order by ${BEST_FIRST_ORDER})
+            as "tasteRank"
+        from wines where ${matchWines(shape, 8)}
+      ) matches
+    ) best
+    where "matchCount" > 0 and coalesce((distance, id) > ($5, $6), true)
+    ${NEAREST_ROWS_CLAUSE}`;
+  const itemJson = `concat(
+    '{"venue":', ${selectSummaryJson("page.id")}, ',"matchCount":', "matchCount", ',"wines":[{',
+    array_to_string(array(
+      select (select "listingProperties" from wines where id = "wineId")
+      from unnest("wineIds") "wineId"
+    ), '},{'), '}]}')`;
   return createSearchStatement(
     "venue",
     shape,
-    `with page as (
-      select * from (${SELECT_SEARCHED_VENUES}) nearby, lateral (
-        select count(*) as "matchCount",
-          (array_agg(id order by "tasteRank", ${BEST_FIRST_ORDER}))[:${BEST_MATCH_COUNT}] as "wineIds"
-        from (
-          select id, "searchText", "ratingScore",
-            row_number() over (partition by ${TASTE_COLUMNS.join()} order by ${BEST_FIRST_ORDER})
-              as "tasteRank"
-          from wines where ${matchWines(shape, 8)}
-        ) matches
-      ) best
-      where "matchCount" > 0 and coalesce((distance, id) > ($5, $6), true)
-      ${NEAREST_ROWS_CLAUSE}
-    )
-    select json_build_array(distance, id)::text as "sortKeyJson", concat(
-      '{"venue":', ${selectSummaryJson("page.id")}, ',"matchCount":', "matchCount", ',"wines":[{',
-      array_to_string(array(
-        select (select "listingProperties" from wines where id = "wineId")
-        from unnest("wineIds") "wineId"
-      ), '},{'), '}]}') as "itemJson"
-    from page
-    order by distance, id limit ${PAGE_SIZE + 1}`,
+    aggregatePage(selectVenues, "distance, id", itemJson),
   );
 }

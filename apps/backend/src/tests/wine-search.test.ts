@@ -198,6 +198,24 @@ describe.each(STORES)("wine search on $storeName", ({ it }) => {
     expect(await searchWines(backend, { openAt: "2030-01-05T01:00:00Z" })).toEqual([]);
   });
 
+  it.for([30, 31, 61])(
+    "pages past the %i wines of the nearest open venue in a wide search",
+    async (wineCount, { backend }) => {
+      const hours = [{ weekday: 5, opens: "17:00", closes: "23:00", closed: false }];
+      const nearVenue = await backend.createVenue({ hours });
+      const distantVenue = await backend.createVenue({ ...getPointNorthOfPrague(40), hours });
+      await backend.createWines(nearVenue.id, Array(wineCount).fill({}));
+      await backend.createWine(distantVenue.id);
+
+      const wines = await searchWines(backend, { radiusKm: 50, openAt: "2030-01-04T19:00:00Z" });
+
+      expect(wines.map(({ venueId }) => venueId)).toEqual([
+        ...Array(wineCount).fill(nearVenue.id),
+        distantVenue.id,
+      ]);
+    },
+  );
+
   it.for([
     [{}, 5, ["White 5", "Red", "White 4"]],
     [{ sweetness: ["dry", "sweet"] }, 4, ["White 5", "Sweet", "White 4"]],
