@@ -89,5 +89,12 @@ export async function createTemporaryDatabase(templateUrl?: string): Promise<Tem
   const databaseName = `decivino_test_${randomBytes(8).toString("hex")}`;
   const databaseUrl = replaceDatabaseName(getDatabaseUrl(), databaseName);
   await createDatabase(databaseUrl, templateUrl);
+  // Tests need no durable commits. A copy keeps them, because the benchmarks time its writes.
+  if (!templateUrl) {
+    await executeMaintenanceStatement(
+      databaseUrl,
+      `alter database ${databaseName} set synchronous_commit = off`,
+    );
+  }
   return { databaseUrl, drop: () => dropDatabase(databaseUrl) };
 }

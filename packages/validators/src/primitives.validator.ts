@@ -113,6 +113,11 @@ export const queryBooleanSchema = z
   .stringbool({ truthy: ["true", "1"], falsy: ["false", "0"] })
   .meta({ enum: ["true", "false", "1", "0"] });
 
+/** A parameter without a value, as in `?dryRun`, is true. */
+export const queryFlagSchema = z
+  .preprocess((value) => (value === "" ? "true" : value), queryBooleanSchema)
+  .default(false);
+
 export const idSchema = z.guid().toLowerCase();
 export const idParamsSchema = z.object({ id: idSchema });
 export const languageSchema = z.enum(LANGUAGES);

@@ -1,15 +1,13 @@
 import { z } from "zod";
-import { countSchema, queryBooleanSchema } from "./primitives.validator";
+import { countSchema, queryFlagSchema } from "./primitives.validator";
 import { importErrorSchema } from "./wine-import.validator";
 
-const flagSchema = queryBooleanSchema.default(false);
-
 export const venueImportQuerySchema = z.object({
-  approve: flagSchema,
-  invite: flagSchema,
+  approve: queryFlagSchema,
+  invite: queryFlagSchema,
   /** Imports the valid rows of a file that also has invalid ones. */
-  skipInvalid: flagSchema,
-  dryRun: flagSchema,
+  skipInvalid: queryFlagSchema,
+  dryRun: queryFlagSchema,
 });
 export type VenueImportOptions = z.output<typeof venueImportQuerySchema>;
 

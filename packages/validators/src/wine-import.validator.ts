@@ -1,11 +1,6 @@
 import { z } from "zod";
-import { countSchema, languageSchema, queryBooleanSchema } from "./primitives.validator";
+import { countSchema, languageSchema, queryFlagSchema } from "./primitives.validator";
 import { wineSchema } from "./wines.validator";
-
-/** A parameter without a value, as in `?dryRun`, is true. */
-const queryFlagSchema = z
-  .preprocess((value) => (value === "" ? "true" : value), queryBooleanSchema)
-  .default(false);
 
 export const wineImportQuerySchema = z.object({
   dryRun: queryFlagSchema,

@@ -20,7 +20,7 @@ import { loadRatingDetails } from "./rating-details";
 import { lockRatingTargets, updateRatingTotals } from "./rating-totals";
 import { redeemSignInCode } from "./sign-in.controller";
 import { runUserTransaction } from "./user-transaction";
-import { indexPublicVenues } from "./venue-links.controller";
+import { indexPublicVenues } from "./venues.controller";
 
 export function updateAccount(
   { dataStore }: StoreDependencies,

@@ -13,9 +13,9 @@ import { NotFoundError, RequestError } from "../errors";
 import { isInvitationOpen } from "../models/invitation.model";
 import type { VenueRecord } from "../models/records";
 import { getDecidedStatus } from "../models/venue-status.model";
-import { createVenueRecord } from "../models/venue.model";
+import { createVenueRecord, replaceContactFields } from "../models/venue.model";
 import { createRecordOnce } from "./idempotency";
-import { isVenueInUse, replaceContactFields } from "./proposed-venues";
+import { isVenueInUse } from "./proposed-venues";
 import { listTeamMembers } from "./teams.controller";
 import { runUserTransaction } from "./user-transaction";
 import { saveVenueDecision } from "./venue-status";
@@ -29,7 +29,7 @@ export async function loadAdminVenues(
   const venueIds = venues.map(({ id }) => id);
   const operators = await listTeamMembers(repositories, venueIds);
   const invitations = await repositories.invitations.listInvitations("venueId", venueIds);
-  const claimedVenueIds = await repositories.claims.listClaimedVenueIds(venueIds);
+  const claims = await repositories.claims.listByVenues(venueIds);
   return venues.map((venue) => ({
     ...venue,
     status: getDecidedStatus(venue),
@@ -37,7 +37,9 @@ export async function loadAdminVenues(
     invitedEmails: invitations
       .filter((invitation) => invitation.venueId === venue.id && isInvitationOpen(invitation, now))
       .map(({ email }) => email),
-    hasPendingClaim: claimedVenueIds.includes(venue.id),
+    hasPendingClaim: claims.some(
+      ({ venueId, status }) => venueId === venue.id && status === "pending",
+    ),
   }));
 }
 

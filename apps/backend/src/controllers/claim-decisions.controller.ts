@@ -9,7 +9,6 @@ import { assertClaimPending, assertVenueClaimable } from "./claims.controller";
 import { indexById } from "./index-by-id";
 import { grantOperatorAccess } from "./operator-access";
 import { discardProposedVenue, hideProposedVenue } from "./proposed-venues";
-import { listDuplicateCandidates } from "./similar-venues";
 import { saveVenueDecision } from "./venue-status";
 import { getVenue, lockVenue } from "./venues.controller";
 
@@ -21,9 +20,8 @@ export async function listPendingClaims(
   const venues = await dataStore.venues.listVenues(claims.map(({ venueId }) => venueId));
   const venuesById = indexById(await loadAdminVenues(dataStore, venues, clock.now()));
   const usersById = indexById(await dataStore.users.listUsers(claims.map(({ userId }) => userId)));
-  const candidates = await listDuplicateCandidates(
-    dataStore,
-    venues.filter(({ status }) => status === "pending"),
+  const candidates = await dataStore.venues.listSimilarCandidates(
+    claims.flatMap((claim) => (claim.isVenueProposal && venuesById.get(claim.venueId)) || []),
   );
   const findSimilarVenues = createSimilarVenueSearch(candidates);
   const items = claims.flatMap((claim) => {

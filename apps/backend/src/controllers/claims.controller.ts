@@ -64,6 +64,8 @@ async function resolveClaimedVenue(
   now: Date,
 ): Promise<ClaimedVenue> {
   if (newVenue) return saveProposedVenue(transaction, { userId, newVenue, rejectedClaimId }, now);
+  // Without the lock, a concurrent deletion of the venue would delete this claim by cascade.
+  await transaction.venues.lockVenues([venueId]);
   await getPublicVenue(transaction, venueId);
   return { venueId, submittedVenue: null, isVenueProposal: false };
 }

@@ -13,9 +13,6 @@ const TOWN_EVENT_COUNT = 12;
 const SEARCH_RADIUS_KM = 25;
 /** Venues beyond the radius make up this number. */
 const MIN_RESULT_COUNT = 3;
-/** With a menu and at most one town for each venue, a file stays well under 50,000 URLs. */
-export const SITEMAP_VENUE_COUNT = 2000;
-
 type DirectoryDependencies = Pick<BackendDependencies, "clock" | "dataStore" | "gazetteer">;
 
 export type TownList = { towns: (Town & { venueCount: number })[]; hasNextPage: boolean };
@@ -91,11 +88,10 @@ export async function getTownListing(
   const offset = (pageNumber - 1) * PAGE_SIZE;
   await assignTowns(dependencies);
   const town = findTown(dependencies, townKey);
-  const entries =
-    town && (await dataStore.directory.listEntries({ offset, limit: PAGE_SIZE }, townKey));
-  if (!town || !entries?.length) throw new NotFoundError("town", townKey);
+  const venueIds =
+    town && (await dataStore.directory.listIdsInTown(townKey, { offset, limit: PAGE_SIZE }));
+  if (!town || !venueIds?.length) throw new NotFoundError("town", townKey);
 
-  const venueIds = entries.map(({ id }) => id);
   const venues = (await dataStore.venues.listVenues(venueIds))
     .filter(isPublicVenue)
     .sort((left, right) => venueIds.indexOf(left.id) - venueIds.indexOf(right.id))
@@ -136,27 +132,4 @@ export async function searchDirectory(
   const hasPage =
     town && (await dependencies.dataStore.directory.countVenues(getTownKey(town))) > 0;
   return { places, selectedPlace: place, nearestVenues, matchingVenues, ...(hasPage && { town }) };
-}
-
-export async function countSitemapFiles({ dataStore }: DirectoryDependencies): Promise<number> {
-  return Math.max(1, Math.ceil((await dataStore.directory.countVenues()) / SITEMAP_VENUE_COUNT));
-}
-
-/** A town is listed once, in the file that holds its first venue. */
-export async function listSitemapPaths(
-  dependencies: DirectoryDependencies,
-  fileNumber: number,
-): Promise<string[]> {
-  await assignTowns(dependencies);
-  // The entry before the file's first shows whether that one starts a town.
-  const overlap = fileNumber === 1 ? 0 : 1;
-  const entries = await dependencies.dataStore.directory.listEntries({
-    offset: (fileNumber - 1) * SITEMAP_VENUE_COUNT - overlap,
-    limit: SITEMAP_VENUE_COUNT + overlap,
-  });
-  return entries.flatMap(({ id, townKey }, index) => {
-    if (index < overlap) return [];
-    const isNewTown = townKey && townKey !== entries[index - 1]?.townKey;
-    return [...(isNewTown ? [`/town/${townKey}`] : []), `/venue/${id}`, `/venue/${id}/menu`];
-  });
 }

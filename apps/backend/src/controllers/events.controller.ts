@@ -4,8 +4,7 @@ import type { StoreDependencies } from "../dependencies";
 import { NotFoundError } from "../errors";
 import type { EventRecord } from "../models/records";
 import { toVenueSummary } from "../models/venue.model";
-import { indexPublicVenues } from "./venue-links.controller";
-import { findPublicVenue } from "./venues.controller";
+import { getParentVenue, indexPublicVenues } from "./venues.controller";
 
 export async function getEvent(repositories: Repositories, eventId: string): Promise<EventRecord> {
   const event = await repositories.events.findEvent(eventId);
@@ -23,10 +22,8 @@ export async function getPublicEvent(
   eventId: string,
 ): Promise<EventRecord & EventWithVenue> {
   const event = await getEvent(dataStore, eventId);
-  const hasEnded = hasEventEnded(event, clock.now());
-  const venue = hasEnded ? undefined : await findPublicVenue(dataStore, event.venueId);
-  if (!venue) throw new NotFoundError("event", eventId);
-  return { ...event, venue: { ...toVenueSummary(venue), phone: venue.phone } };
+  if (hasEventEnded(event, clock.now())) throw new NotFoundError("event", eventId);
+  return { ...event, venue: await getParentVenue(dataStore, "event", event) };
 }
 
 export async function listNearbyEvents(

@@ -6,6 +6,7 @@ import {
   createInvitationRecord,
   hashInvitedAddress,
   isInvitationOpen,
+  renewInvitation,
   type InvitationRecord,
   type InvitedAddress,
 } from "../models/invitation.model";
@@ -59,26 +60,21 @@ export function sendInvitation(
   return runUserTransaction(dataStore, inviter.id, async (transaction) => {
     await lockVenue(transaction, venueId);
     await assertVenueOwner(transaction, inviter, venueId);
-    let invitation = createInvitationRecord(address, inviterId, clock.now());
+    const newInvitation = createInvitationRecord(address, inviterId, clock.now());
     const currentRole = await findTeamRole(transaction, address);
-    if (currentRole === "owner" || currentRole === invitation.role) {
+    if (currentRole === "owner" || currentRole === newInvitation.role) {
       throw createMembershipError(venueId);
     }
+
+    const venueInvitations = await transaction.invitations.listInvitations("venueId", [venueId]);
+    const stored = venueInvitations.find((candidate) => candidate.email === email);
+    const invitation = stored ? renewInvitation(stored, newInvitation) : newInvitation;
+    if (invitation === stored) return invitation;
+
     await consumeRateLimits(transaction, config, {
       invitationsPerVenueAndEmail: `${venueId} ${email}`,
       invitationsPerOwner: inviterId ?? undefined,
     });
-
-    const venueInvitations = await transaction.invitations.listInvitations("venueId", [venueId]);
-    const earlierInvitation = venueInvitations.find((candidate) => candidate.email === email);
-    if (earlierInvitation) {
-      const { id, role, isAccepted } = earlierInvitation;
-      // An owner who sends an administrator's invitation again does not change its role.
-      invitation =
-        role === "owner" && !isAccepted
-          ? { ...earlierInvitation, expiresAt: invitation.expiresAt }
-          : { ...invitation, id };
-    }
     await issueInvitations(transaction, [invitation]);
     return invitation;
   });

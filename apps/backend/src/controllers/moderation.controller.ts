@@ -1,29 +1,8 @@
-import { MILLISECONDS_PER_DAY } from "@decivino/common";
-import type {
-  AdminCounts,
-  AdminRating,
-  AdminUser,
-  ModerateRatingInput,
-} from "@decivino/validators";
+import type { AdminRating, AdminUser, ModerateRatingInput } from "@decivino/validators";
 import type { StoreDependencies } from "../dependencies";
 import { NotFoundError, RequestError } from "../errors";
 import { getRatingDetails } from "./rating-details";
 import { lockRating, updateRatingTotals } from "./rating-totals";
-
-const RECENT_RATING_WINDOW_MS = 7 * MILLISECONDS_PER_DAY;
-
-export async function countAdminQueues({
-  dataStore,
-  clock,
-}: StoreDependencies): Promise<AdminCounts> {
-  const cutoff = new Date(clock.now().getTime() - RECENT_RATING_WINDOW_MS);
-  return {
-    pendingClaimCount: await dataStore.claims.countPending(),
-    openReportCount: await dataStore.reports.countGroups(),
-    pendingVenueCount: await dataStore.venues.countPending(),
-    recentRatingCount: await dataStore.ratings.countCreatedAfter(cutoff),
-  };
-}
 
 /** Hiding a rating also resolves its reports. */
 export function moderateRating(

@@ -15,6 +15,8 @@ async function markOperatorRatings(
   const venueRatings = (await transaction.ratings.listByUser(userId)).filter(
     (rating) => rating.venueId === venueId,
   );
+  if (venueRatings.length === 0) return;
+
   const targets = await lockRatingTargets(transaction, venueRatings);
   // Read again: an administrator may have hidden a rating while this waited for the locks.
   const ratings = await transaction.ratings.listRatings(venueRatings.map(({ id }) => id));

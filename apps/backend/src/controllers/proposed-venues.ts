@@ -4,7 +4,7 @@ import type { Repositories } from "../data-store/data-store";
 import { NotFoundError } from "../errors";
 import type { ClaimRecord, VenueRecord } from "../models/records";
 import { SAME_VENUE_RADIUS_KM } from "../models/venue-similarity";
-import { applyVenueChanges, createVenueRecord } from "../models/venue.model";
+import { createVenueRecord, replaceContactFields } from "../models/venue.model";
 import { saveVenueDecision } from "./venue-status";
 import { lockVenue } from "./venues.controller";
 
@@ -12,24 +12,30 @@ type VenueProposal = { userId: string; newVenue: NewVenue; rejectedClaimId: stri
 
 export type ClaimedVenue = Pick<ClaimRecord, "venueId" | "submittedVenue" | "isVenueProposal">;
 
-/** Unlike an edit, this clears the optional fields that `fields` omits. */
-export function replaceContactFields(venue: VenueRecord, fields: NewVenue, now: Date): VenueRecord {
-  return applyVenueChanges(venue, { phone: null, website: null, ...fields }, now);
+async function hasOtherPendingClaim(
+  { claims }: Repositories,
+  venueId: string,
+  claimId: string | undefined,
+): Promise<boolean> {
+  const venueClaims = await claims.listByVenues([venueId]);
+  return venueClaims.some(({ id, status }) => status === "pending" && id !== claimId);
 }
 
-/** True when the venue has wines, ratings, operators or a pending claim other than `claimId`. */
+/**
+ * True when the venue has wines, ratings, operators or a pending claim other than `claimId`. A
+ * deleted wine counts only through its ratings.
+ */
 export async function isVenueInUse(
-  { claims, operators, ratings, wines }: Repositories,
+  repositories: Repositories,
   venueId: string,
   claimId?: string,
 ): Promise<boolean> {
+  const { operators, ratings, wines } = repositories;
   return (
-    (await wines.listByVenue(venueId)).length > 0 ||
-    (await ratings.listPage({ venueId, type: "venue" })).items.length > 0 ||
+    (await wines.countByVenue(venueId)).totalCount > 0 ||
+    (await ratings.listPage({ venueId })).items.length > 0 ||
     (await operators.listByVenues([venueId])).length > 0 ||
-    (await claims.listByVenues([venueId])).some(
-      ({ id, status }) => status === "pending" && id !== claimId,
-    )
+    hasOtherPendingClaim(repositories, venueId, claimId)
   );
 }
 
@@ -103,10 +109,8 @@ export async function hideProposedVenue(
   now: Date,
 ): Promise<void> {
   const venue = await lockVenue(transaction, claim.venueId);
-  const hasOtherClaim = (await transaction.claims.listByVenues([venue.id])).some(
-    ({ id, status }) => status === "pending" && id !== claim.id,
-  );
-  if (!claim.isVenueProposal || venue.status !== "pending" || hasOtherClaim) return;
+  if (!claim.isVenueProposal || venue.status !== "pending") return;
+  if (await hasOtherPendingClaim(transaction, venue.id, claim.id)) return;
   await saveVenueDecision(transaction, [venue], { status: "hidden" }, now);
 }
 

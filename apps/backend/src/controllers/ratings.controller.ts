@@ -3,7 +3,7 @@ import { isDeepStrictEqual } from "node:util";
 import type { OwnVenueRating, OwnWineRating, RatingDetail } from "@decivino/validators";
 import type { Repositories } from "../data-store/data-store";
 import type { StoreDependencies } from "../dependencies";
-import { NotFoundError, RequestError } from "../errors";
+import { RequestError } from "../errors";
 import type { RatingContent, RatingKey, RatingMetadata, RatingRecord } from "../models/records";
 import { getRatingDetails } from "./rating-details";
 import { lockRating, lockRatingTargets, updateRatingTotals } from "./rating-totals";
@@ -78,8 +78,6 @@ export function upsertRating(
     }
 
     const targets = await lockRatingTargets(transaction, [key]);
-    // The wine can be deleted while this waits for its lock.
-    if (key.wineId && !targets.winesById.has(key.wineId)) throw new NotFoundError("wine", targetId);
     const previousRating = await transaction.ratings.findByKey(key);
     const now = clock.now().toISOString();
     const rating = previousRating

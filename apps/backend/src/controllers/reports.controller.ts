@@ -95,7 +95,7 @@ export async function listVenueReports(
   { dataStore }: StoreDependencies,
   venueId: string,
 ): Promise<List<OpenReport>> {
-  const groups = await dataStore.reports.listGroupsByVenue(venueId);
+  const groups = await dataStore.reports.listGroupsByVenues([venueId]);
   return { items: await loadTargetNames(dataStore, groups.filter(isOperatorReport)) };
 }
 

@@ -1,10 +1,11 @@
-import { createHash, randomBytes } from "node:crypto";
+import { hash, randomBytes } from "node:crypto";
 import { MILLISECONDS_PER_DAY, MILLISECONDS_PER_MINUTE } from "@decivino/common";
 import type { Language, PushToken, Session, User } from "@decivino/validators";
 import type { Repositories } from "../data-store/data-store";
 import type { StoreDependencies } from "../dependencies";
 import { RequestError } from "../errors";
-import { createUserRecord, toUser } from "../models/user.model";
+import { createUserRecord } from "../models/user.model";
+import { loadOperatedVenues } from "./teams.controller";
 import { runUserTransaction } from "./user-transaction";
 
 const TOKEN_BYTE_COUNT = 32;
@@ -16,7 +17,7 @@ const LAST_USED_RESOLUTION_MS = 60 * MILLISECONDS_PER_MINUTE;
 export type ActiveSession = { tokenHash: string; user: User };
 
 function hashToken(token: string): string {
-  return createHash("sha256").update(token).digest("base64url");
+  return hash("sha256", token, "base64url");
 }
 
 /** A session last used at or before the returned time has expired. */
@@ -38,9 +39,7 @@ export async function createSession(
     createdAt: now.toISOString(),
     lastUsedAt: now.toISOString(),
   });
-  const operatorLinks = await repositories.operators.listByUser(user.id);
-  const operatedVenueIds = operatorLinks.map((link) => link.venueId).reverse();
-  return { token, user: toUser(user, operatedVenueIds) };
+  return { token, user: await loadOperatedVenues(repositories, user) };
 }
 
 export async function authenticateToken(
@@ -58,13 +57,19 @@ export async function authenticateToken(
   return { tokenHash, user: session.user };
 }
 
-export function revokeSession(
+/** An unknown session counts as revoked. */
+export async function revokeSession(
   { dataStore }: StoreDependencies,
-  { user, tokenHash }: ActiveSession,
+  tokenHash: string,
 ): Promise<void> {
-  return runUserTransaction(dataStore, user.id, ({ sessions }) =>
-    sessions.deleteSession(tokenHash),
-  );
+  const session = await dataStore.sessions.findSession(tokenHash);
+  if (!session) return;
+
+  await dataStore.runTransaction(async ({ users, sessions }) => {
+    // The lock orders this after a push token registration that is in progress.
+    await users.lockUser(session.user.id);
+    await sessions.deleteSession(tokenHash);
+  });
 }
 
 export function registerPushToken(

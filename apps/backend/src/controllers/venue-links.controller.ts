@@ -1,26 +1,15 @@
 import type { List, SubscribedVenue, VenueSummary } from "@decivino/validators";
-import type { Repositories } from "../data-store/data-store";
 import type { StoreDependencies } from "../dependencies";
-import { indexById } from "./index-by-id";
-import type { VenueLinkRecord, VenueRecord } from "../models/records";
 import { toVenueSummary } from "../models/venue.model";
+import type { VenueLinkTableName } from "../repositories/venue-links.repository";
+import { indexById } from "./index-by-id";
 import { runUserTransaction } from "./user-transaction";
-import { getPublicVenue, isPublicVenue } from "./venues.controller";
-
-export type VenueListName = "favourites" | "subscriptions";
-
-export async function indexPublicVenues(
-  repositories: Repositories,
-  links: Pick<VenueLinkRecord, "venueId">[],
-): Promise<Map<string, VenueRecord>> {
-  const venues = await repositories.venues.listVenues(links.map((link) => link.venueId));
-  return indexById(venues.filter(isPublicVenue));
-}
+import { getPublicVenue, indexPublicVenues } from "./venues.controller";
 
 /** Newest first. The link to a hidden venue is kept, so the venue returns when it is restored. */
 export async function listLinkedVenues(
   { dataStore }: StoreDependencies,
-  listName: VenueListName,
+  listName: VenueLinkTableName,
   userId: string,
 ): Promise<List<VenueSummary>> {
   const links = await dataStore[listName].listByUser(userId);
@@ -43,7 +32,7 @@ export async function listSubscribedVenues(
 
 export function addVenueLink(
   { dataStore, clock }: StoreDependencies,
-  listName: VenueListName,
+  listName: VenueLinkTableName,
   userId: string,
   venueId: string,
 ): Promise<void> {

@@ -1,6 +1,7 @@
 import type {
   Coordinates,
   List,
+  SimilarVenueQuery,
   VenueDetail,
   VenueSearchQuery,
   VenueSummary,
@@ -10,10 +11,15 @@ import type { StoreDependencies } from "../dependencies";
 import type { SerializedJson } from "../derived-data/serialized-json";
 import { NotFoundError } from "../errors";
 import type { VenueRecord } from "../models/records";
+import { createSimilarVenueSearch } from "../models/venue-similarity";
 import { toVenueSummary } from "../models/venue.model";
+import { indexById } from "./index-by-id";
 
 const NEAREST_VENUE_COUNT = 3;
 const SEARCH_RESULT_COUNT = 20;
+const SIMILAR_CANDIDATE_COUNT = 50;
+
+export type VenueWithPhone = VenueSummary & { phone: string | null };
 
 /** Nothing of a pending or hidden venue reaches a guest or a member. */
 export function isPublicVenue(venue: VenueRecord): boolean {
@@ -35,6 +41,25 @@ export async function getPublicVenue(
   const venue = await findPublicVenue(repositories, venueId);
   if (!venue) throw new NotFoundError("venue", venueId);
   return venue;
+}
+
+/** A record of a venue that is not public answers exactly like an unknown one. */
+export async function getParentVenue(
+  repositories: Repositories,
+  recordType: "wine" | "event",
+  record: { id: string; venueId: string },
+): Promise<VenueWithPhone> {
+  const venue = await findPublicVenue(repositories, record.venueId);
+  if (!venue) throw new NotFoundError(recordType, record.id);
+  return { ...toVenueSummary(venue), phone: venue.phone };
+}
+
+export async function indexPublicVenues(
+  repositories: Repositories,
+  records: { venueId: string }[],
+): Promise<Map<string, VenueRecord>> {
+  const venues = await repositories.venues.listVenues(records.map(({ venueId }) => venueId));
+  return indexById(venues.filter(isPublicVenue));
 }
 
 /** Returns a venue of any status. */
@@ -75,4 +100,12 @@ export async function searchVenues(
   const center = lat === undefined || lng === undefined ? null : { lat, lng };
   const venues = await dataStore.venues.searchApproved(q, center, SEARCH_RESULT_COUNT);
   return { items: venues.map(toVenueSummary) };
+}
+
+export async function listSimilarListedVenues(
+  { venues }: Repositories,
+  query: SimilarVenueQuery,
+): Promise<List<VenueSummary>> {
+  const candidates = await venues.listNearestApproved(query, SIMILAR_CANDIDATE_COUNT);
+  return { items: createSimilarVenueSearch(candidates)(query).map(toVenueSummary) };
 }

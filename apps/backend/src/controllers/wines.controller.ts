@@ -12,12 +12,11 @@ import type { StoreDependencies } from "../dependencies";
 import type { SerializedJson } from "../derived-data/serialized-json";
 import { NotFoundError, RequestError } from "../errors";
 import type { VenueRecord, WineRecord } from "../models/records";
-import { toVenueSummary } from "../models/venue.model";
 import { applyWineChanges, createWineRecord } from "../models/wine.model";
 import { createRecordOnce } from "./idempotency";
 import { indexById } from "./index-by-id";
 import { runUserTransaction } from "./user-transaction";
-import { findPublicVenue, lockVenue } from "./venues.controller";
+import { getParentVenue, lockVenue } from "./venues.controller";
 
 const OFFER_RADIUS_KM = 25;
 const MAX_OFFER_COUNT = 5;
@@ -30,14 +29,22 @@ export async function getWine(repositories: Repositories, wineId: string): Promi
   return wine;
 }
 
+export async function getOperatorWine(
+  repositories: Repositories,
+  wineId: string,
+): Promise<WineRecord> {
+  const wine = await getWine(repositories, wineId);
+  if (wine.isDeleted) throw new NotFoundError("wine", wineId);
+  return wine;
+}
+
 export async function getPublicWine(
   repositories: Repositories,
   wineId: string,
 ): Promise<WineWithVenue> {
   const wine = await getWine(repositories, wineId);
-  const venue = wine.active && (await findPublicVenue(repositories, wine.venueId));
-  if (!venue) throw new NotFoundError("wine", wineId);
-  return { ...wine, venue: toVenueSummary(venue) };
+  if (!wine.active) throw new NotFoundError("wine", wineId);
+  return { ...wine, venue: await getParentVenue(repositories, "wine", wine) };
 }
 
 export async function listOtherOffers(
@@ -118,9 +125,7 @@ async function editWine(
   const { venueId } = await getWine(transaction, wineId);
   const venue = await lockVenue(transaction, venueId);
   // Read again: another edit may have committed while this one waited for the lock.
-  const storedWine = await getWine(transaction, wineId);
-  if (storedWine.isDeleted) throw new NotFoundError("wine", wineId);
-  const wine = applyWineChanges(storedWine, changes);
+  const wine = applyWineChanges(await getOperatorWine(transaction, wineId), changes);
   await saveWineListChanges(transaction, venue, [wine], now);
   return wine;
 }
@@ -133,12 +138,6 @@ export function updateWine(
   return dataStore.runTransaction((transaction) =>
     editWine(transaction, wineId, changes, clock.now()),
   );
-}
-
-export async function getOperatorWine(repositories: Repositories, wineId: string): Promise<Wine> {
-  const wine = await getWine(repositories, wineId);
-  if (wine.isDeleted) throw new NotFoundError("wine", wineId);
-  return wine;
 }
 
 export async function listRecentWines(

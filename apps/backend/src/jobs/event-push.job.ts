@@ -1,5 +1,6 @@
 import { formatEventPeriod } from "@decivino/common";
 import { LANGUAGES, type Language } from "@decivino/validators";
+import { hasEventEnded } from "../controllers/events.controller";
 import { findPublicVenue, isPublicVenue, lockVenue } from "../controllers/venues.controller";
 import type { DataStore } from "../data-store/data-store";
 import type { BackendDependencies, PushMessage } from "../dependencies";
@@ -108,7 +109,7 @@ export async function sendEventPushBatch(
 
   // Read for every batch, so that a late retry cannot announce what is no longer true.
   const event = await dataStore.events.findEvent(eventId);
-  if (!event || event.endsAt <= clock.now().toISOString() || isSuperseded(job, event)) return;
+  if (!event || hasEventEnded(event, clock.now()) || isSuperseded(job, event)) return;
   const venue = await findVenueOrWithholdJob(dataStore, event.venueId, job);
   if (!venue) return;
 

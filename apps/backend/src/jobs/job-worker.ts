@@ -98,7 +98,7 @@ export function startJobWorker(
 
   async function repeatTask(runTask: () => Promise<void>, intervalMs: number): Promise<void> {
     while (!signal.aborted) {
-      await runTask().catch((error: unknown) => logger.warn({ error }, "job queue is unavailable"));
+      await runTask().catch((error: unknown) => logger.warn({ error }, "periodic task failed"));
       // The timer rejects only when the signal aborts.
       await setTimeout(intervalMs, undefined, { signal }).catch(() => undefined);
     }

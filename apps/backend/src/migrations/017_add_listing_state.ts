@@ -1,6 +1,6 @@
 import { sql, type Kysely } from "kysely";
 
-/** Wines, ratings and operators still prevent the deletion of their venue. */
+/** Ratings and operators still prevent the deletion of their venue. */
 const DEPENDENT_TABLE_NAMES = [
   "claims",
   "events",
@@ -9,6 +9,7 @@ const DEPENDENT_TABLE_NAMES = [
   "ratingTombstones",
   "reports",
   "subscriptions",
+  "wines",
 ];
 
 export async function up(database: Kysely<unknown>): Promise<void> {
@@ -31,7 +32,6 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     ));
     create index on venues ("importKey") where "importKey" is not null;
     create index on venues ("searchName", id) where "isPositionApproximate";
-    create index on venues using gist ("unitVector") include (id) where status = 'pending';
 
     alter table claims add column "isVenueProposal" boolean, add column "updatedAt" timestamptz(3);
     update claims set "updatedAt" = "createdAt", "isVenueProposal" = "submittedVenue" is not null

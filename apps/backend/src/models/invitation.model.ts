@@ -1,10 +1,12 @@
 import { hash, randomUUID } from "node:crypto";
-import { MILLISECONDS_PER_DAY } from "@decivino/common";
+import { MILLISECONDS_PER_DAY, MILLISECONDS_PER_MINUTE } from "@decivino/common";
 import type { Invitation } from "@decivino/validators";
 
 export const INVITATION_LIFETIME_DAYS = 30;
 /** An expired invitation stays this long on the Team screen, where it can be sent again. */
 export const EXPIRED_INVITATION_RETENTION_MS = 30 * MILLISECONDS_PER_DAY;
+
+const REPEAT_WINDOW_MS = 5 * MILLISECONDS_PER_MINUTE;
 
 export type InvitationRecord = Invitation & {
   /** The owner with whose access the invitation ends; `null` when an administrator sent it. */
@@ -42,4 +44,22 @@ export function createInvitationRecord(
 
 export function isInvitationOpen({ isAccepted, expiresAt }: InvitationRecord, now: Date): boolean {
   return !isAccepted && expiresAt > now.toISOString();
+}
+
+/**
+ * Returns the record that replaces `stored` when `received` is sent to the same address. A repeat
+ * within `REPEAT_WINDOW_MS`, as after a lost response, returns `stored` itself.
+ */
+export function renewInvitation(
+  stored: InvitationRecord,
+  received: InvitationRecord,
+): InvitationRecord {
+  const isPromotion = stored.role === "staff" && received.role === "owner";
+  const replacement = { ...received, id: stored.id };
+  if (stored.isAccepted || isPromotion) return replacement;
+
+  const ageMs = Date.parse(received.expiresAt) - Date.parse(stored.expiresAt);
+  if (ageMs < REPEAT_WINDOW_MS) return stored;
+  // An owner who sends an administrator's invitation again does not change its role.
+  return stored.role === "owner" ? { ...stored, expiresAt: received.expiresAt } : replacement;
 }

@@ -46,6 +46,23 @@ export function listStreetKeys(address: string): string[] {
   return houseNumbers.map((houseNumber) => `${streetName} ${houseNumber}`);
 }
 
+/** An address without a comma can be only a district, such as "Praha 3". */
+function listHouseKeys(address: string): string[] {
+  return address.includes(",") ? listStreetKeys(address).filter((key) => /\d/.test(key)) : [];
+}
+
+/**
+ * Returns sequences of letters and digits for an index search. A similar venue contains the words
+ * of one sequence in order, or has the same name apart from spacing and punctuation.
+ */
+export function listSimilarityTerms({ name, address }: SimilarVenueQuery): string[][] {
+  const houseTerms = listHouseKeys(address).map((key) => key.split(" ").slice(-2));
+  return [
+    ...listNameKeys(name).map((key) => [key]),
+    ...houseTerms.flatMap((words) => [words, words.toReversed()]),
+  ];
+}
+
 /** Returns a search for the nearby `candidates` with a similar name or in the same house, most similar first. */
 export function createSimilarVenueSearch<Venue extends VenueLocation>(
   candidates: Venue[],
@@ -57,11 +74,7 @@ export function createSimilarVenueSearch<Venue extends VenueLocation>(
   }));
 
   return (venue) => {
-    // An address without a comma can be only a district, such as "Praha 3".
-    const houseKeys = venue.address.includes(",")
-      ? listStreetKeys(venue.address).filter((key) => /\d/.test(key))
-      : [];
-    const venueKeys = new Set([...listNameKeys(venue.name), ...houseKeys]);
+    const venueKeys = new Set([...listNameKeys(venue.name), ...listHouseKeys(venue.address)]);
     const isSharedKey = (key: string): boolean => venueKeys.has(key);
     return entries
       .filter(({ candidate, keys }) => candidate.id !== venue.id && keys.some(isSharedKey))

@@ -44,7 +44,7 @@ function mergeAmenities(amenities: AmenityChanges, changes: AmenityChanges = {})
   return Object.fromEntries(entries.filter(([, isAvailable]) => isAvailable !== null));
 }
 
-/** Derives the time zone and the E.164 phone number. Throws a `InvalidFieldError` on `phone` or `country`. */
+/** Derives the time zone and the E.164 phone number. Throws an `InvalidFieldError` on `phone` or `country`. */
 export function applyVenueChanges(
   venue: Omit<VenueRecord, "timeZone" | "formattedPhone" | "updatedAt">,
   changes: VenueChanges,
@@ -58,6 +58,11 @@ export function applyVenueChanges(
     timeZone: findTimeZone(merged),
     updatedAt: now.toISOString(),
   };
+}
+
+/** Unlike an edit, this clears the optional fields that `fields` omits. */
+export function replaceContactFields(venue: VenueRecord, fields: NewVenue, now: Date): VenueRecord {
+  return applyVenueChanges(venue, { phone: null, website: null, ...fields }, now);
 }
 
 export function createVenueRecord(

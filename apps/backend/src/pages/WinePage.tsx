@@ -10,13 +10,14 @@ import {
 } from "@decivino/common";
 import { limitLineBreaks, type Wine } from "@decivino/validators";
 import type { JSX } from "hono/jsx/jsx-runtime";
+import type { VenueWithPhone } from "../controllers/venues.controller";
 import type { BackendConfig } from "../dependencies";
 import { AppInvitation } from "./components/AppInvitation";
 import { CoverIllustration } from "./components/CoverIllustration";
 import { OpenStatusTag } from "./components/OpenStatusTag";
 import { PageLayout } from "./components/PageLayout";
 import { RatingSummary } from "./components/RatingSummary";
-import { VenueCard, type VenueWithPhone } from "./components/VenueCard";
+import { VenueCard } from "./components/VenueCard";
 import { usePageRequest } from "./page-context";
 import { describeWine } from "./structured-data";
 

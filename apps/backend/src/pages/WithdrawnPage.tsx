@@ -1,7 +1,8 @@
 /** @jsxImportSource hono/jsx */
 import type { JSX } from "hono/jsx/jsx-runtime";
+import type { VenueWithPhone } from "../controllers/venues.controller";
 import { PageLayout } from "./components/PageLayout";
-import { VenueCard, type VenueWithPhone } from "./components/VenueCard";
+import { VenueCard } from "./components/VenueCard";
 import { usePageRequest } from "./page-context";
 
 type WithdrawnPageProps = { type: "wine" | "event"; venue: VenueWithPhone };

@@ -2,6 +2,7 @@ import type { Page } from "@decivino/validators";
 import type { Database } from "../database/tables";
 import type { ClaimRecord } from "../models/records";
 import { matchAnyValue } from "./conditions";
+import { countRows } from "./count-rows";
 import { selectChronologicalPage } from "./pagination";
 
 export type ClaimRepository = {
@@ -12,8 +13,6 @@ export type ClaimRepository = {
   listByVenues: (venueIds: string[]) => Promise<ClaimRecord[]>;
   /** Oldest first. */
   listPendingPage: (cursor: string | undefined) => Promise<Page<ClaimRecord>>;
-  /** Returns the elements of `venueIds` that have a pending claim. */
-  listClaimedVenueIds: (venueIds: string[]) => Promise<string[]>;
   countPending: () => Promise<number>;
   saveClaim: (claim: ClaimRecord) => Promise<void>;
   deleteClaim: (claimId: string) => Promise<void>;
@@ -38,23 +37,7 @@ export function createClaimRepository(database: Database): ClaimRepository {
     listPendingPage: (cursor) =>
       selectChronologicalPage(claims.selectAll().where("status", "=", "pending"), "asc", cursor),
 
-    async listClaimedVenueIds(venueIds) {
-      const rows = await claims
-        .select("venueId")
-        .distinct()
-        .where("status", "=", "pending")
-        .where(matchAnyValue("venueId", venueIds))
-        .execute();
-      return rows.map(({ venueId }) => venueId);
-    },
-
-    async countPending() {
-      const { count } = await claims
-        .select(database.fn.countAll<number>().as("count"))
-        .where("status", "=", "pending")
-        .executeTakeFirstOrThrow();
-      return count;
-    },
+    countPending: () => countRows(claims.where("status", "=", "pending")),
 
     async saveClaim(claim) {
       await database

@@ -63,7 +63,7 @@ export function createDigestRepository(database: Database): DigestRepository {
             (
               select count(*) from ratings
               where "venueId" = venues.id and type in ('venue', 'wine') and not hidden
-                and ratings."createdAt" > ${startTime}
+                and not "isByOperator" and ratings."createdAt" > ${startTime}
             ) as "ratingCount",
             (
               select count(distinct ("targetId", reason)) from reports

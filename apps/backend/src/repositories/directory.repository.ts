@@ -5,11 +5,10 @@ import type { VenueRecord } from "../models/records";
 
 type RowRange = { offset: number; limit: number };
 
-/** `townKey` is `null` for a venue outside every town. */
-type DirectoryEntry = { id: string; townKey?: string | null };
 /** The values that determine the town; `null` for a venue that is not approved. */
 type TownSource = { townSource: string | null };
-export type TownAssignment = DirectoryEntry & TownSource;
+/** `townKey` is `null` for a venue outside every town. */
+export type TownAssignment = { id: string; townKey: string | null } & TownSource;
 
 type UnassignedVenue = Pick<VenueRecord, "id" | "address" | "lat" | "lng" | "country"> & TownSource;
 
@@ -20,25 +19,29 @@ export type TownEvent = Pick<VenueEvent, "id" | "title" | "status" | "startsAt" 
 
 /** Approved venues by town, for the public pages and the sitemap. */
 export type DirectoryRepository = {
-  /** Venues whose status, position or derived data version has changed since their assignment. */
+  /** Venues whose status, address, position or derived data version is newer than their town. */
   listUnassignedVenues: (limit: number) => Promise<UnassignedVenue[]>;
   /** Skips a locked venue, which then stays unassigned. Returns the number of venues assigned. */
   assignTowns: (assignments: TownAssignment[]) => Promise<number>;
   /** The town with the most venues comes first. */
   listTowns: (range: RowRange) => Promise<{ townKey: string; venueCount: number }[]>;
-  /** Ordered by town, then by name. */
-  listEntries: (range: RowRange, townKey?: string) => Promise<DirectoryEntry[]>;
+  /** Ordered by name. */
+  listIdsInTown: (townKey: string, range: RowRange) => Promise<string[]>;
+  /** Both bounds are inclusive. */
+  listIdsInRange: (firstId: string, lastId: string) => Promise<string[]>;
+  /** Counts the assigned venues of one town or, without `townKey`, all of them. */
   countVenues: (townKey?: string) => Promise<number>;
   /** Scheduled events that end after `now`, the earliest first. */
   listEvents: (townKey: string, now: Date, limit: number) => Promise<TownEvent[]>;
 };
 
-const TOWN_SOURCE = sql<string>`to_town_source(status, "derivedDataVersion", country, lat, lng)`;
+/** The row of `towns` that counts every approved venue. */
+const TOTAL_KEY = "";
+
+const TOWN_SOURCE = sql<string>`to_town_source(status, "derivedDataVersion", country, address, lat, lng)`;
 
 export function createDirectoryRepository(database: Database): DirectoryRepository {
-  const approvedVenues = database.selectFrom("venues").where("status", "=", "approved");
-  const selectVenues = (townKey?: string): typeof approvedVenues =>
-    townKey === undefined ? approvedVenues : approvedVenues.where("townKey", "=", townKey);
+  const approvedIds = database.selectFrom("venues").select("id").where("status", "=", "approved");
 
   return {
     listUnassignedVenues: (limit) =>
@@ -70,25 +73,35 @@ export function createDirectoryRepository(database: Database): DirectoryReposito
         .selectFrom("towns")
         .selectAll()
         .where("venueCount", ">", 0)
+        .where("townKey", "<>", TOTAL_KEY)
         .orderBy("venueCount", "desc")
         .orderBy("townKey")
         .offset(offset)
         .limit(limit)
         .execute(),
 
-    listEntries: ({ offset, limit }, townKey) =>
-      selectVenues(townKey)
-        .select(["id", "townKey"])
-        .orderBy(sql`"townKey", "searchName", id`)
+    async listIdsInTown(townKey, { offset, limit }) {
+      const rows = await approvedIds
+        .where("townKey", "=", townKey)
+        .orderBy(sql`"searchName", id`)
         .offset(offset)
         .limit(limit)
-        .execute(),
+        .execute();
+      return rows.map(({ id }) => id);
+    },
 
-    async countVenues(townKey) {
-      const { venueCount } = await selectVenues(townKey)
-        .select(database.fn.countAll<number>().as("venueCount"))
-        .executeTakeFirstOrThrow();
-      return venueCount;
+    async listIdsInRange(firstId, lastId) {
+      const rows = await approvedIds.where("id", ">=", firstId).where("id", "<=", lastId).execute();
+      return rows.map(({ id }) => id);
+    },
+
+    async countVenues(townKey = TOTAL_KEY) {
+      const row = await database
+        .selectFrom("towns")
+        .select("venueCount")
+        .where("townKey", "=", townKey)
+        .executeTakeFirst();
+      return row?.venueCount ?? 0;
     },
 
     async listEvents(townKey, now, limit) {

@@ -4,6 +4,7 @@ import type { Database } from "../database/tables";
 import { upsertRows } from "../database/upsert-rows";
 import type { RatingKey, RatingRecord, RatingTombstoneRecord } from "../models/records";
 import { matchAnyValue } from "./conditions";
+import { countRows } from "./count-rows";
 import { selectChronologicalPage } from "./pagination";
 
 export type RatingFilter = Partial<
@@ -81,14 +82,8 @@ export function createRatingRepository(database: Database): RatingRepository {
       return selectChronologicalPage(query, "desc", cursor);
     },
 
-    async countCreatedAfter(cutoff) {
-      const { count } = await database
-        .selectFrom("ratings")
-        .select(database.fn.countAll<number>().as("count"))
-        .where("createdAt", ">", cutoff.toISOString())
-        .executeTakeFirstOrThrow();
-      return count;
-    },
+    countCreatedAfter: (cutoff) =>
+      countRows(database.selectFrom("ratings").where("createdAt", ">", cutoff.toISOString())),
 
     saveRatings: (rows) =>
       upsertRows(database, "ratings", {

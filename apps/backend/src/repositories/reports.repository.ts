@@ -3,6 +3,7 @@ import { sql, type SelectQueryBuilder } from "kysely";
 import type { Database, Tables } from "../database/tables";
 import type { ReportRecord } from "../models/records";
 import { matchAnyValue } from "./conditions";
+import { countRows } from "./count-rows";
 import { selectChronologicalPage } from "./pagination";
 
 /** The oldest of the open reports that share a target and a reason. */
@@ -23,7 +24,7 @@ export type ReportRepository = {
   /** Open and resolved reports, of any target unless `targetIds` is given. */
   listByUser: (userId: string, targetIds?: string[]) => Promise<ReportRecord[]>;
   /** Oldest first. */
-  listGroupsByVenue: (venueId: string) => Promise<ReportGroup[]>;
+  listGroupsByVenues: (venueIds: string[]) => Promise<ReportGroup[]>;
   /** Oldest first. */
   listGroupPage: (cursor: string | undefined) => Promise<Page<ReportGroup>>;
   countGroups: () => Promise<number>;
@@ -66,21 +67,21 @@ export function createReportRepository(database: Database): ReportRepository {
       return (targetIds ? query.where(matchAnyValue("targetId", targetIds)) : query).execute();
     },
 
-    listGroupsByVenue: (venueId) =>
-      selectGroups().where("venueId", "=", venueId).orderBy("createdAt").orderBy("id").execute(),
+    listGroupsByVenues: (venueIds) =>
+      selectGroups()
+        .where(matchAnyValue("venueId", venueIds))
+        .orderBy("createdAt")
+        .orderBy("id")
+        .execute(),
 
     listGroupPage: (cursor) => selectChronologicalPage(selectGroups(), "asc", cursor),
 
-    async countGroups() {
+    countGroups() {
       const groups = reports
         .select(["targetId", "reason", "targetType"])
         .distinct()
         .where(sql<boolean>`not resolved`);
-      const { count } = await database
-        .selectFrom(groups.as("groups"))
-        .select(database.fn.countAll<number>().as("count"))
-        .executeTakeFirstOrThrow();
-      return count;
+      return countRows(database.selectFrom(groups.as("groups")));
     },
 
     async saveReport(report) {

@@ -1,15 +1,13 @@
 import { sql } from "kysely";
 import type { Database } from "../database/tables";
 import type { VenueLinkRecord } from "../models/records";
-import { matchAnyValue } from "./conditions";
+import { countRows } from "./count-rows";
 
 export type VenueLinkTableName = "favourites" | "subscriptions";
 
 export type VenueLinkRepository = {
   /** Newest first. */
   listByUser: (userId: string) => Promise<VenueLinkRecord[]>;
-  /** Oldest first. */
-  listByVenues: (venueIds: string[]) => Promise<VenueLinkRecord[]>;
   /** The venue's first `limit` links with an `id` above `afterId`, oldest first. */
   listBatch: (venueId: string, afterId: number, limit: number) => Promise<VenueLinkRecord[]>;
   countByVenue: (venueId: string) => Promise<number>;
@@ -31,30 +29,20 @@ export function createVenueLinkRepository(
   database: Database,
   tableName: VenueLinkTableName,
 ): VenueLinkRepository {
-  const links = database.selectFrom(tableName).selectAll();
-
-  async function countLinks(venueId: string, condition = sql<boolean>`true`): Promise<number> {
-    const { count } = await database
-      .selectFrom(tableName)
-      .select(database.fn.countAll<number>().as("count"))
-      .where("venueId", "=", venueId)
-      .where(condition)
-      .executeTakeFirstOrThrow();
-    return count;
-  }
+  const links = database.selectFrom(tableName);
 
   return {
-    countByVenue: (venueId) => countLinks(venueId),
+    countByVenue: (venueId) => countRows(links.where("venueId", "=", venueId)),
 
-    countNotifiable: (venueId) => countLinks(venueId, IS_NOTIFIABLE),
+    countNotifiable: (venueId) =>
+      countRows(links.where("venueId", "=", venueId).where(IS_NOTIFIABLE)),
 
-    listByUser: (userId) => links.where("userId", "=", userId).orderBy("id", "desc").execute(),
-
-    listByVenues: (venueIds) =>
-      links.where(matchAnyValue("venueId", venueIds)).orderBy("id").execute(),
+    listByUser: (userId) =>
+      links.selectAll().where("userId", "=", userId).orderBy("id", "desc").execute(),
 
     listBatch: (venueId, afterId, limit) =>
       links
+        .selectAll()
         .where("venueId", "=", venueId)
         .where("id", ">", afterId)
         .orderBy("id")

@@ -1,10 +1,10 @@
-import { EARTH_RADIUS_KM } from "@decivino/common";
 import {
   idSchema,
   newVenueSchema,
   type AdminVenueQuery,
   type Coordinates,
   type Page,
+  type SimilarVenueQuery,
 } from "@decivino/validators";
 import { sql, type RawBuilder, type SelectQueryBuilder } from "kysely";
 import { z } from "zod";
@@ -19,10 +19,9 @@ import {
 import type { VenueRecord } from "../models/records";
 import type { VenueLocation } from "../models/venue-similarity";
 import { matchAnyValue } from "./conditions";
+import { countRows } from "./count-rows";
 import { createPage, decodeCursor, PAGE_SIZE } from "./pagination";
-import { listVenueSearchRanks, matchVenueText } from "./venue-search";
-
-type NeighbourQuery = { status: "approved" | "pending"; radiusKm: number; limit: number };
+import { listVenueSearchRanks, matchSimilarCandidates, matchVenueText } from "./venue-search";
 
 export type VenueRepository = {
   findVenue: (venueId: string) => Promise<VenueRecord | undefined>;
@@ -42,13 +41,13 @@ export type VenueRepository = {
   ) => Promise<VenueRecord[]>;
   /** Ordered by name. */
   listPage: (query: AdminVenueQuery) => Promise<Page<VenueRecord>>;
-  /** The nearest `limit` venues within `radiusKm` of each center, without repetitions. */
-  listNeighbours: (centers: Coordinates[], query: NeighbourQuery) => Promise<VenueLocation[]>;
+  /** A superset of the approved and pending venues that are similar to any of `queries`. */
+  listSimilarCandidates: (queries: SimilarVenueQuery[]) => Promise<VenueLocation[]>;
   /** Undecided venues without a pending claim, matched and ordered as in `listPage`. */
   listUnclaimedPendingIds: (text: string | undefined, limit: number) => Promise<string[]>;
   /** Counts the undecided venues. */
   countPending: () => Promise<number>;
-  /** Also deletes its dependent records. It must have no wines, ratings or operators. */
+  /** Also deletes its dependent records. It must have no ratings or operators. */
   deleteVenue: (venueId: string) => Promise<void>;
   /** Inserts or replaces whole records, so lock an existing venue before deriving its replacement. */
   saveVenues: (venues: VenueRecord[]) => Promise<void>;
@@ -113,7 +112,6 @@ function createSaveStatement(venues: VenueRecord[]): RawBuilder<unknown> {
 export function createVenueRepository(database: Database): VenueRepository {
   type VenueQuery = SelectQueryBuilder<Tables, "venues", VenueRecord>;
   const selectVenues = (): VenueQuery => database.selectFrom("venues").select(VENUE_COLUMNS);
-  const selectApproved = (): VenueQuery => selectVenues().where("status", "=", "approved");
 
   return {
     findVenue: (venueId) => selectVenues().where("id", "=", venueId).executeTakeFirst(),
@@ -138,7 +136,8 @@ export function createVenueRepository(database: Database): VenueRepository {
         .execute(),
 
     listNearestApproved: ({ lat, lng }, limit) =>
-      selectApproved()
+      selectVenues()
+        .where("status", "=", "approved")
         .orderBy(sql`"unitVector" <-> to_unit_vector(${lat}, ${lng})`)
         .limit(limit)
         .execute(),
@@ -147,34 +146,25 @@ export function createVenueRepository(database: Database): VenueRepository {
       const venues: VenueRecord[] = [];
       for (const { condition, order } of listVenueSearchRanks(text, center)) {
         if (venues.length === limit) break;
-        const matches = await selectApproved()
-          .where(condition)
-          .where(sql<boolean>`id <> all(${venues.map(({ id }) => id)})`)
+        const matchIds = sql`
+          select id from "venueSearchEntries"
+          where status = 'approved' and ${condition} and id <> all(${venues.map(({ id }) => id)})
+          order by ${order} limit ${limit - venues.length}`;
+        const matches = await selectVenues()
+          .where(sql<boolean>`id = any(array(${matchIds}))`)
           .orderBy(order)
-          .limit(limit - venues.length)
           .execute();
         venues.push(...matches);
       }
       return venues;
     },
 
-    listNeighbours(centers, { status, radiusKm, limit }) {
-      const neighbourIds = sql<string>`(
-        select neighbour.id
-        from unnest(
-          ${centers.map(({ lat }) => lat)}::float8[], ${centers.map(({ lng }) => lng)}::float8[]
-        ) point (lat, lng), to_unit_vector(point.lat, point.lng) center, lateral (
-          select id from venues
-          where status = ${sql.lit(status)}
-            and "unitVector" <@ cube_enlarge(center, ${radiusKm / EARTH_RADIUS_KM}, 3)
-          order by "unitVector" <-> center
-          limit ${limit}
-        ) neighbour
-      )`;
+    async listSimilarCandidates(queries) {
+      if (queries.length === 0) return [];
       return database
         .selectFrom("venues")
         .select(["id", "name", "address", "lat", "lng", "status", "isPositionApproximate"])
-        .where(sql<boolean>`id = any(array${neighbourIds})`)
+        .where(matchSimilarCandidates(queries))
         .execute();
     },
 
@@ -216,14 +206,7 @@ export function createVenueRepository(database: Database): VenueRepository {
       return rows.map(({ id }) => id);
     },
 
-    async countPending() {
-      const { count } = await database
-        .selectFrom("venues")
-        .select(database.fn.countAll<number>().as("count"))
-        .where(IS_UNDECIDED)
-        .executeTakeFirstOrThrow();
-      return count;
-    },
+    countPending: () => countRows(database.selectFrom("venues").where(IS_UNDECIDED)),
 
     async saveVenues(venues) {
       if (venues.length > 0) await createSaveStatement(venues).execute(database);

@@ -7,12 +7,9 @@ import {
   listAdminVenues,
   setVenueStatus,
 } from "../controllers/admin-venues.controller";
-import {
-  countAdminQueues,
-  moderateRating,
-  setUserSuspended,
-} from "../controllers/moderation.controller";
+import { moderateRating, setUserSuspended } from "../controllers/moderation.controller";
 import { listRatingDetails } from "../controllers/rating-lists.controller";
+import { countAdminQueues } from "../controllers/task-counts.controller";
 import { importVenues } from "../controllers/venue-import.controller";
 import { defineRoute } from "./define-route";
 

@@ -1,5 +1,4 @@
 import { API } from "@decivino/common";
-import { revokeSessionByDigest } from "../controllers/session-revocation";
 import { revokeSession } from "../controllers/sessions.controller";
 import { requestSignInCode, verifySignInCode } from "../controllers/sign-in.controller";
 import { defineRoute } from "./define-route";
@@ -12,9 +11,9 @@ export const authRoutes = [
     verifySignInCode(dependencies, body, context.var.client.address),
   ),
   defineRoute(API.auth.revokeSession, (dependencies, { body }) =>
-    revokeSessionByDigest(dependencies, body.tokenDigest),
+    revokeSession(dependencies, Buffer.from(body.tokenDigest, "hex").toString("base64url")),
   ),
   defineRoute(API.auth.signOut, (dependencies, { session }) =>
-    revokeSession(dependencies, session),
+    revokeSession(dependencies, session.tokenHash),
   ),
 ];

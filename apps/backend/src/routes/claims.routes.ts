@@ -11,7 +11,7 @@ import {
   listOwnClaims,
   withdrawClaim,
 } from "../controllers/claims.controller";
-import { listSimilarListedVenues } from "../controllers/similar-venues";
+import { listSimilarListedVenues } from "../controllers/venues.controller";
 import { defineRoute } from "./define-route";
 
 export const claimRoutes = [

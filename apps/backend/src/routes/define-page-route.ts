@@ -1,23 +1,18 @@
-import type { RouteConfig } from "@hono/zod-openapi";
 import type { JSX } from "hono/jsx/jsx-runtime";
 import { z } from "zod";
 import type { BackendDependencies } from "../dependencies";
 import type { PageQuery } from "../pages/page-context";
 import { createPageResponse } from "../pages/page-response";
 import { defineRoute, type Route, type RouteRequest } from "./define-route";
-import { BINARY_SCHEMA, HTML_CONTENT, type RouteDeclaration } from "./route-documentation";
+import { HTML_CONTENT, type RouteDeclaration } from "./route-documentation";
 
 const MAX_PAGE_NUMBER = 100_000;
 
 export const PAGE_RESPONSES = { 200: { description: "Success", content: HTML_CONTENT } };
 
-export const pageQuerySchema = z.object({
+export const pageNumberQuerySchema = z.object({
   page: z.coerce.number().int().min(1).max(MAX_PAGE_NUMBER).optional(),
 });
-
-export function describeFileResponse(mediaType: string): RouteConfig["responses"] {
-  return { 200: { description: "Success", content: { [mediaType]: { schema: BINARY_SCHEMA } } } };
-}
 
 /** Unlike `no-store`, this lets the Back button restore a page without a request. */
 const CACHE_HEADERS = { "Cache-Control": "no-cache" };

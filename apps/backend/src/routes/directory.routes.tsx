@@ -7,7 +7,7 @@ import { readPageRequest } from "../pages/page-context";
 import { SearchPage } from "../pages/SearchPage";
 import { TownIndexPage } from "../pages/TownIndexPage";
 import { TownPage } from "../pages/TownPage";
-import { definePageRoute, pageQuerySchema } from "./define-page-route";
+import { definePageRoute, pageNumberQuerySchema } from "./define-page-route";
 
 const HOME_TOWN_COUNT = 24;
 const INDEX_TOWN_COUNT = 120;
@@ -17,7 +17,11 @@ export const directoryRoutes = [
     <HomePage {...await listTowns(dependencies, HOME_TOWN_COUNT)} config={dependencies.config} />
   )),
   definePageRoute(
-    { path: "/towns", summary: "Get the list of towns that have venues", query: pageQuerySchema },
+    {
+      path: "/towns",
+      summary: "Get the list of towns that have venues",
+      query: pageNumberQuerySchema,
+    },
     async (dependencies, { query }) => (
       <TownIndexPage
         {...await listTowns(dependencies, INDEX_TOWN_COUNT, query.page)}
@@ -30,7 +34,7 @@ export const directoryRoutes = [
       path: "/town/{country}/{slug}",
       summary: "Get a town's page",
       params: z.object({ country: z.string(), slug: z.string() }),
-      query: pageQuerySchema,
+      query: pageNumberQuerySchema,
     },
     async (dependencies, { params, query }) => (
       <TownPage

@@ -4,12 +4,13 @@ import type { Context } from "hono";
 import QRCode from "qrcode";
 import { z } from "zod";
 import { getEvent, hasEventEnded } from "../controllers/events.controller";
-import { findPublicVenue, getPublicVenue, getVenueDetail } from "../controllers/venues.controller";
+import {
+  getParentVenue,
+  getPublicVenue,
+  getVenueDetail,
+  type VenueWithPhone,
+} from "../controllers/venues.controller";
 import { getWine } from "../controllers/wines.controller";
-import type { DataStore } from "../data-store/data-store";
-import { NotFoundError } from "../errors";
-import { toVenueSummary } from "../models/venue.model";
-import type { VenueWithPhone } from "../pages/components/VenueCard";
 import { EmbedPage } from "../pages/EmbedPage";
 import { EventPage } from "../pages/EventPage";
 import { LegalPage } from "../pages/LegalPage";
@@ -21,22 +22,9 @@ import { WinePage } from "../pages/WinePage";
 import { WithdrawnPage } from "../pages/WithdrawnPage";
 import { definePageRoute } from "./define-page-route";
 
-type RecordType = "wine" | "event";
-
-/** A record of a venue that is not listed answers exactly like an unknown one. */
-async function getParentVenue(
-  dataStore: DataStore,
-  type: RecordType,
-  record: { id: string; venueId: string },
-): Promise<VenueWithPhone> {
-  const venue = await findPublicVenue(dataStore, record.venueId);
-  if (!venue) throw new NotFoundError(type, record.id);
-  return { ...toVenueSummary(venue), phone: venue.phone };
-}
-
 function createWithdrawnResponse(
   context: Context,
-  type: RecordType,
+  type: "wine" | "event",
   venue: VenueWithPhone,
 ): Response {
   return createPageResponse(context, <WithdrawnPage type={type} venue={venue} />, { status: 404 });

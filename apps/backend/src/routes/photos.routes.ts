@@ -6,7 +6,7 @@ import { getPhoto, replaceVenuePhoto } from "../controllers/photos.controller";
 import { createResponse } from "../http/responses";
 import { PHOTO_SIZES } from "../models/records";
 import { defineRoute } from "./define-route";
-import { BINARY_SCHEMA } from "./route-documentation";
+import { describeFileResponse } from "./route-documentation";
 
 /** A hidden or deleted photo leaves shared caches within a day. */
 const PUBLIC_CACHE_CONTROL = "public, max-age=86400, must-revalidate";
@@ -19,9 +19,7 @@ export const photoRoutes = [
       summary: "Get the photo of a venue that is approved or that the caller operates",
       access: "personalized",
       params: idParamsSchema.extend({ size: z.enum(PHOTO_SIZES) }),
-      customResponses: {
-        200: { description: "Success", content: { "image/jpeg": { schema: BINARY_SCHEMA } } },
-      },
+      customResponses: describeFileResponse("image/jpeg"),
     },
     async (dependencies, { context, params, session }) => {
       const { bytes, isPublic } = await getPhoto(dependencies, params, session?.user);

@@ -4,7 +4,7 @@ import type { RouteConfig } from "@hono/zod-openapi";
 import type { z } from "zod";
 
 export const BEARER_SCHEME_NAME = "session";
-export const BINARY_SCHEMA = { type: "string", format: "binary" } as const;
+const BINARY_SCHEMA = { type: "string", format: "binary" } as const;
 export const HTML_CONTENT = { "text/html": { schema: { type: "string" } } } as const;
 
 /** Pages and files, which the client does not call, have these further options. */
@@ -27,16 +27,19 @@ export function describeRequestBody({
   return { body: { required: true, content: { "*/*": { schema: BINARY_SCHEMA } } } };
 }
 
+export function describeFileResponse(contentType: string): RouteConfig["responses"] {
+  const mediaType = contentType.replace(/;.*/, "");
+  return { 200: { description: "Success", content: { [mediaType]: { schema: BINARY_SCHEMA } } } };
+}
+
 function describeResults({
   response,
   status = 200,
   alternateResponse,
 }: Endpoint): RouteConfig["responses"] {
   if (!response) return { 204: { description: "Success" } };
-  if (response === csvFileSchema) {
-    const content = { "text/csv": { schema: BINARY_SCHEMA } };
-    return { 200: { description: "UTF-8 CSV with a byte order mark", content } };
-  }
+  if (response === csvFileSchema) return describeFileResponse("text/csv");
+
   const content = { "application/json": { schema: response } };
   const responses = { [status]: { description: "Success", content } };
   if (!alternateResponse) return responses;

@@ -1,8 +1,8 @@
 /** @jsxImportSource hono/jsx */
 import { z } from "zod";
 import { parseUnsubscribeToken, unsubscribeFromDigest } from "../controllers/digests.controller";
-import { UnsubscribePage } from "../mail/UnsubscribePage";
 import { createPageResponse } from "../pages/page-response";
+import { UnsubscribePage } from "../pages/UnsubscribePage";
 import { PAGE_RESPONSES } from "./define-page-route";
 import { defineRoute } from "./define-route";
 

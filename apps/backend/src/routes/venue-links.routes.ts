@@ -3,11 +3,11 @@ import {
   addVenueLink,
   listLinkedVenues,
   listSubscribedVenues,
-  type VenueListName,
 } from "../controllers/venue-links.controller";
+import type { VenueLinkTableName } from "../repositories/venue-links.repository";
 import { defineRoute, type Route } from "./define-route";
 
-function defineWriteRoutes(listName: VenueListName): Route[] {
+function defineWriteRoutes(listName: VenueLinkTableName): Route[] {
   return [
     defineRoute(API[listName].addVenue, (dependencies, { session, params }) =>
       addVenueLink(dependencies, listName, session.user.id, params.venueId),

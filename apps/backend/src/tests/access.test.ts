@@ -55,7 +55,7 @@ function listRouteNames(predicate: (route: (typeof declaredRoutes)[number]) => b
     .sort();
 }
 
-/** Calls every route as a new user, and returns the error code of each 401 or 403 by route name. */
+/** Calls every route in `role`, and returns the error code of each 401 or 403 by route name. */
 async function collectRefusals(backend: TestBackend, role: Role, suspended = false) {
   const [venue, otherVenue] = await Promise.all([backend.createVenue(), backend.createVenue()]);
   const author = await backend.createMember();
@@ -79,10 +79,13 @@ async function collectRefusals(backend: TestBackend, role: Role, suspended = fal
     administrator: () => backend.createMember({ isAdmin: true, suspended }),
   }[role];
 
+  const reader = await createCaller();
   const refusals: Record<string, string> = {};
   for (const { name, method, path, resource = "venue" } of declaredRoutes) {
     const url = path.replace("{id}", resources[resource].id).replace(/{\w+}/g, randomUUID());
-    const response = await (await createCaller()).sendRequest(url, { method });
+    // A write can end its caller's session or access.
+    const caller = method === "GET" ? reader : await createCaller();
+    const response = await caller.sendRequest(url, { method });
     expect(response.status, name).toBeLessThan(500);
     if ([401, 403].includes(response.status)) refusals[name] = (await response.json()).error.code;
   }

@@ -2,10 +2,18 @@ import { expect } from "vitest";
 import { lockRating } from "../controllers/rating-totals";
 import { it } from "./support/fixtures";
 import { buildVenueScores, VENUE_FIELDS } from "./support/record-factories";
-import { collectPages, countOutcomes } from "./support/results";
+import { collectPages, countOutcomes, getOutcome } from "./support/results";
 
 function calculateMean(values: number[]) {
   return values.reduce((sum, value) => sum + value, 0) / values.length;
+}
+
+function waitUntilBlocked(executeSql: (text: string) => Promise<unknown[]>) {
+  const listBlockedQueries = () =>
+    executeSql(
+      "select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'",
+    );
+  return expect.poll(listBlockedQueries, { timeout: 15_000 }).toHaveLength(1);
 }
 
 it("keeps a wine's average exact under 200 concurrent writes with double submissions and account deletions", async ({
@@ -97,15 +105,11 @@ it("defers the deletion of a reply's author until an edit of that rating commits
     await backend.createMember()
   ).venues.upsertRating(venue.id, buildVenueScores(4));
   await operator.upsertReply(id, { reply: "Thank you." });
-  const listBlockedQueries = () =>
-    database.executeSql(
-      "select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'",
-    );
 
   const { deletion } = await backend.dataStore.runTransaction(async (transaction) => {
     const { rating } = await lockRating(transaction, id);
     const deletion = account.deleteAccount();
-    await expect.poll(listBlockedQueries, { timeout: 15_000 }).toHaveLength(1);
+    await waitUntilBlocked(database.executeSql);
     await transaction.ratings.saveRatings([rating]);
     return { deletion };
   });
@@ -115,4 +119,19 @@ it("defers the deletion of a reply's author until an edit of that rating commits
     operatorReply: "Thank you.",
     replyAuthorId: null,
   });
+});
+
+it("refuses a claim on a venue that is being deleted", async ({ backend, database }) => {
+  const { id: venueId } = await backend.createVenue();
+  const { claims } = await backend.createMember();
+
+  const { outcome } = await backend.dataStore.runTransaction(async ({ venues }) => {
+    await venues.lockVenues([venueId]);
+    const outcome = getOutcome(claims.createClaim({ venueId, message: "We use argon." }));
+    await waitUntilBlocked(database.executeSql);
+    await venues.deleteVenue(venueId);
+    return { outcome };
+  });
+
+  expect(await outcome).toBe("not_found");
 });

@@ -60,6 +60,17 @@ it("reads an import flag without a value as true", async ({ backend }) => {
   expect((await operator.getVenue(id)).wines).toEqual([]);
 });
 
+it("reads a venue import's flag without a value as true", async ({ backend }) => {
+  const { sendRequest } = await backend.createAdmin();
+
+  const response = await sendRequest("/admin/venues/import?dryRun", {
+    method: "POST",
+    body: "name;street;town\nU Lisu;Kozí 3;Brno",
+  });
+
+  expect(await response.json()).toMatchObject({ rows: [{ name: "U Lisu" }], isWritten: false });
+});
+
 it("accepts a report's reason in the reporter's own words", async ({ backend }) => {
   const { id } = await backend.createVenue();
   const { operator } = await backend.createOperator(id);

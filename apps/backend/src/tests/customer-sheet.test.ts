@@ -1,4 +1,5 @@
 import { calculateDistanceKm } from "@decivino/common";
+import { createMemoryDataStore } from "@decivino/dev-server/memory-store/memory-data-store";
 import { startMailServer } from "@decivino/dev-server/production/mail-server";
 import type { VenueImportOptions } from "@decivino/validators";
 import { describe, expect } from "vitest";
@@ -31,10 +32,14 @@ async function acceptInvitation(backend: TestBackend, email: string) {
   return { ...owner, venueId };
 }
 
-it(
-  "invites the owners of 300 rows through SMTP, and lists each venue when its pin is placed",
-  { timeout: 120_000 },
-  async ({ backend: { dataStore }, onTestFinished }) => {
+describe("a sheet of 300 rows", () => {
+  const emails = Array.from({ length: 300 }, (_, index) => `owner${index}@example.com`);
+  const sheet = [
+    HEADER,
+    ...emails.map((email, index) => `Vinárna ${index % 100};Dlouhá ${index + 1};;Praha;${email}`),
+  ];
+
+  it("invites each owner once through SMTP", async ({ backend: { dataStore }, onTestFinished }) => {
     const mailServer = await startMailServer();
     onTestFinished(mailServer.close);
     const mailSender = createSmtpMailSender({
@@ -42,18 +47,19 @@ it(
       from: "hello@decivino.example",
     });
     const backend = createTestBackend(dataStore, { mailSender });
-    const emails = Array.from({ length: 300 }, (_, index) => `owner${index}@example.com`);
-    const sheet = [
-      HEADER,
-      ...emails.map((email, index) => `Vinárna ${index % 100};Dlouhá ${index + 1};;Praha;${email}`),
-    ];
-    const countListedVenues = async () =>
-      (await backend.guest.venues.listNearby({ ...PRAGUE, radiusKm: 10 })).items.length;
 
     await importSheet(backend, sheet, LAUNCH);
     await importSheet(backend, sheet, LAUNCH);
     await Promise.all(Array.from({ length: 4 }, backend.runDueJobs));
+
     expect(mailServer.listRecipients().sort()).toEqual([...emails].sort());
+  });
+
+  it("lists each venue when its owner has placed the pin", async () => {
+    const backend = createTestBackend(createMemoryDataStore());
+    const countListedVenues = async () =>
+      (await backend.guest.venues.listNearby({ ...PRAGUE, radiusKm: 10 })).items.length;
+    await importSheet(backend, sheet, LAUNCH);
 
     const owners = await Promise.all(emails.map((email) => acceptInvitation(backend, email)));
     expect(await countListedVenues()).toBe(0);
@@ -64,8 +70,8 @@ it(
       ),
     );
     expect(await countListedVenues()).toBe(300);
-  },
-);
+  });
+});
 
 describe.each(STORES)("a sheet without coordinates on $storeName", ({ it }) => {
   it("keeps an approved venue from guests until its position changes", async ({ backend }) => {

@@ -74,6 +74,18 @@ describe.each(STORES)("notices on $storeName", ({ it }) => {
     expect(nextDigest.text).not.toContain("Dlouhá 1");
   });
 
+  it("does not announce the rating of a member who has since joined the team", async ({
+    backend,
+  }) => {
+    const { id: venueId } = await backend.createVenue();
+    const owner = await backend.createOperator(venueId);
+    const { venues, teams, email } = await backend.createMember();
+    await venues.upsertRating(venueId, buildVenueScores(5));
+    await teams.acceptInvitation((await owner.teams.sendInvitation(venueId, { email })).id);
+
+    expect(await collectMail(backend)).toEqual([]);
+  });
+
   it("reminds an operator once each time the list goes 30 days unconfirmed", async ({
     backend,
   }) => {

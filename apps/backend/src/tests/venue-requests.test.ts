@@ -42,6 +42,26 @@ describe.each(STORES)("venue requests on $storeName", ({ it }) => {
     ]);
   });
 
+  it("finds an imported duplicate by its spelling or its house", async ({ backend }) => {
+    for (const [name, address] of [
+      ["Vino-Graf", "Praha"],
+      ["Bar Vinograph", "Praha"],
+      ["Renamed", "ul. Misenska 67/8, Praha 1"],
+      ["Reversed", "8 Míšeňská Street, Prague"],
+      ["Next door", "Míšeňská 80, Praha"],
+    ]) {
+      await backend.createVenue({ name, address, status: "pending", isPositionApproximate: true });
+    }
+    const { admin } = await createRequest(backend);
+
+    expect(listNames((await admin.listClaims()).items[0].similarVenues).sort()).toEqual([
+      "Bar Vinograph",
+      "Renamed",
+      "Reversed",
+      "Vino-Graf",
+    ]);
+  });
+
   it("turns a request into a claim on the listed venue, which is then listed once", async ({
     backend,
   }) => {
@@ -154,6 +174,23 @@ describe.each(STORES)("venue requests on $storeName", ({ it }) => {
         { id, name: "Vinograf", status: "approved" },
       ]);
     }
+  });
+
+  it("deletes a venue with a deleted wine, unless that wine has a rating", async ({ backend }) => {
+    const { admin, operatorWines } = await backend.createAdmin();
+    const unrated = await backend.createWine((await backend.createVenue()).id);
+    const rated = await backend.createWine((await backend.createVenue()).id);
+    const { wines } = await backend.createMember();
+    await wines.upsertRating(rated.id, { stars: 4 });
+    // Deleting a hidden rating leaves a tombstone that refers to the wine.
+    const { id: ratingId } = await wines.upsertRating(unrated.id, { stars: 1 });
+    await admin.moderateRating(ratingId, { hidden: true, reason: "Spam." });
+    await wines.deleteRating(unrated.id);
+    for (const { id } of [unrated, rated]) await operatorWines.deleteWine(id);
+
+    expect(await getOutcome(admin.deleteVenue(unrated.venueId))).toBe("ok");
+    expect(await getOutcome(admin.deleteVenue(rated.venueId))).toBe("venue_in_use");
+    expect(await backend.dataStore.wines.findWine(unrated.id)).toBeUndefined();
   });
 
   it("deletes only a venue without wines, ratings, operators or a pending claim", async ({

@@ -23,7 +23,10 @@ export function createDirectoryRepository(openTable: OpenTable): DirectoryReposi
   return createAsyncRepository({
     listUnassignedVenues: (limit) =>
       listVenues()
-        .map((venue) => ({ ...venue, townSource: `${venue.country} ${venue.lat} ${venue.lng}` }))
+        .map((venue) => ({
+          ...venue,
+          townSource: [venue.country, venue.lat, venue.lng, venue.address].join(),
+        }))
         .filter(({ id, townSource }) => townSource !== assignmentsById.get(id)?.townSource)
         .slice(0, limit),
 
@@ -41,13 +44,12 @@ export function createDirectoryRepository(openTable: OpenTable): DirectoryReposi
       return sortRows(towns, (town) => [-town.venueCount, town.townKey]).splice(offset, limit);
     },
 
-    listEntries: ({ offset, limit }, townKey) =>
-      sortRows(listVenues(townKey), (venue) => [
-        venue.townKey ?? "",
-        toSearchName(venue.name),
-        venue.id,
-      ]).splice(offset, limit),
-
+    listIdsInTown: (townKey, { offset, limit }) =>
+      sortRows(listVenues(townKey), ({ name, id }) => [toSearchName(name), id])
+        .splice(offset, limit)
+        .map(({ id }) => id),
+    listIdsInRange: (firstId, lastId) =>
+      listVenues().flatMap(({ id }) => (id >= firstId && id <= lastId ? id : [])),
     countVenues: (townKey) => listVenues(townKey).length,
 
     listEvents(townKey, now, limit) {

@@ -52,8 +52,8 @@ export function createRatingRepository(openTable: OpenTable): RatingRepository {
 export function createReportRepository(openTable: OpenTable): ReportRepository {
   const reports = openTable("reports");
 
-  function listGroups(venueId?: string): ReportGroup[] {
-    const openReports = reports.listRows({ venueId, resolved: false });
+  function listGroups(venueIds?: string[]): ReportGroup[] {
+    const openReports = reports.listRows({ venueId: venueIds, resolved: false });
     const groupsByKey = new Map<string, ReportGroup>();
     for (const report of sortRows(openReports, getChronologicalKey)) {
       const key = [report.targetType, report.targetId, report.reason].join();
@@ -67,7 +67,7 @@ export function createReportRepository(openTable: OpenTable): ReportRepository {
   return createAsyncRepository({
     findReport: (id) => reports.findRow({ id }),
     listByUser: (userId, targetIds) => reports.listRows({ userId, targetId: targetIds }),
-    listGroupsByVenue: listGroups,
+    listGroupsByVenues: listGroups,
     listGroupPage: (cursor) => paginateChronologically(listGroups(), "asc", cursor),
     countGroups: () => listGroups().length,
     saveReport: (report) => reports.replaceRows({ id: report.id }, report),
@@ -101,8 +101,6 @@ export function createClaimRepository(openTable: OpenTable): ClaimRepository {
     deleteClaim: (id) => claims.deleteRows({ id }),
     listPendingPage: (cursor) =>
       paginateChronologically(claims.listRows({ status: "pending" }), "asc", cursor),
-    listClaimedVenueIds: (venueIds) =>
-      venueIds.filter((venueId) => claims.findRow({ venueId, status: "pending" })),
     countPending: () => claims.listRows({ status: "pending" }).length,
     saveClaim: (claim) => claims.replaceRows({ id: claim.id }, claim),
   });

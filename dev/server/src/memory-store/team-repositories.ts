@@ -87,7 +87,7 @@ export function createDigestRepository(openTable: OpenTable): DigestRepository {
     const isNew = (row: { createdAt: string }): boolean =>
       [sentAt, createdAt, createdAfter].every((startTime) => row.createdAt > startTime);
 
-    const ratings = openTable("ratings").listRows({ venueId, hidden: false });
+    const ratings = openTable("ratings").listRows({ venueId, hidden: false, isByOperator: false });
     const ratingCount = ratings.filter(isNew).length;
     const { size: reportCount } = new Set(
       reports

@@ -136,7 +136,6 @@ export function createVenueLinkRepository(
 
   return createAsyncRepository({
     listByUser: (userId) => sortRows(links.listRows({ userId }), ({ id }) => [id], "desc"),
-    listByVenues: (venueIds) => sortRows(links.listRows({ venueId: venueIds }), ({ id }) => [id]),
     listBatch: (venueId, afterId, limit) =>
       sortRows(links.listRows({ venueId }), ({ id }) => [id])
         .filter(({ id }) => id > afterId)

@@ -9,7 +9,6 @@ import {
 import type { WineRepository } from "@decivino/backend/repositories/wines.repository";
 import {
   calculateDistanceKm,
-  filterByRadius,
   filterWines,
   normalizeSearchText,
   searchVenueList,
@@ -24,12 +23,15 @@ const VENUE_OWNED_TABLES = [
   "claims",
   "events",
   "favourites",
+  "importHistories",
   "invitations",
   "invitedAddresses",
   "photos",
   "ratingTombstones",
   "reports",
   "subscriptions",
+  "wines",
+  "withheldJobs",
 ] as const;
 
 function filterByText(venues: VenueRecord[], text: string): VenueRecord[] {
@@ -79,12 +81,7 @@ export function createVenueRepository(openTable: OpenTable): VenueRepository {
       });
       return searchVenueList(venuesByName, text, center).slice(0, limit);
     },
-    listNeighbours(centers, { status, radiusKm, limit }) {
-      const neighbours = centers.flatMap((center) =>
-        filterByRadius(venues.listRows({ status }), center, radiusKm).slice(0, limit),
-      );
-      return [...new Set(neighbours.map(({ item }) => item))];
-    },
+    listSimilarCandidates: () => venues.listRows({ status: ["approved", "pending"] }),
     deleteVenue(venueId) {
       for (const tableName of VENUE_OWNED_TABLES) openTable(tableName).deleteRows({ venueId });
       venues.deleteRows({ id: venueId });

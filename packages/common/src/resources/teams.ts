@@ -26,7 +26,7 @@ export const teamsResource = {
   sendInvitation: {
     method: "post",
     path: "/operator/venues/{id}/invitations",
-    summary: "Mail an invitation, or renew the address's invitation and mail it again",
+    summary: "Mail a new or renewed invitation; a repeat within 5 minutes changes nothing",
     access: { operatorOf: "venue", isOwnerRequired: true },
     body: createInvitationSchema,
     response: invitationSchema,

@@ -1,11 +1,9 @@
 /** @jsxImportSource hono/jsx */
-import type { VenueSummary } from "@decivino/validators";
 import type { PropsWithChildren } from "hono/jsx";
 import type { JSX } from "hono/jsx/jsx-runtime";
+import type { VenueWithPhone } from "../../controllers/venues.controller";
 import { usePageRequest } from "../page-context";
 import { VenueActions } from "./VenueActions";
-
-export type VenueWithPhone = VenueSummary & { phone: string | null };
 
 type VenueCardProps = PropsWithChildren<{ heading: string; venue: VenueWithPhone }>;
 

@@ -47,6 +47,14 @@ describe.each(STORES)("on $storeName", ({ it }) => {
     expect(await fetchText(backend, "/towns")).toMatch(/<b>Olomouc<\/b><[^>]+>3 venues</);
   });
 
+  it("follows a venue whose new address names another town", async ({ backend }) => {
+    const [venue] = await createVenues(backend, [{ lat: 50.15, lng: 14.39, address: "Hlavní 1" }]);
+    expect(listTownPaths(await fetchText(backend, "/"))).toEqual(["/town/cz/roztoky"]);
+
+    await backend.dataStore.venues.saveVenues([{ ...venue, address: "Hlavní 1, Praha 6" }]);
+    expect(listTownPaths(await fetchText(backend, "/"))).toEqual(["/town/cz/praha"]);
+  });
+
   it("lists a town's venues and their scheduled events until these end", async ({ backend }) => {
     const [venue, , otherTownVenue] = await createVenues(backend, [
       { ...BRNO, name: "Šalina" },

@@ -1,8 +1,8 @@
 /** @jsxImportSource hono/jsx */
 import type { JSX } from "hono/jsx/jsx-runtime";
 import type { DigestKind } from "../models/notice.model";
-import { MessageLayout } from "../pages/components/MessageLayout";
-import { usePageRequest } from "../pages/page-context";
+import { MessageLayout } from "./components/MessageLayout";
+import { usePageRequest } from "./page-context";
 
 type UnsubscribePageProps = { kind: DigestKind; isDone: boolean };
 
