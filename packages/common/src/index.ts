@@ -25,6 +25,7 @@ export * from "./venue-search";
 export * from "./wine-identity";
 export * from "./wine-labels";
 export * from "./wine-list";
+export * from "./wine-search/query-price";
 export * from "./wine-search/wine-filter";
 export * from "./wine-search/wine-order";
 export * from "./wine-vocabulary/wine-terms";

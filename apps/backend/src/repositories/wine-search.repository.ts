@@ -1,5 +1,6 @@
 import { setImmediate } from "node:timers/promises";
 import {
+  applyQueryPrice,
   getOpenStatus,
   listTastePatterns,
   listWineConditions,
@@ -122,19 +123,20 @@ export function createWineSearchRepository(pool: ConnectionPool): WineSearchRepo
     createStatement: (shape: SearchShape) => Statement,
     parameters: unknown[],
   ): Promise<ResultPage> {
-    const { lat, lng, radiusKm, openAt, currency, maxPriceMinor } = query;
+    const { lat, lng, radiusKm, openAt, currency, maxPriceMinor } = applyQueryPrice(query);
+    const hasPriceFilter = (currency ?? maxPriceMinor) !== undefined;
     const area = [lat, lng, radiusKm];
     const openVenueIds = openAt && (await listOpenVenueIds(area, new Date(openAt)));
     const conditions = listWineConditions(query);
     const statement = createStatement({
       substringCounts: conditions.map(({ length }) => length),
-      hasPriceFilter: currency !== undefined,
+      hasPriceFilter,
     });
     const [row] = await selectRows<PageRow>(pool, statement, [
       ...area,
       openVenueIds,
       ...parameters,
-      ...(currency ? [currency, maxPriceMinor] : []),
+      ...(hasPriceFilter ? [currency, maxPriceMinor] : []),
       ...conditions.flat().flatMap((substring) => [calculateSearchMask(substring), substring]),
     ]);
     const [firstKey, lastKey, nextPageKey] = row?.sortKeys ?? [];

@@ -29,6 +29,10 @@ describe.each(STORES)("wine search on $storeName", ({ it }) => {
     [{ maxPriceMinor: 5000, currency: "CZK" }, ["Frankovka 100% (barrique)"]],
     [{ maxPriceMinor: 4999, currency: "CZK" }, []],
     [{ maxPriceMinor: 5000, currency: "PLN" }, []],
+    [{ q: "do 50" }, ["Frankovka 100% (barrique)"]],
+    [{ q: "červené do 49,90 Kč" }, []],
+    [{ q: "bílé do 50" }, []],
+    [{ q: "czerwone do 50 zł" }, []],
     [{ sparkling: true }, ["Riesling Sekt"]],
     [{ q: "riesling", sparkling: false }, ["Ryzlink rýnský"]],
   ] as const)(

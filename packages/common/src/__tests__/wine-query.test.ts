@@ -1,6 +1,7 @@
 import { createWineSchema } from "@decivino/validators";
 import fc from "fast-check";
 import { describe, expect, it } from "vitest";
+import { applyQueryPrice } from "../wine-search/query-price";
 import { filterWines } from "../wine-search/wine-filter";
 import { parseWineQuery } from "../wine-search/wine-query";
 import { QUALIFIER_WORDS } from "../wine-vocabulary/query-words";
@@ -147,6 +148,22 @@ describe("wine query", () => {
     ["pinot near me", "pinot"],
   ])("reads %j as %j", (query, reducedQuery) => {
     expect(parseWineQuery(query)).toEqual(parseWineQuery(reducedQuery));
+  });
+
+  it.each([
+    [{ q: "bílé do 150 Kč" }, ["CZK", 15_000]],
+    [{ q: "champagne pod 1200kc" }, ["CZK", 120_000]],
+    [{ q: "białe 29,90zł" }, ["PLN", 2990]],
+    [{ q: "rioja 2019 under €8" }, ["EUR", 800]],
+    [{ q: "max 90" }, [undefined, 9000]],
+    [{ q: "do 150", currency: "CZK", maxPriceMinor: 10_000 }, ["CZK", 10_000]],
+    [{ q: "do 150 Kč", currency: "EUR", maxPriceMinor: 500 }, ["CZK", 15_000]],
+    [{ q: "Tawny 20" }, [undefined, undefined]],
+    [{ q: "Rueda DO 2021" }, [undefined, undefined]],
+  ])("reads the price limit of %j as %j", (filter, expectedLimit) => {
+    const { currency, maxPriceMinor } = applyQueryPrice(filter);
+
+    expect([currency, maxPriceMinor]).toEqual(expectedLimit);
   });
 
   it("has no qualifier that is a word of a term's name", () => {

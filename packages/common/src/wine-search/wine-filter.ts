@@ -1,5 +1,6 @@
 import type { Pour, Wine, WineFilter } from "@decivino/validators";
 import { listPours } from "../wine-list";
+import { applyQueryPrice } from "./query-price";
 import { parseWineQuery, type WineCondition } from "./wine-query";
 import { buildWineSearchText, createKeyPattern, getEffervescenceKey } from "./wine-search-text";
 
@@ -40,7 +41,7 @@ export function getMinPricePerMl(wine: Wine): number {
 }
 
 export function filterWines<Item extends Wine>(wines: readonly Item[], filter: WineFilter): Item[] {
-  const { currency, maxPriceMinor } = filter;
+  const { currency, maxPriceMinor } = applyQueryPrice(filter);
   const conditions = listWineConditions(filter);
   return wines.filter(
     (wine) =>

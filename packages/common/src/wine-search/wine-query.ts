@@ -1,11 +1,6 @@
 import { memoizeFunction } from "../memoize";
 import { compareSortKeys, type SortKey } from "../sort-key";
-import {
-  FILLER_WORDS,
-  QUALIFIER_WORDS,
-  QUANTITY_PATTERN,
-  SOURCE_PREPOSITIONS,
-} from "../wine-vocabulary/query-words";
+import { FILLER_WORDS, QUALIFIER_WORDS, SOURCE_PREPOSITIONS } from "../wine-vocabulary/query-words";
 import { findWineTerms, listWineTerms, type WineTerm } from "../wine-vocabulary/wine-terms";
 import {
   isAdjectiveOf,
@@ -13,6 +8,7 @@ import {
   listWords,
   type Word,
 } from "../wine-vocabulary/words";
+import { removePrice } from "./query-price";
 import {
   createKeyPattern,
   createPrefixPattern,
@@ -128,11 +124,11 @@ function resolveWord(word: Word): Word {
 }
 
 /**
- * Reduces `light red under €8` to `red`. A query that names no term stays whole, because its words
- * may be a producer's: Dobrá vinice.
+ * Reduces `light 100% merlot` to `merlot`. A query that names no term stays whole, because its
+ * words may be a producer's: Dobrá vinice.
  */
 function listSearchableWords(query: string): Word[] {
-  const words = listWords(query.replace(QUANTITY_PATTERN, " ")).filter(
+  const words = listWords(query.replace(/\b100\s*%/, " ")).filter(
     ({ stem }) => !getQualifierStems().has(stem),
   );
   const hasTerm = words.some(
@@ -147,7 +143,7 @@ function listSearchableWords(query: string): Word[] {
  */
 export const parseWineQuery = memoizeFunction((query: string): WineCondition[] => {
   const typedWords = [
-    ...new Map(listSearchableWords(query).map((word) => [word.text, word])).values(),
+    ...new Map(listSearchableWords(removePrice(query)).map((word) => [word.text, word])).values(),
   ];
   const queryWords = typedWords.map(resolveWord);
   const names = queryWords.flatMap(listCandidateNames);

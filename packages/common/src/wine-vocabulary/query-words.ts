@@ -29,13 +29,3 @@ export const QUALIFIER_WORDS = `best bodied body bold bone buttery cheap cheese 
   tezke tezsi veceri velmi vychlazene aromatyczne bardzo ciezkie delikatne kolacji lagodne lekkie
   lokalne miesa mlode mocne najlepsze najtansze obiadu owocowe pelne ryb ryby rzeskie sera serow
   steka swieze tani tanie`;
-
-const AMOUNT = "\\d{1,3}(?:[.,]\\d+)?";
-const PRICE_PREFIX = "(?:\\b(?:under|below|up to|max|do|pod|za|kolem|poni[żz]ej)|[<€])\\s*€?";
-const CURRENCY = "\\s*(?:k[čc]|czk|korun|z[łl](?:otych)?|pln|euro?s?|€)";
-
-/** `do 150`, `30 zł`, `under €8` or the `100 %` of one grape, but not the 20 of `Tawny 20`. */
-export const QUANTITY_PATTERN = new RegExp(
-  `(?:${PRICE_PREFIX}${AMOUNT}(?:${CURRENCY})?|\\b${AMOUNT}${CURRENCY}|\\b100\\s*%)(?!\\w)`,
-  "gi",
-);
