@@ -1,5 +1,5 @@
 /** `Map.groupBy`, which Node 20 lacks. An item joins one group for each key that `getKeys` returns. */
-export function groupItems<Item, Key extends string | number>(
+export function groupItems<Item, Key>(
   items: Iterable<Item>,
   getKeys: (item: Item) => Key | Key[],
 ): Map<Key, [Item, ...Item[]]> {

@@ -2,7 +2,7 @@ import type { VenueImportOptions, VenueImportResult } from "@decivino/validators
 import type { Repositories } from "../data-store/data-store";
 import type { BackendDependencies } from "../dependencies";
 import { createInvitationRecord } from "../models/invitation.model";
-import { getCell } from "../spreadsheets/import-report";
+import { getCell } from "../spreadsheets/extraction/sheet";
 import { flatMapInBatches, iterateBatches } from "../spreadsheets/venues/batches";
 import { matchVenues, type MatchedVenue } from "../spreadsheets/venues/match-venues";
 import {
@@ -21,7 +21,6 @@ import { saveVenueDecision } from "./venue-status";
 const MAX_ERROR_COUNT_PER_ROW = 3;
 
 type PlannedRow = RowPlan & { matchedVenue: MatchedVenue };
-type ImportRun = { options: VenueImportOptions; now: Date };
 
 function collectVenueIds(records: { venueId: string }[]): Set<string> {
   return new Set(records.map(({ venueId }) => venueId));
@@ -40,10 +39,10 @@ async function loadVenueUsage(repositories: Repositories, venueIds: string[]): P
 function planRows(
   matchedVenues: MatchedVenue[],
   usage: VenueUsage,
-  { options, now }: ImportRun,
+  options: VenueImportOptions,
 ): Promise<PlannedRow[]> {
   return flatMapInBatches(matchedVenues, (matchedVenue) => {
-    const plan = planVenueRow(matchedVenue, usage, options, now);
+    const plan = planVenueRow(matchedVenue, usage, options);
     return plan ? { ...plan, matchedVenue } : [];
   });
 }
@@ -52,7 +51,7 @@ function planRows(
 async function planImport(
   repositories: Repositories,
   list: VenueList,
-  run: ImportRun,
+  options: VenueImportOptions,
 ): Promise<PlannedRow[]> {
   const storedVenues = await repositories.venues.listByNameOrImportKey(
     list.venues.map(({ fields }) => fields.name),
@@ -63,14 +62,14 @@ async function planImport(
   const candidates = storedVenues.filter(
     (venue) => venue.status !== "hidden" || !isUncheckedProposal(venue, usage),
   );
-  return planRows(await matchVenues(list.venues, candidates), usage, run);
+  return planRows(await matchVenues(list.venues, candidates), usage, options);
 }
 
 /** Locks only the stored venues that `rows` write to, and plans those rows again from their locked state. */
 async function lockWrittenVenues(
   transaction: Repositories,
   rows: PlannedRow[],
-  run: ImportRun,
+  options: VenueImportOptions,
 ): Promise<PlannedRow[]> {
   const otherRows: PlannedRow[] = [];
   const matchesByVenueId = new Map<string, MatchedVenue>();
@@ -86,7 +85,7 @@ async function lockWrittenVenues(
     stored: venuesById.get(venueId),
   }));
   const usage = await loadVenueUsage(transaction, venueIds);
-  return [...otherRows, ...(await planRows(lockedMatches, usage, run))];
+  return [...otherRows, ...(await planRows(lockedMatches, usage, options))];
 }
 
 async function saveRows(transaction: Repositories, rows: RowPlan[], now: Date): Promise<void> {
@@ -105,7 +104,7 @@ async function saveRows(transaction: Repositories, rows: RowPlan[], now: Date): 
 }
 
 function listInvalidRows({ rows }: VenueList): VenueList["rows"] {
-  return rows.filter(({ report }) => report.errors.length > 0);
+  return rows.filter(({ errors }) => errors.length > 0);
 }
 
 function createResult(list: VenueList, plans: RowPlan[], isWritten: boolean): VenueImportResult {
@@ -119,11 +118,11 @@ function createResult(list: VenueList, plans: RowPlan[], isWritten: boolean): Ve
       (left, right) => left.row - right.row,
     ),
     errors: [
-      ...list.fileReport.errors,
-      ...invalidRows.flatMap(({ report }) => report.errors.slice(0, MAX_ERROR_COUNT_PER_ROW)),
+      ...list.fileErrors,
+      ...invalidRows.flatMap(({ errors }) => errors.slice(0, MAX_ERROR_COUNT_PER_ROW)),
     ],
     invalidRowCount: invalidRows.length,
-    ignoredColumns: [...list.fileReport.ignoredColumns],
+    ignoredColumns: list.ignoredColumns,
     isWritten,
   };
 }
@@ -135,20 +134,20 @@ export async function importVenues(
   options: VenueImportOptions,
   maxRowCount = Infinity,
 ): Promise<VenueImportResult> {
-  const list = await readVenueList(bytes, gazetteer, maxRowCount);
-  const run = { options, now: clock.now() };
-  if (options.dryRun) return createResult(list, await planImport(dataStore, list, run), false);
+  const now = clock.now();
+  const list = await readVenueList(bytes, gazetteer, maxRowCount, now);
+  if (options.dryRun) return createResult(list, await planImport(dataStore, list, options), false);
 
   return dataStore.runTransaction(async (transaction) => {
     // Otherwise two imports of one file would both create its venues.
     await transaction.venues.lockImports();
-    const plannedRows = await planImport(transaction, list, run);
-    const hasErrors = list.fileReport.errors.length > 0 || listInvalidRows(list).length > 0;
+    const plannedRows = await planImport(transaction, list, options);
+    const hasErrors = list.fileErrors.length > 0 || listInvalidRows(list).length > 0;
     if (hasErrors && (!options.skipInvalid || plannedRows.length === 0)) {
       return createResult(list, plannedRows, false);
     }
-    const lockedRows = await lockWrittenVenues(transaction, plannedRows, run);
-    await saveRows(transaction, lockedRows, run.now);
+    const lockedRows = await lockWrittenVenues(transaction, plannedRows, options);
+    await saveRows(transaction, lockedRows, now);
     return createResult(list, lockedRows, true);
   });
 }

@@ -22,46 +22,53 @@ import {
 } from "../models/import-history.model";
 import type { VenueRecord } from "../models/records";
 import { createWineRecord } from "../models/wine.model";
-import { calculateListVersion, createDraft } from "../spreadsheets/wines/draft/create-draft";
+import {
+  calculateListVersion,
+  createDraft,
+  type DetailedDraft,
+} from "../spreadsheets/wines/draft/create-draft";
 import { planOneStepImport } from "../spreadsheets/wines/draft/one-step-import";
 import { planChanges } from "../spreadsheets/wines/draft/plan-changes";
 import { hashValue } from "../spreadsheets/wines/draft/source-key";
 import { exportWineList } from "../spreadsheets/wines/export/export-wine-list";
 import { writeWineListTemplate } from "../spreadsheets/wines/export/template";
+import type { WineList } from "../spreadsheets/wines/reading/read-wine-list";
 import { getVenue, lockVenue } from "./venues.controller";
 import { saveWineListChanges } from "./wines.controller";
 
-type VenueList = { venue: VenueRecord; storedWines: StoredWine[]; history: ImportHistory };
+type StoredList = { venue: VenueRecord; storedWines: StoredWine[]; history: ImportHistory };
 
 async function getHistory(repositories: Repositories, venueId: string): Promise<ImportHistory> {
   return (await repositories.importHistories.findByVenue(venueId))?.history ?? EMPTY_IMPORT_HISTORY;
 }
 
-async function loadVenueList(repositories: Repositories, venue: VenueRecord): Promise<VenueList> {
+async function loadStoredList(repositories: Repositories, venue: VenueRecord): Promise<StoredList> {
   const records = await repositories.wines.listByVenue(venue.id);
   const storedWines = records.map((record) => storedWineSchema.parse(record));
   return { venue, storedWines, history: await getHistory(repositories, venue.id) };
 }
 
-/** Decodes the file, and returns a function that drafts it against the venue's list at that time. */
-async function readFile(
+async function decodeWineList(
   repositories: Repositories,
   venue: VenueRecord,
   bytes: Uint8Array,
   columns = "",
-): Promise<(list: VenueList) => ReturnType<typeof createDraft>> {
-  const currency = getDefaultCurrency(venue.country);
-  const assignments = {
-    ...(await getHistory(repositories, venue.id)).columns,
-    ...parseColumnAssignments(columns),
-  };
-  const wineList = await runDecoder("readWineList", bytes, currency, assignments);
-  return ({ storedWines, history }) => createDraft(wineList, storedWines, history, currency);
+): Promise<WineList> {
+  const history = await getHistory(repositories, venue.id);
+  const assignments = { ...history.columns, ...parseColumnAssignments(columns) };
+  return runDecoder("readWineList", bytes, getDefaultCurrency(venue.country), assignments);
+}
+
+function draftWineList(
+  wineList: WineList,
+  { venue, storedWines, history }: StoredList,
+): DetailedDraft {
+  return createDraft(wineList, storedWines, history, getDefaultCurrency(venue.country));
 }
 
 async function saveReview(
   transaction: Repositories,
-  { venue, storedWines, history }: VenueList,
+  { venue, storedWines, history }: StoredList,
   review: WineReview,
   now: Date,
 ): Promise<AppliedReview> {
@@ -99,8 +106,8 @@ export async function createWineDraft(
   columns: string,
 ): Promise<WineDraft> {
   const venue = await getVenue(dataStore, venueId);
-  const draftFile = await readFile(dataStore, venue, bytes, columns);
-  return draftFile(await loadVenueList(dataStore, venue));
+  const wineList = await decodeWineList(dataStore, venue, bytes, columns);
+  return draftWineList(wineList, await loadStoredList(dataStore, venue));
 }
 
 export function applyWineReview(
@@ -109,7 +116,7 @@ export function applyWineReview(
   review: WineReview,
 ): Promise<AppliedReview> {
   return dataStore.runTransaction(async (transaction) => {
-    const list = await loadVenueList(transaction, await lockVenue(transaction, venueId));
+    const list = await loadStoredList(transaction, await lockVenue(transaction, venueId));
     if (review.listVersion === calculateListVersion(list.storedWines)) {
       return saveReview(transaction, list, review, clock.now());
     }
@@ -129,12 +136,12 @@ export async function importWines(
   { dryRun, deactivateMissing }: WineImportQuery,
 ): Promise<WineImportResult> {
   const venue = await getVenue(dataStore, venueId);
-  const draftFile = await readFile(dataStore, venue, bytes);
-  const planImport = (list: VenueList): ReturnType<typeof planOneStepImport> =>
-    planOneStepImport(draftFile(list), list.storedWines, deactivateMissing);
+  const wineList = await decodeWineList(dataStore, venue, bytes);
+  const planImport = (list: StoredList): ReturnType<typeof planOneStepImport> =>
+    planOneStepImport(draftWineList(wineList, list), list.storedWines, deactivateMissing);
 
   if (dryRun) {
-    const { result } = planImport(await loadVenueList(dataStore, venue));
+    const { result } = planImport(await loadStoredList(dataStore, venue));
     const { created, updated, unchanged, missing, deactivated } = result;
     const activeCount =
       [...created, ...updated, ...unchanged, ...missing].filter(({ active }) => active).length -
@@ -146,7 +153,7 @@ export async function importWines(
     );
   }
   return dataStore.runTransaction(async (transaction) => {
-    const list = await loadVenueList(transaction, await lockVenue(transaction, venueId));
+    const list = await loadStoredList(transaction, await lockVenue(transaction, venueId));
     const { result, review } = planImport(list);
     if (review) await saveReview(transaction, list, review, clock.now());
     return result;

@@ -4,7 +4,7 @@ import { startMailServer } from "@decivino/dev-server/production/mail-server";
 import type { VenueImportOptions } from "@decivino/validators";
 import { describe, expect } from "vitest";
 import { createSmtpMailSender } from "../adapters/smtp-mail-sender";
-import { parseFirstEmail, parseFirstPhone } from "../spreadsheets/venues/contact-cells";
+import { parseFirstEmail, parseFirstPhone } from "../spreadsheets/venues/cell-parsers";
 import { it, STORES } from "./support/fixtures";
 import { getPointNorthOfPrague, PRAGUE, VENUE_FIELDS } from "./support/record-factories";
 import { getOutcome } from "./support/results";

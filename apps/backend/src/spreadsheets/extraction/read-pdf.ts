@@ -1,8 +1,12 @@
 import { getDocumentProxy } from "unpdf";
+import {
+  isStruck,
+  listHorizontalLines,
+  type HorizontalLine,
+  type TextItem,
+} from "./pdf-strikethrough";
+import type { SheetRow } from "./sheet";
 import { assertWithinLimit } from "./sheet-limits";
-
-/** Coordinates are in points from the top left corner; `y` is the baseline. */
-type TextItem = { text: string; x: number; y: number; width: number; height: number };
 
 const MAX_PAGE_COUNT = 200;
 /** In font sizes. */
@@ -83,28 +87,35 @@ function splitColumns(items: TextItem[]): TextItem[][] {
   return [items];
 }
 
-/** A wide gap becomes a tab, and a gap between paragraphs an empty line. */
-function formatLines(lines: TextItem[][]): string[] {
-  return lines.flatMap((line, lineIndex) => {
-    const text = line
-      .map((item, index) => {
-        const previous = line[index - 1];
-        const gap = previous ? (item.x - previous.x - previous.width) / item.height : 0;
-        if (gap > CELL_GAP) return `\t${item.text}`;
-        return gap > WORD_GAP ? ` ${item.text}` : item.text;
-      })
-      .join("");
+/** A wide gap starts a cell, and a gap between paragraphs skips a row number. */
+function appendRows(
+  rows: SheetRow[],
+  lines: TextItem[][],
+  horizontalLines: HorizontalLine[],
+): void {
+  lines.forEach((line, lineIndex) => {
+    const cells: string[] = [];
+    const struckColumnIndexes = new Set<number>();
+    line.forEach((item, index) => {
+      const previous = line[index - 1];
+      const gap = previous ? (item.x - previous.x - previous.width) / item.height : Infinity;
+      if (gap > CELL_GAP && isStruck(item, horizontalLines)) struckColumnIndexes.add(cells.length);
+      if (gap > CELL_GAP) cells.push(item.text);
+      else cells[cells.length - 1] += gap > WORD_GAP ? ` ${item.text}` : item.text;
+    });
     const [first, above] = [line[0], lines[lineIndex - 1]?.[0]];
-    return first && above && first.y - above.y < PARAGRAPH_GAP * first.height ? text : ["", text];
+    const isSameParagraph = first && above && first.y - above.y < PARAGRAPH_GAP * first.height;
+    const row = (rows.at(-1)?.row ?? 0) + (isSameParagraph ? 1 : 2);
+    rows.push({ sheet: null, row, cells, struckColumnIndexes });
   });
 }
 
 /** Orders the text by its position, because a PDF can store a price apart from its name. */
-export async function readPdfLines(bytes: Uint8Array): Promise<string[]> {
-  const document = await getDocumentProxy(new Uint8Array(bytes), { verbosity: 0 });
+export async function readPdfRows(bytes: Uint8Array): Promise<SheetRow[]> {
+  const document = await getDocumentProxy(new Uint8Array(bytes), { verbosity: 0, maxImageSize: 0 });
   try {
     assertWithinLimit(document.numPages, MAX_PAGE_COUNT, "pages");
-    const pages: string[][] = [];
+    const rows: SheetRow[] = [];
     for (let pageNumber = 1; pageNumber <= document.numPages; pageNumber++) {
       const page = await document.getPage(pageNumber);
       const viewport = page.getViewport({ scale: 1 });
@@ -116,9 +127,12 @@ export async function readPdfLines(bytes: Uint8Array): Promise<string[]> {
         ) as [number, number];
         return { text: item.str, x, y, width: item.width, height: item.height || 1 };
       });
-      pages.push(splitColumns(items).flatMap((column) => formatLines(groupLines(column))));
+      const horizontalLines = await listHorizontalLines(page);
+      for (const column of splitColumns(items))
+        appendRows(rows, groupLines(column), horizontalLines);
+      page.cleanup();
     }
-    return pages.flat();
+    return rows;
   } finally {
     await document.loadingTask.destroy();
   }

@@ -51,8 +51,8 @@ export async function readSource(bytes: Uint8Array): Promise<SourceSheet[]> {
   if (!format) return [await readText(bytes)];
   if (format === "image") throwFileWithoutText();
   if (format === "pdf") {
-    const { readPdfLines } = await import("./read-pdf");
-    const lines = limitRows(createRows(await readPdfLines(bytes).catch(throwUnreadableFile)));
+    const { readPdfRows } = await import("./read-pdf");
+    const lines = limitRows(await readPdfRows(bytes).catch(throwUnreadableFile));
     return lines.length > 0 ? [{ name: "", rows: [], lines }] : throwFileWithoutText();
   }
   // A ZIP archive stores the paths of its entries uncompressed.

@@ -4,6 +4,7 @@ import { findBinaryFormat, throwUnreadableFile } from "./file-format";
 import { MAX_CELL_COUNT, MAX_ROW_NUMBER, type Sheet, type SheetRow } from "./sheet";
 import { assertWithinLimit } from "./sheet-limits";
 import { createRowMarker, type RowMarker } from "./workbook-formatting";
+import { createXlsMarker } from "./xls-formatting";
 
 /** Excel's own precision; further digits are binary rounding noise. */
 const SIGNIFICANT_DIGIT_COUNT = 15;
@@ -42,7 +43,7 @@ function listSparseEntries<Item>(items: Item[] = []): [number, Item][] {
   return Object.entries(items).map(([key, item]) => [Number(key), item]);
 }
 
-function convertWorkbook(workbook: WorkBook, markRows?: RowMarker): Sheet[] {
+function convertWorkbook(workbook: WorkBook, markRows: RowMarker): Sheet[] {
   let addressedCellCount = 0;
   let mergedCellCount = 0;
 
@@ -97,7 +98,7 @@ function convertWorkbook(workbook: WorkBook, markRows?: RowMarker): Sheet[] {
       Boolean(workbook.Workbook?.Sheets?.[sheetIndex]?.Hidden),
     );
     for (const range of worksheet["!merges"] ?? []) applyMergedRange(rowsByIndex, range);
-    markRows?.(rowsByIndex, sheetIndex);
+    markRows(rowsByIndex, sheetIndex);
     const rows = [...rowsByIndex.values()];
     padRows(rows);
     return rows.length > 0 ? { name: name.slice(0, MAX_SHEET_NAME_LENGTH), rows } : [];
@@ -111,7 +112,7 @@ function convertWorkbook(workbook: WorkBook, markRows?: RowMarker): Sheet[] {
 export function readWorkbook(bytes: Uint8Array): Sheet[] {
   try {
     if (findBinaryFormat(bytes) !== "zip")
-      return convertWorkbook(read(Buffer.from(bytes), READ_OPTIONS));
+      return convertWorkbook(read(Buffer.from(bytes), READ_OPTIONS), createXlsMarker(bytes));
     const entries = unpackArchive(bytes);
     const workbook = read(packArchive(entries), READ_OPTIONS);
     return convertWorkbook(workbook, createRowMarker(entries));

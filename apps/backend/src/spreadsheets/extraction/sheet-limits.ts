@@ -17,10 +17,9 @@ const MAX_CELL_LENGTH = 4 * LIMITS.descriptionLength;
  * interrupts a run after 30 marks with a combining grapheme joiner.
  */
 function boundCellText(text: string): string {
-  return text
-    .trim()
-    .slice(0, MAX_CELL_LENGTH)
-    .replace(/\p{M}{30}(?=\p{M})/gu, "$&\u034f");
+  const cell = text.trim().slice(0, MAX_CELL_LENGTH);
+  // The first test is much cheaper, and excludes all Latin text.
+  return /[\u0300-\uffff]{31}/.test(cell) ? cell.replace(/\p{M}{30}(?=\p{M})/gu, "$&\u034f") : cell;
 }
 
 export function assertWithinLimit(value: number, limit: number, description: string): void {

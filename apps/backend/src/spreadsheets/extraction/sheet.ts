@@ -12,6 +12,8 @@ export type SheetRow = RowLocation & {
   hasMalformedQuotes?: boolean;
 };
 
+export type Column = { index: number; title: string };
+
 /** `rows` omits the empty ones. */
 export type Sheet = { name: string; rows: SheetRow[] };
 
@@ -25,13 +27,17 @@ export const MAX_CELL_COUNT_PER_ROW = 200;
 /** The number of leading rows in which the header is searched for. */
 export const HEADER_SEARCH_ROW_COUNT = 50;
 
+export function getCell({ cells }: SheetRow, column: Column | undefined): string {
+  return (column && cells[column.index]) ?? "";
+}
+
 export function listFilledCells({ cells }: SheetRow): string[] {
   return cells.filter((cell) => cell !== "");
 }
 
-/** Returns the only distinct value; some programs repeat a heading in each of its merged cells. */
-export function getSingleValue(cells: string[] = []): string | undefined {
-  const [first, second] = new Set(cells.filter((cell) => cell !== ""));
+/** Returns `undefined` unless the values that are not empty are all equal. */
+export function getSingleValue<Value>(values: Value[]): Value | undefined {
+  const [first, second] = new Set(values.filter((value) => value !== "" && value !== undefined));
   return second === undefined ? first : undefined;
 }
 

@@ -22,8 +22,13 @@ function getAttribute(element: string, name: string): string {
   return new RegExp(`[\\s:]${name}=["']([^"']*)`).exec(tag)?.[1] ?? "";
 }
 
-function markStruckCell(row: SheetRow | undefined, columnIndex: number): void {
+export function markStruckCell(row: SheetRow | undefined, columnIndex: number): void {
   if (row?.cells[columnIndex]) (row.struckColumnIndexes ??= new Set()).add(columnIndex);
+}
+
+/** Excel does not record which of the hidden rows a filter excludes. */
+export function markFilteredRows(rowsByIndex: Map<number, SheetRow>): void {
+  for (const row of rowsByIndex.values()) if (row.hiddenBy === "row") row.hiddenBy = "filter";
 }
 
 function hasActiveFilter(xml: string): boolean {
@@ -62,11 +67,9 @@ function createXlsxMarker(readXml: (path: string) => string): RowMarker {
       markStruckCell(rowsByIndex.get(rowIndex), columnIndex);
     }
 
-    // XLSX does not record which of the hidden rows a filter excludes.
-    const hiddenRows = [...rowsByIndex.values()].filter(({ hiddenBy }) => hiddenBy === "row");
-    const paths = hiddenRows.length > 0 ? [path, ...readRelationships(path).values()] : [];
-    if (!paths.some((partPath) => hasActiveFilter(readXml(partPath)))) return;
-    for (const row of hiddenRows) row.hiddenBy = "filter";
+    if (![...rowsByIndex.values()].some(({ hiddenBy }) => hiddenBy === "row")) return;
+    const paths = [path, ...readRelationships(path).values()];
+    if (paths.some((partPath) => hasActiveFilter(readXml(partPath)))) markFilteredRows(rowsByIndex);
   };
 }
 

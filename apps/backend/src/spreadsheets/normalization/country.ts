@@ -1,6 +1,5 @@
 import { LANGUAGES, normalizeUnicode } from "@decivino/validators";
 import { getCountries } from "libphonenumber-js";
-import { CellError } from "./cell-error";
 import { createKeywordMap, normalizePhrase } from "./keywords";
 
 const REGION_NAMES = LANGUAGES.map(
@@ -26,13 +25,4 @@ export function findCountry(text: string): string | undefined {
   // Without its diacritic, the Czech abbreviation is the code of Costa Rica.
   if (normalizeUnicode(text).toUpperCase() === "ČR") return "CZ";
   return COUNTRY_BY_NAME.get(normalizePhrase(text));
-}
-
-export function parseCountry(text: string): string {
-  const country = findCountry(text);
-  if (country) return country;
-  throw new CellError(
-    "invalid_value",
-    "country must be an ISO 3166 alpha-2 code or a country name",
-  );
 }

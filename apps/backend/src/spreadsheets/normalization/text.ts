@@ -1,5 +1,4 @@
-import type { z } from "zod";
-import { CellError } from "./cell-error";
+const MAX_EXCERPT_LENGTH = 80;
 
 const EMPTY_MARKER_SOURCE = "(?:[-–—/]+|[nN]/[aA])$";
 const DITTO_MARK_SOURCE = String.raw`(?:[-–] ?(?:["“”„]|//|\|\||II) ?[-–]|["〃]|[dD]i?tto\.?|[jJ]\.? ?w\.)$`;
@@ -28,23 +27,12 @@ export function isDittoMark(text: string): boolean {
   return DITTO_MARK_PATTERN.test(text);
 }
 
-export function parseWithSchema<Value>(value: unknown, schema: z.ZodType<Value>): Value {
-  const result = schema.safeParse(value);
-  if (result.success) return result.data;
-  const [issue] = result.error.issues;
-  const isTooLong = issue?.code === "too_big" && issue.origin === "string";
-  throw new CellError(
-    isTooLong ? "text_too_long" : "invalid_value",
-    issue?.message ?? result.error.message,
-  );
+export function unescapeText(text: string): string {
+  return text.startsWith("'") && ESCAPED_TEXT_PATTERN.test(text) ? text.slice(1) : text;
 }
 
-export function parseText(text: string, schema: z.ZodType<string>): string {
-  if (isFormulaError(text)) {
-    throw new CellError("invalid_value", "cell holds a formula error instead of text");
-  }
-  const isEscaped = text.startsWith("'") && ESCAPED_TEXT_PATTERN.test(text);
-  return parseWithSchema(isEscaped ? text.slice(1) : text, schema);
+export function createExcerpt(text: string): string {
+  return text.length > MAX_EXCERPT_LENGTH ? `${text.slice(0, MAX_EXCERPT_LENGTH)}…` : text;
 }
 
 export function isFormulaError(text: string): boolean {

@@ -1,8 +1,8 @@
 import { openingHoursInputSchema, type OpeningInterval } from "@decivino/validators";
 import type { VenueRecord } from "../../models/records";
-import { applyVenueChanges, createVenueRecord } from "../../models/venue.model";
-import { getCell } from "../import-report";
+import { getCell } from "../extraction/sheet";
 import { isTimeZoneInCountry } from "./country-zones";
+import { addError } from "./import-error";
 import { WEEKDAY_FIELDS } from "./layout";
 import type { ListedVenue, VenueFields } from "./parse-venue-row";
 
@@ -16,10 +16,8 @@ export function hasIncompleteHours(
 }
 
 /** Replaces only the weekdays that the row lists. */
-function mergeHours(
-  { row, layout, report, fields }: ListedVenue,
-  stored: VenueRecord | undefined,
-): OpeningInterval[] {
+function mergeHours(venue: ListedVenue, stored: VenueRecord | undefined): OpeningInterval[] {
+  const { row, layout, fields } = venue;
   const storedHours = stored?.hours ?? [];
   if (fields.hours.length === 0) return storedHours;
   const listedWeekdays = new Set(fields.hours.map(({ weekday }) => weekday));
@@ -33,29 +31,28 @@ function mergeHours(
     const field = WEEKDAY_FIELDS[hours[Number(issue.path[0])]?.weekday ?? -1];
     const column = field && layout[field];
     const value = getCell(row, column);
-    report.addError(row, { code: "invalid_value", column, value, message: issue.message });
+    addError(venue, { code: "invalid_value", column, value, message: issue.message });
   }
   return hasIncompleteHours(fields, stored) ? [] : hours;
 }
 
-function updateStoredVenue(
-  { fields, isLocated }: ListedVenue,
-  stored: VenueRecord,
-  now: Date,
-): VenueRecord {
-  const { lat, lng, isPositionApproximate } =
+function updateStoredVenue({ fields, isLocated }: ListedVenue, stored: VenueRecord): VenueRecord {
+  const { lat, lng, timeZone, isPositionApproximate } =
     fields.isPositionApproximate && !stored.isPositionApproximate ? stored : fields;
-  const changes = {
+  return {
+    ...stored,
     lat,
     lng,
+    timeZone,
+    isPositionApproximate,
     country: fields.country,
     address: isLocated ? fields.address : stored.address,
     phone: fields.phone ?? stored.phone,
+    formattedPhone: fields.formattedPhone ?? stored.formattedPhone,
     website: fields.website ?? stored.website,
     description: fields.description || stored.description,
+    importKey: fields.importKey,
   };
-  const { importKey } = fields;
-  return applyVenueChanges({ ...stored, isPositionApproximate, importKey }, changes, now);
 }
 
 /**
@@ -65,20 +62,17 @@ function updateStoredVenue(
 export function buildVenueRecord(
   venue: ListedVenue,
   stored: VenueRecord | undefined,
-  now: Date,
 ): VenueRecord | undefined {
-  const { row, layout, report, fields } = venue;
+  const { layout, errors, fields } = venue;
   const hours = mergeHours(venue, stored);
-  const record = stored
-    ? updateStoredVenue(venue, stored, now)
-    : createVenueRecord(fields, "pending", now);
+  const record = stored ? updateStoredVenue(venue, stored) : fields;
   if (!fields.isPositionApproximate && !isTimeZoneInCountry(record.timeZone, fields.country)) {
-    report.addError(row, {
+    addError(venue, {
       code: "outside_country",
       column: layout.lat,
       value: `${fields.lat}, ${fields.lng}`,
       message: `position must be in country ${fields.country}; check that lat and lng are not swapped`,
     });
   }
-  return report.errors.length > 0 ? undefined : { ...record, hours };
+  return errors.length > 0 ? undefined : { ...record, hours };
 }

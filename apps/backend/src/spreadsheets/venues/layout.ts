@@ -1,9 +1,10 @@
-import type { SheetRow } from "../extraction/sheet";
+import type { ImportError } from "@decivino/validators";
 import { groupItems } from "../../group-items";
-import { isColumnHidden } from "../hidden-cells";
-import { getCell, type Column, type ImportReport } from "../import-report";
+import { getCell, type Column, type SheetRow } from "../extraction/sheet";
 import { findCountry } from "../normalization/country";
 import { createKeywordMap, normalizeColumnTitle } from "../normalization/keywords";
+import { createExcerpt } from "../normalization/text";
+import { addError } from "./import-error";
 
 const TITLES_BY_FIELD = {
   name: `venue, venue name, business name, nazev podniku, nazev provozovny, podnik, provozovna,
@@ -54,7 +55,7 @@ const FIELD_BY_TITLE_MAPS: ReadonlyMap<string, VenueField>[] = [
 ];
 
 /** The index of each field is its weekday number. */
-export const WEEKDAY_FIELDS = [
+export const WEEKDAY_FIELDS: VenueField[] = [
   "sunday",
   "monday",
   "tuesday",
@@ -62,7 +63,7 @@ export const WEEKDAY_FIELDS = [
   "thursday",
   "friday",
   "saturday",
-] as const;
+];
 
 /** The other fields say which venue a row is, so they are read from a hidden column too. */
 const OPTIONAL_FIELDS = ["email", "phone", "website", "description", ...WEEKDAY_FIELDS] as const;
@@ -80,39 +81,35 @@ export function isColumnTitle(text: string): boolean {
   return FIELD_BY_TITLE_MAPS.some((fieldByTitle) => fieldByTitle.has(title));
 }
 
-function assignColumns(header: SheetRow, columns: Column[], report: ImportReport): VenueLayout {
-  const layout: VenueLayout = {};
-  for (const fieldByTitle of FIELD_BY_TITLE_MAPS) {
-    const namedColumns = columns.flatMap((column) => {
-      const field = fieldByTitle.get(normalizeTitle(column.title));
-      return field && !layout[field] ? { ...column, field } : [];
-    });
-    for (const group of groupItems(namedColumns, ({ field }) => field).values()) {
-      layout[group[0].field] = report.requireSingleColumn(header, group);
-    }
-  }
-  return layout;
-}
-
+/** Adds the header's errors to `errors`. */
 export function createVenueLayout(
   header: SheetRow,
   rows: SheetRow[],
-  report: ImportReport,
-): VenueLayout {
+  errors: ImportError[],
+): { layout: VenueLayout; ignoredColumns: string[] } {
+  const context = { row: header, errors };
   const columns = header.cells.flatMap((title, index) => (title ? { index, title } : []));
-  const layout = assignColumns(header, columns, report);
+  const layout: VenueLayout = {};
+  for (const fieldByTitle of FIELD_BY_TITLE_MAPS) {
+    const groups = groupItems(
+      columns,
+      ({ title }) => fieldByTitle.get(normalizeTitle(title)) ?? [],
+    );
+    for (const [field, [first, column]] of groups) {
+      layout[field] ??= first;
+      if (!column || layout[field] !== first) continue;
+      const message = `column names the same field as column "${first.title}"`;
+      addError(context, { code: "duplicate_column", column, value: first.title, message });
+    }
+  }
 
   // "Kraj" is a region in Czech and a country in Polish.
   const krajColumn = columns.find(({ title }) => normalizeTitle(title) === "kraj");
   if (!layout.country && rows.some((row) => findCountry(getCell(row, krajColumn)))) {
     layout.country = krajColumn;
-    if (layout.region?.index === krajColumn?.index) delete layout.region;
+    if (layout.region === krajColumn) delete layout.region;
   }
 
-  const usedIndexes = new Set(Object.values(layout).map(({ index }) => index));
-  for (const column of columns.filter(({ index }) => !usedIndexes.has(index))) {
-    report.addIgnoredColumn(column);
-  }
   const isMissingByField = {
     name: !layout.name,
     address: !layout.address && !layout.street && !layout.town,
@@ -120,12 +117,15 @@ export function createVenueLayout(
     lng: !layout.lng && layout.lat !== undefined,
   };
   for (const [field] of Object.entries(isMissingByField).filter(([, isMissing]) => isMissing)) {
-    report.addError(header, { code: "missing_column", message: `column ${field} is required` });
+    addError(context, { code: "missing_column", message: `column ${field} is required` });
   }
   for (const column of OPTIONAL_FIELDS.flatMap((field) => layout[field] ?? [])) {
-    if (!isColumnHidden(header, column)) continue;
+    if (!header.hiddenColumnIndexes?.has(column.index)) continue;
     const message = "column is hidden; unhide it to publish its values, or delete it";
-    report.addError(header, { code: "hidden_column", column, message });
+    addError(context, { code: "hidden_column", column, message });
   }
-  return layout;
+  const ignoredTitles = columns
+    .filter((column) => !Object.values(layout).includes(column))
+    .map(({ title }) => createExcerpt(title));
+  return { layout, ignoredColumns: [...new Set(ignoredTitles)] };
 }

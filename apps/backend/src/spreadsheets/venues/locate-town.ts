@@ -3,7 +3,7 @@ import { LIMITS } from "@decivino/validators";
 import type { Gazetteer } from "../../gazetteer/gazetteer";
 import type { TownLocation } from "../../gazetteer/town-location";
 import { groupItems } from "../../group-items";
-import { CellError } from "../normalization/cell-error";
+import { CellError } from "./import-error";
 
 /** An unknown part is empty. */
 type TownQuery = Record<"town" | "postcode" | "region" | "country", string>;

@@ -2,8 +2,8 @@ import { calculateDistanceKm, normalizeSearchText } from "@decivino/common";
 import type { VenueRecord } from "../../models/records";
 import { SIMILAR_VENUE_RADIUS_KM, TOWN_RADIUS_KM } from "../../models/venue-similarity";
 import { groupItems } from "../../group-items";
-import { preferVisibleItems } from "../hidden-cells";
 import { flatMapInBatches, iterateBatches } from "./batches";
+import { addError } from "./import-error";
 import type { ListedVenue, VenueFields } from "./parse-venue-row";
 import { VenueIndex } from "./venue-index";
 
@@ -34,35 +34,36 @@ async function pairWithStoredVenues(
   )) {
     for (const venue of batch) storedIndex.addVenue(venue);
   }
-  const listedIndex = new VenueIndex<VenueFields & { rowNumber: number }>();
-  const rowNumberByIdentity = new Map<string, number>();
+  const listedIndex = new VenueIndex<VenueFields>();
+  const rowNumberByIdentity = new Map<string | undefined, number>();
 
   return flatMapInBatches(venues, (venue) => {
-    const { row, layout, report, fields, isLocated } = venue;
+    const { row, layout, fields, isLocated } = venue;
     const cell = { column: layout.name, value: fields.name };
     // The key finds a row's venue even after its owner has renamed or moved it.
     const importedVenue = storedByKey.get(fields.importKey);
-    const [stored, otherStored] = importedVenue
-      ? [importedVenue]
-      : preferVisibleItems(storedIndex.findMatches(fields), ({ status }) => status === "hidden");
-    if (stored && otherStored && stored.status !== "hidden") {
+    const matches = importedVenue ? [importedVenue] : storedIndex.findMatches(fields);
+    const [stored = matches[0], otherStored] = matches.filter(({ status }) => status !== "hidden");
+    if (stored && otherStored) {
       const message = `row matches the stored venues ${stored.id} and ${otherStored.id}`;
-      report.addError(row, { code: "multiple_matches", ...cell, message });
+      addError(venue, { code: "multiple_matches", ...cell, message });
       return [];
     }
 
     const identity = stored?.id ?? fields.importKey;
     const earlierRowNumber =
       rowNumberByIdentity.get(identity) ??
-      (isLocated ? listedIndex.findMatches(fields)[0]?.rowNumber : undefined);
+      (isLocated
+        ? rowNumberByIdentity.get(listedIndex.findMatches(fields)[0]?.importKey)
+        : undefined);
     if (earlierRowNumber) {
       const message = `line ${earlierRowNumber} lists the same venue (same name, and the same address or within 100 m)`;
-      report.addError(row, { code: "conflicting_rows", ...cell, message });
+      addError(venue, { code: "conflicting_rows", ...cell, message });
       return [];
     }
 
-    if (isLocated) listedIndex.addVenue({ ...fields, rowNumber: row.row });
-    rowNumberByIdentity.set(identity, row.row);
+    if (isLocated) listedIndex.addVenue(fields);
+    rowNumberByIdentity.set(identity, row.row).set(fields.importKey, row.row);
     return { ...venue, stored };
   });
 }

@@ -5,37 +5,34 @@ import {
   newVenueSchema,
   updateVenueSchema,
   type Coordinates,
+  type ImportError,
 } from "@decivino/validators";
 import type { TownLocation } from "../../gazetteer/town-location";
 import type { VenueRecord } from "../../models/records";
-import type { SheetRow } from "../extraction/sheet";
-import { getCell, type ImportReport } from "../import-report";
-import { parseCoordinate } from "../normalization/coordinate";
-import { findCountry, parseCountry } from "../normalization/country";
-import { parseDayHours } from "../normalization/day-hours";
+import { createVenueRecord } from "../../models/venue.model";
+import { getCell, type SheetRow } from "../extraction/sheet";
+import { findCountry } from "../normalization/country";
 import { normalizePhrase } from "../normalization/keywords";
-import { isEmptyMarker, parseText, parseWithSchema } from "../normalization/text";
+import { isEmptyMarker } from "../normalization/text";
 import { findPostcode, formatAddress, listTownCandidates, type AddressParts } from "./address";
-import { parseFirstEmail, parseFirstPhone } from "./contact-cells";
+import {
+  parseCoordinate,
+  parseCountry,
+  parseFirstEmail,
+  parseFirstPhone,
+  parseText,
+  parseWithSchema,
+  removeNumberFormat,
+} from "./cell-parsers";
+import { parseDayHours } from "./day-hours";
+import { addError, CellError } from "./import-error";
 import { WEEKDAY_FIELDS, type VenueField, type VenueLayout } from "./layout";
 import type { TownLocator } from "./locate-town";
 
-/** An empty optional cell gives an empty value. */
-export type VenueFields = Coordinates &
-  Pick<
-    VenueRecord,
-    | "name"
-    | "address"
-    | "country"
-    | "phone"
-    | "website"
-    | "description"
-    | "hours"
-    | "isPositionApproximate"
-  > & { importKey: string };
+/** The venue that the row would create. An empty optional cell gives an empty value. */
+export type VenueFields = VenueRecord & { importKey: string };
 
-/** A row, with the report that collects its errors. */
-export type RowContext = { row: SheetRow; layout: VenueLayout; report: ImportReport };
+export type RowContext = { row: SheetRow; layout: VenueLayout; errors: ImportError[] };
 
 export type ListedVenue = RowContext & {
   fields: VenueFields;
@@ -51,27 +48,36 @@ type RowPosition = Coordinates & { country: string; town: TownLocation | null };
 const { shape } = newVenueSchema;
 const addressPartSchema = createTextSchema(LIMITS.addressLength);
 
+/** In a weekday's column, a dash means closed. */
 function isFilled({ row, layout }: RowContext, field: VenueField): boolean {
-  return !isEmptyMarker(getCell(row, layout[field]));
+  const text = getCell(row, layout[field]);
+  return WEEKDAY_FIELDS.includes(field) ? text !== "" : !isEmptyMarker(text);
 }
 
+/** Returns `undefined` for an empty cell, and for a `CellError`, which it records. */
 function parseField<Value>(
   context: RowContext,
   field: VenueField,
   parseValue: (text: string) => Value,
 ): Value | undefined {
-  const { row, layout, report } = context;
-  return isFilled(context, field) ? report.parseCell(row, layout[field], parseValue) : undefined;
+  const column = context.layout[field];
+  const value = getCell(context.row, column);
+  try {
+    return isFilled(context, field) ? parseValue(value) : undefined;
+  } catch (error) {
+    if (!(error instanceof CellError)) throw error;
+    addError(context, { code: error.code, message: error.message, column, value });
+    return undefined;
+  }
 }
 
 /** Returns the first of `fields` that has a value, or records an error. */
 function requireField(context: RowContext, ...fields: VenueField[]): VenueField | undefined {
-  const { row, layout, report } = context;
   const filledField = fields.find((field) => isFilled(context, field));
   if (filledField) return filledField;
-  const missingField = fields.find((field) => layout[field]);
-  const column = missingField && layout[missingField];
-  report.addError(row, { code: "missing_value", column, message: `${missingField} is required` });
+  const missingField = fields.find((field) => context.layout[field]);
+  const column = missingField && context.layout[missingField];
+  addError(context, { code: "missing_value", column, message: `${missingField} is required` });
   return undefined;
 }
 
@@ -83,9 +89,9 @@ function parseAddressParts(context: RowContext): AddressParts & { region: string
   return {
     address: parsePart("address"),
     street: parsePart("street"),
-    houseNumber: parsePart("houseNumber"),
+    houseNumber: removeNumberFormat(parsePart("houseNumber")),
     addressDetail: parsePart("addressDetail"),
-    postcode: parsePart("postcode"),
+    postcode: removeNumberFormat(parsePart("postcode")),
     town: parsePart("town"),
     region: parsePart("region"),
   };
@@ -105,7 +111,7 @@ function parsePosition(
   });
   const pin = lat !== undefined && lng !== undefined ? { lat, lng, town: null } : null;
   if (pin && country) return { ...pin, country };
-  if (!townField || context.report.errors.length > 0) return undefined;
+  if (!townField || context.errors.length > 0) return undefined;
 
   const town = parseField(context, townField, () => {
     const address = formatAddress(parts);
@@ -124,14 +130,14 @@ function parsePosition(
 export function parseVenueRow(
   context: RowContext,
   locateTown: TownLocator,
+  now: Date,
 ): ListedVenue | undefined {
-  const { row, layout, report } = context;
   const addressParts = parseAddressParts(context);
   const position = parsePosition(context, addressParts, locateTown);
   const address = formatAddress(addressParts);
   if (!addressPartSchema.safeParse(address).success) {
     const message = `address must have at most ${LIMITS.addressLength} characters`;
-    report.addError(row, { code: "text_too_long", value: address, message });
+    addError(context, { code: "text_too_long", value: address, message });
   }
   requireField(context, "name");
   const name = parseField(context, "name", (text) => parseText(text, shape.name));
@@ -143,16 +149,15 @@ export function parseVenueRow(
     parseText(text, updateVenueSchema.shape.description.unwrap()),
   );
   const hours = WEEKDAY_FIELDS.flatMap(
-    (field, weekday) =>
-      report.parseCell(row, layout[field], (text) => parseDayHours(text, weekday)) ?? [],
+    (field, weekday) => parseField(context, field, (text) => parseDayHours(text, weekday)) ?? [],
   );
-  if (!name || !position || report.errors.length > 0) return undefined;
+  if (!name || !position || context.errors.length > 0) return undefined;
 
   const { lat, lng, country, town } = position;
   const isPositionApproximate = town !== null;
   const isLocated = !isPositionApproximate || listTownCandidates(address).length > 1;
   const identity = [name, address, isPositionApproximate || [lat, lng], isLocated || email];
-  const fields: VenueFields = {
+  const values = {
     name,
     address,
     lat,
@@ -165,5 +170,7 @@ export function parseVenueRow(
     hours,
     importKey: hash("sha256", normalizePhrase(identity.join(" ")), "base64url"),
   };
-  return { ...context, fields, email, isLocated, town };
+  const fields = createVenueRecord(values, "pending", now) as VenueFields;
+  const { row, layout, errors } = context;
+  return { row, layout, errors, fields, email, isLocated, town };
 }

@@ -61,25 +61,23 @@ export function planVenueRow(
   matchedVenue: MatchedVenue,
   usage: VenueUsage,
   { approve, invite }: VenueImportOptions,
-  now: Date,
 ): RowPlan | undefined {
   const { row, fields, email, stored, hasNamesake, town } = matchedVenue;
   const protectedPlan = stored && planProtectedVenue(row.row, stored, usage, approve);
   if (protectedPlan) return protectedPlan;
 
   const isUnchecked = stored && isUncheckedProposal(stored, usage);
-  const baseVenue = isUnchecked ? { ...stored, phone: null, website: null } : stored;
-  const venue = buildVenueRecord(matchedVenue, baseVenue, now);
+  const baseVenue = isUnchecked
+    ? { ...stored, phone: null, formattedPhone: null, website: null }
+    : stored;
+  const venue = buildVenueRecord(matchedVenue, baseVenue);
   if (!venue) return undefined;
 
   const wasApproved = stored !== undefined && getDecidedStatus(stored) === "approved";
   const isUnchanged =
     stored !== undefined &&
     (wasApproved || !approve) &&
-    isDeepStrictEqual(
-      { ...venue, updatedAt: stored.updatedAt, importKey: stored.importKey },
-      stored,
-    );
+    isDeepStrictEqual({ ...venue, importKey: stored.importKey }, stored);
   const address = invite && email ? { venueId: venue.id, email } : undefined;
   const invitation =
     address && !usage.invitedAddressHashes.has(hashInvitedAddress(address)) ? address : undefined;

@@ -24,10 +24,12 @@ function listAddressKeys({ address }: IndexedVenue, isPositionApproximate: boole
  * when either position is approximate, in the same house of the same town.
  */
 export class VenueIndex<Venue extends IndexedVenue> {
+  private readonly names = new Set<string>();
   private readonly venuesByKey = new Map<string, Venue[]>();
 
   addVenue(venue: Venue): void {
     const name = normalizeSearchText(venue.name);
+    this.names.add(name);
     const addressKeys = listAddressKeys(venue, venue.isPositionApproximate);
     for (const key of [createBandKey(venue, 0), ...addressKeys]) {
       const venues = this.venuesByKey.get(`${name}\n${key}`) ?? [];
@@ -38,6 +40,7 @@ export class VenueIndex<Venue extends IndexedVenue> {
 
   findMatches(query: IndexedVenue): Venue[] {
     const name = normalizeSearchText(query.name);
+    if (!this.names.has(name)) return [];
     const findWithinRadius = (keys: string[], radiusKm: number): Venue[] =>
       keys
         .flatMap((key) => this.venuesByKey.get(`${name}\n${key}`) ?? [])

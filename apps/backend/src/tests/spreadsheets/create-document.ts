@@ -17,9 +17,9 @@ export function createPdfFromStream(stream: Buffer, filter = "") {
   ]);
 }
 
-export function createPdf(texts: PdfText[]) {
+export function createPdf(texts: PdfText[], pathOperators = "") {
   const operators = texts.map(([x, y, text]) => `BT /F 10 Tf ${x} ${y} Td (${text}) Tj ET`);
-  return createPdfFromStream(Buffer.from(operators.join("\n"), "latin1"));
+  return createPdfFromStream(Buffer.from([...operators, pathOperators].join("\n"), "latin1"));
 }
 
 /** Text that starts with `~` is struck through. */

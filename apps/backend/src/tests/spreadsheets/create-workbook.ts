@@ -47,16 +47,19 @@ export function createWorkbook(
     ),
   ]);
   return Buffer.from(
-    zipSync({
-      ...Object.fromEntries(worksheets),
-      "[Content_Types].xml": strToU8(CONTENT_TYPES_XML),
-      "xl/styles.xml": strToU8(STYLES_XML),
-      "xl/workbook.xml": strToU8(
-        `<workbook xmlns="http://schemas.openxmlformats.org/spreadsheetml/2006/main" xmlns:r="${relationshipType}"><sheets>${sheets.join("")}</sheets></workbook>`,
-      ),
-      "xl/_rels/workbook.xml.rels": strToU8(
-        `<Relationships>${relationships.join("")}</Relationships>`,
-      ),
-    }),
+    zipSync(
+      {
+        ...Object.fromEntries(worksheets),
+        "[Content_Types].xml": strToU8(CONTENT_TYPES_XML),
+        "xl/styles.xml": strToU8(STYLES_XML),
+        "xl/workbook.xml": strToU8(
+          `<workbook xmlns="http://schemas.openxmlformats.org/spreadsheetml/2006/main" xmlns:r="${relationshipType}"><sheets>${sheets.join("")}</sheets></workbook>`,
+        ),
+        "xl/_rels/workbook.xml.rels": strToU8(
+          `<Relationships>${relationships.join("")}</Relationships>`,
+        ),
+      },
+      { level: 1 },
+    ),
   );
 }

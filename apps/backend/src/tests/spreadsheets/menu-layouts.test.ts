@@ -95,11 +95,53 @@ it.each([
   [
     "dishes and cocktails that are made with wine",
     "Bílá vína⏎Kerner 0,1 l 50 Kč⏎Koktejly⏎Caipisecco 120 Kč⏎Prosecco, Limetka⏎Hlavní jídla⏎Risotto Barolo 95 Kč",
+    ["Kerner | white | 100=50", "(Caipisecco: not_wine)", "(Risotto Barolo: not_wine)"],
+  ],
+  [
+    "dishes under headings that could also list wines",
+    "Dessert⏎Pavlova 90 Kč⏎Poached Pear in Port 95 Kč⏎Affogato 80 Kč⏎Crumble 70 Kč⏎Fondant 85 Kč⏎Sauternes 5 cl 120 Kč⏎Do wina⏎Orzeszki 40 Kč⏎Z pieca⏎Kaczka Merlot 200 g 95 Kč",
     [
-      "Kerner | white | 100=50",
-      "(Caipisecco: not_wine)",
-      "Risotto Barolo | red | ?=95 | uncertain_wine | uncertain_glass | missing_volume",
+      ...["Pavlova", "Poached Pear in Port", "Affogato", "Crumble", "Fondant"].map(
+        (name) => `(${name}: not_wine)`,
+      ),
+      "Sauternes | white | 50=120",
+      "(Orzeszki: not_wine)",
+      "(Kaczka Merlot 200 g: not_wine)",
     ],
+  ],
+  [
+    "a table of food and wine",
+    "Name;Kategorie;Preis⏎Bolognese;Hauptspeise;120⏎Rieslingsuppe;Klassiker;60⏎Maultaschen;Klassiker;90⏎Alfa;Empfehlung;55",
+    [
+      "(Bolognese: not_wine)",
+      "(Rieslingsuppe: not_wine)",
+      "(Maultaschen: not_wine)",
+      "Alfa | ? | ?=55 | missing_colour | missing_volume",
+    ],
+  ],
+  [
+    "glued item numbers, and a style as a heading and as a name",
+    "Wein & Secco 0,1 l⏎300Riesling55 Kč⏎301Alfa Rot60 Kč⏎Sekt⏎Secco Rosé⏎65 Kč",
+    [
+      "Riesling | white | 100=55",
+      "Alfa Rot | red | 100=60",
+      "Secco Rosé | rosé sparkling | 100=65",
+    ],
+  ],
+  [
+    "additives that look like a price, and sparkling water",
+    "Silvaner 2,16⏎0,25 l⏎5,30 €⏎Alfa perlivá⏎0,25 l⏎2,00 €",
+    ["Silvaner | white | 250=5.3", "(Alfa perlivá: not_wine)"],
+  ],
+  [
+    "a total that adds up the vintages",
+    "Name;Vintage;100 ml⏎Kerner;2022;50⏎Total;2022;50",
+    ["Kerner | white | 100=50"],
+  ],
+  [
+    "namesakes that differ only in their grapes",
+    "Name;Grape;100 ml⏎Alfa;Kerner;50⏎Alfa;Riesling;50",
+    ["Alfa | white | 100=50", "Alfa | white | 100=50 | conflicting_rows"],
   ],
   [
     "an unknown heading, and a grape that contradicts its section",

@@ -1,7 +1,7 @@
 import { describe, expect, it } from "vitest";
-import { parseCoordinate } from "../../spreadsheets/normalization/coordinate";
 import { findCountry } from "../../spreadsheets/normalization/country";
-import { parseDayHours } from "../../spreadsheets/normalization/day-hours";
+import { parseCoordinate, removeNumberFormat } from "../../spreadsheets/venues/cell-parsers";
+import { parseDayHours } from "../../spreadsheets/venues/day-hours";
 
 describe("opening hours", () => {
   it.each([
@@ -51,4 +51,15 @@ it("finds countries by code or name", () => {
     "AT",
     undefined,
   ]);
+});
+
+it.each([
+  ["60200.0", "60200"],
+  ["11,000", "11000"],
+  ["11.000", "11000"],
+  ["6.02000E+04", "60200"],
+  ["602 00", "602 00"],
+  ["6.02123E+08", "6.02123E+08"],
+])("reads the postcode or phone number %s as %s", (text, expected) => {
+  expect(removeNumberFormat(text)).toBe(expected);
 });

@@ -43,6 +43,27 @@ it("leaves out a struck-through row of an XLSX", async () => {
   expect(await summarizeDraft(workbook)).toEqual(["(Pálava: unavailable)", "André | red | 100=7"]);
 });
 
+it("leaves out the struck-through rows of an XLS", async () => {
+  const workbook = writeWorkbook("xls");
+  const fontFlagsOffset = workbook.indexOf("Arial", 0, "utf16le") - 14;
+  workbook[fontFlagsOffset] = 0x08;
+
+  expect(await summarizeDraft(workbook)).toEqual(["(Pálava: unavailable)", "(André: unavailable)"]);
+});
+
+it("leaves out a struck-through line of a PDF, but not an underlined one", async () => {
+  const pdf = createPdf(
+    ["Kerner", "Merlot", "Syrah"].map((name, index) => [40, 760 - 15 * index, `${name} 0,1 l 55`]),
+    "q 1 0 0 1 40 763 cm 0 0 m 70 0 l S Q 40 743 70 0.5 re f 40 732.5 70 0.5 re f",
+  );
+
+  expect(await summarizeDraft(pdf)).toEqual([
+    "(Kerner: unavailable)",
+    "Merlot | red | 100=55",
+    "(Syrah: unavailable)",
+  ]);
+});
+
 it("leaves out the hidden and the struck-through rows of an ODS", async () => {
   const formatRow = (name: string, price: string, rowAttribute = "", cellAttribute = "") =>
     `<table:table-row ${rowAttribute}>${[name, price].map((text) => `<table:table-cell office:value-type="string" ${cellAttribute}><text:p>${text}</text:p></table:table-cell>`).join("")}</table:table-row>`;

@@ -95,6 +95,16 @@ it("tells a still wine from its sparkling namesake by their sections", async () 
   ]);
 });
 
+it.each([
+  [["Ryzlink rýnský 150 ml 5 €"]],
+  [["White wines", "Ryzlink rýnský, pozdní sběr 150 ml 5 €"]],
+  [["Name;Colour;Sparkling;Price", "Ryzlink rýnský;white;;5"]],
+])("keeps a stored wine sparkling when the source does not say: %j", async (lines) => {
+  const { updated } = await planImport(lines, [{ ...RIESLING, sparkling: true }]);
+
+  expect(updated).toMatchObject([{ id: "riesling", sparkling: true, priceMinor: 500 }]);
+});
+
 it("proposes a link to a wine that was added without its producer and vintage", async () => {
   const { rows } = await draftSource(
     ["Name;Producer;Vintage;150 ml", "Ryzlink rýnský;Sklep U Řeky;2022;4"],

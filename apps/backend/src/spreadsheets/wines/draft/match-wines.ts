@@ -1,5 +1,5 @@
 import { isDeepStrictEqual } from "node:util";
-import { createWineIdentityKey, findWineTerms } from "@decivino/common";
+import { createWineIdentityKey, findWineTerms, memoizeFunction } from "@decivino/common";
 import type { QuestionCode, StoredWine } from "@decivino/validators";
 import { groupItems } from "../../../group-items";
 import type { WineDetails } from "../reading/entry";
@@ -21,9 +21,7 @@ const VOLUME_PATTERN = /\b\d{1,3}(?:[.,]\d{1,3})? ?(?:[mcd]|dc)?l\b/i;
 /** Keeps the time linear when very many wines have one name and producer. */
 const MAX_CANDIDATE_COUNT = 400;
 
-function normalizeName(name: string): string {
-  return createWineIdentityKey({ name }, ["name"]);
-}
+const normalizeName = memoizeFunction((name: string) => createWineIdentityKey({ name }, ["name"]));
 
 /** One list has the vintage, the designation or the volume in the name, and another beside it. */
 function createIdentity(wine: WineDetails): Identity {
@@ -36,7 +34,10 @@ function createIdentity(wine: WineDetails): Identity {
     ({ term, start }) => start > 0 && (term.kind === "designation" || term.kind === "sweetness"),
   )?.start;
   return {
-    ...wine,
+    colour: wine.colour,
+    sparkling: wine.sparkling,
+    sweetness: wine.sweetness,
+    designation: wine.designation,
     name: normalizeName(name),
     baseName: normalizeName(name.slice(0, attributeStart)),
     title: normalizeName(name + (wine.designation ?? "")),
@@ -106,6 +107,7 @@ export class StoredWineIndex {
     getRememberedId: (wine: Wine) => string | undefined,
   ): Map<Wine, WineMatch> {
     const matches = new Map<Wine, WineMatch>();
+    if (this.candidatesById.size === 0) return matches;
     const matchedWines = new Set<StoredWine>();
     const rows = wines.map((wine) => ({ wine, identity: createIdentity(wine.details) }));
     const rowsByName = groupItems(

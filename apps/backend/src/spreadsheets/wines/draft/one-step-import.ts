@@ -6,9 +6,11 @@ import type {
   WineImportResult,
   WineReview,
 } from "@decivino/validators";
-import { createExcerpt, MAX_REPORTED_ERROR_COUNT } from "../../import-report";
+import { createExcerpt } from "../../normalization/text";
 import type { DetailedDraft, DetailedDraftRow } from "./create-draft";
 import { planChanges } from "./plan-changes";
+
+const MAX_REPORTED_ERROR_COUNT = 100;
 
 /** Apps of version 1.1 have advice only for the codes on the right. */
 const ERROR_CODE_BY_QUESTION: Partial<Record<QuestionCode, string>> = {
@@ -49,23 +51,14 @@ export function planOneStepImport(
   const unavailableRows = excludedRows.filter(
     ({ exclusionReason }) => exclusionReason === "unavailable",
   );
-  const questionedRows = [...includedRows, ...unavailableRows].filter(
-    ({ questions }) => questions.length > 0,
-  );
-  const errors = questionedRows
-    .slice(0, MAX_REPORTED_ERROR_COUNT)
-    .flatMap(listErrors)
-    .slice(0, MAX_REPORTED_ERROR_COUNT);
+  const errors = [...includedRows, ...unavailableRows].flatMap(listErrors);
   if (includedRows.length + unavailableRows.length === 0) errors.push(NO_WINES_ERROR);
   const report = {
     ignoredColumns: draft.columns
       .filter(({ field, title }) => title && (field === null || field === "ignored"))
       .map(({ title }) => title),
-    errors,
-    errorCount: Math.max(
-      errors.length,
-      questionedRows.reduce((count, { questions }) => count + questions.length, 0),
-    ),
+    errors: errors.slice(0, MAX_REPORTED_ERROR_COUNT),
+    errorCount: errors.length,
   };
   if (errors.length > 0) {
     return {

@@ -2,7 +2,7 @@ import { isDeepStrictEqual } from "node:util";
 import type { StoredWine, WineImportResult, WineReview } from "@decivino/validators";
 import { InvalidFieldError } from "../../../errors";
 
-export type WineChanges = Pick<
+type WineChanges = Pick<
   WineImportResult,
   "created" | "updated" | "unchanged" | "missing" | "deactivated"
 >;

@@ -1,5 +1,4 @@
 import { hash } from "node:crypto";
-import { createWineIdentityKey } from "@decivino/common";
 import type { ListedWine } from "../reading/listed-wine";
 
 export type KeyedWine = ListedWine & { sourceKey: string };
@@ -16,25 +15,20 @@ export function parseSourceKey(sourceKey: string): SourceKeyParts {
   return { identity, details, prices, status };
 }
 
-/** Equal for rows that name the same wine. */
-export function createListingKey({ details, id }: ListedWine): string {
-  return [createWineIdentityKey(details), details.sweetness, id].join("|");
-}
-
 /** Returns the name of the wine's sheet if other sheets may be versions of the same list. */
 export function getAlternativeSheet({ sheet, questions }: ListedWine): string {
   return questions.some(({ code }) => code === "multiple_sheets") ? String(sheet) : "";
 }
 
 export function addSourceKeys(wines: ListedWine[]): KeyedWine[] {
-  const keyedWines = wines.map((wine) => ({ ...wine, sourceKey: "" }));
+  const keyedWines = wines.map((wine) => Object.assign(wine, { sourceKey: "" }));
   const countsByKey = new Map<string, number>();
   // A glass keeps its key when a bottle of the same wine is added above it.
   const orderedWines = [...keyedWines].sort(
     (left, right) => Number(!right.exclusionReason) - Number(!left.exclusionReason),
   );
   for (const wine of orderedWines) {
-    const key = `${getAlternativeSheet(wine)}|${createListingKey(wine)}`;
+    const key = `${getAlternativeSheet(wine)}|${wine.listingKey}`;
     const occurrenceIndex = countsByKey.get(key) ?? 0;
     countsByKey.set(key, occurrenceIndex + 1);
     const listQuestions = (...fields: string[]): unknown[] =>

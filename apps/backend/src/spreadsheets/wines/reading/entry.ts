@@ -19,6 +19,8 @@ export type Entry = RowLocation & {
   /** `undefined` in a table that has no price column. */
   offers: Offer[] | undefined;
   section: Section;
+  /** The cell of a table's category column. */
+  category?: string;
   /** Its sizes and its kind are stated by column titles, so they are not doubted. */
   isTableRow: boolean;
   exclusionReason?: ExclusionReason;

@@ -1,20 +1,27 @@
-import type { WineTerm } from "@decivino/common";
+import { findWineTerms, type WineTerm } from "@decivino/common";
 import { WINE_TAGS, type WineColour } from "@decivino/validators";
 import type { Entry, WineDetails } from "./entry";
-import { findCommonValue } from "./sections";
-import { analyseText, isProse } from "./text-analysis";
+import { analyseText, findCommonValue, isProse } from "./text-analysis";
 
 const ZERO_ALCOHOL_PATTERN = /(?<![\d.,])0(?:[.,]0)? ?%/;
 
+/** Reads the fields that text such as `bílé, pozdní sběr, suché` states. */
+export function parseAttributes(text: string): WineDetails {
+  const matches = findWineTerms(text);
+  const terms = matches.map(({ term }) => term);
+  const designation = matches.find(({ term }) => term.kind === "designation");
+  return {
+    colour: findCommonValue(terms, "colour", "colour"),
+    sparkling: findCommonValue(terms, "sparkling", "effervescence"),
+    sweetness: findCommonValue(terms, "sweetness", "sweetness"),
+    designation: designation && text.slice(designation.start, designation.end),
+  };
+}
+
 function findColour(terms: WineTerm[], isSparkling: boolean): WineColour | undefined {
-  const [wordColour, appellationColour, grapeColour] = (
-    ["colour", "appellation", "grape"] as const
-  ).map((kind) =>
-    findCommonValue(
-      terms.filter((term) => term.kind === kind),
-      "colour",
-    ),
-  );
+  const wordColour = findCommonValue(terms, "colour", "colour");
+  const appellationColour = findCommonValue(terms, "colour", "appellation");
+  const grapeColour = findCommonValue(terms, "colour", "grape");
   // `Veltlín červený` is white, and a sparkling Pinot Noir can have any colour.
   if (grapeColour === "white" && wordColour === "red") return "white";
   return (
@@ -29,6 +36,7 @@ type Inference = {
   stated: WineDetails;
   /** What the grapes, appellations and other terms imply. It never overrides a stored wine. */
   implied: WineDetails;
+  grapes: string;
   hasColourConflict: boolean;
 };
 
@@ -43,15 +51,15 @@ export function inferDetails({ details, hints, section }: Entry): Inference {
   const isClaret = /\bklaret|\bblanc de noir/.test(analyseText(name).phrase);
   const nameColour = isClaret ? section.colour : findColour(nameTerms, isSparkling);
   // Any grape can make a rosé or an orange wine.
-  const isTinted = (colour: WineColour | undefined): boolean =>
+  const isRoseOrOrange = (colour: WineColour | undefined): boolean =>
     colour === "rosé" || colour === "orange";
   const isNamedColour = nameTerms.some(
     ({ kind, colour }) => kind === "colour" && colour === nameColour,
   );
-  const differs =
+  const contradictsSection =
     Boolean(nameColour && section.colour) &&
     nameColour !== section.colour &&
-    (isNamedColour || !isTinted(section.colour));
+    (isNamedColour || !isRoseOrOrange(section.colour));
   const tags = WINE_TAGS.filter(
     (tag) =>
       terms.some((term) => term.tag === tag) ||
@@ -67,7 +75,7 @@ export function inferDetails({ details, hints, section }: Entry): Inference {
   const country = findCommonValue(countryTerms.length > 0 ? countryTerms : regionTerms, "country");
   return {
     stated: {
-      colour: differs ? undefined : section.colour,
+      colour: contradictsSection ? undefined : section.colour,
       sparkling: section.sparkling,
       producer: section.producer,
     },
@@ -79,6 +87,7 @@ export function inferDetails({ details, hints, section }: Entry): Inference {
       region: regionTerms.find((term) => (term.country ?? country) === country)?.region,
       tags,
     },
-    hasColourConflict: differs && !details.colour && !isTinted(nameColour),
+    grapes: [...new Set(terms.flatMap(({ kind, key }) => (kind === "grape" ? key : [])))].join(),
+    hasColourConflict: contradictsSection && !details.colour && !isRoseOrOrange(nameColour),
   };
 }

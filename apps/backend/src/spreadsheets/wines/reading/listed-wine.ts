@@ -1,3 +1,4 @@
+import { createWineIdentityKey } from "@decivino/common";
 import { LIMITS, wineFieldsSchema, type Currency, type DraftPour } from "@decivino/validators";
 import type { Entry, Question, WineDetails } from "./entry";
 import { inferDetails } from "./infer-details";
@@ -5,14 +6,27 @@ import { excludeOtherItems } from "./other-items";
 import { estimateBottleThreshold, selectGlassOffers, type GlassOffer } from "./prices/offers";
 
 /** A wine as the source lists it, before it is compared with the stored wines. */
-export type ListedWine = Omit<Entry, "hints" | "offers" | "section" | "isTableRow"> & {
+export type ListedWine = Omit<Entry, "hints" | "offers" | "section" | "category" | "isTableRow"> & {
   impliedDetails: WineDetails;
+  /** The keys of the grapes that the row names. */
+  grapes: string;
+  /** Equal for rows that name the same wine. */
+  listingKey: string;
   pours: DraftPour[];
   /** `null` for an unsupported currency. */
   currency: Currency | null | undefined;
 };
 
-/** Omits the undefined fields, and normalizes text as the API does. Text that it refuses is a question. */
+/** Unlike a spread, skips the undefined fields. */
+function mergeDetails(...sources: WineDetails[]): WineDetails {
+  const details: Record<string, unknown> = {};
+  for (const source of sources)
+    for (const [field, value] of Object.entries(source))
+      if (value !== undefined) details[field] = value;
+  return details;
+}
+
+/** Normalizes text as the API does. Text that it refuses is a question. */
 function validateDetails(details: WineDetails, questions: Question[]): WineDetails {
   for (const field of ["name", "producer", "designation", "region", "description"] as const) {
     const value = details[field];
@@ -26,7 +40,7 @@ function validateDetails(details: WineDetails, questions: Question[]): WineDetai
         value,
       });
   }
-  return Object.fromEntries(Object.entries(details).filter(([, value]) => value !== undefined));
+  return details;
 }
 
 function listPours(offers: GlassOffer[], isTableRow: boolean, questions: Question[]): DraftPour[] {
@@ -57,8 +71,8 @@ function listPours(offers: GlassOffer[], isTableRow: boolean, questions: Questio
 }
 
 function convertEntry(entry: Entry, bottleThreshold: number): ListedWine {
-  const { hints, offers, section, isTableRow, questions, ...fields } = entry;
-  const { stated, implied, hasColourConflict } = inferDetails(entry);
+  const { sheet, row, sourceText, id, offers, isTableRow, questions } = entry;
+  const { stated, implied, grapes, hasColourConflict } = inferDetails(entry);
   if (hasColourConflict) questions.push({ field: "colour", code: "uncertain_colour" });
 
   const hasBottleSize = offers?.some(({ candidateSizes = [] }) => candidateSizes.length > 1);
@@ -77,13 +91,16 @@ function convertEntry(entry: Entry, bottleThreshold: number): ListedWine {
       code: "conflicting_currency",
       value: currencies.join(", "),
     });
+  const details = validateDetails(mergeDetails(stated, entry.details), questions);
   return {
-    ...fields,
-    details: {
-      ...validateDetails(stated, questions),
-      ...validateDetails(entry.details, questions),
-    },
-    impliedDetails: validateDetails(implied, questions),
+    sheet,
+    row,
+    sourceText,
+    id,
+    details,
+    listingKey: [createWineIdentityKey(details), details.sweetness, id].join("|"),
+    impliedDetails: implied,
+    grapes,
     pours: listPours(glassOffers, isTableRow, questions),
     currency: currency === "unsupported" ? null : currency,
     exclusionReason:

@@ -104,19 +104,33 @@ export const OTHER_DRINK_PATTERN = createWordPattern(
   String.raw`
   lager, ale, ipa, lezi?ak, radler, pils\w*, aperol, campari, hugo, mimosa, bellini, kir, lillet,
   martini, cinzano, sangria, \w*spritz, medovina, slivovice, cola, kofola, tonic, soda, lemonade,
-  most, espresso`,
+  most, espresso, sekt orange, \w*perliva`,
 );
 
 /** Matches the heading of such items. */
-export const OTHER_SECTION_PATTERN = createWordPattern(
+export const OTHER_DRINK_HEADING_PATTERN = createWordPattern(
   OTHER_DRINK_KINDS,
   String.raw`
-  drinks, beverages, spirits, aperiti[fv]\w*, digesti[fv]\w*, sake, food, snacks, starters, appetizers,
-  mains, salads, soups, sides, desserts, tapas, pizza, napoje, destilaty, lihoviny, palenky,
-  alkohole?, predkrmy, polevky, salaty, jidla, dezerty, pochutiny, prilohy, nalewki, przekaski,
-  przystawki, zupy, dania, desery, \w*getranke, spirituosen, schnapse, \w*brande, \w*speisen,
-  \w*gerichte`,
+  drinks, beverages, spirits, aperiti[fv]\w*, digesti[fv]\w*, sake, napoje, destilaty, lihoviny,
+  palenky, alkohole?, nalewki, \w*getranke, spirituosen, schnapse, \w*brande`,
 );
+
+/** Matches the heading of the snacks that are served with wine. */
+export const WINE_SNACK_PATTERN = createWordPattern("do wina, k vinu, zum wein, wine snacks");
+
+export const FOOD_HEADING_PATTERN = createWordPattern(String.raw`
+  food, snacks, starters, appetizers, mains, salads, soups, sides, desserts, tapas, pizza, antipasti,
+  predkrmy, polevky, salaty, jidla, dezerty, pochutiny, prilohy, przekaski, przystawki, zupy, dania,
+  desery, \w*speisen?, \w*gerichte?`);
+
+/** Omits words such as `salmon` and `oyster`, which are also in the names of well-known wines. */
+export const DISH_PATTERN = createWordPattern(String.raw`
+  pizza, pasta, spaghetti, tagliatelle, gnocchi, lasagne, risotto, rizoto, carpaccio, bruschetta,
+  tiramisu, sorbet, mousse, tartare?, tatar(?:ak)?, sushi, \w*steak, stek, burger, sandwich, toast,
+  soup, salad, sauce, cheese, \w*cake, chicken, beef, pork, mussels, olives, fries, polevka, polievka,
+  omack\w+, syr[yu]?, kureci, hovezi, veprov\w+, rizek, gulas, klobasa, hermelin, pastika, olivy, dort,
+  zmrzlina, hranolky, zupa, salatka, sos(?:ie|em)?, serow, kurczak\w*, pierogi, sernik, lody, frytki,
+  oliwki, \w*suppe, \w*salat, \w*sosse, \w*schnitzel, \w*braten, \w*filet, \w*kuchen, kase\w*`);
 
 export const SOLD_OUT_PATTERN =
   /\b(?:sold out|out of stock|unavailable|vyprodan[oe]|vypredane|doslo|neni skladem|nedostupne|wyprzedane|niedostepne|chwilowo brak|ausverkauft|ausgetrunken)\b|^(?:brak|neni)$/;

@@ -1,5 +1,4 @@
 import { LIMITS } from "@decivino/validators";
-import { createListingKey } from "../draft/source-key";
 import type { ListedWine } from "./listed-wine";
 
 /** Rows that disagree may be different wines that differ only in a column that is not read. */
@@ -13,6 +12,7 @@ function mergeWine(target: ListedWine, wine: ListedWine): boolean {
   const pours = [...target.pours, ...newPours];
   const { description } = wine.details;
   const isCompatible =
+    (!wine.grapes || !target.grapes || wine.grapes === target.grapes) &&
     !wine.questions.some(({ code }) => code === "uncertain_glass") &&
     new Set(pours.map(({ glassMl }) => glassMl)).size === pours.length &&
     pours.length <= LIMITS.extraPourCount + 1 &&
@@ -37,7 +37,7 @@ export function mergeWines(wines: ListedWine[]): ListedWine[] {
   const firstWineByKey = new Map<string, ListedWine>();
   return wines.filter((wine) => {
     if (wine.exclusionReason || !wine.details.name) return true;
-    const key = `${wine.sheet}|${createListingKey(wine)}`;
+    const key = `${wine.sheet}|${wine.listingKey}`;
     const firstWine = firstWineByKey.get(key);
     if (!firstWine) firstWineByKey.set(key, wine);
     else if (mergeWine(firstWine, wine)) return false;

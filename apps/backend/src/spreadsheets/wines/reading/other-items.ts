@@ -1,6 +1,7 @@
+import { groupItems } from "../../../group-items";
 import type { Entry } from "./entry";
-import { OTHER_DRINK_PATTERN, WINE_WORDS } from "./menu-words";
-import type { Section } from "./sections";
+import { DISH_PATTERN, OTHER_DRINK_PATTERN, WINE_WORDS } from "./menu-words";
+import { parseHeading, type Section } from "./sections";
 import {
   analyseText,
   hasAnyWord,
@@ -13,7 +14,14 @@ import {
 
 /** Under an unknown heading, this share of recognized wines makes the other items wines too. */
 const MIN_WINE_SHARE = 0.4;
+/** A table with a greater share of dishes and other drinks is not only a wine list. */
+const MAX_OTHER_SHARE = 0.2;
 const MAX_SPIRIT_ML = 40;
+/** The weight of a portion, but not residual sugar in `g/l`. */
+const WEIGHT_PATTERN = /\b\d{2}[05] ?g\b(?! ?\/)/;
+
+/** What an item's own text shows. Several can be true, as for `Risotto Barolo`. */
+type ClassifiedEntry = { entry: Entry; isWine: boolean; isDish: boolean; isOtherDrink: boolean };
 
 /** True if an item's own text shows that it is a wine. */
 function hasWineEvidence(name: string, details: string[]): boolean {
@@ -42,49 +50,67 @@ function hasSpiritSizes({ offers = [], isTableRow }: Entry): boolean {
   );
 }
 
+function classifyEntry(entry: Entry, hasWineSection: boolean): ClassifiedEntry {
+  const { details, hints, section, offers } = entry;
+  const name = details.name ?? "";
+  const { phrase } = analyseText(name);
+  // The details of a dish or a cocktail can name a wine as an ingredient.
+  const canHaveIngredients =
+    section.subject === "other" || (hasWineSection && !hasSize(entry) && offers?.length === 1);
+  return {
+    entry,
+    isWine: hasWineEvidence(name, canHaveIngredients ? hints.slice(0, 1) : hints),
+    isDish: DISH_PATTERN.test(phrase) || WEIGHT_PATTERN.test(`${name} ${hints[0] ?? ""}`),
+    isOtherDrink: OTHER_DRINK_PATTERN.test(phrase),
+  };
+}
+
+/** `items` share a section or a category. With `assumesWine`, unknown names are wines by default. */
+function excludeFromGroup(
+  items: ClassifiedEntry[],
+  { subject, canListDishes }: Section,
+  assumesWine: boolean,
+): void {
+  const dishCount = items.filter(({ isDish }) => isDish).length;
+  const otherCount = items.filter(({ isDish, isOtherDrink }) => isDish || isOtherDrink).length;
+  const wineCount = items.filter(({ isWine, isDish }) => isWine && !isDish).length;
+  const isWineGroup =
+    subject !== "other" &&
+    ((subject === "wine" && !canListDishes) ||
+      wineCount >= MIN_WINE_SHARE * items.length ||
+      (assumesWine && otherCount <= Math.max(wineCount, MAX_OTHER_SHARE * items.length)));
+  const isFoodGroup = Boolean(canListDishes) || dishCount > Math.max(wineCount, otherCount / 2);
+
+  function canBeWine({ entry, isWine, isDish, isOtherDrink }: ClassifiedEntry): boolean {
+    const name = entry.details.name ?? "";
+    if (isOtherDrink) return isWineGroup && hasVariety(name);
+    if (isDish) return isWineGroup && hasSize(entry);
+    const canBeDish = isFoodGroup && !hasSize(entry) && !analyseText(name).firstTerm;
+    return isWineGroup || (isWine && !canBeDish);
+  }
+
+  for (const item of items) {
+    const { entry } = item;
+    const isCertain = isWineGroup || (hasVariety(entry.details.name ?? "") && hasSize(entry));
+    if (!canBeWine(item)) entry.exclusionReason ??= "not_wine";
+    else if (!isCertain || item.isDish || item.isOtherDrink || hasSpiritSizes(entry))
+      entry.questions.push({ field: "isIncluded", code: "uncertain_wine" });
+  }
+}
+
 /** Excludes beer, cocktails and food, and asks about an item that its name and its section disagree on. */
 export function excludeOtherItems(entries: Entry[]): void {
   const hasWineSection = entries.some(({ section }) => section.subject === "wine");
-  const recognizedEntries = new Set(
-    entries.filter((entry) => {
-      // The details of a dish or a cocktail can name a wine as an ingredient.
-      const canBeDish =
-        entry.section.subject === "other" ||
-        (hasWineSection && !hasSize(entry) && entry.offers?.length === 1);
-      return hasWineEvidence(
-        entry.details.name ?? "",
-        canBeDish ? entry.hints.slice(0, 1) : entry.hints,
-      );
-    }),
+  const items = entries
+    .filter(({ isTableRow, details }) => !(isTableRow && details.colour))
+    .map((entry) => classifyEntry(entry, hasWineSection));
+  const groups = groupItems<ClassifiedEntry, string | Section>(
+    items,
+    ({ entry }) => entry.category ?? entry.section,
   );
-  const balanceBySection = new Map<Section, number>();
-  for (const entry of entries) {
-    const balance = balanceBySection.get(entry.section) ?? 0;
-    balanceBySection.set(
-      entry.section,
-      balance + Number(recognizedEntries.has(entry)) - MIN_WINE_SHARE,
-    );
-  }
-  const isPlainList = balanceBySection.size === 1 && recognizedEntries.size === 0;
-
-  for (const entry of entries) {
-    const { details, section, isTableRow } = entry;
-    if (isTableRow && details.colour) continue;
-    const name = details.name ?? "";
-    const isWineSection = section.subject
-      ? section.subject === "wine"
-      : isTableRow || isPlainList || (balanceBySection.get(section) ?? 0) >= 0;
-    const isOtherDrink = OTHER_DRINK_PATTERN.test(analyseText(name).phrase);
-    const isWine = isOtherDrink
-      ? isWineSection && hasVariety(name)
-      : isWineSection || recognizedEntries.has(entry);
-    if (!isWine) entry.exclusionReason ??= "not_wine";
-    else if (
-      isOtherDrink ||
-      hasSpiritSizes(entry) ||
-      !(isWineSection || (hasVariety(name) && hasSize(entry)))
-    ) {
-      entry.questions.push({ field: "isIncluded", code: "uncertain_wine" });
-    }
+  const isPlainList = groups.size === 1 && !items.some(({ isWine }) => isWine);
+  for (const group of groups.values()) {
+    const { category = "", section, isTableRow } = group[0].entry;
+    excludeFromGroup(group, parseHeading(category) ?? section, isTableRow || isPlainList);
   }
 }

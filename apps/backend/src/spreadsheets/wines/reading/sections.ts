@@ -1,20 +1,22 @@
-import type { WineTerm } from "@decivino/common";
 import type { WineColour } from "@decivino/validators";
 import { MAX_LABEL_LENGTH } from "../../normalization/keywords";
 import {
   ATTRIBUTE_WORDS,
   CONTAINER_BY_WORD,
+  FOOD_HEADING_PATTERN,
   HEADING_WORDS,
   HOUSE_WORDS,
-  OTHER_SECTION_PATTERN,
+  OTHER_DRINK_HEADING_PATTERN,
   PLURAL_WINE_PATTERN,
   TASTE_WORDS,
   WINE_DRINK_PATTERN,
+  WINE_SNACK_PATTERN,
   WINE_WORDS,
 } from "./menu-words";
 import type { Size } from "./prices/volume";
 import {
   analyseText,
+  findCommonValue,
   hasAnyWord,
   hasTerm,
   isNote,
@@ -28,6 +30,8 @@ import {
 export type Section = {
   /** `undefined` before the first heading and under an unknown one. */
   subject?: "wine" | "other";
+  /** Under a heading of food, and under `Dessert` or `Sladké`, which can also list wines. */
+  canListDishes?: boolean;
   colour?: WineColour;
   sparkling?: boolean;
   producer?: string;
@@ -43,21 +47,15 @@ const CONJUNCTION_PATTERN = /[&,+]| (?:and|a|i|und) /i;
 const MAX_QUALIFIER_COUNT = 3;
 const MAX_OTHER_HEADING_WORD_COUNT = 5;
 
-/** Returns `undefined` unless the terms that have `property` agree on it. */
-export function findCommonValue<Property extends keyof WineTerm>(
-  terms: WineTerm[],
-  property: Property,
-): WineTerm[Property] | undefined {
-  const [first, second] = new Set(
-    terms.map((term) => term[property]).filter((value) => value !== undefined),
-  );
-  return second === undefined ? first : undefined;
-}
-
 /** Recognizes `Bílá vína`, `Wines by the glass` and `Beer`, but not the name `Rulandské bílé`. */
 export function parseHeading(text: string, precedesSizes = false): Heading | undefined {
   if (text.length > MAX_LABEL_LENGTH || hasTerm(text, "grape") || isNote(text)) return undefined;
   const { phrase, words, terms } = analyseText(text);
+  const isLabel = words.length <= MAX_OTHER_HEADING_WORD_COUNT && !isProse(text);
+  if (isLabel && WINE_SNACK_PATTERN.test(phrase))
+    return { subject: "other", canListDishes: true, isCertain: true };
+  const isFood = FOOD_HEADING_PATTERN.test(phrase);
+  const isOtherDrink = OTHER_DRINK_HEADING_PATTERN.test(phrase);
   const styleTerms = terms.filter(
     ({ kind, sparkling }) =>
       kind === "colour" || (kind !== "designation" && sparkling !== undefined),
@@ -77,7 +75,7 @@ export function parseHeading(text: string, precedesSizes = false): Heading | und
   ).length;
   const allowsQualifiers = precedesSizes || isPlural;
   const namesWine = isPlural || styleTerms.length > 0 || hasAnyWord(text, WINE_WORDS);
-  const isSweet = terms.some(({ key }) => key === "sweet") && !OTHER_SECTION_PATTERN.test(phrase);
+  const isSweet = terms.some(({ key }) => key === "sweet") && !isFood && !isOtherDrink;
 
   if (
     (namesWine || isSweet || container) &&
@@ -100,6 +98,7 @@ export function parseHeading(text: string, precedesSizes = false): Heading | und
         .some((part) => !analyseText(part).terms.some((term) => term.sparkling));
     return {
       subject: namesWine || isSweet ? "wine" : undefined,
+      canListDishes: isSweet && !namesWine,
       ...(!isMixed && { colour: findCommonValue(colourTerms, "colour"), sparkling }),
       container: otherContainer ? undefined : container,
       isCertain,
@@ -108,14 +107,16 @@ export function parseHeading(text: string, precedesSizes = false): Heading | und
   // `Coffee, tea` is a heading, and `Coffee, plums` a tasting note.
   const isOther = text
     .split(",")
-    .every((part) => OTHER_SECTION_PATTERN.test(analyseText(part).phrase));
-  const isLabel = words.length <= MAX_OTHER_HEADING_WORD_COUNT && !isProse(text);
+    .map((part) => analyseText(part).phrase)
+    .every((part) => FOOD_HEADING_PATTERN.test(part) || OTHER_DRINK_HEADING_PATTERN.test(part));
   const isWineDrink =
     qualifierCount === 1 &&
     text
       .split(CONJUNCTION_PATTERN)
       .every((part) => WINE_DRINK_PATTERN.test(analyseText(part).phrase));
-  return isLabel && (isOther || isWineDrink) ? { subject: "other", isCertain: isOther } : undefined;
+  return isLabel && (isOther || isWineDrink)
+    ? { subject: "other", canListDishes: isFood && !isOtherDrink, isCertain: isOther }
+    : undefined;
 }
 
 /** True for `Morava`, `Light & crisp` or `Chardonnay`, which divide a section without ending it. */
@@ -168,7 +169,7 @@ export class SectionTracker {
     }
   }
 
-  private openSection({ subject, colour, sparkling }: Section): void {
+  private openSection({ subject, canListDishes, colour, sparkling }: Section): void {
     if (!colour || sparkling !== undefined || this.childColours.has(colour)) {
       this.parentSparkling = undefined;
       this.childColours.clear();
@@ -183,6 +184,7 @@ export class SectionTracker {
         : this.sheetSection;
     this.section = {
       subject,
+      canListDishes: canListDishes && !parent.colour,
       colour: colour ?? parent.colour,
       sparkling: sparkling ?? this.parentSparkling ?? parent.sparkling,
       producer:

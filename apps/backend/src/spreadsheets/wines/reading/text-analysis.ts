@@ -1,4 +1,5 @@
 import { findWineTerms, memoizeFunction, type WineTerm } from "@decivino/common";
+import { getSingleValue } from "../../extraction/sheet";
 import { splitWords } from "../../normalization/keywords";
 import { ATTRIBUTE_WORDS, NOTE_WORDS, PRODUCER_WORDS, TASTE_WORDS, WINE_WORDS } from "./menu-words";
 
@@ -9,7 +10,7 @@ export const VINTAGE_PATTERN = /(?<![\p{L}\d])(?:19[5-9]|20[0-4])\d(?:er)?(?![\p
 
 export const ITEM_NUMBER_PATTERN = /^(?:N[oOrR]\. ?)?(?:\d{1,3}[.)\t]\s?|\d{3} )(?=\p{L})/u;
 
-export type TextAnalysis = {
+type TextAnalysis = {
   /** The normalized words, joined with spaces. */
   phrase: string;
   words: string[];
@@ -22,6 +23,12 @@ export type TextAnalysis = {
   lowerCaseWordCount: number;
 };
 
+/** In a menu, `Secco` and `Frizzante` name a wine or a section, as `Sekt` does. `Brut` does not. */
+function reclassifyTerm(term: WineTerm): WineTerm {
+  const isStyle = term.kind === "designation" && term.sparkling && !term.sweetness;
+  return isStyle ? { ...term, kind: "effervescence" } : term;
+}
+
 export const analyseText = memoizeFunction((fullText: string): TextAnalysis => {
   const text = fullText.slice(0, MAX_ANALYSED_LENGTH);
   const matches = findWineTerms(text);
@@ -33,12 +40,23 @@ export const analyseText = memoizeFunction((fullText: string): TextAnalysis => {
   return {
     phrase: words.join(" "),
     words,
-    terms: matches.map(({ term }) => term),
+    terms: matches.map(({ term }) => reclassifyTerm(term)),
     firstTerm: matches[0]?.start === 0 ? matches[0].term : undefined,
     otherWords: splitWords(otherWords.join(" ")),
     lowerCaseWordCount: otherWords.filter((word) => /^\p{Ll}.{3}/u.test(word)).length,
   };
 }, 10_000);
+
+/** Returns the value of `property` on which the terms agree. With `kind`, only those terms count. */
+export function findCommonValue<Property extends keyof WineTerm>(
+  terms: WineTerm[],
+  property: Property,
+  kind?: WineTerm["kind"],
+): WineTerm[Property] | undefined {
+  return getSingleValue(
+    terms.filter((term) => !kind || term.kind === kind).map((term) => term[property]),
+  );
+}
 
 export function hasAnyWord(text: string, keywords: ReadonlySet<string>): boolean {
   return analyseText(text).words.some((word) => keywords.has(word));

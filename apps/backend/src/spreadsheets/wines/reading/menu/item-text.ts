@@ -1,9 +1,9 @@
 import { findWineTerms } from "@decivino/common";
 import { LIMITS } from "@decivino/validators";
 import type { WineDetails } from "../entry";
+import { parseAttributes } from "../infer-details";
 import { SOLD_OUT_PATTERN, WINE_WORDS } from "../menu-words";
 import { trimPunctuation } from "../prices/price-text";
-import { findCommonValue } from "../sections";
 import {
   analyseText,
   hasAnyWord,
@@ -51,20 +51,6 @@ function splitTrailingAttributes(text: string): [name: string, attributes: strin
     nameEnd = start;
   }
   return [text.slice(0, nameEnd).trim(), text.slice(nameEnd)];
-}
-
-/** Reads the fields that text such as `bílé, pozdní sběr, suché` states. */
-export function parseAttributes(text: string): WineDetails {
-  const matches = findWineTerms(text);
-  const listTerms = (kind: string): (typeof matches)[number]["term"][] =>
-    matches.map(({ term }) => term).filter((term) => term.kind === kind);
-  const designation = matches.find(({ term }) => term.kind === "designation");
-  return {
-    colour: findCommonValue(listTerms("colour"), "colour"),
-    sparkling: findCommonValue(listTerms("effervescence"), "sparkling"),
-    sweetness: findCommonValue(listTerms("sweetness"), "sweetness"),
-    designation: designation && text.slice(designation.start, designation.end),
-  };
 }
 
 /**

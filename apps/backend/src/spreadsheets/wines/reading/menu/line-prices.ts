@@ -5,7 +5,7 @@ import { hasPrice, isPriceOnly, type MenuLine } from "./menu-line";
 const PRICE_SEARCH_LINE_COUNT = 4;
 const MIN_DETACHED_PRICE_COUNT = 3;
 
-/** Drops an item's number, the `16` of `Silvaner 16 ⏎ 5,30 €`, and the number with which a note ends. */
+/** Drops an item's number, the `2,16` of `Silvaner 2,16 ⏎ 5,30 €`, and the number with which a note ends. */
 export function dropFalsePrices(lines: MenuLine[]): void {
   const isBare = ({ prices, sizes }: MenuLine): boolean =>
     prices.length === 1 && sizes.length === 0 && Boolean(prices[0]?.isBare);
@@ -14,10 +14,15 @@ export function dropFalsePrices(lines: MenuLine[]): void {
     2 * lines.filter(isBare).length;
   // In reverse order, because one item can have several such numbers before its price.
   for (const [index, line] of [...lines.entries()].reverse()) {
-    if (!isBare(line)) continue;
+    const [price, otherPrice] = line.prices;
+    if (!price || otherPrice || price.currency || line.sizes.length > 0) continue;
+    if (!price.isBare && line.text === "") continue;
     const next = lines.slice(index + 1, index + 1 + PRICE_SEARCH_LINE_COUNT).find(hasPrice);
     const hasLaterPrice = isPriceOnly(next) && next?.prices.some(({ currency }) => currency);
-    if (hasLaterPrice || (hasMarkedPrices && (isNote(line.text) || isProse(line.text))))
+    if (
+      hasLaterPrice ||
+      (price.isBare && hasMarkedPrices && (isNote(line.text) || isProse(line.text)))
+    )
       line.prices = [];
   }
 }

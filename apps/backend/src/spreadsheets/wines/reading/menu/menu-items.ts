@@ -17,7 +17,7 @@ export type MenuItem = Omit<PriceBlock, "textLines"> & {
   detailLines: MenuLine[];
 };
 
-export type SectionItems = {
+type SectionItems = {
   items: MenuItem[];
   remainingLines: MenuLine[];
   headerSizes: Size[] | undefined;

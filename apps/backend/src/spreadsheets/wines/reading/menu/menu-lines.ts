@@ -17,12 +17,14 @@ function splitRow({ cells }: SheetRow): string[] {
 
 function parseRow(row: SheetRow, previousRow: SheetRow | undefined): MenuLine[] {
   return splitRow(row).flatMap((sourceText, index) =>
-    parsePriceTexts(sourceText.normalize()).map((priceText) => ({
-      ...priceText,
+    parsePriceTexts(sourceText.normalize()).map(({ text, sizes, prices }) => ({
+      text,
+      sizes,
+      prices,
       row,
       sourceText,
       isAfterBlankLine: index === 0 && row.row > (previousRow?.row ?? 0) + 1,
-      isSoldOut: SOLD_OUT_PATTERN.test(analyseText(priceText.text).phrase),
+      isSoldOut: SOLD_OUT_PATTERN.test(analyseText(text).phrase),
     })),
   );
 }

@@ -20,7 +20,7 @@ import { hasPrice, type MenuLine } from "./menu-line";
 import { listMenuLines } from "./menu-lines";
 
 /** `isPriceShared` marks a name that is listed under the price of a heading. */
-type PlacedItem = MenuItem & { section: Section; isPriceShared?: boolean };
+type SectionItem = MenuItem & { section: Section; isPriceShared?: boolean };
 
 const MIN_CERTAIN_NAME_SCORE = -2;
 
@@ -65,8 +65,8 @@ function splitSections(lines: MenuLine[]): MenuLine[][] {
   return sections;
 }
 
-function placeItems(lines: MenuLine[], sections: SectionTracker): PlacedItem[] {
-  const placedItems: PlacedItem[] = [];
+function assignSections(lines: MenuLine[], sections: SectionTracker): SectionItem[] {
+  const assignedItems: SectionItem[] = [];
   const hasPrices = lines.some(hasPrice);
   let sizes: Size[] = [];
   /** The median price of the first section to which `sizes` applied. */
@@ -95,7 +95,7 @@ function placeItems(lines: MenuLine[], sections: SectionTracker): PlacedItem[] {
       return;
     }
     for (const item of items) {
-      placedItems.push({
+      assignedItems.push({
         ...item,
         section: sections.recordItem(),
         isPriceShared: Boolean(pricedHeading),
@@ -117,9 +117,9 @@ function placeItems(lines: MenuLine[], sections: SectionTracker): PlacedItem[] {
     usualPrice = headerSizes ? medianPrice : (usualPrice ?? medianPrice);
 
     let labelLines = items[0]?.labelLines ?? remainingLines;
-    for (const [index, sectionItem] of items.entries()) {
+    for (const [index, menuItem] of items.entries()) {
       recordLabels(labelLines);
-      const item = { ...sectionItem, headerSizes: sectionItem.headerSizes ?? sizes };
+      const item = { ...menuItem, headerSizes: menuItem.headerSizes ?? sizes };
       labelLines = items[index + 1]?.labelLines ?? remainingLines;
       const followingLines = [...item.detailLines.filter((line) => !hasPrice(line)), ...labelLines];
       if (isPricedHeading(item) && followingLines.filter(isWineName).length !== 1) {
@@ -131,16 +131,16 @@ function placeItems(lines: MenuLine[], sections: SectionTracker): PlacedItem[] {
       ) {
         pricedHeading = undefined;
       }
-      placedItems.push({ ...item, section: sections.recordItem() });
+      assignedItems.push({ ...item, section: sections.recordItem() });
     }
     recordLabels(labelLines);
     sizes = headerSizes ?? sizes;
   }
 
   const sharedPrices = new Set(
-    placedItems.filter((item) => item.isPriceShared).map((item) => item.priceLines),
+    assignedItems.filter((item) => item.isPriceShared).map((item) => item.priceLines),
   );
-  return placedItems.filter((item) => item.isPriceShared || !sharedPrices.has(item.priceLines));
+  return assignedItems.filter((item) => item.isPriceShared || !sharedPrices.has(item.priceLines));
 }
 
 function listDetailTexts({ detailLines }: MenuItem): string[] {
@@ -163,7 +163,7 @@ function hasIncompleteNames(items: MenuItem[]): boolean {
 /** Reads rows that have no column titles. */
 export function readMenu(rows: SheetRow[], sections: SectionTracker): Entry[] {
   const lines = listMenuLines(rows);
-  const items = placeItems(lines, sections);
+  const items = assignSections(lines, sections);
   const hasPrices = lines.some(hasPrice);
   const areNamesIncomplete = hasIncompleteNames(items);
 

@@ -1,15 +1,15 @@
-import type { Currency } from "@decivino/validators";
+import type { Currency, DraftPour } from "@decivino/validators";
 import type { Price } from "./price-text";
 import type { ListedCurrency } from "./price-tokens";
 import { isGlassSize, omitRepeatedSizes, type Size } from "./volume";
 
 /** Prices, and the sizes that are printed with them or above them. The counts can differ. */
-export type PriceGroup = { prices: Price[]; sizes: Size[]; headerSizes: Size[] };
+type PriceGroup = { prices: Price[]; sizes: Size[]; headerSizes: Size[] };
 
 /** `candidateSizes` are the sizes among which the source does not choose. */
 export type Offer = Price & { size: Size; candidateSizes?: Size[]; isSizeInherited?: boolean };
 
-export type GlassOffer = Price & { glassMl: number | null; isUncertain: boolean };
+export type GlassOffer = DraftPour & { isUncertain: boolean };
 
 /** Between the usual prices of a glass and a bottle, for a list that does not show its own. */
 const DEFAULT_THRESHOLD_MINOR: Record<ListedCurrency, number> = {
@@ -45,11 +45,11 @@ export function pairSizesWithPrices({ prices, sizes, headerSizes }: PriceGroup):
     if (!alignedPrices) continue;
     const isSizeInherited = candidates === inheritedSizes;
     return alignedPrices
-      .map((price, index) => ({ ...price, size: candidates[index] ?? {}, isSizeInherited }))
+      .map((price, index) => ({ size: candidates[index] ?? {}, isSizeInherited, ...price }))
       .filter(({ isPlaceholder }) => !isPlaceholder);
   }
   const candidateSizes = omitRepeatedSizes([...distinctSizes, ...inheritedSizes]);
-  return amounts.map((price) => ({ ...price, size: {}, candidateSizes }));
+  return amounts.map((price) => ({ size: {}, candidateSizes, ...price }));
 }
 
 function findLowestPrice(offers: Offer[]): number {
@@ -109,13 +109,13 @@ export function selectGlassOffers(offers: Offer[], bottleThreshold: number): Gla
     if (isGlassSize(offer.size)) {
       // A list of bottles can follow the glasses without a heading of its own.
       const isUncertain = Boolean(offer.isSizeInherited) && relativePrice > UNCERTAINTY_RATIO;
-      return { ...offer, glassMl: offer.size.volumeMl ?? null, isUncertain };
+      return { priceMinor: offer.priceMinor, glassMl: offer.size.volumeMl ?? null, isUncertain };
     }
     const rank = rankByOffer.get(offer);
     if (rank === undefined) return [];
     const size = glassSizes.length === unsizedGlasses.length ? glassSizes[rank] : undefined;
     return {
-      ...offer,
+      priceMinor: offer.priceMinor,
       glassMl: size?.volumeMl ?? null,
       isUncertain: relativePrice > 1 / UNCERTAINTY_RATIO,
     };

@@ -12,10 +12,6 @@ const SERVING_NOTE_PATTERN =
 /** `125 ml is also available` is not the size of the listed prices. */
 const ALTERNATIVE_PATTERN = /\b(?:also|request|available|take|rowniez|auch|anfrage)\b/;
 
-function getOnlyValue<Value>(values: Value[]): Value | undefined {
-  return new Set(values).size === 1 ? values[0] : undefined;
-}
-
 /** Applies notes such as `Ceny za 1 dcl` and `All prices in EUR`. Notes that disagree give nothing. */
 export function applyPriceNotes(rows: SheetRow[], entries: Entry[]): void {
   const notes = rows.flatMap(({ cells }) => {
@@ -26,14 +22,14 @@ export function applyPriceNotes(rows: SheetRow[], entries: Entry[]): void {
       !ALTERNATIVE_PATTERN.test(phrase);
     return isNote && parsePriceText(text).prices.length === 0 ? text : [];
   });
-  const volumeMl = getOnlyValue(
+  const volumeMl = getSingleValue(
     notes.flatMap((note) =>
       parsePriceText(note)
         .sizes.filter(isGlassSize)
         .flatMap((size) => size.volumeMl ?? []),
     ),
   );
-  const currency = getOnlyValue(notes.flatMap((note) => findCurrency(note) ?? []));
+  const currency = getSingleValue(notes.flatMap((note) => findCurrency(note) ?? []));
 
   for (const offer of entries.flatMap(({ offers = [] }) => offers)) {
     offer.currency ??= currency;

@@ -1,4 +1,4 @@
-import { parseAmount } from "@decivino/common";
+import { memoizeFunction, parseAmount } from "@decivino/common";
 import { LIMITS } from "@decivino/validators";
 import { listTokenRuns, parseQuantity, type ListedCurrency, type Token } from "./price-tokens";
 import { convertToMl, expandFractions, isGlassSize, type Size } from "./volume";
@@ -37,12 +37,13 @@ function removeLetterSpacing(line: string): string {
   );
 }
 
-/** Replaces dot leaders and wide gaps with a tab, and separates a year from a glued number. */
+/** Replaces dot leaders and wide gaps with a tab, and separates a glued year or item number. */
 function normalizeSpacing(line: string): string {
   return expandFractions(removeLetterSpacing(line.replace(/[^\S\t]/g, " ")))
     .replace(/(?:[.·] ?){4,}|[…_]{2,}|-{4,}| \.{2,3} | {3,}/g, "\t")
     .replace(/[ \t]+/g, (gap) => (gap.includes("\t") ? "\t" : " "))
     .replace(/(?<=[\p{L}] )(20[0-4]\d)(?=\d)/gu, "$1 ")
+    .replace(/^\d{2,3}(?=\p{Lu}\p{L}{3})/u, "$&. ")
     .trim();
 }
 
@@ -224,14 +225,15 @@ export function parsePriceTexts(rawLine: string): [PriceText, ...PriceText[]] {
   return parts;
 }
 
-export function parsePriceText(line: string): PriceText {
+/** The cells of a column repeat. Callers must not change the result. */
+export const parsePriceText = memoizeFunction((line: string): PriceText => {
   const parts = parsePriceTexts(line);
   return {
     text: parts.map(({ text }) => text).join("\t"),
     sizes: parts.flatMap(({ sizes }) => sizes),
     prices: parts.flatMap(({ prices }) => prices),
   };
-}
+});
 
 /** Removes bullets and separators from both ends. */
 export function trimPunctuation(text: string): string {

@@ -27,22 +27,20 @@ const TOKEN_PATTERN = new RegExp(
   "giu",
 );
 
-const normalizeWord = memoizeFunction(normalizeSearchText, 10_000);
-
 export function parseQuantity({ text }: Token): number {
   return Number(text.replace(",", "."));
 }
 
-function classifyWord(
-  text: string,
-): Pick<Token, "kind" | "unit" | "currency" | "container"> | undefined {
-  const word = normalizeWord(text);
+type WordClass = Partial<Pick<Token, "kind" | "unit" | "currency" | "container">>;
+
+const classifyWord = memoizeFunction((text: string): WordClass => {
+  const word = normalizeSearchText(text);
   const currency = CURRENCY_BY_WORD.get(word) ?? (/\p{Sc}/u.test(word) ? "unsupported" : undefined);
   if (currency) return { kind: "currency", currency };
   if (UNIT_BY_WORD.has(word)) return { kind: "unit", unit: UNIT_BY_WORD.get(word) };
   if (CONTAINER_BY_WORD.has(word)) return { kind: "size", container: CONTAINER_BY_WORD.get(word) };
-  return CONNECTOR_WORDS.has(word) ? { kind: "connector" } : undefined;
-}
+  return CONNECTOR_WORDS.has(word) ? { kind: "connector" } : {};
+}, 10_000);
 
 /** Converts each number that has a unit, or is less than one, to a size. */
 function attachUnits(tokens: Token[]): Token[] {
@@ -76,9 +74,12 @@ export function listTokenRuns(line: string): Token[][] {
   for (const { 0: text, index: start, groups = {} } of line.matchAll(TOKEN_PATTERN)) {
     const separator = line.slice(previousEnd, start);
     previousEnd = start + text.length;
-    const kind = (["number", "placeholder"] as const).find((name) => groups[name]);
-    const properties = kind ? { kind } : classifyWord(text);
-    if (properties) runs.at(-1)?.push({ ...properties, text, start, end: previousEnd, separator });
+    const symbolKind = (["number", "placeholder"] as const).find((name) => groups[name]);
+    const { kind = symbolKind, unit, currency, container } = symbolKind ? {} : classifyWord(text);
+    if (kind)
+      runs
+        .at(-1)
+        ?.push({ kind, text, start, end: previousEnd, separator, unit, currency, container });
     else if (runs.at(-1)?.length) runs.push([]);
   }
   return runs.filter((tokens) => tokens.length > 0).map(attachUnits);

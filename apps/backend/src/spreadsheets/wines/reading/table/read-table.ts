@@ -1,6 +1,7 @@
 import type { ColumnAssignments, DraftColumn } from "@decivino/validators";
 import {
   fillMergedCells,
+  getCell,
   getSingleValue,
   listFilledCells,
   type SheetRow,
@@ -15,7 +16,6 @@ import { hasVariety, isNote, isProducerText, isProse } from "../text-analysis";
 import { classifyTitle } from "./column-titles";
 import { isDetailField } from "./table-cells";
 import { listColumns, parseTableHeader, type TableHeader } from "./table-header";
-import { getCell } from "./table-offers";
 import { createRowReader } from "./table-row";
 
 const MAX_PRICE_COUNT = 40_000;
@@ -75,8 +75,9 @@ function readRows({ header, rows }: Table, sections: SectionTracker): Entry[] {
   /** Returns the text of a row that is not a wine. A row number can stand beside it. */
   function findLabel(row: SheetRow): string | undefined {
     const [firstCell = ""] = listFilledCells(row);
-    const detailCount = detailColumns.filter((column) => getCell(row, column)).length;
-    if (detailCount <= 1 && TOTAL_LABELS.has(normalizePhrase(firstCell.slice(0, MAX_LABEL_LENGTH))))
+    // A total can also add up the vintages.
+    const textCount = detailColumns.filter((column) => /\p{L}/u.test(getCell(row, column))).length;
+    if (textCount <= 1 && TOTAL_LABELS.has(normalizePhrase(firstCell.slice(0, MAX_LABEL_LENGTH))))
       return "";
     if (row.hasMalformedQuotes || priceColumns.some((column) => /\d/.test(getCell(row, column))))
       return undefined;

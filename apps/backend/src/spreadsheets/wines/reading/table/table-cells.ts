@@ -2,12 +2,11 @@ import { normalizeSearchText } from "@decivino/common";
 import { MAX_VINTAGE, MIN_VINTAGE, WINE_TAGS, type WineColour } from "@decivino/validators";
 import { findCountry } from "../../../normalization/country";
 import { createKeywordSet, splitWords } from "../../../normalization/keywords";
-import { ESCAPED_TEXT_PATTERN, isEmptyMarker } from "../../../normalization/text";
+import { isEmptyMarker, unescapeText } from "../../../normalization/text";
 import type { WineDetails } from "../entry";
+import { parseAttributes } from "../infer-details";
 import { BOOLEAN_BY_WORD, COLOUR_BY_INITIAL, SOLD_OUT_PATTERN } from "../menu-words";
-import { parseAttributes } from "../menu/item-text";
-import { findCommonValue } from "../sections";
-import { analyseText } from "../text-analysis";
+import { analyseText, findCommonValue } from "../text-analysis";
 
 /** Cellar apps write `1001` or `8888`. */
 const NON_VINTAGE_KEYWORDS = createKeywordSet(`
@@ -44,11 +43,6 @@ function parseColour(text: string, title: string): WineColour | undefined {
     parseAttributes(text).colour ??
     findCommonValue(terms, "colour")
   );
-}
-
-/** The export puts an apostrophe before text that Excel would evaluate. */
-function unescapeText(text: string): string {
-  return text.startsWith("'") && ESCAPED_TEXT_PATTERN.test(text) ? text.slice(1) : text;
 }
 
 const CELL_PARSERS: {

@@ -1,7 +1,7 @@
 import type { ColumnAssignments, ColumnField } from "@decivino/validators";
 import { HEADER_SEARCH_ROW_COUNT, listFilledCells, type SheetRow } from "../../../extraction/sheet";
 import { MAX_LABEL_LENGTH, normalizePhrase } from "../../../normalization/keywords";
-import { NAME_SUBSTITUTES } from "../menu-words";
+import { BOOLEAN_BY_WORD, NAME_SUBSTITUTES } from "../menu-words";
 import { parsePriceText } from "../prices/price-text";
 import { parseHeading } from "../sections";
 import { classifyTitle, parsePourTitle, type TitleMeaning } from "./column-titles";
@@ -127,10 +127,11 @@ export function parseTableHeader(
   // Its title can be a heading, as in `Bílá vína | 0,1 l | 0,2 l`, unknown, or empty.
   const nameColumn =
     titledNameColumn ??
-    columns.find(
-      ({ role, index, title }) =>
-        (!role || parseHeading(title)?.subject) && /\p{L}{3}/u.test(nextRow?.cells[index] ?? ""),
-    );
+    columns.find(({ role, index, title }) => {
+      const text = nextRow?.cells[index] ?? "";
+      const isName = /\p{L}{3}/u.test(text) && !BOOLEAN_BY_WORD.has(normalizePhrase(text));
+      return isName && (!role || parseHeading(title)?.subject);
+    });
   const hasPriceCell = row.cells.some((cell) => {
     const { text, prices } = parsePriceText(cell);
     return (

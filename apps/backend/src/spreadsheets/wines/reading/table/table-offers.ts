@@ -1,4 +1,4 @@
-import type { SheetRow } from "../../../extraction/sheet";
+import { getCell, type SheetRow } from "../../../extraction/sheet";
 import { expandExponent } from "../../../normalization/exponent";
 import { isEmptyMarker } from "../../../normalization/text";
 import type { Question } from "../entry";
@@ -14,10 +14,6 @@ const PRICE_DECIMAL_COUNT = 2;
 /** Captures the amount of a cell that has nothing else but a currency. */
 const SINGLE_AMOUNT_PATTERN =
   /^(?:\p{Sc} ?)?(\d[\d\s.,'–-]*?) ?(?:\p{Sc}|kč|czk|zł|pln|eur)?\.?$/iu;
-
-export function getCell({ cells }: SheetRow, column: TableColumn | undefined): string {
-  return (column && cells[column.index]) ?? "";
-}
 
 /** Till and database exports write `95.0000`, `4.3499999999999996` and `1.25000E+03`. */
 function normalizeNumber(text: string): string {

@@ -1,8 +1,8 @@
-import { listFilledCells, type SheetRow } from "../../../extraction/sheet";
+import { getCell, listFilledCells, type SheetRow } from "../../../extraction/sheet";
 import { isEmptyMarker, isFormulaError } from "../../../normalization/text";
 import type { Entry, Question, WineDetails } from "../entry";
+import { parseAttributes } from "../infer-details";
 import { SOLD_OUT_PATTERN } from "../menu-words";
-import { parseAttributes } from "../menu/item-text";
 import { parsePriceText } from "../prices/price-text";
 import { isGlassSize } from "../prices/volume";
 import { getRowStatus } from "../row-status";
@@ -10,7 +10,7 @@ import { parseHeading, type Section } from "../sections";
 import { analyseText, hasTerm } from "../text-analysis";
 import { isDetailField, parseBoolean, parseCell } from "./table-cells";
 import { listColumns, type TableColumn, type TableHeader } from "./table-header";
-import { createOfferReader, getCell } from "./table-offers";
+import { createOfferReader } from "./table-offers";
 
 const VOLUME_UNIT_PATTERN = /\p{N} ?(?:[mcd]|dc)?l\b/iu;
 
@@ -64,6 +64,7 @@ export function createRowReader(
   const columns = header.columns.filter(({ field, isGrape }) => field ?? isGrape);
   const [nameColumn] = listColumns(header, "name");
   const [idColumn] = listColumns(header, "id");
+  const categoryColumns = listColumns(header, "category");
   const priceColumns = listColumns(header, "price");
   const bottleColumns = listColumns(header, "bottle");
   const hintColumns = columns.filter(
@@ -125,10 +126,8 @@ export function createRowReader(
     let { exclusionReason } = status;
     if (isAvailable === false || isSoldOut || (isStruck && offers.length === 0))
       exclusionReason ??= "unavailable";
-    if (!details.colour && hints.some((text) => parseHeading(text)?.subject === "other"))
-      exclusionReason ??= "not_wine";
-
-    const isBottleCategory = hints.some((text) => parseHeading(text)?.container === "bottle");
+    const categories = categoryColumns.map((column) => getCell(row, column)).filter(Boolean);
+    const isBottleCategory = categories.some((text) => parseHeading(text)?.container === "bottle");
     if (isBottleCategory && !offers.some(({ size }) => isGlassSize(size)))
       exclusionReason ??= "no_glass";
 
@@ -147,6 +146,7 @@ export function createRowReader(
       hints,
       offers: isUnpriced ? undefined : offers,
       section,
+      category: categories.findLast((text) => parseHeading(text)?.subject) ?? categories.at(-1),
       isTableRow: true,
       exclusionReason,
       questions,

@@ -1,7 +1,7 @@
-import { normalizeSearchText, normalizeTimeText } from "@decivino/common";
+import { memoizeFunction, normalizeSearchText, normalizeTimeText } from "@decivino/common";
 import type { OpeningInterval } from "@decivino/validators";
-import { CellError } from "./cell-error";
-import { createKeywordSet } from "./keywords";
+import { createKeywordSet } from "../normalization/keywords";
+import { CellError } from "./import-error";
 
 const MIDNIGHT = "00:00";
 const CLOSED_KEYWORDS = createKeywordSet(
@@ -33,7 +33,7 @@ function parseRange(text: string): Pick<OpeningInterval, "opens" | "closes"> {
 }
 
 /** Parses one weekday's cell, such as `11-14, 17.30–1:00` or `zavřeno`. */
-export function parseDayHours(text: string, weekday: number): OpeningInterval[] {
+export const parseDayHours = memoizeFunction((text: string, weekday: number): OpeningInterval[] => {
   const normalizedText = normalizeSearchText(text.replace(/[,;]? ?\n/g, ","));
   const closed = CLOSED_KEYWORDS.has(normalizedText);
   if (closed || ALL_DAY_KEYWORDS.has(normalizedText)) {
@@ -42,4 +42,4 @@ export function parseDayHours(text: string, weekday: number): OpeningInterval[] 
   return normalizedText
     .split(/ ?[,;/&] ?| (?:a|i|and) /)
     .map((range) => ({ weekday, ...parseRange(range), closed }));
-}
+});
