@@ -42,7 +42,7 @@ test("every component that opens a sheet has a scene", () => {
   const sheetOwners = readdirSync(COMPONENT_DIRECTORY, { recursive: true, encoding: "utf8" })
     .filter((filePath) => filePath.endsWith(".tsx"))
     .filter((filePath) =>
-      /<(BottomSheet|form\.FormSheet)\b/.test(
+      /<(BottomSheet|ChoiceSheet|form\.FormSheet)\b/.test(
         readFileSync(path.join(COMPONENT_DIRECTORY, filePath), "utf8"),
       ),
     )

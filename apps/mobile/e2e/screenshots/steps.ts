@@ -1,5 +1,6 @@
 import type { NetworkMode } from "@decivino/dev-preview/src/device/fake-device";
 import { APP_RESOURCES } from "@decivino/locales";
+import { SERVER_RESOURCES } from "@decivino/locales/server";
 import { createInstance } from "i18next";
 import type { Step, StepContext } from "./flow";
 import type { Role, SceneFile, TextState } from "./scene-driver";
@@ -11,12 +12,15 @@ const KEY_SUFFIXES = ["", "_one", "_few", "_many", "_other"];
 
 const i18n = createInstance({ resources: APP_RESOURCES, initAsync: false });
 void i18n.init();
+const serverI18n = createInstance({ resources: SERVER_RESOURCES, initAsync: false });
+void serverI18n.init();
 
 /** Matches text that starts with any plural form of the message, whatever its variables hold. */
 function createPattern(label: Label, { language }: StepContext) {
   if (label instanceof RegExp) return label;
+  const source = label.startsWith("pages.") ? serverI18n : i18n;
   const alternatives = KEY_SUFFIXES.flatMap<string>(
-    (suffix) => i18n.getResource(language, "translation", label + suffix) ?? [],
+    (suffix) => source.getResource(language, "translation", label + suffix) ?? [],
   ).map((message) =>
     message
       .replace(/[.?*+()[\]]/g, "\\$&")

@@ -24,16 +24,19 @@ function splitWords(text: string): string[] {
   return normalizeSearchText(text).split(/[\s"'(),./-]+/);
 }
 
-/** Keeps the ratings in which each word of `searchText` starts a word. */
-export function searchOwnRatings(
+/** Returns a function that keeps the ratings in which each word of its argument starts a word. */
+export function createRatingSearch(
   ratings: RatingDetail[],
-  searchText: string,
   t: TFunction,
-): RatingDetail[] {
-  if (searchText === "") return ratings;
-  const searchWords = splitWords(searchText);
-  return ratings.filter((rating) => {
-    const words = splitWords(listSearchFields(rating, t).join(" "));
-    return searchWords.every((prefix) => words.some((word) => word.startsWith(prefix)));
-  });
+): (searchText: string) => RatingDetail[] {
+  const wordsByIndex: string[][] = [];
+
+  return (searchText) => {
+    if (searchText === "") return ratings;
+    const searchWords = splitWords(searchText);
+    return ratings.filter((rating, index) => {
+      const words = (wordsByIndex[index] ??= splitWords(listSearchFields(rating, t).join(" ")));
+      return searchWords.every((prefix) => words.some((word) => word.startsWith(prefix)));
+    });
+  };
 }

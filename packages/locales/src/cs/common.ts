@@ -26,9 +26,9 @@ export const common = {
   changeFailed: "Změnu se nepodařilo uložit: {{name}}.",
   loadFailed: "Nepodařilo se načíst",
   offlineBanner: "Offline – údaje nemusí být aktuální",
-  unavailableOffline: "Bude k dispozici, až budete znovu online.",
+  unavailableOffline: "Bude k dispozici, až budete znovu online.",
   notFound: {
-    title: "Už není k dispozici",
+    title: "Už není k dispozici",
     message: "Obsah už možná není aktuální, byl odstraněn, nebo je odkaz neúplný.",
     action: "Hledat dál",
   },
@@ -36,7 +36,7 @@ export const common = {
     title: "Zahodit změny?",
     message: "Zadané údaje nejsou uložené.",
     confirm: "Zahodit",
-    cancel: "Pokračovat v úpravách",
+    cancel: "Pokračovat v úpravách",
   },
   recovery: {
     title: "Něco se pokazilo",

@@ -44,7 +44,7 @@ export const legal = {
         },
         moderation: {
           heading: "Moderování",
-          text: "Vůči závadnému obsahu a urážlivému chování uplatňujeme nulovou toleranci: takový obsah odstraníme a jeho autorovi pozastavíme možnost přispívat.\nKaždý člen může nahlásit hodnocení či odpověď a zablokovat autora. Při porušení těchto podmínek mohou naši administrátoři skrýt hodnocení nebo podnik, odstranit odpověď a pozastavit účtu možnost přispívat. Pokud s rozhodnutím nesouhlasíte, napište nám.",
+          text: "Vůči závadnému obsahu a urážlivému chování uplatňujeme nulovou toleranci: takový obsah odstraníme a jeho autorovi pozastavíme možnost přispívat.\nKaždý člen může nahlásit hodnocení či odpověď a zablokovat autora. Při porušení těchto podmínek mohou naši administrátoři skrýt hodnocení nebo podnik, odstranit odpověď a pozastavit účtu možnost přispívat. Pokud s rozhodnutím nesouhlasíte, napište nám.",
         },
         availability: {
           heading: "Dostupnost a změny",
@@ -63,7 +63,7 @@ export const legal = {
         },
         visibility: {
           heading: "Kdo to vidí",
-          text: "Vaše hodnocení jsou veřejná včetně poznámek, data a zobrazovaného jména. Vaši e-mailovou adresu vidí jen tým podniku, do kterého patříte nebo máte pozvánku, a naši administrátoři, aby mohli vyřizovat žádosti a moderovat. Podnik vidí, kolik členů ho má v oblíbených nebo odebírá jeho akce, ale nevidí kdo.",
+          text: "Vaše hodnocení jsou veřejná včetně poznámek, data a zobrazovaného jména. Vaši e-mailovou adresu vidí jen tým podniku, do kterého patříte nebo máte pozvánku, a naši administrátoři, aby mohli vyřizovat žádosti a moderovat. Podnik vidí, kolik členů ho má v oblíbených nebo odebírá jeho akce, ale nevidí, kdo to je.",
         },
         location: {
           heading: "Vaše poloha",
@@ -124,7 +124,7 @@ export const legal = {
       sections: {
         places: {
           heading: "Názvy míst",
-          text: "Hledání míst využívá data GeoNames pod licencí Creative Commons Uveďte původ 4.0 (CC BY 4.0) a polský Státní registr zeměpisných jmen (PRNG) ze sady polskie-miejscowosci od autora jjbartek (CC BY). Data jsme protřídili, znovu zaindexovali a doplnili o další místa.",
+          text: "Hledání míst využívá data GeoNames pod licencí Creative Commons Uveďte původ 4.0 (CC BY 4.0) a polský Státní registr zeměpisných jmen (PRNG) ze sady polskie-miejscowosci od autora jjbartek (CC BY). Data jsme protřídili, znovu zaindexovali a doplnili o další místa.",
         },
         fonts: {
           heading: "Písma",

@@ -2,7 +2,7 @@ export const moderation = {
   openActions: "Nahlásit nebo zablokovat: {{name}}",
   actionsTitle: "Nahlásit nebo zablokovat",
   reporters: "Autoři hlášení",
-  reportAndBlock: { submit: "Nahlásit a zablokovat" },
+  reportAndBlock: { submit: "Nahlásit a zablokovat" },
   report: {
     title: {
       rating: "Nahlásit hodnocení",
@@ -11,9 +11,9 @@ export const moderation = {
       venue: "Nahlásit problém",
     },
     abuseHint:
-      "Obsah se vám přestane zobrazovat a posoudí ho administrátor. Autor se nedozví, kdo ho nahlásil.",
+      "Obsah se vám přestane zobrazovat a posoudí ho administrátor. Autor se nedozví, kdo ho nahlásil.",
     listingHint:
-      "Dáme vědět podniku i našim administrátorům. Podnik se nedozví, od koho hlášení je.",
+      "Dáme vědět podniku i našim administrátorům. Podnik se nedozví, od koho hlášení je.",
     reasonLabel: "Co je špatně?",
     option: "Také nahlásit hodnocení",
     submit: "Odeslat hlášení",
@@ -25,7 +25,7 @@ export const moderation = {
     spam: "Spam nebo reklama",
     off_topic: "Mimo téma",
     personal_data: "Obsahuje osobní údaje",
-    not_available: "Víno není k dispozici",
+    not_available: "Víno není k dispozici",
     wrong_hours: "Chybná otevírací doba",
     closed_permanently: "Trvale zavřeno",
   },
@@ -33,7 +33,7 @@ export const moderation = {
     action: "Zablokovat autora",
     option: "Také zablokovat autora",
     submit: "Zablokovat",
-    hint: "Hodnocení této osoby už neuvidíte. Nedozví se o tom.",
+    hint: "Hodnocení této osoby už neuvidíte. Nedozví se o tom.",
     blocked: "Zablokováno: {{name}}",
     unblocked: "Odblokováno: {{name}}",
   },

@@ -8,18 +8,18 @@ export const pages = {
     title: "Kam na skleničku",
     label: "Město, čtvrť nebo podnik",
     submit: "Hledat",
-    notFound: "Místo nenalezeno. Zkontrolujte název nebo zkuste větší město v okolí.",
+    notFound: "Místo nenalezeno. Zkontrolujte název, nebo zkuste větší město v okolí.",
     matches: "Nalezené podniky",
-    nearest: "Podniky v okolí",
-    noVenues: "V okolí tohoto místa zatím žádný podnik nemáme.",
-    townLink: "{{town}}: podniky a akce",
+    nearest: "Podniky v okolí",
+    noVenues: "V okolí tohoto místa zatím žádný podnik nemáme.",
+    townLink: "{{town}}: podniky a akce",
     otherPlaces: "Další místa",
   },
   towns: {
-    title: "Města s podniky",
+    title: "Města s podniky",
     showAll: "Všechna města",
     empty: "Zatím tu není žádný podnik.",
-    events: "Chystané akce",
+    events: "Nadcházející akce",
     venueCount_one: "{{count}} podnik",
     venueCount_few: "{{count}} podniky",
     venueCount_many: "{{count}} podniku",
@@ -27,12 +27,12 @@ export const pages = {
   },
   operators: {
     title: "Naléváte ze systému na uchování vína?",
-    text: "Přidejte svůj podnik a nahrajte lístek, který už máte. Hosté pak uvidí dnešní vína v aplikaci, na vašem webu i po načtení QR kódu na stole.",
+    text: "Přidejte svůj podnik a nahrajte lístek, který už máte. Hosté pak uvidí dnešní vína v aplikaci, na vašem webu i po načtení QR kódu na stole.",
   },
   app: {
     open: "Otevřít v aplikaci",
     rate: "Ohodnotit v aplikaci",
-    requirement: "Decivino je aplikace pro iPhone a Android.",
+    requirement: "Decivino je aplikace pro iPhone a Android.",
     download: "Ještě aplikaci nemáte?",
     invitation: {
       home: "Zjistěte, jaká vína nalévají ve vašem okolí.",
@@ -58,7 +58,7 @@ export const pages = {
   event: {
     withdrawn: {
       title: "Tato akce už skončila",
-      message: "Podívejte se, co podnik nalévá a co chystá.",
+      message: "Podívejte se, co podnik nalévá a co chystá.",
     },
     venue: "Kde",
   },

@@ -3,7 +3,7 @@ export const validation = {
   required: "Vyplňte toto pole.",
   invalid: "Zkontrolujte tuto hodnotu.",
   invalidEmail: "Zadejte e-mailovou adresu, např. jmeno@example.com.",
-  invalidPhone: "Zkontrolujte číslo. U zahraničního uveďte i předvolbu.",
+  invalidPhone: "Zkontrolujte číslo. U zahraničního uveďte i předvolbu.",
   starsRequired: "Vyberte 1 až 5 hvězdiček.",
   tooLong: "Použijte nejvýše {{maximum}} znaků.",
   tooSmall: "Zadejte alespoň {{minimum}}.",
@@ -11,7 +11,7 @@ export const validation = {
   reason: {
     invalid_characters: "Text obsahuje neviditelný znak, který nelze uložit. Napište text znovu.",
     invalid_website: "Zadejte webovou adresu, např. example.com.",
-    intervals_overlap: "Tento čas se překrývá s jinou otevírací dobou.",
+    intervals_overlap: "Tento čas se překrývá s jinou otevírací dobou.",
     end_before_start: "Konec musí být později než začátek.",
     duplicate_pour: "Každá míra musí mít jiný objem.",
     date_out_of_range: "Zkontrolujte rok.",
@@ -23,10 +23,10 @@ export const validation = {
     invalid_time: "Zadejte čas, např. 17 nebo 1730.",
     skipped_time: "Tento čas kvůli přechodu na letní čas neexistuje.",
     past_time: "Tento čas už uplynul.",
-    place_required: "Vyberte obec z nabídky.",
+    place_required: "Vyberte obec z nabídky.",
     invalid_coordinates: "Označte vchod nebo zadejte souřadnice, např. 50.0857, 14.4210.",
     link_without_coordinates:
-      "Tento odkaz souřadnice neobsahuje. Otevřete ho a zkopírujte celou adresu nebo souřadnice.",
+      "Tento odkaz souřadnice neobsahuje. Otevřete ho a zkopírujte celou adresu nebo souřadnice.",
     pin_too_far: "Toto místo je daleko od vybrané obce. Opravte ho, nebo vyhledejte správnou obec.",
   },
 } as const;

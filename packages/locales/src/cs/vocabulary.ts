@@ -1,6 +1,6 @@
 export const vocabulary = {
-  tagline: "Najděte podniky, kde nalévají kvalitní víno po skleničce a dbají o jeho svěžest.",
-  responsibleDrinking: "Víno je jen pro dospělé. Vychutnávejte ho s mírou, a když pijete, neřiďte.",
+  tagline: "Najděte podniky, kde nalévají kvalitní víno po skleničce a dbají o jeho svěžest.",
+  responsibleDrinking: "Víno je jen pro dospělé. Vychutnávejte ho s mírou, a když pijete, neřiďte.",
   colour: { white: "Bílé", rosé: "Růžové", orange: "Oranžové", red: "Červené" },
   colourSection: {
     sparkling: "Šumivá vína",
@@ -13,13 +13,13 @@ export const vocabulary = {
   sparkling: "Šumivé",
   sweetness: { dry: "Suché", medium_dry: "Polosuché", medium_sweet: "Polosladké", sweet: "Sladké" },
   tag: { natural: "Naturální", organic: "Bio", alcohol_free: "Nealkoholické" },
-  sulphiteNote: "Všechna vína obsahují oxid siřičitý a siřičitany (alergen č. 12).",
+  sulphiteNote: "Všechna vína obsahují oxid siřičitý a siřičitany (alergen č. 12).",
   nonVintage: "NV",
   criterion: {
     wine: "Výběr vín",
     service: "Obsluha",
     ambience: "Prostředí",
-    value: "Poměr ceny a kvality",
+    value: "Poměr ceny a kvality",
   },
   notEnoughRatings: "Zatím málo hodnocení",
   noRatings: "Zatím bez hodnocení",
@@ -28,7 +28,7 @@ export const vocabulary = {
   ratingCount_few: "{{count}} hodnocení",
   ratingCount_many: "{{count}} hodnocení",
   ratingCount_other: "{{count}} hodnocení",
-  ratingOutOfFive: "Hodnocení {{rating}} z 5",
+  ratingOutOfFive: "Hodnocení {{rating}} z 5",
   wineCount_zero: "Zatím bez vinného lístku",
   wineCount_one: "{{count}} víno po skleničce",
   wineCount_few: "{{count}} vína po skleničce",

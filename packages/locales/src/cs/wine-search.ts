@@ -13,14 +13,14 @@ export const wineSearch = {
     sweetness: "Sladkost",
     sparkling: "Bublinky",
     maxPriceMinor: "Cena za skleničku",
-    tags: "Jen vína",
+    tags: "Vlastnosti",
   },
   priceLimit: "Do {{price}}",
   showWines: "Zobrazit vína",
-  moreHere: "Ještě {{wineCount}} zde",
+  moreHere: "Další ({{wineCount}})",
   includeClosed: "Zahrnout zavřené podniky",
   pricePer100Ml: "{{price}} / 100\u00a0ml",
-  mixedCurrencies: "Ceny v různých měnách řadíme zvlášť.",
+  mixedCurrencies: "Ceny v různých měnách řadíme zvlášť.",
   showAll: "Zobrazit všechna vína",
   noMatch: {
     title: "Do {{radiusKm}}\u00a0km jsme nic nenašli",
@@ -28,11 +28,11 @@ export const wineSearch = {
   },
   noWines: {
     title: "Do {{radiusKm}}\u00a0km žádná vína",
-    message: "Žádný zdejší podnik zatím nemá v Decivinu vinný lístek. Zkuste jiné místo.",
+    message: "Žádný zdejší podnik zatím nemá v Decivinu vinný lístek. Zkuste jiné místo.",
   },
   offline: {
-    title: "V uložených vinných lístcích jsme nic nenašli",
+    title: "V uložených vinných lístcích jsme nic nenašli",
     message:
-      "Bez připojení hledáme jen v oblíbených podnicích a v těch, které jste si už otevřeli.",
+      "Bez připojení hledáme jen v oblíbených podnicích a v těch, které jste si už otevřeli.",
   },
 } as const;

@@ -16,11 +16,11 @@ export const wine = {
     showAll_other: "Všech {{count}} vín",
     confirmedOn: "Podnik lístek potvrdil {{date}}",
     unconfirmed: "Podnik lístek zatím nepotvrdil",
-    search: "Hledat v lístku",
+    search: "Hledat v lístku",
     searchMatches: "Tato vína odpovídají vašemu hledání.",
     noMatch: "Takové víno tu nemají",
     clearFilters: "Zobrazit všechna vína",
     empty: "Lístek je zatím prázdný",
-    emptyHint: "Zeptejte se v podniku, co dnes nalévají.",
+    emptyHint: "Zeptejte se v podniku, co dnes nalévají.",
   },
 } as const;

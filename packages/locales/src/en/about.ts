@@ -1,7 +1,7 @@
 export const about = {
   title: "About the System",
   introduction:
-    "Every venue in Decivino keeps its open bottles in a professional preservation system. It can open good wines for a single glass, and the last glass tastes like the first.",
+    "Every venue in Decivino keeps its open bottles in a professional preservation system. That lets it open a good bottle for a single glass, and the last glass tastes like the first.",
   oxygen: {
     title: "What oxygen does",
     text: "Air reaches the wine as soon as the cork is out. A little opens up the aroma, but within a few days the fruit fades, the colour turns brown and the wine tastes flat or sour.",

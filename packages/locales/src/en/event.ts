@@ -11,7 +11,7 @@ export const event = {
   showUpcoming: "See upcoming events",
   day: { today: "Today", tomorrow: "Tomorrow", now: "On now" },
   nearby: {
-    empty: "No events within {{radiusKm}} km",
+    empty: "No events within {{radiusKm}}\u00a0km",
     emptyHint: "Try another place, or subscribe to a venue to hear about its next event.",
   },
   list: {

@@ -23,6 +23,7 @@ export const profile = {
   ratings: {
     title: "My ratings",
     search: "Search my ratings",
+    incomplete: "Your older ratings haven’t loaded yet.",
     noMatch: "No rating matches",
     noMatchHint: "Try a wine, a producer, a vintage, a venue or a word from your note.",
     openTarget: "Open {{name}}",

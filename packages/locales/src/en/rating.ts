@@ -7,7 +7,6 @@ export const rating = {
   edit: "Edit your rating",
   delete: "Delete your rating",
   ownRating: "Your rating",
-  hidden: "Hidden by an administrator",
   byOperator: "You run this venue, so this rating isn’t shown to others or counted.",
   edited: "Edited {{date}}",
   outdatedReply: "The venue’s reply to an earlier version",

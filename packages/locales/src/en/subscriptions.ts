@@ -6,8 +6,6 @@ export const subscriptions = {
   removed: "Unsubscribed from {{name}}",
   additionFailed: "Couldn’t subscribe to {{name}}.",
   removalFailed: "Couldn’t unsubscribe from {{name}}.",
-  noEvents: "No upcoming events",
-  allEvents: "All events ({{total}})",
   empty: "No subscriptions yet",
   emptyHint: "Tap Subscribe on a venue to hear about its tastings and other events.",
 } as const;

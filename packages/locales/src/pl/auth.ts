@@ -9,7 +9,7 @@ export const auth = {
     label: "E-mail",
     submit: "Wyślij kod",
     consent:
-      "Kontynuując, akceptujesz regulamin i potwierdzasz zapoznanie się z polityką prywatności.",
+      "Kontynuując, akceptujesz regulamin i potwierdzasz zapoznanie się z polityką prywatności.",
   },
   code: {
     title: "Sprawdź pocztę",
@@ -17,8 +17,8 @@ export const auth = {
     label: "Sześciocyfrowy kod",
     incomplete: "Wpisz wszystkie sześć cyfr.",
     resend: "Wyślij nowy kod",
-    resendIn: "Wyślij nowy kod za {{seconds}} s",
-    resent: "Nowy kod jest w drodze. Sprawdź też folder ze spamem.",
+    resendIn: "Nowy kod można wysłać za {{seconds}} s",
+    resent: "Nowy kod jest w drodze. Sprawdź też folder ze spamem.",
   },
   name: {
     title: "Jak się do Ciebie zwracać?",

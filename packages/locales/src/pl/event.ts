@@ -1,7 +1,7 @@
 export const event = {
   title: "Wydarzenie",
-  callToReserve: "Zadzwoń i zarezerwuj",
-  shareAndLike: "Udostępnij i polub",
+  callToReserve: "Zadzwoń i zarezerwuj",
+  shareAndLike: "Udostępnij i polub",
   shareText: {
     scheduled: "{{title}} w lokalu {{venue}}: {{period}}.",
     cancelled: "Odwołane: {{title}} w lokalu {{venue}} ({{period}}).",
@@ -9,9 +9,9 @@ export const event = {
   cancelled: "Lokal odwołał to wydarzenie.",
   ended: "To wydarzenie już się skończyło",
   showUpcoming: "Zobacz nadchodzące wydarzenia",
-  day: { today: "Dziś", tomorrow: "Jutro", now: "Trwa teraz" },
+  day: { today: "Dziś", tomorrow: "Jutro", now: "Właśnie trwa" },
   nearby: {
-    empty: "Brak wydarzeń w promieniu {{radiusKm}} km",
+    empty: "Brak wydarzeń w promieniu {{radiusKm}}\u00a0km",
     emptyHint:
       "Wybierz inne miejsce albo zasubskrybuj lokal, aby dowiedzieć się o jego kolejnym wydarzeniu.",
   },
@@ -19,23 +19,23 @@ export const event = {
     title: "Wydarzenia",
     showAll: "Wszystkie wydarzenia ({{total}})",
     empty: "Brak nadchodzących wydarzeń",
-    emptyHint: "O każdym nowym wydarzeniu od razu powiadamiamy subskrybentów.",
+    emptyHint: "O każdym nowym wydarzeniu od razu powiadamiamy subskrybentów.",
   },
   calendar: {
     add: "Dodaj do kalendarza",
     added: "Dodano do kalendarza",
-    outdated: "Termin się zmienił. Dodaj wydarzenie ponownie i usuń stary wpis z kalendarza.",
+    outdated: "Termin się zmienił. Dodaj wydarzenie ponownie i usuń stary wpis z kalendarza.",
     cancelled: "Lokal odwołał to wydarzenie. Usuń je też ze swojego kalendarza.",
     result: {
-      added: "Wydarzenie jest w Twoim kalendarzu.",
-      denied: "Decivino nie ma dostępu do kalendarza. Możesz go przyznać w Ustawieniach.",
+      added: "Wydarzenie jest w Twoim kalendarzu.",
+      denied: "Decivino nie ma dostępu do kalendarza. Możesz go przyznać w Ustawieniach.",
       unavailable:
-        "W telefonie nie ma kalendarza, w którym można zapisywać. Najpierw utwórz go w aplikacji kalendarza.",
+        "W telefonie nie ma kalendarza, w którym można zapisywać. Najpierw utwórz go w aplikacji kalendarza.",
     },
     duplicate: {
       title: "Dodać jeszcze raz?",
       message:
-        "To wydarzenie zostało już dodane. Jeśli wpis nadal jest w kalendarzu, pojawi się tam dwa razy.",
+        "To wydarzenie zostało już dodane. Jeśli wpis nadal jest w kalendarzu, pojawi się tam dwa razy.",
       confirm: "Dodaj ponownie",
     },
   },

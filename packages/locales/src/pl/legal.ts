@@ -44,7 +44,7 @@ export const legal = {
         },
         moderation: {
           heading: "Moderacja",
-          text: "Stosujemy zasadę zerowej tolerancji wobec niedopuszczalnych treści i obraźliwych zachowań: takie treści usuwamy, a konto autora zawieszamy.\nKażdy użytkownik może zgłosić ocenę lub odpowiedź oraz zablokować autora. W razie naruszenia regulaminu administratorzy mogą ukryć ocenę lub lokal, usunąć odpowiedź i zawiesić możliwość publikowania. Jeśli nie zgadzasz się z decyzją, napisz do nas.",
+          text: "Stosujemy zasadę zerowej tolerancji wobec niedopuszczalnych treści i obraźliwych zachowań: takie treści usuwamy, a konto autora zawieszamy.\nKażdy użytkownik może zgłosić ocenę lub odpowiedź oraz zablokować autora. W razie naruszenia regulaminu administratorzy mogą ukryć ocenę lub lokal, usunąć odpowiedź i zawiesić możliwość publikowania. Jeśli nie zgadzasz się z decyzją, napisz do nas.",
         },
         availability: {
           heading: "Dostępność i zmiany",
@@ -63,7 +63,7 @@ export const legal = {
         },
         visibility: {
           heading: "Kto to widzi",
-          text: "Twoje oceny są publiczne wraz z notatkami, datą i wyświetlaną nazwą. Twój adres e-mail widzi tylko zespół lokalu, do którego należysz lub masz zaproszenie, oraz nasi administratorzy, aby rozpatrywać wnioski i moderować treści. Lokal widzi, ile osób ma go w ulubionych lub subskrybuje, ale nie widzi kto.",
+          text: "Twoje oceny są publiczne wraz z notatkami, datą i wyświetlaną nazwą. Twój adres e-mail widzą tylko zespół lokalu, do którego należysz lub masz zaproszenie, oraz nasi administratorzy, aby rozpatrywać wnioski i moderować treści. Lokal widzi, ile osób ma go w ulubionych lub subskrybuje, ale nie widzi, kto to jest.",
         },
         location: {
           heading: "Twoja lokalizacja",
@@ -124,7 +124,7 @@ export const legal = {
       sections: {
         places: {
           heading: "Nazwy miejscowości",
-          text: "Wyszukiwarka miejsc korzysta z danych GeoNames na licencji Creative Commons Uznanie autorstwa 4.0 (CC BY 4.0) oraz z Państwowego Rejestru Nazw Geograficznych (PRNG) w zbiorze polskie-miejscowosci autorstwa jjbartek (CC BY). Dane przefiltrowaliśmy, zindeksowaliśmy na nowo i uzupełniliśmy o kolejne miejsca.",
+          text: "Wyszukiwarka miejsc korzysta z danych GeoNames na licencji Creative Commons Uznanie autorstwa 4.0 (CC BY 4.0) oraz z Państwowego Rejestru Nazw Geograficznych (PRNG) w zbiorze polskie-miejscowosci autorstwa jjbartek (CC BY). Dane przefiltrowaliśmy, zindeksowaliśmy na nowo i uzupełniliśmy o kolejne miejsca.",
         },
         fonts: {
           heading: "Kroje pisma",

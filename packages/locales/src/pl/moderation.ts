@@ -2,7 +2,7 @@ export const moderation = {
   openActions: "Zgłoś lub zablokuj: {{name}}",
   actionsTitle: "Zgłoś lub zablokuj",
   reporters: "Osoby zgłaszające",
-  reportAndBlock: { submit: "Zgłoś i zablokuj" },
+  reportAndBlock: { submit: "Zgłoś i zablokuj" },
   report: {
     title: {
       rating: "Zgłoś ocenę",
@@ -11,9 +11,9 @@ export const moderation = {
       venue: "Zgłoś problem",
     },
     abuseHint:
-      "Przestaniesz widzieć tę treść, a administrator ją sprawdzi. Autor nie dowie się, kto ją zgłosił.",
+      "Przestaniesz widzieć tę treść, a administrator ją sprawdzi. Autor nie dowie się, kto ją zgłosił.",
     listingHint:
-      "Powiadomimy lokal i naszych administratorów. Lokal nie dowie się, od kogo jest zgłoszenie.",
+      "Powiadomimy lokal i naszych administratorów. Lokal nie dowie się, od kogo jest zgłoszenie.",
     reasonLabel: "Co jest nie tak?",
     option: "Zgłoś też tę ocenę",
     submit: "Wyślij zgłoszenie",
@@ -33,7 +33,7 @@ export const moderation = {
     action: "Zablokuj autora",
     option: "Zablokuj też autora",
     submit: "Zablokuj",
-    hint: "Nie zobaczysz już ocen tej osoby. Nie dowie się o tym.",
+    hint: "Nie zobaczysz już ocen tej osoby. Nie dowie się o tym.",
     blocked: "Zablokowano: {{name}}",
     unblocked: "Odblokowano: {{name}}",
   },

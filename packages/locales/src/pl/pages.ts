@@ -5,18 +5,18 @@ export const pages = {
   previousPage: "Poprzednia strona",
   nextPage: "Następna strona",
   search: {
-    title: "Gdzie na kieliszek",
+    title: "Gdzie na kieliszek wina",
     label: "Miasto, dzielnica lub lokal",
     submit: "Szukaj",
-    notFound: "Nie znaleziono miejsca. Sprawdź pisownię albo wpisz większe miasto w pobliżu.",
+    notFound: "Nie znaleziono miejsca. Sprawdź pisownię albo wpisz większe miasto w pobliżu.",
     matches: "Pasujące lokale",
-    nearest: "Lokale w pobliżu",
-    noVenues: "W pobliżu tego miejsca nie ma jeszcze żadnego lokalu.",
-    townLink: "{{town}}: lokale i wydarzenia",
+    nearest: "Lokale w pobliżu",
+    noVenues: "W pobliżu tego miejsca nie ma jeszcze żadnego lokalu.",
+    townLink: "{{town}}: lokale i wydarzenia",
     otherPlaces: "Inne miejsca",
   },
   towns: {
-    title: "Miasta z lokalami",
+    title: "Miasta z lokalami",
     showAll: "Wszystkie miasta",
     empty: "Nie ma tu jeszcze żadnego lokalu.",
     events: "Nadchodzące wydarzenia",
@@ -26,13 +26,13 @@ export const pages = {
     venueCount_other: "{{count}} lokalu",
   },
   operators: {
-    title: "Nalewasz z systemu konserwacji wina?",
-    text: "Dodaj swój lokal i zaimportuj kartę, którą już masz. Goście zobaczą dzisiejsze wina w aplikacji, na Twojej stronie i po zeskanowaniu kodu QR na stoliku.",
+    title: "Używasz systemu konserwacji wina?",
+    text: "Dodaj swój lokal i zaimportuj kartę, którą już masz. Goście zobaczą dzisiejsze wina w aplikacji, na Twojej stronie i po zeskanowaniu kodu QR na stoliku.",
   },
   app: {
     open: "Otwórz w aplikacji",
     rate: "Oceń w aplikacji",
-    requirement: "Decivino to aplikacja na iPhone’a i Androida.",
+    requirement: "Decivino to aplikacja na iPhone’a i Androida.",
     download: "Nie masz jeszcze aplikacji?",
     invitation: {
       home: "Sprawdź, jakie wina podają w Twojej okolicy.",
@@ -50,15 +50,15 @@ export const pages = {
   wine: {
     withdrawn: {
       title: "To wino jest teraz poza kartą",
-      message: "Zobacz, co lokal nalewa dzisiaj.",
+      message: "Zobacz, co lokal dziś podaje.",
     },
     prices: "Na kieliszki",
     venue: "Gdzie je podają",
   },
   event: {
     withdrawn: {
-      title: "To wydarzenie już się zakończyło",
-      message: "Zobacz, co lokal nalewa i co planuje.",
+      title: "To wydarzenie już się skończyło",
+      message: "Zobacz, co lokal podaje i co planuje.",
     },
     venue: "Gdzie",
   },

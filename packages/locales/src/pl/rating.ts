@@ -7,7 +7,6 @@ export const rating = {
   edit: "Edytuj ocenę",
   delete: "Usuń ocenę",
   ownRating: "Twoja ocena",
-  hidden: "Ukryta przez administratora",
   byOperator:
     "Prowadzisz ten lokal, więc ta ocena nie jest widoczna dla innych ani wliczana do średniej.",
   edited: "Edytowano {{date}}",
@@ -15,7 +14,7 @@ export const rating = {
   hiddenForUser: "Ukryte dla Ciebie",
   note: "Notatka (opcjonalnie)",
   comment: "Komentarz (opcjonalnie)",
-  publicTextHint: "Pojawi się publicznie wraz z Twoją nazwą.",
+  publicTextHint: "Pojawi się publicznie wraz z Twoją nazwą.",
   saved: "Dziękujemy, ocena została zapisana.",
   verificationNote: "Autorzy mają potwierdzony e-mail, wizyt nie weryfikujemy.",
   unavailableOffline: "Ocenę dodasz, gdy wróci połączenie.",
@@ -27,7 +26,7 @@ export const rating = {
   },
   deletion: {
     title: "Usunąć tę ocenę?",
-    message: "Twoja ocena ({{name}}) zostanie usunięta razem z tekstem.",
+    message: "Twoja ocena ({{name}}) zostanie usunięta razem z tekstem.",
     done: "Ocena została usunięta.",
     failed: "Nie udało się usunąć oceny ({{name}}).",
   },

@@ -22,12 +22,12 @@ export const validation = {
     ambiguous_price: "Tysiące czy część dziesiętna? Wpisz np. 1250 lub 1,25.",
     excessive_price: "Ta cena jest za wysoka.",
     invalid_time: "Wpisz godzinę, np. 17 lub 1730.",
-    skipped_time: "Ta godzina nie istnieje z powodu zmiany czasu na letni.",
+    skipped_time: "Ta godzina nie istnieje z powodu zmiany czasu na letni.",
     past_time: "Ten termin już minął.",
-    place_required: "Wybierz miejscowość z podpowiedzi.",
+    place_required: "Wybierz miejscowość z podpowiedzi.",
     invalid_coordinates: "Zaznacz wejście lub wpisz współrzędne, np. 52.2297, 21.0122.",
     link_without_coordinates:
-      "Ten link nie zawiera współrzędnych. Otwórz go i skopiuj pełny adres lub współrzędne.",
+      "Ten link nie zawiera współrzędnych. Otwórz go i skopiuj pełny adres lub współrzędne.",
     pin_too_far:
       "Ten punkt leży daleko od wybranej miejscowości. Popraw go lub wyszukaj właściwą miejscowość.",
   },

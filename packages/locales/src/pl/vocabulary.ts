@@ -1,7 +1,7 @@
 export const vocabulary = {
-  tagline: "Znajdź lokale, które podają dobre wino na kieliszki i dbają o jego świeżość.",
+  tagline: "Znajdź lokale, które podają dobre wino na kieliszki i dbają o jego świeżość.",
   responsibleDrinking:
-    "Wino jest tylko dla dorosłych. Pij z umiarem i nigdy nie prowadź po alkoholu.",
+    "Wino jest tylko dla dorosłych. Pij z umiarem i nigdy nie prowadź po alkoholu.",
   colour: { white: "Białe", rosé: "Różowe", orange: "Pomarańczowe", red: "Czerwone" },
   colourSection: {
     sparkling: "Wina musujące",
@@ -45,7 +45,7 @@ export const vocabulary = {
   openStatus: {
     open: "Otwarte",
     openUntil: "Otwarte do {{time}}",
-    opensAt: "Otwarcie o {{time}}",
+    opensAt: "Otwarcie o {{time}}",
     opensOnDay: "Otwarcie: {{day}} {{time}}",
     closed: "Zamknięte",
     unknown: "Nie podano godzin",

@@ -1,7 +1,7 @@
 export const wine = {
   title: "Wino",
   shareTip: "Poleć",
-  shareText: "Polecam wino {{wine}}. Na kieliszki podaje je lokal {{venue}}.",
+  shareText: "Polecam wino {{wine}}. Lokal {{venue}} podaje je na kieliszki.",
   report: "Zgłoś, że wina nie ma",
   otherOffers: { title: "Gdzie jeszcze je podają", distance: "{{distance}} od tego lokalu" },
   list: {
@@ -16,11 +16,11 @@ export const wine = {
     showAll_other: "Wszystkie {{count}} wina",
     confirmedOn: "Lokal potwierdził kartę {{date}}",
     unconfirmed: "Lokal jeszcze nie potwierdził karty",
-    search: "Szukaj w karcie",
+    search: "Szukaj w karcie",
     searchMatches: "Te wina pasują do wyszukiwania.",
     noMatch: "Nie ma tu takiego wina",
     clearFilters: "Pokaż wszystkie wina",
     empty: "Karta jest jeszcze pusta",
-    emptyHint: "Zapytaj w lokalu, co dziś podają.",
+    emptyHint: "Zapytaj w lokalu, co dziś podają.",
   },
 } as const;

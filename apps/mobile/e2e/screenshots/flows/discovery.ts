@@ -18,7 +18,8 @@ export const DISCOVERY_FLOWS: Flow[] = [
       "open-at-sheet": [closeSheet, pressControl("discovery.filter.openAt")],
       "place-search": [closeSheet, pressControl("discovery.search.label", "searchbox")],
       "place-suggestions": [searchPlaces("Pra"), waitForText("discovery.search.places")],
-      "venue-suggestions": [searchPlaces("Réva"), waitForText("discovery.search.didYouMean")],
+      "venue-suggestions": [searchPlaces("Réva"), waitForText(/^Křižíkova/)],
+      "place-misspelled": [searchPlaces("Olomuoc"), waitForText("discovery.search.didYouMean")],
       "place-not-found": [searchPlaces("qqxxzz"), waitForText("discovery.search.notFound")],
       "place-search-offline": [
         goOffline,

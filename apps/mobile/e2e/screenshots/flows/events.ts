@@ -8,7 +8,10 @@ const hideVenueAndOpenConsole: Step = async ({ backend, driver }) => {
 };
 
 export const EVENT_FLOWS: Flow[] = [
-  { path: "/events", scenes: { "events-nearby": [], "events-offline": [goOffline, restartApp] } },
+  {
+    path: "/events",
+    scenes: { "events-nearby": [], "events-nearby-cached": [goOffline, restartApp] },
+  },
   {
     path: "/events",
     scenes: {

@@ -10,6 +10,7 @@ import {
   goOffline,
   pressControl,
   restartAppAt,
+  waitForText,
 } from "../steps";
 
 const NEW_EMAIL = "malgorzata.wisniewska@decivino.test";
@@ -39,6 +40,12 @@ async function signInWithOutdatedRatings(backend: TestBackend) {
     note: "Meruňky, med a dlouhá dochuť.",
   });
   await operator.updateWine(wines[0]!.id, { active: false });
+  return member;
+}
+
+async function createRevokedSession(backend: TestBackend) {
+  const member = await backend.signIn("member");
+  await member.auth.signOut();
   return member;
 }
 
@@ -110,6 +117,11 @@ export const MEMBER_FLOWS: Flow[] = [
       "own-venue-ratings": [pressControl("common.tabs.venues", "radio")],
       "own-ratings-no-match": [fillField("profile.ratings.search", "qqxxzz", "searchbox")],
     },
+  },
+  {
+    path: "/profile",
+    login: createRevokedSession,
+    scenes: { "sign-in-expired": [waitForText("auth.email.expiredTitle")] },
   },
   { path: "/account/name", login: "member", scenes: { "display-name": [] } },
   ...LEGAL_DOCUMENTS.map((name) => ({ path: `/legal/${name}`, scenes: { [`legal-${name}`]: [] } })),

@@ -1,6 +1,6 @@
 import { LEGAL_DOCUMENTS } from "@decivino/common";
 import { TEST_LOGINS } from "@decivino/dev-server/seed/test-logins";
-import type { Flow } from "../flow";
+import type { Flow, Step } from "../flow";
 import { enterMailedCode, fillField, pressControl } from "../steps";
 
 const PATHS_BY_NAME = {
@@ -17,6 +17,15 @@ const PATHS_BY_NAME = {
   ...Object.fromEntries(LEGAL_DOCUMENTS.map((name) => [name, `/legal/${name}`])),
 };
 
+const openWithdrawnPage =
+  (type: "wine" | "event"): Step =>
+  async ({ backend, driver, language }) => {
+    const { operator } = await backend.signIn("operator");
+    const listRecords = type === "wine" ? operator.listInactiveWines : operator.listPastEvents;
+    const { items } = await listRecords((await backend.getVenueByName("Třetí deci")).id);
+    await driver.installApp(`/${type}/${items[0]!.id}`, { language });
+  };
+
 export const PUBLIC_PAGE_FLOWS: Flow[] = [
   {
     path: "/",
@@ -24,7 +33,7 @@ export const PUBLIC_PAGE_FLOWS: Flow[] = [
     scenes: {
       "page-home": [],
       "page-search": [
-        fillField("pages.search.label", "Mikulov"),
+        fillField("pages.search.label", "Mikulov", "searchbox"),
         pressControl("pages.search.submit"),
       ],
       "page-deletion": [pressControl("profile.deletion.title", "link")],
@@ -36,6 +45,8 @@ export const PUBLIC_PAGE_FLOWS: Flow[] = [
         enterMailedCode(TEST_LOGINS.member),
         pressControl("profile.deletion.submit"),
       ],
+      "page-wine-sold-out": [openWithdrawnPage("wine")],
+      "page-event-ended": [openWithdrawnPage("event")],
     },
   },
   ...Object.entries(PATHS_BY_NAME).map(([name, path]) => ({

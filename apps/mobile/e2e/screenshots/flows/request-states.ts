@@ -5,6 +5,7 @@ import { goOffline, restartApp, setNetworkMode, waitForText } from "../steps";
 const SCREENS_BY_NAME: Record<string, Omit<Flow, "scenes">> = {
   map: { path: "/" },
   "wine-search": { path: "/wines" },
+  "events-nearby": { path: "/events" },
   venue: { path: "/venue/:venue" },
   "wine-list": { path: "/venue/:venue/wines" },
   events: { path: "/venue/:venue/events" },

@@ -38,7 +38,12 @@ export const VENUE_FLOWS: Flow[] = [
     login: "member",
     scenes: {
       wine: [],
-      "wine-rating-sheet": [pressControl("rating.rateWine"), pressControl(/^4/, "radio")],
+      "wine-report-sheet": [pressControl("wine.report")],
+      "wine-rating-sheet": [
+        closeSheet,
+        pressControl("rating.rateWine"),
+        pressControl(/^4/, "radio"),
+      ],
       "wine-rated": [pressControl("common.save")],
     },
   },

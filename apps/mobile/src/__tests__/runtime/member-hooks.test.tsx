@@ -5,6 +5,7 @@ import { Profiler } from "react";
 import { I18nextProvider } from "react-i18next";
 import { FavouriteButton } from "@/components/favourites/FavouriteButton";
 import { RatingCard } from "@/components/rating/RatingCard";
+import { useOwnRatingsQuery } from "@/hooks/account/use-own-ratings-query";
 import { usePushRegistration } from "@/hooks/push/use-push-registration";
 import { useRatingDeletion } from "@/hooks/ratings/use-rating-mutations";
 import { AppRuntimeContext } from "@/hooks/use-app-runtime";
@@ -204,6 +205,29 @@ it("deletes the confirmed rating when its row is recycled during the confirmatio
     expect.stringContaining(ratings[0].wineId),
   ]);
   expect(runtime.queryClient.getQueryData(queryKey)).toEqual({ items: [ratings[1]] });
+});
+
+it("shows own ratings page by page, and stops loading them at sign-out", async () => {
+  const runtime = await startTestRuntime();
+  const resolvers = [];
+  const account = { listRatings: () => new Promise((resolve) => resolvers.push(resolve)) };
+  const resolvePage = (id) => resolvers.at(-1)({ items: [{ id }], nextCursor: id });
+  startSession(SESSION);
+  const { result } = renderHook(() => ({ ...useOwnRatingsQuery() }), {
+    wrapper: createWrapper({ ...runtime, backendClient: { account } }),
+  });
+
+  await flushUpdates(() => resolvePage("first"));
+  await flushUpdates(() => resolvePage("second"));
+  expect(result.current).toMatchObject({
+    data: { items: [{ id: "first" }, { id: "second" }] },
+    dataUpdatedAt: 0,
+  });
+
+  await flushUpdates(endSession);
+  await flushUpdates(() => resolvePage("third"));
+  expect(result.current.data).toBeUndefined();
+  expect(resolvers).toHaveLength(3);
 });
 
 it("shows a wine from a venue that is cached after mount, but never again after a 404", async () => {

@@ -6,7 +6,7 @@ import { Text } from "react-native-paper";
 import { FieldErrorText } from "@/components/kit/form/FieldErrorText";
 import { useColors } from "@/hooks/use-colors";
 import { extractSignInCode } from "@/lib/sign-in-code";
-import { RADIUS, SPACING } from "@/lib/theme";
+import { LIMITED_FONT_SCALE, RADIUS, SPACING } from "@/lib/theme";
 
 type CodeInputProps = {
   code: string;
@@ -34,7 +34,7 @@ export function CodeInput({ code, errorText, onChange }: CodeInputProps): ReactE
               isFocused && index === code.length && { borderWidth: 2, borderColor: colors.primary },
             ]}
           >
-            <Text variant="headlineMedium" maxFontSizeMultiplier={1.5}>
+            <Text variant="headlineMedium" maxFontSizeMultiplier={LIMITED_FONT_SCALE}>
               {code[index]}
             </Text>
           </View>

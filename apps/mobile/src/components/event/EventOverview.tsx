@@ -15,7 +15,7 @@ import { VenueCover } from "@/components/venue/VenueCover";
 import { VenueLinkRow } from "@/components/venue/VenueLinkRow";
 import { useLinkActions } from "@/hooks/use-link-actions";
 import { useShareActions } from "@/hooks/use-share-actions";
-import { SPACING } from "@/lib/theme";
+import { LIMITED_FONT_SCALE, SPACING } from "@/lib/theme";
 import { differsFromDeviceTime } from "@/lib/time/venue-time";
 import { useLanguage } from "@/stores/preferences-store";
 import { CalendarFooter } from "./CalendarFooter";
@@ -42,7 +42,11 @@ export function EventOverview({ event }: EventOverviewProps): ReactElement {
             <View style={styles.heading}>
               <DateBlock event={event} timeZone={timeZone} />
               <View style={styles.titles}>
-                <Text role="heading" variant="headlineSmall" maxFontSizeMultiplier={1.5}>
+                <Text
+                  role="heading"
+                  variant="headlineSmall"
+                  maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+                >
                   {event.title}
                 </Text>
                 {isCancelled && <Tag tone="negative" label={t("vocabulary.eventCancelled")} />}

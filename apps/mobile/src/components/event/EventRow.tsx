@@ -4,7 +4,8 @@ import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { Text, TouchableRipple } from "react-native-paper";
+import { Text } from "react-native-paper";
+import { PressableRow } from "@/components/kit/controls/PressableRow";
 import { SecondaryText } from "@/components/kit/primitives/SecondaryText";
 import { Tag } from "@/components/kit/status/Tag";
 import { SPACING } from "@/lib/theme";
@@ -23,28 +24,26 @@ export function EventRow({ event, timeZone, href }: EventRowProps): ReactElement
   const language = useLanguage();
 
   return (
-    <TouchableRipple
-      role="button"
+    <PressableRow
       testID="event-row"
+      leading={<DateBlock event={event} timeZone={timeZone} />}
+      style={styles.row}
       onPress={() => router.push(href ?? `/event/${event.id}`)}
     >
-      <View style={styles.row}>
-        <DateBlock event={event} timeZone={timeZone} />
-        <View style={styles.details}>
-          <Text variant="titleMedium">{event.title}</Text>
-          <SecondaryText variant="bodySmall">
-            {capitalizeFirstLetter(formatEventPeriod(event, timeZone, "weekdayDayMonth", language))}
-          </SecondaryText>
-          {event.status === "cancelled" && (
-            <Tag tone="negative" label={t("vocabulary.eventCancelled")} />
-          )}
-        </View>
+      <View style={styles.details}>
+        <Text variant="titleMedium">{event.title}</Text>
+        <SecondaryText variant="bodySmall">
+          {capitalizeFirstLetter(formatEventPeriod(event, timeZone, "weekdayDayMonth", language))}
+        </SecondaryText>
+        {event.status === "cancelled" && (
+          <Tag tone="negative" label={t("vocabulary.eventCancelled")} />
+        )}
       </View>
-    </TouchableRipple>
+    </PressableRow>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", alignItems: "center", gap: SPACING.md, padding: SPACING.md },
-  details: { flex: 1, gap: SPACING.xs },
+  row: { paddingHorizontal: SPACING.md },
+  details: { gap: SPACING.xs },
 });

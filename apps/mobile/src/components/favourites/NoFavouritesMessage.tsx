@@ -1,7 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ActionButton } from "@/components/kit/controls/ActionButton";
-import { ScrollContent } from "@/components/kit/layout/ScrollContent";
 import { EmptyCollectionMessage } from "@/components/kit/status/EmptyCollectionMessage";
 import { useCurrentUser } from "@/stores/session-store";
 import { promptSignIn } from "@/stores/sign-in-prompt-store";
@@ -11,21 +10,15 @@ export function NoFavouritesMessage(): ReactElement {
   const user = useCurrentUser();
 
   return (
-    <ScrollContent>
-      <EmptyCollectionMessage
-        icon="heart-outline"
-        title={t("favourites.empty")}
-        message={t("favourites.emptyHint")}
-        searchTarget="venues"
-      >
-        {!user && (
-          <ActionButton
-            mode="text"
-            label={t("common.signIn")}
-            onPress={() => void promptSignIn()}
-          />
-        )}
-      </EmptyCollectionMessage>
-    </ScrollContent>
+    <EmptyCollectionMessage
+      icon="heart-outline"
+      title={t("favourites.empty")}
+      message={t("favourites.emptyHint")}
+      searchTarget="venues"
+    >
+      {!user && (
+        <ActionButton mode="text" label={t("common.signIn")} onPress={() => void promptSignIn()} />
+      )}
+    </EmptyCollectionMessage>
   );
 }

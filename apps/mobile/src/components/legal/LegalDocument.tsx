@@ -8,7 +8,7 @@ import { RowGroup } from "@/components/kit/primitives/RowGroup";
 import { SecondaryText } from "@/components/kit/primitives/SecondaryText";
 import { useLinkActions } from "@/hooks/use-link-actions";
 import { SPACING } from "@/lib/theme";
-import { ContactRow } from "./ContactRow";
+import { ContactCard } from "./ContactCard";
 
 type LegalDocumentProps = { document: LegalDocumentName };
 
@@ -23,6 +23,7 @@ export function LegalDocument({ document }: LegalDocumentProps): ReactElement {
   return (
     <View style={styles.document}>
       <Text variant="bodyLarge">{t(`legal.documents.${document}.introduction`)}</Text>
+      {document === "contact" && <ContactCard />}
       {sections.map(({ heading, text }) => (
         <View key={heading} style={styles.section}>
           <Text role="heading" variant="titleMedium">
@@ -35,15 +36,12 @@ export function LegalDocument({ document }: LegalDocumentProps): ReactElement {
           ))}
         </View>
       ))}
-      {document !== "responsible-drinking" && (
+      {(document === "terms" || document === "privacy") && <ContactCard />}
+      {document === "licences" && (
         <RowGroup>
-          {document === "licences" ? (
-            LICENCE_LINKS.map(({ title, url }) => (
-              <MenuRow key={url} icon="open-in-new" title={title} onPress={() => openUrl(url)} />
-            ))
-          ) : (
-            <ContactRow />
-          )}
+          {LICENCE_LINKS.map(({ title, url }) => (
+            <MenuRow key={url} icon="open-in-new" title={title} onPress={() => openUrl(url)} />
+          ))}
         </RowGroup>
       )}
     </View>

@@ -6,7 +6,7 @@ import { ActionButton } from "@/components/kit/controls/ActionButton";
 import { SecondaryText } from "@/components/kit/primitives/SecondaryText";
 import { Notice } from "@/components/kit/status/Notice";
 import { useAppRuntime } from "@/hooks/use-app-runtime";
-import { SPACING } from "@/lib/theme";
+import { LIMITED_FONT_SCALE, SPACING } from "@/lib/theme";
 import { MapIllustration } from "./MapIllustration";
 import { OnboardingStep } from "./OnboardingStep";
 
@@ -28,7 +28,7 @@ export function LocationStep({ onComplete }: LocationStepProps): ReactElement {
       }
     >
       <View style={styles.introduction}>
-        <Text role="heading" variant="headlineMedium" maxFontSizeMultiplier={1.5}>
+        <Text role="heading" variant="headlineMedium" maxFontSizeMultiplier={LIMITED_FONT_SCALE}>
           {t("onboarding.location.title")}
         </Text>
         <SecondaryText variant="bodyLarge">{t("onboarding.location.message")}</SecondaryText>

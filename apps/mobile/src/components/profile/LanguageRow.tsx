@@ -1,11 +1,9 @@
 import { NATIVE_NAME_BY_LANGUAGE } from "@decivino/common";
-import type { Language } from "@decivino/validators";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { MenuRow } from "@/components/kit/controls/MenuRow";
-import { RadioList } from "@/components/kit/controls/RadioList";
 import { SecondaryText } from "@/components/kit/primitives/SecondaryText";
-import { BottomSheet } from "@/components/kit/sheets/BottomSheet";
+import { ChoiceSheet } from "@/components/kit/sheets/ChoiceSheet";
 import { LANGUAGE_CHOICES } from "@/lib/languages";
 import { setLanguage, useLanguage } from "@/stores/preferences-store";
 
@@ -13,11 +11,6 @@ export function LanguageRow(): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-
-  function selectLanguage(selectedLanguage: Language): void {
-    setLanguage(selectedLanguage);
-    setIsSheetOpen(false);
-  }
 
   return (
     <>
@@ -28,15 +21,15 @@ export function LanguageRow(): ReactElement {
         onPress={() => setIsSheetOpen(true)}
       />
       {isSheetOpen && (
-        <BottomSheet title={t("profile.language")} onDismiss={() => setIsSheetOpen(false)}>
-          <RadioList
-            label={t("profile.language")}
-            choices={LANGUAGE_CHOICES}
-            selectedValue={language}
-            onSelect={selectLanguage}
-          />
+        <ChoiceSheet
+          title={t("profile.language")}
+          choices={LANGUAGE_CHOICES}
+          selectedValue={language}
+          onSelect={setLanguage}
+          onDismiss={() => setIsSheetOpen(false)}
+        >
           <SecondaryText variant="bodySmall">{t("profile.languageHint")}</SecondaryText>
-        </BottomSheet>
+        </ChoiceSheet>
       )}
     </>
   );

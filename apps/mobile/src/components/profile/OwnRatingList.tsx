@@ -1,6 +1,6 @@
 import type { RatingDetail, WineRatingDetail } from "@decivino/validators";
 import { router } from "expo-router";
-import { useState, type ReactElement } from "react";
+import { useDeferredValue, useMemo, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { RadioChips } from "@/components/kit/controls/RadioChips";
@@ -11,28 +11,42 @@ import { Notice } from "@/components/kit/status/Notice";
 import { StatusMessage } from "@/components/kit/status/StatusMessage";
 import { WineRatingSheet } from "@/components/rating/WineRatingSheet";
 import { usePullToRefresh } from "@/hooks/use-pull-to-refresh";
-import { formatRatingTarget, searchOwnRatings } from "@/lib/own-ratings";
+import { createRatingSearch, formatRatingTarget } from "@/lib/own-ratings";
 import { SPACING } from "@/lib/theme";
 import { useIsOffline } from "@/stores/connectivity-store";
 import { OwnRatingListItem } from "./OwnRatingListItem";
 
 const RATING_TYPES = ["wine", "venue"] as const;
 
-type OwnRatingListProps = { ratings: RatingDetail[]; onRefresh: () => Promise<unknown> };
+type OwnRatingListProps = {
+  ratings: RatingDetail[];
+  isComplete: boolean;
+  onRefresh: () => Promise<unknown>;
+};
 
-export function OwnRatingList({ ratings, onRefresh }: OwnRatingListProps): ReactElement {
+export function OwnRatingList({
+  ratings,
+  isComplete,
+  onRefresh,
+}: OwnRatingListProps): ReactElement {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
   const pullToRefreshProps = usePullToRefresh(onRefresh);
-  const [searchText, setSearchText] = useState("");
+  const [inputText, setInputText] = useState("");
+  const searchText = useDeferredValue(inputText);
   const [selectedType, setSelectedType] = useState<RatingDetail["type"]>();
   const [editedRating, setEditedRating] = useState<WineRatingDetail | null>(null);
 
-  const matches = searchOwnRatings(ratings, searchText, t);
+  const searchRatings = useMemo(() => createRatingSearch(ratings, t), [ratings, t]);
+  const matches = searchRatings(searchText);
   const listMatches = (type: RatingDetail["type"]): RatingDetail[] =>
     matches.filter((rating) => rating.type === type);
   const visibleType =
     selectedType ?? RATING_TYPES.find((type) => listMatches(type).length > 0) ?? "wine";
+
+  const notice = (isOffline || !isComplete) && (
+    <Notice message={t(isComplete ? "rating.unavailableOffline" : "profile.ratings.incomplete")} />
+  );
 
   function editRating(rating: RatingDetail): void {
     if (rating.type === "wine") setEditedRating(rating);
@@ -55,8 +69,8 @@ export function OwnRatingList({ ratings, onRefresh }: OwnRatingListProps): React
       <View style={styles.searchField}>
         <SearchField
           label={t("profile.ratings.search")}
-          value={searchText}
-          onChangeText={setSearchText}
+          value={inputText}
+          onChangeText={setInputText}
         />
       </View>
       <RadioChips
@@ -74,8 +88,8 @@ export function OwnRatingList({ ratings, onRefresh }: OwnRatingListProps): React
         data={listMatches(visibleType)}
         keyboardDismissMode="on-drag"
         renderItem={({ item }) => <OwnRatingListItem rating={item} onEdit={editRating} />}
-        ListHeaderComponent={isOffline ? <Notice message={t("rating.unavailableOffline")} /> : null}
-        ListHeaderComponentStyle={isOffline && styles.notice}
+        ListHeaderComponent={notice || null}
+        ListHeaderComponentStyle={notice && styles.notice}
         ListEmptyComponent={
           searchText === "" ? (
             <EmptyCollectionMessage

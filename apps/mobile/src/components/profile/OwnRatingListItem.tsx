@@ -5,10 +5,11 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { ActionButton } from "@/components/kit/controls/ActionButton";
 import { IconAction } from "@/components/kit/controls/IconAction";
-import { Notice } from "@/components/kit/status/Notice";
 import { Tag } from "@/components/kit/status/Tag";
 import { CriterionScores } from "@/components/rating/CriterionScores";
 import { RatingCard } from "@/components/rating/RatingCard";
+import { RatingVisibilityNotice } from "@/components/rating/RatingVisibilityNotice";
+import { WineGlassIcon } from "@/components/wine/WineGlassIcon";
 import { getRatingTargetId } from "@/hooks/ratings/use-own-rating-query";
 import { useRatingDeletion } from "@/hooks/ratings/use-rating-mutations";
 import { useColors } from "@/hooks/use-colors";
@@ -26,9 +27,8 @@ export function OwnRatingListItem({ rating, onEdit }: OwnRatingListItemProps): R
   const { requestDeletion, isPending } = useRatingDeletion(rating);
   const findWineNearby = useFindWineNearby();
   const name = formatRatingTarget(rating, t);
-  const hiddenMessage = rating.hiddenReason
-    ? t("profile.ratings.hiddenWithReason", { reason: rating.hiddenReason })
-    : t("profile.ratings.hidden");
+  const wine = rating.type === "wine" ? rating.wineSummary : null;
+  const attributes = wine ? [t(`vocabulary.colour.${wine.colour}`), wine.producer] : [];
 
   const openButton = (
     <IconAction
@@ -43,12 +43,14 @@ export function OwnRatingListItem({ rating, onEdit }: OwnRatingListItemProps): R
     <RatingCard
       rating={rating}
       title={name}
-      details={rating.type === "wine" ? [rating.wineSummary?.producer, rating.venueName] : []}
+      icon={wine && <WineGlassIcon wine={wine} />}
+      details={
+        rating.type === "wine" ? [attributes.filter(Boolean).join(" · "), rating.venueName] : []
+      }
       action={rating.isTargetPublic && openButton}
     >
       {rating.type === "venue" && <CriterionScores rating={rating} />}
-      {rating.hidden && <Notice tone="warning" icon="eye-off-outline" message={hiddenMessage} />}
-      {rating.isByOperator && <Notice icon="eye-off-outline" message={t("rating.byOperator")} />}
+      <RatingVisibilityNotice rating={rating} />
       {!rating.isTargetPublic && (
         <Tag label={t(`profile.ratings.targetUnavailable.${rating.type}`)} />
       )}
@@ -59,9 +61,7 @@ export function OwnRatingListItem({ rating, onEdit }: OwnRatingListItemProps): R
             icon="map-marker-radius-outline"
             label={t("profile.ratings.findNearby")}
             accessibilityLabel={t("profile.ratings.findWineNearby", { name })}
-            onPress={() =>
-              findWineNearby(rating.wineSummary ?? { name: rating.wineName, producer: "" })
-            }
+            onPress={() => findWineNearby(wine ?? { name: rating.wineName, producer: "" })}
             style={styles.findButton}
           />
         )}

@@ -2,13 +2,12 @@ import type { RatingDetail } from "@decivino/validators";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { IconAction } from "@/components/kit/controls/IconAction";
-import { Notice } from "@/components/kit/status/Notice";
-import { Tag } from "@/components/kit/status/Tag";
 import { RatingActionsButton } from "@/components/moderation/RatingActionsButton";
 import type { ReportSubject } from "@/components/moderation/ReportSheet";
 import { useRatingDeletion } from "@/hooks/ratings/use-rating-mutations";
 import { runMemberAction } from "@/runtime/member-action";
 import { RatingCard } from "./RatingCard";
+import { RatingVisibilityNotice } from "./RatingVisibilityNotice";
 
 type OwnRatingCardProps = { rating: RatingDetail; onReport: (subject: ReportSubject) => void };
 
@@ -32,8 +31,7 @@ export function OwnRatingCard({ rating, onReport }: OwnRatingCardProps): ReactEl
         </>
       }
     >
-      {rating.hidden && <Tag tone="warning" icon="eye-off-outline" label={t("rating.hidden")} />}
-      {rating.isByOperator && <Notice icon="eye-off-outline" message={t("rating.byOperator")} />}
+      <RatingVisibilityNotice rating={rating} />
     </RatingCard>
   );
 }

@@ -17,6 +17,7 @@ type RatingCardProps = {
   rating: WineRating | VenueRating;
   /** The rated wine or venue, shown in place of the author's name. */
   title?: string;
+  icon?: ReactNode;
   /** Lines under the title; empty ones are omitted. */
   details?: (string | false | undefined)[];
   /** An `IconAction` beside the title. */
@@ -27,6 +28,7 @@ type RatingCardProps = {
 export function RatingCard({
   rating,
   title,
+  icon,
   details = [],
   action,
   children,
@@ -47,6 +49,7 @@ export function RatingCard({
   return (
     <SurfaceCard>
       <View style={styles.header}>
+        {icon}
         <View style={styles.titles}>
           <Text variant={title === undefined ? "titleSmall" : "titleMedium"}>
             {title ?? rating.authorName ?? t("vocabulary.anonymousAuthor")}

@@ -1,7 +1,5 @@
-import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { MenuRow } from "@/components/kit/controls/MenuRow";
 import { SwitchRow } from "@/components/kit/controls/SwitchRow";
 import { ScrollContent } from "@/components/kit/layout/ScrollContent";
 import { RowGroup } from "@/components/kit/primitives/RowGroup";
@@ -28,10 +26,6 @@ export function NotificationSettings(): ReactElement {
           isChecked={isEnabled}
           disabled={isOffline}
           onChange={(notificationsEnabled) => mutate({ notificationsEnabled })}
-        />
-        <MenuRow
-          title={t("subscriptions.title")}
-          onPress={() => router.push("/account/subscriptions")}
         />
       </RowGroup>
       <SecondaryText variant="bodySmall">{t("notifications.scope")}</SecondaryText>

@@ -33,7 +33,7 @@ export function WineFilterRow(): ReactElement {
     >
       {FILTER_GROUPS.map((group) => (
         <View key={group}>
-          <Text role="heading" variant="labelLarge">
+          <Text role="heading" variant="titleSmall">
             {t(`wineSearch.filter.${group}`)}
           </Text>
           <ChipRow layout="wrap">

@@ -11,7 +11,8 @@ import { router } from "expo-router";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { Text, TouchableRipple } from "react-native-paper";
+import { Text } from "react-native-paper";
+import { PressableRow } from "@/components/kit/controls/PressableRow";
 import { Icon } from "@/components/kit/primitives/Icon";
 import { SecondaryText } from "@/components/kit/primitives/SecondaryText";
 import { WineGlassIcon } from "@/components/wine/WineGlassIcon";
@@ -52,67 +53,55 @@ export function WineResultRow({
   ];
 
   return (
-    <TouchableRipple
-      role="button"
+    <PressableRow
       testID="wine-row"
+      leading={!hasLargeText && <WineGlassIcon wine={wine} height={28} />}
+      style={styles.row}
       onPress={() => router.push(`/wine/${wine.id}`)}
     >
-      <View style={styles.container}>
-        {!hasLargeText && <WineGlassIcon wine={wine} height={28} />}
-        <View style={styles.fill}>
-          <View style={lineStyle}>
-            <Text variant="titleSmall" style={[styles.title, leadingStyle]}>
-              {formatWineTitle(wine, t)}
-            </Text>
-            <Text variant="titleSmall">
-              {formatMoney(pour.priceMinor, wine.currency, language)}
-            </Text>
-          </View>
-          <View style={lineStyle}>
-            {rating !== null && (
-              <View
-                accessible
-                role="img"
-                aria-label={t("vocabulary.ratingOutOfFive", { rating })}
-                style={styles.rating}
-              >
-                <Icon source="star" size={14} color={colors.star} />
-                <Text variant="labelMedium">{rating}</Text>
-              </View>
-            )}
-            <SecondaryText
-              variant="bodySmall"
-              numberOfLines={hasLargeText ? undefined : 1}
-              style={leadingStyle}
-            >
-              {attributes.filter(Boolean).join(" · ")}
-            </SecondaryText>
-            <SecondaryText variant="bodySmall">{formatVolume(pour.glassMl)}</SecondaryText>
-          </View>
-          <View style={lineStyle}>
-            <View style={leadingStyle}>{children}</View>
-            {sort === "price" && unitPriceMinor !== pour.priceMinor && (
-              <SecondaryText variant="bodySmall">
-                {t("wineSearch.pricePer100Ml", {
-                  price: formatMoney(unitPriceMinor, wine.currency, language),
-                })}
-              </SecondaryText>
-            )}
-          </View>
-        </View>
+      <View style={lineStyle}>
+        <Text variant="titleSmall" style={[styles.title, leadingStyle]}>
+          {formatWineTitle(wine, t)}
+        </Text>
+        <Text variant="titleSmall">{formatMoney(pour.priceMinor, wine.currency, language)}</Text>
       </View>
-    </TouchableRipple>
+      <View style={lineStyle}>
+        {rating !== null && (
+          <View
+            accessible
+            role="img"
+            aria-label={t("vocabulary.ratingOutOfFive", { rating })}
+            style={styles.rating}
+          >
+            <Icon source="star" size={14} color={colors.star} />
+            <Text variant="labelMedium">{rating}</Text>
+          </View>
+        )}
+        <SecondaryText
+          variant="bodySmall"
+          numberOfLines={hasLargeText ? undefined : 1}
+          style={leadingStyle}
+        >
+          {attributes.filter(Boolean).join(" · ")}
+        </SecondaryText>
+        <SecondaryText variant="bodySmall">{formatVolume(pour.glassMl)}</SecondaryText>
+      </View>
+      <View style={lineStyle}>
+        <View style={leadingStyle}>{children}</View>
+        {sort === "price" && unitPriceMinor !== pour.priceMinor && (
+          <SecondaryText variant="bodySmall">
+            {t("wineSearch.pricePer100Ml", {
+              price: formatMoney(unitPriceMinor, wine.currency, language),
+            })}
+          </SecondaryText>
+        )}
+      </View>
+    </PressableRow>
   );
 }
 
 const styles = StyleSheet.create({
-  container: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: SPACING.sm,
-    paddingHorizontal: SPACING.md,
-    paddingVertical: SPACING.sm,
-  },
+  row: { gap: SPACING.sm, paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm },
   fill: { flex: 1 },
   line: { flexDirection: "row", gap: SPACING.sm },
   title: { fontFamily: FONT_FAMILIES.display },

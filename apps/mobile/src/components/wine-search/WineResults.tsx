@@ -46,6 +46,11 @@ export function WineResults({ center, criteria }: WineResultsProps): ReactElemen
   const isFiltered = isFilterActive(filter);
   const emptyReason = isFiltered || hasOpenFilter ? "noMatch" : "noWines";
   const currencyCount = new Set(query.data?.map(({ wines }) => wines[0]?.currency)).size;
+  const sortNote = t(
+    sort === "price" && currencyCount > 1
+      ? "wineSearch.mixedCurrencies"
+      : `wineSearch.sort.${sort}`,
+  );
 
   return (
     <View style={styles.container}>
@@ -57,11 +62,7 @@ export function WineResults({ center, criteria }: WineResultsProps): ReactElemen
         renderItem={({ item }) => (
           <WineResultItem result={item} sort={sort} maxPriceMinor={filter.maxPriceMinor} />
         )}
-        ListHeaderComponent={
-          sort === "price" && currencyCount > 1 ? (
-            <ListNote message={t("wineSearch.mixedCurrencies")} />
-          ) : null
-        }
+        ListHeaderComponent={sort === "distance" ? null : <ListNote message={sortNote} />}
         emptyMessage={
           <StatusMessage
             icon="glass-wine"

@@ -2,8 +2,7 @@ import { WINE_SORT_ORDERS, type WineSortOrder } from "@decivino/validators";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { IconAction } from "@/components/kit/controls/IconAction";
-import { RadioList } from "@/components/kit/controls/RadioList";
-import { BottomSheet } from "@/components/kit/sheets/BottomSheet";
+import { ChoiceSheet } from "@/components/kit/sheets/ChoiceSheet";
 
 type WineSortButtonProps = { sort: WineSortOrder; onChange: (sort: WineSortOrder) => void };
 
@@ -20,21 +19,17 @@ export function WineSortButton({ sort, onChange }: WineSortButtonProps): ReactEl
         onPress={() => setIsSheetOpen(true)}
       />
       {isSheetOpen && (
-        <BottomSheet title={title} onDismiss={() => setIsSheetOpen(false)}>
-          <RadioList
-            label={title}
-            choices={WINE_SORT_ORDERS.map((order) => ({
-              value: order,
-              label: t(`wineSearch.sort.${order}`),
-              description: t(`wineSearch.sortDescription.${order}`),
-            }))}
-            selectedValue={sort}
-            onSelect={(order) => {
-              setIsSheetOpen(false);
-              onChange(order);
-            }}
-          />
-        </BottomSheet>
+        <ChoiceSheet
+          title={title}
+          choices={WINE_SORT_ORDERS.map((order) => ({
+            value: order,
+            label: t(`wineSearch.sort.${order}`),
+            description: t(`wineSearch.sortDescription.${order}`),
+          }))}
+          selectedValue={sort}
+          onSelect={onChange}
+          onDismiss={() => setIsSheetOpen(false)}
+        />
       )}
     </>
   );

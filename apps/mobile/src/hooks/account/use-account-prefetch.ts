@@ -1,4 +1,5 @@
 import { MILLISECONDS_PER_MINUTE } from "@decivino/common";
+import type { List } from "@decivino/validators";
 import { useQuery } from "@tanstack/react-query";
 import { useAppRuntime } from "@/hooks/use-app-runtime";
 import { getActiveSession } from "@/stores/session-store";
@@ -6,11 +7,17 @@ import { createOwnRatingsQueryOptions } from "./use-own-ratings-query";
 import { createSavedVenuesQueryOptions } from "./use-saved-venues";
 
 const MIN_REFETCH_INTERVAL_MS = 5 * MILLISECONDS_PER_MINUTE;
+/** A long list takes many requests, so it is fetched less often. */
+const REFETCH_INTERVAL_PER_ITEM_MS = 10_000;
+
+type ListState = { data?: List<unknown>; dataUpdatedAt: number };
 
 const PREFETCH_OPTIONS = {
   // `staleTime` cannot express this: every start and every write invalidates the lists.
-  enabled: ({ state }: { state: { dataUpdatedAt: number } }): boolean =>
-    getActiveSession() !== null && Date.now() - state.dataUpdatedAt > MIN_REFETCH_INTERVAL_MS,
+  enabled: ({ state: { data, dataUpdatedAt } }: { state: ListState }): boolean =>
+    getActiveSession() !== null &&
+    Date.now() - dataUpdatedAt >
+      Math.max(MIN_REFETCH_INTERVAL_MS, (data?.items.length ?? 0) * REFETCH_INTERVAL_PER_ITEM_MS),
   notifyOnChangeProps: [],
 };
 

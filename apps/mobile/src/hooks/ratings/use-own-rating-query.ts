@@ -1,9 +1,9 @@
 import type { BackendClient } from "@decivino/common";
-import type { List, RatingDetail } from "@decivino/validators";
+import type { RatingDetail } from "@decivino/validators";
 import { useQuery, type QueryKey } from "@tanstack/react-query";
+import { createOwnRatingsQueryOptions } from "@/hooks/account/use-own-ratings-query";
 import { useAppRuntime } from "@/hooks/use-app-runtime";
-import { useCachedRecords } from "@/hooks/use-cached-records";
-import { ACCOUNT_KEY_PREFIX, PERSISTED_QUERIES } from "@/runtime/query-cache/persisted-queries";
+import { ACCOUNT_KEY_PREFIX } from "@/runtime/query-cache/persisted-queries";
 import type { QueryResult } from "@/runtime/query-cache/query-result";
 
 type RatingType = RatingDetail["type"];
@@ -39,12 +39,15 @@ export function useOwnRatingQuery<Type extends RatingType>(
   const { data, error, refetch } = useQuery(
     createOwnRatingQueryOptions(backendClient, type, targetId),
   );
-  const cachedRating = useCachedRecords<List<RatingDetail>>(PERSISTED_QUERIES.ownRatings.keyPrefix)
-    .flatMap((record) => record.data.items)
-    .find(
-      (rating): rating is NonNullable<OwnRating<Type>> =>
-        rating.type === type && getRatingTargetId(rating) === targetId,
-    );
+  const { data: cachedRating } = useQuery({
+    ...createOwnRatingsQueryOptions(backendClient),
+    enabled: false,
+    select: ({ items }) =>
+      items.find(
+        (rating): rating is NonNullable<OwnRating<Type>> =>
+          rating.type === type && getRatingTargetId(rating) === targetId,
+      ),
+  });
 
   return { data: data === undefined ? cachedRating : data, error, refetch };
 }

@@ -10,6 +10,7 @@ import { TopicCard } from "@/components/about/TopicCard";
 import { CoverScreen } from "@/components/kit/layout/CoverScreen";
 import { ScrollContent } from "@/components/kit/layout/ScrollContent";
 import { Notice } from "@/components/kit/status/Notice";
+import { LIMITED_FONT_SCALE } from "@/lib/theme";
 
 export default function AboutSystemScreen(): ReactElement {
   const { t } = useTranslation();
@@ -19,7 +20,7 @@ export default function AboutSystemScreen(): ReactElement {
       {(cover, scrollProps) => (
         <ScrollContent {...scrollProps}>
           {cover}
-          <Text role="heading" variant="headlineLarge" maxFontSizeMultiplier={1.5}>
+          <Text role="heading" variant="headlineLarge" maxFontSizeMultiplier={LIMITED_FONT_SCALE}>
             {t("about.title")}
           </Text>
           <Text variant="bodyLarge">{t("about.introduction")}</Text>

@@ -12,7 +12,13 @@ export default function OwnRatingsScreen(): ReactElement {
   return (
     <ProtectedScreen title={t("profile.ratings.title")}>
       <QueryBoundary query={query}>
-        {({ items }) => <OwnRatingList ratings={items} onRefresh={query.refetch} />}
+        {({ items }) => (
+          <OwnRatingList
+            ratings={items}
+            isComplete={query.dataUpdatedAt > 0}
+            onRefresh={query.refetch}
+          />
+        )}
       </QueryBoundary>
     </ProtectedScreen>
   );
