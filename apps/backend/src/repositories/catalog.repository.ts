@@ -1,14 +1,13 @@
 import {
   LIMITS,
-  venueEventSchema,
   type NearbyVenues,
   type RadiusQuery,
   type VenueDetail,
+  type VenueEvent,
 } from "@decivino/validators";
 import type { ConnectionPool } from "../database/connection-pool";
 import { selectRows } from "../database/select-rows";
 import { serializeAsciiJson, SerializedJson, serializeList } from "../derived-data/serialized-json";
-import type { EventRecord } from "../models/records";
 import { NEARBY_VENUES_STATEMENT, VENUE_DETAIL_STATEMENT } from "./catalog.statements";
 import { createWineSearchRepository, type WineSearchRepository } from "./wine-search.repository";
 
@@ -18,6 +17,8 @@ export type CatalogRepository = WineSearchRepository & {
   /** Includes active wines and the events that end after `now`. */
   findVenueDetail: (venueId: string, now: Date) => Promise<SerializedJson<VenueDetail> | undefined>;
 };
+
+type VenueDetailRow = { profileProperties: string; winesJson: string; events: VenueEvent[] };
 
 export function createCatalogRepository(pool: ConnectionPool): CatalogRepository {
   return {
@@ -34,20 +35,17 @@ export function createCatalogRepository(pool: ConnectionPool): CatalogRepository
     },
 
     async findVenueDetail(venueId, now) {
-      const rows = await selectRows<{ properties: string; events: EventRecord[] }>(
-        pool,
-        VENUE_DETAIL_STATEMENT,
-        [venueId, now.toISOString()],
+      const parameters = [venueId, now.toISOString()];
+      const [row] = await selectRows<VenueDetailRow>(pool, VENUE_DETAIL_STATEMENT, parameters);
+      if (!row) return undefined;
+      const events = row.events.map((event) => ({
+        ...event,
+        startsAt: new Date(event.startsAt).toISOString(),
+        endsAt: new Date(event.endsAt).toISOString(),
+      }));
+      return new SerializedJson(
+        `{${row.profileProperties},"wines":[${row.winesJson}],"events":${serializeAsciiJson(events)}}`,
       );
-      if (!rows[0]) return undefined;
-      const events = rows[0].events.map((event) =>
-        venueEventSchema.parse({
-          ...event,
-          startsAt: new Date(event.startsAt).toISOString(),
-          endsAt: new Date(event.endsAt).toISOString(),
-        }),
-      );
-      return new SerializedJson(`{${rows[0].properties},"events":${serializeAsciiJson(events)}}`);
     },
   };
 }

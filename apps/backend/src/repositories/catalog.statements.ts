@@ -1,5 +1,5 @@
 import { EARTH_RADIUS_KM } from "@decivino/common";
-import { LIMITS } from "@decivino/validators";
+import { LIMITS, venueEventSchema } from "@decivino/validators";
 
 // Kysely cannot name a statement, so the prepared ones are plain SQL. Only constants are
 // interpolated; request values are parameters.
@@ -28,20 +28,23 @@ export const NEARBY_VENUES_STATEMENT: Statement = {
     limit ${LIMITS.nearbyVenueCount + 1}`,
 };
 
+const EVENT_COLUMNS = Object.keys(venueEventSchema.shape).map((name) => `"${name}"`);
+
 /** $1 is the venue ID and $2 is the current time. */
 export const VENUE_DETAIL_STATEMENT: Statement = {
   name: "venue_detail",
   text: `
-    select
-      "profileProperties" || ',"wines":[' || array_to_string(array(
+    select "profileProperties",
+      array_to_string(array(
         select '{' || "listingProperties" || '}' from wines
         where "venueId" = $1 and active
         order by name, id
-      ), ',') || ']' as properties,
-      (
-        select coalesce(json_agg(events order by "startsAt", id), '[]') from events
+      ), ',') as "winesJson",
+      to_json(array(
+        select event from (select ${EVENT_COLUMNS.join()} from events) event
         where "venueId" = $1 and "endsAt" > $2
-      ) as events
+        order by "startsAt", id
+      )) as events
     from venues
     where id = $1 and status = 'approved'`,
 };
