@@ -3,6 +3,9 @@ import type { Page } from "@playwright/test";
 import { expect, test } from "./support/fixtures";
 
 const MANAGEMENT_MODULE_PATTERN = /operator|admin|team|(venue|wine)-import/i;
+/** Forms, gestures, and the languages other than English. */
+const UNUSED_MODULE_PATTERN =
+  /paper-dates|tanstack\/\w+-form|gesture-handler|\/(cs|pl)(\.js|\/app-messages)/;
 
 /** Stops the coverage and returns the source path of each module that ran. */
 async function listEvaluatedModules(page: Page) {
@@ -39,5 +42,5 @@ test("a guest's start evaluates no operator or administrator feature", async ({ 
     (path) => !path.includes("node_modules") && MANAGEMENT_MODULE_PATTERN.test(path),
   );
   expect(managementModulePaths).toEqual([]);
-  expect(modulePaths.filter((path) => /paper-dates|tanstack\/\w+-form/.test(path))).toEqual([]);
+  expect(modulePaths.filter((path) => UNUSED_MODULE_PATTERN.test(path))).toEqual([]);
 });

@@ -7,9 +7,21 @@ export { translateReason } from "./translate-reason";
 
 export type AppMessages = typeof en;
 
-/** i18next resources for the phone app. */
+/** i18next resources for the phone app. A getter keeps an unused language out of its start. */
 export const APP_RESOURCES = {
-  cs: { translation: cs },
-  pl: { translation: pl },
-  en: { translation: en },
+  cs: {
+    get translation() {
+      return cs;
+    },
+  },
+  pl: {
+    get translation() {
+      return pl;
+    },
+  },
+  en: {
+    get translation() {
+      return en;
+    },
+  },
 } satisfies Record<Language, unknown>;

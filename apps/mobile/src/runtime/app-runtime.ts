@@ -1,7 +1,7 @@
 import { createBackendClient, type BackendClient } from "@decivino/common";
 import type { QueryClient } from "@tanstack/react-query";
 import type { DeviceServices, PushGateway, Unsubscribe } from "@/device/device-services";
-import { centerOnUser, type LocationDependencies } from "./user-location";
+import { centerOnUser, startLocationUpdates, type LocationDependencies } from "./user-location";
 import { createQueryClient, syncQueriesWithSession } from "@/runtime/query-cache/query-client";
 import { startQueryPersistence } from "@/runtime/query-cache/query-persistence";
 import { startVenueCatalogSync } from "@/runtime/query-cache/venue-catalog";
@@ -57,11 +57,15 @@ export async function startAppRuntime(services: DeviceServices): Promise<AppRunt
     createAppTransport(services, () => finishAccountDeletion(queryClient)),
   );
   const persistence = startQueryPersistence(queryClient);
-  const stopSessionSync = syncQueriesWithSession(queryClient);
-  const stopStoreReset = resetStoresOnSignOut({ ...services, backendClient });
-  const stopVenueCatalogSync = startVenueCatalogSync(queryClient);
-  const stopConnectivityMonitor = startConnectivityMonitor(services.network, backendClient);
-  const stopSessionRevocation = startSessionRevocation(backendClient);
+  const locationDependencies = { location: services.location, backendClient };
+  const stopFunctions = [
+    syncQueriesWithSession(queryClient),
+    resetStoresOnSignOut(locationDependencies),
+    startVenueCatalogSync(queryClient),
+    startConnectivityMonitor(services.network, backendClient),
+    startSessionRevocation(backendClient),
+    startLocationUpdates(locationDependencies),
+  ];
   await Promise.all([
     persistence.restored,
     // A guest has no selected venue, so their start does not evaluate that store.
@@ -74,11 +78,7 @@ export async function startAppRuntime(services: DeviceServices): Promise<AppRunt
     queryClient,
     pushGateway: services.createPushGateway(backendClient.account.registerPushToken),
     stop() {
-      stopSessionRevocation();
-      stopConnectivityMonitor();
-      stopVenueCatalogSync();
-      stopStoreReset();
-      stopSessionSync();
+      for (const stopTask of stopFunctions) stopTask();
       persistence.stop();
       queryClient.clear();
     },

@@ -1,13 +1,15 @@
 import { calculateDistanceKm, type BackendClient } from "@decivino/common";
 import type { Coordinates } from "@decivino/validators";
+import { focusManager } from "@tanstack/react-query";
 import { getLocales } from "expo-localization";
-import type { LocationService } from "@/device/device-services";
+import type { LocationService, Unsubscribe } from "@/device/device-services";
 import { listCapitalCenters } from "@/lib/discovery/capitals";
 import { createPlaceCenter, type SearchCenter } from "@/lib/discovery/search-area";
 import { applyTimeout } from "@/lib/promise-timeout";
 import { usePreferencesStore } from "@/stores/preferences-store";
 import {
   markPositionOutdated,
+  refineSearchCenter,
   setSearchCenter,
   setUserPosition,
   useSearchStore,
@@ -53,6 +55,16 @@ async function findFallbackCenter(backendClient: BackendClient): Promise<SearchC
   return isUnchanged ? center : (capital ?? capitals[0]);
 }
 
+/** True for the first fix after a start, if the user is still at the stored, rounded position. */
+function confirmsStoredCenter(position: Coordinates): boolean {
+  const { center, userPosition } = useSearchStore.getState();
+  return (
+    userPosition === null &&
+    center?.kind === "position" &&
+    calculateDistanceKm(center, position) <= MIN_MOVEMENT_KM
+  );
+}
+
 async function updatePosition(
   location: LocationService,
   shouldMoveCenter: CenterPredicate,
@@ -64,8 +76,9 @@ async function updatePosition(
   const position = await location.getPosition();
   if (!position) return "unavailable";
 
+  const applyCenter = confirmsStoredCenter(position) ? refineSearchCenter : setSearchCenter;
   setUserPosition(position);
-  if (shouldMoveCenter(position)) setSearchCenter({ kind: "position", ...position });
+  if (shouldMoveCenter(position)) applyCenter({ kind: "position", ...position });
   return "located";
 }
 
@@ -108,4 +121,21 @@ export function refreshUserPosition(dependencies: LocationDependencies): Promise
     (position) =>
       !center || (isAutomaticCenter && calculateDistanceKm(center, position) > MIN_MOVEMENT_KM),
   );
+}
+
+/** Locates the user as soon as onboarding is complete, and then on each return to the foreground. */
+export function startLocationUpdates(dependencies: LocationDependencies): Unsubscribe {
+  const isOnboarded = (): boolean => usePreferencesStore.getState().hasCompletedOnboarding;
+
+  if (isOnboarded()) void centerOnUser(dependencies);
+  const unsubscribeFromPreferences = usePreferencesStore.subscribe((_state, previousState) => {
+    if (isOnboarded() && !previousState.hasCompletedOnboarding) void centerOnUser(dependencies);
+  });
+  const unsubscribeFromFocus = focusManager.subscribe((isFocused) => {
+    if (isFocused && isOnboarded()) void refreshUserPosition(dependencies);
+  });
+  return () => {
+    unsubscribeFromPreferences();
+    unsubscribeFromFocus();
+  };
 }

@@ -128,6 +128,11 @@ export function setSearchCenter(center: SearchCenter): void {
   }));
 }
 
+/** Keeps `centerRevision`, and so the mounted lists and their scroll offsets. */
+export function refineSearchCenter(center: SearchCenter): void {
+  useSearchStore.setState({ center });
+}
+
 export function setSearchRadius(radiusKm: RadiusKm): void {
   useSearchStore.setState((state) => ({
     radiusKm,

@@ -11,7 +11,7 @@ import { i18n } from "@/runtime/i18n";
 import { setSearchCenter } from "@/stores/search-store";
 import { createVenue, moveNorth, OLOMOUC } from "./venue-fixtures";
 
-jest.mock("expo-router", () => ({ useIsFocused: () => true }));
+jest.mock("expo-router", () => ({ useNavigation: () => ({ isFocused: () => true }) }));
 jest.mock("@/components/venue/VenueCard", () => ({ VenueCard: jest.fn() }));
 jest.useFakeTimers();
 

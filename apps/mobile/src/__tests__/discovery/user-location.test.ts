@@ -136,6 +136,24 @@ it.each([
   });
 });
 
+it.each([
+  [0.05, 0],
+  [3, 1],
+])(
+  "after a first fix %s km from the stored position, resets the lists %s times",
+  async (distanceKm, expectedRevision) => {
+    useSearchStore.setState({ center: { kind: "position", ...POSITION } });
+    const position = moveNorth(POSITION, distanceKm);
+
+    await launchApp(createDependencies(position));
+
+    expect(useSearchStore.getState()).toMatchObject({
+      center: position,
+      centerRevision: expectedRevision,
+    });
+  },
+);
+
 it("follows a user who moved, but ignores jitter and keeps a searched place", async () => {
   await launchApp(createDependencies(POSITION));
 

@@ -4,9 +4,11 @@ import { Image, Platform } from "react-native";
 
 const mockAnimateToRegion = jest.fn();
 const mockRecordMount = jest.fn();
-const mockUseReducedMotion = jest.fn();
+const mockUseIsMotionReduced = jest.fn();
 
-jest.mock("react-native-reanimated", () => ({ useReducedMotion: () => mockUseReducedMotion() }));
+jest.mock("@/hooks/use-is-motion-reduced", () => ({
+  useIsMotionReduced: () => mockUseIsMotionReduced(),
+}));
 
 jest.mock("react-native-maps", () => {
   const { Component } = jest.requireActual("react");
@@ -61,7 +63,7 @@ function emitLayout() {
 }
 
 beforeEach(() => {
-  mockUseReducedMotion.mockReturnValue(false);
+  mockUseIsMotionReduced.mockReturnValue(false);
 });
 
 it("defers a camera change until the map is ready and has a size", () => {
@@ -76,7 +78,7 @@ it("defers a camera change until the map is ready and has a size", () => {
 });
 
 it("moves without animation when motion is reduced", () => {
-  mockUseReducedMotion.mockReturnValue(true);
+  mockUseIsMotionReduced.mockReturnValue(true);
   render(createMap({ camera: BRNO }));
   emitLayout();
   emitMapEvent("mapReady");

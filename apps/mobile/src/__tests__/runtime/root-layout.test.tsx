@@ -8,6 +8,7 @@ import { RootProviders } from "@/components/shell/RootProviders";
 import { confirmDiscard } from "@/runtime/discard-confirmation";
 import { i18n } from "@/runtime/i18n";
 import { completeOnboarding } from "@/stores/preferences-store";
+import { setSearchCenter } from "@/stores/search-store";
 import { closeSignInPrompt, promptSignIn } from "@/stores/sign-in-prompt-store";
 import { showToast } from "@/stores/toast-store";
 import { createFakeDevice } from "../../../../../dev/preview/src/device/fake-device";
@@ -19,6 +20,7 @@ function renderRootLayout(HomeScreen, device) {
   const fetch = jest.fn(async () => new Response(null, { status: 204 }));
   const services = { ...createTestServices(fetch, device), crashReporter: { reportError } };
   completeOnboarding();
+  setSearchCenter({ kind: "mapArea", lat: 50, lng: 14 });
   renderRouter(
     {
       _layout: rootLayout,

@@ -2,8 +2,8 @@ import { Tabs } from "expo-router/js-tabs";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Icon } from "@/components/kit/primitives/Icon";
+import { GestureRoot } from "@/components/shell/GestureRoot";
 import { TabBar } from "@/components/shell/TabBar";
-import { useLocationUpdates } from "@/hooks/discovery/use-location-updates";
 
 // A link to a shared detail screen opens in the alphabetically first group, which must be (discover).
 const TABS = [
@@ -21,11 +21,14 @@ const TABS = [
 
 export default function TabsLayout(): ReactElement {
   const { t } = useTranslation();
-  useLocationUpdates();
 
   return (
     <Tabs
       screenOptions={{ headerShown: false }}
+      // Only Favourites has gestures.
+      screenLayout={({ route, children }) =>
+        route.name === "(favourites)" ? <GestureRoot>{children}</GestureRoot> : children
+      }
       tabBar={(tabBarProps) => <TabBar {...tabBarProps} />}
     >
       {TABS.map(({ group, titleKey, icon, selectedIcon }) => (

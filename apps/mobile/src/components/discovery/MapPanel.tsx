@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from "react";
 import { ScrollView, StyleSheet } from "react-native";
-import Animated, { useReducedMotion, type CSSAnimationProperties } from "react-native-reanimated";
+import Animated, { type CSSAnimationProperties } from "react-native-reanimated";
 import { useColors } from "@/hooks/use-colors";
+import { useIsMotionReduced } from "@/hooks/use-is-motion-reduced";
 import { FLOATING_SHADOW, RADIUS, SPACING } from "@/lib/theme";
 
 const ENTER_ANIMATION = {
@@ -15,7 +16,7 @@ type MapPanelProps = { children: ReactNode };
 /** A card that rises over the map, and scrolls when its content does not fit. */
 export function MapPanel({ children }: MapPanelProps): ReactElement {
   const { surface, outlineVariant } = useColors();
-  const isMotionReduced = useReducedMotion();
+  const isMotionReduced = useIsMotionReduced();
 
   return (
     <Animated.View

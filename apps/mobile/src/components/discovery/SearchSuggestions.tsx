@@ -30,6 +30,7 @@ export function SearchSuggestions({ text, onSelect }: SearchSuggestionsProps): R
     recentPlaces.filter(({ name }) =>
       normalizeSearchText(name).includes(normalizeSearchText(text)),
     );
+  const hasFuzzyPlaces = data?.[0]?.isFuzzyMatch;
   const leadingVenues = listLeadingVenues({ text, center, places, venues });
   const venueGroup = (
     <SuggestionGroup
@@ -67,11 +68,13 @@ export function SearchSuggestions({ text, onSelect }: SearchSuggestionsProps): R
         </View>
       )}
       {leadingVenues.length > 0 && venueGroup}
-      <SuggestionGroup
-        title={t(`discovery.search.${data?.[0]?.isFuzzyMatch ? "didYouMean" : "places"}`)}
-        places={venues.length > 0 ? places.slice(0, MAX_LEADING_ROW_COUNT) : places}
-        onSelect={onSelect}
-      />
+      {(!hasFuzzyPlaces || venues.length === 0) && (
+        <SuggestionGroup
+          title={t(`discovery.search.${hasFuzzyPlaces ? "didYouMean" : "places"}`)}
+          places={venues.length > 0 ? places.slice(0, MAX_LEADING_ROW_COUNT) : places}
+          onSelect={onSelect}
+        />
+      )}
       {leadingVenues.length === 0 && venueGroup}
     </>
   );

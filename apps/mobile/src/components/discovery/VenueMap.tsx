@@ -57,12 +57,14 @@ export function VenueMap({ MapView, center, results }: VenueMapProps): ReactElem
         <View onLayout={onFooterLayout} style={styles.footer}>
           <ViewControls
             viewToggle={
-              <FloatingButton
-                isPrimary
-                icon="format-list-bulleted"
-                label={t("discovery.showList", { venueCount: isLoading ? "…" : venues.length })}
-                onPress={() => setViewMode("list")}
-              />
+              venues.length === 0 && !isLoading ? null : (
+                <FloatingButton
+                  isPrimary
+                  icon="format-list-bulleted"
+                  label={t("discovery.showList", { venueCount: isLoading ? "…" : venues.length })}
+                  onPress={() => setViewMode("list")}
+                />
+              )
             }
           />
           {venues.length > 0 && (

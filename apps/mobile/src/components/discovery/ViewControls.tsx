@@ -2,10 +2,10 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { ActivityIndicator } from "react-native-paper";
-import { useReducedMotion } from "react-native-reanimated";
 import { IconAction } from "@/components/kit/controls/IconAction";
 import { useMyLocation } from "@/hooks/discovery/use-my-location";
 import { useColors } from "@/hooks/use-colors";
+import { useIsMotionReduced } from "@/hooks/use-is-motion-reduced";
 import { SPACING, TOUCH_TARGET_SIZE } from "@/lib/theme";
 import { useSearchCenter } from "@/stores/search-store";
 
@@ -15,7 +15,7 @@ type ViewControlsProps = { viewToggle: ReactElement | null };
 export function ViewControls({ viewToggle }: ViewControlsProps): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
-  const isMotionReduced = useReducedMotion();
+  const isMotionReduced = useIsMotionReduced();
   const isCenteredOnUser = useSearchCenter()?.kind === "position";
   const { isLocating, requestLocation } = useMyLocation();
 

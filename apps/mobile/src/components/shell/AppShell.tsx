@@ -1,9 +1,11 @@
 import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from "expo-router";
-import type { ReactElement } from "react";
+import { useDeferredValue, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { Portal, useTheme } from "react-native-paper";
 import { SignInOverlay } from "@/components/auth/SignInOverlay";
 import { AccessibilityLayer } from "@/components/kit/layout/AccessibilityLayer";
+import { useNavigationReset } from "@/hooks/auth/use-navigation-reset";
+import { usePushNavigation } from "@/hooks/push/use-push-navigation";
 import { useIsSignInPromptOpen } from "@/stores/sign-in-prompt-store";
 import { expireToast } from "@/stores/toast-store";
 import { BackgroundTasks } from "./BackgroundTasks";
@@ -21,6 +23,9 @@ export function AppShell(): ReactElement {
   const { dark, colors } = useTheme();
   const isSignInPromptOpen = useIsSignInPromptOpen();
   const baseTheme = dark ? DarkTheme : DefaultTheme;
+  const isFirstRender = useDeferredValue(false, true);
+  useNavigationReset();
+  usePushNavigation();
 
   return (
     <ThemeProvider
@@ -42,7 +47,7 @@ export function AppShell(): ReactElement {
       </View>
       {isSignInPromptOpen && <SignInOverlay />}
       <ToastHost />
-      <BackgroundTasks />
+      {!isFirstRender && <BackgroundTasks />}
     </ThemeProvider>
   );
 }

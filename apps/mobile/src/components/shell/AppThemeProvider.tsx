@@ -1,8 +1,7 @@
 import { StatusBar } from "expo-status-bar";
-import type { ReactElement, ReactNode } from "react";
-import { useColorScheme } from "react-native";
+import { useEffect, useState, type ReactElement, type ReactNode } from "react";
+import { AccessibilityInfo, useColorScheme } from "react-native";
 import { PaperProvider, type ProviderProps } from "react-native-paper";
-import { useReducedMotion } from "react-native-reanimated";
 import { Icon } from "@/components/kit/primitives/Icon";
 import type { IconName } from "@/lib/icons";
 import { createAppTheme } from "@/lib/theme";
@@ -15,7 +14,16 @@ type AppThemeProviderProps = { children: ReactNode };
 
 export function AppThemeProvider({ children }: AppThemeProviderProps): ReactElement {
   const colorScheme = useColorScheme() === "dark" ? "dark" : "light";
-  const isMotionReduced = useReducedMotion();
+  const [isMotionReduced, setIsMotionReduced] = useState(false);
+
+  useEffect(() => {
+    void AccessibilityInfo.isReduceMotionEnabled().then(setIsMotionReduced);
+    const subscription = AccessibilityInfo.addEventListener(
+      "reduceMotionChanged",
+      setIsMotionReduced,
+    );
+    return () => subscription.remove();
+  }, []);
 
   return (
     <PaperProvider theme={createAppTheme(colorScheme, isMotionReduced)} settings={PAPER_SETTINGS}>

@@ -1,8 +1,8 @@
+// Evaluated after the first frame, so that the first animation does not wait for it.
+import "react-native-reanimated";
 import { useAccountSync } from "@/hooks/account/use-account";
 import { useAccountPrefetch } from "@/hooks/account/use-account-prefetch";
-import { useNavigationReset } from "@/hooks/auth/use-navigation-reset";
 import { useFavouritePrefetch } from "@/hooks/favourites/use-favourite-prefetch";
-import { usePushNavigation } from "@/hooks/push/use-push-navigation";
 import { usePushRegistration } from "@/hooks/push/use-push-registration";
 import { useNavigationRefetch } from "@/hooks/use-navigation-refetch";
 
@@ -12,8 +12,6 @@ export function BackgroundTasks(): null {
   useAccountPrefetch();
   useFavouritePrefetch();
   useNavigationRefetch();
-  useNavigationReset();
   usePushRegistration();
-  usePushNavigation();
   return null;
 }

@@ -3,7 +3,6 @@ import { useFonts } from "expo-font";
 import { hide as hideSplashScreen } from "expo-splash-screen";
 import { useEffect, useState, type ReactElement, type ReactNode } from "react";
 import { I18nextProvider } from "react-i18next";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { SecondTapGuard } from "@/components/kit/layout/SecondTapGuard";
 import type { DeviceServices } from "@/device/device-services";
 import { AppRuntimeContext } from "@/hooks/use-app-runtime";
@@ -32,17 +31,15 @@ export function RootProviders({ services, children }: RootProvidersProps): React
 
   if (!isReady) return null;
   return (
-    <GestureHandlerRootView>
-      <AppRuntimeContext value={runtime}>
-        <QueryClientProvider client={runtime.queryClient}>
-          <I18nextProvider i18n={i18n}>
-            {/* Outside the theme provider, whose portals it must also cover. */}
-            <SecondTapGuard>
-              <AppThemeProvider>{children}</AppThemeProvider>
-            </SecondTapGuard>
-          </I18nextProvider>
-        </QueryClientProvider>
-      </AppRuntimeContext>
-    </GestureHandlerRootView>
+    <AppRuntimeContext value={runtime}>
+      <QueryClientProvider client={runtime.queryClient}>
+        <I18nextProvider i18n={i18n}>
+          {/* Outside the theme provider, whose portals it must also cover. */}
+          <SecondTapGuard>
+            <AppThemeProvider>{children}</AppThemeProvider>
+          </SecondTapGuard>
+        </I18nextProvider>
+      </QueryClientProvider>
+    </AppRuntimeContext>
   );
 }

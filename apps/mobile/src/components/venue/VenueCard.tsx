@@ -1,6 +1,5 @@
 import { calculateOverallRating } from "@decivino/common";
 import type { VenueSummary } from "@decivino/validators";
-import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View, type AccessibilityProps } from "react-native";
@@ -10,6 +9,7 @@ import { PressableCard } from "@/components/kit/controls/PressableCard";
 import { SecondaryText } from "@/components/kit/primitives/SecondaryText";
 import { RatingSummary } from "@/components/rating/RatingSummary";
 import { useDistanceLabel } from "@/hooks/discovery/use-distance-label";
+import { useDetailNavigation } from "@/hooks/use-detail-navigation";
 import { RADIUS, SPACING } from "@/lib/theme";
 import { OpenStatusTag } from "./OpenStatusTag";
 import { VenuePhoto } from "./VenuePhoto";
@@ -35,6 +35,7 @@ export function VenueCard({
   ...pressableProps
 }: VenueCardProps): ReactElement {
   const { t } = useTranslation();
+  const { openVenue } = useDetailNavigation();
   const formatDistanceLabel = useDistanceLabel();
   const { width, fontScale } = useWindowDimensions();
   const showsPhoto = !isCompact || width / fontScale >= MIN_COMPACT_PHOTO_WINDOW_WIDTH;
@@ -48,7 +49,7 @@ export function VenueCard({
   return (
     <PressableCard
       testID="venue-card"
-      onPress={() => router.push(`/venue/${venue.id}`)}
+      onPress={() => openVenue(venue.id)}
       {...pressableProps}
       thumbnail={
         showsPhoto && (
@@ -72,7 +73,7 @@ export function VenueCard({
           {facts.join(" · ")}
         </SecondaryText>
       )}
-      <View style={isCompact ? styles.compactStatus : styles.status}>
+      <View style={[styles.status, !isCompact && styles.wrappingStatus]}>
         <RatingSummary
           average={venue.ratingAvg && calculateOverallRating(venue.ratingAvg)}
           ratingCount={venue.ratingCount}
@@ -90,6 +91,6 @@ export function VenueCard({
 const styles = StyleSheet.create({
   thumbnail: { width: 92, height: 92, borderRadius: RADIUS.control },
   compactThumbnail: { width: 56, height: 72, borderRadius: RADIUS.control },
-  status: { gap: SPACING.xs },
-  compactStatus: { flexDirection: "row", alignItems: "center", gap: SPACING.sm },
+  status: { flexDirection: "row", alignItems: "center", columnGap: SPACING.sm },
+  wrappingStatus: { flexWrap: "wrap", rowGap: SPACING.xs },
 });

@@ -2,7 +2,7 @@ import type { VenueDetail, VenueSummary } from "@decivino/validators";
 import type { UseQueryResult } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { RefreshControl } from "react-native";
+import { RefreshControl, StyleSheet } from "react-native";
 import { FavouriteButton } from "@/components/favourites/FavouriteButton";
 import { IconAction } from "@/components/kit/controls/IconAction";
 import { CoverScreen } from "@/components/kit/layout/CoverScreen";
@@ -15,29 +15,36 @@ import { useRecordRefresh } from "@/hooks/use-record-refresh";
 import { useShareActions } from "@/hooks/use-share-actions";
 import { AmenityTags } from "./AmenityTags";
 import { VenueActions } from "./VenueActions";
-import { VenueCover } from "./VenueCover";
 import { VenueEventsSection } from "./VenueEventsSection";
 import { VenueHeading } from "./VenueHeading";
 import { VenueInformation } from "./VenueInformation";
 import { VenueListingSection } from "./VenueListingSection";
+import { VenuePhoto } from "./VenuePhoto";
 import { VenueRatingsSection } from "./VenueRatingsSection";
 import { VenueWinesSection } from "./VenueWinesSection";
 
 type VenueOverviewProps = {
-  /** The detail once it has loaded; until then, a cached summary. */
-  venue: VenueSummary;
+  /** Shown until the detail loads. The cover starts from its thumbnail, which a list has loaded. */
+  summary: VenueSummary;
   detailQuery: UseQueryResult<VenueDetail>;
 };
 
-export function VenueOverview({ venue, detailQuery }: VenueOverviewProps): ReactElement {
+export function VenueOverview({ summary, detailQuery }: VenueOverviewProps): ReactElement {
   const { t } = useTranslation();
+  const venue = detailQuery.data ?? summary;
   const { shareVenue } = useShareActions();
   const pullToRefreshProps = useRecordRefresh(venue.id);
 
   return (
     <CoverScreen
       title={venue.name}
-      picture={<VenueCover venue={venue} />}
+      picture={
+        <VenuePhoto
+          venue={summary}
+          largePhotoUrl={detailQuery.data?.photoUrl}
+          style={StyleSheet.absoluteFill}
+        />
+      }
       renderActions={(isFloating) => (
         <>
           <FavouriteButton venue={venue} isFloating={isFloating} />

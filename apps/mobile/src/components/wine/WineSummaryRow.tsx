@@ -7,13 +7,13 @@ import {
   listWineTraitLabels,
 } from "@decivino/common";
 import type { Wine } from "@decivino/validators";
-import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Text, TouchableRipple } from "react-native-paper";
 import { SecondaryText } from "@/components/kit/primitives/SecondaryText";
 import { RatingSummary } from "@/components/rating/RatingSummary";
+import { useDetailNavigation } from "@/hooks/use-detail-navigation";
 import { useHasLargeText } from "@/hooks/use-has-large-text";
 import { SPACING } from "@/lib/theme";
 import { selectDisplayedPour } from "@/lib/wine-search/wine-results";
@@ -29,30 +29,29 @@ type WineSummaryRowProps = {
 export function WineSummaryRow({ wine, maxPriceMinor }: WineSummaryRowProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
+  const { openWine } = useDetailNavigation();
   const hasLargeText = useHasLargeText();
   const pour = selectDisplayedPour(wine, { maxPriceMinor });
   const source = [wine.producer, formatWineOrigin(wine, language)].filter(Boolean).join(" · ");
 
   return (
-    <TouchableRipple
-      role="button"
-      testID="wine-row"
-      onPress={() => router.push(`/wine/${wine.id}`)}
-    >
+    <TouchableRipple role="button" testID="wine-row" onPress={() => openWine(wine.id)}>
       <View style={[styles.container, styles.row]}>
         <WineGlassIcon wine={wine} />
         <View style={styles.details}>
           <View style={!hasLargeText && styles.row}>
-            <View style={!hasLargeText && styles.details}>
-              <Text variant="titleMedium">{formatWineTitle(wine, t)}</Text>
-              {source !== "" && <SecondaryText>{source}</SecondaryText>}
+            <Text variant="titleMedium" style={!hasLargeText && styles.fill}>
+              {formatWineTitle(wine, t)}
+            </Text>
+            <Text variant="titleSmall" style={styles.price}>
+              {formatMoney(pour.priceMinor, wine.currency, language)}
+            </Text>
+          </View>
+          <View style={hasLargeText ? styles.reversedColumn : styles.row}>
+            <View style={!hasLargeText && styles.fill}>
+              {source !== "" && <SecondaryText variant="bodySmall">{source}</SecondaryText>}
             </View>
-            <View style={hasLargeText ? styles.line : styles.price}>
-              <Text variant="titleSmall">
-                {formatMoney(pour.priceMinor, wine.currency, language)}
-              </Text>
-              <SecondaryText variant="bodySmall">{formatVolume(pour.glassMl)}</SecondaryText>
-            </View>
+            <SecondaryText variant="bodySmall">{formatVolume(pour.glassMl)}</SecondaryText>
           </View>
           <View style={styles.line}>
             <SecondaryText variant="bodySmall">
@@ -71,5 +70,8 @@ const styles = StyleSheet.create({
   row: { flexDirection: "row", gap: SPACING.md },
   details: { flex: 1, gap: 2 },
   line: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: SPACING.sm },
-  price: { alignItems: "flex-end", gap: 2, paddingTop: 2 },
+  fill: { flex: 1 },
+  // Keeps the volume directly below the price.
+  reversedColumn: { flexDirection: "column-reverse" },
+  price: { paddingTop: 2 },
 });

@@ -69,7 +69,14 @@ export function TextField({
 const styles = StyleSheet.create({
   outline: { borderRadius: RADIUS.control },
   // Longer text scrolls inside the input, which keeps the caret above the keyboard.
-  multilineContent: { minHeight: 104, maxHeight: 152 },
+  multilineContent: {
+    minHeight: 80,
+    maxHeight: 128,
+    // Padding would scroll with the text, through the label.
+    marginVertical: SPACING.md,
+    paddingTop: 0,
+    paddingBottom: 0,
+  },
   supportingRow: {
     flexDirection: "row",
     gap: SPACING.md,

@@ -10,6 +10,7 @@ import { IconAction } from "@/components/kit/controls/IconAction";
 import { useColors } from "@/hooks/use-colors";
 import { navigateBack } from "@/lib/navigation";
 import { LIMITED_FONT_SCALE, RADIUS, SPACING, TOUCH_TARGET_SIZE } from "@/lib/theme";
+import { DeferredContent } from "./DeferredContent";
 
 const COVER_ASPECT_RATIO = 16 / 10;
 const MAX_COVER_HEIGHT = 400;
@@ -69,15 +70,17 @@ export function CoverScreen({
     <View style={[styles.fill, background]}>
       {isFocused && isCoverVisible && <StatusBar style="light" />}
       <View style={[styles.bar, { paddingTop: insets.top + SPACING.sm }]}>
-        <Animated.View
-          style={[
-            styles.barBackground,
-            background,
-            { borderColor: colors.outlineVariant, opacity: isCoverVisible ? 0 : 1 },
-            isCoverVisible && styles.inert,
-            FADE_TRANSITION,
-          ]}
-        />
+        <DeferredContent>
+          <Animated.View
+            style={[
+              styles.barBackground,
+              background,
+              { borderColor: colors.outlineVariant, opacity: isCoverVisible ? 0 : 1 },
+              isCoverVisible && styles.inert,
+              FADE_TRANSITION,
+            ]}
+          />
+        </DeferredContent>
         <IconAction
           icon="arrow-left"
           label={t("common.back")}

@@ -2,7 +2,7 @@ import { useDeferredValue, type ReactNode } from "react";
 
 type DeferredContentProps = { children: ReactNode };
 
-/** Mounts content below the fold in a later, interruptible render, so that the screen opens sooner. */
+/** Mounts what the first frame does not show in a later, interruptible render. */
 export function DeferredContent({ children }: DeferredContentProps): ReactNode {
   return useDeferredValue(true, false) && children;
 }

@@ -9,6 +9,7 @@ import { usePullToRefresh } from "@/hooks/use-pull-to-refresh";
 import { SPACING } from "@/lib/theme";
 import type { PagedQuery } from "@/runtime/query-cache/paged-query";
 import { CardList } from "./CardList";
+import { DeferredContent } from "./DeferredContent";
 
 type PagedListProps<Item> = Omit<FlashListProps<Item>, "data"> & {
   query: PagedQuery<Item>;
@@ -24,6 +25,7 @@ export function PagedList<Item extends { id: string }>({
   const { t } = useTranslation();
   const { data, hasNextPage, isFetching, isError, fetchNextPage, refetch } = query;
   const pullToRefreshProps = usePullToRefresh(refetch);
+  const skeleton = <LoadingSkeleton rowCount={3} isPadded={false} />;
 
   return (
     <CardList
@@ -32,7 +34,12 @@ export function PagedList<Item extends { id: string }>({
         if (hasNextPage && !isFetching && !isError) void fetchNextPage();
       }}
       ListEmptyComponent={
-        <QueryBoundary query={query} skeleton={<LoadingSkeleton rowCount={3} isPadded={false} />}>
+        <QueryBoundary
+          query={query}
+          skeleton={
+            listProps.ListHeaderComponent ? <DeferredContent>{skeleton}</DeferredContent> : skeleton
+          }
+        >
           {() => emptyMessage}
         </QueryBoundary>
       }

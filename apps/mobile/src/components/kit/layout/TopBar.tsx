@@ -58,7 +58,13 @@ export function TopBar({
 
 const styles = StyleSheet.create({
   bar: { minHeight: 60, flexDirection: "row", alignItems: "center", padding: SPACING.xs },
-  tabRootBar: { flexWrap: "wrap", paddingLeft: SPACING.md, paddingTop: SPACING.md },
+  tabRootBar: {
+    minHeight: 64,
+    flexWrap: "wrap",
+    alignContent: "center",
+    paddingLeft: SPACING.md,
+    paddingTop: SPACING.md,
+  },
   fill: { flex: 1 },
   titles: { paddingHorizontal: SPACING.xs },
 });

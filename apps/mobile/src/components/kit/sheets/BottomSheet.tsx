@@ -2,12 +2,13 @@ import { useEffectEvent, useId, useLayoutEffect, type ReactElement, type ReactNo
 import { useTranslation } from "react-i18next";
 import { Keyboard, KeyboardAvoidingView, StyleSheet, View } from "react-native";
 import { Modal, Portal, Text } from "react-native-paper";
-import Animated, { useReducedMotion, type CSSAnimationProperties } from "react-native-reanimated";
+import Animated, { type CSSAnimationProperties } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { IconAction } from "@/components/kit/controls/IconAction";
 import { AccessibilityLayer } from "@/components/kit/layout/AccessibilityLayer";
 import { ScrollContent } from "@/components/kit/layout/ScrollContent";
 import { useColors } from "@/hooks/use-colors";
+import { useIsMotionReduced } from "@/hooks/use-is-motion-reduced";
 import { useAreBarsHidden } from "@/hooks/use-available-height";
 import { useIsWideWindow } from "@/hooks/use-is-wide-window";
 import { useKeyboardHeight } from "@/hooks/use-keyboard-height";
@@ -50,7 +51,7 @@ export function BottomSheet({
   const { t } = useTranslation();
   const colors = useColors();
   const insets = useSafeAreaInsets();
-  const isMotionReduced = useReducedMotion();
+  const isMotionReduced = useIsMotionReduced();
   const areBarsHidden = useAreBarsHidden();
   const isDialog = useIsWideWindow();
   const paddingBottom = useKeyboardHeight() > 0 ? 0 : insets.bottom;

@@ -1,9 +1,10 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import Animated, { useReducedMotion, type CSSAnimationProperties } from "react-native-reanimated";
+import Animated, { type CSSAnimationProperties } from "react-native-reanimated";
 import { SurfaceCard } from "@/components/kit/primitives/SurfaceCard";
 import { useColors } from "@/hooks/use-colors";
+import { useIsMotionReduced } from "@/hooks/use-is-motion-reduced";
 import { RADIUS, SPACING } from "@/lib/theme";
 
 const LINE_WIDTHS = ["70%", "90%", "45%"] as const;
@@ -30,7 +31,7 @@ export function LoadingSkeleton({
 }: LoadingSkeletonProps): ReactElement {
   const { t } = useTranslation();
   const fill = { backgroundColor: useColors().surfaceVariant };
-  const isMotionReduced = useReducedMotion();
+  const isMotionReduced = useIsMotionReduced();
 
   return (
     <Animated.View

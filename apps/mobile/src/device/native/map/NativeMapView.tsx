@@ -2,7 +2,7 @@ import { PALETTE } from "@decivino/common";
 import { useEffect, useRef, useState, type ReactElement } from "react";
 import { Platform, StyleSheet } from "react-native";
 import MapView, { Circle, type Region } from "react-native-maps";
-import { useReducedMotion } from "react-native-reanimated";
+import { useIsMotionReduced } from "@/hooks/use-is-motion-reduced";
 import type { MapRegion, MapViewProps } from "../../map-view";
 import { ClusterMarker } from "./ClusterMarker";
 import { PinMarker } from "./PinMarker";
@@ -45,7 +45,7 @@ export function NativeMapView({
   const [hasLayout, setHasLayout] = useState(false);
   // Google Maps drops a camera move before it is ready, and cannot fit a region into a zero size.
   const canMoveCamera = readyMapKey === mapKey && hasLayout;
-  const animationMs = useReducedMotion() ? 0 : CAMERA_ANIMATION_MS;
+  const animationMs = useIsMotionReduced() ? 0 : CAMERA_ANIMATION_MS;
   const { primary } = PALETTE[colorScheme];
 
   useEffect(() => {

@@ -3,14 +3,15 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { QueryFallbackScreen } from "@/components/kit/layout/QueryFallbackScreen";
 import { VenueOverview } from "@/components/venue/VenueOverview";
-import { useVenueQuery, useVenueSummaryQuery } from "@/hooks/venues/use-venue-query";
+import { useCachedVenueSummary } from "@/hooks/venues/use-cached-venue-summary";
+import { useVenueQuery } from "@/hooks/venues/use-venue-query";
 
 export default function VenueDetailScreen(): ReactElement {
   const { t } = useTranslation();
   const { venueId } = useLocalSearchParams<{ venueId: string }>();
   const venueQuery = useVenueQuery(venueId);
-  const { data: venue } = useVenueSummaryQuery(venueId);
+  const summary = useCachedVenueSummary(venueId) ?? venueQuery.data;
 
-  if (!venue) return <QueryFallbackScreen title={t("venue.title")} query={venueQuery} />;
-  return <VenueOverview venue={venue} detailQuery={venueQuery} />;
+  if (!summary) return <QueryFallbackScreen title={t("venue.title")} query={venueQuery} />;
+  return <VenueOverview summary={summary} detailQuery={venueQuery} />;
 }
