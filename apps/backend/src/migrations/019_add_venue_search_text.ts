@@ -12,6 +12,8 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     create table "venueSearchEntries" (
       id uuid primary key references venues on delete cascade,
       status text not null,
+      "isEquipmentApproved" boolean not null,
+      "isPositionApproximate" boolean not null,
       "unitVector" cube not null,
       "searchName" text collate "C" not null,
       "searchText" text collate "C" not null
@@ -20,16 +22,18 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       return regexp_replace(name, '[^a-z0-9]', '', 'g');
     create index on "venueSearchEntries" using gin ("searchText" gin_trgm_ops);
     create index on "venueSearchEntries" using gist ("unitVector") where status = 'approved';
-    create index on "venueSearchEntries" ("searchName") where status = 'approved';
+    create index on "venueSearchEntries" ("searchName", id);
+    create index on "venueSearchEntries" (status, "searchName", id) where status <> 'approved';
     create index on "venueSearchEntries" (to_alphanumeric("searchName")) where status = 'pending';
 
     create function save_venue_search_entry() returns trigger language plpgsql as $$
+    declare
+      entry "venueSearchEntries" := (new.id, new.status, new."isEquipmentApproved",
+        new."isPositionApproximate", new."unitVector", new."searchName", new."searchText");
     begin
-      if (old.status, old."unitVector", old."searchName", old."searchText")
-        is distinct from (new.status, new."unitVector", new."searchName", new."searchText") then
-        delete from "venueSearchEntries" where id = old.id;
-        insert into "venueSearchEntries"
-        values (new.id, new.status, new."unitVector", new."searchName", new."searchText");
+      if entry is distinct from (select stored from "venueSearchEntries" stored where id = new.id) then
+        delete from "venueSearchEntries" where id = new.id;
+        insert into "venueSearchEntries" select entry.*;
       end if;
       return null;
     end $$;

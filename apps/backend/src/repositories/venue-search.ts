@@ -9,37 +9,61 @@ import {
 } from "../models/venue-similarity";
 import { escapeLikePattern } from "./conditions";
 
+/** Enough to fill a result when at least 7% of the venues match. */
+const ORDERED_SCAN_ROW_COUNT = 300;
+
 function matchTerms(text: string, patternSuffix: string): RawBuilder<boolean> {
   const conditions = listVenueSearchTerms(text).map(
     (term) => sql`"searchText" like ${`%${escapeLikePattern(term)}%${patternSuffix}`}`,
   );
-  // `order by` rejects the constant `false`.
-  return conditions.length > 0 ? sql`(${sql.join(conditions, sql` and `)})` : sql`(0 = 1)`;
+  return conditions.length > 0 ? sql`(${sql.join(conditions, sql` and `)})` : sql`false`;
 }
 
 /** Matches the venues whose name and address together contain each term of `text`. */
 export function matchVenueText(text: string): RawBuilder<boolean> {
-  return sql`id in (select id from "venueSearchEntries" where ${matchTerms(text, "")})`;
+  return matchTerms(text, "");
 }
 
-/**
- * Returns a query of `venueSearchEntries` for each rank of `searchVenueList`, best first. Each is
- * ordered as an index is, so a common word stops at the limit, and a rare one uses trigrams.
- */
-export function listVenueSearchRanks(
-  text: string,
-  center: Coordinates | null,
-): { condition: RawBuilder<boolean>; order: RawBuilder<unknown> }[] {
-  const nameMatch = matchTerms(text, `${VENUE_ADDRESS_SEPARATOR}%`);
-  const prefixPattern = `${escapeLikePattern(toSearchName(text))}%`;
-  const prefixMatch = sql<boolean>`${nameMatch} and "searchName" like ${prefixPattern}`;
+/** Conditions on `venueSearchEntries`. `scope` is a range of the index that has the search's order. */
+type SearchRank = {
+  scope: RawBuilder<boolean>;
+  condition: RawBuilder<boolean>;
+  order: RawBuilder<unknown>;
+};
+
+/** Returns each rank of `searchVenueList`, best first. */
+export function listVenueSearchRanks(text: string, center: Coordinates | null): SearchRank[] {
+  const scope = sql<boolean>`status = 'approved'`;
   const order = center
     ? sql`"unitVector" <-> (select to_unit_vector(${center.lat}, ${center.lng}))`
     : sql`"searchName"`;
-  return [...(center ? [] : [prefixMatch]), nameMatch, matchTerms(text, "")].map((condition) => ({
-    condition,
-    order,
-  }));
+  const nameRank = { scope, order, condition: matchTerms(text, `${VENUE_ADDRESS_SEPARATOR}%`) };
+  const ranks = [nameRank, { scope, order, condition: matchVenueText(text) }];
+  if (center) return ranks;
+
+  const prefixPattern = `${escapeLikePattern(toSearchName(text))}%`;
+  return [{ ...nameRank, scope: sql`${scope} and "searchName" like ${prefixPattern}` }, ...ranks];
+}
+
+/**
+ * Matches at least the first `limit` venues of a rank: by a short ordered scan if that finds them,
+ * and otherwise by trigrams. Left to choose, the planner scans every entry for two common words
+ * that no venue has together.
+ */
+export function matchRankStart(
+  { scope, condition, order }: SearchRank,
+  limit: number,
+): RawBuilder<boolean> {
+  const entries = sql`select * from "venueSearchEntries" where ${scope}`;
+  return sql`id = any(array(
+    with scanned as (
+      select id from (${entries} order by ${order} limit ${ORDERED_SCAN_ROW_COUNT}) entries
+      where ${condition} order by ${order} limit ${limit}
+    ), indexed as materialized (
+      ${entries} and ${condition} and (select count(*) from scanned) < ${limit}
+    )
+    table scanned union (select id from indexed order by ${order} limit ${limit})
+  ))`;
 }
 
 /** Thousands of pending venues can share a town's position, so their text selects them instead. */

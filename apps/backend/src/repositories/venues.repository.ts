@@ -21,7 +21,12 @@ import type { VenueLocation } from "../models/venue-similarity";
 import { matchAnyValue } from "./conditions";
 import { countRows } from "./count-rows";
 import { createPage, decodeCursor, PAGE_SIZE } from "./pagination";
-import { listVenueSearchRanks, matchSimilarCandidates, matchVenueText } from "./venue-search";
+import {
+  listVenueSearchRanks,
+  matchRankStart,
+  matchSimilarCandidates,
+  matchVenueText,
+} from "./venue-search";
 
 export type VenueRepository = {
   findVenue: (venueId: string) => Promise<VenueRecord | undefined>;
@@ -113,6 +118,15 @@ export function createVenueRepository(database: Database): VenueRepository {
   type VenueQuery = SelectQueryBuilder<Tables, "venues", VenueRecord>;
   const selectVenues = (): VenueQuery => database.selectFrom("venues").select(VENUE_COLUMNS);
 
+  /** `venueSearchEntries` has each column by which administrators filter and order venues. */
+  function selectIds(
+    text: string | undefined,
+  ): SelectQueryBuilder<Tables, "venues", { id: string }> {
+    if (!text) return database.selectFrom("venues").select("id");
+    const entries = sql<Tables["venues"]>`"venueSearchEntries"`.as("venues");
+    return database.selectFrom(entries).select("id").where(matchVenueText(text));
+  }
+
   return {
     findVenue: (venueId) => selectVenues().where("id", "=", venueId).executeTakeFirst(),
 
@@ -144,15 +158,13 @@ export function createVenueRepository(database: Database): VenueRepository {
 
     async searchApproved(text, center, limit) {
       const venues: VenueRecord[] = [];
-      for (const { condition, order } of listVenueSearchRanks(text, center)) {
+      for (const rank of listVenueSearchRanks(text, center)) {
         if (venues.length === limit) break;
-        const matchIds = sql`
-          select id from "venueSearchEntries"
-          where status = 'approved' and ${condition} and id <> all(${venues.map(({ id }) => id)})
-          order by ${order} limit ${limit - venues.length}`;
         const matches = await selectVenues()
-          .where(sql<boolean>`id = any(array(${matchIds}))`)
-          .orderBy(order)
+          .where(matchRankStart(rank, limit))
+          .where(sql<boolean>`id <> all(${venues.map(({ id }) => id)})`)
+          .orderBy(rank.order)
+          .limit(limit - venues.length)
           .execute();
         venues.push(...matches);
       }
@@ -173,8 +185,7 @@ export function createVenueRepository(database: Database): VenueRepository {
     },
 
     async listPage({ status, missing, q, cursor }) {
-      let pageIds = database.selectFrom("venues").select("id");
-      if (q) pageIds = pageIds.where(matchVenueText(q));
+      let pageIds = selectIds(q);
       if (status === "pending") pageIds = pageIds.where(IS_UNDECIDED);
       else if (status) pageIds = pageIds.where("status", "=", status);
       if (missing) {
@@ -196,13 +207,12 @@ export function createVenueRepository(database: Database): VenueRepository {
         .selectFrom("claims")
         .select("venueId")
         .where("status", "=", "pending");
-      let query = database
-        .selectFrom("venues")
-        .select("id")
+      const rows = await selectIds(text)
         .where(IS_UNDECIDED)
-        .where("id", "not in", claimedVenueIds);
-      if (text) query = query.where(matchVenueText(text));
-      const rows = await query.orderBy(NAME_ORDER).limit(limit).execute();
+        .where("id", "not in", claimedVenueIds)
+        .orderBy(NAME_ORDER)
+        .limit(limit)
+        .execute();
       return rows.map(({ id }) => id);
     },
 

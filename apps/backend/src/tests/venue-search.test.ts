@@ -88,6 +88,23 @@ describe.each(STORES)("venue search on $storeName", ({ it }) => {
     expect(listNames(items)).toEqual(["Zlatá réva", "Réva", "U Sudu"]);
   });
 
+  it("finds the nearest matches of a common word and of one that only distant venues have", async ({
+    backend,
+  }) => {
+    const names = Array.from(
+      { length: 330 },
+      (_, index) => `${index < 295 ? "Bar" : "Cellar"} ${index}`,
+    );
+    await backend.dataStore.venues.saveVenues(
+      names.map((name, index) => buildVenueRecord({ name, lat: 50 + index / 1000, lng: 14 })),
+    );
+    const searchNames = async (q: string) =>
+      listNames((await backend.guest.venues.searchByName({ q, lat: 50, lng: 14 })).items);
+
+    expect(await searchNames("bar")).toEqual(names.slice(0, 20));
+    expect(await searchNames("cellar")).toEqual(names.slice(295, 315));
+  });
+
   it("follows a change of name or status", async ({ backend }) => {
     const venue = await backend.createVenue({ name: "Old Cellar" });
     const { admin, operator } = await backend.createAdmin();
