@@ -105,7 +105,7 @@ test("an administrator removes an operator and opens the venue in the console", 
   page,
 }) => {
   const operator = await backend.signIn("operator");
-  const { email } = operator.session.user;
+  const { email, displayName } = operator.session.user;
   const venue = await backend.getVenueByName("Třetí deci");
   await app.openPath("/admin", { login: "admin" });
   await page.getByRole("tab", { name: /^Venues, \d+ waiting/ }).click();
@@ -113,9 +113,13 @@ test("an administrator removes an operator and opens the venue in the console", 
   await page.getByRole("button", { name: "Look in all venues" }).click();
 
   const card = getCard(page, venue.name);
-  await selectMenuAction(card, `Remove from the team ${email}`);
+  await selectMenuAction(card, "Team");
+  await page.getByRole("button", { name: `More actions for ${displayName}` }).click();
+  await page.getByRole("button", { name: "Remove from the team" }).click();
   await page.getByRole("radio", { name: "You were added by mistake." }).click();
   await page.getByRole("button", { name: "Remove from the team" }).click();
+  await expect(page.getByText("Removed from the team.")).toBeVisible();
+  await page.getByRole("button", { name: "Back" }).click();
   await expect(card).not.toContainText(email);
   expect((await operator.account.getUser()).operatedVenueIds).not.toContain(venue.id);
 

@@ -47,7 +47,6 @@ export const admin = {
     tabLabel: "Hlášení, k řešení: {{itemCount}}",
     replyReason: "Odpověď podniku: {{reason}}",
     keep: "Ponechat",
-    resolve: "Vyřešeno",
     fix: "Upravit podnik",
     openVenue: "Zobrazit jako host",
     hideVenue: {
@@ -55,7 +54,6 @@ export const admin = {
       title: "Skrýt tento podnik?",
       message: "Hosté už podnik {{name}} nenajdou. Obnovit ho můžete v části Podniky.",
     },
-    resolved: "Hlášení je vyřešené.",
     empty: "Žádná hlášení k řešení",
     emptyHint: "Tady se objeví hodnocení, odpovědi, vína a podniky, které někdo nahlásí.",
   },

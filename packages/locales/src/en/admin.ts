@@ -46,7 +46,6 @@ export const admin = {
     tabLabel: "Reports, {{itemCount}} open",
     replyReason: "The reply: {{reason}}",
     keep: "Keep it",
-    resolve: "Mark resolved",
     fix: "Edit venue",
     openVenue: "View as a guest",
     hideVenue: {
@@ -54,7 +53,6 @@ export const admin = {
       title: "Hide this venue?",
       message: "Guests will no longer find {{name}}. You can restore it under Venues.",
     },
-    resolved: "Report resolved.",
     empty: "No open reports",
     emptyHint: "Ratings, replies, wines and venues that members report appear here.",
   },

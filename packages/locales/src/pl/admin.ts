@@ -47,7 +47,6 @@ export const admin = {
     tabLabel: "Zgłoszenia, otwarte: {{itemCount}}",
     replyReason: "Odpowiedź lokalu: {{reason}}",
     keep: "Zostaw",
-    resolve: "Rozwiązane",
     fix: "Edytuj lokal",
     openVenue: "Zobacz jako gość",
     hideVenue: {
@@ -55,7 +54,6 @@ export const admin = {
       title: "Ukryć ten lokal?",
       message: "Goście nie znajdą już lokalu {{name}}. Możesz go przywrócić w sekcji Lokale.",
     },
-    resolved: "Zgłoszenie rozwiązane.",
     empty: "Brak otwartych zgłoszeń",
     emptyHint: "Tu pojawią się zgłoszone oceny, odpowiedzi, wina i lokale.",
   },

@@ -1,6 +1,6 @@
 import { signInWithEmptyQueues, signInWithUnclaimedVenues } from "../accounts";
 import type { Flow } from "../flow";
-import { closeSheet, fillField, pickFile, pressControl, waitForText } from "../steps";
+import { closeSheet, fillField, goBack, pickFile, pressControl, waitForText } from "../steps";
 
 const CUSTOMER_SHEET = {
   name: "zakaznici-2027.csv",
@@ -80,8 +80,13 @@ export const ADMIN_FLOWS: Flow[] = [
       ],
       "admin-venue-sheet": [pressControl("admin.moreActions")],
       "venue-deletion-sheet": [pressControl("admin.venueDeletion.action")],
-      "venue-hiding-sheet": [
+      "team-without-owner": [
         closeSheet,
+        pressControl("admin.moreActions"),
+        pressControl("team.invite.action.owner"),
+      ],
+      "venue-hiding-sheet": [
+        goBack,
         pressControl("admin.venues.filter.approved", "radio"),
         pressControl("admin.venues.hide"),
       ],

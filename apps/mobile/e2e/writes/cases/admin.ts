@@ -92,7 +92,7 @@ export const ADMIN_CASES: WriteCase[] = [
     ...REPORT_QUEUE,
     name: "resolving a report",
     endpoint: API.admin.resolveReport,
-    steps: [openQueue("reports"), pressControl("admin.reports.resolve")],
+    steps: [openQueue("reports"), pressControl("operator.reports.resolve")],
     recoverySteps: [waitForText("admin.reports.empty")],
     readState: ({ account }) => account.admin.getCounts(),
     expectedState: { openReportCount: 0 },

@@ -28,7 +28,7 @@ export function useResolveReportMutation(): UseMutationResult<void, Error, Repor
       showToast(
         hidesVenue
           ? t("admin.venues.changed.hidden", { name: venueName })
-          : t("admin.reports.resolved"),
+          : t("operator.reports.resolved"),
       );
     },
   });

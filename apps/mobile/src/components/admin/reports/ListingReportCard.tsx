@@ -47,7 +47,7 @@ export function ListingReportCard({ report }: ListingReportCardProps): ReactElem
       />
       <ReportDecision
         report={report}
-        resolveLabel={t("admin.reports.resolve")}
+        resolveLabel={t("operator.reports.resolve")}
         correctiveAction={
           reason === "closed_permanently"
             ? { label: t("admin.reports.hideVenue.action"), onPress: requestVenueHiding }

@@ -16,7 +16,6 @@ import type { Tone } from "@/hooks/use-tone-colors";
 import type { MenuAction } from "@/lib/menu-action";
 import { SPACING } from "@/lib/theme";
 import { useIsOffline } from "@/stores/connectivity-store";
-import type { VenueSheetRequest } from "./VenueSheet";
 
 const TONE_BY_STATUS: Record<VenueStatus, Tone> = {
   pending: "warning",
@@ -27,14 +26,11 @@ const TONE_BY_STATUS: Record<VenueStatus, Tone> = {
 type AdminVenueCardProps = {
   venue: AdminVenue;
   onShowClaims: () => void;
-  onOpenSheet: (request: VenueSheetRequest) => void;
+  /** Asks for the reason, which the venue's operators receive. */
+  onHide: () => void;
 };
 
-export function AdminVenueCard({
-  venue,
-  onShowClaims,
-  onOpenSheet,
-}: AdminVenueCardProps): ReactElement {
+export function AdminVenueCard({ venue, onShowClaims, onHide }: AdminVenueCardProps): ReactElement {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
   const venueActions = useVenueActions(venue);
@@ -47,18 +43,11 @@ export function AdminVenueCard({
   const isAwaitingPin = status === "approved" && venue.isPositionApproximate;
   const nextStatus = status === "hidden" && !venue.isEquipmentApproved ? "pending" : "approved";
 
-  const teamActions: MenuAction[] = [
-    {
-      icon: "email-outline",
-      title: t("team.invite.action.owner"),
-      onPress: () => onOpenSheet({ action: "invite", venue }),
-    },
-    {
-      icon: "account-multiple-outline",
-      title: t("team.title"),
-      onPress: () => router.push(`/operator/${id}/team`),
-    },
-  ];
+  const teamAction: MenuAction = {
+    icon: "account-multiple-outline",
+    title: t(operators.length > 0 ? "team.title" : "team.invite.action.owner"),
+    onPress: () => router.push(`/operator/${id}/team`),
+  };
   const deletionAction: MenuAction = {
     icon: "trash-can-outline",
     title: t("admin.venueDeletion.action"),
@@ -68,17 +57,7 @@ export function AdminVenueCard({
   };
   const isUnused = operators.length === 0 && activeWineCount === 0 && !hasPendingClaim;
 
-  const operatorActions = operators.flatMap((operator): MenuAction[] => [
-    {
-      icon: "account-remove-outline",
-      title: t("team.removal.action"),
-      description: operator.email,
-      isDestructive: true,
-      disabled: isOffline,
-      onPress: () => onOpenSheet({ action: "removeOperator", venue, operator }),
-    },
-    createSuspensionAction(operator, "operator"),
-  ]);
+  const suspensionActions = operators.map((user) => createSuspensionAction(user, "operator"));
 
   return (
     <SurfaceCard style={styles.card}>
@@ -89,7 +68,7 @@ export function AdminVenueCard({
           activeWineCount > 0 ? t("vocabulary.wineCount", { count: activeWineCount }) : null,
           ...venue.invitedEmails.map((email) => t("admin.venues.invited", { email })),
         ]}
-        actions={[...venueActions, ...teamActions, ...operatorActions, isUnused && deletionAction]}
+        actions={[...venueActions, teamAction, ...suspensionActions, isUnused && deletionAction]}
       />
       {operators.map((operator) => (
         <UserSummary key={operator.id} user={operator} relation="operator" />
@@ -115,11 +94,7 @@ export function AdminVenueCard({
               mode="text"
               label={t("admin.venues.hide")}
               disabled={isOffline}
-              onPress={() =>
-                operators.length > 0
-                  ? onOpenSheet({ action: "hide", venue })
-                  : decideVenue(venue, "hidden")
-              }
+              onPress={operators.length > 0 ? onHide : () => decideVenue(venue, "hidden")}
             />
           )}
           {!isDecidedByClaim && status !== "approved" && (

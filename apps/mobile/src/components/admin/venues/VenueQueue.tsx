@@ -1,4 +1,4 @@
-import type { AdminVenueQuery } from "@decivino/validators";
+import type { AdminVenue, AdminVenueQuery } from "@decivino/validators";
 import { router } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -15,7 +15,7 @@ import { useDebouncedValue } from "@/hooks/use-debounced-value";
 import { SPACING } from "@/lib/theme";
 import { AdminVenueCard } from "./AdminVenueCard";
 import { BulkApprovalFooter } from "./BulkApprovalFooter";
-import { VenueSheet, type VenueSheetRequest } from "./VenueSheet";
+import { HideVenueSheet } from "./HideVenueSheet";
 
 const FILTERS = ["all", "pending", "noOperator", "noPin", "approved", "hidden"] as const;
 type VenueFilter = (typeof FILTERS)[number];
@@ -37,7 +37,7 @@ export function VenueQueue({ initialFilter, onShowClaims }: VenueQueueProps): Re
   const [searchText, setSearchText] = useState("");
   const queryText = useDebouncedValue(searchText.trim());
   const venuesQuery = useAdminVenuesQuery({ ...QUERY_BY_FILTER[filter], q: queryText });
-  const [sheetRequest, setSheetRequest] = useState<VenueSheetRequest | null>(null);
+  const [venueToHide, setVenueToHide] = useState<AdminVenue | null>(null);
   const hasLimitedHeight = useHasLimitedHeight();
   const bulkApproval = filter === "pending" && <BulkApprovalFooter searchText={queryText} />;
 
@@ -63,7 +63,11 @@ export function VenueQueue({ initialFilter, onShowClaims }: VenueQueueProps): Re
         key={`${filter}:${queryText}`}
         query={venuesQuery}
         renderCard={(venue) => (
-          <AdminVenueCard venue={venue} onShowClaims={onShowClaims} onOpenSheet={setSheetRequest} />
+          <AdminVenueCard
+            venue={venue}
+            onShowClaims={onShowClaims}
+            onHide={() => setVenueToHide(venue)}
+          />
         )}
         ListHeaderComponent={
           <>
@@ -99,9 +103,7 @@ export function VenueQueue({ initialFilter, onShowClaims }: VenueQueueProps): Re
         }
       />
       {!hasLimitedHeight && bulkApproval}
-      {sheetRequest && (
-        <VenueSheet request={sheetRequest} onDismiss={() => setSheetRequest(null)} />
-      )}
+      {venueToHide && <HideVenueSheet venue={venueToHide} onDismiss={() => setVenueToHide(null)} />}
     </>
   );
 }

@@ -2,7 +2,6 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
-import Svg, { Rect } from "react-native-svg";
 import { Icon } from "@/components/kit/primitives/Icon";
 import { SecondaryText } from "@/components/kit/primitives/SecondaryText";
 import { useColors } from "@/hooks/use-colors";
@@ -26,6 +25,7 @@ export function StarDistribution({ counts }: StarDistributionProps): ReactElemen
       {counts.map((count, index) => {
         const stars = index + 1;
         const height = Math.max(MIN_BAR_HEIGHT, Math.round((MAX_BAR_HEIGHT * count) / maxCount));
+        const backgroundColor = count > 0 ? colors.primary : colors.outlineVariant;
         return (
           <View
             key={stars}
@@ -35,14 +35,7 @@ export function StarDistribution({ counts }: StarDistributionProps): ReactElemen
             style={styles.column}
           >
             <Text variant="titleSmall">{count}</Text>
-            <Svg width="100%" height={height} aria-hidden>
-              <Rect
-                width="100%"
-                height={height}
-                rx={Math.min(6, height / 2)}
-                fill={count > 0 ? colors.primary : colors.outlineVariant}
-              />
-            </Svg>
+            <View style={[styles.bar, { height, backgroundColor }]} />
             <View style={styles.label}>
               <SecondaryText variant="labelMedium">{stars}</SecondaryText>
               <Icon source="star" size={14} color={colors.star} />
@@ -57,5 +50,6 @@ export function StarDistribution({ counts }: StarDistributionProps): ReactElemen
 const styles = StyleSheet.create({
   chart: { flexDirection: "row", alignItems: "flex-end", gap: SPACING.lg },
   column: { flex: 1, alignItems: "center", gap: SPACING.xs },
+  bar: { width: "100%", borderRadius: 6 },
   label: { flexDirection: "row", alignItems: "center", gap: 2 },
 });

@@ -3,7 +3,6 @@ import type { Wine } from "@decivino/validators";
 import { router } from "expo-router";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 import { Text } from "react-native-paper";
 import { PressableRow } from "@/components/kit/controls/PressableRow";
 import { SecondaryText } from "@/components/kit/primitives/SecondaryText";
@@ -21,7 +20,6 @@ export function EditableWineRow({ wine, isDimmed, children }: EditableWineRowPro
     <PressableRow
       leading={<WineGlassIcon wine={wine} />}
 
-      style={styles.row}
       onPress={() => router.push(`/operator/${wine.venueId}/wines/${wine.id}`)}
     >
       <Text variant="titleMedium" style={isDimmed && { color: colors.onSurfaceVariant }}>
@@ -32,5 +30,3 @@ export function EditableWineRow({ wine, isDimmed, children }: EditableWineRowPro
     </PressableRow>
   );
 }
-
-const styles = StyleSheet.create({ row: { paddingRight: 0 } });

@@ -6,6 +6,7 @@ import { StyleSheet, View } from "react-native";
 import { SecondaryText } from "@/components/kit/primitives/SecondaryText";
 import { useAvailabilitySwitch } from "@/hooks/operator/use-wine-mutations";
 import { useColors } from "@/hooks/use-colors";
+import { SPACING } from "@/lib/theme";
 import { useLanguage } from "@/stores/preferences-store";
 import { EditableWineRow } from "./EditableWineRow";
 import { WineSwitch } from "./WineSwitch";
@@ -38,5 +39,6 @@ export function WineSwitchRow({ wine }: WineSwitchRowProps): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row" },
-  wine: { flex: 1 },
+  // The switch has its own padding.
+  wine: { flex: 1, marginRight: -SPACING.lg },
 });
