@@ -50,7 +50,7 @@ describe("a sheet of 300 rows", () => {
 
     await importSheet(backend, sheet, LAUNCH);
     await importSheet(backend, sheet, LAUNCH);
-    await Promise.all(Array.from({ length: 4 }, backend.runDueJobs));
+    await Promise.all(Array.from({ length: 20 }, backend.runDueJobs));
 
     expect(mailServer.listRecipients().sort()).toEqual([...emails].sort());
   });

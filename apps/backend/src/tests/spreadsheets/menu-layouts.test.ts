@@ -111,12 +111,13 @@ it.each([
   ],
   [
     "a table of food and wine",
-    "Name;Kategorie;Preis⏎Bolognese;Hauptspeise;120⏎Rieslingsuppe;Klassiker;60⏎Maultaschen;Klassiker;90⏎Alfa;Empfehlung;55",
+    "Name;Kategorie;Preis⏎Bolognese;Hauptspeise;120⏎Rieslingsuppe;Klassiker;60⏎Risotto;Klassiker;80⏎Maultaschen;Klassiker;90⏎Kerner;Empfehlung;55",
     [
       "(Bolognese: not_wine)",
       "(Rieslingsuppe: not_wine)",
+      "(Risotto: not_wine)",
       "(Maultaschen: not_wine)",
-      "Alfa | ? | ?=55 | missing_colour | missing_volume",
+      "Kerner | white | ?=55 | missing_volume",
     ],
   ],
   [
@@ -132,6 +133,31 @@ it.each([
     "additives that look like a price, and sparkling water",
     "Silvaner 2,16⏎0,25 l⏎5,30 €⏎Alfa perlivá⏎0,25 l⏎2,00 €",
     ["Silvaner | white | 250=5.3", "(Alfa perlivá: not_wine)"],
+  ],
+  [
+    "an additive's number after several names",
+    "Weine 0,2 l⏎Kerner * 12\t50 Kč⏎Merlot **12\t55 Kč⏎Syrah 12\t60 Kč⏎Shiraz Bin 65\t70 Kč",
+    [
+      "Kerner | white | 200=50",
+      "Merlot | red | 200=55",
+      "Syrah | red | 200=60",
+      "Shiraz Bin 65 | red | 200=70",
+    ],
+  ],
+  [
+    "a link to the wine list above the coffees, and a translated heading",
+    "Vinný lístek⏎Espresso 50 Kč⏎Cortado 60 Kč⏎Latte 70 Kč⏎Vino per tutti | Víno⏎Alfa bílé 0,1 l 55 Kč",
+    [
+      "(Espresso: not_wine)",
+      "(Cortado: not_wine)",
+      "(Latte: not_wine)",
+      "Alfa bílé | white | 100=55",
+    ],
+  ],
+  [
+    "a wine that reads like the description of the beer above it",
+    "0,3l Pivo 25,-⏎0,2l Víno bílé – podle denní nabídky sklepa 40,-",
+    ["(Pivo: not_wine)", "Víno bílé | white | 200=40"],
   ],
   [
     "a total that adds up the vintages",

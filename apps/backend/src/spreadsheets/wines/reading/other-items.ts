@@ -14,8 +14,8 @@ import {
 
 /** Under an unknown heading, this share of recognized wines makes the other items wines too. */
 const MIN_WINE_SHARE = 0.4;
-/** A table with a greater share of dishes and other drinks is not only a wine list. */
-const MAX_OTHER_SHARE = 0.2;
+/** A source with a greater share of dishes and other drinks is not only a wine list. */
+const MAX_OTHER_SHARE = 0.15;
 const MAX_SPIRIT_ML = 40;
 /** The weight of a portion, but not residual sugar in `g/l`. */
 const WEIGHT_PATTERN = /\b\d{2}[05] ?g\b(?! ?\/)/;
@@ -65,20 +65,31 @@ function classifyEntry(entry: Entry, hasWineSection: boolean): ClassifiedEntry {
   };
 }
 
+function countItems(
+  items: ClassifiedEntry[],
+): Record<"wineCount" | "dishCount" | "otherCount", number> {
+  return {
+    wineCount: items.filter(({ isWine, isDish }) => isWine && !isDish).length,
+    dishCount: items.filter(({ isDish }) => isDish).length,
+    otherCount: items.filter(({ isDish, isOtherDrink }) => isDish || isOtherDrink).length,
+  };
+}
+
 /** `items` share a section or a category. With `assumesWine`, unknown names are wines by default. */
 function excludeFromGroup(
   items: ClassifiedEntry[],
-  { subject, canListDishes }: Section,
+  { subject, canListDishes, colour, sparkling }: Section,
   assumesWine: boolean,
 ): void {
-  const dishCount = items.filter(({ isDish }) => isDish).length;
-  const otherCount = items.filter(({ isDish, isOtherDrink }) => isDish || isOtherDrink).length;
-  const wineCount = items.filter(({ isWine, isDish }) => isWine && !isDish).length;
+  const { wineCount, dishCount, otherCount } = countItems(items);
+  // A web page's `Wine list` link can stand above its coffees.
+  const hasWineHeading =
+    subject === "wine" &&
+    !canListDishes &&
+    (Boolean(colour ?? sparkling) || wineCount > 0 || otherCount < 2);
   const isWineGroup =
     subject !== "other" &&
-    ((subject === "wine" && !canListDishes) ||
-      wineCount >= MIN_WINE_SHARE * items.length ||
-      (assumesWine && otherCount <= Math.max(wineCount, MAX_OTHER_SHARE * items.length)));
+    (hasWineHeading || assumesWine || wineCount >= MIN_WINE_SHARE * items.length);
   const isFoodGroup = Boolean(canListDishes) || dishCount > Math.max(wineCount, otherCount / 2);
 
   function canBeWine({ entry, isWine, isDish, isOtherDrink }: ClassifiedEntry): boolean {
@@ -108,9 +119,15 @@ export function excludeOtherItems(entries: Entry[]): void {
     items,
     ({ entry }) => entry.category ?? entry.section,
   );
-  const isPlainList = groups.size === 1 && !items.some(({ isWine }) => isWine);
+  const { wineCount, otherCount } = countItems(items);
+  const isWineList = otherCount <= Math.max(wineCount, MAX_OTHER_SHARE * entries.length, 1);
+  const isPlainList = groups.size === 1 && wineCount === 0;
   for (const group of groups.values()) {
     const { category = "", section, isTableRow } = group[0].entry;
-    excludeFromGroup(group, parseHeading(category) ?? section, isTableRow || isPlainList);
+    excludeFromGroup(
+      group,
+      parseHeading(category) ?? section,
+      isWineList && (isTableRow || isPlainList),
+    );
   }
 }

@@ -1,5 +1,13 @@
+import { WINE_WORDS } from "../menu-words";
 import { parseHeading } from "../sections";
-import { canBeName, hasVariety, isNote, isProse, ITEM_NUMBER_PATTERN } from "../text-analysis";
+import {
+  analyseText,
+  canBeName,
+  hasVariety,
+  isNote,
+  isProse,
+  ITEM_NUMBER_PATTERN,
+} from "../text-analysis";
 import { hasPrice, isPriceOnly, type MenuLine } from "./menu-line";
 
 /** The number of lines after a heading in which the first item's name is looked for. */
@@ -20,6 +28,9 @@ export function markHeadings(lines: MenuLine[]): void {
     line.heading =
       parseHeading(line.text, hasTitles || precedesTitles) ??
       (/(?:^| )\p{Lu}{1,2}(?: |$)/u.test(line.text) ? parseHeading(joinedText) : undefined);
+    // A translation can follow a heading: `Vino per tutti | Wino`.
+    const translation = analyseText(line.text.split(" | ")[1] ?? "").phrase;
+    if (WINE_WORDS.has(translation)) line.heading ??= parseHeading(translation);
     if (hasTitles && !hasVariety(line.text)) line.heading ??= { isCertain: true };
   });
 }

@@ -36,6 +36,8 @@ function countValues(lines: MenuLine[], property: "sizes" | "prices"): number {
 function isContinuation(block: PriceBlock, textLines: MenuLine[], line: MenuLine): boolean {
   const texts = [...textLines, line].map(({ text }) => text).filter(Boolean);
   if (texts.length === 0) return !block.priceLines[0]?.isPriceDetached;
+  // `0,2 l Víno dle nabídky 40,-` is a whole item.
+  if (/^\d/.test(line.sourceText) && /^\p{Lu}/u.test(line.text)) return false;
   const formatSizes = ({ sizes }: MenuLine): string => JSON.stringify(sizes);
   const hasNewSize =
     line.sizes.length > 0 &&

@@ -1,3 +1,4 @@
+import { groupItems } from "../../../../group-items";
 import type { SheetRow } from "../../../extraction/sheet";
 import { SOLD_OUT_PATTERN } from "../menu-words";
 import { parsePriceTexts } from "../prices/price-text";
@@ -5,6 +6,9 @@ import { analyseText } from "../text-analysis";
 import { dropFalseHeadings, dropNavigation, markHeadings } from "./line-headings";
 import { attachDetachedPrices, dropFalsePrices, movePricesAfterNames } from "./line-prices";
 import { hasPrice, type MenuLine } from "./menu-line";
+
+const TRAILING_NUMBERS_PATTERN = /[ *]{1,4}\d\d?(?:,\d\d?)*$/;
+const MIN_FOOTNOTE_NAME_COUNT = 3;
 
 /** Places the nth lines of the row's cells side by side, as they are displayed. */
 function splitRow({ cells }: SheetRow): string[] {
@@ -29,9 +33,22 @@ function parseRow(row: SheetRow, previousRow: SheetRow | undefined): MenuLine[] 
   );
 }
 
+/** A number that ends several different names refers to an additive, unlike that of `Bin 65`. */
+function dropFootnoteNumbers(lines: MenuLine[]): void {
+  const groups = groupItems(
+    lines,
+    ({ text }) => TRAILING_NUMBERS_PATTERN.exec(text)?.[0].match(/\d+/g) ?? [],
+  );
+  for (const group of groups.values()) {
+    if (new Set(group.map(({ text }) => text)).size < MIN_FOOTNOTE_NAME_COUNT) continue;
+    for (const line of group) line.text = line.text.replace(TRAILING_NUMBERS_PATTERN, "");
+  }
+}
+
 export function listMenuLines(rows: SheetRow[]): MenuLine[] {
   const lines = rows.flatMap((row, index) => parseRow(row, rows[index - 1]));
   dropFalsePrices(lines);
+  dropFootnoteNumbers(lines);
   for (const line of lines) {
     // An item's number, or a mark such as `V` for vegan.
     if (!/\p{L}.*\p{L}|\d{4}/u.test(line.text)) line.text = "";

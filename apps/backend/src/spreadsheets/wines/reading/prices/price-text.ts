@@ -42,7 +42,7 @@ function normalizeSpacing(line: string): string {
   return expandFractions(removeLetterSpacing(line.replace(/[^\S\t]/g, " ")))
     .replace(/(?:[.·] ?){4,}|[…_]{2,}|-{4,}| \.{2,3} | {3,}/g, "\t")
     .replace(/[ \t]+/g, (gap) => (gap.includes("\t") ? "\t" : " "))
-    .replace(/(?<=[\p{L}] )(20[0-4]\d)(?=\d)/gu, "$1 ")
+    .replace(/(?<=[\p{L}"“”)] )(20[0-4]\d)(?=\d)/gu, "$1 ")
     .replace(/^\d{2,3}(?=\p{Lu}\p{L}{3})/u, "$&. ")
     .trim();
 }
@@ -99,6 +99,7 @@ function isPartOfName(
     return true;
   if (!next || /[/|]/.test(next.separator)) return false;
   if (next.kind !== "number") return hasSurplusNumber;
+  if (next.currency && next.separator.includes("\t")) return true;
   const ratio = parseFloat(next.text.replace(" ", "").replace(",", ".")) / parseQuantity(token);
   const ratios = isBareNumber(next) ? [ratio, 1 / ratio] : [ratio];
   return !ratios.some((value) => value >= MIN_PRICE_RATIO && value <= MAX_PRICE_RATIO);
