@@ -1,4 +1,4 @@
-import type { OpeningInterval, OpeningSchedule, Pour } from "@decivino/validators";
+import type { ClosedDateRange, OpeningInterval, Pour } from "@decivino/validators";
 
 /** `submittedItems` was edited from `previousItems`, while another edit produced `storedItems`. */
 export type ListVersions<Item> = {
@@ -38,10 +38,10 @@ export function mergeHours(versions: ListVersions<OpeningInterval>): MergeResult
   );
 }
 
-type Closure = OpeningSchedule["closedDateRanges"][number];
-
-export function mergeClosures(versions: ListVersions<Closure>): MergeResult<Closure> {
-  const getKey = ({ startDate, endDate }: Closure): string => `${startDate}/${endDate}`;
+export function mergeClosures(
+  versions: ListVersions<ClosedDateRange>,
+): MergeResult<ClosedDateRange> {
+  const getKey = ({ startDate, endDate }: ClosedDateRange): string => `${startDate}/${endDate}`;
   return mergeLists(versions, getKey, getKey);
 }
 

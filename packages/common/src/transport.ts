@@ -47,19 +47,10 @@ function createRequestInit(
   token: string | undefined,
 ): RequestInit {
   const headers: Record<string, string> = token ? { Authorization: `Bearer ${token}` } : {};
-  if (bytes)
-    return {
-      method,
-      headers: { ...headers, "Content-Type": "application/octet-stream" },
-      body: bytes,
-    };
-  if (json !== undefined)
-    return {
-      method,
-      headers: { ...headers, "Content-Type": "application/json" },
-      body: JSON.stringify(json),
-    };
-  return { method, headers };
+  if (!bytes && json === undefined) return { method, headers };
+
+  headers["Content-Type"] = bytes ? "application/octet-stream" : "application/json";
+  return { method, headers, body: bytes ?? JSON.stringify(json) };
 }
 
 async function readBody(response: Response): Promise<unknown> {

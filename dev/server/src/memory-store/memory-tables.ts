@@ -1,55 +1,26 @@
-import type { ImportHistoryRecord } from "@decivino/backend/models/import-history.model";
+import type { Tables } from "@decivino/backend/database/tables";
 import type {
-  InvitationRecord,
-  InvitedAddressRecord,
-} from "@decivino/backend/models/invitation.model";
-import type { DigestRecord, NoticeRecord } from "@decivino/backend/models/notice.model";
-import type {
-  BlockRecord,
-  ClaimRecord,
-  EventRecord,
-  IdempotencyKeyRecord,
   OperatorRecord,
-  PhotoRecord,
-  PushTokenRecord,
   RatingRecord,
-  RatingTombstoneRecord,
-  ReportRecord,
-  SessionRecord,
-  SignInCodeRecord,
-  UserRecord,
   VenueLinkRecord,
   VenueRecord,
   WineRecord,
 } from "@decivino/backend/models/records";
 import type { Job } from "@decivino/backend/repositories/jobs.repository";
 
-type RowByTable = {
-  blocks: BlockRecord;
-  claims: ClaimRecord;
-  digests: DigestRecord;
-  events: EventRecord;
+/** The tables whose rows differ from PostgreSQL's. */
+type RowOverrides = {
   favourites: VenueLinkRecord;
-  idempotencyKeys: IdempotencyKeyRecord;
-  importHistories: ImportHistoryRecord;
-  invitations: InvitationRecord;
-  invitedAddresses: InvitedAddressRecord;
   jobs: { id: string; payload: Job; startTime: number; state: string };
-  notices: NoticeRecord;
   operators: OperatorRecord;
-  photos: PhotoRecord;
-  pushTokens: PushTokenRecord;
   ratings: RatingRecord;
-  ratingTombstones: RatingTombstoneRecord;
-  reports: ReportRecord;
-  sessions: SessionRecord;
-  signInCodes: SignInCodeRecord;
   subscriptions: VenueLinkRecord;
-  users: UserRecord;
   venues: VenueRecord;
   wines: WineRecord;
   withheldJobs: { venueId: string; payload: Job };
 };
+
+type RowByTable = Omit<Tables, keyof RowOverrides> & RowOverrides;
 
 /** For each column, a value or a list of values to match. `undefined` matches anything. */
 type RowFilter<Row> = { [Column in keyof Row & string]?: Row[Column] | Row[Column][] };
@@ -59,10 +30,10 @@ type MemoryTable<Row> = {
   findRow: (filter: RowFilter<Row>) => Row | undefined;
   insertRow: (row: Row) => void;
   /** Returns the deleted rows. */
-  deleteRows: (filter: RowFilter<Row>) => Row[];
+  deleteRows: (filter: RowFilter<Row> | ((row: Row) => boolean)) => Row[];
   updateRows: (filter: RowFilter<Row>, changes: Partial<Row>) => void;
-  /** Inserts `row` in place of the rows that match `filter`. */
-  replaceRows: (filter: RowFilter<Row>, row: Row) => void;
+  /** Deletes the rows that match `filter` and inserts `newRows`. */
+  replaceRows: (filter: RowFilter<Row>, ...newRows: Row[]) => void;
 };
 
 export type MemoryRows = Map<string, Set<object>>;
@@ -92,8 +63,8 @@ function createTable<Row extends object>(
     undoLog?.push(() => rows.delete(row));
   }
 
-  function deleteRows(filter: RowFilter<Row>): Row[] {
-    const deletedRows = listRows(filter);
+  function deleteRows(filter: RowFilter<Row> | ((row: Row) => boolean)): Row[] {
+    const deletedRows = typeof filter === "function" ? [...rows].filter(filter) : listRows(filter);
     for (const row of deletedRows) {
       rows.delete(row);
       undoLog?.push(() => rows.add(row));
@@ -109,9 +80,9 @@ function createTable<Row extends object>(
     updateRows(filter, changes) {
       for (const row of deleteRows(filter)) insertRow({ ...row, ...changes });
     },
-    replaceRows(filter, row) {
+    replaceRows(filter, ...newRows) {
       deleteRows(filter);
-      insertRow(row);
+      newRows.forEach(insertRow);
     },
   };
 }

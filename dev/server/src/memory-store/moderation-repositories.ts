@@ -36,10 +36,7 @@ export function createRatingRepository(openTable: OpenTable): RatingRepository {
     },
     countCreatedAfter: (cutoff) =>
       ratings.listRows().filter(({ createdAt }) => createdAt > cutoff.toISOString()).length,
-    saveRatings(records) {
-      ratings.deleteRows({ id: records.map(({ id }) => id) });
-      records.forEach(ratings.insertRow);
-    },
+    saveRatings: (records) => ratings.replaceRows({ id: records.map(({ id }) => id) }, ...records),
     deleteRating(id) {
       ratings.deleteRows({ id });
       reports.deleteRows({ targetId: id });

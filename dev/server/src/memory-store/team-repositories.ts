@@ -34,23 +34,18 @@ export function createInvitationRepository(openTable: OpenTable): InvitationRepo
   return createAsyncRepository({
     listInvitations: (column, values) =>
       sortRows(invitations.listRows({ [column]: values }), ({ expiresAt, id }) => [expiresAt, id]),
-    saveInvitations(records) {
-      invitations.deleteRows({ id: records.map(({ id }) => id) });
-      records.forEach(invitations.insertRow);
-    },
+    saveInvitations: (records) =>
+      invitations.replaceRows({ id: records.map(({ id }) => id) }, ...records),
     deleteInvitations: invitations.deleteRows,
-    deleteExpiredBefore(cutoff) {
-      const rows = invitations
-        .listRows()
-        .filter(({ expiresAt }) => expiresAt < cutoff.toISOString());
-      invitations.deleteRows({ id: rows.map(({ id }) => id) });
-    },
+    deleteExpiredBefore: (cutoff) =>
+      invitations.deleteRows(({ expiresAt }) => expiresAt < cutoff.toISOString()),
     listAddressHashes: (venueIds) =>
       addresses.listRows({ venueId: venueIds }).map(({ addressHash }) => addressHash),
-    addInvitedAddresses(records) {
-      addresses.deleteRows({ addressHash: records.map(({ addressHash }) => addressHash) });
-      records.forEach(addresses.insertRow);
-    },
+    addInvitedAddresses: (records) =>
+      addresses.replaceRows(
+        { addressHash: records.map(({ addressHash }) => addressHash) },
+        ...records,
+      ),
   });
 }
 
@@ -61,10 +56,8 @@ export function createNoticeRepository(openTable: OpenTable): NoticeRepository {
     findNotice: (id) => notices.findRow({ id }),
     insertNotice: notices.insertRow,
     deleteNotice: (id) => notices.deleteRows({ id }),
-    deleteCreatedBefore(cutoff) {
-      const rows = notices.listRows().filter(({ createdAt }) => createdAt < cutoff.toISOString());
-      notices.deleteRows({ id: rows.map(({ id }) => id) });
-    },
+    deleteCreatedBefore: (cutoff) =>
+      notices.deleteRows(({ createdAt }) => createdAt < cutoff.toISOString()),
   });
 }
 

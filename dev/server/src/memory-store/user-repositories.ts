@@ -119,12 +119,7 @@ export function createSignInCodeRepository(openTable: OpenTable): SignInCodeRepo
     lockCode: (emailHash) => codes.findRow({ emailHash }),
     saveCode: (code) => codes.replaceRows({ emailHash: code.emailHash }, code),
     deleteCode: (emailHash) => codes.deleteRows({ emailHash }),
-    deleteExpired(now) {
-      const expiredCodes = codes
-        .listRows()
-        .filter(({ expiresAt }) => expiresAt <= now.toISOString());
-      codes.deleteRows({ emailHash: expiredCodes.map(({ emailHash }) => emailHash) });
-    },
+    deleteExpired: (now) => codes.deleteRows(({ expiresAt }) => expiresAt <= now.toISOString()),
   });
 }
 

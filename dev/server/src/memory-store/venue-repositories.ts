@@ -98,10 +98,7 @@ export function createVenueRepository(openTable: OpenTable): VenueRepository {
         .filter((venueId) => !claims.findRow({ venueId, status: "pending" }))
         .slice(0, limit),
     countPending: () => filterVenues({ status: "pending" }).length,
-    saveVenues(records) {
-      venues.deleteRows({ id: records.map(({ id }) => id) });
-      records.forEach(venues.insertRow);
-    },
+    saveVenues: (records) => venues.replaceRows({ id: records.map(({ id }) => id) }, ...records),
   });
 }
 
@@ -132,9 +129,7 @@ export function createWineRepository(openTable: OpenTable): WineRepository {
       totalCount: wines.listRows({ venueId, isDeleted: false }).length,
       activeCount: wines.listRows({ venueId, active: true }).length,
     }),
-    saveWines(records) {
-      for (const wine of records) wines.replaceRows({ id: wine.id }, wine);
-    },
+    saveWines: (records) => wines.replaceRows({ id: records.map(({ id }) => id) }, ...records),
   });
 }
 
