@@ -19,7 +19,11 @@ function createRecordStore<Data>(queryCache: QueryCache, keyPrefix: QueryKey): R
   let snapshot: CachedRecord<Data>[] = [];
 
   return {
-    subscribe: (listener) => queryCache.subscribe(notifyManager.batchCalls(listener)),
+    subscribe: (listener) =>
+      queryCache.subscribe(({ type }) => {
+        // Every query hook that mounts or renders emits observer events, which change no data.
+        if (!type.startsWith("observer")) notifyManager.schedule(listener);
+      }),
     getSnapshot() {
       const records = queryCache
         .findAll({ queryKey: keyPrefix })

@@ -5,6 +5,7 @@ import { Snackbar } from "react-native-paper";
 import * as rootLayout from "@/app/_layout";
 import { BottomSheet } from "@/components/kit/sheets/BottomSheet";
 import { RootProviders } from "@/components/shell/RootProviders";
+import { useIsMotionReduced } from "@/hooks/use-is-motion-reduced";
 import { confirmDiscard } from "@/runtime/discard-confirmation";
 import { i18n } from "@/runtime/i18n";
 import { completeOnboarding } from "@/stores/preferences-store";
@@ -160,6 +161,21 @@ it.each([
   screen
     .queryAllByText(i18n.t("common.discard.cancel"))
     .forEach((button) => fireEvent.press(button));
+});
+
+it("reads the reduced motion setting, and follows a change of it", async () => {
+  AccessibilityInfo.isReduceMotionEnabled.mockResolvedValueOnce(true);
+  renderRootLayout(function HomeScreen() {
+    return <Text>{useIsMotionReduced() ? "Reduced" : "Animated"}</Text>;
+  });
+  await screen.findByText("Reduced");
+
+  const [, listener] = AccessibilityInfo.addEventListener.mock.calls.find(
+    ([eventName]) => eventName === "reduceMotionChanged",
+  );
+  act(() => listener(false));
+
+  expect(screen.getByText("Animated")).toBeVisible();
 });
 
 it("replaces a screen that fails to render, reports the error and recovers on retry", async () => {

@@ -1,7 +1,7 @@
 import { StatusBar } from "expo-status-bar";
 import { useEffect, useState, type ReactElement, type ReactNode } from "react";
 import { AccessibilityInfo, useColorScheme } from "react-native";
-import { PaperProvider, type ProviderProps } from "react-native-paper";
+import { PaperProvider, ThemeProvider, type ProviderProps } from "react-native-paper";
 import { Icon } from "@/components/kit/primitives/Icon";
 import type { IconName } from "@/lib/icons";
 import { createAppTheme } from "@/lib/theme";
@@ -15,6 +15,7 @@ type AppThemeProviderProps = { children: ReactNode };
 export function AppThemeProvider({ children }: AppThemeProviderProps): ReactElement {
   const colorScheme = useColorScheme() === "dark" ? "dark" : "light";
   const [isMotionReduced, setIsMotionReduced] = useState(false);
+  const theme = createAppTheme(colorScheme, isMotionReduced);
 
   useEffect(() => {
     void AccessibilityInfo.isReduceMotionEnabled().then(setIsMotionReduced);
@@ -26,9 +27,10 @@ export function AppThemeProvider({ children }: AppThemeProviderProps): ReactElem
   }, []);
 
   return (
-    <PaperProvider theme={createAppTheme(colorScheme, isMotionReduced)} settings={PAPER_SETTINGS}>
+    <PaperProvider theme={theme} settings={PAPER_SETTINGS}>
       <StatusBar style="auto" />
-      {children}
+      {/* `PaperProvider` resets `animation.scale` to 1. */}
+      <ThemeProvider theme={theme}>{children}</ThemeProvider>
     </PaperProvider>
   );
 }

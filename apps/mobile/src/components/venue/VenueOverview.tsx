@@ -3,11 +3,13 @@ import type { UseQueryResult } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { RefreshControl, StyleSheet } from "react-native";
+import { UpcomingEventGroup } from "@/components/event/UpcomingEventGroup";
 import { FavouriteButton } from "@/components/favourites/FavouriteButton";
 import { IconAction } from "@/components/kit/controls/IconAction";
 import { CoverScreen } from "@/components/kit/layout/CoverScreen";
 import { DeferredContent } from "@/components/kit/layout/DeferredContent";
 import { ScrollContent } from "@/components/kit/layout/ScrollContent";
+import { Section } from "@/components/kit/layout/Section";
 import { UserText } from "@/components/kit/primitives/UserText";
 import { LoadingSkeleton } from "@/components/kit/status/LoadingSkeleton";
 import { QueryBoundary } from "@/components/kit/status/QueryBoundary";
@@ -15,13 +17,14 @@ import { useRecordRefresh } from "@/hooks/use-record-refresh";
 import { useShareActions } from "@/hooks/use-share-actions";
 import { AmenityTags } from "./AmenityTags";
 import { VenueActions } from "./VenueActions";
-import { VenueEventsSection } from "./VenueEventsSection";
 import { VenueHeading } from "./VenueHeading";
 import { VenueInformation } from "./VenueInformation";
 import { VenueListingSection } from "./VenueListingSection";
 import { VenuePhoto } from "./VenuePhoto";
 import { VenueRatingsSection } from "./VenueRatingsSection";
 import { VenueWinesSection } from "./VenueWinesSection";
+
+const FEATURED_EVENT_COUNT = 2;
 
 type VenueOverviewProps = {
   /** Shown until the detail loads. The cover starts from its thumbnail, which a list has loaded. */
@@ -76,7 +79,9 @@ export function VenueOverview({ summary, detailQuery }: VenueOverviewProps): Rea
                 <>
                   <UserText text={detail.description} />
                   <VenueWinesSection venue={detail} />
-                  <VenueEventsSection venue={detail} />
+                  <Section title={t("event.list.title")}>
+                    <UpcomingEventGroup venue={detail} maxEventCount={FEATURED_EVENT_COUNT} />
+                  </Section>
                 </>
               )}
             </QueryBoundary>
