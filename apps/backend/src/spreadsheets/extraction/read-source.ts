@@ -10,10 +10,6 @@ import { applySheetLimits, assertWithinLimit } from "./sheet-limits";
 /** `rows` are read if they have column titles, and `lines` otherwise. */
 export type SourceSheet = Sheet & { lines: SheetRow[] };
 
-function createRows(lines: string[]): SheetRow[] {
-  return lines.map((line, index) => ({ sheet: null, row: index + 1, cells: line.split("\t") }));
-}
-
 function limitRows(rows: SheetRow[]): SheetRow[] {
   return applySheetLimits([{ name: "", rows }]).flatMap((sheet) => sheet.rows);
 }
@@ -35,14 +31,14 @@ async function readText(bytes: Uint8Array): Promise<SourceSheet> {
     /\t|;(?! \p{L})|(?<!\d),(?! |$)/u.test(line),
   ).length;
   const isDelimited = delimitedLineCount > lines.filter((line) => /\d/.test(line)).length / 2;
-  return {
-    name: "",
-    rows,
-    lines:
-      isDelimited && !rows.some((row) => row.hasMalformedQuotes)
-        ? rows
-        : limitRows(createRows(lines)),
-  };
+  if (isDelimited && !rows.some((row) => row.hasMalformedQuotes))
+    return { name: "", rows, lines: rows };
+  const lineRows = lines.map((line, index) => ({
+    sheet: null,
+    row: index + 1,
+    cells: line.split("\t"),
+  }));
+  return { name: "", rows, lines: limitRows(lineRows) };
 }
 
 /** Reads text, CSV, TSV, PDF, DOCX, XLSX, XLS or ODS. */

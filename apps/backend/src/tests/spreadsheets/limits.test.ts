@@ -2,6 +2,7 @@ import { LIMITS } from "@decivino/validators";
 import { zipSync } from "fflate";
 import { expect, it, onTestFinished, vi } from "vitest";
 import { runDecoder } from "../../decoder/run-decoder";
+import { MAX_XML_BYTES } from "../../spreadsheets/extraction/archive";
 import { createWorkbook } from "./create-workbook";
 
 const TOO_LARGE = { code: "payload_too_large" };
@@ -30,7 +31,7 @@ it.each([
 });
 
 it("refuses sheets that together unpack past the limit", async () => {
-  const sheetXml = " ".repeat(LIMITS.spreadsheetUnpackedBytes / 3);
+  const sheetXml = " ".repeat(MAX_XML_BYTES / 3);
 
   await expect(
     countRows(createWorkbook({ White: sheetXml, Rosé: sheetXml, Red: sheetXml })),

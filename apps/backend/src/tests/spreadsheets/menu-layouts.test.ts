@@ -160,6 +160,11 @@ it.each([
     ["(Pivo: not_wine)", "Víno bílé | white | 200=40"],
   ],
   [
+    "a wine and a mixed drink among the aperitifs",
+    "Aperitif⏎Prosecco 0,1 l 80 Kč⏎Prosecco mit Holunder 0,1 l 90 Kč",
+    ["Prosecco | white sparkling | 100=80", "(Prosecco mit Holunder: not_wine)"],
+  ],
+  [
     "a total that adds up the vintages",
     "Name;Vintage;100 ml⏎Kerner;2022;50⏎Total;2022;50",
     ["Kerner | white | 100=50"],

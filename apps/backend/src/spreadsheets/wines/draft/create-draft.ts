@@ -28,8 +28,8 @@ function createRow(
   const [parts, previousParts] = [wine.sourceKey, decision?.sourceKey ?? ""].map(parseSourceKey);
   const previousWine = decision?.wine?.id === storedWine?.id ? decision?.wine : undefined;
   const hasSameDetails = previousWine !== undefined && parts?.details === previousParts?.details;
-  const previousPrices =
-    parts?.prices === previousParts?.prices && wine.pours.length > 0 ? previousWine : undefined;
+  const hasSamePrices = previousWine !== undefined && parts?.prices === previousParts?.prices;
+  const previousPrices = hasSamePrices && wine.pours.length > 0 ? previousWine : undefined;
   const hasSameStatus = parts?.status === previousParts?.status;
 
   const fields = { ...wine.impliedDetails, ...storedWine, ...(!hasSameDetails && wine.details) };
@@ -66,10 +66,7 @@ function createRow(
     if (field === "isIncluded") return hasSameStatus;
     if (field === "colour" && storedWine && storedWine.colour === wine.impliedDetails.colour)
       return true;
-    const isPriceField = field === "priceMinor" || field === "currency";
-    return isPriceField
-      ? previousWine !== undefined && parts?.prices === previousParts?.prices
-      : hasSameDetails;
+    return field === "priceMinor" || field === "currency" ? hasSamePrices : hasSameDetails;
   }
   if (match?.questionCode) row.questions.push({ field: "wineId", code: match.questionCode });
   if (!isIncluded) return row;

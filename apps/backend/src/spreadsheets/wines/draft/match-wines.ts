@@ -46,6 +46,10 @@ function createIdentity(wine: WineDetails): Identity {
   };
 }
 
+function createNamesakeKey({ baseName, producer, vintage, colour }: Identity): string {
+  return `${baseName} ${producer} ${vintage} ${colour}`;
+}
+
 function isExactMatch(listed: Identity, stored: Identity): boolean {
   return (
     (listed.title === stored.title ||
@@ -110,11 +114,8 @@ export class StoredWineIndex {
     if (this.candidatesById.size === 0) return matches;
     const matchedWines = new Set<StoredWine>();
     const rows = wines.map((wine) => ({ wine, identity: createIdentity(wine.details) }));
-    const rowsByName = groupItems(
-      rows.filter(({ wine }) => !wine.exclusionReason),
-      ({ identity }) =>
-        `${identity.baseName} ${identity.producer} ${identity.vintage} ${identity.colour}`,
-    );
+    const includedRows = rows.filter(({ wine }) => !wine.exclusionReason);
+    const rowsByKey = groupItems(includedRows, ({ identity }) => createNamesakeKey(identity));
 
     function addMatch(
       wine: Wine,
@@ -136,8 +137,8 @@ export class StoredWineIndex {
             ({ storedWine, identity }) =>
               !matchedWines.has(storedWine) && isMatch(listed, identity),
           );
-    const isOnlyRow = ({ baseName, producer, vintage, colour }: Identity): boolean =>
-      (rowsByName.get(`${baseName} ${producer} ${vintage} ${colour}`)?.length ?? 0) <= 1;
+    const isOnlyRow = (identity: Identity): boolean =>
+      !rowsByKey.get(createNamesakeKey(identity))?.[1];
 
     for (const { wine, identity } of rows) {
       const candidate = this.candidatesById.get(wine.id ?? "");

@@ -3,6 +3,8 @@ import { WINE_TAGS, type WineColour } from "@decivino/validators";
 import type { Entry, WineDetails } from "./entry";
 import { analyseText, findCommonValue, isProse } from "./text-analysis";
 
+/** Any grape can make a wine of these colours. */
+const SKIN_CONTACT_COLOURS: unknown[] = ["rosé", "orange"];
 const ZERO_ALCOHOL_PATTERN = /(?<![\d.,])0(?:[.,]0)? ?%/;
 
 /** Reads the fields that text such as `bílé, pozdní sběr, suché` states. */
@@ -50,16 +52,13 @@ export function inferDetails({ details, hints, section }: Entry): Inference {
 
   const isClaret = /\bklaret|\bblanc de noir/.test(analyseText(name).phrase);
   const nameColour = isClaret ? section.colour : findColour(nameTerms, isSparkling);
-  // Any grape can make a rosé or an orange wine.
-  const isRoseOrOrange = (colour: WineColour | undefined): boolean =>
-    colour === "rosé" || colour === "orange";
   const isNamedColour = nameTerms.some(
     ({ kind, colour }) => kind === "colour" && colour === nameColour,
   );
   const contradictsSection =
     Boolean(nameColour && section.colour) &&
     nameColour !== section.colour &&
-    (isNamedColour || !isRoseOrOrange(section.colour));
+    (isNamedColour || !SKIN_CONTACT_COLOURS.includes(section.colour));
   const tags = WINE_TAGS.filter(
     (tag) =>
       terms.some((term) => term.tag === tag) ||
@@ -88,6 +87,7 @@ export function inferDetails({ details, hints, section }: Entry): Inference {
       tags,
     },
     grapes: [...new Set(terms.flatMap(({ kind, key }) => (kind === "grape" ? key : [])))].join(),
-    hasColourConflict: contradictsSection && !details.colour && !isRoseOrOrange(nameColour),
+    hasColourConflict:
+      contradictsSection && !details.colour && !SKIN_CONTACT_COLOURS.includes(nameColour),
   };
 }

@@ -1,5 +1,6 @@
 import { createWineIdentityKey } from "@decivino/common";
 import { LIMITS, wineFieldsSchema, type Currency, type DraftPour } from "@decivino/validators";
+import { groupItems } from "../../../group-items";
 import type { Entry, Question, WineDetails } from "./entry";
 import { inferDetails } from "./infer-details";
 import { excludeOtherItems } from "./other-items";
@@ -44,14 +45,8 @@ function validateDetails(details: WineDetails, questions: Question[]): WineDetai
 }
 
 function listPours(offers: GlassOffer[], isTableRow: boolean, questions: Question[]): DraftPour[] {
-  const pours = [
-    ...new Map(
-      offers.map(({ glassMl, priceMinor }) => [
-        `${glassMl} ${priceMinor}`,
-        { glassMl, priceMinor },
-      ]),
-    ).values(),
-  ];
+  const groups = groupItems(offers, ({ glassMl, priceMinor }) => `${glassMl} ${priceMinor}`);
+  const pours = [...groups.values()].map(([{ glassMl, priceMinor }]) => ({ glassMl, priceMinor }));
   if (pours.length > LIMITS.extraPourCount + 1)
     questions.push({ field: "priceMinor", code: "too_many_pours" });
   pours.splice(LIMITS.extraPourCount + 1);

@@ -104,7 +104,7 @@ export const OTHER_DRINK_PATTERN = createWordPattern(
   String.raw`
   lager, ale, ipa, lezi?ak, radler, pils\w*, aperol, campari, hugo, mimosa, bellini, kir, lillet,
   martini, cinzano, sangria, \w*spritz, medovina, slivovice, cola, kofola, tonic, soda, lemonade,
-  most, espresso, cappuccino, latte, sekt orange, \w*perliva`,
+  most, espresso, cappuccino, latte, (?:sekt|\w*secco) (?:orange|mit|with), \w*perliva`,
 );
 
 /** Matches the heading of such items. */

@@ -75,6 +75,7 @@ export function createOfferReader(
   return (row, nameSizes, questions) =>
     priceColumns.flatMap((column) => {
       const value = row.struckColumnIndexes?.has(column.index) ? "" : getCell(row, column);
+      const cell = { column: column.title, value };
       const { prices, sizes } = parsePriceCell(value);
       const volumeColumn = volumeColumnByPrice.get(column);
       const cellSizes = volumeColumn
@@ -101,24 +102,12 @@ export function createOfferReader(
       });
       if (offers.some(({ priceMinor }) => priceMinor === null)) {
         const code = /\d[.,]\d{3}\b/.test(value) ? "ambiguous_price" : "invalid_price";
-        questions.push({ field: "priceMinor", code, column: column.title, value });
+        questions.push({ field: "priceMinor", code, ...cell });
       }
-      if (rowCurrency && offers.some(({ currency = rowCurrency }) => currency !== rowCurrency)) {
-        questions.push({
-          field: "currency",
-          code: "conflicting_currency",
-          column: column.title,
-          value,
-        });
-      }
-      return (
-        offers
-          // In a list with a column for each size, 0 means that the size is not sold.
-          .filter(({ priceMinor }) => priceMinor !== 0 || volumeColumn)
-          .map((offer) => ({
-            ...offer,
-            currency: offer.currency ?? rowCurrency ?? column.currency,
-          }))
-      );
+      if (rowCurrency && offers.some(({ currency = rowCurrency }) => currency !== rowCurrency))
+        questions.push({ field: "currency", code: "conflicting_currency", ...cell });
+      for (const offer of offers) offer.currency ??= rowCurrency ?? column.currency;
+      // In a list with a column for each size, 0 means that the size is not sold.
+      return offers.filter(({ priceMinor }) => priceMinor !== 0 || volumeColumn);
     });
 }

@@ -115,7 +115,6 @@ export function createRowReader(
     if (surplusCell)
       questions.push({ field: "priceMinor", code: "unexpected_cell", value: surplusCell });
 
-    const priceCells = priceColumns.map((column) => getCell(row, column));
     const hints = hintColumns.map((column) => getCell(row, column));
     const isStruck = priceColumns.some(({ index }) => row.struckColumnIndexes?.has(index));
     const isSoldOut = row.cells.some((cell, index) => {
@@ -131,10 +130,7 @@ export function createRowReader(
     if (isBottleCategory && !offers.some(({ size }) => isGlassSize(size)))
       exclusionReason ??= "no_glass";
 
-    const isUnpriced = [
-      ...priceCells,
-      ...bottleColumns.map((column) => getCell(row, column)),
-    ].every((cell) => cell === "");
+    const isUnpriced = ![...priceColumns, ...bottleColumns].some((column) => getCell(row, column));
     if (isUnpriced && priceColumns[0]) {
       questions.push({ field: "priceMinor", code: "missing_price", column: priceColumns[0].title });
     }
