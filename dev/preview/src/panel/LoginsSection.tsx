@@ -7,6 +7,7 @@ import { PanelSection } from "./PanelSection";
 const LOGINS = [
   { label: "Member", email: TEST_LOGINS.member },
   { label: "Operator", email: TEST_LOGINS.operator },
+  { label: "Staff", email: TEST_LOGINS.staff },
   { label: "Admin", email: TEST_LOGINS.admin },
 ];
 

@@ -1,7 +1,7 @@
 import { saveNextEvents } from "@decivino/backend/controllers/next-events";
 import type { Repositories } from "@decivino/backend/data-store/data-store";
 import type { StoreDependencies } from "@decivino/backend/dependencies";
-import { buildClaims, buildReports } from "./builders/moderation";
+import { buildClaims, buildHiddenRating, buildReports } from "./builders/moderation";
 import { attachPhotos, type SampleVenueWithPhotos } from "./builders/photos";
 import { ACCOUNT_AGE_DAYS, subtractDays } from "./builders/timestamps";
 import { buildUsers } from "./builders/users";
@@ -69,5 +69,8 @@ export async function seedSampleData({ dataStore, clock }: StoreDependencies): P
     for (const report of buildReports(venues, users.members, now)) {
       await transaction.reports.saveReport(report);
     }
+    const { rating, author } = buildHiddenRating(venues, now);
+    await transaction.users.findOrInsertUser(author);
+    await transaction.ratings.saveRatings([rating]);
   });
 }

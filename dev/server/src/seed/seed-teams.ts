@@ -7,7 +7,7 @@ import { createVenueRecord } from "@decivino/backend/models/venue.model";
 import type { NewVenue } from "@decivino/validators";
 import { createSampleId } from "./builders/identifiers";
 import { subtractDays } from "./builders/timestamps";
-import { buildUser, type SampleUsers } from "./builders/users";
+import type { SampleUsers } from "./builders/users";
 import { getVenueByName, type SampleVenue } from "./builders/venues";
 import { TEST_OPERATOR_VENUES } from "./content/scenarios";
 import { TEST_LOGINS } from "./test-logins";
@@ -74,8 +74,12 @@ export async function seedTeams(
     })),
   );
 
-  const sommelier = await transaction.users.findOrInsertUser(buildUser("Šimon Vrba", "cs", now));
-  await transaction.operators.addLink({ userId: sommelier.id, venueId, role: "staff", createdAt });
+  await transaction.operators.addLink({
+    userId: testUsers.staff.id,
+    venueId,
+    role: "staff",
+    createdAt,
+  });
   for (const { id: userId } of members.slice(0, FAVOURITE_COUNT)) {
     await transaction.favourites.addLink({ userId, venueId, createdAt });
   }
@@ -96,5 +100,5 @@ export async function seedTeams(
     });
   }
   const operators = venues.flatMap(({ operator }) => operator ?? []);
-  await markDigestsSent(transaction, [...operators, sommelier, testUsers.admin], now);
+  await markDigestsSent(transaction, [...operators, testUsers.staff, testUsers.admin], now);
 }

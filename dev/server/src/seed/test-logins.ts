@@ -2,5 +2,6 @@
 export const TEST_LOGINS = {
   member: "member@decivino.test",
   operator: "operator@decivino.test",
+  staff: "staff@decivino.test",
   admin: "admin@decivino.test",
 } as const;

@@ -172,9 +172,9 @@ describe("seedSampleData", () => {
     }
   });
 
-  it("stores totals that equal the sums of the stored ratings", () => {
+  it("stores totals that equal the sums of the visible ratings", () => {
     for (const { ratingTotals, ratings, wines } of venues) {
-      const venueRatings = ratings.filter(({ type }) => type === "venue");
+      const venueRatings = ratings.filter(({ type, hidden }) => type === "venue" && !hidden);
       expect(ratingTotals).toMatchObject({
         count: venueRatings.length,
         sums: { service: sumField(venueRatings, "service") },
@@ -187,6 +187,14 @@ describe("seedSampleData", () => {
         ]);
       }
     }
+  });
+
+  it("has one hidden rating, by a suspended member", async () => {
+    const hiddenRatings = venues.flatMap(({ ratings }) => ratings.filter(({ hidden }) => hidden));
+
+    expect(
+      await dataStore.users.listUsers(hiddenRatings.map(({ userId }) => userId)),
+    ).toMatchObject([{ suspended: true }]);
   });
 
   it("spreads ratings over the last twelve months", () => {

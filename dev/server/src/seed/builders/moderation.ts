@@ -1,8 +1,14 @@
-import type { ClaimRecord, ReportRecord, UserRecord } from "@decivino/backend/models/records";
+import type {
+  ClaimRecord,
+  ReportRecord,
+  UserRecord,
+  VenueRatingRecord,
+} from "@decivino/backend/models/records";
 import { submittedVenueSchema } from "@decivino/validators";
-import { OPEN_REPORTS, PENDING_CLAIMS } from "../content/scenarios";
+import { HIDDEN_RATING, OPEN_REPORTS, PENDING_CLAIMS } from "../content/scenarios";
 import { createRandomSource, getCyclicItem } from "../random-source";
 import { createSampleId } from "./identifiers";
+import { buildRatingMetadata } from "./ratings";
 import { subtractDays } from "./timestamps";
 import { buildUser } from "./users";
 import { getVenueByName, type SampleVenue } from "./venues";
@@ -59,4 +65,23 @@ export function buildReports(
         createdAt: subtractDays(now, random.nextFloat(0.1, 2)).toISOString(),
       }));
   });
+}
+
+/** A hidden rating counts in no total, so the venue's record stays as it is. */
+export function buildHiddenRating(
+  venues: SampleVenue[],
+  now: Date,
+): { rating: VenueRatingRecord; author: UserRecord } {
+  const { venueName, authorName, ...texts } = HIDDEN_RATING;
+  const venueId = getVenueByName(venues, venueName).venue.id;
+  const author = { ...buildUser(authorName, "cs", now), suspended: true };
+  const rating: VenueRatingRecord = {
+    ...buildRatingMetadata({ venueId, authors: [author], now }, author, venueId),
+    ...texts,
+    ...{ wine: 1, service: 1, ambience: 1, value: 1 },
+    type: "venue",
+    wineId: null,
+    hidden: true,
+  };
+  return { rating, author };
 }

@@ -43,8 +43,8 @@ function takeMatch<Item>(
   return match;
 }
 
-function buildMetadata(
-  { venueId, authors, now }: RatingContext,
+export function buildRatingMetadata(
+  { venueId, authors, now }: Pick<RatingContext, "venueId" | "authors" | "now">,
   author: UserRecord,
   targetId: string,
 ): RatingMetadata {
@@ -106,7 +106,7 @@ export function buildVenueRatings(context: RatingContext): VenueRatingRecord[] {
       ) ?? [];
     const hasReply = operator && reply && random.nextBoolean(0.7);
     return {
-      ...buildMetadata(context, author, venueId),
+      ...buildRatingMetadata(context, author, venueId),
       ...(hasReply && { operatorReply: reply, replyAuthorId: operator.id }),
       ...criteria,
       type: "venue",
@@ -143,7 +143,7 @@ export function buildWineRatings(
           ? takeMatch(unusedNotes, random, (candidate) => candidate.stars === stars)
           : undefined;
         return {
-          ...buildMetadata(context, author, wine.id),
+          ...buildRatingMetadata(context, author, wine.id),
           type: "wine",
           wineId: wine.id,
           stars,

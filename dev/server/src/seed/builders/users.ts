@@ -32,6 +32,7 @@ export function buildUsers(now: Date): SampleUsers {
     testUsers: {
       member: buildUser("Tereza Malá", "en", now, TEST_LOGINS.member),
       operator: buildUser("Viktor Hrubý", "en", now, TEST_LOGINS.operator),
+      staff: buildUser("Šimon Vrba", "en", now, TEST_LOGINS.staff),
       admin: { ...buildUser("Anna Veselá", "en", now, TEST_LOGINS.admin), isAdmin: true },
     },
   };

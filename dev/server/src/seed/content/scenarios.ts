@@ -38,6 +38,14 @@ export const SPAM_RATING = {
   comment: "Levné víno až domů, sleva 30 % na první nákup: www.levne-vino.example",
 };
 
+/** Its author is suspended. */
+export const HIDDEN_RATING = {
+  venueName: "Perlení",
+  authorName: "Výhodné Lahve",
+  comment: "Proč platit za skleničku? Celé lahve za polovinu na www.vyhodne-lahve.example",
+  hiddenReason: "Reklama",
+};
+
 /** Replaces the reply to the venue's newest rating. */
 export const OFF_TOPIC_REPLY = {
   venueName: "Praska Beczułka",
