@@ -42,13 +42,17 @@ export async function listHorizontalLines(page: PDFPageProxy): Promise<Horizonta
   });
 }
 
-/** A rule behind a heading starts well before the text. */
-export function isStruck({ x, y, width, height }: TextItem, lines: HorizontalLine[]): boolean {
+/** Unlike a rule behind a heading, a strike starts at one of `rowItems`, which include the item. */
+export function isStruck(
+  { x, y, width, height }: TextItem,
+  rowItems: TextItem[],
+  lines: HorizontalLine[],
+): boolean {
   return lines.some(
     (line) =>
       y - line.y >= MIN_STRIKE_HEIGHT * height &&
       y - line.y <= MAX_STRIKE_HEIGHT * height &&
-      Math.abs(x - line.left) < height &&
-      line.right >= x + 0.8 * width,
+      line.right >= x + 0.8 * width &&
+      rowItems.some((item) => item.x <= x && Math.abs(item.x - line.left) < height),
   );
 }

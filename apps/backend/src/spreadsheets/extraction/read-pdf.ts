@@ -99,7 +99,8 @@ function appendRows(
     line.forEach((item, index) => {
       const previous = line[index - 1];
       const gap = previous ? (item.x - previous.x - previous.width) / item.height : Infinity;
-      if (gap > CELL_GAP && isStruck(item, horizontalLines)) struckColumnIndexes.add(cells.length);
+      if (gap > CELL_GAP && isStruck(item, line, horizontalLines))
+        struckColumnIndexes.add(cells.length);
       if (gap > CELL_GAP) cells.push(item.text);
       else cells[cells.length - 1] += gap > WORD_GAP ? ` ${item.text}` : item.text;
     });

@@ -64,6 +64,17 @@ it("leaves out a struck-through line of a PDF, but not an underlined one", async
   ]);
 });
 
+it("follows a PDF's strike from an item's number to its name", async () => {
+  const texts: PdfText[] = [
+    [40, 760, "11."],
+    [80, 760, "Kerner 0,1 l 55"],
+  ];
+
+  expect(await summarizeDraft(createPdf(texts, "40 763 120 0.5 re f"))).toEqual([
+    "(Kerner: unavailable)",
+  ]);
+});
+
 it("leaves out the hidden and the struck-through rows of an ODS", async () => {
   const formatRow = (name: string, price: string, rowAttribute = "", cellAttribute = "") =>
     `<table:table-row ${rowAttribute}>${[name, price].map((text) => `<table:table-cell office:value-type="string" ${cellAttribute}><text:p>${text}</text:p></table:table-cell>`).join("")}</table:table-row>`;
