@@ -71,7 +71,7 @@ export const legal = {
         },
         device: {
           heading: "Ve vašem telefonu",
-          text: "Aplikace si pamatuje přihlášení, nastavení, nedávná hledání, zaokrouhlený střed posledního hledání, akce přidané do kalendáře a offline kopie podniků, vín, akcí, hodnocení, oblíbených a odběrů. Odhlášením se seznamy vašeho účtu odstraní.\nDo kalendáře aplikace zapisuje, ale události v něm nečte. Otevírá jen fotografie a soubory, které sami vyberete.",
+          text: "Aplikace si pamatuje přihlášení, nastavení, nedávná hledání, zaokrouhlený střed posledního hledání, akce přidané do kalendáře, nedokončený import vín a offline kopie podniků, vín, akcí, hodnocení, oblíbených a odběrů. Odhlášením se seznamy vašeho účtu i import odstraní.\nDo kalendáře aplikace zapisuje, ale události v něm nečte. Otevírá jen fotografie a soubory, které sami vyberete.",
         },
         browser: {
           heading: "Ve vašem prohlížeči",

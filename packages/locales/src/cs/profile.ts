@@ -45,7 +45,7 @@ export const profile = {
   blocked: {
     title: "Zablokovaní autoři",
     hint: "Hodnocení těchto lidí se vám nezobrazují. Nedozvědí se o tom.",
-    since: "Zablokováno {{date}}",
+    since: "Od {{date}}",
     unblock: "Odblokovat",
     unblockUser: "Odblokovat: {{name}}",
     empty: "Nikoho neblokujete",

@@ -71,7 +71,7 @@ export const legal = {
         },
         device: {
           heading: "On your phone",
-          text: "The app keeps your sign-in, settings, recent searches, the rounded centre of the last search, which events you added to your calendar, and offline copies of venues, wines, events, ratings, favourites and subscriptions. Signing out removes your account’s lists.\nThe app adds to your calendar without reading its events, and opens only the photos and files that you pick.",
+          text: "The app keeps your sign-in, settings, recent searches, the rounded centre of the last search, which events you added to your calendar, any unfinished wine import, and offline copies of venues, wines, events, ratings, favourites and subscriptions. Signing out removes your account’s lists and the import.\nThe app adds to your calendar without reading its events, and opens only the photos and files that you pick.",
         },
         browser: {
           heading: "In your browser",

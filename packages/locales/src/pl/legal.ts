@@ -71,7 +71,7 @@ export const legal = {
         },
         device: {
           heading: "W Twoim telefonie",
-          text: "Aplikacja pamięta sesję, ustawienia, ostatnie wyszukiwania, zaokrąglony środek ostatniego obszaru wyszukiwania, wydarzenia dodane do kalendarza oraz kopie offline lokali, win, wydarzeń, ocen, ulubionych i subskrypcji. Wylogowanie usuwa listy Twojego konta.\nAplikacja dodaje wpisy do kalendarza, ale nie czyta istniejących. Otwiera tylko wybrane przez Ciebie zdjęcia i pliki.",
+          text: "Aplikacja pamięta sesję, ustawienia, ostatnie wyszukiwania, zaokrąglony środek ostatniego obszaru wyszukiwania, wydarzenia dodane do kalendarza, niedokończony import win oraz kopie offline lokali, win, wydarzeń, ocen, ulubionych i subskrypcji. Wylogowanie usuwa listy Twojego konta i import.\nAplikacja dodaje wpisy do kalendarza, ale nie czyta istniejących. Otwiera tylko wybrane przez Ciebie zdjęcia i pliki.",
         },
         browser: {
           heading: "W Twojej przeglądarce",

@@ -43,7 +43,7 @@ export const profile = {
   blocked: {
     title: "Zablokowani autorzy",
     hint: "Nie widzisz ocen tych osób. Nie informujemy ich o tym.",
-    since: "Zablokowano {{date}}",
+    since: "Od {{date}}",
     unblock: "Odblokuj",
     unblockUser: "Odblokuj: {{name}}",
     empty: "Nikogo nie blokujesz",

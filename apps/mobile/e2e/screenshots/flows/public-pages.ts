@@ -20,8 +20,8 @@ const PATHS_BY_NAME = {
 const openWithdrawnPage =
   (type: "wine" | "event"): Step =>
   async ({ backend, driver, language }) => {
-    const { operator } = await backend.signIn("operator");
-    const listRecords = type === "wine" ? operator.listInactiveWines : operator.listPastEvents;
+    const { operator, operatorWines } = await backend.signIn("operator");
+    const listRecords = type === "wine" ? operatorWines.listInactive : operator.listPastEvents;
     const { items } = await listRecords((await backend.getVenueByName("Třetí deci")).id);
     await driver.installApp(`/${type}/${items[0]!.id}`, { language });
   };

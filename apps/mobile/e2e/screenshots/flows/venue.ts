@@ -1,6 +1,6 @@
 import { createNewOperator, NEW_VENUE_NAME } from "../accounts";
 import type { Flow } from "../flow";
-import { closeSheet, fillField, goBack, pressControl, restartApp } from "../steps";
+import { closeSheet, fillField, goBack, pressControl, restartApp, waitForText } from "../steps";
 
 export const VENUE_FLOWS: Flow[] = [
   {
@@ -38,13 +38,10 @@ export const VENUE_FLOWS: Flow[] = [
     login: "member",
     scenes: {
       wine: [],
-      "wine-report-sheet": [pressControl("wine.report")],
-      "wine-rating-sheet": [
-        closeSheet,
-        pressControl("rating.rateWine"),
-        pressControl(/^4/, "radio"),
-      ],
+      "wine-rating-sheet": [pressControl("rating.rateWine"), pressControl(/^4/, "radio")],
       "wine-rated": [pressControl("common.save")],
+      "wine-report-sheet": [restartApp, pressControl("wine.report")],
+      "wine-other-offers": [closeSheet, waitForText("wine.otherOffers.title")],
     },
   },
   { path: "/venue/:venue/events", scenes: { events: [] } },
