@@ -40,18 +40,7 @@ export function listMissingValues({ name, colour, currency, pours }: DraftRow): 
 
 /** Returns `undefined` while `row` lacks a required value. */
 export function convertDraftRow(row: DraftRow): ReviewedWine | undefined {
-  const {
-    sourceKey,
-    wineId,
-    name,
-    vintage,
-    colour,
-    sparkling,
-    sweetness,
-    country,
-    tags,
-    currency,
-  } = row;
+  const { sourceKey, wineId, name, vintage, colour, sweetness, country, tags, currency } = row;
   const [standardPour, ...extraPours] = row.pours as Pour[];
   if (!name || !colour || !currency || !standardPour || listMissingValues(row).length > 0)
     return undefined;
@@ -63,7 +52,7 @@ export function convertDraftRow(row: DraftRow): ReviewedWine | undefined {
     vintage,
     designation: row.designation ?? "",
     colour,
-    sparkling,
+    sparkling: row.sparkling ?? false,
     sweetness,
     country,
     region: row.region ?? "",

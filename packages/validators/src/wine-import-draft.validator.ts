@@ -102,7 +102,7 @@ const draftRowSchema = rowLocationSchema.extend({
   vintage: shape.vintage,
   designation: z.string().nullable(),
   colour: shape.colour.nullable(),
-  sparkling: shape.sparkling,
+  sparkling: shape.sparkling.nullable(),
   sweetness: shape.sweetness,
   country: shape.country,
   region: z.string().nullable(),

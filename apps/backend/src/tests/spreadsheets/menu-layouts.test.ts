@@ -344,6 +344,7 @@ it("divides an item's text among the fields, and leaves the others null", async 
       producer: null,
       vintage: null,
       colour: null,
+      sparkling: null,
       sweetness: null,
       description: null,
     },

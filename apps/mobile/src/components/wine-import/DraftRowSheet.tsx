@@ -29,7 +29,7 @@ function convertToFormValues(row: DraftRow, language: Language): WineFormValues 
     vintage: String(row.vintage ?? ""),
     designation: row.designation ?? "",
     colour: row.colour as WineColour,
-    sparkling: row.sparkling,
+    sparkling: row.sparkling ?? false,
     sweetness: row.sweetness,
     country: row.country,
     region: row.region ?? "",

@@ -46,7 +46,6 @@ function completeRow(row: DraftRow, storedWine: StoredWine): DraftRow {
   return {
     ...row,
     ...Object.fromEntries(storedValues),
-    sparkling: row.sparkling || storedWine.sparkling,
     tags: row.tags.length > 0 ? row.tags : storedWine.tags,
     pours: completePours(row.pours, storedWine),
   };

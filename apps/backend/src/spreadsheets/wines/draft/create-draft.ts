@@ -49,7 +49,7 @@ function createRow(
     vintage: fields.vintage ?? null,
     designation: fields.designation || null,
     colour: fields.colour ?? null,
-    sparkling: fields.sparkling ?? false,
+    sparkling: fields.sparkling ?? null,
     sweetness: fields.sweetness ?? null,
     country: fields.country ?? null,
     region: fields.region || null,

@@ -80,7 +80,7 @@ export function inferDetails({ details, hints, section }: Entry): Inference {
     },
     implied: {
       colour: nameColour ?? (isClaret ? undefined : findColour(terms, isSparkling)),
-      sparkling: isSparkling,
+      sparkling: isSparkling || undefined,
       sweetness: findCommonValue(terms, "sweetness"),
       country,
       region: regionTerms.find((term) => (term.country ?? country) === country)?.region,
