@@ -34,6 +34,8 @@ const NEIGHBOUR_CELL_OFFSETS = [-1, 0, 1].flatMap((row) =>
 export const MIN_ASSUMED_POPULATION = 300;
 const LANGUAGE_BY_COUNTRY: Record<string, Language> = { CZ: "cs", PL: "pl" };
 const POSITION_SUFFIX_PATTERN = /-\d+-\d+$/;
+/** A street is often named after a neighbouring town. */
+const STREET_PATTERN = /^[^,]*\d\w?\s*,/;
 
 export function getGridCell({ lat, lng }: Coordinates): number {
   return Math.floor(lat / CELL_DEGREES.lat) * CELLS_PER_ROW + Math.floor(lng / CELL_DEGREES.lng);
@@ -110,17 +112,28 @@ function createTown(index: GazetteerIndex, townIndex: number): Town | undefined 
 
 export function findTownAt(index: GazetteerIndex, location: AddressedPosition): Town | undefined {
   const { names, populations } = index.places;
-  const addressKey = ` ${createPlaceKey(location.address ?? "")} `;
   const isInCountry = (townIndex: number): boolean =>
     getPlaceArea(index, townIndex).country === location.country;
-  const isInAddress = (townIndex: number, distanceKm: number): boolean =>
-    isInCountry(townIndex) &&
-    canBeInPlace(distanceKm, populations[townIndex] ?? 0) &&
-    listSpellings(names[townIndex] ?? "").some((name) =>
-      addressKey.includes(` ${createPlaceKey(name)} `),
+
+  function findNamedTown(text: string): number | undefined {
+    const textKey = ` ${createPlaceKey(text)} `;
+    return findTownIndex(
+      index,
+      location,
+      (townIndex, distanceKm) =>
+        isInCountry(townIndex) &&
+        canBeInPlace(distanceKm, populations[townIndex] ?? 0) &&
+        listSpellings(names[townIndex] ?? "").some((name) =>
+          textKey.includes(` ${createPlaceKey(name)} `),
+        ),
     );
+  }
+
+  const { address = "" } = location;
   const townIndex =
-    findTownIndex(index, location, isInAddress) ?? findTownIndex(index, location, isInCountry);
+    findNamedTown(address.replace(STREET_PATTERN, "")) ??
+    findNamedTown(address) ??
+    findTownIndex(index, location, isInCountry);
   return townIndex === undefined ? undefined : createTown(index, townIndex);
 }
 

@@ -176,6 +176,8 @@ describe("towns", () => {
     ["Hlavní 1, 165 00 Praha 6", "praha"],
     ["Hlavní 1, Prague-Suchdol", "praha"],
     ["Hlavní 1, Roztoky, Praha-západ", "roztoky"],
+    ["Náves Roztoky 1, 165 00 Praha 6", "praha"],
+    ["Praha 6, Hlavní 1", "praha"],
     ["Pražská 1, Kralupy nad Vltavou", "roztoky"],
   ])("assigns the address %s on the edge of Prague to %s", (address, slug) => {
     const position = { country: "CZ", lat: 50.15, lng: 14.39, address };
