@@ -23,28 +23,28 @@ export const admin = {
     },
     rejection: {
       action: "Zamítnout žádost",
-      hint: "Důvod pošleme na {{email}}. Neupravený častý důvod dorazí v jazyce příjemce.",
+      hint: "Důvod pošleme na {{email}}. Neupravený častý důvod dorazí v jazyce příjemce.",
     },
     approved: "Žádost schválena: {{name}}",
     rejected: "Žádost zamítnuta: {{name}}",
     alreadyDecided:
-      "O této žádosti už rozhodl některý z administrátorů. Platí dřívější rozhodnutí.",
+      "O této žádosti už rozhodl některý z administrátorů. Platí dřívější rozhodnutí.",
     empty: "Žádné čekající žádosti",
-    emptyHint: "Žádosti o přidání nebo správu podniku se tu řadí od nejstarší.",
+    emptyHint: "Žádosti o přidání nebo správu podniku se tu řadí od nejstarší.",
     notListed: "Zatím nezveřejněný",
-    similarVenues: "Může jít o duplicitu. Pokud ano, vyberte existující podnik.",
-    differingValues: "Uvedeno v žádosti, schválením se nepřevezme",
+    similarVenues: "Může jít o duplicitu. Pokud ano, vyberte existující podnik.",
+    differingValues: "Uvedeno v žádosti, schválením se nepřevezme",
     reassignment: {
-      title: "Jde o stejný podnik?",
+      title: "Jde o stejný podnik?",
       message:
-        "Ze žádosti se stane žádost o správu podniku {{name}} ({{address}}) a duplicita zanikne. Potom ji schválíte, nebo zamítnete.",
+        "Ze žádosti se stane žádost o správu podniku {{name}} ({{address}}) a duplicita zanikne. Potom ji schválíte, nebo zamítnete.",
       confirm: "Ano, je stejný",
       done: "Žádost se teď týká existujícího podniku.",
     },
   },
   reports: {
     title: "Hlášení",
-    tabLabel: "Hlášení, k řešení: {{itemCount}}",
+    tabLabel: "Hlášení, k řešení: {{itemCount}}",
     replyReason: "Odpověď podniku: {{reason}}",
     keep: "Ponechat",
     fix: "Upravit podnik",
@@ -52,10 +52,10 @@ export const admin = {
     hideVenue: {
       action: "Skrýt podnik",
       title: "Skrýt tento podnik?",
-      message: "Hosté už podnik {{name}} nenajdou. Obnovit ho můžete v části Podniky.",
+      message: "Hosté už podnik {{name}} nenajdou. Obnovit ho můžete v části Podniky.",
     },
-    empty: "Žádná hlášení k řešení",
-    emptyHint: "Tady se objeví hodnocení, odpovědi, vína a podniky, které někdo nahlásí.",
+    empty: "Žádná hlášení k řešení",
+    emptyHint: "Tady se objeví hodnocení, odpovědi, vína a podniky, které někdo nahlásí.",
   },
   ratings: {
     title: "Hodnocení",
@@ -63,7 +63,7 @@ export const admin = {
       recent: {
         filter: "Nejnovější",
         empty: "Zatím žádná hodnocení",
-        emptyHint: "Hodnocení všech vín a podniků se tu řadí od nejnovějšího.",
+        emptyHint: "Hodnocení všech vín a podniků se tu řadí od nejnovějšího.",
       },
       hidden: {
         filter: "Skrytá",
@@ -73,7 +73,7 @@ export const admin = {
       suspended: {
         filter: "Pozastavené účty",
         empty: "Žádné pozastavené účty",
-        emptyHint: "Účet pozastavíte v menu u kteréhokoli jeho hodnocení.",
+        emptyHint: "Účet pozastavíte v menu u kteréhokoli jeho hodnocení.",
       },
     },
     hide: "Skrýt hodnocení",
@@ -113,25 +113,25 @@ export const admin = {
     showClaims: "Přejít na žádosti",
     changeFailed: "Stav podniku se nepodařilo změnit.",
     alreadyChanged: "Stav už mezitím změnil jiný administrátor.",
-    openMap: "Ověřit polohu v mapách",
+    openMap: "Ověřit polohu v mapách",
     call: "Zavolat do podniku",
     openWebsite: "Otevřít web",
     changed: {
       approved: "Podnik {{name}} je zveřejněný.",
       hidden: "Podnik {{name}} je skrytý.",
-      awaitingPin: "Podnik {{name}} je schválený a zveřejní se po umístění špendlíku.",
+      awaitingPin: "Podnik {{name}} je schválený a zveřejní se po umístění špendlíku.",
       pending: "Podnik {{name}} nebyl nikdy schválen, proto je teď mezi čekajícími.",
     },
     bulk: {
       approveAll: "Schválit všechny ({{venueCount}})",
       approveFirst: "Schválit prvních {{venueCount}}",
       consequence:
-        "Hosté tyto podniky ({{venueCount}}) uvidí hned, případně po umístění špendlíku. Netýká se to podniků s čekající žádostí.",
+        "Hosté tyto podniky ({{venueCount}}) uvidí hned, případně po umístění špendlíku. Netýká se to podniků s čekající žádostí.",
       title: "Mají všechny systém na uchování vína?",
       done: "Schválené podniky: {{venueCount}}",
     },
     empty: "Žádné podniky",
-    emptyHint: "Zkuste jinou část názvu. Najdete tu importované podniky i ty ze žádostí.",
+    emptyHint: "Zkuste jinou část názvu. Najdete tu importované podniky i ty ze žádostí.",
     emptyFilterHint: "Tomuto filtru neodpovídá žádný podnik.",
     clearFilter: "Hledat ve všech",
     invited: "Pozvánka: {{email}}",
@@ -155,7 +155,7 @@ export const admin = {
     suspension: {
       title: "Pozastavit tento účet?",
       message:
-        "Z účtu {{email}} půjde dál vše prohlížet, ale nepůjde nic zveřejnit. Dřívější hodnocení zůstanou vidět, otevřená hlášení se uzavřou.",
+        "Z účtu {{email}} půjde dál vše prohlížet, ale nepůjde nic zveřejnit. Dřívější hodnocení zůstanou vidět, otevřená hlášení se uzavřou.",
       confirm: "Pozastavit",
     },
     reinstate: "Obnovit účet",
@@ -165,18 +165,18 @@ export const admin = {
   },
   newVenue: {
     title: "Přidat podnik",
-    listing: "Schválení a majitel",
+    listing: "Schválení a majitel",
     approvalHint: "Má systém na uchování vína. Hosté ho uvidí hned.",
     ownerEmail: "E-mail majitele",
     ownerEmailHint: "Nepovinné. Pošleme na něj pozvánku ke správě podniku.",
     added: "Podnik je přidaný.",
-    addedAndInvited: "Podnik je přidaný a majitel pozvaný.",
+    addedAndInvited: "Podnik je přidaný a majitel pozvaný.",
   },
   venueDeletion: {
     action: "Smazat podnik",
     title: "Smazat tento podnik?",
     message:
-      "Podnik {{name}} ({{address}}) se natrvalo smaže i s akcemi a pozvánkami. Nemá-li ho vrátit další import, raději ho skryjte.",
+      "Podnik {{name}} ({{address}}) se natrvalo smaže i s akcemi a pozvánkami. Nemá-li ho vrátit další import, raději ho skryjte.",
     done: "Podnik je smazaný.",
   },
 } as const;

@@ -3,8 +3,8 @@ export const event = {
   callToReserve: "Zavolat a rezervovat",
   shareAndLike: "Sdílet a dát lajk",
   shareText: {
-    scheduled: "{{title}} v podniku {{venue}}: {{period}}.",
-    cancelled: "Zrušeno: {{title}} v podniku {{venue}} ({{period}}).",
+    scheduled: "{{title}} v podniku {{venue}}: {{period}}.",
+    cancelled: "Zrušeno: {{title}} v podniku {{venue}} ({{period}}).",
   },
   cancelled: "Podnik tuto akci zrušil.",
   ended: "Tato akce už skončila",

@@ -10,7 +10,7 @@ export const operatorEvents = {
     empty: {
       title: "Žádné naplánované akce",
       message:
-        "Chystáte degustaci nebo večer s vinařem? Zveřejněte akci a odběratelé dostanou oznámení.",
+        "Chystáte degustaci nebo večer s vinařem? Zveřejněte akci a odběratelé dostanou oznámení.",
     },
   },
   eventForm: {
@@ -21,7 +21,7 @@ export const operatorEvents = {
     endDate: "Datum konce",
     endTime: "Čas konce",
     timeZone: "Platí místní čas podniku. Teď je tam {{time}}.",
-    descriptionHint: "Vína, cena a způsob rezervace.",
+    descriptionHint: "Vína, cena a způsob rezervace.",
     repetition: {
       title: "Opakování",
       once: "Neopakuje se",
@@ -32,12 +32,12 @@ export const operatorEvents = {
       series:
         "Odběratelé dostanou jedno oznámení na celou sérii. Každý termín pak můžete upravit nebo zrušit zvlášť.",
       published: "Odběratelé dostanou oznámení hned po zveřejnění.",
-      rescheduled: "Po uložení dostanou odběratelé oznámení o novém termínu.",
+      rescheduled: "Po uložení dostanou odběratelé oznámení o novém termínu.",
       edited: "Odběratelé dostanou oznámení jen při změně data nebo času.",
     },
     submit: {
-      published: "Zveřejnit a oznámit",
-      rescheduled: "Uložit a oznámit",
+      published: "Zveřejnit a oznámit",
+      rescheduled: "Uložit a oznámit",
       edited: "Uložit",
     },
     published: "Akce je zveřejněná.",
@@ -47,7 +47,7 @@ export const operatorEvents = {
     action: "Zrušit akci",
     title: "Zrušit tuto akci?",
     message: "Odběratelé dostanou oznámení, že se akce „{{title}}“ ruší. Zrušení nelze vzít zpět.",
-    confirm: "Zrušit a oznámit",
+    confirm: "Zrušit a oznámit",
     unlisted: {
       message:
         "Podnik není zveřejněný, takže teď oznámení nikdo nedostane. Pokud bude včas obnoven, odběratelé se dozvědí, že akce „{{title}}“ je zrušená. Zrušení nelze vzít zpět.",

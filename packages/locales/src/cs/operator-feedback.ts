@@ -7,7 +7,7 @@ export const operatorFeedback = {
       wines: "Vína",
     },
     emptyHint:
-      "Dejte na stoly kartičku s QR kódem. Hosty dovede přímo k vínu, které právě ochutnávají.",
+      "Dejte na stoly kartičku s QR kódem. Hosty dovede přímo k vínu, které právě ochutnávají.",
     threshold: "Hosté vaše průměry uvidí od {{minimum}} hodnocení.",
     distribution: "Hodnocení podle hvězdiček",
     trend: "Měsíc po měsíci",
@@ -33,20 +33,20 @@ export const operatorFeedback = {
     deletion: {
       action: "Smazat odpověď",
       title: "Smazat odpověď?",
-      message: "Hodnocení zůstane a později můžete odpovědět znovu.",
+      message: "Hodnocení zůstane a později můžete odpovědět znovu.",
     },
   },
   reports: {
     title: "Hlášení hostů",
     summary: "Chybějící vína, chybná otevírací doba",
-    openCount: "K řešení: {{reportCount}}",
+    openCount: "K řešení: {{reportCount}}",
     count_one: "Nahlášeno jednou, {{date}}",
     count_few: "Nahlášeno {{count}}× od {{date}}",
     count_many: "Nahlášeno {{count}}× od {{date}}",
     count_other: "Nahlášeno {{count}}× od {{date}}",
     wine: {
-      reason: "Víno není k dispozici",
-      fix: "Stáhnout z nabídky",
+      reason: "Víno není k dispozici",
+      fix: "Stáhnout z nabídky",
       dismiss: "Máme ho",
     },
     hours: {
@@ -56,11 +56,11 @@ export const operatorFeedback = {
     closure: {
       reason: "Trvale zavřeno",
       fix: "Zadat termín",
-      hint: "Máte zavřeno jen dočasně? Zadejte termín. Pokud jste zavřeli natrvalo, nechte hlášení otevřené, vidí ho i administrátoři.",
+      hint: "Máte zavřeno jen dočasně? Zadejte termín. Pokud jste zavřeli natrvalo, nechte hlášení otevřené, vidí ho i administrátoři.",
     },
     resolve: "Vyřešeno",
     resolved: "Hlášení je vyřešené.",
-    wineDeactivated: "Víno je stažené z nabídky. Vrátit ho můžete v části Vinný lístek.",
+    wineDeactivated: "Víno je stažené z nabídky. Vrátit ho můžete v části Vinný lístek.",
     empty: {
       title: "Není co opravovat",
       message: "Když host nahlásí chybějící víno nebo chybnou otevírací dobu, uvidíte to tady.",

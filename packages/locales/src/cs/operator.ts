@@ -16,13 +16,13 @@ export const operator = {
   },
   statusHint: {
     pending:
-      "Hosté podnik uvidí, jakmile ho schválíme. Vinný lístek a otevírací dobu si můžete připravit už teď.",
+      "Hosté podnik uvidí, jakmile ho schválíme. Vinný lístek a otevírací dobu si můžete připravit už teď.",
     hidden:
-      "Administrátor tento podnik skryl. Vína, otevírací doba i hodnocení zůstávají uložené. Kontakt na nás najdete v Profilu.",
+      "Administrátor tento podnik skryl. Vína, otevírací doba i hodnocení zůstávají uložené. Kontakt na nás najdete v Profilu.",
   },
   checklist: {
     title: "Doplňte profil podniku",
-    progress: "Hotovo {{completeCount}} z {{totalCount}}",
+    progress: "Hotovo {{completeCount}} z {{totalCount}}",
     wines: "Přidejte vína po skleničce",
     hours: "Přidejte otevírací dobu",
     photo: "Přidejte fotku",
@@ -31,7 +31,7 @@ export const operator = {
   },
   confirmation: {
     reminder:
-      "Vinný lístek nebyl za posledních 30 dní potvrzen a hosté to vidí. Je stále aktuální?",
+      "Vinný lístek nebyl za posledních 30 dní potvrzen a hosté to vidí. Je stále aktuální?",
     confirmList: "Ano, je aktuální",
     confirm: "Potvrdit",
     done: "Vinný lístek je potvrzený.",
@@ -40,21 +40,21 @@ export const operator = {
     title: "Pro vaše hosty",
     menu: {
       title: "Vína po skleničce",
-      description: "Vždy aktuální stránka ke sdílení i tisku",
+      description: "Vždy aktuální stránka ke sdílení i tisku",
       share: "Sdílet vinný lístek",
     },
     tableCard: {
       title: "Kartička na stůl",
-      description: "QR kód k vytištění, který otevře váš lístek",
+      description: "QR kód k vytištění, který otevře váš lístek",
       share: "Sdílet kartičku na stůl",
     },
     listing: "Zobrazit očima hosta",
   },
   profile: {
-    title: "Profil a fotka",
+    title: "Profil a fotka",
     summary: "Název, adresa, kontakt, popis",
-    about: "O podniku",
-    descriptionHint: "Co naléváte a jak to u vás vypadá?",
+    about: "O podniku",
+    descriptionHint: "Co naléváte a jak to u vás vypadá?",
   },
   photo: {
     add: "Vybrat fotku",
@@ -70,14 +70,14 @@ export const operator = {
   },
   hours: {
     title: "Otevírací doba",
-    hint: "Vyberte den a nastavte nebo zkopírujte jeho časy.",
+    hint: "Vyberte den a nastavte nebo zkopírujte jeho časy.",
     notSet: "Nezadáno",
-    isOpen: "V tento den otevřeno",
+    isOpen: "V tento den otevřeno",
     opens: "Otevírá",
     closes: "Zavírá",
     overnight: "Zavírá až následující den.",
     allDay: "Otevřeno 24 hodin.",
-    overlap: "Překrývá se s časem {{opens}}–{{closes}} ({{day}}).",
+    overlap: "Překrývá se s časem {{opens}}–{{closes}} ({{day}}).",
     add: "Přidat další čas",
     remove: "Odebrat {{opens}}–{{closes}}",
     copyTo: "Zkopírovat na další dny",
@@ -86,7 +86,7 @@ export const operator = {
   },
   closures: {
     title: "Mimořádně zavřeno",
-    hint: "Svátky, dovolená, soukromé akce a další dny, kdy neotevřete.",
+    hint: "Svátky, dovolená, soukromé akce a další dny, kdy neotevřete.",
     startDate: "První den",
     endDate: "Poslední den",
     add: "Přidat termín",
@@ -99,10 +99,10 @@ export const operator = {
   },
   audience: {
     title: "Vaši příznivci",
-    favouriteCount: "Mají podnik v oblíbených",
+    favouriteCount: "Mají podnik v oblíbených",
     subscriberCount: "Odebírají akce",
     allNotified: "Počet příjemců oznámení: {{notifiedCount}}",
     someNotified:
-      "Počet příjemců oznámení: {{notifiedCount}} z {{subscriberCount}}. Ostatní mají oznámení vypnutá.",
+      "Počet příjemců oznámení: {{notifiedCount}} z {{subscriberCount}}. Ostatní mají oznámení vypnutá.",
   },
 } as const;

@@ -1,7 +1,7 @@
 export const team = {
   title: "Tým",
   summary: "Kdo může podnik spravovat",
-  introduction: "Majitelé zvou a odebírají lidi. Personál může dělat vše ostatní.",
+  introduction: "Majitelé zvou a odebírají lidi. Personál může dělat vše ostatní.",
   noOwner: "Podnik nemá majitele. Pozvat ho může administrátor.",
   invitations: "Pozvánky",
   role: {
@@ -10,8 +10,8 @@ export const team = {
   },
   ownRole: "{{roleName}} (vy)",
   roleHint: {
-    owner: "Majitel upravuje vína, otevírací dobu i akce a zve svůj personál.",
-    staff: "Personál upravuje vína, otevírací dobu i akce, ale nemůže nikoho zvát ani odebírat.",
+    owner: "Majitel upravuje vína, otevírací dobu i akce a zve svůj personál.",
+    staff: "Personál upravuje vína, otevírací dobu i akce, ale nemůže nikoho zvát ani odebírat.",
   },
   invite: {
     action: {
@@ -40,11 +40,11 @@ export const team = {
     declined: "Pozvánka je odmítnutá.",
     empty: "Žádné platné pozvánky",
     emptyHint:
-      "Jste přihlášeni jako {{email}}. Pokud pozvánku čekáte, přihlaste se adresou, na kterou přišla, nebo požádejte o novou.",
+      "Jste přihlášeni jako {{email}}. Pokud pozvánku čekáte, přihlaste se adresou, na kterou přišla, nebo požádejte o novou.",
   },
   removal: {
-    action: "Odebrat z týmu",
-    hint: "Účet {{email}} ztratí přístup a důvod dostane e-mailem. Vína i akce zůstanou.",
+    action: "Odebrat z týmu",
+    hint: "Účet {{email}} ztratí přístup a důvod dostane e-mailem. Vína i akce zůstanou.",
     done: "Přístup byl odebrán.",
   },
   leave: {
@@ -57,19 +57,19 @@ export const team = {
     done: "Tým jste opustili.",
   },
   counts: {
-    guestReportCount: "Hlášení hostů k řešení",
+    guestReportCount: "Hlášení hostů k řešení",
     adminQueueCount: "Čeká na rozhodnutí",
     pendingClaimCount: "Čeká na naši odpověď",
   },
   mail: {
     title: "E-maily",
     operatorDigest: {
-      title: "Novinky z vašich podniků",
+      title: "Novinky z vašich podniků",
       description:
-        "Nová hodnocení, hlášení hostů a nepotvrzený vinný lístek. Nejvýše jednou denně.",
+        "Nová hodnocení, hlášení hostů a nepotvrzený vinný lístek. Nejvýše jednou denně.",
     },
     adminDigest: {
-      title: "Čekající žádosti a hlášení",
+      title: "Čekající žádosti a hlášení",
       description: "Jeden souhrn do hodiny.",
     },
   },

@@ -2,25 +2,25 @@ export const wineImport = {
   title: "Import vinného lístku",
   introduction:
     "Použijte lístek, který už máte. Každé víno zkontrolujete dřív, než ho uvidí hosté.",
-  formats: "PDF, Word, Excel, OpenDocument, CSV nebo text zkopírovaný z vašeho webu.",
+  formats: "PDF, Word, Excel, OpenDocument, CSV nebo text zkopírovaný z vašeho webu.",
   photoHint:
-    "Máte ho jen na papíře? Vyfoťte ho, zkopírujte text pomocí Živého textu nebo Google Lens a vložte ho.",
+    "Máte ho jen na papíře? Vyfoťte ho, zkopírujte text pomocí Živého textu nebo Google Lens a vložte ho.",
   pickFile: "Vybrat soubor",
   paste: {
     title: "Vložit text",
     label: "Váš lístek",
-    hint: "Vložte i nadpisy a ceny. Lahve a ostatní nápoje vynecháme.",
+    hint: "Vložte i nadpisy a ceny. Lahve a ostatní nápoje vynecháme.",
     submit: "Najít vína",
   },
   downloads: "Soubory ke stažení",
   export: {
     title: "Exportovat aktuální lístek",
-    description: "Upravte ho v Excelu a znovu importujte",
+    description: "Upravte ho v Excelu a znovu importujte",
     fileName: "vinny-listek.csv",
   },
   template: {
     title: "Stáhnout šablonu",
-    description: "Všechny sloupce a tři vzorová vína",
+    description: "Všechny sloupce a tři vzorová vína",
     fileName: "vinny-listek-sablona.csv",
   },
   review: {
@@ -30,14 +30,14 @@ export const wineImport = {
     sharedAnswer_few: "Jedna odpověď pro {{count}} vína. Každé můžete níže upravit.",
     sharedAnswer_many: "Jedna odpověď pro {{count}} vína. Každé můžete níže upravit.",
     sharedAnswer_other: "Jedna odpověď pro {{count}} vín. Každé můžete níže upravit.",
-    showQuestion: "Přejít k otázce",
+    showQuestion: "Přejít k otázce",
     publish_one: "Zveřejnit {{count}} změnu",
     publish_few: "Zveřejnit {{count}} změny",
     publish_many: "Zveřejnit {{count}} změny",
     publish_other: "Zveřejnit {{count}} změn",
     confirmUnchanged: "Potvrdit, že je lístek aktuální",
     listChanged:
-      "Lístek se mezitím změnil. Vaše odpovědi zůstaly, zkontrolujte ho a zveřejněte znovu.",
+      "Lístek se mezitím změnil. Vaše odpovědi zůstaly, zkontrolujte ho a zveřejněte znovu.",
   },
   reopening: {
     title: "Vyberte soubor znovu",
@@ -48,36 +48,36 @@ export const wineImport = {
   discard: {
     label: "Zahodit tento import",
     title: "Zahodit tento import?",
-    message: "O své odpovědi přijdete. Vinný lístek zůstane beze změny.",
+    message: "O své odpovědi přijdete. Vinný lístek zůstane beze změny.",
     action: "Zahodit",
   },
   question: {
-    multiple_sheets: "Patří list „{{sheet}}“ k aktuální nabídce?",
-    filtered_rows: "Tento řádek je skrytý filtrem. Máte víno v nabídce?",
+    multiple_sheets: "Patří list „{{sheet}}“ k aktuální nabídce?",
+    filtered_rows: "Tento řádek je skrytý filtrem. Máte víno v nabídce?",
     uncertain_wine: "Je „{{name}}“ víno, které naléváte po skleničce?",
     uncertain_glass: "Je {{price}} cena za skleničku?",
     uncertain_availability: "Máte „{{name}}“ skladem?",
-    conflicting_rows: "„{{name}}“ je v lístku dvakrát. Je tohle jiné víno?",
+    conflicting_rows: "„{{name}}“ je v lístku dvakrát. Je tohle jiné víno?",
     possible_match: "Je to vaše víno „{{wine}}“?",
-    multiple_matches: "Které z vašich vín je „{{name}}“?",
+    multiple_matches: "Které z vašich vín je „{{name}}“?",
     missing_volume: "Jak velká je sklenička za {{price}}?",
-    invalid_currency: "Tuto měnu nepodporujeme. Ve které z těchto jsou vaše ceny?",
-    conflicting_currency: "V řádku jsou dvě měny. Která platí?",
+    invalid_currency: "Tuto měnu nepodporujeme. Ve které z těchto jsou vaše ceny?",
+    conflicting_currency: "V řádku jsou dvě měny. Která platí?",
     missing_colour: "Jakou barvu má „{{name}}“?",
     uncertain_colour: "Barva vína „{{name}}“ není jasná. Jaké je?",
-    detached_price: "Cena není u názvu. Stojí „{{name}}“ {{price}}?",
+    detached_price: "Cena není u názvu. Stojí „{{name}}“ {{price}}?",
     missing_price: "Kolik stojí sklenička vína „{{name}}“?",
     invalid_price: "Tuto cenu neumíme přečíst. Kolik to je?",
     ambiguous_price: "Tuto cenu lze číst dvěma způsoby. Kolik to je?",
-    uncertain_price: "Míry a ceny k sobě nesedí. Jsou správně?",
-    unexpected_cell: "V řádku je buňka navíc. Je cena {{price}}?",
+    uncertain_price: "Míry a ceny k sobě nesedí. Jsou správně?",
+    unexpected_cell: "V řádku je buňka navíc. Je cena {{price}}?",
     too_many_pours: "Víno může mít čtyři míry. Ponechat první čtyři?",
     missing_value: "Jak se toto víno jmenuje?",
     uncertain_name: "Jmenuje se toto víno „{{name}}“?",
     malformed_quotes: "Neuzavřené uvozovky spojily několik řádků. Opravte soubor, nebo toto víno.",
     invalid_vintage: "Ročník neumíme přečíst. Uvést víno bez něj?",
-    text_too_long: "Některý text u tohoto vína je příliš dlouhý.",
-    invalid_value: "V tomto řádku je potřeba něco opravit.",
+    text_too_long: "Některý text u tohoto vína je příliš dlouhý.",
+    invalid_value: "V tomto řádku je potřeba něco opravit.",
   },
   answer: {
     include: "Ano, zahrnout",
@@ -91,15 +91,15 @@ export const wineImport = {
   },
   group: {
     reactivated: {
-      title: "Zpět v nabídce",
+      title: "Zpět v nabídce",
       hint: "Tato vína byla mimo nabídku. Vypněte ta, která stále nemáte.",
     },
     listed: {
-      title: "Nová a změněná",
-      hint: "Každé víno s textem, ze kterého pochází. Vaše opravy si zapamatujeme.",
+      title: "Nová a změněná",
+      hint: "Každé víno s textem, ze kterého pochází. Vaše opravy si zapamatujeme.",
     },
     missing: {
-      title: "Chybějící a vyprodaná",
+      title: "Chybějící a vyprodaná",
       hint: "Vypněte ta, která už nenaléváte. Jejich hodnocení zůstanou.",
     },
     excluded: {
@@ -108,7 +108,7 @@ export const wineImport = {
     },
     unchanged: {
       title: "Beze změny",
-      hint: "Přesně takto už je v nabídce máte.",
+      hint: "Přesně takto už je v nabídce máte.",
     },
   },
   status: {
@@ -124,7 +124,7 @@ export const wineImport = {
     no_glass: "Jen lahev nebo karafa",
     no_price: "Bez ceny",
     not_wine: "Není víno",
-    hidden: "V souboru skryto",
+    hidden: "V souboru skryto",
     declined: "Minule vynecháno",
   },
   row: {
@@ -134,7 +134,7 @@ export const wineImport = {
     include: "Zahrnout: {{name}}",
     edit: "Upravit: {{name}}",
     editTitle: "Oprava vína",
-    link: "Propojit s vaším vínem: {{name}}",
+    link: "Propojit s vaším vínem: {{name}}",
   },
   link: {
     title: "Které víno to je?",
@@ -143,10 +143,10 @@ export const wineImport = {
     newWine: "Nové víno",
   },
   missing: {
-    kept: "Zůstane v nabídce",
+    kept: "Zůstane v nabídce",
     removed: "Bude mimo nabídku",
     keepAll: "Všechna ponechat",
-    removeAll: "Všechna stáhnout z nabídky",
+    removeAll: "Všechna stáhnout z nabídky",
   },
   columns: {
     title: "Sloupce",
@@ -179,10 +179,10 @@ export const wineImport = {
   },
   imported: "Vinný lístek je aktuální.",
   fileError: {
-    noWines: "Žádná vína jsme tam nenašli. Zkuste lístek s názvy a cenami.",
-    tooLarge: "Soubor je příliš velký. Zkopírujte z něj jen vinný lístek a vložte ho jako text.",
+    noWines: "Žádná vína jsme tam nenašli. Zkuste lístek s názvy a cenami.",
+    tooLarge: "Soubor je příliš velký. Zkopírujte z něj jen vinný lístek a vložte ho jako text.",
     unsupported:
       "Soubor neumíme přečíst. Uložte ho bez hesla jako PDF, DOCX nebo XLSX, případně vložte jeho text.",
-    tooManyWines: "Podnik může mít v nabídce nejvýše {{limit}} vín.",
+    tooManyWines: "Podnik může mít v nabídce nejvýše {{limit}} vín.",
   },
 } as const;

@@ -1,7 +1,7 @@
 export const wine = {
   title: "Víno",
   shareTip: "Poslat tip",
-  shareText: "Tip na víno: {{wine}}. Po skleničce ho nalévají v podniku {{venue}}.",
+  shareText: "Tip na víno: {{wine}}. Po skleničce ho nalévají v podniku {{venue}}.",
   report: "Nahlásit, že víno nemají",
   otherOffers: { title: "Kde ho ještě nalévají", distance: "{{distance}} od tohoto podniku" },
   list: {

@@ -6,7 +6,7 @@ export const admin = {
   reason: "Powód",
   commonReasons: "Częste powody",
   moreActions: "Więcej opcji: {{name}}",
-  openConsole: "Otwórz w panelu lokalu",
+  openConsole: "Otwórz w panelu lokalu",
   claims: {
     title: "Wnioski",
     tabLabel: "Wnioski, oczekujące: {{itemCount}}",
@@ -19,25 +19,25 @@ export const admin = {
     approval: {
       title: "Czy lokal ma system konserwacji wina?",
       message:
-        "Zatwierdzając, potwierdzasz, że lokal {{name}} przechowuje otwarte butelki w profesjonalnym systemie. Konto {{email}} będzie nim zarządzać jako właściciel.",
+        "Zatwierdzając, potwierdzasz, że lokal {{name}} przechowuje otwarte butelki w profesjonalnym systemie. Konto {{email}} będzie nim zarządzać jako właściciel.",
     },
     rejection: {
       action: "Odrzuć wniosek",
-      hint: "Powód wyślemy na adres {{email}}. Niezmieniony częsty powód dotrze w języku odbiorcy.",
+      hint: "Powód wyślemy na adres {{email}}. Niezmieniony częsty powód dotrze w języku odbiorcy.",
     },
     approved: "Wniosek zatwierdzony: {{name}}",
     rejected: "Wniosek odrzucony: {{name}}",
     alreadyDecided:
-      "Ten wniosek rozpatrzył już jeden z administratorów. Obowiązuje wcześniejsza decyzja.",
+      "Ten wniosek rozpatrzył już jeden z administratorów. Obowiązuje wcześniejsza decyzja.",
     empty: "Brak oczekujących wniosków",
-    emptyHint: "Tu pojawią się wnioski o dodanie lub prowadzenie lokalu, od najstarszego.",
+    emptyHint: "Tu pojawią się wnioski o dodanie lub prowadzenie lokalu, od najstarszego.",
     notListed: "Jeszcze niewidoczny",
     similarVenues: "To może być duplikat. Jeśli tak, wybierz istniejący lokal.",
     differingValues: "Podane we wniosku, zatwierdzenie tego nie zapisze",
     reassignment: {
       title: "Czy to ten sam lokal?",
       message:
-        "Wniosek będzie dotyczył lokalu {{name}} ({{address}}), a duplikat zniknie. Potem go zatwierdzisz lub odrzucisz.",
+        "Wniosek będzie dotyczył lokalu {{name}} ({{address}}), a duplikat zniknie. Potem go zatwierdzisz lub odrzucisz.",
       confirm: "Tak, ten sam",
       done: "Wniosek dotyczy teraz istniejącego lokalu.",
     },
@@ -52,10 +52,10 @@ export const admin = {
     hideVenue: {
       action: "Ukryj lokal",
       title: "Ukryć ten lokal?",
-      message: "Goście nie znajdą już lokalu {{name}}. Możesz go przywrócić w sekcji Lokale.",
+      message: "Goście nie znajdą już lokalu {{name}}. Możesz go przywrócić w sekcji Lokale.",
     },
     empty: "Brak otwartych zgłoszeń",
-    emptyHint: "Tu pojawią się zgłoszone oceny, odpowiedzi, wina i lokale.",
+    emptyHint: "Tu pojawią się zgłoszone oceny, odpowiedzi, wina i lokale.",
   },
   ratings: {
     title: "Oceny",
@@ -63,7 +63,7 @@ export const admin = {
       recent: {
         filter: "Najnowsze",
         empty: "Nie ma jeszcze ocen",
-        emptyHint: "Tu pojawią się oceny wszystkich win i lokali, od najnowszej.",
+        emptyHint: "Tu pojawią się oceny wszystkich win i lokali, od najnowszej.",
       },
       hidden: {
         filter: "Ukryte",
@@ -73,7 +73,7 @@ export const admin = {
       suspended: {
         filter: "Zawieszone konta",
         empty: "Brak zawieszonych kont",
-        emptyHint: "Konto zawiesisz w menu przy dowolnej jego ocenie.",
+        emptyHint: "Konto zawiesisz w menu przy dowolnej jego ocenie.",
       },
     },
     hide: "Ukryj ocenę",
@@ -119,19 +119,19 @@ export const admin = {
     changed: {
       approved: "Lokal {{name}} jest już widoczny.",
       hidden: "Lokal {{name}} został ukryty.",
-      awaitingPin: "Lokal {{name}} jest zatwierdzony i pojawi się po ustawieniu pinezki.",
+      awaitingPin: "Lokal {{name}} jest zatwierdzony i pojawi się po ustawieniu pinezki.",
       pending: "Lokal {{name}} nie był zatwierdzony, więc trafił do oczekujących.",
     },
     bulk: {
       approveAll: "Zatwierdź wszystkie ({{venueCount}})",
       approveFirst: "Zatwierdź pierwsze {{venueCount}}",
       consequence:
-        "Goście zobaczą te lokale ({{venueCount}}) od razu lub po ustawieniu pinezki. Nie dotyczy to lokali z oczekującym wnioskiem.",
+        "Goście zobaczą te lokale ({{venueCount}}) od razu lub po ustawieniu pinezki. Nie dotyczy to lokali z oczekującym wnioskiem.",
       title: "Czy wszystkie mają system konserwacji wina?",
       done: "Zatwierdzone lokale: {{venueCount}}",
     },
     empty: "Brak lokali",
-    emptyHint: "Wpisz inny fragment nazwy. Znajdziesz tu lokale z importu i z wniosków.",
+    emptyHint: "Wpisz inny fragment nazwy. Znajdziesz tu lokale z importu i z wniosków.",
     emptyFilterHint: "Żaden lokal nie pasuje do tego filtra.",
     clearFilter: "Szukaj we wszystkich",
     invited: "Zaproszenie: {{email}}",
@@ -148,14 +148,14 @@ export const admin = {
     suspend: {
       author: "Zawieś konto autora",
       replyAuthor: "Zawieś konto autora odpowiedzi",
-      operator: "Zawieś konto osoby z zespołu",
+      operator: "Zawieś konto osoby z zespołu",
       claimant: "Zawieś konto wnioskodawcy",
       reporter: "Zawieś konto osoby zgłaszającej",
     },
     suspension: {
       title: "Zawiesić to konto?",
       message:
-        "Konto {{email}} zachowa dostęp do aplikacji, ale niczego nie opublikuje. Wcześniejsze oceny pozostaną widoczne, a otwarte zgłoszenia zostaną zamknięte.",
+        "Konto {{email}} zachowa dostęp do aplikacji, ale niczego nie opublikuje. Wcześniejsze oceny pozostaną widoczne, a otwarte zgłoszenia zostaną zamknięte.",
       confirm: "Zawieś",
     },
     reinstate: "Przywróć konto",
@@ -165,7 +165,7 @@ export const admin = {
   },
   newVenue: {
     title: "Dodaj lokal",
-    listing: "Zatwierdzenie i właściciel",
+    listing: "Zatwierdzenie i właściciel",
     approvalHint: "Ma system konserwacji wina. Goście zobaczą go od razu.",
     ownerEmail: "E-mail właściciela",
     ownerEmailHint: "Opcjonalnie. Wyślemy zaproszenie do zarządzania lokalem.",
@@ -176,7 +176,7 @@ export const admin = {
     action: "Usuń lokal",
     title: "Usunąć ten lokal?",
     message:
-      "Lokal {{name}} ({{address}}) zniknie na stałe wraz z wydarzeniami i zaproszeniami. Jeśli kolejny import ma go pominąć, lepiej go ukryj.",
+      "Lokal {{name}} ({{address}}) zniknie na stałe wraz z wydarzeniami i zaproszeniami. Jeśli kolejny import ma go pominąć, lepiej go ukryj.",
     done: "Lokal usunięty.",
   },
 } as const;

@@ -3,8 +3,8 @@ export const event = {
   callToReserve: "Zadzwoń i zarezerwuj",
   shareAndLike: "Udostępnij i polub",
   shareText: {
-    scheduled: "{{title}} w lokalu {{venue}}: {{period}}.",
-    cancelled: "Odwołane: {{title}} w lokalu {{venue}} ({{period}}).",
+    scheduled: "{{title}} w lokalu {{venue}}: {{period}}.",
+    cancelled: "Odwołane: {{title}} w lokalu {{venue}} ({{period}}).",
   },
   cancelled: "Lokal odwołał to wydarzenie.",
   ended: "To wydarzenie już się skończyło",

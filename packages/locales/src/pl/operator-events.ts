@@ -10,7 +10,7 @@ export const operatorEvents = {
     empty: {
       title: "Brak zaplanowanych wydarzeń",
       message:
-        "Planujesz degustację albo spotkanie z winiarzem? Opublikuj wydarzenie, a subskrybenci dostaną powiadomienie.",
+        "Planujesz degustację albo spotkanie z winiarzem? Opublikuj wydarzenie, a subskrybenci dostaną powiadomienie.",
     },
   },
   eventForm: {
@@ -21,7 +21,7 @@ export const operatorEvents = {
     endDate: "Do dnia",
     endTime: "Do godziny",
     timeZone: "Obowiązuje czas miejscowy lokalu. Teraz jest tam {{time}}.",
-    descriptionHint: "Wina, cena i sposób rezerwacji.",
+    descriptionHint: "Wina, cena i sposób rezerwacji.",
     repetition: {
       title: "Powtarzanie",
       once: "Nie powtarza się",
@@ -32,12 +32,12 @@ export const operatorEvents = {
       series:
         "Subskrybenci dostaną jedno powiadomienie o całej serii. Każdy termin możesz potem osobno zmienić lub odwołać.",
       published: "Subskrybenci dostaną powiadomienie zaraz po publikacji.",
-      rescheduled: "Po zapisaniu subskrybenci dostaną powiadomienie o nowym terminie.",
+      rescheduled: "Po zapisaniu subskrybenci dostaną powiadomienie o nowym terminie.",
       edited: "Subskrybenci dostaną powiadomienie tylko po zmianie daty lub godziny.",
     },
     submit: {
-      published: "Opublikuj i powiadom",
-      rescheduled: "Zapisz i powiadom",
+      published: "Opublikuj i powiadom",
+      rescheduled: "Zapisz i powiadom",
       edited: "Zapisz",
     },
     published: "Wydarzenie opublikowane.",
@@ -47,8 +47,8 @@ export const operatorEvents = {
     action: "Odwołaj wydarzenie",
     title: "Odwołać to wydarzenie?",
     message:
-      "Subskrybenci dostaną powiadomienie o odwołaniu wydarzenia „{{title}}”. Nie da się tego cofnąć.",
-    confirm: "Odwołaj i powiadom",
+      "Subskrybenci dostaną powiadomienie o odwołaniu wydarzenia „{{title}}”. Nie da się tego cofnąć.",
+    confirm: "Odwołaj i powiadom",
     unlisted: {
       message:
         "Lokal nie jest widoczny, więc teraz nikt nie dostanie powiadomienia. Jeśli zostanie przywrócony na czas, subskrybenci dowiedzą się, że wydarzenie „{{title}}” jest odwołane. Nie da się tego cofnąć.",

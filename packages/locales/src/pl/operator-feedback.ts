@@ -7,13 +7,13 @@ export const operatorFeedback = {
       wines: "Wina",
     },
     emptyHint:
-      "Postaw na stolikach tabliczki z kodem QR. Zaprowadzą gości prosto do wina, którego właśnie próbują.",
+      "Postaw na stolikach tabliczki z kodem QR. Zaprowadzą gości prosto do wina, którego właśnie próbują.",
     threshold: "Goście zobaczą średnie po zebraniu {{minimum}} ocen.",
     distribution: "Oceny według gwiazdek",
     trend: "Miesiąc po miesiącu",
     previousMonth: "Poprzedni miesiąc",
     nextMonth: "Następny miesiąc",
-    trendHint: "Średnia ocena z ostatniego roku.",
+    trendHint: "Średnia ocena z ostatniego roku.",
     reportHint:
       "Ocena pozostanie publiczna, dopóki nie sprawdzi jej administrator. Autor nie dowie się, kto ją zgłosił.",
     recentComments: "Najnowsze komentarze",
@@ -33,20 +33,20 @@ export const operatorFeedback = {
     deletion: {
       action: "Usuń odpowiedź",
       title: "Usunąć odpowiedź?",
-      message: "Ocena pozostanie, a Ty możesz później odpowiedzieć ponownie.",
+      message: "Ocena pozostanie, a Ty możesz później odpowiedzieć ponownie.",
     },
   },
   reports: {
     title: "Zgłoszenia gości",
     summary: "Brakujące wina, błędne godziny",
     openCount: "Otwarte: {{reportCount}}",
-    count_one: "Jedno zgłoszenie z {{date}}",
+    count_one: "Jedno zgłoszenie z {{date}}",
     count_few: "{{count}} zgłoszenia od {{date}}",
     count_many: "{{count}} zgłoszeń od {{date}}",
     count_other: "{{count}} zgłoszenia od {{date}}",
     wine: {
       reason: "Wino niedostępne",
-      fix: "Zdejmij z karty",
+      fix: "Zdejmij z karty",
       dismiss: "Mamy je",
     },
     hours: {
@@ -60,7 +60,7 @@ export const operatorFeedback = {
     },
     resolve: "Rozwiązane",
     resolved: "Zgłoszenie rozwiązane.",
-    wineDeactivated: "Wino zdjęte z karty. Przywrócisz je w sekcji Karta win.",
+    wineDeactivated: "Wino zdjęte z karty. Przywrócisz je w sekcji Karta win.",
     empty: {
       title: "Nie ma nic do poprawienia",
       message: "Gdy gość zgłosi brak wina lub błędne godziny, zobaczysz to tutaj.",

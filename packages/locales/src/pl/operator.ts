@@ -16,13 +16,13 @@ export const operator = {
   },
   statusHint: {
     pending:
-      "Goście zobaczą lokal po jego zatwierdzeniu. Kartę win i godziny otwarcia możesz przygotować już teraz.",
+      "Goście zobaczą lokal po jego zatwierdzeniu. Kartę win i godziny otwarcia możesz przygotować już teraz.",
     hidden:
-      "Administrator ukrył ten lokal. Wina, godziny i oceny są zachowane. Kontakt do nas znajdziesz w Profilu.",
+      "Administrator ukrył ten lokal. Wina, godziny i oceny są zachowane. Kontakt do nas znajdziesz w Profilu.",
   },
   checklist: {
     title: "Uzupełnij profil lokalu",
-    progress: "Gotowe: {{completeCount}} z {{totalCount}}",
+    progress: "Gotowe: {{completeCount}} z {{totalCount}}",
     wines: "Dodaj wina na kieliszki",
     hours: "Dodaj godziny otwarcia",
     photo: "Dodaj zdjęcie",
@@ -31,7 +31,7 @@ export const operator = {
   },
   confirmation: {
     reminder:
-      "Karta win nie była potwierdzana przez ostatnie 30 dni, a goście to widzą. Czy nadal jest aktualna?",
+      "Karta win nie była potwierdzana przez ostatnie 30 dni, a goście to widzą. Czy nadal jest aktualna?",
     confirmList: "Tak, jest aktualna",
     confirm: "Potwierdź",
     done: "Karta win potwierdzona.",
@@ -51,10 +51,10 @@ export const operator = {
     listing: "Zobacz oczami gościa",
   },
   profile: {
-    title: "Profil i zdjęcie",
+    title: "Profil i zdjęcie",
     summary: "Nazwa, adres, kontakt, opis",
-    about: "O lokalu",
-    descriptionHint: "Jakie wina podajesz i jaki klimat ma lokal?",
+    about: "O lokalu",
+    descriptionHint: "Jakie wina podajesz i jaki klimat ma lokal?",
   },
   photo: {
     add: "Wybierz zdjęcie",
@@ -72,7 +72,7 @@ export const operator = {
     title: "Godziny otwarcia",
     hint: "Wybierz dzień, aby ustawić lub skopiować godziny.",
     notSet: "Nie podano",
-    isOpen: "Otwarte w tym dniu",
+    isOpen: "Otwarte w tym dniu",
     opens: "Otwarcie",
     closes: "Zamknięcie",
     overnight: "Zamknięcie następnego dnia.",
@@ -86,7 +86,7 @@ export const operator = {
   },
   closures: {
     title: "Dni zamknięcia",
-    hint: "Święta, urlop, imprezy zamknięte i inne dni, w które lokal jest nieczynny.",
+    hint: "Święta, urlop, imprezy zamknięte i inne dni, w które lokal jest nieczynny.",
     startDate: "Pierwszy dzień",
     endDate: "Ostatni dzień",
     add: "Dodaj termin",
@@ -99,10 +99,10 @@ export const operator = {
   },
   audience: {
     title: "Obserwujący",
-    favouriteCount: "Mają lokal w ulubionych",
+    favouriteCount: "Mają lokal w ulubionych",
     subscriberCount: "Subskrybują wydarzenia",
     allNotified: "Liczba odbiorców powiadomienia: {{notifiedCount}}",
     someNotified:
-      "Liczba odbiorców powiadomienia: {{notifiedCount}} z {{subscriberCount}}. Pozostali mają wyłączone powiadomienia.",
+      "Liczba odbiorców powiadomienia: {{notifiedCount}} z {{subscriberCount}}. Pozostali mają wyłączone powiadomienia.",
   },
 } as const;

@@ -1,7 +1,7 @@
 export const team = {
   title: "Zespół",
   summary: "Kto może zarządzać lokalem",
-  introduction: "Właściciele zapraszają i usuwają osoby. Personel może robić wszystko inne.",
+  introduction: "Właściciele zapraszają i usuwają osoby. Personel może robić wszystko inne.",
   noOwner: "Ten lokal nie ma właściciela. Może go zaprosić administrator.",
   invitations: "Zaproszenia",
   role: {
@@ -10,8 +10,8 @@ export const team = {
   },
   ownRole: "{{roleName}} (Ty)",
   roleHint: {
-    owner: "Właściciel edytuje wina, godziny i wydarzenia oraz zaprasza personel.",
-    staff: "Personel edytuje wina, godziny i wydarzenia, ale nie może nikogo zapraszać ani usuwać.",
+    owner: "Właściciel edytuje wina, godziny i wydarzenia oraz zaprasza personel.",
+    staff: "Personel edytuje wina, godziny i wydarzenia, ale nie może nikogo zapraszać ani usuwać.",
   },
   invite: {
     action: {
@@ -40,11 +40,11 @@ export const team = {
     declined: "Zaproszenie odrzucone.",
     empty: "Brak aktywnych zaproszeń",
     emptyHint:
-      "Korzystasz z konta {{email}}. Jeśli czekasz na zaproszenie, zaloguj się adresem, na który je wysłano, lub poproś o nowe.",
+      "Korzystasz z konta {{email}}. Jeśli czekasz na zaproszenie, zaloguj się adresem, na który je wysłano, lub poproś o nowe.",
   },
   removal: {
-    action: "Usuń z zespołu",
-    hint: "Konto {{email}} straci dostęp i otrzyma powód e-mailem. Wina i wydarzenia pozostaną.",
+    action: "Usuń z zespołu",
+    hint: "Konto {{email}} straci dostęp i otrzyma powód e-mailem. Wina i wydarzenia pozostaną.",
     done: "Dostęp został odebrany.",
   },
   leave: {
@@ -64,13 +64,13 @@ export const team = {
   mail: {
     title: "E-maile",
     operatorDigest: {
-      title: "Nowości z Twoich lokali",
+      title: "Nowości z Twoich lokali",
       description:
-        "Nowe oceny, zgłoszenia gości i niepotwierdzona karta win. Najwyżej raz dziennie.",
+        "Nowe oceny, zgłoszenia gości i niepotwierdzona karta win. Najwyżej raz dziennie.",
     },
     adminDigest: {
-      title: "Oczekujące wnioski i zgłoszenia",
-      description: "Jedno podsumowanie w ciągu godziny.",
+      title: "Oczekujące wnioski i zgłoszenia",
+      description: "Jedno podsumowanie w ciągu godziny.",
     },
   },
 } as const;

@@ -7,13 +7,13 @@ export const venueImport = {
   introduction: {
     title: "Zacznij od swojego arkusza",
     message:
-      "Użyj pliku Excel lub CSV z kolumnami nazwa, ulica, miasto i e-mail właściciela. Współrzędne nie są wymagane. Najpierw zobaczysz podgląd.",
+      "Użyj pliku Excel lub CSV z kolumnami nazwa, ulica, miasto i e-mail właściciela. Współrzędne nie są wymagane. Najpierw zobaczysz podgląd.",
   },
   preview: "To podgląd. Nic jeszcze nie zapisano ani nie wysłano.",
   done: "Import zakończony. Ponowny import tego pliku nie powieli lokali ani zaproszeń.",
   ignoredColumns: "Pominięte kolumny: {{columns}}",
   row: "Wiersz {{row}}",
-  cellValue: "W pliku",
+  cellValue: "W pliku",
   approximatePlace: "Jeszcze bez pinezki, miejscowość: {{place}}",
   count: {
     created: "Nowe lokale",
@@ -42,21 +42,21 @@ export const venueImport = {
   },
   note: {
     hidden_venue: "Ten lokal jest ukryty.",
-    hidden_row: "Wiersz jest ukryty w pliku.",
+    hidden_row: "Wiersz jest ukryty w pliku.",
     has_operator: "Danymi zarządza zespół lokalu, więc plik ich nie zmienia.",
     has_pending_claim: "Najpierw rozpatrz oczekujący wniosek.",
     incomplete_hours: "Godziny otwarcia pominięto, bo wiersz nie obejmuje wszystkich siedmiu dni.",
     missing_email: "Brak adresu e-mail do zaproszenia.",
-    possible_duplicate: "Lokal o tej samej nazwie jest już zapisany. Sprawdź, czy to inny oddział.",
+    possible_duplicate: "Lokal o tej samej nazwie jest już zapisany. Sprawdź, czy to inny oddział.",
     doubtful_town:
       "Nazwa miejscowości jest niejednoznaczna lub ma literówkę, więc mapa może otworzyć się gdzie indziej. Rozstrzygnie to pinezka.",
   },
   error: {
-    header_not_found: "Żaden wiersz nie ma nagłówków takich jak Nazwa, Ulica, Miasto i E-mail.",
-    multiple_sheets: "Lokale są w kilku arkuszach. Zostaw jeden.",
+    header_not_found: "Żaden wiersz nie ma nagłówków takich jak Nazwa, Ulica, Miasto i E-mail.",
+    multiple_sheets: "Lokale są w kilku arkuszach. Zostaw jeden.",
     duplicate_column: "Inna kolumna oznacza to samo. Zmień nazwę jednej lub ją usuń.",
     missing_column:
-      "Plik musi mieć kolumnę z nazwą oraz z adresem lub miastem. Szerokość i długość podaje się razem.",
+      "Plik musi mieć kolumnę z nazwą oraz z adresem lub miastem. Szerokość i długość podaje się razem.",
     no_data_rows: "Pod nagłówkami nie ma żadnego lokalu.",
     too_many_rows: "Plik ma ponad 2000 lokali. Podziel go na mniejsze.",
     filtered_rows: "Filtr ukrywa część wierszy. Wyłącz go.",
@@ -67,9 +67,9 @@ export const venueImport = {
     invalid_value: "Nie można odczytać tej wartości. Popraw ją lub wyczyść komórkę.",
     text_too_long: "Tekst jest za długi.",
     unknown_town: "Nie znamy tej miejscowości. Sprawdź pisownię lub dodaj współrzędne lokalu.",
-    ambiguous_town: "Może chodzić o kilka miejsc. Dodaj kraj.",
+    ambiguous_town: "Może chodzić o kilka miejsc. Dodaj kraj.",
     outside_country:
-      "To położenie jest poza krajem lokalu. Szerokość i długość mogą być zamienione.",
+      "To położenie jest poza krajem lokalu. Szerokość i długość mogą być zamienione.",
     conflicting_rows: "Ten sam lokal jest już we wcześniejszym wierszu.",
     multiple_matches: "Pasuje do dwóch zapisanych lokali. Ukryj lub usuń duplikat.",
   },

@@ -1,25 +1,25 @@
 export const wineImport = {
   title: "Import karty win",
   introduction: "Użyj karty, którą już masz. Sprawdzisz każde wino, zanim zobaczą je goście.",
-  formats: "PDF, Word, Excel, OpenDocument, CSV albo tekst skopiowany z Twojej strony.",
+  formats: "PDF, Word, Excel, OpenDocument, CSV albo tekst skopiowany z Twojej strony.",
   photoHint:
-    "Masz tylko papierową kartę? Zrób zdjęcie, skopiuj tekst funkcją Tekst na żywo lub Obiektywem Google i wklej go.",
+    "Masz tylko papierową kartę? Zrób zdjęcie, skopiuj tekst funkcją Tekst na żywo lub Obiektywem Google i wklej go.",
   pickFile: "Wybierz plik",
   paste: {
     title: "Wklej tekst",
     label: "Twoja karta",
-    hint: "Wklej też nagłówki i ceny. Butelki i inne napoje pominiemy.",
+    hint: "Wklej też nagłówki i ceny. Butelki i inne napoje pominiemy.",
     submit: "Znajdź wina",
   },
   downloads: "Pliki do pobrania",
   export: {
     title: "Eksportuj aktualną kartę",
-    description: "Edytuj ją w Excelu i zaimportuj ponownie",
+    description: "Edytuj ją w Excelu i zaimportuj ponownie",
     fileName: "karta-win.csv",
   },
   template: {
     title: "Pobierz szablon",
-    description: "Wszystkie kolumny i trzy przykładowe wina",
+    description: "Wszystkie kolumny i trzy przykładowe wina",
     fileName: "karta-win-szablon.csv",
   },
   review: {
@@ -36,7 +36,7 @@ export const wineImport = {
     publish_other: "Opublikuj {{count}} zmiany",
     confirmUnchanged: "Potwierdź aktualność karty",
     listChanged:
-      "Karta w międzyczasie się zmieniła. Odpowiedzi zostały zachowane, sprawdź ją i opublikuj ponownie.",
+      "Karta w międzyczasie się zmieniła. Odpowiedzi zostały zachowane, sprawdź ją i opublikuj ponownie.",
   },
   reopening: {
     title: "Wybierz plik ponownie",
@@ -52,31 +52,31 @@ export const wineImport = {
   },
   question: {
     multiple_sheets: "Czy arkusz „{{sheet}}” należy do aktualnej karty?",
-    filtered_rows: "Filtr ukrywa ten wiersz. Czy masz to wino w ofercie?",
+    filtered_rows: "Filtr ukrywa ten wiersz. Czy masz to wino w ofercie?",
     uncertain_wine: "Czy „{{name}}” to wino podawane na kieliszki?",
     uncertain_glass: "Czy {{price}} to cena za kieliszek?",
     uncertain_availability: "Czy „{{name}}” jest dostępne?",
     conflicting_rows: "„{{name}}” występuje dwa razy. Czy to inne wino?",
     possible_match: "Czy to Twoje wino „{{wine}}”?",
-    multiple_matches: "Które z Twoich win to „{{name}}”?",
+    multiple_matches: "Które z Twoich win to „{{name}}”?",
     missing_volume: "Jaką pojemność ma kieliszek za {{price}}?",
-    invalid_currency: "Nie obsługujemy tej waluty. W której z tych podajesz ceny?",
-    conflicting_currency: "W wierszu są dwie waluty. Która jest właściwa?",
+    invalid_currency: "Nie obsługujemy tej waluty. W której z tych podajesz ceny?",
+    conflicting_currency: "W wierszu są dwie waluty. Która jest właściwa?",
     missing_colour: "Jaki kolor ma „{{name}}”?",
     uncertain_colour: "Kolor wina „{{name}}” nie jest jasny. Jakie ono jest?",
     detached_price: "Ceny nie ma przy nazwie. Czy „{{name}}” kosztuje {{price}}?",
     missing_price: "Ile kosztuje kieliszek wina „{{name}}”?",
     invalid_price: "Nie możemy odczytać tej ceny. Ile wynosi?",
     ambiguous_price: "Tę cenę można odczytać na dwa sposoby. Ile wynosi?",
-    uncertain_price: "Porcje i ceny do siebie nie pasują. Czy są poprawne?",
-    unexpected_cell: "W wierszu jest dodatkowa komórka. Czy cena to {{price}}?",
+    uncertain_price: "Porcje i ceny do siebie nie pasują. Czy są poprawne?",
+    unexpected_cell: "W wierszu jest dodatkowa komórka. Czy cena to {{price}}?",
     too_many_pours: "Wino może mieć cztery porcje. Zostawić pierwsze cztery?",
     missing_value: "Jak nazywa się to wino?",
     uncertain_name: "Czy to wino nazywa się „{{name}}”?",
     malformed_quotes: "Niezamknięty cudzysłów połączył kilka wierszy. Popraw plik albo to wino.",
     invalid_vintage: "Nie możemy odczytać rocznika. Dodać wino bez niego?",
     text_too_long: "Któryś tekst przy tym winie jest za długi.",
-    invalid_value: "W tym wierszu trzeba coś poprawić.",
+    invalid_value: "W tym wierszu trzeba coś poprawić.",
   },
   answer: {
     include: "Tak, dodaj",
@@ -94,11 +94,11 @@ export const wineImport = {
       hint: "Te wina były poza kartą. Wyłącz te, których nadal nie masz.",
     },
     listed: {
-      title: "Nowe i zmienione",
-      hint: "Każde wino z tekstem, z którego pochodzi. Zapamiętamy Twoje poprawki.",
+      title: "Nowe i zmienione",
+      hint: "Każde wino z tekstem, z którego pochodzi. Zapamiętamy Twoje poprawki.",
     },
     missing: {
-      title: "Brakujące i wyprzedane",
+      title: "Brakujące i wyprzedane",
       hint: "Wyłącz te, których już nie podajesz. Ich oceny zostaną.",
     },
     excluded: {
@@ -107,7 +107,7 @@ export const wineImport = {
     },
     unchanged: {
       title: "Bez zmian",
-      hint: "Są już w Twojej karcie w tej samej postaci.",
+      hint: "Są już w Twojej karcie w tej samej postaci.",
     },
   },
   status: {
@@ -123,7 +123,7 @@ export const wineImport = {
     no_glass: "Tylko butelka lub karafka",
     no_price: "Bez ceny",
     not_wine: "To nie wino",
-    hidden: "Ukryte w pliku",
+    hidden: "Ukryte w pliku",
     declined: "Ostatnio pominięte",
   },
   row: {
@@ -133,19 +133,19 @@ export const wineImport = {
     include: "Dodaj: {{name}}",
     edit: "Edytuj: {{name}}",
     editTitle: "Popraw wino",
-    link: "Połącz z Twoim winem: {{name}}",
+    link: "Połącz z Twoim winem: {{name}}",
   },
   link: {
     title: "Które to wino?",
     hint: "Jeśli „{{name}}” jest już wśród Twoich win, wybierz je, aby zachowało oceny.",
-    search: "Szukaj w swoich winach",
+    search: "Szukaj w swoich winach",
     newWine: "Nowe wino",
   },
   missing: {
-    kept: "Zostaje w karcie",
+    kept: "Zostaje w karcie",
     removed: "Będzie poza kartą",
     keepAll: "Zostaw wszystkie",
-    removeAll: "Zdejmij wszystkie z karty",
+    removeAll: "Zdejmij wszystkie z karty",
   },
   columns: {
     title: "Kolumny",
@@ -178,10 +178,10 @@ export const wineImport = {
   },
   imported: "Karta win jest aktualna.",
   fileError: {
-    noWines: "Nie znaleźliśmy tam żadnych win. Spróbuj użyć karty z nazwami i cenami.",
-    tooLarge: "Ten plik jest za duży. Skopiuj z niego samą kartę win i wklej ją jako tekst.",
+    noWines: "Nie znaleźliśmy tam żadnych win. Spróbuj użyć karty z nazwami i cenami.",
+    tooLarge: "Ten plik jest za duży. Skopiuj z niego samą kartę win i wklej ją jako tekst.",
     unsupported:
       "Nie możemy odczytać tego pliku. Zapisz go bez hasła jako PDF, DOCX lub XLSX albo wklej jego tekst.",
-    tooManyWines: "Lokal może mieć w karcie najwyżej {{limit}} win.",
+    tooManyWines: "Lokal może mieć w karcie najwyżej {{limit}} win.",
   },
 } as const;

@@ -11,8 +11,8 @@ export function DateBadge({ timestamp, timeZone }: DateBadgeProps): JSX.Element 
 
   return (
     <div class="date-badge" aria-hidden="true">
-      {formatLocalDate(date, "monthShort", language)}
       <b>{Number(date.slice(-2))}</b>
+      {formatLocalDate(date, "monthShort", language)}
     </div>
   );
 }
