@@ -75,7 +75,8 @@ export async function listRatingDetails(
   repositories: Repositories,
   filter: RatingFilter,
   cursor: string | undefined,
+  pageSize?: number,
 ): Promise<Page<AdminRating>> {
-  const page = await repositories.ratings.listPage(filter, cursor);
+  const page = await repositories.ratings.listPage(filter, cursor, pageSize);
   return { ...page, items: await loadRatingDetails(repositories, page.items) };
 }

@@ -50,6 +50,7 @@ export async function selectChronologicalPage<
   query: SelectQueryBuilder<Schema, TableName, Row>,
   direction: SortDirection,
   cursor: string | undefined,
+  pageSize = PAGE_SIZE,
 ): Promise<Page<Row>> {
   let pageQuery = query.orderBy(sql`"createdAt"`, direction).orderBy(sql`id`, direction);
   if (cursor !== undefined) {
@@ -57,5 +58,6 @@ export async function selectChronologicalPage<
     const operator = direction === "asc" ? ">" : "<";
     pageQuery = pageQuery.where(sql`("createdAt", id)`, operator, sql`(${key})`);
   }
-  return createPage<Row>(await pageQuery.limit(PAGE_SIZE + 1).execute(), getChronologicalKey);
+  const rows = await pageQuery.limit(pageSize + 1).execute();
+  return createPage<Row>(rows, getChronologicalKey, pageSize);
 }

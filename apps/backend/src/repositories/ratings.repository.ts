@@ -23,7 +23,11 @@ export type RatingRepository = {
   listByUser: (userId: string) => Promise<RatingRecord[]>;
   listByReplyAuthor: (userId: string) => Promise<RatingRecord[]>;
   /** Newest first. */
-  listPage: (filter: RatingFilter, cursor?: string) => Promise<Page<RatingRecord>>;
+  listPage: (
+    filter: RatingFilter,
+    cursor?: string,
+    pageSize?: number,
+  ) => Promise<Page<RatingRecord>>;
   countCreatedAfter: (cutoff: Date) => Promise<number>;
   saveRatings: (ratings: RatingRecord[]) => Promise<void>;
   /** Also deletes the reports of the rating and of its reply. */
@@ -76,10 +80,10 @@ export function createRatingRepository(database: Database): RatingRepository {
 
     listByReplyAuthor: (userId) => ratings.where("replyAuthorId", "=", userId).execute(),
 
-    listPage({ viewerId, ...columnValues }, cursor) {
+    listPage({ viewerId, ...columnValues }, cursor, pageSize) {
       let query = ratings.where((builder) => builder.and(columnValues));
       if (viewerId) query = query.where(matchVisibleToViewer(viewerId));
-      return selectChronologicalPage(query, "desc", cursor);
+      return selectChronologicalPage(query, "desc", cursor, pageSize);
     },
 
     countCreatedAfter: (cutoff) =>

@@ -208,4 +208,19 @@ describe.each(STORES)("ratings on $storeName", ({ it }) => {
 
     expect(listIds(listedRatings)).toEqual([newestRating.id, ...listIds(ratings).sort().reverse()]);
   });
+
+  it("lists a member's own ratings 200 to a page", async ({ backend }) => {
+    const wines = await backend.createWines((await backend.createVenue()).id, Array(201).fill({}));
+    const member = await backend.createMember();
+    await member.wines.upsertRating(wines[0].id, { stars: 3 });
+    const [rating] = await backend.dataStore.ratings.listByUser(member.userId);
+    await backend.dataStore.ratings.saveRatings(
+      wines.slice(1).map(({ id }) => ({ ...rating, id, wineId: id })),
+    );
+
+    const firstPage = await member.account.listRatings();
+    const lastPage = await member.account.listRatings({ cursor: firstPage.nextCursor });
+
+    expect([firstPage.items.length, lastPage.items.length]).toEqual([200, 1]);
+  });
 });

@@ -47,11 +47,13 @@ export function paginateChronologically<Row extends ChronologicalRow>(
   rows: Row[],
   direction: SortDirection,
   cursor: string | undefined,
+  pageSize?: number,
 ): Page<Row> {
   return paginateRows<Row>(rows, {
     getSortKey: getChronologicalKey,
     keySchema: chronologicalKeySchema,
     cursor,
     direction,
+    pageSize,
   });
 }

@@ -23,7 +23,7 @@ export function createRatingRepository(openTable: OpenTable): RatingRepository {
     findByKey: ratings.findRow,
     listByUser: (userId) => sortRows(ratings.listRows({ userId }), getChronologicalKey, "desc"),
     listByReplyAuthor: (replyAuthorId) => ratings.listRows({ replyAuthorId }),
-    listPage({ viewerId, ...filter }, cursor) {
+    listPage({ viewerId, ...filter }, cursor, pageSize) {
       const rows = ratings
         .listRows(filter)
         .filter(
@@ -32,7 +32,7 @@ export function createRatingRepository(openTable: OpenTable): RatingRepository {
             (!blocks.findRow({ userId: viewerId, blockedUserId: userId }) &&
               !reports.findRow({ userId: viewerId, targetType: "rating", targetId: id })),
         );
-      return paginateChronologically(rows, "desc", cursor);
+      return paginateChronologically(rows, "desc", cursor, pageSize);
     },
     countCreatedAfter: (cutoff) =>
       ratings.listRows().filter(({ createdAt }) => createdAt > cutoff.toISOString()).length,
