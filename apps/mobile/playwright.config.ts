@@ -8,6 +8,8 @@ const MAX_WORKER_COUNT = 3;
 export default defineConfig({
   testDir: "e2e",
   testMatch: "*.spec.ts",
+  // A development bundle has no lazy imports.
+  testIgnore: process.env.PREVIEW_URL ? "startup.spec.ts" : [],
   fullyParallel: true,
   workers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
   retries: 0,

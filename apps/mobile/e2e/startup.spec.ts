@@ -27,8 +27,6 @@ async function listEvaluatedModules(page: Page) {
   return [...new Set(modulePaths)].sort();
 }
 
-test.skip(Boolean(process.env.PREVIEW_URL), "imports are lazy only in a production bundle");
-
 test("a guest's start evaluates no operator or administrator feature", async ({ app, page }) => {
   await page.coverage.startJSCoverage();
   await app.openPath("/");

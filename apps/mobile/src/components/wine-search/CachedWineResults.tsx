@@ -1,3 +1,4 @@
+import { applyQueryPrice } from "@decivino/common";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { CardList } from "@/components/kit/layout/CardList";
@@ -21,7 +22,11 @@ export function CachedWineResults({ area, criteria }: CachedWineResultsProps): R
       data={results}
       keyboardDismissMode="on-drag"
       renderItem={({ item }) => (
-        <WineResultItem result={item} sort={criteria.sort} maxPriceMinor={criteria.maxPriceMinor} />
+        <WineResultItem
+          result={item}
+          sort={criteria.sort}
+          maxPriceMinor={applyQueryPrice(criteria).maxPriceMinor}
+        />
       )}
       ListHeaderComponent={results.length > 0 ? <ListNote message={message} /> : null}
       ListEmptyComponent={

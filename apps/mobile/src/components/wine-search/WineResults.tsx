@@ -1,3 +1,4 @@
+import { applyQueryPrice } from "@decivino/common";
 import type { Coordinates } from "@decivino/validators";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -43,6 +44,7 @@ export function WineResults({ center, criteria }: WineResultsProps): ReactElemen
     return <CachedWineResults area={area} criteria={criteria} />;
 
   const { sort, ...filter } = criteria;
+  const { maxPriceMinor } = applyQueryPrice(filter);
   const isFiltered = isFilterActive(filter);
   const emptyReason = isFiltered || hasOpenFilter ? "noMatch" : "noWines";
   const currencyCount = new Set(query.data?.map(({ wines }) => wines[0]?.currency)).size;
@@ -60,7 +62,7 @@ export function WineResults({ center, criteria }: WineResultsProps): ReactElemen
         query={query}
         keyboardDismissMode="on-drag"
         renderItem={({ item }) => (
-          <WineResultItem result={item} sort={sort} maxPriceMinor={filter.maxPriceMinor} />
+          <WineResultItem result={item} sort={sort} maxPriceMinor={maxPriceMinor} />
         )}
         ListHeaderComponent={sort === "distance" ? null : <ListNote message={sortNote} />}
         emptyMessage={

@@ -1,4 +1,4 @@
-import { groupWinesByCategory } from "@decivino/common";
+import { applyQueryPrice, groupWinesByCategory } from "@decivino/common";
 import type { VenueDetail, WineFilter } from "@decivino/validators";
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import { useMemo, useRef, useState, type ReactElement } from "react";
@@ -26,7 +26,7 @@ export function WineList({
   const language = useLanguage();
   const listRef = useRef<FlashListRef<WineListEntry>>(null);
   const [filter, setFilter] = useState(initialFilter);
-  const { maxPriceMinor } = filter;
+  const { maxPriceMinor } = applyQueryPrice(filter);
   const sections = useMemo(() => groupWinesByCategory(wines, language), [wines, language]);
 
   function applyFilter(newFilter: WineFilter): void {
