@@ -5,7 +5,9 @@ export default defineConfig({
     projects: [
       { test: { name: "packages", include: ["packages/*/src/__tests__/**/*.test.ts"] } },
       { test: { name: "web", include: ["apps/web/tests/*.test.ts"] } },
-      "{apps,dev}/*/vitest.config.ts",
+      "{apps/backend,dev/server}/vitest.config.ts",
     ],
+    // The stages of `npm test` share PostgreSQL's default limit of 100 connections.
+    maxWorkers: 2,
   },
 });

@@ -1,12 +1,14 @@
-import { defineProject } from "vitest/config";
+import { defineConfig } from "vitest/config";
 
-export default defineProject(({ mode }) => ({
+export default defineConfig(({ mode }) => ({
   root: import.meta.dirname,
   test: {
-    name: "faults",
     include: ["tests/**/*.test.ts"],
     globalSetup: "tests/support/global-setup.ts",
     isolate: false,
+    // Each running test holds 11 database connections.
+    maxWorkers: 1,
+    maxConcurrency: 3,
     testTimeout: mode === "long" ? 600_000 : 120_000,
     hookTimeout: 60_000,
     expect: { poll: { timeout: 60_000 } },

@@ -73,6 +73,18 @@ const it = baseTest.extend<{ backend: BackendProcess; getPeakResidentKib: () => 
   },
 });
 
+/** A request's timeout starts when it is sent, so a long queue would time the machine. */
+function repeatWithConcurrency(
+  count: number,
+  concurrency: number,
+  sendRequest: () => Promise<unknown>,
+) {
+  const requests: Promise<unknown>[] = [];
+  for (let index = 0; index < count; index++)
+    requests.push(Promise.allSettled([requests[index - concurrency]]).then(sendRequest));
+  return countOutcomes(requests);
+}
+
 describe.runIf(process.platform === "linux")("under a 512 MiB memory cap", () => {
   it("refuses each upload past a limit, and names the limit", async ({
     data,
@@ -143,11 +155,6 @@ describe.runIf(process.platform === "linux")("under a 512 MiB memory cap", () =>
     const client = backend.createClient((await data.createUser({ isAdmin: true })).token);
     const member = backend.createClient((await data.createUser()).token);
     const email = "anna@example.com";
-    let previousEvent: Promise<unknown> = Promise.resolve();
-    const createEventInSequence = () =>
-      (previousEvent = previousEvent.then(() =>
-        client.operator.createEvent(id, buildEventFields()),
-      ));
     const rateWine = (length: number) =>
       client.wines.upsertRating(wine.id, { stars: 4, note: "🍷".repeat(length) });
     const rateVenue = (length: number) =>
@@ -160,12 +167,14 @@ describe.runIf(process.platform === "linux")("under a 512 MiB memory cap", () =>
       claims: await repeatRequest(11, () =>
         client.claims.createClaim({ venue: VENUE_FIELDS, message: "My bar" }),
       ),
-      events: await repeatRequest(31, createEventInSequence),
+      events: await repeatWithConcurrency(31, 1, () =>
+        client.operator.createEvent(id, buildEventFields()),
+      ),
       codeRequests: await repeatRequest(6, () => client.auth.requestCode({ email })),
       verifications: await repeatRequest(6, () =>
         client.auth.verifyCode({ email, code: "000000" }),
       ),
-      writes: await repeatRequest(301, () => member.operator.deletePhoto(id)),
+      writes: await repeatWithConcurrency(301, 50, () => member.operator.deletePhoto(id)),
     }).toEqual({
       jsonBody: "payload_too_large",
       notes: { ok: 1, validation_failed: 1 },
