@@ -1,4 +1,5 @@
 import { API } from "@decivino/common";
+import { HIDDEN_RATING } from "@decivino/dev-server/seed/content/scenarios";
 import type { VenueDetail } from "@decivino/validators";
 import { signInWithEmptyQueues } from "../../screenshots/accounts";
 import { fillField, pickFile, pressControl, waitForText } from "../../screenshots/steps";
@@ -131,7 +132,12 @@ export const ADMIN_CASES: WriteCase[] = [
       waitForText("admin.ratings.hidden"),
     ],
     readState: ({ account }) => account.admin.listRatings({ hidden: true }),
-    expectedState: { items: [{ note: "Buy watches", hiddenReason: "Advertising" }] },
+    expectedState: {
+      items: [
+        { note: "Buy watches", hiddenReason: "Advertising" },
+        { comment: HIDDEN_RATING.comment },
+      ],
+    },
   },
   {
     ...RATING_QUEUE,
@@ -145,7 +151,7 @@ export const ADMIN_CASES: WriteCase[] = [
     ],
     recoverySteps: [waitForText(/^Suspended$/)],
     readState: ({ account }) => account.admin.listSuspendedUsers(),
-    expectedState: { items: [{ displayName: "Karel" }] },
+    expectedState: { items: [{ displayName: "Karel" }, { displayName: HIDDEN_RATING.authorName }] },
   },
   {
     ...VENUE_QUEUE,
