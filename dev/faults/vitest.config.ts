@@ -9,6 +9,8 @@ export default defineConfig(({ mode }) => ({
     // Each running test holds 11 database connections.
     maxWorkers: 1,
     maxConcurrency: 3,
+    // Only the verbose reporter prints the figures that passing tests annotate.
+    reporters: mode === "long" ? "verbose" : "default",
     testTimeout: mode === "long" ? 600_000 : 120_000,
     hookTimeout: 60_000,
     expect: { poll: { timeout: 60_000 } },
