@@ -1,4 +1,5 @@
 import { CURRENCIES, type Currency, type WineFilter } from "@decivino/validators";
+import { parseAmount } from "../money";
 
 const CURRENCY_PATTERNS: Record<Currency, string> = {
   CZK: "k[čc]|czk|korun",
@@ -22,13 +23,13 @@ export function removePrice(query: string): string {
 
 /** Turns a price in `q` into the filter's limit. Without a currency, it applies in each wine's own. */
 export function applyQueryPrice<Filter extends WineFilter>(filter: Filter): Filter {
-  const [priceText] = PRICE_PATTERN.exec(filter.q ?? "") ?? [];
-  if (priceText === undefined) return filter;
+  const [priceText = ""] = PRICE_PATTERN.exec(filter.q ?? "") ?? [];
+  const amount = parseAmount(priceText.replace(/[^\d.,]/g, ""));
+  if (!amount.success) return filter;
 
-  const amount = Number(priceText.replace(",", ".").replace(/[^\d.]/g, ""));
   const currency =
     CURRENCIES.find((code) => new RegExp(CURRENCY_PATTERNS[code], "i").test(priceText)) ??
     filter.currency;
   const { maxPriceMinor = Infinity } = currency === filter.currency ? filter : {};
-  return { ...filter, currency, maxPriceMinor: Math.min(maxPriceMinor, Math.round(100 * amount)) };
+  return { ...filter, currency, maxPriceMinor: Math.min(maxPriceMinor, amount.amountMinor) };
 }

@@ -15,6 +15,7 @@ export function CachedWineResults({ area, criteria }: CachedWineResultsProps): R
   const { t } = useTranslation();
   const results = useCachedWineSearch(area, criteria);
   const message = t("wineSearch.offline.message");
+  const { maxPriceMinor } = applyQueryPrice(criteria);
 
   return (
     <CardList
@@ -22,11 +23,7 @@ export function CachedWineResults({ area, criteria }: CachedWineResultsProps): R
       data={results}
       keyboardDismissMode="on-drag"
       renderItem={({ item }) => (
-        <WineResultItem
-          result={item}
-          sort={criteria.sort}
-          maxPriceMinor={applyQueryPrice(criteria).maxPriceMinor}
-        />
+        <WineResultItem result={item} sort={criteria.sort} maxPriceMinor={maxPriceMinor} />
       )}
       ListHeaderComponent={results.length > 0 ? <ListNote message={message} /> : null}
       ListEmptyComponent={
