@@ -1,14 +1,13 @@
-import { hasErrorCode } from "@decivino/common";
 import { useQuery, type QueryKey } from "@tanstack/react-query";
-import type { QueryResult } from "@/runtime/query-cache/query-result";
+import { isInaccessibleError, type QueryResult } from "@/runtime/query-cache/query-result";
 import type { CachedRecord } from "./use-cached-records";
 
 /**
  * Queries a wine or an event, and returns the newest of the query's data and `cachedRecords`.
- * Unlike `initialData`, a cached record replaces older stored data and is dropped on a 404.
+ * Unlike `initialData`, a cached record replaces older stored data and is dropped on a 403 or 404.
  */
 export function useSeededQuery<Data>(
-  options: { queryKey: QueryKey; queryFn: () => Promise<Data> },
+  options: { queryKey: QueryKey; queryFn: () => Promise<Data>; gcTime?: number },
   cachedRecords: CachedRecord<Data>[],
 ): QueryResult<Data> {
   const { data, dataUpdatedAt, error, refetch } = useQuery(options);
@@ -16,7 +15,7 @@ export function useSeededQuery<Data>(
     (left, right) => right.updatedAt - left.updatedAt,
   );
   return {
-    data: hasErrorCode(error, "not_found") ? undefined : newestRecord?.data,
+    data: isInaccessibleError(error) ? undefined : newestRecord?.data,
     error,
     refetch,
   };

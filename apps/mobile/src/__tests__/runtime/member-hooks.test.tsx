@@ -6,6 +6,7 @@ import { I18nextProvider } from "react-i18next";
 import { FavouriteButton } from "@/components/favourites/FavouriteButton";
 import { RatingCard } from "@/components/rating/RatingCard";
 import { useOwnRatingsQuery } from "@/hooks/account/use-own-ratings-query";
+import { useOperatorWineQuery } from "@/hooks/operator/use-operator-wines";
 import { usePushRegistration } from "@/hooks/push/use-push-registration";
 import { useRatingDeletion } from "@/hooks/ratings/use-rating-mutations";
 import { AppRuntimeContext } from "@/hooks/use-app-runtime";
@@ -248,6 +249,24 @@ it("shows a wine from a venue that is cached after mount, but never again after 
   await flushUpdates(() => resolveResponse(createErrorResponse(404, "not_found")));
   await flushUpdates(result.current.refetch);
   expect(result.current.data).toBeUndefined();
+});
+
+it.each([
+  [404, "not_found"],
+  [403, "forbidden"],
+])("drops an operator's wine on a %d while the venue still lists it", async (status, code) => {
+  const runtime = await startTestRuntime(async () => createErrorResponse(status, code));
+  startSession(SESSION);
+  const [wine] = VENUE.wines;
+  const { result, rerender } = renderHook(() => ({ ...useOperatorWineQuery(VENUE, wine.id) }), {
+    wrapper: createWrapper(runtime),
+  });
+  expect(result.current.data).toEqual(wine);
+
+  await flushUpdates();
+  await flushUpdates(() => rerender({}));
+
+  expect(result.current).toMatchObject({ data: undefined, error: { code } });
 });
 
 it("bounds the line breaks of a rating and a reply that an earlier release stored", async () => {

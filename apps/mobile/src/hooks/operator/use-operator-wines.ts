@@ -1,22 +1,18 @@
 import { filterWines, groupWinesByCategory } from "@decivino/common";
 import type { OperatorVenue, Page, Wine } from "@decivino/validators";
-import {
-  keepPreviousData,
-  useInfiniteQuery,
-  useQuery,
-  type InfiniteData,
-  type UseQueryResult,
-} from "@tanstack/react-query";
+import { keepPreviousData, useInfiniteQuery, type InfiniteData } from "@tanstack/react-query";
 import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useAppRuntime } from "@/hooks/use-app-runtime";
 import { useCachedRecords } from "@/hooks/use-cached-records";
 import { useDebouncedValue } from "@/hooks/use-debounced-value";
+import { useSeededQuery } from "@/hooks/use-seeded-query";
 import {
   createPagedQueryOptions,
   flattenPages,
   type PagedQuery,
 } from "@/runtime/query-cache/paged-query";
+import type { QueryResult } from "@/runtime/query-cache/query-result";
 import { useLanguage } from "@/stores/preferences-store";
 import { OPERATOR_KEY_PREFIX } from "./use-operator-venue";
 
@@ -73,18 +69,18 @@ export function useOperatorWineList(venue: OperatorVenue): OperatorWineList {
   };
 }
 
-export function useOperatorWineQuery(venue: OperatorVenue, wineId: string): UseQueryResult<Wine> {
+export function useOperatorWineQuery(venue: OperatorVenue, wineId: string): QueryResult<Wine> {
   const { backendClient } = useAppRuntime();
   const olderWines = useCachedRecords<InfiniteData<Page<Wine>>>(OLDER_WINES_KEY_PREFIX);
+  const listedWines = [...venue.wines, ...olderWines.flatMap(({ data }) => flattenPages(data))];
 
-  return useQuery({
-    queryKey: [...OPERATOR_KEY_PREFIX, "wine", wineId],
-    queryFn: () => backendClient.operatorWines.getWine(wineId),
-    initialData: () =>
-      [...venue.wines, ...olderWines.flatMap(({ data }) => flattenPages(data))].find(
-        ({ id }) => id === wineId,
-      ),
-    initialDataUpdatedAt: 0,
-    gcTime: 0,
-  });
+  return useSeededQuery(
+    {
+      queryKey: [...OPERATOR_KEY_PREFIX, "wine", wineId],
+      queryFn: () => backendClient.operatorWines.getWine(wineId),
+      gcTime: 0,
+    },
+    // The earliest time that counts as data lets the response replace the listed wine.
+    listedWines.filter(({ id }) => id === wineId).map((data) => ({ data, updatedAt: 1 })),
+  );
 }

@@ -1,4 +1,4 @@
-import { BackendError, hasErrorCode, isUnavailableError } from "@decivino/common";
+import { BackendError, isUnavailableError } from "@decivino/common";
 import { MutationCache, QueryCache, QueryClient } from "@tanstack/react-query";
 import type { CrashReporter, Unsubscribe } from "@/device/device-services";
 import { translateError } from "@/lib/error-messages";
@@ -6,6 +6,7 @@ import { i18n } from "@/runtime/i18n";
 import { getActiveSession, useSessionStore } from "@/stores/session-store";
 import { showToast } from "@/stores/toast-store";
 import { ACCOUNT_KEY_PREFIX, PERSISTED_QUERIES, RATINGS_KEY_PREFIX } from "./persisted-queries";
+import { isInaccessibleError } from "./query-result";
 import { removeMissingRecord } from "./record-removal";
 
 const STALE_TIME_MS = 30_000;
@@ -46,7 +47,7 @@ export function createQueryClient(crashReporter: CrashReporter): QueryClient {
     queryCache: new QueryCache({
       onError(error, query) {
         reportUnexpectedError(error);
-        if (!hasErrorCode(error, "not_found") && !hasErrorCode(error, "forbidden")) return;
+        if (!isInaccessibleError(error)) return;
         query.setState({ data: undefined });
         removeMissingRecord(queryClient, query.queryKey);
         // The predicate stops two failing queries from refetching each other forever.
