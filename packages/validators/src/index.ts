@@ -78,6 +78,7 @@ export {
   operatorRemovalQuerySchema,
   receivedInvitationListSchema,
   teamSchema,
+  type CreateInvitationInput,
   type Invitation,
   type ReceivedInvitation,
   type Team,

@@ -12,7 +12,12 @@ import { emailSchema, userSchema } from "./users.validator";
 const teamRoleSchema = z.enum(["owner", "staff"]);
 export type TeamRole = z.output<typeof teamRoleSchema>;
 
-export const createInvitationSchema = z.object({ email: emailSchema });
+export const createInvitationSchema = z.object({
+  email: emailSchema,
+  /** With `staff`, an administrator invites as an owner does. */
+  maxRole: teamRoleSchema.optional(),
+});
+export type CreateInvitationInput = z.output<typeof createInvitationSchema>;
 
 export const invitationSchema = z.object({
   id: idSchema,

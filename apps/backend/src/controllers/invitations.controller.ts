@@ -54,13 +54,14 @@ export function sendInvitation(
   { dataStore, clock, config }: BackendDependencies,
   inviter: User,
   address: InvitedAddress,
+  maxRole?: TeamRole,
 ): Promise<Invitation> {
   const { venueId, email } = address;
   const inviterId = inviter.role === "admin" ? null : inviter.id;
   return runUserTransaction(dataStore, inviter.id, async (transaction) => {
     await lockVenue(transaction, venueId);
     await assertVenueOwner(transaction, inviter, venueId);
-    const newInvitation = createInvitationRecord(address, inviterId, clock.now());
+    const newInvitation = createInvitationRecord(address, inviterId, clock.now(), maxRole);
     const currentRole = await findTeamRole(transaction, address);
     if (currentRole === "owner" || currentRole === newInvitation.role) {
       throw createMembershipError(venueId);

@@ -1,6 +1,6 @@
 import { hash, randomUUID } from "node:crypto";
 import { MILLISECONDS_PER_DAY, MILLISECONDS_PER_MINUTE } from "@decivino/common";
-import type { Invitation } from "@decivino/validators";
+import type { Invitation, TeamRole } from "@decivino/validators";
 
 export const INVITATION_LIFETIME_DAYS = 30;
 /** An expired invitation stays this long on the Team screen, where it can be sent again. */
@@ -24,18 +24,19 @@ export function hashInvitedAddress({ venueId, email }: InvitedAddress): string {
   return hash("sha256", `${venueId} ${email}`, "base64url");
 }
 
-/** An administrator invites owners, and an owner invites staff. */
+/** An administrator invites to `maxRole`, and an owner invites staff. */
 export function createInvitationRecord(
   { venueId, email }: InvitedAddress,
   inviterId: string | null,
   now: Date,
+  maxRole: TeamRole = "owner",
 ): InvitationRecord {
   const expiryTime = now.getTime() + INVITATION_LIFETIME_DAYS * MILLISECONDS_PER_DAY;
   return {
     id: randomUUID(),
     venueId,
     email,
-    role: inviterId === null ? "owner" : "staff",
+    role: inviterId === null ? maxRole : "staff",
     inviterId,
     isAccepted: false,
     expiresAt: new Date(expiryTime).toISOString(),
@@ -60,6 +61,6 @@ export function renewInvitation(
 
   const ageMs = Date.parse(received.expiresAt) - Date.parse(stored.expiresAt);
   if (ageMs < REPEAT_WINDOW_MS) return stored;
-  // An owner who sends an administrator's invitation again does not change its role.
+  // A renewal never lowers the role.
   return stored.role === "owner" ? { ...stored, expiresAt: received.expiresAt } : replacement;
 }

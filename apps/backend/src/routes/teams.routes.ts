@@ -24,7 +24,12 @@ export const teamRoutes = [
     leaveTeam(dependencies, session.user.id, params.venueId),
   ),
   defineRoute(API.teams.sendInvitation, (dependencies, { session, params, body }) =>
-    sendInvitation(dependencies, session.user, { venueId: params.id, email: body.email }),
+    sendInvitation(
+      dependencies,
+      session.user,
+      { venueId: params.id, email: body.email },
+      body.maxRole,
+    ),
   ),
   defineRoute(API.teams.revokeInvitation, (dependencies, { params }) =>
     revokeInvitation(dependencies, params.id, params.invitationId),

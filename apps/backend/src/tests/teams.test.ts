@@ -113,6 +113,20 @@ describe.each(STORES)("teams on $storeName", ({ it }) => {
     });
   });
 
+  it("invites no higher than maxRole, and an owner no higher than staff", async ({ backend }) => {
+    const { venueId, owner } = await createOwnedVenue(backend);
+    const { teams } = await backend.createAdmin();
+
+    const sent = await owner.teams.sendInvitation(venueId, { email, maxRole: "owner" });
+    backend.clock.advanceTime(MILLISECONDS_PER_DAY);
+    const renewed = await teams.sendInvitation(venueId, { email, maxRole: "staff" });
+
+    expect([sent.role, renewed.role]).toEqual(["staff", "staff"]);
+    expect(Date.parse(renewed.expiresAt) - Date.parse(sent.expiresAt)).toBeGreaterThanOrEqual(
+      MILLISECONDS_PER_DAY,
+    );
+  });
+
   it("mails a repeated invitation again only after 5 minutes", async ({ backend }) => {
     const { venueId, owner } = await createOwnedVenue(backend);
     const sendInvitation = () => owner.teams.sendInvitation(venueId, { email });

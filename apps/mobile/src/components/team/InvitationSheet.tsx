@@ -16,7 +16,7 @@ export function InvitationSheet({ venueId, onDismiss }: InvitationSheetProps): R
     defaultValues: { email: "" },
     validationLogic: revalidateLogic(),
     validators: { onDynamic: createInvitationSchema },
-    onSubmit: ({ value }) => mutation.mutate(value.email, { onSuccess: onDismiss }),
+    onSubmit: ({ value }) => mutation.mutate(value, { onSuccess: onDismiss }),
   });
 
   return (

@@ -6,7 +6,6 @@ import { useCurrentMinute } from "@/hooks/use-current-minute";
 import { formatTimestampDate } from "@/lib/time/device-time";
 import { useIsOffline } from "@/stores/connectivity-store";
 import { useLanguage } from "@/stores/preferences-store";
-import { useCurrentUser } from "@/stores/session-store";
 import { TeamRow } from "./TeamRow";
 
 type SentInvitationRowProps = { invitation: Invitation; canManage: boolean };
@@ -19,8 +18,6 @@ export function SentInvitationRow({ invitation, canManage }: SentInvitationRowPr
   const renewal = useSendInvitationMutation(venueId);
   const revocation = useRevokeInvitationMutation();
   const disabled = useIsOffline() || renewal.isPending || revocation.isPending;
-  // An administrator's invitation is always an owner's, so it would promote invited staff.
-  const wouldChangeRole = useCurrentUser()?.role === "admin" && role === "staff";
   const validity = t(`team.invitation.${isExpired ? "expired" : "validUntil"}`, { date });
 
   return (
@@ -28,13 +25,12 @@ export function SentInvitationRow({ invitation, canManage }: SentInvitationRowPr
       title={email}
       details={[`${t(`team.role.${role}`)} · ${validity}`]}
       actions={[
-        canManage &&
-          !wouldChangeRole && {
-            icon: "email-outline",
-            title: t("team.invitation.resend"),
-            disabled,
-            onPress: () => renewal.mutate(email),
-          },
+        canManage && {
+          icon: "email-outline",
+          title: t("team.invitation.resend"),
+          disabled,
+          onPress: () => renewal.mutate({ email, maxRole: role }),
+        },
         canManage && {
           icon: "close",
           title: t("team.invitation.revoke"),

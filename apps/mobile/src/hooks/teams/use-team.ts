@@ -1,4 +1,4 @@
-import type { Invitation, Team, User } from "@decivino/validators";
+import type { CreateInvitationInput, Invitation, Team, User } from "@decivino/validators";
 import {
   useMutation,
   useQuery,
@@ -26,12 +26,12 @@ export function useTeamQuery(venueId: string): UseQueryResult<Team> {
 export function useSendInvitationMutation(
   venueId: string,
   meta?: { hasInlineError: boolean },
-): UseMutationResult<Invitation, Error, string> {
+): UseMutationResult<Invitation, Error, CreateInvitationInput> {
   const { t } = useTranslation();
   const { teams } = useAppRuntime().backendClient;
   return useMutation({
     meta,
-    mutationFn: (email) => teams.sendInvitation(venueId, { email }),
+    mutationFn: (input) => teams.sendInvitation(venueId, input),
     onSuccess: ({ email }) => showToast(t("team.invite.done", { email })),
   });
 }
