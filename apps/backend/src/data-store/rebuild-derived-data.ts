@@ -1,3 +1,4 @@
+import { sql } from "kysely";
 import type { Logger } from "pino";
 import type { Database } from "../database/tables";
 import { DERIVED_DATA_VERSION } from "../derived-data/version";
@@ -9,6 +10,10 @@ export const REBUILD_INTERVAL_MS = 10_000;
 
 type OutdatedRows = { tableName: "venues" | "wines"; comparison: "<" | ">" };
 
+/** Saving a wine can update its venue, through a trigger. */
+const LOCK_WINE_VENUE = sql<boolean>`exists (
+  select from venues where id = "venueId" for no key update skip locked)`;
+
 /** Saves the records again. Locked rows are skipped, so a batch never waits for a transaction. */
 function rebuildBatch(
   database: Database,
@@ -19,6 +24,7 @@ function rebuildBatch(
       .selectFrom(tableName)
       .select("id")
       .where("derivedDataVersion", comparison, DERIVED_DATA_VERSION)
+      .$if(tableName === "wines", (query) => query.where(LOCK_WINE_VENUE))
       // Selects the index even while the statistics say that every row matches.
       .orderBy("derivedDataVersion")
       .limit(REBUILD_BATCH_SIZE)

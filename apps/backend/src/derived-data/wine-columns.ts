@@ -8,14 +8,13 @@ import {
 } from "@decivino/common";
 import { wineSchema, type Wine } from "@decivino/validators";
 import type { WineRecord } from "../models/records";
-import { calculateSearchMask } from "./search-mask";
+import { calculateSearchMasks, type SearchMasks } from "./search-masks";
 import { serializeProperties } from "./serialized-json";
 import { DERIVED_DATA_VERSION } from "./version";
 
-export type DerivedWineColumns = {
+export type DerivedWineColumns = SearchMasks & {
   derivedDataVersion: number;
   searchText: string;
-  searchMask: number;
   identityHash: number;
   ratingScore: number;
   minPriceMinor: number;
@@ -27,6 +26,7 @@ export const DERIVED_WINE_COLUMNS: (keyof DerivedWineColumns)[] = [
   "derivedDataVersion",
   "searchText",
   "searchMask",
+  "venueMask",
   "identityHash",
   "ratingScore",
   "minPriceMinor",
@@ -46,7 +46,7 @@ export function deriveWineColumns(wine: WineRecord): DerivedWineColumns {
   return {
     derivedDataVersion: DERIVED_DATA_VERSION,
     searchText,
-    searchMask: calculateSearchMask(searchText),
+    ...calculateSearchMasks(searchText),
     identityHash: hashWineIdentity(wine),
     ratingScore: calculateRatingScore(wine),
     minPriceMinor: getMinPriceMinor(wine),

@@ -13,7 +13,7 @@ const MAX_DISTANCE = `(select 2 * sin($3::float8 / ${2 * EARTH_RADIUS_KM}))`;
 
 /** Reads only the index, which returns the nearest venue first, so a limit stops the scan. */
 export const SELECT_NEARBY_VENUE_IDS = `
-  select id, ${DISTANCE} as distance from venues
+  select id, "venueMask", "minPricePerMl", ${DISTANCE} as distance from venues
   where status = 'approved'
     and "unitVector" <@ cube_enlarge(${CENTER}, ${MAX_DISTANCE}, 3)
     and ${DISTANCE} <= ${MAX_DISTANCE}

@@ -4,6 +4,7 @@ import {
   getOpenStatus,
   listTastePatterns,
   listWineConditions,
+  memoizeFunction,
   type SortKey,
 } from "@decivino/common";
 import {
@@ -22,18 +23,16 @@ import {
 import { z } from "zod";
 import type { ConnectionPool } from "../database/connection-pool";
 import { selectRows } from "../database/select-rows";
-import { calculateSearchMask } from "../derived-data/search-mask";
+import { calculateSearchMasks } from "../derived-data/search-masks";
 import { serializeList, type SerializedJson } from "../derived-data/serialized-json";
 import { hashWineIdentity } from "../derived-data/wine-columns";
-import type { Statement } from "./catalog.statements";
 import { escapeLikePattern } from "./conditions";
 import { decodeCursor, encodeCursor } from "./pagination";
 import {
-  createVenueMatchesStatement,
-  createWineSearchStatement,
+  getSearchStatement,
   NEARBY_SUMMARIES_STATEMENT,
   SAME_WINE_STATEMENT,
-  type SearchShape,
+  type SearchKind,
 } from "./wine-search.statements";
 
 /** Covers the active wines of approved venues. */
@@ -79,6 +78,11 @@ export function toLikePatterns(substrings: string[]): string[] {
   return substrings.map((text) => `%${escapeLikePattern(text)}%`);
 }
 
+const listSubstringParameters = memoizeFunction((substring: string): string[] => {
+  const { venueMask, searchMask } = calculateSearchMasks(substring);
+  return [venueMask, searchMask, substring];
+});
+
 function serializePage<Item>({
   itemsJson,
   lastKey,
@@ -120,7 +124,7 @@ export function createWineSearchRepository(pool: ConnectionPool): WineSearchRepo
   /** Runs a statement with the parameters of `query` around its own. */
   async function selectPage(
     query: VenueMatchesQuery,
-    createStatement: (shape: SearchShape) => Statement,
+    kind: SearchKind,
     parameters: unknown[],
   ): Promise<ResultPage> {
     const { lat, lng, radiusKm, openAt, currency, maxPriceMinor } = applyQueryPrice(query);
@@ -128,7 +132,7 @@ export function createWineSearchRepository(pool: ConnectionPool): WineSearchRepo
     const area = [lat, lng, radiusKm];
     const openVenueIds = openAt && (await listOpenVenueIds(area, new Date(openAt)));
     const conditions = listWineConditions(query);
-    const statement = createStatement({
+    const statement = getSearchStatement(kind, {
       substringCounts: conditions.map(({ length }) => length),
       hasPriceFilter,
     });
@@ -137,7 +141,7 @@ export function createWineSearchRepository(pool: ConnectionPool): WineSearchRepo
       openVenueIds,
       ...parameters,
       ...(hasPriceFilter ? [currency, maxPriceMinor] : []),
-      ...conditions.flat().flatMap((substring) => [calculateSearchMask(substring), substring]),
+      ...conditions.flat().flatMap((text) => listSubstringParameters(text)),
     ]);
     const [firstKey, lastKey, nextPageKey] = row?.sortKeys ?? [];
     return { itemsJson: row?.itemsJson ?? "", firstKey, lastKey, nextPageKey };
@@ -157,18 +161,17 @@ export function createWineSearchRepository(pool: ConnectionPool): WineSearchRepo
   async function selectWines(query: WineSearchQuery): Promise<ResultPage> {
     const afterKey = query.cursor ? decodeCursor(query.cursor, wineSortKeySchema) : undefined;
     const bound = await findPriceBound(query, afterKey);
-    return selectPage(
-      query,
-      (shape) => createWineSearchStatement(bound ? "boundedPrice" : query.sort, shape),
-      [...(afterKey ?? Array<null>(6).fill(null)), ...(bound ?? [])],
-    );
+    return selectPage(query, bound ? "boundedPrice" : query.sort, [
+      ...(afterKey ?? Array<null>(6).fill(null)),
+      ...(bound ?? []),
+    ]);
   }
 
   function selectVenues(query: VenueMatchesQuery): Promise<ResultPage> {
     const { cursor } = query;
     const afterKey = cursor ? decodeCursor(cursor, venueDistanceKeySchema) : [null, null];
     const tastePatterns = toLikePatterns(listTastePatterns(query));
-    return selectPage(query, createVenueMatchesStatement, [...afterKey, tastePatterns]);
+    return selectPage(query, "venue", [...afterKey, tastePatterns]);
   }
 
   return {

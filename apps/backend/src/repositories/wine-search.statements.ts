@@ -2,6 +2,7 @@ import { BEST_MATCH_COUNT, SORT_NAME_LENGTH } from "@decivino/common";
 import { CURRENCIES, WINE_COLOURS, type WineSortOrder } from "@decivino/validators";
 import { SELECT_NEARBY_VENUE_IDS, type Statement } from "./catalog.statements";
 import { PAGE_SIZE } from "./pagination";
+import { createSearchClauses, NEARBY_VENUES, type SearchShape } from "./wine-search.clauses";
 
 // Every statement takes lat, lng and radiusKm as $1 to $3.
 
@@ -36,47 +37,6 @@ export const SAME_WINE_STATEMENT: Statement = {
     order by distance limit $6`,
 };
 
-/** What a search's statement depends on, besides its order. */
-export type SearchShape = {
-  /** The number of substrings in each condition. */
-  substringCounts: number[];
-  hasPriceFilter: boolean;
-};
-
-/** $4 is the IDs of the open venues. Like a cursor's sort key, it filters nothing when null. */
-const SELECT_SEARCHED_VENUES = `
-  select * from (${SELECT_NEARBY_VENUE_IDS}) nearby
-  where coalesce($4::uuid[] is null or id in (select unnest($4)))`;
-
-/**
- * Takes the currency and the maximum price, if `hasPriceFilter`, and then each substring after its
- * mask. It reads only indexed columns, and `coalesce` keeps the plan independent of the values.
- */
-function matchWines(
-  { substringCounts, hasPriceFilter }: SearchShape,
-  firstParameter: number,
-): string {
-  let parameter = firstParameter;
-  const matchSubstring = (): string =>
-    `"searchMask" & $${parameter} = $${parameter++} and strpos("searchText", $${parameter++}) > 0`;
-  const conditions = [
-    hasPriceFilter ? `currency = $${parameter++} and "minPriceMinor" <= $${parameter++}` : "true",
-    ...substringCounts.map((length) => Array.from({ length }, matchSubstring).join(" or ")),
-  ];
-  return `"venueId" = nearby.id and active and coalesce((${conditions.join(") and (")}), true)`;
-}
-
-function createSearchStatement(
-  name: string,
-  { substringCounts, hasPriceFilter }: SearchShape,
-  text: string,
-): Statement {
-  const substringCount = substringCounts.reduce((sum, count) => sum + count, 0);
-  return substringCount > MAX_PREPARED_SUBSTRING_COUNT
-    ? { text }
-    : { text, name: ["wines_by", name, hasPriceFilter, ...substringCounts].join("_") };
-}
-
 /** Returns one row, whose `sortKeys` are those of the first row and of rows `PAGE_SIZE` and above. */
 function aggregatePage(selectRows: string, sortKeyColumns: string, itemJson: string): string {
   return `
@@ -106,7 +66,7 @@ const CURRENCY_DISTANCE = `case currency ${CURRENCIES.map(
 type ResultRange = { leadingKeys: string; condition: string; orderClause: string };
 
 /** `boundedPrice` takes the first three values of a sort key, which bounds the page, as $11 to $13. */
-export type SearchOrder = WineSortOrder | "boundedPrice";
+type SearchOrder = WineSortOrder | "boundedPrice";
 
 /** Consecutive ranges of the results. A range is read only if the earlier ones leave the page short. */
 const RESULT_RANGES: Record<SearchOrder, ResultRange[]> = {
@@ -139,28 +99,30 @@ const RESULT_RANGES: Record<SearchOrder, ResultRange[]> = {
   boundedPrice: [
     {
       leadingKeys: `$11::float8, currency, "minPricePerMl"`,
-      condition: `coalesce(currency = $12) and "minPricePerMl" <= $13`,
+      condition: `coalesce("minPricePerMl" <= $13 and currency = $12)`,
       orderClause: FIRST_ROWS_CLAUSE,
     },
   ],
 };
 
 /** $5 to $10 are the cursor's sort key. */
-export function createWineSearchStatement(sort: SearchOrder, shape: SearchShape): Statement {
+function selectWineMatches(sort: SearchOrder, shape: SearchShape): string {
+  const { withNearby, matchWine } =
+    sort === "boundedPrice"
+      ? createSearchClauses(shape, 14, `"minPricePerMl" <= $13`)
+      : createSearchClauses(shape, 11);
   const ranges = RESULT_RANGES[sort].map(
     ({ leadingKeys, condition, orderClause }) => `(select * from (
       select * from (
         select ${leadingKeys}, nearby.distance, ${SORT_NAME}, wines.id
-        from (${SELECT_SEARCHED_VENUES}) nearby
-        join wines on ${condition} and ${matchWines(shape, sort === "boundedPrice" ? 14 : 11)}
+        from ${NEARBY_VENUES} join wines on ${condition} and ${matchWine}
       ) matches (${SORT_KEY_COLUMNS})
       where coalesce((${SORT_KEY_COLUMNS}) > ($5, $6, $7, $8, $9, $10), true)
       ${orderClause}
     ) candidates ${FIRST_ROWS_CLAUSE})`,
   );
   const selectWines = `select * from (${ranges.join(" union all ")}) ranges limit ${PAGE_SIZE + 1}`;
-  const text = aggregatePage(selectWines, SORT_KEY_COLUMNS, selectWineJson("page.id"));
-  return createSearchStatement(sort, shape, text);
+  return withNearby + aggregatePage(selectWines, SORT_KEY_COLUMNS, selectWineJson("page.id"));
 }
 
 const BEST_FIRST_ORDER = `"ratingScore" desc, ${SORT_NAME}, id`;
@@ -169,16 +131,17 @@ const TASTE_COLUMNS = WINE_COLOURS.map(
 );
 
 /** $5 and $6 are the cursor's sort key, and $7 is the `like` pattern of each taste. */
-export function createVenueMatchesStatement(shape: SearchShape): Statement {
+function selectVenueMatches(shape: SearchShape): string {
+  const { withNearby, matchWine } = createSearchClauses(shape, 8);
   const selectVenues = `
-    select * from (${SELECT_SEARCHED_VENUES}) nearby, lateral (
+    select * from ${NEARBY_VENUES}, lateral (
       select count(*) as "matchCount",
         (array_agg(id order by "tasteRank", ${BEST_FIRST_ORDER}))[:${BEST_MATCH_COUNT}] as "wineIds"
       from (
         select id, "searchText", "ratingScore",
           row_number() over (partition by ${TASTE_COLUMNS.join()} order by ${BEST_FIRST_ORDER})
             as "tasteRank"
-        from wines where ${matchWines(shape, 8)}
+        from wines where ${matchWine}
       ) matches
     ) best
     where "matchCount" > 0 and coalesce((distance, id) > ($5, $6), true)
@@ -189,9 +152,20 @@ export function createVenueMatchesStatement(shape: SearchShape): Statement {
       select (select "listingProperties" from wines where id = "wineId")
       from unnest("wineIds") "wineId"
     ), '},{'), '}]}')`;
-  return createSearchStatement(
-    "venue",
-    shape,
-    aggregatePage(selectVenues, "distance, id", itemJson),
-  );
+  return withNearby + aggregatePage(selectVenues, "distance, id", itemJson);
+}
+
+export type SearchKind = SearchOrder | "venue";
+
+const preparedStatementsByName = new Map<string, Statement>();
+
+export function getSearchStatement(kind: SearchKind, shape: SearchShape): Statement {
+  const createText = (): string =>
+    kind === "venue" ? selectVenueMatches(shape) : selectWineMatches(kind, shape);
+  const substringCount = shape.substringCounts.reduce((sum, count) => sum + count, 0);
+  if (substringCount > MAX_PREPARED_SUBSTRING_COUNT) return { text: createText() };
+  const name = ["wines_by", kind, shape.hasPriceFilter, ...shape.substringCounts].join("_");
+  const statement = preparedStatementsByName.get(name) ?? { name, text: createText() };
+  preparedStatementsByName.set(name, statement);
+  return statement;
 }
