@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { Divider, Text, TouchableRipple } from "react-native-paper";
 import { ActionButton } from "@/components/kit/controls/ActionButton";
 import { useColors } from "@/hooks/use-colors";
+import { useDetailNavigation } from "@/hooks/use-detail-navigation";
 import { useHasLargeText } from "@/hooks/use-has-large-text";
 import { SPACING } from "@/lib/theme";
 import type { WineResult } from "@/lib/wine-search/wine-results";
@@ -16,6 +17,7 @@ export function VenueGroupHeading({
   children,
 }: VenueGroupHeadingProps): ReactElement {
   const { t } = useTranslation();
+  const { openVenue } = useDetailNavigation();
   const { primary } = useColors();
   const hasLargeText = useHasLargeText();
   const moreLabel = t("wineSearch.moreHere", { wineCount: matchCount - wines.length });
@@ -25,7 +27,7 @@ export function VenueGroupHeading({
       <View testID="wine-group" style={!hasLargeText && styles.row}>
         <TouchableRipple
           role="button"
-          onPress={() => router.push(`/venue/${venue.id}`)}
+          onPress={() => openVenue(venue.id)}
           style={[styles.venue, !hasLargeText && styles.fill]}
         >
           <View>

@@ -7,7 +7,6 @@ import {
   listPours,
 } from "@decivino/common";
 import type { Wine } from "@decivino/validators";
-import { router } from "expo-router";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -17,6 +16,7 @@ import { Icon } from "@/components/kit/primitives/Icon";
 import { SecondaryText } from "@/components/kit/primitives/SecondaryText";
 import { WineGlassIcon } from "@/components/wine/WineGlassIcon";
 import { useColors } from "@/hooks/use-colors";
+import { useDetailNavigation } from "@/hooks/use-detail-navigation";
 import { useHasLargeText } from "@/hooks/use-has-large-text";
 import { FONT_FAMILIES } from "@/lib/fonts";
 import { SPACING } from "@/lib/theme";
@@ -36,6 +36,7 @@ export function WineResultRow({
   children,
 }: WineResultRowProps): ReactElement {
   const { t } = useTranslation();
+  const { openWine } = useDetailNavigation();
   const language = useLanguage();
   const hasLargeText = useHasLargeText();
   const colors = useColors();
@@ -57,7 +58,7 @@ export function WineResultRow({
       testID="wine-row"
       leading={!hasLargeText && <WineGlassIcon wine={wine} height={28} />}
       style={styles.row}
-      onPress={() => router.push(`/wine/${wine.id}`)}
+      onPress={() => openWine(wine.id)}
     >
       <View style={lineStyle}>
         <Text variant="titleSmall" style={[styles.title, leadingStyle]}>

@@ -47,6 +47,11 @@ function assertWithinSizeLimit(byteCount: number): void {
   });
 }
 
+/** A file's bytes are not restored with its session. */
+function needsReopening(source: ImportSource): source is { name: string } {
+  return source.name !== undefined && !source.bytes;
+}
+
 function getSourceBytes({ text, bytes }: ImportSource): ImportFile["bytes"] | undefined {
   return text === undefined ? bytes : new TextEncoder().encode(text);
 }
@@ -81,9 +86,9 @@ export function useWineImport(venueId: string): WineImport {
       const previousSession = getImportSession(venueId);
       if (!previousSession) return;
       const { name } = previousSession.source;
-      const source = getSourceBytes(previousSession.source)
-        ? previousSession.source
-        : await pickFile();
+      const source = needsReopening(previousSession.source)
+        ? await pickFile()
+        : previousSession.source;
       const bytes = source && getSourceBytes(source);
       if (!source || !bytes) return;
       if (source.name !== name)
@@ -103,7 +108,7 @@ export function useWineImport(venueId: string): WineImport {
 
   function requestRedraft(changedColumns: ColumnAssignments): void {
     const source = getImportSession(venueId)?.source;
-    if (source?.name === undefined || source.bytes) return redraft.mutate(changedColumns);
+    if (!source || !needsReopening(source)) return redraft.mutate(changedColumns);
     requestConfirmation({
       title: t("wineImport.reopening.title"),
       message: t("wineImport.reopening.message", { name: source.name }),
