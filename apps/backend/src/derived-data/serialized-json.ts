@@ -13,10 +13,12 @@ export class SerializedJson<Value> {
 
 /** With only ASCII in the stored JSON, a list of 500 venues takes Node half the CPU time. */
 export function serializeAsciiJson(value: object): string {
-  return JSON.stringify(value).replace(
+  const json = JSON.stringify(value).replace(
     /[\u0080-\uffff]/g,
     (codeUnit) => `\\u${codeUnit.charCodeAt(0).toString(16).padStart(4, "0")}`,
   );
+  // `replace` keeps two bytes a character, which would double a response that includes the result.
+  return Buffer.from(json).toString();
 }
 
 /** Omits the braces, so that a statement can append properties without parsing the text. */
