@@ -10,7 +10,7 @@ export const REBUILD_INTERVAL_MS = 10_000;
 
 type OutdatedRows = { tableName: "venues" | "wines"; comparison: "<" | ">" };
 
-/** Saving a wine can update its venue, through a trigger. */
+/** Saving wines updates their venues through a trigger, so a batch takes them venue by venue. */
 const LOCK_WINE_VENUE = sql<boolean>`exists (
   select from venues where id = "venueId" for no key update skip locked)`;
 
@@ -24,9 +24,9 @@ function rebuildBatch(
       .selectFrom(tableName)
       .select("id")
       .where("derivedDataVersion", comparison, DERIVED_DATA_VERSION)
-      .$if(tableName === "wines", (query) => query.where(LOCK_WINE_VENUE))
       // Selects the index even while the statistics say that every row matches.
       .orderBy("derivedDataVersion")
+      .$if(tableName === "wines", (query) => query.where(LOCK_WINE_VENUE).orderBy(sql`"venueId"`))
       .limit(REBUILD_BATCH_SIZE)
       .forNoKeyUpdate()
       .skipLocked()

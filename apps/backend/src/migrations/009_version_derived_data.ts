@@ -6,7 +6,10 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       alter table ${table} add column "derivedDataVersion" integer not null default 0;
       -- Without a default, a process that records no version cannot write.
       alter table ${table} alter "derivedDataVersion" drop default;
-      create index on ${table} ("derivedDataVersion");
     `.execute(database);
   }
+  await sql`
+    create index on venues ("derivedDataVersion");
+    create index on wines ("derivedDataVersion", "venueId");
+  `.execute(database);
 }

@@ -11,7 +11,7 @@ const CENTER = "(select to_unit_vector($1, $2))";
 const DISTANCE = `("unitVector" <-> ${CENTER})`;
 const MAX_DISTANCE = `(select 2 * sin($3::float8 / ${2 * EARTH_RADIUS_KM}))`;
 
-/** Reads only the index, which returns the nearest venue first, so a limit stops the scan. */
+/** Reads only an index, which returns the nearest venue first, so a limit stops the scan. */
 export const SELECT_NEARBY_VENUE_IDS = `
   select id, "venueMask", "minPricePerMl", ${DISTANCE} as distance from venues
   where status = 'approved'
