@@ -10,7 +10,7 @@ export const REBUILD_INTERVAL_MS = 10_000;
 
 type OutdatedRows = { tableName: "venues" | "wines"; comparison: "<" | ">" };
 
-/** Saving wines updates their venues through a trigger, so a batch takes them venue by venue. */
+/** A trigger updates a saved wine's venue, so a batch locks that too, and goes venue by venue. */
 const LOCK_WINE_VENUE = sql<boolean>`exists (
   select from venues where id = "venueId" for no key update skip locked)`;
 

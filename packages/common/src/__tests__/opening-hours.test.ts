@@ -27,16 +27,16 @@ function formatDate(minute: number) {
 /** Returns one flag per wall-clock minute from `firstMinute`, which is a midnight. */
 function markOpenMinutes({ hours, closedDateRanges }: OpeningSchedule, firstMinute: number) {
   const openFlags = new Uint8Array((SCAN_DAY_COUNT + 5) * DAY_MINUTES);
-  for (let offset = 0; offset < openFlags.length; offset += DAY_MINUTES) {
-    const date = formatDate(firstMinute + offset);
-    if (closedDateRanges.some(({ startDate, endDate }) => startDate <= date && date <= endDate))
-      continue;
-    for (const { weekday, opens, closes, closed } of hours) {
-      if (closed || weekday !== new Date(date).getUTCDay()) continue;
-      const [start, end] = [opens, closes].map(
-        (time) => Date.parse(`${date}T${time}Z`) / 60_000 - firstMinute,
-      );
-      openFlags.fill(1, start, end > start ? end : end + DAY_MINUTES);
+  const closures = closedDateRanges.map(({ startDate, endDate }) =>
+    [startDate, endDate].map((date) => Date.parse(date) / 60_000 - firstMinute),
+  );
+  const firstWeekday = createInstant(firstMinute).getUTCDay();
+  for (const { weekday, opens, closes } of hours.filter(({ closed }) => !closed)) {
+    const [start, end] = [opens, closes].map((time) => Date.parse(`1970-01-01T${time}Z`) / 60_000);
+    const firstOffset = ((weekday - firstWeekday + 7) % 7) * DAY_MINUTES;
+    for (let offset = firstOffset; offset < openFlags.length; offset += 7 * DAY_MINUTES) {
+      if (closures.some(([first, last]) => first <= offset && offset <= last)) continue;
+      openFlags.fill(1, offset + start, offset + (end > start ? end : end + DAY_MINUTES));
     }
   }
   return openFlags;
@@ -51,16 +51,16 @@ function scanOpenStatus(
   const openFlags = markOpenMinutes(schedule, firstMinute);
   // A venue does not open or close a second time when the clock is set back.
   let latestReading = 0;
-  let state = "";
-  for (
-    let minute = epochMinute - 120;
-    minute < epochMinute + SCAN_DAY_COUNT * DAY_MINUTES;
-    minute++
-  ) {
+  for (let minute = epochMinute - 120; minute <= epochMinute; minute++)
     latestReading = Math.max(latestReading, readWallClock(minute));
-    const scannedState = openFlags[latestReading - firstMinute] ? "open" : "closed";
-    if (minute <= epochMinute) state = scannedState;
-    else if (scannedState !== state) return { state, nextChangeAt: createInstant(minute) };
+  const openFlag = openFlags[latestReading - firstMinute];
+  const state = openFlag ? "open" : "closed";
+  const canChange = openFlags.includes(1 - openFlag, latestReading - firstMinute);
+  const endMinute = epochMinute + (canChange ? SCAN_DAY_COUNT * DAY_MINUTES : 0);
+  for (let minute = epochMinute + 1; minute < endMinute; minute++) {
+    latestReading = Math.max(latestReading, readWallClock(minute));
+    if (openFlags[latestReading - firstMinute] !== openFlag)
+      return { state, nextChangeAt: createInstant(minute) };
   }
   return { state, nextChangeAt: null };
 }
