@@ -2,21 +2,13 @@ import { OpenAPIHono } from "@hono/zod-openapi";
 import type { BackendDependencies } from "./dependencies";
 import { RequestError } from "./errors";
 import type { App, AppEnvironment } from "./http/app-context";
-import {
-  createErrorHandler,
-  createErrorResponse,
-  createValidationError,
-} from "./middleware/errors.middleware";
+import { createErrorHandler, createErrorResponse } from "./middleware/errors.middleware";
 import { createFairnessMiddleware } from "./middleware/fairness.middleware";
 import { createLoggingMiddleware } from "./middleware/logging.middleware";
 import { ROUTES } from "./routes";
 
 export function createApp(dependencies: BackendDependencies): App {
-  const app = new OpenAPIHono<AppEnvironment>({
-    defaultHook(result) {
-      if (!result.success) throw createValidationError(result.error);
-    },
-  });
+  const app = new OpenAPIHono<AppEnvironment>();
   app.use(createLoggingMiddleware(dependencies.logger));
   app.use(createFairnessMiddleware(dependencies.config));
   app.onError(createErrorHandler(dependencies.logger));

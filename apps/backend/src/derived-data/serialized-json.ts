@@ -32,6 +32,6 @@ export function serializeList<Value>(
   properties?: object,
 ): SerializedJson<Value> {
   const items = itemTexts.map((text, index) => (index === 0 ? text : `,${text}`));
-  const end = properties ? `],${serializeProperties(properties)}}` : "]}";
+  const end = properties ? `],${JSON.stringify(properties).slice(1)}` : "]}";
   return new SerializedJson(['{"items":[', ...items, end].join(""));
 }

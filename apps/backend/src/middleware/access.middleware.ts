@@ -7,7 +7,7 @@ import { authenticateToken } from "../controllers/sessions.controller";
 import type { BackendDependencies } from "../dependencies";
 import { RequestError } from "../errors";
 import type { AppContext, AppEnvironment } from "../http/app-context";
-import { createValidationError } from "./errors.middleware";
+import { parseInput } from "../http/request-input";
 
 const BEARER_TOKEN_PATTERN = /^Bearer +(\S+)$/i;
 
@@ -31,9 +31,8 @@ async function authorizeUser(
     throw new RequestError("forbidden", message);
   }
   if (typeof access === "object") {
-    const params = idParamsSchema.safeParse(request.param());
-    if (!params.success) throw createValidationError(params.error);
-    await assertOperatorAccess(dataStore, user, access, params.data.id);
+    const { id } = parseInput(idParamsSchema, request.param());
+    await assertOperatorAccess(dataStore, user, access, id);
   }
 }
 

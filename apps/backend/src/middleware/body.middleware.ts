@@ -15,7 +15,7 @@ export function createBodyMiddleware(maxSize: number): MiddlewareHandler<AppEnvi
     const { client } = context.var;
     if (context.env?.incoming.complete === false) client.releaseSlot();
     return limitBodySize(context, async () => {
-      // Hono caches the body for the validator.
+      // Hono caches the body for the route.
       await context.req.text();
       await client.acquireSlot();
       await next();

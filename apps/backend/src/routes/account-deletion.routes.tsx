@@ -8,7 +8,7 @@ import type { BackendDependencies } from "../dependencies";
 import { RequestError } from "../errors";
 import type { AppContext } from "../http/app-context";
 import { getErrorResponseOptions } from "../http/responses";
-import { createValidationError } from "../middleware/errors.middleware";
+import { createValidationError } from "../http/request-input";
 import { DeletionCodePage } from "../pages/DeletionCodePage";
 import { DeletionEmailPage } from "../pages/DeletionEmailPage";
 import { DeletionResultPage } from "../pages/DeletionResultPage";

@@ -5,13 +5,13 @@ import {
   type PathParameterNames,
 } from "@decivino/common";
 import { idSchema, LIMITS } from "@decivino/validators";
-import type { RouteConfig } from "@hono/zod-openapi";
-import type { Context, MiddlewareHandler } from "hono";
+import type { MiddlewareHandler } from "hono";
 import { z } from "zod";
 import type { ActiveSession } from "../controllers/sessions.controller";
 import type { BackendDependencies } from "../dependencies";
 import { SerializedJson } from "../derived-data/serialized-json";
-import type { App, AppContext, AppEnvironment } from "../http/app-context";
+import type { App, AppContext } from "../http/app-context";
+import { parseInput, readBody, readQuery } from "../http/request-input";
 import { createJsonResponse, createResponse } from "../http/responses";
 import { createAccessMiddleware } from "../middleware/access.middleware";
 import { createBodyMiddleware } from "../middleware/body.middleware";
@@ -38,12 +38,6 @@ export type RouteRequest<Declaration extends RouteDeclaration> = {
 
 type RouteResult<Declaration> =
   EndpointResult<Declaration> | SerializedJson<EndpointResult<Declaration>> | Response;
-
-type ValidatedContext = Context<
-  AppEnvironment,
-  string,
-  { out: Record<"json" | "form" | "param" | "query", unknown> }
->;
 
 /** Registers one route on the app. */
 export type Route = (app: App, dependencies: BackendDependencies) => void;
@@ -85,11 +79,15 @@ export function defineRoute<const Declaration extends RouteDeclaration>(
     request: RouteRequest<Declaration>,
   ) => NoInfer<RouteResult<Declaration> | Promise<RouteResult<Declaration>>>,
 ): Route {
-  const { method, path, summary, access, query, response, status } = route;
+  const { method, path, summary, access, query, body, bodyMediaType, response, status } = route;
   const params = route.params ?? createIdParamsSchema(path);
-  const resultFormat = { response: response && z.compile(response), status };
+  // Hono's validators parse asynchronously, which cannot use a compiled schema.
+  const [querySchema, paramsSchema, responseSchema] = [query, params, response].map(
+    (schema) => schema && z.compile(schema),
+  );
+  const resultFormat = { response: responseSchema, status };
   return (app, dependencies) => {
-    const config: RouteConfig = {
+    app.openAPIRegistry.registerPath({
       method,
       path,
       summary,
@@ -97,16 +95,16 @@ export function defineRoute<const Declaration extends RouteDeclaration>(
       security: describeSecurity(access),
       request: { params, query, ...describeRequestBody(route) },
       responses: describeResponses(route),
-      middleware: createMiddleware(dependencies, route),
-    };
-    app.openapi(config, async (context: ValidatedContext) => {
-      // The middleware and the validators establish these types.
+    });
+    const paths = [path.replace(PATH_PARAMETER_PATTERN, ":$1")];
+    app.on(method, paths, ...createMiddleware(dependencies, route), async (context: AppContext) => {
+      // The middleware and the schemas establish these types.
       const request = {
         context,
         session: context.get("session"),
-        query: context.req.valid("query"),
-        params: context.req.valid("param"),
-        body: context.req.valid("json") ?? context.req.valid("form"),
+        query: querySchema && parseInput(querySchema, readQuery(context)),
+        params: paramsSchema && parseInput(paramsSchema, context.req.param()),
+        body: body && parseInput(body, await readBody(context, bodyMediaType)),
       } as RouteRequest<Declaration>;
       return serializeResult(context, resultFormat, await handleRequest(dependencies, request));
     });

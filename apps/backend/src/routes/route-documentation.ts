@@ -2,6 +2,7 @@ import type { AccessLevel, Endpoint } from "@decivino/common";
 import { csvFileSchema, errorResponseSchema } from "@decivino/validators";
 import type { RouteConfig } from "@hono/zod-openapi";
 import type { z } from "zod";
+import type { BodyMediaType } from "../http/request-input";
 
 export const BEARER_SCHEME_NAME = "session";
 const BINARY_SCHEMA = { type: "string", format: "binary" } as const;
@@ -12,7 +13,7 @@ export type RouteDeclaration = Endpoint & {
   /** For path parameters that are not record IDs. */
   params?: z.ZodObject;
   /** Defaults to JSON. */
-  bodyMediaType?: "application/json" | "application/x-www-form-urlencoded";
+  bodyMediaType?: BodyMediaType;
   /** Documents the responses that the handler builds itself. */
   customResponses?: RouteConfig["responses"];
 };

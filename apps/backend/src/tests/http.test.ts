@@ -37,6 +37,8 @@ it.for([
 it.for([
   ["malformed JSON", 400, "validation_failed", "application/json", '{"email":'],
   ["a form body", 415, "unsupported_media_type", "application/x-www-form-urlencoded", "email=a"],
+  ["malformed JSON of a subtype", 400, "validation_failed", "Application/LD+JSON; charset=x", "{"],
+  ["two media types", 415, "unsupported_media_type", "application/json, text/plain", "{}"],
   ["a body over 64 KB", 413, "payload_too_large", "application/json", " ".repeat(65_537)],
 ] as const)("answers %s with %i %s", async ([, status, code, contentType, body], { backend }) => {
   const response = await backend.guest.sendRequest("/auth/request", {
@@ -46,6 +48,13 @@ it.for([
   });
 
   expect([response.status, (await response.json()).error.code]).toEqual([status, code]);
+});
+
+it.for([
+  ["colour=red&colour=white", 200],
+  ["lat=51", 400],
+] as const)("answers a repeated parameter in %s with %i", async ([query, status], { backend }) => {
+  expect((await backend.guest.sendRequest(`/wines?lat=50&lng=14&${query}`)).status).toBe(status);
 });
 
 it("answers an unknown path in the error format, with the security headers", async ({
