@@ -33,6 +33,11 @@ async function startNextRelease(databaseUrl: string) {
     }),
   };
   vi.resetModules();
+  // Test files share a module registry, so a later file would load the changed modules.
+  onTestFinished(() => {
+    for (const path of Object.keys(changesByModule)) vi.doUnmock(path);
+    vi.resetModules();
+  });
   for (const [path, getChanges] of Object.entries(changesByModule)) {
     vi.doMock(path, async (importOriginal) => {
       const original = await importOriginal();
