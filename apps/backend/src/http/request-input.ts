@@ -13,7 +13,7 @@ const CONTENT_TYPE_PATTERNS = {
 
 export type BodyMediaType = keyof typeof CONTENT_TYPE_PATTERNS;
 
-export function createValidationError({ issues }: z.core.$ZodError): RequestError {
+function createValidationError({ issues }: z.core.$ZodError): RequestError {
   const entries = issues
     .slice(0, MAX_REPORTED_ISSUE_COUNT)
     .map(({ path, message }) => [path.join(".") || "body", message] as const);

@@ -1,4 +1,4 @@
-import { BEST_MATCH_COUNT, SORT_NAME_LENGTH } from "@decivino/common";
+import { BEST_MATCH_COUNT, memoizeFunction, SORT_NAME_LENGTH } from "@decivino/common";
 import { CURRENCIES, WINE_COLOURS, type WineSortOrder } from "@decivino/validators";
 import { SELECT_NEARBY_VENUE_IDS, type Statement } from "./catalog.statements";
 import { PAGE_SIZE } from "./pagination";
@@ -157,15 +157,20 @@ function selectVenueMatches(shape: SearchShape): string {
 
 export type SearchKind = SearchOrder | "venue";
 
-const preparedStatementsByName = new Map<string, Statement>();
+function createSearchText(kind: SearchKind, shape: SearchShape): string {
+  return kind === "venue" ? selectVenueMatches(shape) : selectWineMatches(kind, shape);
+}
+
+const getPreparedStatement = memoizeFunction(
+  (kind: SearchKind, hasPriceFilter: boolean, ...substringCounts: number[]): Statement => ({
+    name: ["wines_by", kind, hasPriceFilter, ...substringCounts].join("_"),
+    text: createSearchText(kind, { hasPriceFilter, substringCounts }),
+  }),
+);
 
 export function getSearchStatement(kind: SearchKind, shape: SearchShape): Statement {
-  const createText = (): string =>
-    kind === "venue" ? selectVenueMatches(shape) : selectWineMatches(kind, shape);
   const substringCount = shape.substringCounts.reduce((sum, count) => sum + count, 0);
-  if (substringCount > MAX_PREPARED_SUBSTRING_COUNT) return { text: createText() };
-  const name = ["wines_by", kind, shape.hasPriceFilter, ...shape.substringCounts].join("_");
-  const statement = preparedStatementsByName.get(name) ?? { name, text: createText() };
-  preparedStatementsByName.set(name, statement);
-  return statement;
+  return substringCount > MAX_PREPARED_SUBSTRING_COUNT
+    ? { text: createSearchText(kind, shape) }
+    : getPreparedStatement(kind, shape.hasPriceFilter, ...shape.substringCounts);
 }

@@ -8,7 +8,7 @@ import type { BackendDependencies } from "../dependencies";
 import { RequestError } from "../errors";
 import type { AppContext } from "../http/app-context";
 import { getErrorResponseOptions } from "../http/responses";
-import { createValidationError } from "../http/request-input";
+import { parseInput } from "../http/request-input";
 import { DeletionCodePage } from "../pages/DeletionCodePage";
 import { DeletionEmailPage } from "../pages/DeletionEmailPage";
 import { DeletionResultPage } from "../pages/DeletionResultPage";
@@ -27,11 +27,14 @@ async function submitDeletionForm(
 ): Promise<JSX.Element> {
   const { client } = context.var;
   if (form.code === undefined) {
-    const input = requestCodeSchema.parse({ ...form, language: readPageRequest(context).language });
+    const input = parseInput(requestCodeSchema, {
+      ...form,
+      language: readPageRequest(context).language,
+    });
     await requestSignInCode(dependencies, input, client);
     return <DeletionCodePage email={input.email} />;
   }
-  const input = verifyCodeSchema.parse(form);
+  const input = parseInput(verifyCodeSchema, form);
   const wasDeleted = await deleteAccountByCode(dependencies, input, client.address);
   return <DeletionResultPage email={input.email} wasDeleted={wasDeleted} />;
 }
@@ -53,8 +56,7 @@ export const accountDeletionRoutes = [
     async (dependencies, { context, body }) => {
       try {
         return createPageResponse(context, await submitDeletionForm(dependencies, context, body));
-      } catch (cause) {
-        const error = cause instanceof z.ZodError ? createValidationError(cause) : cause;
+      } catch (error) {
         if (!(error instanceof RequestError)) throw error;
 
         const options = getErrorResponseOptions(error);
